@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+
+import type { AddressSearch } from './AddressSearch';
+import type { AdGate } from './AdGate';
+import type { Archiver } from './Archiver';
+import type { Camera } from './Camera';
+import type { Clock } from './Clock';
+import type { DeviceLocale } from './DeviceLocale';
+import type { FileExchange } from './FileExchange';
+import type { FileStorage } from './FileStorage';
+import type { Haptics } from './Haptics';
+import type { ImageResizer } from './ImageResizer';
+import type { LinkOpener } from './LinkOpener';
+import type { Notifier } from './Notifier';
+import type { PdfRenderer } from './PdfRenderer';
+import type { PhotoLibrary } from './PhotoLibrary';
+import type { RoutePlanner } from './RoutePlanner';
+import type { SqlDriver } from './SqlDriver';
+import type { TileMapProps } from './TileMap';
+import type { TimePicker } from './TimePicker';
+
+/** Resolves with a service's current base URL, which is a setting. It has no trailing slash. */
+export type BaseUrlProvider = () => Promise<string>;
+
+/** Everything outside JavaScript that the app uses. Each entry point passes one to `App`. */
+export interface AppDependencies {
+  sqlDriver: SqlDriver;
+  fileStorage: FileStorage;
+  archiver: Archiver;
+  clock: Clock;
+  getDeviceLocale: () => DeviceLocale;
+  createAddressSearch: (getBaseUrl: BaseUrlProvider) => AddressSearch;
+  createRoutePlanner: (getBaseUrl: BaseUrlProvider) => RoutePlanner;
+  adGate: AdGate;
+  notifier: Notifier;
+  camera: Camera;
+  photoLibrary: PhotoLibrary;
+  imageResizer: ImageResizer;
+  pdfRenderer: PdfRenderer;
+  fileExchange: FileExchange;
+  linkOpener: LinkOpener;
+  haptics: Haptics;
+  timePicker: TimePicker;
+  /** Null when the build has no map token. */
+  TileMap: ComponentType<TileMapProps> | null;
+}

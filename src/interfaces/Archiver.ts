@@ -1,0 +1,29 @@
+export interface ArchiveEntry {
+  /** Relative to the archive root, exactly as stored. */
+  path: string;
+  /** Uncompressed size in bytes. */
+  size: number;
+  isDirectory: boolean;
+}
+
+/** Receives the completed fraction of an operation, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Zip files, handled by path so that their bytes stay outside JavaScript on a phone. */
+export interface Archiver {
+  /** Puts the contents of `sourceDirectory` at the archive root. Replaces `archivePath`. */
+  createArchive(
+    sourceDirectory: string,
+    archivePath: string,
+    onProgress: ProgressListener,
+  ): Promise<void>;
+  /** Rejects when the file is not a readable zip archive. */
+  listEntries(archivePath: string): Promise<ArchiveEntry[]>;
+  /** Extracts the non-empty list `entryPaths`, keeping their paths under `targetDirectory`. */
+  extractEntries(
+    archivePath: string,
+    entryPaths: readonly string[],
+    targetDirectory: string,
+    onProgress: ProgressListener,
+  ): Promise<void>;
+}
