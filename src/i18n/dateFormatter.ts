@@ -1,0 +1,142 @@
+import { memoize } from 'es-toolkit';
+
+import {
+  getYear,
+  getYearMonth,
+  type LocalDate,
+  type LocalTime,
+  type YearMonth,
+} from '../domain/dates';
+import type { DeviceLocale } from '../interfaces/DeviceLocale';
+import type { Language } from './resources';
+
+/** The examples are for `en-GB`. */
+export interface DateFormatter {
+  /** `Sat 28 Nov` */
+  formatDate: (date: LocalDate) => string;
+  /** `Sat 28 Nov 2026` */
+  formatDateWithYear: (date: LocalDate) => string;
+  /** `Saturday 28 November 2026` */
+  formatFullDate: (date: LocalDate) => string;
+  /** `28 Nov` */
+  formatMonthDay: (date: LocalDate) => string;
+  /** `28 Nov 2026` */
+  formatMonthDayYear: (date: LocalDate) => string;
+  /** `14–15 Nov`, with years only if they differ. A single day is formatted by `formatDate`. */
+  formatDateRange: (date: LocalDate, endDate: LocalDate | null) => string;
+  /** `14–15 Nov 2026`. A single day is formatted by `formatDateWithYear`. */
+  formatDateRangeWithYear: (date: LocalDate, endDate: LocalDate | null) => string;
+  /** `November 2026` */
+  formatMonthYear: (month: YearMonth) => string;
+  /** `November`, `Nov` or `N`. `monthNumber` is 1 to 12. */
+  formatMonthName: (monthNumber: number, width: 'long' | 'short' | 'narrow') => string;
+  /** `2026` */
+  formatYear: (year: number) => string;
+  /** `Saturday` */
+  formatWeekday: (date: LocalDate) => string;
+  /** `S` */
+  formatWeekdayInitial: (date: LocalDate) => string;
+  /** `19:30` or `7:30 pm`, by the device's clock setting. */
+  formatTime: (time: LocalTime) => string;
+}
+
+const PATTERNS = {
+  day: { day: 'numeric' },
+  monthDay: { month: 'short', day: 'numeric' },
+  monthDayYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  longDate: { year: 'numeric', month: 'long', day: 'numeric' },
+  monthYear: { year: 'numeric', month: 'long' },
+  year: { year: 'numeric' },
+  longMonth: { month: 'long' },
+  shortMonth: { month: 'short' },
+  narrowMonth: { month: 'narrow' },
+  longWeekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+  twelveHourTime: { hour: 'numeric', minute: '2-digit', hour12: true },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type Pattern = keyof typeof PATTERNS;
+type RangePattern = 'monthDay' | 'monthDayYear';
+
+/** Values are formatted in UTC, so a cached format stays correct when the device changes zone. */
+function toUtcInstant(date: LocalDate, time: LocalTime = '12:00'): Date {
+  return new Date(`${date}T${time}:00Z`);
+}
+
+/** Combines the app's `language` with the region of `languageTag`, which orders day and month. */
+function buildLocaleTag(language: Language, languageTag: string): string {
+  const region = languageTag.split('-').find(subtag => /^[A-Z]{2}$/.test(subtag));
+  return region ? `${language}-${region}` : language;
+}
+
+export function createDateFormatter(language: Language, deviceLocale: DeviceLocale): DateFormatter {
+  const localeTag = buildLocaleTag(language, deviceLocale.languageTag);
+  // Constructing an Intl.DateTimeFormat is slow on Hermes, so each is built once, on first use.
+  const getFormat = memoize(
+    (pattern: Pattern) =>
+      new Intl.DateTimeFormat(localeTag, { ...PATTERNS[pattern], timeZone: 'UTC' }),
+  );
+
+  function formatPattern(pattern: Pattern, date: LocalDate, time?: LocalTime): string {
+    return getFormat(pattern).format(toUtcInstant(date, time));
+  }
+
+  // The punctuation after a weekday differs between ICU versions, so it is not left to Intl.
+  function formatWithWeekday(pattern: Pattern, date: LocalDate): string {
+    const dateText = formatPattern(pattern, date);
+    if (language === 'ja') {
+      return `${dateText}(${formatPattern('shortWeekday', date)})`;
+    }
+    const weekday = formatPattern(pattern === 'longDate' ? 'longWeekday' : 'shortWeekday', date);
+    const startsWithDay = /^\d/.test(dateText);
+    return startsWithDay ? `${weekday} ${dateText}` : `${weekday}, ${dateText}`;
+  }
+
+  function formatRangeInMonth(pattern: RangePattern, date: LocalDate, endDate: LocalDate): string {
+    const endDay = formatPattern('day', endDate);
+    return getFormat(pattern)
+      .formatToParts(toUtcInstant(date))
+      .map(part => (part.type === 'day' ? `${part.value}–${endDay}` : part.value))
+      .join('');
+  }
+
+  // Hermes has no Intl.DateTimeFormat.formatRange.
+  function formatRange(pattern: RangePattern, date: LocalDate, endDate: LocalDate | null): string {
+    if (endDate === null || endDate === date) {
+      return formatWithWeekday(pattern, date);
+    }
+    const separator = language === 'ja' ? '〜' : ' – ';
+    const joinDates = (startPattern: Pattern, endPattern: Pattern) =>
+      formatPattern(startPattern, date) + separator + formatPattern(endPattern, endDate);
+
+    if (getYear(date) !== getYear(endDate)) {
+      return joinDates('monthDayYear', 'monthDayYear');
+    }
+    const isSameMonth = getYearMonth(date) === getYearMonth(endDate);
+    if (language === 'ja') {
+      return joinDates(pattern, isSameMonth ? 'day' : 'monthDay');
+    }
+    return isSameMonth
+      ? formatRangeInMonth(pattern, date, endDate)
+      : joinDates('monthDay', pattern);
+  }
+
+  return {
+    formatDate: date => formatWithWeekday('monthDay', date),
+    formatDateWithYear: date => formatWithWeekday('monthDayYear', date),
+    formatFullDate: date => formatWithWeekday('longDate', date),
+    formatMonthDay: date => formatPattern('monthDay', date),
+    formatMonthDayYear: date => formatPattern('monthDayYear', date),
+    formatDateRange: (date, endDate) => formatRange('monthDay', date, endDate),
+    formatDateRangeWithYear: (date, endDate) => formatRange('monthDayYear', date, endDate),
+    formatMonthYear: month => formatPattern('monthYear', `${month}-01`),
+    formatMonthName: (monthNumber, width) =>
+      getFormat(`${width}Month`).format(Date.UTC(2000, monthNumber - 1)),
+    formatYear: year => formatPattern('year', `${year}-01-01`),
+    formatWeekday: date => formatPattern('longWeekday', date),
+    formatWeekdayInitial: date => formatPattern('narrowWeekday', date),
+    formatTime: time =>
+      deviceLocale.uses24HourClock ? time : formatPattern('twelveHourTime', '2000-01-01', time),
+  };
+}

@@ -1,0 +1,41 @@
+import { about } from './about';
+import { backup } from './backup';
+import { common } from './common';
+import { copy } from './copy';
+import { destinations } from './destinations';
+import { detail } from './detail';
+import { editor } from './editor';
+import { exchange } from './exchange';
+import { genres } from './genres';
+import { home } from './home';
+import { insights } from './insights';
+import { pdf } from './pdf';
+import { photos } from './photos';
+import { recurrence } from './recurrence';
+import { reminder } from './reminder';
+import { route } from './route';
+import { schedule } from './schedule';
+import { settings } from './settings';
+import { tags } from './tags';
+
+export const ja = {
+  about,
+  backup,
+  common,
+  copy,
+  destinations,
+  detail,
+  editor,
+  exchange,
+  genres,
+  home,
+  insights,
+  pdf,
+  photos,
+  recurrence,
+  reminder,
+  route,
+  schedule,
+  settings,
+  tags,
+};

@@ -1,0 +1,4 @@
+export type { ColorName, Colors, ColorScheme, Tone } from './colors';
+export { motion, opacity, radius, shadows, sizes, spacing } from './metrics';
+export { ThemeProvider, useTheme, type Theme, type ThemeProviderProps } from './ThemeProvider';
+export { fonts, typography, type TextVariant } from './typography';
