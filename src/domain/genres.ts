@@ -1,0 +1,38 @@
+import * as z from 'zod';
+
+import { BUILT_IN_GENRES, type BuiltInGenre, type GenreGroup } from './builtInGenres';
+import { idSchema, reportCode, textSchema } from './validation';
+
+export const MAX_GENRE_NAME_LENGTH = 30;
+
+/** A user genre takes its icon from the built-in genres. */
+export type GenreIconKey = BuiltInGenre['iconKey'];
+
+const GENRES_BY_ID = new Map(BUILT_IN_GENRES.map(genre => [genre.id, genre]));
+const GROUPS_BY_ICON_KEY = new Map<string, GenreGroup>(
+  BUILT_IN_GENRES.map(genre => [genre.iconKey, genre.group]),
+);
+
+export function findBuiltInGenre(genreId: string): BuiltInGenre | undefined {
+  return GENRES_BY_ID.get(genreId);
+}
+
+export function isGenreIconKey(iconKey: string): iconKey is GenreIconKey {
+  return GROUPS_BY_ICON_KEY.has(iconKey);
+}
+
+/** Returns undefined when `iconKey` is not a genre icon. */
+export function getGenreGroup(iconKey: string): GenreGroup | undefined {
+  return GROUPS_BY_ICON_KEY.get(iconKey);
+}
+
+export const genreSchema = z.object({
+  id: idSchema,
+  name: textSchema
+    .min(1, reportCode('nameRequired'))
+    .max(MAX_GENRE_NAME_LENGTH, reportCode('genreNameTooLong')),
+  iconKey: z.string().refine((iconKey): boolean => isGenreIconKey(iconKey)),
+  builtIn: z.boolean(),
+});
+
+export type Genre = z.infer<typeof genreSchema>;

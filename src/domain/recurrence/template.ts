@@ -1,0 +1,73 @@
+import * as z from 'zod';
+
+import { budgetItemSchema, type BudgetItem } from '../budgetItems';
+import { countDaysBetween, MAX_DATE, MIN_DATE, type LocalDate } from '../dates';
+import { destinationFieldsSchema } from '../destinations';
+import { calculateEndDate, getEndOffsetDays } from '../eventDates';
+import { eventFieldSchemas, type EventContent, type EventList } from '../events';
+import { createId } from '../ids';
+import { deduplicateTagNames, tagNameSchema } from '../tags';
+
+const templateItemSchema = budgetItemSchema.omit({ actualMinor: true, templateItemId: true });
+
+/** The part of an event that repeats: everything but its date, list, photos and actuals. */
+export const eventTemplateSchema = z.object({
+  title: eventFieldSchemas.title,
+  startTime: eventFieldSchemas.startTime,
+  endOffsetDays: z.int().min(0).max(countDaysBetween(MIN_DATE, MAX_DATE)).nullable(),
+  notes: eventFieldSchemas.notes,
+  genreId: eventFieldSchemas.genreId,
+  mapDisplay: eventFieldSchemas.mapDisplay,
+  tagNames: z.array(tagNameSchema).overwrite(deduplicateTagNames),
+  budgetItems: z.array(templateItemSchema),
+  destinations: z.array(destinationFieldsSchema),
+});
+
+export type TemplateItem = z.infer<typeof templateItemSchema>;
+export type EventTemplate = z.infer<typeof eventTemplateSchema>;
+
+/** An item that no template item generated lends its own id to the template. */
+export function getTemplateItemId(item: BudgetItem): string {
+  return item.templateItemId ?? item.id;
+}
+
+export function createTemplate(event: EventContent): EventTemplate {
+  return {
+    title: event.title,
+    startTime: event.startTime,
+    endOffsetDays: getEndOffsetDays(event),
+    notes: event.notes,
+    genreId: event.genreId,
+    mapDisplay: event.mapDisplay,
+    tagNames: event.tagNames,
+    budgetItems: event.budgetItems.map(item => ({
+      id: getTemplateItemId(item),
+      category: item.category,
+      label: item.label,
+      budgetMinor: item.budgetMinor,
+      currency: item.currency,
+    })),
+    destinations: event.destinations.map(({ id, ...fields }) => fields),
+  };
+}
+
+export function instantiateTemplateItem(templateItem: TemplateItem): BudgetItem {
+  return { ...templateItem, id: createId(), actualMinor: null, templateItemId: templateItem.id };
+}
+
+/** Creates the content of one event on `date`, with new ids for its child rows. */
+export function instantiateTemplate(
+  { endOffsetDays, budgetItems, destinations, ...fields }: EventTemplate,
+  date: LocalDate,
+  list: EventList,
+): EventContent {
+  return {
+    ...fields,
+    list,
+    date,
+    endDate: calculateEndDate(date, endOffsetDays),
+    budgetItems: budgetItems.map(instantiateTemplateItem),
+    destinations: destinations.map(destination => ({ ...destination, id: createId() })),
+    photos: [],
+  };
+}

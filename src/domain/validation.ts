@@ -1,0 +1,48 @@
+import * as z from 'zod';
+
+import { MAX_DATE, MIN_DATE } from './dates';
+
+/** The failures that a user can cause. A schema reports one as its issue's message. */
+export const VALIDATION_CODES = [
+  'titleRequired',
+  'titleTooLong',
+  'notesTooLong',
+  'dateOutOfRange',
+  'endDateBeforeDate',
+  'untilBeforeDate',
+  'tooManyOccurrences',
+  'nameRequired',
+  'tagNameTooLong',
+  'genreNameTooLong',
+  'labelTooLong',
+  'destinationNameTooLong',
+  'queryTooShort',
+  'queryTooLong',
+] as const;
+
+export type ValidationCode = (typeof VALIDATION_CODES)[number];
+
+export function isValidationCode(message: string): message is ValidationCode {
+  return VALIDATION_CODES.some(code => code === message);
+}
+
+/** Returns the zod check parameters that report `code`. */
+export function reportCode(code: ValidationCode): { error: ValidationCode } {
+  return { error: code };
+}
+
+export const idSchema = z.uuid();
+
+export const timestampSchema = z.iso.datetime();
+
+export const localDateSchema = z.iso
+  .date()
+  .refine(date => date >= MIN_DATE && date <= MAX_DATE, reportCode('dateOutOfRange'));
+
+export const localTimeSchema = z.iso.time({ precision: -1 });
+
+/** Trimmed text without U+0000, at which the SQLite binding would truncate it. */
+export const textSchema = z
+  .string()
+  .overwrite(text => text.replaceAll('\0', ''))
+  .trim();
