@@ -1,0 +1,47 @@
+/** Packages that publish JSX, Flow or only ES modules, which Babel must transform. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@bam.tech',
+  '@gorhom',
+  '@marceloterreiro',
+  '@notifee',
+  '@rnmapbox',
+  '@shopify',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/(android|ios|bench)/'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts'],
+  testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    // The data layer does not import React Native, so its tests skip that slow setup.
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/native/'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/setup/reactNative.ts',
+        ...sharedConfig.setupFilesAfterEnv,
+      ],
+      testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    },
+  ],
+};

@@ -1,0 +1,59 @@
+import type { AppDependencies } from '../src/interfaces/AppDependencies';
+import type { DeviceLocale } from '../src/interfaces/DeviceLocale';
+import { FakeCamera } from './fakes/FakeCamera';
+import { FakeClock } from './fakes/FakeClock';
+import { FakeFileExchange } from './fakes/FakeFileExchange';
+import { FakeHaptics } from './fakes/FakeHaptics';
+import { FakeImageResizer } from './fakes/FakeImageResizer';
+import { FakeLinkOpener } from './fakes/FakeLinkOpener';
+import { FakeNotifier } from './fakes/FakeNotifier';
+import { FakePdfRenderer } from './fakes/FakePdfRenderer';
+import { FakePhotoLibrary } from './fakes/FakePhotoLibrary';
+import { FakeTimePicker } from './fakes/FakeTimePicker';
+import { NodeArchiver } from './fakes/NodeArchiver';
+import { NodeFileStorage } from './fakes/NodeFileStorage';
+import { SqlJsDriver } from './fakes/SqlJsDriver';
+
+export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): DeviceLocale {
+  return {
+    languageTag: 'en-GB',
+    currency: 'JPY',
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    decimalSeparator: '.',
+    groupingSeparator: ',',
+    usesMetricSystem: true,
+    uses24HourClock: true,
+    firstWeekday: 'monday',
+    ...overrides,
+  };
+}
+
+/** A fresh install on Saturday 2027-01-09 at 09:00. Each fake keeps its own type. */
+export function createTestDependencies<Overrides extends Partial<AppDependencies> = object>(
+  overrides?: Overrides,
+) {
+  const fileStorage = overrides?.fileStorage ?? new NodeFileStorage();
+  const defaults = {
+    sqlDriver: new SqlJsDriver(),
+    fileStorage,
+    archiver: new NodeArchiver(),
+    clock: new FakeClock('2027-01-09T09:00'),
+    getDeviceLocale: () => buildDeviceLocale(),
+    createAddressSearch: () => ({ search: () => Promise.resolve([]) }),
+    createRoutePlanner: () => ({ plan: () => Promise.reject(new Error('no route')) }),
+    adGate: { showIfDue: () => Promise.resolve() },
+    notifier: new FakeNotifier(),
+    camera: new FakeCamera(),
+    photoLibrary: new FakePhotoLibrary(),
+    imageResizer: new FakeImageResizer(fileStorage),
+    pdfRenderer: new FakePdfRenderer(fileStorage),
+    fileExchange: new FakeFileExchange(fileStorage),
+    linkOpener: new FakeLinkOpener(),
+    haptics: new FakeHaptics(),
+    timePicker: new FakeTimePicker(),
+    TileMap: null,
+  } satisfies AppDependencies;
+  return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
+}
+
+export type TestDependencies = ReturnType<typeof createTestDependencies<object>>;

@@ -1,0 +1,54 @@
+import type { LocalDate, LocalDateTime } from '../../src/domain/dates';
+import type { NotificationPermissionStatus, Notifier } from '../../src/interfaces/Notifier';
+
+export interface PendingNotification extends LocalDateTime {
+  count: number;
+}
+
+/** Records notifications instead of delivering them. */
+export class FakeNotifier implements Notifier {
+  pendingNotifications: PendingNotification[] = [];
+  permissionStatus: NotificationPermissionStatus = { isGranted: true, canScheduleExactly: true };
+  /** Whether the user accepts the prompt while the permission is not granted. */
+  grantsPermissionOnRequest = false;
+  permissionRequestCount = 0;
+  readonly openedSettings: ('notifications' | 'exactAlarms')[] = [];
+  private readonly pressListeners = new Set<(date: LocalDate) => void>();
+
+  async schedule(time: LocalDateTime, count: number): Promise<void> {
+    this.pendingNotifications.push({ ...time, count });
+  }
+
+  async cancelAll(): Promise<void> {
+    this.pendingNotifications = [];
+  }
+
+  async getPermissionStatus(): Promise<NotificationPermissionStatus> {
+    return { ...this.permissionStatus };
+  }
+
+  async requestPermission(): Promise<NotificationPermissionStatus> {
+    this.permissionRequestCount += 1;
+    if (this.grantsPermissionOnRequest) {
+      this.permissionStatus = { ...this.permissionStatus, isGranted: true };
+    }
+    return this.getPermissionStatus();
+  }
+
+  async openNotificationSettings(): Promise<void> {
+    this.openedSettings.push('notifications');
+  }
+
+  async openExactAlarmSettings(): Promise<void> {
+    this.openedSettings.push('exactAlarms');
+  }
+
+  subscribeToPress(listener: (date: LocalDate) => void): () => void {
+    this.pressListeners.add(listener);
+    return () => this.pressListeners.delete(listener);
+  }
+
+  pressNotification(date: LocalDate): void {
+    this.pressListeners.forEach(listener => listener(date));
+  }
+}

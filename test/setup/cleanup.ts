@@ -1,0 +1,5 @@
+import { deleteTemporaryDirectories } from '../fakes/NodeFileStorage';
+import { resetTimeZone } from '../timeZones';
+
+afterEach(resetTimeZone);
+afterEach(deleteTemporaryDirectories);
