@@ -46,3 +46,12 @@ export function parseSearchQuery(input: string): SearchQuery | null {
     ? { target: 'tag', term: normalizedInput.slice(1).trim() }
     : { target: 'text', term: normalizedInput };
 }
+
+/** A query is one line, so the line breaks keep a match from spanning two fields. */
+export function buildEventSearchText(
+  title: string,
+  notes: string,
+  destinationNames: readonly string[],
+): string {
+  return normalizeSearchText([title, notes, ...destinationNames].join('\n'));
+}

@@ -28,3 +28,7 @@ export const tagNameSchema = textSchema
 export const tagSchema = z.object({ id: idSchema, name: tagNameSchema });
 
 export type Tag = z.infer<typeof tagSchema>;
+
+export interface TagUsage extends Tag {
+  eventCount: number;
+}

@@ -35,6 +35,10 @@ export interface Series {
   occurrences: Occurrence[];
 }
 
+/** A saved event, with its series if it belongs to one. */
+export type SavedEvent =
+  { event: EventRecord; series: null } | { event: Occurrence; series: Series };
+
 export class TooManyOccurrencesError extends Error {
   constructor() {
     super(`the rule generates more than ${MAX_GENERATED_COUNT} occurrences`);

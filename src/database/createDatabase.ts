@@ -1,0 +1,93 @@
+import { Mutex } from 'async-mutex';
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+} from 'kysely';
+
+import type { SqlDriver, SqlValue } from '../interfaces/SqlDriver';
+import type { Database, DatabaseSchema } from './schema';
+
+/** Lends the only connection to one query or one transaction at a time. */
+class SingleConnectionDriver implements Driver, DatabaseConnection {
+  private readonly mutex = new Mutex();
+  private isOpen = false;
+
+  constructor(private readonly sqlDriver: SqlDriver) {}
+
+  init(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  async acquireConnection(): Promise<DatabaseConnection> {
+    await this.mutex.acquire();
+    try {
+      if (!this.isOpen) {
+        await this.reopenConnection();
+      }
+      return this;
+    } catch (error) {
+      this.mutex.release();
+      throw error;
+    }
+  }
+
+  releaseConnection(): Promise<void> {
+    this.mutex.release();
+    return Promise.resolve();
+  }
+
+  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<{ rows: Row[] }> {
+    const rows = await this.sqlDriver.execute(sql, parameters as SqlValue[]);
+    return { rows: rows as Row[] };
+  }
+
+  streamQuery(): never {
+    throw new Error('SqlDriver does not support streamed queries');
+  }
+
+  async beginTransaction(): Promise<void> {
+    await this.sqlDriver.execute('BEGIN', []);
+  }
+
+  async commitTransaction(): Promise<void> {
+    await this.sqlDriver.execute('COMMIT', []);
+  }
+
+  async rollbackTransaction(): Promise<void> {
+    try {
+      await this.sqlDriver.execute('ROLLBACK', []);
+    } catch {
+      // Either SQLite has already rolled back, as on a full disk, or the transaction is still open.
+      // Reopening ends it in both cases, and the caller receives the original error.
+      this.isOpen = false;
+    }
+  }
+
+  async destroy(): Promise<void> {
+    await this.mutex.runExclusive(() => this.sqlDriver.close());
+  }
+
+  private async reopenConnection(): Promise<void> {
+    await this.sqlDriver.close();
+    await this.sqlDriver.open();
+    await this.sqlDriver.execute('PRAGMA foreign_keys = ON', []);
+    this.isOpen = true;
+  }
+}
+
+/** The connection opens with the first query. Call `migrateDatabase` before reading any table. */
+export function createDatabase(sqlDriver: SqlDriver): Database {
+  return new Kysely<DatabaseSchema>({
+    dialect: {
+      createDriver: () => new SingleConnectionDriver(sqlDriver),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: database => new SqliteIntrospector(database),
+    },
+  });
+}

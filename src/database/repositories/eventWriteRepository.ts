@@ -1,0 +1,167 @@
+import type { Insertable } from 'kysely';
+
+import type { EventList, EventRecord } from '../../domain/events';
+import { buildEventSearchText, normalizeSearchText } from '../../domain/search';
+import { insertRows, splitIntoBatches, toValueList } from '../batching';
+import type { Database, EventTable } from '../schema';
+import { ensureTags } from './tagRepository';
+
+const CHILD_TABLES = ['eventTag', 'budgetItem', 'destination', 'photo'] as const;
+
+/** Everything but `id`, `createdAt` and `parentEventId`, which an update keeps. */
+const UPDATED_COLUMNS = [
+  'title',
+  'list',
+  'date',
+  'startTime',
+  'endDate',
+  'notes',
+  'genreId',
+  'sortOrder',
+  'mapDisplay',
+  'recurrenceId',
+  'occurrenceDate',
+  'isModified',
+  'importKey',
+  'updatedAt',
+  'searchText',
+] as const;
+
+/**
+ * Inserts or updates whole events, and creates their missing tags. An event that is new, or that
+ * changes list, gets the next `sortOrder` of its list. Must run in a transaction.
+ */
+export async function writeEvents(
+  transaction: Database,
+  events: readonly EventRecord[],
+  currentTime: Date,
+): Promise<void> {
+  for (const batch of splitIntoBatches(events)) {
+    const savedRows = await transaction
+      .selectFrom('event')
+      .select(['id', 'list', 'sortOrder'])
+      .where('id', 'in', toValueList(batch.map(event => event.id)))
+      .execute();
+    await upsertEventRows(transaction, batch, savedRows, currentTime.toISOString());
+    await deleteChildRows(
+      transaction,
+      savedRows.map(row => row.id),
+    );
+    await insertChildRows(transaction, batch);
+  }
+}
+
+/** Child rows are deleted by their foreign keys. Photo files are the caller's responsibility. */
+export async function deleteEvents(database: Database, eventIds: readonly string[]): Promise<void> {
+  await database.deleteFrom('event').where('id', 'in', toValueList(eventIds)).execute();
+}
+
+async function getMaxSortOrder(database: Database, list: EventList): Promise<number> {
+  const { maxSortOrder } = await database
+    .selectFrom('event')
+    .select(({ fn }) => fn.max<number | null>('sortOrder').as('maxSortOrder'))
+    .where('list', '=', list)
+    .executeTakeFirstOrThrow();
+  return maxSortOrder ?? 0;
+}
+
+async function upsertEventRows(
+  transaction: Database,
+  events: readonly EventRecord[],
+  savedRows: readonly Pick<EventTable, 'id' | 'list' | 'sortOrder'>[],
+  timestamp: string,
+): Promise<void> {
+  const savedRowsById = new Map(savedRows.map(row => [row.id, row]));
+  const maxSortOrders = {
+    went: await getMaxSortOrder(transaction, 'went'),
+    want: await getMaxSortOrder(transaction, 'want'),
+  };
+  const rows = events.map(event => {
+    const savedRow = savedRowsById.get(event.id);
+    if (savedRow?.list === event.list) {
+      return toEventRow(event, savedRow.sortOrder, timestamp);
+    }
+    maxSortOrders[event.list] += 1;
+    return toEventRow(event, maxSortOrders[event.list], timestamp);
+  });
+
+  await transaction
+    .insertInto('event')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict
+        .column('id')
+        .doUpdateSet(builder =>
+          Object.fromEntries(
+            UPDATED_COLUMNS.map(column => [column, builder.ref(`excluded.${column}`)]),
+          ),
+        ),
+    )
+    .execute();
+}
+
+function toEventRow(
+  event: EventRecord,
+  sortOrder: number,
+  timestamp: string,
+): Insertable<EventTable> {
+  const destinationNames = event.destinations.map(destination => destination.name);
+  return {
+    id: event.id,
+    title: event.title,
+    list: event.list,
+    date: event.date,
+    startTime: event.startTime,
+    endDate: event.endDate,
+    notes: event.notes,
+    genreId: event.genreId,
+    sortOrder,
+    mapDisplay: Number(event.mapDisplay),
+    recurrenceId: event.recurrenceId,
+    occurrenceDate: event.occurrenceDate,
+    isModified: Number(event.isModified),
+    importKey: event.importKey,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    searchText: buildEventSearchText(event.title, event.notes, destinationNames),
+  };
+}
+
+async function deleteChildRows(transaction: Database, eventIds: readonly string[]): Promise<void> {
+  if (eventIds.length === 0) {
+    return;
+  }
+  for (const table of CHILD_TABLES) {
+    await transaction.deleteFrom(table).where('eventId', 'in', toValueList(eventIds)).execute();
+  }
+}
+
+async function insertChildRows(
+  transaction: Database,
+  events: readonly EventRecord[],
+): Promise<void> {
+  function toChildRows<Child>(getChildren: (event: EventRecord) => readonly Child[]) {
+    return events.flatMap(event =>
+      getChildren(event).map((child, order) => ({ ...child, eventId: event.id, order })),
+    );
+  }
+
+  const getTagId = await ensureTags(
+    transaction,
+    events.flatMap(event => event.tagNames),
+  );
+  const tagRows = toChildRows(event => event.tagNames.map(name => ({ tagId: getTagId(name) })));
+  const budgetItemRows = toChildRows(event => event.budgetItems);
+  const photoRows = toChildRows(event => event.photos);
+  const destinationRows = toChildRows(event =>
+    event.destinations.map(destination => ({
+      ...destination,
+      searchText: normalizeSearchText(destination.name),
+    })),
+  );
+
+  await insertRows(transaction, 'eventTag', tagRows);
+  await insertRows(transaction, 'budgetItem', budgetItemRows);
+  await insertRows(transaction, 'photo', photoRows);
+  await insertRows(transaction, 'destination', destinationRows);
+}

@@ -1,0 +1,11 @@
+import type { Genre } from '../../domain/genres';
+import type { Database } from '../schema';
+
+export async function findGenre(database: Database, genreId: string): Promise<Genre | null> {
+  const row = await database
+    .selectFrom('genre')
+    .selectAll()
+    .where('id', '=', genreId)
+    .executeTakeFirst();
+  return row ? { ...row, builtIn: Boolean(row.builtIn) } : null;
+}

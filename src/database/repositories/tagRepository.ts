@@ -1,0 +1,48 @@
+import { createId } from '../../domain/ids';
+import { normalizeSearchText } from '../../domain/search';
+import { deduplicateTagNames, getTagKey, type Tag, type TagUsage } from '../../domain/tags';
+import { insertRows, toValueList } from '../batching';
+import type { Database, TagTable } from '../schema';
+
+export function toTagRow({ id, name }: Tag): TagTable {
+  return { id, name, nameKey: getTagKey(name), searchText: normalizeSearchText(name) };
+}
+
+/** Creates the missing tags, and returns a function from each of `names` to its tag's id. */
+export async function ensureTags(
+  database: Database,
+  names: readonly string[],
+): Promise<(name: string) => string> {
+  const uniqueNames = deduplicateTagNames(names);
+  const existingRows = await database
+    .selectFrom('tag')
+    .select(['id', 'nameKey'])
+    .where('nameKey', 'in', toValueList(uniqueNames.map(getTagKey)))
+    .execute();
+  const existingKeys = new Set(existingRows.map(row => row.nameKey));
+  const newRows = uniqueNames
+    .filter(name => !existingKeys.has(getTagKey(name)))
+    .map(name => toTagRow({ id: createId(), name }));
+  await insertRows(database, 'tag', newRows);
+
+  const idsByKey = new Map([...existingRows, ...newRows].map(row => [row.nameKey, row.id]));
+  return name => {
+    const tagId = idsByKey.get(getTagKey(name));
+    if (tagId === undefined) {
+      throw new RangeError(`tag name "${name}" was not passed to ensureTags`);
+    }
+    return tagId;
+  };
+}
+
+/** Lists every tag, the most used first. */
+export function listTags(database: Database): Promise<TagUsage[]> {
+  return database
+    .selectFrom('tag')
+    .leftJoin('eventTag', 'eventTag.tagId', 'tag.id')
+    .select(({ fn }) => ['tag.id', 'tag.name', fn.count<number>('eventTag.tagId').as('eventCount')])
+    .groupBy('tag.id')
+    .orderBy('eventCount', 'desc')
+    .orderBy('tag.nameKey')
+    .execute();
+}

@@ -1,0 +1,135 @@
+import type { BudgetItem } from '../budgetItems';
+import { hasActual } from '../costs';
+import type { DestinationFields } from '../destinations';
+import { calculateEndDate } from '../eventDates';
+import type { EventContent } from '../events';
+import { createId } from '../ids';
+import { normalizeSearchText } from '../search';
+import { getTagKey } from '../tags';
+import { mergeLists, mergeValue, type Edit } from '../threeWayMerge';
+import {
+  createTemplate,
+  getTemplateItemId,
+  instantiateTemplateItem,
+  type EventTemplate,
+  type TemplateItem,
+} from './template';
+
+/** One occurrence's repeating fields, before and after an "All future" edit. */
+export type TemplateEdit = Edit<EventTemplate>;
+
+function selectField<Field extends keyof EventTemplate>(edit: TemplateEdit, field: Field) {
+  return { before: edit.before[field], after: edit.after[field] };
+}
+
+function getDestinationKey({ name, query, address, lat, lng }: DestinationFields): string {
+  return JSON.stringify([name, query, address, lat, lng]);
+}
+
+/** Applies only what `edit` changed, so that the target's own differences remain. */
+export function applyEditToTemplate(target: EventTemplate, edit: TemplateEdit): EventTemplate {
+  function mergeField<Field extends keyof EventTemplate>(field: Field) {
+    return mergeValue(target[field], selectField(edit, field));
+  }
+
+  const itemsEdit = selectField(edit, 'budgetItems');
+  const destinationsEdit = selectField(edit, 'destinations');
+  return {
+    title: mergeField('title'),
+    startTime: mergeField('startTime'),
+    endOffsetDays: mergeField('endOffsetDays'),
+    notes: mergeField('notes'),
+    genreId: mergeField('genreId'),
+    mapDisplay: mergeField('mapDisplay'),
+    tagNames: mergeLists(target.tagNames, selectField(edit, 'tagNames'), getTagKey),
+    destinations: mergeLists(target.destinations, destinationsEdit, getDestinationKey),
+    budgetItems: mergeLists(target.budgetItems, itemsEdit, item => item.id).map(item =>
+      mergeItemFields(item, itemsEdit),
+    ),
+  };
+}
+
+function mergeItemFields(target: TemplateItem, itemsEdit: Edit<TemplateItem[]>): TemplateItem {
+  const before = itemsEdit.before.find(item => item.id === target.id);
+  const after = itemsEdit.after.find(item => item.id === target.id);
+  if (!before || !after) {
+    return after ?? target;
+  }
+  // An amount means nothing without its currency, so the two change together.
+  const isAmountChanged =
+    before.budgetMinor !== after.budgetMinor || before.currency !== after.currency;
+  const { budgetMinor, currency } = isAmountChanged ? after : target;
+  return {
+    id: target.id,
+    category: mergeValue(target.category, { before: before.category, after: after.category }),
+    label: mergeValue(target.label, { before: before.label, after: after.label }),
+    budgetMinor,
+    currency,
+  };
+}
+
+/** Applies `edit` to a later occurrence. Its date, list, photos and actuals stay as they are. */
+export function applyEditToEvent<Event extends EventContent>(
+  event: Event,
+  edit: TemplateEdit,
+): Event {
+  const savedItems = linkMatchingItems(event.budgetItems, edit);
+  const { endOffsetDays, budgetItems, destinations, ...fields } = applyEditToTemplate(
+    createTemplate({ ...event, budgetItems: savedItems }),
+    edit,
+  );
+  return {
+    ...event,
+    ...fields,
+    endDate: calculateEndDate(event.date, endOffsetDays),
+    budgetItems: restoreActuals(budgetItems, savedItems),
+    destinations: destinations.map((destination, index) => ({
+      ...destination,
+      id: event.destinations[index]?.id ?? createId(),
+    })),
+  };
+}
+
+/**
+ * Where the edit adds an item that the occurrence already has, by category and label, links the
+ * existing item to the added one instead of duplicating it.
+ */
+function linkMatchingItems(items: readonly BudgetItem[], edit: TemplateEdit): BudgetItem[] {
+  const beforeIds = new Set(edit.before.budgetItems.map(item => item.id));
+  const afterIds = new Set(edit.after.budgetItems.map(item => item.id));
+  const unlinkedItems = new Set(edit.after.budgetItems.filter(item => !beforeIds.has(item.id)));
+
+  return items.map(item => {
+    const match = [...unlinkedItems].find(addedItem => isSameExpense(addedItem, item));
+    if (!match || afterIds.has(getTemplateItemId(item))) {
+      return item;
+    }
+    unlinkedItems.delete(match);
+    return { ...item, templateItemId: match.id };
+  });
+}
+
+function isSameExpense(first: TemplateItem, second: TemplateItem): boolean {
+  return (
+    first.category === second.category &&
+    normalizeSearchText(first.label) === normalizeSearchText(second.label)
+  );
+}
+
+/** Converts merged items back to rows. An item with an actual stays, and keeps its currency. */
+function restoreActuals(
+  mergedItems: readonly TemplateItem[],
+  savedItems: readonly BudgetItem[],
+): BudgetItem[] {
+  const items = mergedItems.map(mergedItem => {
+    const savedItem = savedItems.find(item => getTemplateItemId(item) === mergedItem.id);
+    if (!savedItem) {
+      return instantiateTemplateItem(mergedItem);
+    }
+    const isAmountLocked = hasActual(savedItem) && savedItem.currency !== mergedItem.currency;
+    const { budgetMinor, currency } = isAmountLocked ? savedItem : mergedItem;
+    return { ...savedItem, ...mergedItem, id: savedItem.id, budgetMinor, currency };
+  });
+  const keptIds = new Set(items.map(item => item.id));
+  return [...items, ...savedItems.filter(item => hasActual(item) && !keptIds.has(item.id))];
+}

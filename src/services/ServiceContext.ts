@@ -1,0 +1,42 @@
+import { Mutex } from 'async-mutex';
+
+import { createDatabase } from '../database/createDatabase';
+import { getSettings } from '../database/repositories/settingsRepository';
+import type { Database } from '../database/schema';
+import { DEFAULT_ADDRESS_SERVER_URL, DEFAULT_ROUTE_SERVER_URL } from '../domain/settings';
+import type { AddressSearch } from '../interfaces/AddressSearch';
+import type { AppDependencies } from '../interfaces/AppDependencies';
+import type { RoutePlanner } from '../interfaces/RoutePlanner';
+
+/** The injected dependencies, and the objects that the app builds from them once. */
+export interface ServiceContext extends AppDependencies {
+  database: Database;
+  /**
+   * Held by each operation that needs rows and photo files to agree: save, delete, backup, restore
+   * and the removal of unreferenced files. It is not reentrant.
+   */
+  storageMutex: Mutex;
+  addressSearch: AddressSearch;
+  routePlanner: RoutePlanner;
+}
+
+/** The part of the context that an operation on rows and photo files needs. */
+export type StorageContext = Pick<
+  ServiceContext,
+  'database' | 'fileStorage' | 'storageMutex' | 'clock'
+>;
+
+export function createServiceContext(dependencies: AppDependencies): ServiceContext {
+  const database = createDatabase(dependencies.sqlDriver);
+  return {
+    ...dependencies,
+    database,
+    storageMutex: new Mutex(),
+    addressSearch: dependencies.createAddressSearch(
+      async () => (await getSettings(database)).addressServerUrl ?? DEFAULT_ADDRESS_SERVER_URL,
+    ),
+    routePlanner: dependencies.createRoutePlanner(
+      async () => (await getSettings(database)).routeServerUrl ?? DEFAULT_ROUTE_SERVER_URL,
+    ),
+  };
+}

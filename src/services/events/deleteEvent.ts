@@ -1,0 +1,50 @@
+import { applyChangeSet } from '../../database/repositories/changeSetRepository';
+import { findSavedEvent } from '../../database/repositories/eventReadRepository';
+import type { Database } from '../../database/schema';
+import {
+  createChangeSet,
+  summarizeChangeSet,
+  type ChangeSummary,
+  type EventChangeSet,
+} from '../../domain/eventChangeSet';
+import { planEventDeletion } from '../../domain/planEventDeletion';
+import type { SeriesScope } from '../../domain/recurrence/series';
+import { deleteUnreferencedPhotos } from '../photos/photoFiles';
+import type { StorageContext } from '../ServiceContext';
+
+export interface EventDeletionRequest {
+  eventId: string;
+  /** Applies only to an occurrence of a series. The default is `thisOne`. */
+  scope?: SeriesScope;
+}
+
+async function loadDeletionPlan(
+  database: Database,
+  { eventId, scope = 'thisOne' }: EventDeletionRequest,
+): Promise<EventChangeSet> {
+  const saved = await findSavedEvent(database, eventId);
+  return saved ? planEventDeletion(saved, scope) : createChangeSet({});
+}
+
+/** Deletes the rows in one transaction, and then the photo files. */
+export async function deleteEvent(
+  context: StorageContext,
+  request: EventDeletionRequest,
+): Promise<void> {
+  await context.storageMutex.runExclusive(async () => {
+    const deletedPhotos = await context.database.transaction().execute(async transaction => {
+      const changeSet = await loadDeletionPlan(transaction, request);
+      await applyChangeSet(transaction, changeSet, context.clock.getCurrentTime());
+      return changeSet.deletedEvents.flatMap(event => event.photos);
+    });
+    await deleteUnreferencedPhotos(context, deletedPhotos);
+  });
+}
+
+/** Counts what `deleteEvent` would delete, without changing anything. */
+export async function previewEventDeletion(
+  { database }: Pick<StorageContext, 'database'>,
+  request: EventDeletionRequest,
+): Promise<ChangeSummary> {
+  return summarizeChangeSet(await loadDeletionPlan(database, request));
+}

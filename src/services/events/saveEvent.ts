@@ -1,0 +1,53 @@
+import { differenceBy } from 'es-toolkit';
+
+import { applyChangeSet } from '../../database/repositories/changeSetRepository';
+import { findSavedEvent } from '../../database/repositories/eventReadRepository';
+import { toLocalDate } from '../../domain/dates';
+import { summarizeChangeSet, type ChangeSummary } from '../../domain/eventChangeSet';
+import { eventDraftSchema } from '../../domain/eventDraft';
+import type { Photo } from '../../domain/photos';
+import { planEventSave, type EventSaveRequest } from '../../domain/planEventSave';
+import {
+  copyStagedPhotos,
+  deleteUnreferencedPhotos,
+  discardStagedPhotos,
+} from '../photos/photoFiles';
+import type { StorageContext } from '../ServiceContext';
+
+/**
+ * Creates or updates an event, with its series, in one transaction. A photo's files are written
+ * before its row commits, and deleted after its row's deletion commits.
+ */
+export async function saveEvent(context: StorageContext, request: EventSaveRequest): Promise<void> {
+  const { database, fileStorage, storageMutex, clock } = context;
+  const draft = eventDraftSchema.parse(request.draft);
+
+  await storageMutex.runExclusive(async () => {
+    const affectedPhotos: Photo[] = [...draft.photos];
+    try {
+      await database.transaction().execute(async transaction => {
+        const currentTime = clock.getCurrentTime();
+        const saved = await findSavedEvent(transaction, request.eventId);
+        const savedPhotos = saved?.event.photos ?? [];
+        affectedPhotos.push(...savedPhotos);
+
+        const changeSet = planEventSave(saved, { ...request, draft }, toLocalDate(currentTime));
+        const addedPhotos = differenceBy(draft.photos, savedPhotos, photo => photo.id);
+        await copyStagedPhotos(fileStorage, addedPhotos);
+        await applyChangeSet(transaction, changeSet, currentTime);
+      });
+    } finally {
+      await deleteUnreferencedPhotos(context, affectedPhotos);
+    }
+    await discardStagedPhotos(fileStorage, draft.photos);
+  });
+}
+
+/** Counts what `saveEvent` would change, without changing anything. */
+export async function previewEventSave(
+  { database, clock }: Pick<StorageContext, 'database' | 'clock'>,
+  request: EventSaveRequest,
+): Promise<ChangeSummary> {
+  const saved = await findSavedEvent(database, request.eventId);
+  return summarizeChangeSet(planEventSave(saved, request, toLocalDate(clock.getCurrentTime())));
+}
