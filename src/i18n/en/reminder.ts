@@ -1,1 +1,5 @@
-export const reminder = {} as const;
+export const reminder = {
+  notificationTitle: 'Today’s schedule',
+  notificationBody: 'You have {{eventCount}} event(s) today',
+  channelName: 'Daily reminder',
+} as const;
