@@ -1,0 +1,38 @@
+import { isEqual } from 'es-toolkit';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+
+import type { Settings } from '../domain/settings';
+import { createFormatter, FormatterProvider, i18n, type Language } from '../i18n';
+import { useDependencies } from './ServiceProvider';
+import { useForegroundEffect } from './useForegroundEffect';
+
+export interface LocalizationProviderProps {
+  languageSetting: Settings['language'];
+  children: ReactNode;
+}
+
+function getDeviceLanguage(languageTag: string): Language {
+  return languageTag.split('-')[0] === 'ja' ? 'ja' : 'en';
+}
+
+/** Applies the language setting and the device's locale, which can change in the background. */
+export function LocalizationProvider({ languageSetting, children }: LocalizationProviderProps) {
+  const { getDeviceLocale } = useDependencies();
+  const [deviceLocale, setDeviceLocale] = useState(getDeviceLocale);
+  const language =
+    languageSetting === 'system' ? getDeviceLanguage(deviceLocale.languageTag) : languageSetting;
+  const formatter = useMemo(() => createFormatter(language, deviceLocale), [language, deviceLocale]);
+
+  useForegroundEffect(() => {
+    const currentLocale = getDeviceLocale();
+    if (!isEqual(currentLocale, deviceLocale)) {
+      setDeviceLocale(currentLocale);
+    }
+  });
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  return <FormatterProvider formatter={formatter}>{children}</FormatterProvider>;
+}

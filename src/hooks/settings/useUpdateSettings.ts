@@ -1,0 +1,9 @@
+import { updateSettings } from '../../database/repositories/settingsRepository';
+import type { Settings } from '../../domain/settings';
+import { useDatabaseMutation } from '../useDatabaseMutation';
+
+export function useUpdateSettings() {
+  return useDatabaseMutation(({ database }, changes: Partial<Settings>) =>
+    updateSettings(database, changes),
+  );
+}

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServiceContext } from '../context/ServiceProvider';
+import { useToday } from '../context/TodayProvider';
+import { useForegroundEffect } from '../context/useForegroundEffect';
+import { extendOpenEndedSeries } from '../services/events/extendOpenEndedSeries';
+import { cleanPhotoDirectories } from '../services/photos/photoFiles';
+import { usePublishDataChange } from './usePublishDataChange';
+
+/**
+ * Runs the upkeep that no screen waits for. A failure is not shown, because each step is repeated
+ * at the next launch or foreground.
+ */
+export function useMaintenance(): void {
+  const context = useServiceContext();
+  const today = useToday();
+  const publishDataChange = usePublishDataChange();
+
+  const { mutate: cleanPhotos } = useMutation({ mutationFn: () => cleanPhotoDirectories(context) });
+  const { mutate: extendSeries } = useMutation({
+    mutationFn: () => extendOpenEndedSeries(context),
+    onSuccess: createdCount => {
+      if (createdCount > 0) {
+        publishDataChange();
+      }
+    },
+  });
+
+  useEffect(() => cleanPhotos(), [cleanPhotos]);
+  useEffect(() => extendSeries(), [extendSeries, today]);
+  useForegroundEffect(extendSeries);
+}

@@ -1,0 +1,12 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { createDatabaseQueryKey } from './useDatabaseQuery';
+
+/** Returns the one function that updates everything that is derived from stored data. */
+export function usePublishDataChange(): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(() => {
+    void queryClient.invalidateQueries({ queryKey: createDatabaseQueryKey() });
+  }, [queryClient]);
+}

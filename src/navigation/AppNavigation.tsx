@@ -1,0 +1,27 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useMaintenance } from '../hooks/useMaintenance';
+import { useTheme } from '../theme';
+import { RootNavigator } from './RootNavigator';
+
+/** The navigation container, and the background work that lasts as long as it does. */
+export function AppNavigation() {
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+
+  useMaintenance();
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { CopyScheduleScreen } from '../screens/copy/CopyScheduleScreen';
+import { EventDetailScreen } from '../screens/detail/EventDetailScreen';
+import { EventEditorScreen } from '../screens/editor/EventEditorScreen';
+import { CalendarImportScreen } from '../screens/exchange/CalendarImportScreen';
+import { ManageGenresScreen } from '../screens/genres/ManageGenresScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
+import { RouteMapScreen } from '../screens/route/RouteMapScreen';
+import { DayScheduleScreen } from '../screens/schedule/DayScheduleScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ManageTagsScreen } from '../screens/tags/ManageTagsScreen';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// No screen is presented as a native modal, because sheets and snackbars would open behind it.
+const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'fade_from_bottom' };
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+<Stack.Screen name="Home" component={HomeScreen} />
+<Stack.Screen name="EventDetail" component={EventDetailScreen} />
+<Stack.Screen name="EventEditor" component={EventEditorScreen} options={FORM_OPTIONS} />
+<Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
+<Stack.Screen name="RouteMap" component={RouteMapScreen} />
+<Stack.Screen name="DaySchedule" component={DayScheduleScreen} />
+<Stack.Screen name="CopySchedule" component={CopyScheduleScreen} options={FORM_OPTIONS} />
+<Stack.Screen name="Insights" component={InsightsScreen} />
+<Stack.Screen name="Settings" component={SettingsScreen} />
+<Stack.Screen name="ManageGenres" component={ManageGenresScreen} />
+<Stack.Screen name="ManageTags" component={ManageTagsScreen} />
+<Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
+<Stack.Screen name="About" component={AboutScreen} />
+</Stack.Navigator>
+  );
+}

@@ -1,0 +1,47 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { LocalDate } from '../domain/dates';
+import type { EventList } from '../domain/events';
+import type { PickedFile } from '../interfaces/FileExchange';
+
+/** What Home shows when another screen returns to it. */
+export type HomeRequest =
+  | { kind: 'showEvent'; eventId: string; list: EventList }
+  | { kind: 'filterByGenre'; genreId: string }
+  | { kind: 'filterByTag'; tagId: string };
+
+export type RootStackParamList = {
+  Home: { request?: HomeRequest } | undefined;
+  EventDetail: { eventId: string };
+  /** Edits the event with `eventId`, or creates one in `list` on `date`. */
+  EventEditor: { eventId: string } | { list: EventList; date: LocalDate };
+  PhotoViewer: { eventId: string; photoIndex: number };
+  RouteMap: { eventId: string };
+  DaySchedule: { date: LocalDate };
+  CopySchedule: { eventId: string } | { date: LocalDate };
+  Insights: undefined;
+  Settings: undefined;
+  ManageGenres: undefined;
+  ManageTags: undefined;
+  CalendarImport: { file: PickedFile };
+  About: undefined;
+};
+
+/** The screens inside `EventEditor`. They share its form through `useFormContext<EventDraft>`. */
+export type EditorStackParamList = {
+  EventForm: undefined;
+  GenrePicker: undefined;
+  /** A null `destinationId` adds a destination. */
+  DestinationEditor: { destinationId: string | null };
+  Camera: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type EditorScreenProps<Name extends keyof EditorStackParamList> = NativeStackScreenProps<
+  EditorStackParamList,
+  Name
+>;

@@ -1,0 +1,3 @@
+export function CopyScheduleScreen() {
+  return null;
+}

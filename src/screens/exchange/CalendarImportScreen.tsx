@@ -1,0 +1,3 @@
+export function CalendarImportScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ManageGenresScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DayScheduleScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ManageTagsScreen() {
+  return null;
+}

@@ -1,0 +1,33 @@
+import type { SqlDriver } from '../src/interfaces/SqlDriver';
+
+/** Runs `runOperation`, and resolves with each statement that it executed. */
+export async function recordStatements(sqlDriver: SqlDriver, runOperation: () => Promise<unknown>) {
+  const executeSpy = jest.spyOn(sqlDriver, 'execute');
+  try {
+    await runOperation();
+    return executeSpy.mock.calls.map(([sql, parameters]) => ({ sql, parameters }));
+  } finally {
+    executeSpy.mockRestore();
+  }
+}
+
+export async function countTransactions(
+  sqlDriver: SqlDriver,
+  runOperation: () => Promise<unknown>,
+): Promise<number> {
+  const statements = await recordStatements(sqlDriver, runOperation);
+  return statements.filter(({ sql }) => sql === 'COMMIT').length;
+}
+
+/** Resolves with the steps of the operation's query plans, such as `SCAN event`. */
+export async function explainQueries(
+  sqlDriver: SqlDriver,
+  runOperation: () => Promise<unknown>,
+): Promise<string[]> {
+  const steps: string[] = [];
+  for (const { sql, parameters } of await recordStatements(sqlDriver, runOperation)) {
+    const rows = await sqlDriver.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+    steps.push(...rows.map(row => String(row.detail)));
+  }
+  return steps;
+}
