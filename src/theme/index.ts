@@ -1,4 +1,5 @@
 export type { ColorName, Colors, ColorScheme, Tone } from './colors';
 export { motion, opacity, radius, shadows, sizes, spacing } from './metrics';
 export { ThemeProvider, useTheme, type Theme, type ThemeProviderProps } from './ThemeProvider';
-export { fonts, typography, type TextVariant } from './typography';
+export { fonts, MAX_FONT_SCALE, typography, type TextVariant } from './typography';
+export { useTransitionStyle } from './useTransitionStyle';

@@ -43,6 +43,6 @@ export const motion = {
 } as const;
 
 export const opacity = {
-  pressed: 0.72,
+  pressed: 0.85,
   disabled: 0.4,
 } as const;

@@ -42,3 +42,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text follows the system font size up to this factor. */
+export const MAX_FONT_SCALE = 2;

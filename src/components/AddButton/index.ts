@@ -1,0 +1,1 @@
+export { AddButton, useAddButtonClearance, type AddButtonProps } from './AddButton';

@@ -1,0 +1,1 @@
+export { AddRow, type AddRowProps } from './AddRow';

@@ -1,0 +1,2 @@
+export { AppTextInput, type AppTextInputProps } from './AppTextInput';
+export { useInputFocus } from './useInputFocus';

@@ -1,0 +1,5 @@
+export {
+  BUDGET_CATEGORY_APPEARANCES,
+  BudgetCategoryIcon,
+  type BudgetCategoryIconProps,
+} from './BudgetCategoryIcon';

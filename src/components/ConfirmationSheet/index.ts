@@ -1,0 +1,1 @@
+export { ConfirmationSheet, type ConfirmationSheetProps } from './ConfirmationSheet';

@@ -1,0 +1,105 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { union } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+
+import { CURRENCY_CODES, getCurrencyName } from '../../domain/currencies';
+import { normalizeSearchText } from '../../domain/search';
+import { useFormatter } from '../../i18n';
+import { spacing, useTheme } from '../../theme';
+import { Divider } from '../Divider';
+import { EmptyState } from '../EmptyState';
+import { useBottomInset } from '../Screen';
+import { SearchField } from '../SearchField';
+import { SelectionRow } from '../SelectionRow';
+import { Sheet, type SheetProps } from '../Sheet';
+
+interface CurrencyListProps {
+  value: string;
+  /** Listed after `value` and before the widely used currencies. */
+  suggestedCurrencies?: readonly string[];
+  /** Called after `onClose`. */
+  onSelect: (currency: string) => void;
+}
+
+export type CurrencySheetProps = CurrencyListProps & Pick<SheetProps, 'isOpen' | 'onClose'>;
+
+function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { getCurrencySymbol } = useFormatter();
+  const paddingBottom = useBottomInset();
+  const [query, setQuery] = useState('');
+  // Only widely used currencies are translated, because Hermes has no Intl.DisplayNames.
+  const translatedNames: Record<string, string> = t('currency.names', { returnObjects: true });
+
+  const normalizedQuery = normalizeSearchText(query.trim());
+  const currencies = union(
+    [value, ...suggestedCurrencies, ...Object.keys(translatedNames)],
+    CURRENCY_CODES,
+  ).filter(code => {
+    const terms = [code, getCurrencySymbol(code), getCurrencyName(code), translatedNames[code]];
+    return normalizeSearchText(terms.join(' ')).includes(normalizedQuery);
+  });
+
+  function renderCurrency({ item: code }: ListRenderItemInfo<string>) {
+    const symbol = getCurrencySymbol(code);
+    return (
+      <SelectionRow
+        title={code}
+        subtitle={translatedNames[code] ?? getCurrencyName(code)}
+        value={symbol === code ? undefined : symbol}
+        isSelected={code === value}
+        onPress={() => onSelect(code)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('currency.search')}
+        value={query}
+        onChangeText={setQuery}
+        style={[styles.search, { backgroundColor: colors.background }]}
+      />
+      <BottomSheetFlatList
+        data={currencies}
+        keyExtractor={(code: string) => code}
+        renderItem={renderCurrency}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t('currency.noMatch')}
+            message={t('currency.noMatchHint')}
+          />
+        }
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+    </>
+  );
+}
+
+export function CurrencySheet({ isOpen, onClose, onSelect, ...listProps }: CurrencySheetProps) {
+  const { t } = useTranslation();
+
+  function handleSelect(currency: string) {
+    onClose();
+    onSelect(currency);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('currency.title')} hasList>
+      <CurrencyList {...listProps} onSelect={handleSelect} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.sm, boxShadow: 'none' },
+  list: { paddingHorizontal: spacing.xs },
+});

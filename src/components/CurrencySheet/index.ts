@@ -1,0 +1,1 @@
+export { CurrencySheet, type CurrencySheetProps } from './CurrencySheet';

@@ -1,0 +1,1 @@
+export { DatePickerSheet, type DatePickerSheetProps } from './DatePickerSheet';

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+export interface FieldErrorProps {
+  /** Nothing is rendered without a message. */
+  message?: string;
+}
+
+export function FieldError({ message }: FieldErrorProps) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <Icon name="alert-circle-outline" size={16} color="error" />
+      <AppText role="alert" aria-live="polite" variant="caption" color="error" style={styles.text}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  text: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { FigureRow, type Figure, type FigureRowProps } from './FigureRow';

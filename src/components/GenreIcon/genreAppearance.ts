@@ -1,0 +1,24 @@
+import type { GenreGroup } from '../../domain/builtInGenres';
+import { getGenreGroup, isGenreIconKey } from '../../domain/genres';
+import type { Tone } from '../../theme';
+import type { IconName } from '../Icon';
+
+const GROUP_TONES: Record<GenreGroup, Tone> = {
+  music: 'violet',
+  stage: 'rose',
+  food: 'amber',
+  travel: 'blue',
+  outdoors: 'green',
+  sports: 'blue',
+  culture: 'teal',
+  social: 'rose',
+};
+
+/** Returns a green calendar icon when `iconKey` is null or is not a genre icon. */
+export function getGenreAppearance(iconKey: string | null): { icon: IconName; tone: Tone } {
+  const group = iconKey === null ? undefined : getGenreGroup(iconKey);
+  return {
+    icon: iconKey !== null && isGenreIconKey(iconKey) ? iconKey : 'calendar-star-outline',
+    tone: group ? GROUP_TONES[group] : 'green',
+  };
+}

@@ -1,0 +1,2 @@
+export { GenreIcon, type GenreIconProps } from './GenreIcon';
+export { getGenreAppearance } from './genreAppearance';

@@ -1,0 +1,1 @@
+export { IconButton, type IconButtonVariant, type IconButtonProps } from './IconButton';

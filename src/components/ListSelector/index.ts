@@ -1,0 +1,1 @@
+export { ListSelector, type ListSelectorProps } from './ListSelector';

@@ -1,0 +1,1 @@
+export { MenuSheet, type MenuAction, type MenuSheetProps } from './MenuSheet';

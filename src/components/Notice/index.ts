@@ -1,0 +1,1 @@
+export { Notice, type NoticeVariant, type NoticeProps } from './Notice';

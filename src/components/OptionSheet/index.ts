@@ -1,0 +1,1 @@
+export { OptionSheet, type SheetOption, type OptionSheetProps } from './OptionSheet';

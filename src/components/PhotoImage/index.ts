@@ -1,0 +1,1 @@
+export { PhotoImage, type PhotoImageProps } from './PhotoImage';

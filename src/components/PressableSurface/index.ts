@@ -1,0 +1,1 @@
+export { PressableSurface, type PressableSurfaceProps } from './PressableSurface';

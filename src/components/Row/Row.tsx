@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { opacity, sizes, spacing, useTheme, type ColorName, type Tone } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+
+export interface RowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  /** The current value of a setting, at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  /** Puts `icon` on a tile of this tone. */
+  tone?: Tone;
+  /** The color of the title and of a plain `icon`. */
+  color?: ColorName;
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the pressable area. */
+  trailing?: ReactNode;
+  /** Buttons after the pressable area, so that screen readers reach them separately. */
+  actions?: ReactNode;
+  /** Defaults to true for a pressable row without `trailing` or `actions`. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+/** The default accessible label of a pressable row is "title, subtitle, value". */
+export function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  color,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing && !actions,
+  isDisabled = false,
+  ...accessibilityProps
+}: RowProps) {
+  const { colors } = useTheme();
+  const bodyStyle = [
+    styles.body,
+    Boolean(actions) && styles.bodyBeforeActions,
+    isDisabled && styles.disabled,
+  ];
+
+  const content = (
+    <>
+      {icon && !tone && <Icon name={icon} color={color ?? 'textSecondary'} />}
+      {icon && tone && (
+        <View style={styles.leading}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong" color={color}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textTertiary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText variant="value" color="textTertiary" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+          {...accessibilityProps}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={({ pressed }) => [
+            bodyStyle,
+            pressed && { backgroundColor: colors.surfaceVariant },
+          ]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View {...accessibilityProps} style={bodyStyle}>
+          {content}
+        </View>
+      )}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.cardPadding,
+    paddingVertical: 9,
+  },
+  bodyBeforeActions: { paddingRight: 0 },
+  leading: { paddingVertical: 1 },
+  // The value moves below the title when both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  titles: { flexShrink: 1 },
+  value: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xxs },
+  disabled: { opacity: opacity.disabled },
+});

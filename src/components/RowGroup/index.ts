@@ -1,0 +1,1 @@
+export { RowGroup, type RowGroupProps } from './RowGroup';

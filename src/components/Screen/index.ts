@@ -1,0 +1,3 @@
+export { Screen, type ScreenProps } from './Screen';
+export { useBottomInset } from './useBottomInset';
+export { useKeyboardHeight } from './useKeyboardHeight';

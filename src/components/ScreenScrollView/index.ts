@@ -1,0 +1,1 @@
+export { ScreenScrollView, type ScreenScrollViewProps } from './ScreenScrollView';

@@ -1,0 +1,23 @@
+import { AppText } from '../AppText';
+
+export interface ScreenTitleProps {
+  title: string;
+  variant?: 'title' | 'display';
+  numberOfLines?: number;
+}
+
+const ENDS_WITH_PUNCTUATION = /[.!?…。！？]$/;
+
+/** A heading followed by the accent full stop, which screen readers skip. */
+export function ScreenTitle({ title, variant = 'title', numberOfLines }: ScreenTitleProps) {
+  return (
+    <AppText role="heading" aria-label={title} variant={variant} numberOfLines={numberOfLines}>
+      {title}
+      {!ENDS_WITH_PUNCTUATION.test(title) && (
+        <AppText variant={variant} color="accent">
+          .
+        </AppText>
+      )}
+    </AppText>
+  );
+}

@@ -1,0 +1,1 @@
+export { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';

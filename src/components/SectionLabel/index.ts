@@ -1,0 +1,1 @@
+export { SectionLabel, type SectionLabelProps } from './SectionLabel';

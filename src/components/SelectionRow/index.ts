@@ -1,0 +1,1 @@
+export { SelectionRow, type SelectionRowProps } from './SelectionRow';

@@ -1,0 +1,2 @@
+export type { SnackbarContent } from './Snackbar';
+export { SnackbarProvider, useSnackbar, type SnackbarController } from './SnackbarProvider';

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { sizes, spacing, typography } from '../../theme';
+import { AppText } from '../AppText';
+import { AppTextInput, useInputFocus, type AppTextInputProps } from '../AppTextInput';
+import { Field } from '../Field';
+
+export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
+  label: string;
+  error?: string;
+  /** Fixed text before the input, such as a currency symbol. */
+  prefix?: string;
+  trailing?: ReactNode;
+  /** Applies to the whole field, as does `onLayout`. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  error,
+  prefix,
+  trailing,
+  style,
+  onLayout,
+  ...inputProps
+}: TextFieldProps) {
+  const { isFocused, focusHandlers } = useInputFocus(inputProps);
+
+  return (
+    <Field label={label} error={error} isFocused={isFocused} style={style} onLayout={onLayout}>
+      {prefix ? (
+        <AppText variant="bodyMedium" color="textTertiary">
+          {prefix}
+        </AppText>
+      ) : null}
+      <AppTextInput
+        aria-label={label}
+        {...inputProps}
+        {...focusHandlers}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+      />
+      {trailing}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minHeight: sizes.touchTarget },
+  multiline: {
+    minHeight: 112,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+});

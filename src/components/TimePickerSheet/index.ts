@@ -1,0 +1,1 @@
+export { TimePickerSheet, type TimePickerSheetProps } from './TimePickerSheet';
