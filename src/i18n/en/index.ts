@@ -16,7 +16,9 @@ import { reminder } from './reminder';
 import { route } from './route';
 import { schedule } from './schedule';
 import { settings } from './settings';
+import { startup } from './startup';
 import { tags } from './tags';
+import { validation } from './validation';
 
 export const en = {
   about,
@@ -37,5 +39,7 @@ export const en = {
   route,
   schedule,
   settings,
+  startup,
   tags,
+  validation,
 };
