@@ -12,7 +12,9 @@ export async function renderApp(dependencies: AppDependencies): Promise<void> {
 
 /** Notifies the app's listeners that it has returned from the background. */
 export async function enterForeground(): Promise<void> {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener);
   await act(async () => listeners.forEach(listener => listener('active')));
 }
 

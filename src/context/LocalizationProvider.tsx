@@ -21,7 +21,10 @@ export function LocalizationProvider({ languageSetting, children }: Localization
   const [deviceLocale, setDeviceLocale] = useState(getDeviceLocale);
   const language =
     languageSetting === 'system' ? getDeviceLanguage(deviceLocale.languageTag) : languageSetting;
-  const formatter = useMemo(() => createFormatter(language, deviceLocale), [language, deviceLocale]);
+  const formatter = useMemo(
+    () => createFormatter(language, deviceLocale),
+    [language, deviceLocale],
+  );
 
   useForegroundEffect(() => {
     const currentLocale = getDeviceLocale();

@@ -1,4 +1,7 @@
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { CopyScheduleScreen } from '../screens/copy/CopyScheduleScreen';
@@ -23,19 +26,23 @@ const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'fade_from_botto
 export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-<Stack.Screen name="Home" component={HomeScreen} />
-<Stack.Screen name="EventDetail" component={EventDetailScreen} />
-<Stack.Screen name="EventEditor" component={EventEditorScreen} options={FORM_OPTIONS} />
-<Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
-<Stack.Screen name="RouteMap" component={RouteMapScreen} />
-<Stack.Screen name="DaySchedule" component={DayScheduleScreen} />
-<Stack.Screen name="CopySchedule" component={CopyScheduleScreen} options={FORM_OPTIONS} />
-<Stack.Screen name="Insights" component={InsightsScreen} />
-<Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="ManageGenres" component={ManageGenresScreen} />
-<Stack.Screen name="ManageTags" component={ManageTagsScreen} />
-<Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-</Stack.Navigator>
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="EventEditor" component={EventEditorScreen} options={FORM_OPTIONS} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ animation: 'fade' }}
+      />
+      <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+      <Stack.Screen name="DaySchedule" component={DayScheduleScreen} />
+      <Stack.Screen name="CopySchedule" component={CopyScheduleScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="Insights" component={InsightsScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="ManageGenres" component={ManageGenresScreen} />
+      <Stack.Screen name="ManageTags" component={ManageTagsScreen} />
+      <Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
   );
 }

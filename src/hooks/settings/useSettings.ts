@@ -10,5 +10,6 @@ export const SETTINGS_QUERY_KEY = createDatabaseQueryKey(['settings']);
 /** Never suspends, because `useStorageStartup` has cached the settings before any screen mounts. */
 export function useSettings(): Settings {
   const { database } = useServiceContext();
-  return useSuspenseQuery({ queryKey: SETTINGS_QUERY_KEY, queryFn: () => getSettings(database) }).data;
+  return useSuspenseQuery({ queryKey: SETTINGS_QUERY_KEY, queryFn: () => getSettings(database) })
+    .data;
 }

@@ -1,1 +1,20 @@
-export const validation = {} as const;
+import type { ValidationCode } from '../../domain/validation';
+
+export const validation = {
+  invalid: 'This value cannot be saved.',
+  titleRequired: 'Enter a title.',
+  titleTooLong: 'A title can have up to 100 characters.',
+  notesTooLong: 'Notes can have up to 5,000 characters.',
+  dateOutOfRange: 'Choose a date from 1900 to 2199.',
+  endDateBeforeDate: 'The end date cannot be before the date.',
+  untilBeforeDate: 'The repeat cannot end before the event’s date.',
+  tooManyOccurrences:
+    'This would create over 1,000 events. Choose a longer interval or a shorter period.',
+  nameRequired: 'Enter a name.',
+  tagNameTooLong: 'A tag can have up to 30 characters.',
+  genreNameTooLong: 'A genre name can have up to 30 characters.',
+  labelTooLong: 'A label can have up to 100 characters.',
+  destinationNameTooLong: 'A name can have up to 200 characters.',
+  queryTooShort: 'Enter at least 2 characters.',
+  queryTooLong: 'A search can have up to 200 characters.',
+} as const satisfies Record<ValidationCode | 'invalid', string>;

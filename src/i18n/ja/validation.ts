@@ -1,3 +1,19 @@
 import type { Translation } from '../translation';
 
-export const validation: Translation<'validation'> = {};
+export const validation: Translation<'validation'> = {
+  invalid: 'この値は保存できません。',
+  titleRequired: 'タイトルを入力してください。',
+  titleTooLong: 'タイトルは100文字までです。',
+  notesTooLong: 'メモは5,000文字までです。',
+  dateOutOfRange: '1900年から2199年までの日付を選んでください。',
+  endDateBeforeDate: '終了日は開始日以降にしてください。',
+  untilBeforeDate: '繰り返しの終了日はイベントの日付以降にしてください。',
+  tooManyOccurrences: 'イベントが1,000件を超えます。間隔を長くするか、期間を短くしてください。',
+  nameRequired: '名前を入力してください。',
+  tagNameTooLong: 'タグは30文字までです。',
+  genreNameTooLong: 'ジャンル名は30文字までです。',
+  labelTooLong: '項目名は100文字までです。',
+  destinationNameTooLong: '名前は200文字までです。',
+  queryTooShort: '2文字以上入力してください。',
+  queryTooLong: '検索語は200文字までです。',
+};
