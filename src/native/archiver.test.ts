@@ -1,0 +1,66 @@
+import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+
+import { createArchiver } from './archiver';
+
+jest.mock('react-native-zip-archive');
+
+const deletePath = jest.fn();
+const removeSubscription = jest.fn();
+const archiver = createArchiver({ deletePath });
+
+function mockContents(paths) {
+  listContents.mockResolvedValue(paths.map(path => ({ path, isDirectory: path.endsWith('/') })));
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  subscribe.mockReturnValue({ remove: removeSubscription });
+});
+
+it('deletes an existing archive before writing', async () => {
+  const operations = [];
+  deletePath.mockImplementation(path => operations.push(`delete ${path}`));
+  zip.mockImplementation((source, target) => operations.push(`zip ${source} ${target}`));
+
+  await archiver.createArchive('/staging', '/backup.zip', jest.fn());
+
+  expect(operations).toEqual(['delete /backup.zip', 'zip /staging /backup.zip']);
+});
+
+it('forwards progress as a fraction', async () => {
+  const onProgress = jest.fn();
+  zip.mockImplementation(() => subscribe.mock.lastCall[0]({ progress: 0.25, filePath: '' }));
+
+  await archiver.createArchive('/staging', '/backup.zip', onProgress);
+
+  expect(onProgress.mock.calls).toEqual([[0.25]]);
+});
+
+it('removes the progress subscription after a failure', async () => {
+  zip.mockRejectedValue(new Error('ERR_ZIP'));
+
+  await expect(archiver.createArchive('/staging', '/backup.zip', jest.fn())).rejects.toThrow(
+    'ERR_ZIP',
+  );
+
+  expect(removeSubscription).toHaveBeenCalledTimes(1);
+});
+
+it('selects a directory in place of all of its files', async () => {
+  const entryPaths = ['data.json', 'photos/a.jpg', 'photos/b.jpg'];
+  mockContents([...entryPaths, 'photos/', '__MACOSX/._data.json']);
+
+  await archiver.extractEntries('/backup.zip', entryPaths, '/staging', jest.fn());
+
+  expect(unzip).toHaveBeenCalledWith('/backup.zip', '/staging', {
+    entries: ['data.json', 'photos/'],
+  });
+});
+
+it('selects single files in a directory that has an excluded file', async () => {
+  mockContents(['photos/a.jpg', 'photos/other/video.mov']);
+
+  await archiver.extractEntries('/backup.zip', ['photos/a.jpg'], '/staging', jest.fn());
+
+  expect(unzip).toHaveBeenCalledWith('/backup.zip', '/staging', { entries: ['photos/a.jpg'] });
+});

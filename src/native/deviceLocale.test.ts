@@ -1,0 +1,42 @@
+import { getCountry, getCurrencies } from 'react-native-localize';
+
+import { getDeviceLocale } from './deviceLocale';
+
+jest.mock('react-native-localize', () => ({
+  getCountry: jest.fn(() => 'DE'),
+  getCurrencies: jest.fn(() => ['EUR', 'JPY']),
+  getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'ja-JP' }],
+  getNumberFormatSettings: () => ({ decimalSeparator: ',', groupingSeparator: '.' }),
+  getTimeZone: () => 'Europe/Berlin',
+  uses24HourClock: () => true,
+  usesMetricSystem: () => true,
+}));
+
+it('reads the preferred language and the regional settings', () => {
+  expect(getDeviceLocale()).toEqual({
+    languageTag: 'de-DE',
+    currency: 'EUR',
+    timeZone: 'Europe/Berlin',
+    decimalSeparator: ',',
+    groupingSeparator: '.',
+    usesMetricSystem: true,
+    uses24HourClock: true,
+    firstWeekday: 'monday',
+  });
+});
+
+it.each([
+  ['US', 'sunday'],
+  ['JP', 'sunday'],
+  ['GB', 'monday'],
+])('starts the week in region %s on %s', (regionCode, expectedWeekday) => {
+  getCountry.mockReturnValueOnce(regionCode);
+
+  expect(getDeviceLocale().firstWeekday).toBe(expectedWeekday);
+});
+
+it('defaults to USD in a region without a currency', () => {
+  getCurrencies.mockReturnValueOnce([]);
+
+  expect(getDeviceLocale().currency).toBe('USD');
+});

@@ -1,0 +1,98 @@
+import { copyFile, exists, getFSInfo, moveFile, stat, unlink } from 'react-native-fs';
+
+import { fileStorage } from './fileStorage';
+
+jest.mock('react-native-fs', () => ({
+  copyFile: jest.fn(),
+  exists: jest.fn(),
+  getFSInfo: jest.fn(),
+  moveFile: jest.fn(),
+  stat: jest.fn(),
+  unlink: jest.fn(),
+}));
+
+/** Backs the mock with `files`, a map of path to content, and rejects what iOS rejects. */
+function mockFiles(files) {
+  exists.mockImplementation(async path => path in files);
+  unlink.mockImplementation(async path => {
+    if (!(path in files)) {
+      throw new Error(`path ${path} does not exist`);
+    }
+    Reflect.deleteProperty(files, path);
+  });
+  copyFile.mockImplementation(async (sourcePath, targetPath) => {
+    if (targetPath in files) {
+      throw new Error(`targetPath ${targetPath} exists`);
+    }
+    files[targetPath] = files[sourcePath];
+  });
+  moveFile.mockImplementation(async (sourcePath, targetPath) => {
+    await copyFile(sourcePath, targetPath);
+    await unlink(sourcePath);
+  });
+  return files;
+}
+
+it('replaces an existing target when copying', async () => {
+  const files = mockFiles({ '/source': 'new', '/target': 'old' });
+
+  await fileStorage.copyFile('/source', '/target');
+
+  expect(files).toEqual({ '/source': 'new', '/target': 'new' });
+});
+
+it('replaces an existing target when moving', async () => {
+  const files = mockFiles({ '/source': 'new', '/target': 'old' });
+
+  await fileStorage.movePath('/source', '/target');
+
+  expect(files).toEqual({ '/target': 'new' });
+});
+
+it.each(['copyFile', 'movePath'])(
+  '%s keeps the target when the source is missing',
+  async method => {
+    const files = mockFiles({ '/target': 'old' });
+
+    await expect(fileStorage[method]('/source', '/target')).rejects.toThrow(
+      '/source does not exist',
+    );
+
+    expect(files).toEqual({ '/target': 'old' });
+  },
+);
+
+it('deletes an existing path', async () => {
+  const files = mockFiles({ '/photo.jpg': 'bytes' });
+
+  await fileStorage.deletePath('/photo.jpg');
+
+  expect(files).toEqual({});
+});
+
+it('ignores the deletion of a missing path', async () => {
+  mockFiles({});
+
+  await expect(fileStorage.deletePath('/missing')).resolves.toBeUndefined();
+});
+
+it('reads text through a file URI', async () => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('夏 🎆'));
+
+  const text = await fileStorage.readText('/cache/my backup/data.json');
+
+  expect(fetch).toHaveBeenCalledWith('file:///cache/my%20backup/data.json');
+  expect(text).toBe('夏 🎆');
+});
+
+it('reports a file size in bytes', async () => {
+  stat.mockResolvedValue({ size: 2048 });
+
+  await expect(fileStorage.getFileSize('/photo.jpg')).resolves.toBe(2048);
+});
+
+it('reports the free space of internal storage', async () => {
+  getFSInfo.mockResolvedValue({ totalSpace: 9000, freeSpace: 500, freeSpaceEx: 7000 });
+
+  await expect(fileStorage.getFreeSpace()).resolves.toBe(500);
+});

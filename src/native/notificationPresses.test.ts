@@ -1,0 +1,89 @@
+import notifee, { EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import { createPressSubscriber } from './notificationPresses';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+const notification = { data: { date: '2027-03-28' } };
+const listener = jest.fn();
+
+async function emitEvent(registrationName, type = EventType.PRESS) {
+  const [handleEvent] = notifee[registrationName].mock.lastCall;
+  await handleEvent({ type, detail: { notification } });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  notifee.getInitialNotification.mockResolvedValue(null);
+});
+
+it.each(['onForegroundEvent', 'onBackgroundEvent'])(
+  'delivers a press from %s',
+  async registrationName => {
+    const subscribeToPress = createPressSubscriber();
+    subscribeToPress(listener);
+
+    await emitEvent(registrationName);
+
+    expect(listener.mock.calls).toEqual([['2027-03-28']]);
+  },
+);
+
+it('ignores an event that is not a press', async () => {
+  const subscribeToPress = createPressSubscriber();
+  subscribeToPress(listener);
+
+  await emitEvent('onForegroundEvent', EventType.DELIVERED);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('delivers an earlier press to the first subscription only', async () => {
+  const subscribeToPress = createPressSubscriber();
+  await emitEvent('onBackgroundEvent');
+
+  const unsubscribe = subscribeToPress(listener);
+  unsubscribe();
+  subscribeToPress(listener);
+
+  expect(listener.mock.calls).toEqual([['2027-03-28']]);
+});
+
+it('delivers the press that launched the app on Android', async () => {
+  notifee.getInitialNotification.mockResolvedValue({ notification });
+  const subscribeToPress = createPressSubscriber();
+
+  const date = await new Promise(resolve => subscribeToPress(resolve));
+
+  expect(date).toBe('2027-03-28');
+});
+
+it('queries the initial notification only once', () => {
+  const subscribeToPress = createPressSubscriber();
+
+  subscribeToPress(listener);
+  subscribeToPress(jest.fn());
+
+  expect(notifee.getInitialNotification).toHaveBeenCalledTimes(1);
+});
+
+it('does not query the initial notification on iOS', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const subscribeToPress = createPressSubscriber();
+
+  subscribeToPress(listener);
+
+  expect(notifee.getInitialNotification).not.toHaveBeenCalled();
+});
+
+it('stops delivering after unsubscribing', async () => {
+  const subscribeToPress = createPressSubscriber();
+  const unsubscribe = subscribeToPress(listener);
+
+  unsubscribe();
+  await emitEvent('onForegroundEvent');
+
+  expect(listener).not.toHaveBeenCalled();
+});

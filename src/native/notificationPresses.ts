@@ -1,0 +1,59 @@
+import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { LocalDate } from '../domain/dates';
+import type { Notifier } from '../interfaces/Notifier';
+
+/**
+ * Registers Notifee's event handlers, so it must run while the entry file is evaluated. A press
+ * that arrives before the app has subscribed is kept for the next subscriber.
+ */
+export function createPressSubscriber(): Notifier['subscribeToPress'] {
+  const listeners = new Set<(date: LocalDate) => void>();
+  let pendingDate: LocalDate | null = null;
+  let isFirstSubscription = true;
+
+  function dispatchPress(notification: Notification | undefined): void {
+    const date = notification?.data?.date;
+    if (typeof date !== 'string') {
+      return;
+    }
+    if (listeners.size === 0) {
+      pendingDate = date;
+    }
+    for (const listener of listeners) {
+      listener(date);
+    }
+  }
+
+  function handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS) {
+      dispatchPress(detail.notification);
+    }
+  }
+
+  async function dispatchInitialPress(): Promise<void> {
+    const initialNotification = await notifee.getInitialNotification();
+    dispatchPress(initialNotification?.notification);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(async event => {
+    handleEvent(event);
+  });
+
+  return function subscribeToPress(listener) {
+    listeners.add(listener);
+    if (pendingDate !== null) {
+      listener(pendingDate);
+      pendingDate = null;
+    } else if (isFirstSubscription && Platform.OS === 'android') {
+      // iOS reports the press that launched the app as an event, so only Android needs the query.
+      dispatchInitialPress().catch(console.error);
+    }
+    isFirstSubscription = false;
+    return () => {
+      listeners.delete(listener);
+    };
+  };
+}

@@ -1,0 +1,149 @@
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  TriggerType,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+
+import { setTimeZone } from '../../test/timeZones';
+import { i18n } from '../i18n';
+import { createNotifier } from './notifier';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+const REMINDER_TIME = { date: '2027-03-28', time: '08:00' };
+const notifier = createNotifier({ getCurrentTime: () => new Date('2027-03-01T08:00') });
+
+function mockSettings({
+  authorizationStatus = AuthorizationStatus.AUTHORIZED,
+  alarm = AndroidNotificationSetting.ENABLED,
+} = {}) {
+  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } });
+}
+
+async function scheduleReminder() {
+  await notifier.schedule(REMINDER_TIME, 2);
+  const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
+  return { notification, trigger };
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  mockSettings();
+  await i18n.changeLanguage('en');
+});
+
+describe('schedule', () => {
+  it.each([
+    ['en', 'You have 2 event(s) today'],
+    ['ja', '今日は2件のイベントがあります'],
+  ])('reports the event count in language %s', async (language, expectedBody) => {
+    await i18n.changeLanguage(language);
+
+    const { notification } = await scheduleReminder();
+
+    expect(notification.body).toBe(expectedBody);
+  });
+
+  it('identifies the notification by its date', async () => {
+    const { notification } = await scheduleReminder();
+
+    expect(notification).toMatchObject({ id: 'reminder-2027-03-28', data: { date: '2027-03-28' } });
+  });
+
+  it('creates the channel that the notification uses', async () => {
+    const { notification } = await scheduleReminder();
+
+    expect(notifee.createChannel.mock.lastCall).toMatchObject([
+      { id: 'daily-reminder', name: 'Daily reminder' },
+    ]);
+    expect(notification.android.channelId).toBe('daily-reminder');
+  });
+
+  it('opens the app when pressed on Android', async () => {
+    const { notification } = await scheduleReminder();
+
+    expect(notification.android.pressAction).toEqual({ id: 'default' });
+  });
+
+  it('sets one exact trigger at the local time on a daylight-saving day', async () => {
+    setTimeZone('Europe/Berlin');
+
+    const { trigger } = await scheduleReminder();
+
+    expect(trigger).toEqual({
+      type: TriggerType.TIMESTAMP,
+      timestamp: Date.parse('2027-03-28T06:00:00Z'),
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    });
+  });
+
+  it('falls back to an inexact alarm without the exact-alarm permission', async () => {
+    mockSettings({ alarm: AndroidNotificationSetting.DISABLED });
+
+    const { trigger } = await scheduleReminder();
+
+    expect(trigger.alarmManager).toEqual({ type: AlarmType.SET_AND_ALLOW_WHILE_IDLE });
+  });
+
+  it('skips a time that is not in the future', async () => {
+    await notifier.schedule({ date: '2027-03-01', time: '08:00' }, 2);
+
+    expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+  });
+});
+
+it('cancels pending notifications but not delivered ones', async () => {
+  await notifier.cancelAll();
+
+  expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith();
+  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+});
+
+describe('permission', () => {
+  it.each([
+    ['AUTHORIZED', true],
+    ['PROVISIONAL', true],
+    ['DENIED', false],
+    ['NOT_DETERMINED', false],
+  ])('maps status %s to isGranted %s', async (status, isGranted) => {
+    mockSettings({ authorizationStatus: AuthorizationStatus[status] });
+
+    await expect(notifier.getPermissionStatus()).resolves.toMatchObject({ isGranted });
+  });
+
+  it('is not granted while the channel is blocked', async () => {
+    notifee.isChannelBlocked.mockResolvedValueOnce(true);
+
+    await expect(notifier.getPermissionStatus()).resolves.toMatchObject({ isGranted: false });
+  });
+
+  it('reports a missing exact-alarm permission', async () => {
+    mockSettings({ alarm: AndroidNotificationSetting.DISABLED });
+
+    await expect(notifier.getPermissionStatus()).resolves.toMatchObject({
+      canScheduleExactly: false,
+    });
+  });
+
+  it('reports the status that follows the prompt', async () => {
+    mockSettings({ authorizationStatus: AuthorizationStatus.DENIED });
+    notifee.requestPermission.mockImplementationOnce(() => {
+      mockSettings({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
+    });
+
+    await expect(notifier.requestPermission()).resolves.toMatchObject({ isGranted: true });
+  });
+
+  it.each([
+    ['ios', Linking.openSettings],
+    ['android', notifee.openNotificationSettings],
+  ])('opens the system settings on %s', async (platform, expectedFunction) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await notifier.openNotificationSettings();
+
+    expect(expectedFunction).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,65 @@
+import { TimeoutError } from 'es-toolkit';
+import { generatePDF } from 'react-native-html-to-pdf';
+
+import { createPdfRenderer } from './pdfRenderer';
+
+jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
+jest.useFakeTimers();
+
+const movePath = jest.fn();
+
+function stallNextConversion() {
+  generatePDF.mockReturnValueOnce(new Promise(jest.fn()));
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.clearAllTimers();
+  generatePDF.mockResolvedValue({ filePath: '/cache/PDF_8271.pdf' });
+});
+
+it('prints white A4 pages to the default directory', async () => {
+  await createPdfRenderer({ movePath }).renderPdf('<p>Day</p>', '/cache/day.pdf');
+
+  expect(generatePDF).toHaveBeenCalledWith({
+    html: '<p>Day</p>',
+    width: 595,
+    height: 842,
+    padding: 40,
+    bgColor: '#FFFFFF',
+    shouldPrintBackgrounds: true,
+  });
+});
+
+it('moves the randomly named file to outputPath', async () => {
+  await createPdfRenderer({ movePath }).renderPdf('<p>Day</p>', '/cache/day.pdf');
+
+  expect(movePath).toHaveBeenCalledWith('/cache/PDF_8271.pdf', '/cache/day.pdf');
+});
+
+it('does not start a conversion while another is pending', async () => {
+  const renderer = createPdfRenderer({ movePath });
+  stallNextConversion();
+
+  void renderer.renderPdf('<p>First</p>', '/cache/first.pdf');
+  void renderer.renderPdf('<p>Second</p>', '/cache/second.pdf');
+  await jest.advanceTimersByTimeAsync(29_999);
+
+  expect(generatePDF).toHaveBeenCalledTimes(1);
+});
+
+it('times out a stalled conversion after 30 s, which unblocks the next', async () => {
+  const renderer = createPdfRenderer({ movePath });
+  stallNextConversion();
+
+  const results = Promise.allSettled([
+    renderer.renderPdf('<p>First</p>', '/cache/first.pdf'),
+    renderer.renderPdf('<p>Second</p>', '/cache/second.pdf'),
+  ]);
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  await expect(results).resolves.toEqual([
+    { status: 'rejected', reason: expect.any(TimeoutError) },
+    { status: 'fulfilled' },
+  ]);
+});
