@@ -1,0 +1,2 @@
+export { FakeAdGate } from './FakeAdGate';
+export { FakeAdOverlay, type FakeAdOverlayProps } from './FakeAdOverlay';

@@ -1,0 +1,45 @@
+import type { Candidate } from '../../src/interfaces/AddressSearch';
+
+const PLACE_ROWS: [address: string, lat: number, lng: number][] = [
+  ['Yoyogi Park, Shibuya, Tokyo, Japan', 35.6715, 139.6949],
+  ['Yoyogi Park Athletic Field, Jinnan 2, Shibuya, Tokyo, Japan', 35.6672, 139.6933],
+  ['Yoyogi Park Outdoor Stage, Jinnan 2, Shibuya, Tokyo, Japan', 35.6679, 139.6958],
+  ['Yoyogi National Gymnasium, Jinnan 2, Shibuya, Tokyo, Japan', 35.6676, 139.7001],
+  ['Harajuku Station, Jingumae 1, Shibuya, Tokyo, Japan', 35.6702, 139.7027],
+  ['Meiji Jingu, Yoyogi Kamizonocho, Shibuya, Tokyo, Japan', 35.6764, 139.6993],
+  ['Tokyo Station, Marunouchi 1, Chiyoda, Tokyo, Japan', 35.6812, 139.7671],
+  ['Shibuya Station, Shibuya 2, Shibuya, Tokyo, Japan', 35.658, 139.7016],
+  ['Shinjuku Station, Shinjuku 3, Shinjuku, Tokyo, Japan', 35.6896, 139.7006],
+  ['Tokyo Dome, Koraku 1, Bunkyo, Tokyo, Japan', 35.7056, 139.7519],
+  ['Tokyo Tower, Shibakoen 4, Minato, Tokyo, Japan', 35.6586, 139.7454],
+  ['Tokyo Skytree, Oshiage 1, Sumida, Tokyo, Japan', 35.7101, 139.8107],
+  ['Nippon Budokan, Kitanomaru Koen, Chiyoda, Tokyo, Japan', 35.6933, 139.7499],
+  ['Ueno Park, Taito, Tokyo, Japan', 35.7148, 139.7734],
+  ['Senso-ji, Asakusa 2, Taito, Tokyo, Japan', 35.7148, 139.7967],
+  ['Haneda Airport, Ota, Tokyo, Japan', 35.5494, 139.7798],
+  ['Yokohama Arena, Kohoku, Yokohama, Japan', 35.5124, 139.6201],
+  ['Kyoto Station, Shimogyo, Kyoto, Japan', 34.9858, 135.7588],
+  ['Fushimi Inari Taisha, Fushimi, Kyoto, Japan', 34.9671, 135.7727],
+  ['Kiyomizu-dera, Higashiyama, Kyoto, Japan', 34.9949, 135.785],
+  ['Osaka Castle, Chuo, Osaka, Japan', 34.6873, 135.5262],
+  ['代々木公園, 渋谷区, 東京都, 日本', 35.6715, 139.6949],
+  ['東京駅, 丸の内一丁目, 千代田区, 東京都, 日本', 35.6812, 139.7671],
+  ['東京ドーム, 後楽一丁目, 文京区, 東京都, 日本', 35.7056, 139.7519],
+  ['Gyeongbokgung, Jongno-gu, Seoul, South Korea', 37.5796, 126.977],
+  ['Seoul Station, Yongsan-gu, Seoul, South Korea', 37.5547, 126.9707],
+  ['Eiffel Tower, Avenue Gustave Eiffel, Paris, France', 48.8584, 2.2945],
+  ['Louvre Museum, Rue de Rivoli, Paris, France', 48.8606, 2.3376],
+  ['Royal Albert Hall, Kensington Gore, London, United Kingdom', 51.501, -0.1774],
+  ['Hyde Park, Westminster, London, United Kingdom', 51.5073, -0.1657],
+  ['Brandenburg Gate, Pariser Platz, Berlin, Germany', 52.5163, 13.3777],
+  ['Central Park, Manhattan, New York, United States', 40.7826, -73.9656],
+  ['Madison Square Garden, Manhattan, New York, United States', 40.7505, -73.9934],
+  ['Sydney Opera House, Bennelong Point, Sydney, Australia', -33.8568, 151.2153],
+];
+
+/** Coordinates are approximate. */
+export const KNOWN_PLACES: Candidate[] = PLACE_ROWS.map(([address, lat, lng]) => ({
+  address,
+  lat,
+  lng,
+}));
