@@ -1,0 +1,92 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { renderComponent } from '../../../test/renderComponent';
+import { Button } from '../Button';
+import { TextField } from '../TextField';
+import { Sheet } from './Sheet';
+
+function SheetOpener({ title, children = null }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label={`Open ${title}`} onPress={() => setIsOpen(true)} />
+      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {children}
+      </Sheet>
+    </>
+  );
+}
+
+function LabelField() {
+  const [text, setText] = useState('');
+  return <TextField label="Label" value={text} onChangeText={setText} />;
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function openItemSheet() {
+  renderComponent(
+    <SheetOpener title="Item">
+      <LabelField />
+      <SheetOpener title="Currency" />
+    </SheetOpener>,
+  );
+  pressButton('Open Item');
+}
+
+test('hides the screen behind it from screen readers', () => {
+  openItemSheet();
+
+  expect(screen.queryByRole('button', { name: 'Open Item' })).toBeNull();
+});
+
+test('unmounts its content when closed', () => {
+  openItemSheet();
+
+  pressButton('Close');
+
+  expect(screen.queryByLabelText('Label', { includeHiddenElements: true })).toBeNull();
+});
+
+test('resets the state of its content when reopened', () => {
+  openItemSheet();
+  fireEvent.changeText(screen.getByLabelText('Label'), 'Train');
+  pressButton('Close');
+
+  pressButton('Open Item');
+
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('');
+});
+
+test('keeps typed text while another sheet covers it', () => {
+  openItemSheet();
+  fireEvent.changeText(screen.getByLabelText('Label'), 'Train');
+
+  pressButton('Open Currency');
+  pressButton('Close');
+
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Train');
+});
+
+test('closes only the top sheet on Android back', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  openItemSheet();
+  pressButton('Open Currency');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  act(() => void handleBackPress());
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Item');
+});
+
+test('closes when its owner unmounts', () => {
+  openItemSheet();
+
+  screen.rerender(<></>);
+
+  expect(screen.queryByRole('heading')).toBeNull();
+});

@@ -1,0 +1,25 @@
+import { render } from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { SheetProvider } from '../src/components/Sheet';
+import { SnackbarProvider } from '../src/components/Snackbar';
+import { createFormatter, FormatterProvider } from '../src/i18n';
+import type { DeviceLocale } from '../src/interfaces/DeviceLocale';
+import { buildDeviceLocale } from './createTestDependencies';
+
+/** Renders a component that takes its data through props: no navigator and no database. */
+export function renderComponent(element: ReactElement, localeOverrides?: Partial<DeviceLocale>) {
+  const formatter = createFormatter('en', buildDeviceLocale(localeOverrides));
+
+  function Providers({ children }: { children: ReactNode }) {
+    return (
+      <FormatterProvider formatter={formatter}>
+        <SnackbarProvider>
+          <SheetProvider>{children}</SheetProvider>
+        </SnackbarProvider>
+      </FormatterProvider>
+    );
+  }
+
+  return render(element, { wrapper: Providers });
+}
