@@ -53,7 +53,8 @@ const PATTERNS = {
   longWeekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
-  twelveHourTime: { hour: 'numeric', minute: '2-digit', hour12: true },
+  // `hour12: true` would format noon as "0:00 pm" in regions that default to a 24-hour clock.
+  twelveHourTime: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type Pattern = keyof typeof PATTERNS;

@@ -1,4 +1,4 @@
-import { flattenObject } from 'es-toolkit';
+import { flattenObject, isString, pickBy } from 'es-toolkit';
 
 import { i18n } from './instance';
 import { resources } from './resources';
@@ -24,8 +24,9 @@ test.each(['<VIP> & "more"', '$t(save)', '{{total}}', '$& $1 $$'])(
 
 test('Japanese messages use no placeholder that the English message lacks', () => {
   const englishMessages = flattenObject(resources.en);
+  const japaneseMessages = pickBy(flattenObject(resources.ja), isString);
 
-  const invalidMessages = Object.entries(flattenObject(resources.ja)).filter(([key, message]) => {
+  const invalidMessages = Object.entries(japaneseMessages).filter(([key, message]) => {
     const availableNames = ['count', ...listPlaceholders(englishMessages[key])];
     return listPlaceholders(message).some(name => !availableNames.includes(name));
   });
