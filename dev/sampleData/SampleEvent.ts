@@ -1,0 +1,38 @@
+import type { BudgetCategory } from '../../src/domain/budgetItems';
+import type { BuiltInGenre } from '../../src/domain/builtInGenres';
+import type { LocalTime } from '../../src/domain/dates';
+import type { Frequency } from '../../src/domain/recurrence/rule';
+import type { DestinationKey } from './sampleDestinations';
+import type { SamplePhotoName } from './samplePhotos';
+
+export const USER_GENRE = {
+  id: '7b1f6c52-3d0e-4a8b-9c47-5e2d8f10a6b3',
+  name: 'Pottery',
+  iconKey: 'palette-outline',
+} as const;
+
+/** The default `currency` is JPY. */
+export type SampleCost = [
+  category: BudgetCategory,
+  label: string,
+  budgetMinor: number,
+  actualMinor: number | null,
+  currency?: string,
+];
+
+/** An event whose date is `yearOffset` years and `dayOffset` days from today. */
+export interface SampleEvent {
+  title: string;
+  dayOffset: number;
+  yearOffset?: number;
+  /** Set for a multi-day event. */
+  dayCount?: number;
+  startTime?: LocalTime;
+  frequency?: Frequency;
+  genre: BuiltInGenre['name'] | typeof USER_GENRE.name;
+  tagNames: string[];
+  notes?: string;
+  costs?: SampleCost[];
+  destinations?: DestinationKey[];
+  photos?: SamplePhotoName[];
+}

@@ -1,0 +1,66 @@
+import { insertRows } from '../../src/database/batching';
+import type { BudgetItem } from '../../src/domain/budgetItems';
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  toLocalDate,
+  type LocalDate,
+} from '../../src/domain/dates';
+import type { EventDraft } from '../../src/domain/eventDraft';
+import { EVENT_LISTS } from '../../src/domain/events';
+import { createId } from '../../src/domain/ids';
+import { saveEvent } from '../../src/services/events/saveEvent';
+import { getStagedPhotoDirectory } from '../../src/services/photos/photoPaths';
+import type { ServiceContext } from '../../src/services/ServiceContext';
+import {
+  buildBudgetItem,
+  buildDestination,
+  buildRule,
+  getBuiltInGenreId,
+} from '../../test/builders/events';
+import { getSampleDestination } from './sampleDestinations';
+import { USER_GENRE, type SampleCost, type SampleEvent } from './SampleEvent';
+import { createPhotoWriter } from './samplePhotos';
+import { WANT_EVENTS } from './wantEvents';
+import { WENT_EVENTS } from './wentEvents';
+
+const EVENTS_BY_LIST = { went: WENT_EVENTS, want: WANT_EVENTS };
+
+function toBudgetItem(cost: SampleCost): BudgetItem {
+  const [category, label, budgetMinor, actualMinor, currency = 'JPY'] = cost;
+  return buildBudgetItem({ category, label, budgetMinor, actualMinor, currency });
+}
+
+function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, 'list' | 'photos'> {
+  const { genre, dayCount, frequency, yearOffset = 0, costs = [], destinations = [] } = event;
+  const date = addMonthsToDate(addDaysToDate(today, event.dayOffset), yearOffset * 12);
+  return {
+    title: event.title,
+    date,
+    startTime: event.startTime ?? null,
+    endDate: dayCount ? addDaysToDate(date, dayCount - 1) : null,
+    notes: event.notes ?? '',
+    genreId: genre === USER_GENRE.name ? USER_GENRE.id : getBuiltInGenreId(genre),
+    mapDisplay: destinations.length > 1,
+    tagNames: event.tagNames,
+    budgetItems: costs.map(toBudgetItem),
+    destinations: destinations.map(key => buildDestination(getSampleDestination(key))),
+    recurrence: frequency ? buildRule({ freq: frequency }) : null,
+  };
+}
+
+/** Saves each sample event as the Event Editor does. */
+export async function seedSampleEvents(context: ServiceContext): Promise<void> {
+  const today = toLocalDate(context.clock.getCurrentTime());
+  const writePhoto = await createPhotoWriter(context, getStagedPhotoDirectory(context.fileStorage));
+  await insertRows(context.database, 'genre', [{ ...USER_GENRE, builtIn: 0 }]);
+
+  for (const list of EVENT_LISTS) {
+    for (const event of EVENTS_BY_LIST[list]) {
+      const stagedPhotos = await Promise.all((event.photos ?? []).map(writePhoto));
+      const photos = stagedPhotos.map(photo => ({ ...photo, isStaged: true }));
+      const draft = { ...toDraftFields(event, today), list, photos };
+      await saveEvent(context, { eventId: createId(), draft });
+    }
+  }
+}

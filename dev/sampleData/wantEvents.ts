@@ -1,0 +1,65 @@
+import type { SampleEvent } from './SampleEvent';
+
+export const WANT_EVENTS: SampleEvent[] = [
+  { title: 'Woodblock print show', dayOffset: -3, genre: 'Art', tagNames: ['art'] },
+  {
+    title: 'Weekend in Yokohama',
+    dayOffset: 0,
+    dayCount: 2,
+    genre: 'Trip',
+    tagNames: ['friends'],
+    costs: [['transport', 'Day passes', 2000, null]],
+    destinations: ['yamashita', 'redBrick'],
+  },
+  {
+    title: 'Harbour brunch',
+    dayOffset: 0,
+    startTime: '11:00',
+    genre: 'Café',
+    tagNames: ['cafe'],
+    costs: [['food', 'Pancakes', 3000, null]],
+    destinations: ['redBrick'],
+  },
+  {
+    title: 'Blue Hour Trio',
+    dayOffset: 0,
+    startTime: '19:30',
+    genre: 'Jazz',
+    tagNames: ['live'],
+    notes: 'Doors open at 19:00. Collect the tickets at the box office.',
+    costs: [
+      ['ticket', '', 6500, 6500],
+      ['food', 'Drinks', 2500, null],
+    ],
+    destinations: ['kannai'],
+  },
+  {
+    title: 'Book club',
+    dayOffset: 22,
+    frequency: 'monthly',
+    genre: 'Books',
+    tagNames: ['friends'],
+    destinations: ['jimbocho'],
+  },
+  {
+    title: 'Glazing class',
+    dayOffset: 42,
+    startTime: '14:00',
+    genre: 'Pottery',
+    tagNames: ['friends'],
+    costs: [['ticket', 'Class and firing', 6000, null]],
+    destinations: ['shimokita'],
+  },
+  {
+    title: 'Aurora Lane: Tour Final',
+    dayOffset: 70,
+    startTime: '17:00',
+    genre: 'Concert',
+    tagNames: ['live', 'aurora lane'],
+    costs: [
+      ['ticket', 'Fan club seat', 12000, 12000],
+      ['goods', '', 6000, null],
+    ],
+    destinations: ['dome'],
+  },
+];
