@@ -56,7 +56,7 @@ export async function deleteEvents(database: Database, eventIds: readonly string
   await database.deleteFrom('event').where('id', 'in', toValueList(eventIds)).execute();
 }
 
-async function getMaxSortOrder(database: Database, list: EventList): Promise<number> {
+export async function getMaxSortOrder(database: Database, list: EventList): Promise<number> {
   const { maxSortOrder } = await database
     .selectFrom('event')
     .select(({ fn }) => fn.max<number | null>('sortOrder').as('maxSortOrder'))

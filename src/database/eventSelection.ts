@@ -1,0 +1,82 @@
+import { sql, type OrderByDirection, type Selectable, type SqlBool } from 'kysely';
+
+import type { EventFilter, EventOrder } from '../domain/eventListing';
+import type { SearchQuery } from '../domain/search';
+import type { Database, EventTable } from './schema';
+
+const DATE_COLUMNS = ['date', 'timeKey', 'creationIndex'] as const;
+
+export const CURSOR_COLUMNS = [...DATE_COLUMNS, 'sortOrder'] as const;
+
+/** An event's position in every `EventOrder`. */
+export type EventCursor = Pick<Selectable<EventTable>, (typeof CURSOR_COLUMNS)[number]>;
+
+export interface SortKey {
+  /** Ends with `creationIndex`, so no two events have equal keys. */
+  columns: readonly (keyof EventCursor)[];
+  direction: OrderByDirection;
+}
+
+export const SORT_KEYS: Record<EventOrder, SortKey> = {
+  dateAscending: { columns: DATE_COLUMNS, direction: 'asc' },
+  dateDescending: { columns: DATE_COLUMNS, direction: 'desc' },
+  custom: { columns: ['sortOrder', 'creationIndex'], direction: 'asc' },
+};
+
+export type EventSelection = ReturnType<typeof selectEvents>;
+
+/** `instr` has no wildcards, so `%` and `_` in `term` are literal. */
+function buildSearchCondition({ target, term }: SearchQuery) {
+  if (target === 'text') {
+    return sql<SqlBool>`instr(event.searchText, ${term}) > 0`;
+  }
+  return sql<SqlBool>`EXISTS (
+    SELECT 1 FROM eventTag JOIN tag ON tag.id = eventTag.tagId
+    WHERE eventTag.eventId = event.id AND instr(tag.searchText, ${term}) > 0
+  )`;
+}
+
+function buildTagCondition(tagId: string) {
+  return sql<SqlBool>`EXISTS (
+    SELECT 1 FROM eventTag WHERE eventTag.eventId = event.id AND eventTag.tagId = ${tagId}
+  )`;
+}
+
+/** Starts a query of the events that match `filter`. */
+export function selectEvents(database: Database, { list, search, genreId, tagIds }: EventFilter) {
+  let query = database.selectFrom('event');
+  if (list !== null) {
+    query = query.where('list', '=', list);
+  }
+  if (genreId !== null) {
+    query = query.where('genreId', '=', genreId);
+  }
+  if (search !== null) {
+    query = query.where(buildSearchCondition(search));
+  }
+  for (const tagId of tagIds) {
+    query = query.where(buildTagCondition(tagId));
+  }
+  return query;
+}
+
+export function reverseSortKey({ columns, direction }: SortKey): SortKey {
+  return { columns, direction: direction === 'asc' ? 'desc' : 'asc' };
+}
+
+/** Sorts `selection`, and keeps only the events after `cursor` unless it is null. */
+export function sortEvents(
+  selection: EventSelection,
+  { columns, direction }: SortKey,
+  cursor: EventCursor | null = null,
+): EventSelection {
+  const sorted = columns.reduce((query, column) => query.orderBy(column, direction), selection);
+  if (cursor === null) {
+    return sorted;
+  }
+  return sorted.where(
+    sql`(${sql.join(columns.map(column => sql.ref(column)))})`,
+    direction === 'asc' ? '>' : '<',
+    sql`(${sql.join(columns.map(column => cursor[column]))})`,
+  );
+}

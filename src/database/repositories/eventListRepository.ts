@@ -1,0 +1,108 @@
+import { getYearMonth } from '../../domain/dates';
+import {
+  getEventOrder,
+  type EventFilter,
+  type EventOrder,
+  type EventSummary,
+  type MonthSummary,
+} from '../../domain/eventListing';
+import type { Genre } from '../../domain/genres';
+import {
+  CURSOR_COLUMNS,
+  reverseSortKey,
+  selectEvents,
+  SORT_KEYS,
+  sortEvents,
+  type EventCursor,
+  type EventSelection,
+} from '../eventSelection';
+import type { Database } from '../schema';
+import { listEventSummaries } from './eventSummaryRepository';
+import { listMonthSummaries } from './monthSummaryRepository';
+import { getSettings } from './settingsRepository';
+
+export const PAGE_SIZE = 30;
+
+/** The index of a located event in its page, unless fewer events precede it. */
+const LOCATED_EVENT_INDEX = 20;
+
+export interface EventPage {
+  order: EventOrder;
+  events: EventSummary[];
+  /** The months of `events`, each counted whole. Empty in custom order. */
+  months: MonthSummary[];
+  /** The `precedingEventId` of the next page, or null after the last page. */
+  nextPrecedingEventId: string | null;
+}
+
+export interface EventLocation {
+  /** Selects a page that contains the event. */
+  precedingEventId: string | null;
+}
+
+async function findCursor(selection: EventSelection, eventId: string): Promise<EventCursor | null> {
+  const cursor = await selection
+    .select(CURSOR_COLUMNS)
+    .where('id', '=', eventId)
+    .executeTakeFirst();
+  return cursor ?? null;
+}
+
+/**
+ * Reads the page after `precedingEventId`, in the stored order of the filter's list. The page is
+ * the first one when `precedingEventId` is null, and empty when that event does not match `filter`.
+ */
+export async function getEventPage(
+  database: Database,
+  filter: EventFilter,
+  precedingEventId: string | null = null,
+): Promise<EventPage> {
+  const order = getEventOrder(filter.list, await getSettings(database));
+  const selection = selectEvents(database, filter);
+  const cursor = precedingEventId === null ? null : await findCursor(selection, precedingEventId);
+  if (precedingEventId !== null && cursor === null) {
+    return { order, events: [], months: [], nextPrecedingEventId: null };
+  }
+
+  const pageSelection = sortEvents(selection, SORT_KEYS[order], cursor).limit(PAGE_SIZE);
+  const events = await listEventSummaries(database, pageSelection);
+  const months = order === 'custom' ? [] : events.map(event => getYearMonth(event.date));
+  return {
+    order,
+    events,
+    months: await listMonthSummaries(database, filter, months),
+    nextPrecedingEventId: events[PAGE_SIZE - 1]?.id ?? null,
+  };
+}
+
+/** Resolves with null when the event does not match `filter`. */
+export async function findEventLocation(
+  database: Database,
+  filter: EventFilter,
+  eventId: string,
+): Promise<EventLocation | null> {
+  const selection = selectEvents(database, filter);
+  const cursor = await findCursor(selection, eventId);
+  if (cursor === null) {
+    return null;
+  }
+  const order = getEventOrder(filter.list, await getSettings(database));
+  const precedingEvent = await sortEvents(selection, reverseSortKey(SORT_KEYS[order]), cursor)
+    .select('id')
+    .limit(1)
+    .offset(LOCATED_EVENT_INDEX)
+    .executeTakeFirst();
+  return { precedingEventId: precedingEvent?.id ?? null };
+}
+
+/** Lists the genres that have events in either list, the most used first. */
+export function listGenresInUse(database: Database): Promise<Omit<Genre, 'builtIn'>[]> {
+  return database
+    .selectFrom('genre')
+    .innerJoin('event', 'event.genreId', 'genre.id')
+    .select(['genre.id', 'name', 'iconKey'])
+    .groupBy('genre.id')
+    .orderBy(({ fn }) => fn.countAll(), 'desc')
+    .orderBy('genre.id')
+    .execute();
+}

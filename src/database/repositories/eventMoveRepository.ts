@@ -1,0 +1,86 @@
+import type { Database, EventTable } from '../schema';
+import { getMaxSortOrder } from './eventWriteRepository';
+
+/** The columns of a Want event before its move to Went. */
+export interface MoveSnapshot extends Pick<EventTable, 'id' | 'sortOrder' | 'isModified'> {
+  movedAt: string;
+}
+
+function findEventInList(database: Database, eventId: string, list: EventTable['list']) {
+  return database
+    .selectFrom('event')
+    .select(['sortOrder', 'isModified', 'recurrenceId', 'updatedAt'])
+    .where('id', '=', eventId)
+    .where('list', '=', list)
+    .executeTakeFirst();
+}
+
+/** Shifts later Want events if one of them has taken `sortOrder`. */
+async function freeWantSortOrder(transaction: Database, sortOrder: number): Promise<void> {
+  const conflictingEvent = await transaction
+    .selectFrom('event')
+    .select('id')
+    .where('list', '=', 'want')
+    .where('sortOrder', '=', sortOrder)
+    .executeTakeFirst();
+  if (conflictingEvent) {
+    await transaction
+      .updateTable('event')
+      .set(builder => ({ sortOrder: builder('sortOrder', '+', 1) }))
+      .where('list', '=', 'want')
+      .where('sortOrder', '>=', sortOrder)
+      .execute();
+  }
+}
+
+/** Resolves with null, and changes nothing, when the event is not in Want. */
+export function moveEventToWent(
+  database: Database,
+  eventId: string,
+  currentTime: Date,
+): Promise<MoveSnapshot | null> {
+  return database.transaction().execute(async transaction => {
+    const event = await findEventInList(transaction, eventId, 'want');
+    if (!event) {
+      return null;
+    }
+    const movedAt = currentTime.toISOString();
+    await transaction
+      .updateTable('event')
+      .set({
+        list: 'went',
+        sortOrder: (await getMaxSortOrder(transaction, 'went')) + 1,
+        isModified: event.recurrenceId === null ? event.isModified : 1,
+        updatedAt: movedAt,
+      })
+      .where('id', '=', eventId)
+      .execute();
+    return { id: eventId, sortOrder: event.sortOrder, isModified: event.isModified, movedAt };
+  });
+}
+
+/** Returns the event to its former position in Want, unless it has left Went since the move. */
+export function undoMoveToWent(
+  database: Database,
+  snapshot: MoveSnapshot,
+  currentTime: Date,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const event = await findEventInList(transaction, snapshot.id, 'went');
+    if (!event) {
+      return;
+    }
+    const isEditedSinceMove = event.updatedAt !== snapshot.movedAt;
+    await freeWantSortOrder(transaction, snapshot.sortOrder);
+    await transaction
+      .updateTable('event')
+      .set({
+        list: 'want',
+        sortOrder: snapshot.sortOrder,
+        isModified: isEditedSinceMove ? event.isModified : snapshot.isModified,
+        updatedAt: currentTime.toISOString(),
+      })
+      .where('id', '=', snapshot.id)
+      .execute();
+  });
+}

@@ -1,0 +1,63 @@
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import { calculateCostTotals } from '../../domain/costs';
+import type { LocalDate } from '../../domain/dates';
+import type { EventSummary } from '../../domain/eventListing';
+import { toValueList } from '../batching';
+import { SORT_KEYS, sortEvents, type EventSelection } from '../eventSelection';
+import type { Database } from '../schema';
+
+const MAX_ANNIVERSARY_COUNT = 20;
+
+const JOINED_COLUMNS = [
+  sql<string | null>`(SELECT iconKey FROM genre WHERE genre.id = event.genreId)`.as('genreIconKey'),
+  sql<string | null>`(
+    SELECT name FROM eventTag JOIN tag ON tag.id = tagId
+    WHERE eventId = event.id ORDER BY "order" LIMIT 1
+  )`.as('firstTagName'),
+  sql<string | null>`(
+    SELECT thumbnailUri FROM photo WHERE eventId = event.id ORDER BY "order" LIMIT 1
+  )`.as('thumbnailUri'),
+] as const;
+
+/** Reads the events of `selection`, in its order, with at most two queries. */
+export async function listEventSummaries(
+  database: Database,
+  selection: EventSelection,
+): Promise<EventSummary[]> {
+  const events = await selection
+    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate', 'recurrenceId'])
+    .select(JOINED_COLUMNS)
+    .execute();
+  if (events.length === 0) {
+    return [];
+  }
+  const budgetItems = await database
+    .selectFrom('budgetItem')
+    .select(['eventId', 'currency', 'budgetMinor', 'actualMinor'])
+    .where('eventId', 'in', toValueList(events.map(event => event.id)))
+    .orderBy('eventId')
+    .orderBy('order')
+    .execute();
+  const itemsByEventId = groupBy(budgetItems, item => item.eventId);
+  return events.map(event => ({
+    ...event,
+    costTotals: calculateCostTotals(itemsByEventId[event.id] ?? []),
+  }));
+}
+
+/** Lists the Went events that started on today's month and day in earlier years, newest first. */
+export function listAnniversaryEvents(
+  database: Database,
+  today: LocalDate,
+): Promise<EventSummary[]> {
+  // A unary plus excludes its column from index selection, which leaves eventByMonthAndDay.
+  const selection = database
+    .selectFrom('event')
+    .where(sql`substr(date, 6)`, '=', sql`substr(${today}, 6)`)
+    .where(sql`+date`, '<', today)
+    .where(sql`+list`, '=', 'went')
+    .limit(MAX_ANNIVERSARY_COUNT);
+  return listEventSummaries(database, sortEvents(selection, SORT_KEYS.dateDescending));
+}
