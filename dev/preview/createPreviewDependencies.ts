@@ -1,0 +1,44 @@
+import type { AppDependencies } from '../../src/interfaces/AppDependencies';
+import { systemClock } from '../../src/native/clock';
+import { getDeviceLocale } from '../../src/native/deviceLocale';
+import { FflateArchiver } from '../../test/fakes/FflateArchiver';
+import { createBrowserCamera } from '../adapters/browserCamera';
+import { createBrowserFileExchange } from '../adapters/browserFileExchange';
+import { BrowserFileStorage } from '../adapters/BrowserFileStorage';
+import { createBrowserImageResizer } from '../adapters/browserImageResizer';
+import { browserLinkOpener } from '../adapters/browserLinkOpener';
+import { BrowserNotifier } from '../adapters/BrowserNotifier';
+import { createBrowserPdfRenderer } from '../adapters/browserPdfRenderer';
+import { browserPhotoLibrary } from '../adapters/browserPhotoLibrary';
+import { browserHaptics } from '../adapters/browserHaptics';
+import { browserTimePicker } from '../adapters/browserTimePicker';
+import { IndexedDbSqlDriver } from '../adapters/IndexedDbSqlDriver';
+import type { PreviewOptions } from './previewOptions';
+import type { PreviewStore } from './previewStore';
+
+export async function createPreviewDependencies(options: PreviewOptions, store: PreviewStore) {
+  const fileStorage = await BrowserFileStorage.load(store.fileStore);
+  // react-native-localize reads the browser's settings when it runs in one.
+  const locale = getDeviceLocale();
+
+  return {
+    sqlDriver: await IndexedDbSqlDriver.load(store.databaseStore),
+    fileStorage,
+    archiver: new FflateArchiver(fileStorage),
+    clock: systemClock,
+    getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
+    createAddressSearch: () => ({ search: () => Promise.resolve([]) }),
+    createRoutePlanner: () => ({ plan: () => Promise.reject(new Error('no route')) }),
+    adGate: { showIfDue: () => Promise.resolve() },
+    notifier: new BrowserNotifier(options.notifications === 'granted'),
+    camera: createBrowserCamera(options.camera === 'granted'),
+    photoLibrary: browserPhotoLibrary,
+    imageResizer: createBrowserImageResizer(fileStorage),
+    pdfRenderer: createBrowserPdfRenderer(fileStorage),
+    fileExchange: createBrowserFileExchange(fileStorage),
+    linkOpener: browserLinkOpener,
+    haptics: browserHaptics,
+    timePicker: browserTimePicker,
+    TileMap: null,
+  } satisfies AppDependencies;
+}

@@ -1,0 +1,29 @@
+import { clear, createStore, get, set } from 'idb-keyval';
+import type { UseStore } from 'idb-keyval';
+
+import type { PreviewOptions } from './previewOptions';
+
+/** The IndexedDB databases of one data set. */
+export interface PreviewStore {
+  databaseStore: UseStore;
+  fileStore: UseStore;
+  isSeeded: boolean;
+  markSeeded: () => Promise<void>;
+}
+
+/** Empties a store that is not marked as seeded, which discards an interrupted seed. */
+export async function openPreviewStore(dataSet: PreviewOptions['data']): Promise<PreviewStore> {
+  const databaseStore = createStore(`wend-${dataSet}-database`, 'chunks');
+  const fileStore = createStore(`wend-${dataSet}-files`, 'entries');
+  const statusStore = createStore(`wend-${dataSet}-status`, 'flags');
+  const isSeeded = (await get<boolean>('isSeeded', statusStore)) ?? false;
+  if (!isSeeded) {
+    await Promise.all([clear(databaseStore), clear(fileStore)]);
+  }
+  return {
+    databaseStore,
+    fileStore,
+    isSeeded,
+    markSeeded: () => set('isSeeded', true, statusStore),
+  };
+}

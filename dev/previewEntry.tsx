@@ -1,0 +1,50 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../App';
+import { i18n } from '../src/i18n';
+import { NotificationBanner } from './adapters/NotificationBanner';
+import { createPreviewDependencies } from './preview/createPreviewDependencies';
+import { enableTouchDrag } from './preview/enableTouchDrag';
+import { parsePreviewOptions } from './preview/previewOptions';
+import { openPreviewStore } from './preview/previewStore';
+
+function getElement(id: string): HTMLElement {
+  const element = document.getElementById(id);
+  if (!element) {
+    throw new Error(`index.html has no element with id ${id}`);
+  }
+  return element;
+}
+
+function showLaunchStatus(text: string): void {
+  getElement('launch-status').textContent = text;
+}
+
+/** A phone has its fonts before the first layout, so text is never measured in a fallback font. */
+async function loadFonts(): Promise<void> {
+  await Promise.all([...document.fonts].map(fontFace => fontFace.load()));
+}
+
+async function startPreview(): Promise<void> {
+  const options = parsePreviewOptions(location.search);
+  const [store] = await Promise.all([openPreviewStore(options.data), loadFonts()]);
+  const dependencies = await createPreviewDependencies(options, store);
+  await store.markSeeded();
+
+  enableTouchDrag();
+  // The document's language selects the Japanese forms of the fallback font's glyphs.
+  i18n.on('languageChanged', language => {
+    document.documentElement.lang = language;
+  });
+  createRoot(getElement('root')).render(
+    <>
+      <App dependencies={dependencies} />
+      <NotificationBanner notifier={dependencies.notifier} />
+    </>,
+  );
+}
+
+startPreview().catch((error: unknown) => {
+  showLaunchStatus(`The preview could not start. ${String(error)}`);
+  reportError(error);
+});

@@ -1,0 +1,37 @@
+import { text as readText } from 'node:stream/consumers';
+
+import type { Plugin } from 'vite';
+
+import { getChromiumLaunchOptions } from './chromium.mts';
+
+async function printPdf(html: string): Promise<Buffer> {
+  const { chromium } = await import('@playwright/test');
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  try {
+    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    await page.setContent(html);
+    return await page.pdf({ format: 'A4', printBackground: true });
+  } finally {
+    await browser.close();
+  }
+}
+
+/** Answers `POST /render-pdf`, whose body is HTML, with a PDF that the local Chromium prints. */
+export function createPdfPlugin(): Plugin {
+  return {
+    name: 'wend:pdf',
+    configureServer(server) {
+      server.middlewares.use('/render-pdf', (request, response, next) => {
+        // Another site cannot send this content type without passing a CORS preflight.
+        if (request.method !== 'POST' || request.headers['content-type'] !== 'text/html') {
+          response.writeHead(400).end('expected a POST request with content type text/html');
+          return;
+        }
+        readText(request)
+          .then(printPdf)
+          .then(pdf => response.writeHead(200, { 'content-type': 'application/pdf' }).end(pdf))
+          .catch(next);
+      });
+    },
+  };
+}

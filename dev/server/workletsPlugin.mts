@@ -1,0 +1,29 @@
+import { transformAsync } from '@babel/core';
+import type { Rolldown } from 'vite';
+
+/** Babel is slow, so it runs only on files that can contain a worklet. */
+const WORKLET_PATTERN = /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)/;
+
+/** Runs the worklets transform, as `babel.config.js` does for Metro, on files matching `idFilter`. */
+export function createWorkletsPlugin(idFilter: {
+  include?: RegExp;
+  exclude?: RegExp;
+}): Rolldown.Plugin {
+  return {
+    name: 'wend:worklets',
+    transform: {
+      filter: { id: idFilter, code: WORKLET_PATTERN },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+        });
+        return result?.code ? { code: result.code, map: JSON.stringify(result.map) } : null;
+      },
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+import { createPdfPlugin } from './server/pdfPlugin.mts';
+import { createUsagePlugin } from './server/usagePlugin.mts';
+import { createWorkletsPlugin } from './server/workletsPlugin.mts';
+
+const DEFAULT_PORT = 5173;
+
+/** Libraries publish their react-native-web implementation as `.web.js`. The app has no such file. */
+const EXTENSIONS = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+/** Globals that Metro defines and that React Native libraries read. */
+const GLOBALS = {
+  __DEV__: 'true',
+  global: 'globalThis',
+  'process.env.JEST_WORKER_ID': 'undefined',
+};
+
+export default defineConfig({
+  root: import.meta.dirname,
+  clearScreen: false,
+  define: GLOBALS,
+  plugins: [
+    react(),
+    createWorkletsPlugin({ exclude: /node_modules/ }),
+    createPdfPlugin(),
+    createUsagePlugin(),
+  ],
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      plugins: [createWorkletsPlugin({ include: /\.js$/ })],
+      resolve: { extensions: EXTENSIONS },
+      transform: { define: GLOBALS },
+    },
+  },
+  server: { host: '127.0.0.1', port: Number(process.env.PORT ?? DEFAULT_PORT) },
+});
