@@ -1,0 +1,96 @@
+import type { CDPSession, Locator, Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A finger that is on the screen. */
+export interface ActiveTouch {
+  moveTo: (target: Locator | Point) => Promise<void>;
+  release: () => Promise<void>;
+}
+
+const LONG_PRESS_DURATION_MS = 700;
+const MOVE_STEP_COUNT = 12;
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error('locator matches an element that is not visible');
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Waits until `locator` is in view, at rest and not covered, and returns its center. */
+async function getTouchPoint(locator: Locator): Promise<Point> {
+  await locator.hover({ trial: true });
+  return getCenter(locator);
+}
+
+async function waitForFrame(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+async function dispatchTouch(
+  session: CDPSession,
+  type: 'touchStart' | 'touchMove' | 'touchEnd',
+  touchPoints: Point[],
+): Promise<void> {
+  await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+}
+
+export async function doubleTap(locator: Locator): Promise<void> {
+  const page = locator.page();
+  const point = await getTouchPoint(locator);
+  const session = await page.context().newCDPSession(page);
+  // Sent together, so that a slow round trip cannot exceed the double-tap interval.
+  await Promise.all([
+    dispatchTouch(session, 'touchStart', [point]),
+    dispatchTouch(session, 'touchEnd', []),
+    dispatchTouch(session, 'touchStart', [point]),
+    dispatchTouch(session, 'touchEnd', []),
+  ]);
+}
+
+/** Holds a finger on `locator` for the duration of a long press, and leaves it there. */
+export async function startLongPress(locator: Locator): Promise<ActiveTouch> {
+  const page = locator.page();
+  let position = await getTouchPoint(locator);
+  const session = await page.context().newCDPSession(page);
+  await dispatchTouch(session, 'touchStart', [position]);
+  // A timer in the page fires after the app's shorter long-press timer, however slow the machine is.
+  await page.evaluate(
+    durationMs => new Promise(resolve => setTimeout(resolve, durationMs)),
+    LONG_PRESS_DURATION_MS,
+  );
+  await waitForFrame(page);
+
+  async function moveTo(target: Locator | Point): Promise<void> {
+    const start = position;
+    const end = 'x' in target ? target : await getCenter(target);
+    for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+      const fraction = step / MOVE_STEP_COUNT;
+      position = {
+        x: start.x + (end.x - start.x) * fraction,
+        y: start.y + (end.y - start.y) * fraction,
+      };
+      await dispatchTouch(session, 'touchMove', [position]);
+      await waitForFrame(page);
+    }
+  }
+
+  return { moveTo, release: () => dispatchTouch(session, 'touchEnd', []) };
+}
+
+export async function longPress(locator: Locator): Promise<void> {
+  const touch = await startLongPress(locator);
+  await touch.release();
+}
+
+/** Long-presses the center of `source`, drags it to `target` (a locator's center) and drops it. */
+export async function dragByTouch(source: Locator, target: Locator | Point): Promise<void> {
+  const touch = await startLongPress(source);
+  await touch.moveTo(target);
+  await touch.release();
+}

@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+
+import type { PreviewOptions } from '../../../dev/preview/previewOptions';
+
+/** The UTC offset of `timezoneId` in `playwright.config.ts`. */
+const UTC_OFFSET = '+09:00';
+/** The first launch also waits for Vite to bundle the dependencies. */
+const LAUNCH_TIMEOUT_MS = 110_000;
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
+export interface OpenAppOptions extends Partial<PreviewOptions> {
+  /** The local date and time at launch, such as `2027-01-09T09:00`. The clock runs on from it. */
+  currentTime?: string;
+}
+
+async function waitForLaunch(page: Page): Promise<void> {
+  await page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+}
+
+/** Launches a fresh install unless `data` says otherwise, and waits for the first screen. */
+export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
+  const { currentTime = '2027-01-09T09:00', ...previewOptions } = options;
+  const parameters = new URLSearchParams({ data: 'empty', currency: 'JPY', ...previewOptions });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  await page.clock.install({ time: new Date(currentTime + UTC_OFFSET) });
+  await page.goto(`/?${parameters.toString()}`);
+  await waitForLaunch(page);
+}
+
+/** Relaunches the app with its stored data. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.reload();
+  await waitForLaunch(page);
+}
