@@ -9,3 +9,8 @@ export async function findGenre(database: Database, genreId: string): Promise<Ge
     .executeTakeFirst();
   return row ? { ...row, builtIn: Boolean(row.builtIn) } : null;
 }
+
+export async function listGenres(database: Database): Promise<Genre[]> {
+  const rows = await database.selectFrom('genre').selectAll().orderBy('name').execute();
+  return rows.map(row => ({ ...row, builtIn: Boolean(row.builtIn) }));
+}

@@ -1,3 +1,61 @@
 import type { Translation } from '../translation';
 
-export const editor: Translation<'editor'> = {};
+export const editor: Translation<'editor'> = {
+  newTitle: '新規作成',
+  editTitle: '編集',
+  saved: 'イベントを保存しました',
+  missing: {
+    title: 'このイベントは見つかりません',
+    message: '削除されたため、編集できません。',
+  },
+  title: 'タイトル',
+  titlePlaceholder: 'ライブ、旅行、食事会など',
+  date: '日付',
+  startTime: '開始時刻',
+  removeStartTime: '開始時刻をなしにする',
+  endDate: '終了日',
+  removeEndDate: '終了日をなしにする',
+  genre: 'ジャンル',
+  chooseGenre: 'ジャンルを選ぶ',
+  notes: 'メモ',
+  notesPlaceholder: '座席、セットリスト、持ち物など',
+  tags: {
+    label: 'タグ',
+    placeholder: 'タグを追加',
+    add: 'タグ「{{name}}」を追加',
+    remove: 'タグ「{{name}}」を外す',
+  },
+  budget: {
+    addItem: '予算項目を追加',
+    newItem: '新しい予算項目',
+    editItem: '予算項目',
+    removeItem: '項目を削除',
+    itemLabel: '{{name}}、予算 {{budget}}、実費 {{actual}}',
+    category: 'カテゴリ',
+    label: '項目名',
+    labelPlaceholder: {
+      ticket: '2日通し券など',
+      transport: '電車、タクシー、飛行機など',
+      food: 'ランチ、ドリンクなど',
+      lodging: 'ホテル2泊など',
+      goods: 'ツアーTシャツなど',
+      other: 'ロッカー、手数料など',
+    },
+    noActual: '未入力',
+  },
+  amountError: {
+    notANumber: '{{example}} のように数字で入力してください。',
+    negative: 'マイナスの金額は入力できません。',
+    noDecimals: '{{currency}} では小数を使えません。',
+    tooManyDecimals: '{{currency}} の小数は{{digitCount}}桁までです。',
+    tooLarge: '金額の上限は {{maximum}} です。',
+  },
+  deletion: {
+    action: 'イベントを削除',
+    title: '「{{title}}」を削除しますか？',
+    irreversible: 'この操作は元に戻せません。',
+    photos_other: '写真{{count}}枚も一緒に削除されます。',
+    failed: '削除できませんでした。データは変更されていません。もう一度お試しください。',
+    done_other: 'イベントを{{count}}件削除しました',
+  },
+};

@@ -1,3 +1,63 @@
-export function EventEditorScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { LocalDate } from '../../domain/dates';
+import { createEmptyDraft, toEventDraft } from '../../domain/eventDraft';
+import type { EventList } from '../../domain/events';
+import { createId } from '../../domain/ids';
+import { useEventDetails } from '../../hooks/events/useEventDetails';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { EditorNavigator } from './EditorNavigator';
+
+function NewEventEditor({ list, date }: { list: EventList; date: LocalDate }) {
+  const [eventId] = useState(createId);
+  return (
+    <EditorNavigator
+      eventId={eventId}
+      savedEvent={null}
+      initialDraft={createEmptyDraft(list, date)}
+    />
+  );
+}
+
+function SavedEventEditor({ eventId }: { eventId: string }) {
+  const { t } = useTranslation(['editor', 'common']);
+  const navigation = useRootNavigation();
+  const { data: event, status, refetch } = useEventDetails(eventId);
+
+  if (event) {
+    return (
+      <EditorNavigator eventId={eventId} savedEvent={event} initialDraft={toEventDraft(event)} />
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('editTitle')} onClose={() => navigation.goBack()} />
+      {status === 'pending' && <LoadingState />}
+      {status === 'error' && <ErrorState onRetry={refetch} />}
+      {status === 'success' && (
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('missing.title')}
+          message={t('missing.message')}
+          action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function EventEditorScreen({ route: { params } }: RootScreenProps<'EventEditor'>) {
+  // A form never outlives its event, even if the route's parameters are replaced.
+  return 'eventId' in params ? (
+    <SavedEventEditor key={params.eventId} eventId={params.eventId} />
+  ) : (
+    <NewEventEditor list={params.list} date={params.date} />
+  );
 }

@@ -1,0 +1,1 @@
+export { DiscardSheet, type DiscardSheetProps } from './DiscardSheet';

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import { useToday } from '../../context/TodayProvider';
+import type { EventDetails, EventDraft } from '../../domain/eventDraft';
+import { createEventFormSchema, type EventFormValues } from '../../domain/eventForm';
+import type { EditorStackParamList } from '../../navigation/routes';
+import { useLeaveDeletedEvent } from '../../navigation/useLeaveDeletedEvent';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { DestinationEditorScreen } from '../destinations/DestinationEditorScreen';
+import { GenrePickerScreen } from '../genres/GenrePickerScreen';
+import { CameraScreen } from '../photos/CameraScreen';
+import { EventFormScreen } from './EventFormScreen';
+
+export interface EditorNavigatorProps {
+  eventId: string;
+  /** Null while the event is being created. */
+  savedEvent: EventDetails | null;
+  /** Read once, on mount. */
+  initialDraft: EventDraft;
+}
+
+const Stack = createNativeStackNavigator<EditorStackParamList>();
+
+/** Holds the form, and the stack of screens that edit it. */
+export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNavigatorProps) {
+  const navigation = useRootNavigation();
+  const leaveDeletedEvent = useLeaveDeletedEvent();
+  const today = useToday();
+  const form = useForm<EventFormValues, unknown, EventDraft>({
+    defaultValues: { ...initialDraft, tagText: '' },
+    resolver: zodResolver(createEventFormSchema(savedEvent?.recurrence ?? null, today)),
+    // EventFormFields shows the first error, which can belong to a row that takes no focus.
+    shouldFocusError: false,
+  });
+
+  function handleSaved({ list }: EventDraft) {
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute?.name === 'Home') {
+      navigation.popTo('Home', { request: { kind: 'showEvent', eventId, list } });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="EventForm">
+          {() => (
+            <EventFormScreen
+              eventId={eventId}
+              savedEvent={savedEvent}
+              onSaved={handleSaved}
+              onDeleted={() => leaveDeletedEvent(eventId)}
+            />
+          )}
+        </Stack.Screen>
+        <Stack.Screen name="GenrePicker" component={GenrePickerScreen} />
+        <Stack.Screen name="DestinationEditor" component={DestinationEditorScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} options={{ animation: 'fade' }} />
+      </Stack.Navigator>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,105 @@
+import { isEqual } from 'es-toolkit';
+import { useCallback, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { DiscardSheet } from '../../components/DiscardSheet';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useSnackbar } from '../../components/Snackbar';
+import type { EventDetails, EventDraft } from '../../domain/eventDraft';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useEditorNavigation } from '../../navigation/useTypedNavigation';
+import { spacing } from '../../theme';
+import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
+import { SaveScopeSheet } from '../recurrence/SaveScopeSheet';
+import { EventFormFields, type EventFormFieldsHandle } from './EventFormFields';
+import { useDraftSubmission } from './useDraftSubmission';
+import { useEventForm } from './useEventForm';
+
+export interface EventFormScreenProps {
+  eventId: string;
+  savedEvent: EventDetails | null;
+  onSaved: (draft: EventDraft) => void;
+  onDeleted: () => void;
+}
+
+export function EventFormScreen({ eventId, savedEvent, onSaved, onDeleted }: EventFormScreenProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const navigation = useEditorNavigation();
+  const { showSnackbar } = useSnackbar();
+  const { control, formState, handleSubmit } = useEventForm();
+  const fieldsRef = useRef<EventFormFieldsHandle>(null);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  const openDeleteSheet = useCallback(() => setIsDeleteSheetOpen(true), []);
+
+  const hasChanges = useWatch({
+    control,
+    compute: values => !isEqual(values, formState.defaultValues),
+  });
+  const { discardSheetProps, allowRemoval } = useDiscardGuard(hasChanges);
+
+  function handleSaved(draft: EventDraft) {
+    allowRemoval();
+    showSnackbar({ message: t('saved') });
+    onSaved(draft);
+  }
+
+  function handleDeleted() {
+    allowRemoval();
+    onDeleted();
+  }
+
+  const submission = useDraftSubmission(eventId, savedEvent, handleSaved);
+
+  function handleSave() {
+    void handleSubmit(submission.submitDraft, errors =>
+      fieldsRef.current?.showFirstError(errors),
+    )();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t(savedEvent ? 'editTitle' : 'newTitle')}
+        closeLabel={t('common:cancel')}
+        onClose={() => navigation.goBack()}
+        trailing={
+          <Button
+            size="compact"
+            label={t('common:save')}
+            isLoading={submission.isSaving}
+            onPress={handleSave}
+          />
+        }
+      />
+      {submission.hasSaveFailed && (
+        <Notice variant="error" message={t('common:error.save')} style={styles.notice} />
+      )}
+      <EventFormFields
+        ref={fieldsRef}
+        eventId={eventId}
+        isNewEvent={savedEvent === null}
+        isLocked={submission.isSaving}
+        onDelete={openDeleteSheet}
+      />
+      <DiscardSheet {...discardSheetProps} />
+      {submission.scopeSheetProps && <SaveScopeSheet {...submission.scopeSheetProps} />}
+      {savedEvent && (
+        <DeleteEventSheet
+          event={savedEvent}
+          isOpen={isDeleteSheetOpen}
+          onClose={() => setIsDeleteSheetOpen(false)}
+          onDeleted={handleDeleted}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.cardGap },
+});

@@ -1,0 +1,30 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { GenreIcon } from '../../components/GenreIcon';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { useGenres } from '../../hooks/genres/useGenres';
+import { useFormatter } from '../../i18n';
+import { useEditorNavigation } from '../../navigation/useTypedNavigation';
+import { useEventForm } from './useEventForm';
+
+export function GenreField() {
+  const { t } = useTranslation('editor');
+  const { formatGenreName } = useFormatter();
+  const navigation = useEditorNavigation();
+  const { control } = useEventForm();
+  const genreId = useWatch({ control, name: 'genreId' });
+  const genre = useGenres().data?.find(({ id }) => id === genreId);
+
+  return (
+    <RowGroup>
+      <Row
+        leading={<GenreIcon iconKey={genre?.iconKey ?? null} size={40} />}
+        title={genre ? formatGenreName(genre) : t('chooseGenre')}
+        subtitle={genre && t('genre')}
+        onPress={() => navigation.navigate('GenrePicker')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,10 @@
+import { useController } from 'react-hook-form';
+
+import { ListSelector } from '../../components/ListSelector';
+import { useEventForm } from './useEventForm';
+
+export function ListField() {
+  const { control } = useEventForm();
+  const { field } = useController({ control, name: 'list' });
+  return <ListSelector role="radiogroup" value={field.value} onChange={field.onChange} />;
+}

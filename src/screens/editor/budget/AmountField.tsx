@@ -1,0 +1,60 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TextField, type TextFieldProps } from '../../../components/TextField';
+import type { AmountFieldName, BudgetItemFormValues } from '../../../domain/budgetItemForm';
+import { MAX_AMOUNT_MINOR } from '../../../domain/budgetItems';
+import { getCurrencyExponent } from '../../../domain/currencies';
+import { useFormatter } from '../../../i18n';
+
+export interface AmountFieldProps extends TextFieldProps {
+  name: AmountFieldName;
+  currency: string;
+}
+
+const EXAMPLE_AMOUNT_MINOR = 1250;
+
+export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps) {
+  const { t } = useTranslation('editor');
+  const { formatEditableAmount, formatMoney, getCurrencySymbol } = useFormatter();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController<BudgetItemFormValues, AmountFieldName>({ name });
+  const digitCount = getCurrencyExponent(currency);
+
+  function getErrorMessage(errorCode: string | undefined): string {
+    switch (errorCode) {
+      case 'negative':
+        return t('amountError.negative');
+      case 'tooLarge':
+        return t('amountError.tooLarge', { maximum: formatMoney(MAX_AMOUNT_MINOR, currency) });
+      case 'tooManyDecimals':
+        return digitCount === 0
+          ? t('amountError.noDecimals', { currency })
+          : t('amountError.tooManyDecimals', { currency, digitCount });
+      default:
+        return t('amountError.notANumber', {
+          example: formatEditableAmount(EXAMPLE_AMOUNT_MINOR, currency),
+        });
+    }
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      prefix={getCurrencySymbol(currency)}
+      inputMode={digitCount === 0 ? 'numeric' : 'decimal'}
+      value={value}
+      error={error && getErrorMessage(error.message)}
+      onChangeText={onChange}
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});

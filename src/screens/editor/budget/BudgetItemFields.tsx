@@ -1,0 +1,76 @@
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../../components/Row';
+import { SheetRowGroup } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import type { BudgetItemFormValues } from '../../../domain/budgetItemForm';
+import { useFormatter } from '../../../i18n';
+import { useValidationMessage } from '../../../i18n/useValidationMessage';
+import { radius, spacing } from '../../../theme';
+import { AmountField } from './AmountField';
+import { CategoryField } from './CategoryField';
+
+export interface BudgetItemFieldsProps {
+  currency: string;
+  onCurrencyPress: () => void;
+  onSubmit: () => void;
+}
+
+export function BudgetItemFields({ currency, onCurrencyPress, onSubmit }: BudgetItemFieldsProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const { formatEditableAmount } = useFormatter();
+  const getValidationMessage = useValidationMessage();
+  const { control, setFocus } = useFormContext<BudgetItemFormValues>();
+  const category = useWatch({ control, name: 'category' });
+  const { field: label, fieldState: labelState } = useController({ control, name: 'label' });
+
+  return (
+    <>
+      <CategoryField />
+      <TextField
+        label={t('budget.label')}
+        placeholder={t(`budget.labelPlaceholder.${category}`)}
+        value={label.value}
+        error={getValidationMessage(labelState.error)}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={label.onChange}
+        onSubmitEditing={() => setFocus('budgetText')}
+      />
+      <View style={styles.amounts}>
+        <AmountField
+          name="budgetText"
+          currency={currency}
+          label={t('common:budget')}
+          placeholder={formatEditableAmount(0, currency)}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('actualText')}
+        />
+        <AmountField
+          name="actualText"
+          currency={currency}
+          label={t('common:actual')}
+          placeholder={t('budget.noActual')}
+          returnKeyType="done"
+          onSubmitEditing={onSubmit}
+        />
+      </View>
+      <SheetRowGroup style={styles.currency}>
+        <Row
+          icon="cash-multiple"
+          title={t('common:currency.title')}
+          value={currency}
+          onPress={onCurrencyPress}
+        />
+      </SheetRowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amounts: { flexDirection: 'row', gap: spacing.cardGap },
+  currency: { marginBottom: spacing.xs, borderRadius: radius.input },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BudgetCategoryIcon } from '../../../components/BudgetCategoryIcon';
+import { BudgetSummary } from '../../../components/BudgetSummary';
+import { Row } from '../../../components/Row';
+import type { BudgetItem } from '../../../domain/budgetItems';
+import { useFormatter } from '../../../i18n';
+
+export interface BudgetItemRowProps {
+  item: BudgetItem;
+  onPress: () => void;
+}
+
+export function BudgetItemRow({ item, onPress }: BudgetItemRowProps) {
+  const { category, label, budgetMinor, actualMinor, currency } = item;
+  const { t } = useTranslation(['editor', 'common']);
+  const { formatMoney } = useFormatter();
+  const categoryName = t(`common:budgetCategory.${category}`);
+  const name = label || categoryName;
+
+  return (
+    <Row
+      aria-label={t('budget.itemLabel', {
+        name,
+        budget: formatMoney(budgetMinor, currency),
+        actual: actualMinor === null ? t('common:none') : formatMoney(actualMinor, currency),
+      })}
+      leading={<BudgetCategoryIcon category={category} />}
+      title={name}
+      subtitle={label ? categoryName : undefined}
+      trailing={
+        <View style={styles.amounts}>
+          <BudgetSummary total={item} />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  amounts: { maxWidth: '45%' },
+});

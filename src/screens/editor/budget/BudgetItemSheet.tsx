@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { CurrencySheet } from '../../../components/CurrencySheet';
+import { DiscardSheet } from '../../../components/DiscardSheet';
+import { Sheet } from '../../../components/Sheet';
+import { useDependencies } from '../../../context/ServiceProvider';
+import {
+  createBudgetItemFormSchema,
+  type BudgetItemFormValues,
+} from '../../../domain/budgetItemForm';
+import type { BudgetItem } from '../../../domain/budgetItems';
+import { useFormatter, type Formatter } from '../../../i18n';
+import { BudgetItemFields } from './BudgetItemFields';
+
+export interface BudgetItemSheetProps {
+  /** Read once, on mount. */
+  item: BudgetItem;
+  suggestedCurrencies: readonly string[];
+  onSubmit: (item: BudgetItem) => void;
+  /** Undefined for an item that the event does not have yet. */
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+function toFormValues(
+  { budgetMinor, actualMinor, ...item }: BudgetItem,
+  { formatEditableAmount }: Formatter,
+): BudgetItemFormValues {
+  return {
+    ...item,
+    budgetText: budgetMinor === 0 ? '' : formatEditableAmount(budgetMinor, item.currency),
+    actualText: actualMinor === null ? '' : formatEditableAmount(actualMinor, item.currency),
+  };
+}
+
+/** Edits one budget item. The sheet is open while the component is mounted. */
+export function BudgetItemSheet({
+  item,
+  suggestedCurrencies,
+  onSubmit,
+  onRemove,
+  onClose,
+}: BudgetItemSheetProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const formatter = useFormatter();
+  const { getDeviceLocale } = useDependencies();
+  const form = useForm<BudgetItemFormValues, unknown, BudgetItem>({
+    defaultValues: toFormValues(item, formatter),
+    resolver: zodResolver(createBudgetItemFormSchema(getDeviceLocale())),
+  });
+  const { isDirty } = form.formState;
+  const { field: currency } = useController({
+    control: form.control,
+    name: 'currency',
+    rules: { deps: ['budgetText', 'actualText'] },
+  });
+  const [upperSheet, setUpperSheet] = useState<'currency' | 'discard' | null>(null);
+
+  function handleDone() {
+    void form.handleSubmit(submittedItem => onSubmit(submittedItem))();
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen
+        title={t(onRemove ? 'budget.editItem' : 'budget.newItem')}
+        onClose={isDirty ? () => setUpperSheet('discard') : onClose}
+      >
+        <FormProvider {...form}>
+          <BudgetItemFields
+            currency={currency.value}
+            onCurrencyPress={() => setUpperSheet('currency')}
+            onSubmit={handleDone}
+          />
+        </FormProvider>
+        <Button label={t('common:done')} onPress={handleDone} />
+        {onRemove && <Button variant="danger" label={t('budget.removeItem')} onPress={onRemove} />}
+      </Sheet>
+      <CurrencySheet
+        isOpen={upperSheet === 'currency'}
+        value={currency.value}
+        suggestedCurrencies={suggestedCurrencies}
+        onSelect={currency.onChange}
+        onClose={() => setUpperSheet(null)}
+      />
+      <DiscardSheet
+        isOpen={upperSheet === 'discard'}
+        onDiscard={onClose}
+        onClose={() => setUpperSheet(null)}
+      />
+    </>
+  );
+}

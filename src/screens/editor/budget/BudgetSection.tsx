@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AddRow } from '../../../components/AddRow';
+import { BudgetSummary } from '../../../components/BudgetSummary';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { createEmptyBudgetItem } from '../../../domain/budgetItemForm';
+import type { BudgetItem } from '../../../domain/budgetItems';
+import { calculateCostTotals } from '../../../domain/costs';
+import { useSettings } from '../../../hooks/settings/useSettings';
+import { useEventForm } from '../useEventForm';
+import { BudgetItemRow } from './BudgetItemRow';
+import { BudgetItemSheet } from './BudgetItemSheet';
+
+export function BudgetSection() {
+  const { t } = useTranslation(['editor', 'common']);
+  const { currency: defaultCurrency } = useSettings();
+  const { control } = useEventForm();
+  const {
+    field: { value: items, onChange: setItems },
+  } = useController({ control, name: 'budgetItems' });
+  const [editedItem, setEditedItem] = useState<BudgetItem | null>(null);
+  const isNewItem = !items.some(item => item.id === editedItem?.id);
+
+  function handleSubmit(submittedItem: BudgetItem) {
+    setEditedItem(null);
+    setItems(
+      isNewItem
+        ? [...items, submittedItem]
+        : items.map(item => (item.id === submittedItem.id ? submittedItem : item)),
+    );
+  }
+
+  function handleRemove() {
+    setEditedItem(null);
+    setItems(items.filter(item => item.id !== editedItem?.id));
+  }
+
+  return (
+    <Section
+      label={t('common:budget')}
+      trailing={
+        <View style={styles.totals}>
+          {calculateCostTotals(items).map(total => (
+            <BudgetSummary key={total.currency} total={total} />
+          ))}
+        </View>
+      }
+    >
+      <RowGroup>
+        {items.map(item => (
+          <BudgetItemRow key={item.id} item={item} onPress={() => setEditedItem(item)} />
+        ))}
+        <AddRow
+          label={t('budget.addItem')}
+          onPress={() => setEditedItem(createEmptyBudgetItem(defaultCurrency))}
+        />
+      </RowGroup>
+      {editedItem && (
+        <BudgetItemSheet
+          key={editedItem.id}
+          item={editedItem}
+          suggestedCurrencies={[defaultCurrency, ...items.map(item => item.currency)]}
+          onSubmit={handleSubmit}
+          onRemove={isNewItem ? undefined : handleRemove}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { alignItems: 'flex-end', flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { BUDGET_CATEGORY_APPEARANCES } from '../../../components/BudgetCategoryIcon';
+import { Icon } from '../../../components/Icon';
+import { PressableSurface } from '../../../components/PressableSurface';
+import type { BudgetItemFormValues } from '../../../domain/budgetItemForm';
+import { BUDGET_CATEGORIES, type BudgetCategory } from '../../../domain/budgetItems';
+import { radius, sizes, spacing, useTheme } from '../../../theme';
+
+interface CategoryOptionProps {
+  category: BudgetCategory;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function CategoryOption({ category, isSelected, onPress }: CategoryOptionProps) {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { icon, tone } = BUDGET_CATEGORY_APPEARANCES[category];
+  const label = t(`budgetCategory.${category}`);
+  const optionColors = isSelected
+    ? { backgroundColor: tones[tone].container, borderColor: tones[tone].icon }
+    : { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant };
+
+  return (
+    <PressableSurface
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, optionColors]}
+    >
+      <Icon name={icon} size={18} tone={tone} />
+      <AppText variant="captionStrong" color={isSelected ? 'textPrimary' : 'textSecondary'}>
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+export function CategoryField() {
+  const { t } = useTranslation('editor');
+  const { field } = useController<BudgetItemFormValues, 'category'>({ name: 'category' });
+  return (
+    <View role="radiogroup" aria-label={t('budget.category')} style={styles.options}>
+      {BUDGET_CATEGORIES.map(category => (
+        <CategoryOption
+          key={category}
+          category={category}
+          isSelected={category === field.value}
+          onPress={() => field.onChange(category)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  option: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: '30%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.tile,
+    borderWidth: 1.5,
+  },
+});

@@ -1,0 +1,113 @@
+import { compact, noop } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '../../components/Button';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { Notice } from '../../components/Notice';
+import { useSnackbar } from '../../components/Snackbar';
+import type { ChangeSummary } from '../../domain/eventChangeSet';
+import type { EventDetails } from '../../domain/eventDraft';
+import type { SeriesScope } from '../../domain/recurrence/series';
+import { useDeleteEvent } from '../../hooks/events/useDeleteEvent';
+import { useEventDeletionPreview } from '../../hooks/events/useEventDeletionPreview';
+import { ConsequenceList, type Consequence } from './ConsequenceList';
+import { CountErrorNotice } from './CountErrorNotice';
+import { useRuleSentence } from './useRuleSentence';
+
+export interface DeleteEventSheetProps {
+  event: EventDetails;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Called after `onClose` and the snackbar, once the deletion has committed. */
+  onDeleted: () => void;
+}
+
+const NAMESPACES = ['editor', 'recurrence', 'common'] as const;
+
+type Translate = TFunction<typeof NAMESPACES>;
+
+function listOwnConsequences({ photos }: EventDetails, t: Translate): Consequence[] {
+  return photos.length === 0
+    ? []
+    : [{ icon: 'image-outline', text: t('deletion.photos', { count: photos.length }) }];
+}
+
+function listFutureConsequences(summary: ChangeSummary, t: Translate): Consequence[] {
+  const laterCount = summary.deletedEventCount - 1;
+  return compact<Consequence | false>([
+    {
+      icon: 'calendar-remove-outline',
+      text:
+        laterCount > 0
+          ? t('recurrence:deletion.deletesLater', { count: laterCount })
+          : t('recurrence:deletion.deletesLast'),
+    },
+    summary.deletedPhotoCount > 0 && {
+      icon: 'image-multiple-outline',
+      text: t('recurrence:deletion.futurePhotos', { count: summary.deletedPhotoCount }),
+    },
+  ]);
+}
+
+function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetProps) {
+  const { t } = useTranslation(NAMESPACES);
+  const { showSnackbar } = useSnackbar();
+  const ruleSentence = useRuleSentence(event.recurrence);
+  const preview = useEventDeletionPreview({ eventId: event.id, scope: 'allFuture' });
+  const deletion = useDeleteEvent();
+  const isSeries = event.recurrence !== null;
+
+  function handleDeleted(deletedCount: number) {
+    onClose();
+    showSnackbar({ message: t('deletion.done', { count: deletedCount }) });
+    onDeleted();
+  }
+
+  function createAction(label: string, scope: SeriesScope, eventCount: number): ButtonProps {
+    const isLoading = deletion.isPending && deletion.variables.scope === scope;
+    return {
+      label,
+      variant: 'danger',
+      isLoading,
+      isDisabled: eventCount === 0 || (deletion.isPending && !isLoading),
+      onPress: () =>
+        deletion.mutate(
+          { eventId: event.id, scope },
+          { onSuccess: () => handleDeleted(eventCount) },
+        ),
+    };
+  }
+
+  const futureCount = preview.data?.deletedEventCount ?? 0;
+  const actions = isSeries
+    ? [
+        createAction(t('recurrence:scope.thisOne'), 'thisOne', 1),
+        createAction(t('recurrence:scope.allFuture'), 'allFuture', futureCount),
+      ]
+    : [createAction(t('common:delete'), 'thisOne', 1)];
+  const consequences = [
+    ...listOwnConsequences(event, t),
+    ...(isSeries && preview.data ? listFutureConsequences(preview.data, t) : []),
+  ];
+
+  return (
+    <ConfirmationSheet
+      isOpen={preview.isFetched}
+      // Unmounting during the deletion would skip onDeleted.
+      onClose={deletion.isPending ? noop : onClose}
+      title={t('deletion.title', { title: event.title })}
+      message={ruleSentence ?? t('deletion.irreversible')}
+      actions={actions}
+    >
+      <ConsequenceList consequences={consequences} />
+      {isSeries && preview.isError && <CountErrorNotice onRetry={preview.refetch} />}
+      {deletion.isError && <Notice variant="error" message={t('deletion.failed')} />}
+    </ConfirmationSheet>
+  );
+}
+
+/** Confirms and performs a deletion. For an occurrence it asks "This one / All future". */
+export function DeleteEventSheet(props: DeleteEventSheetProps) {
+  return props.isOpen ? <OpenDeleteEventSheet {...props} /> : null;
+}

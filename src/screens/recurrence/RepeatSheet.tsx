@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { DatePickerSheet } from '../../components/DatePickerSheet';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sheet, SheetRowGroup } from '../../components/Sheet';
+import { useToday } from '../../context/TodayProvider';
+import type { LocalDate } from '../../domain/dates';
+import { findRuleEditError, previewLaterDates } from '../../domain/recurrence/previewRule';
+import { FREQUENCIES, type RecurrenceRule } from '../../domain/recurrence/rule';
+import { useSavedEvent } from '../../hooks/events/useSavedEvent';
+import { useFormatter } from '../../i18n';
+import { CountErrorNotice } from './CountErrorNotice';
+import { IntervalRow } from './IntervalRow';
+import { OccurrencePreview } from './OccurrencePreview';
+
+export interface RepeatSheetProps {
+  eventId: string;
+  /** The date of the edited event, which may differ from the saved one. */
+  date: LocalDate;
+  value: RecurrenceRule | null;
+  /** Called after `onClose`. Null means that the event does not repeat. */
+  onSelect: (rule: RecurrenceRule | null) => void;
+  onClose: () => void;
+}
+
+const DEFAULT_RULE: RecurrenceRule = { freq: 'monthly', interval: 1, until: null };
+
+/** Edits a recurrence rule. The sheet is open while the component is mounted. */
+export function RepeatSheet({ eventId, date, value, onSelect, onClose }: RepeatSheetProps) {
+  const { t } = useTranslation(['recurrence', 'common', 'validation']);
+  const { formatDateWithYear } = useFormatter();
+  const today = useToday();
+  const { data: saved = null, isFetched, isError, refetch } = useSavedEvent(eventId);
+  const [rule, setRule] = useState(value ?? DEFAULT_RULE);
+  const [isUntilOpen, setIsUntilOpen] = useState(false);
+
+  const errorCode = findRuleEditError(saved?.series?.recurrence ?? null, rule, date, today);
+  const laterDates = errorCode ? null : previewLaterDates(saved, rule, date, today);
+
+  function updateRule(changes: Partial<RecurrenceRule>) {
+    setRule({ ...rule, ...changes });
+  }
+
+  function handleSelect(selectedRule: RecurrenceRule | null) {
+    onClose();
+    onSelect(selectedRule);
+  }
+
+  function renderPreview() {
+    if (isError) {
+      return <CountErrorNotice onRetry={refetch} />;
+    }
+    if (laterDates === null) {
+      return (
+        <Notice variant="error" message={t(`validation:${errorCode ?? 'tooManyOccurrences'}`)} />
+      );
+    }
+    return <OccurrencePreview dates={laterDates} isOpenEnded={rule.until === null} />;
+  }
+
+  return (
+    <>
+      <Sheet isOpen={isFetched} title={t('title')} onClose={onClose}>
+        <SegmentedControl
+          role="radiogroup"
+          aria-label={t('frequencyLabel')}
+          options={FREQUENCIES.map(freq => ({ value: freq, label: t(`frequency.${freq}`) }))}
+          value={rule.freq}
+          onChange={freq => updateRule({ freq })}
+        />
+        <SheetRowGroup>
+          <IntervalRow rule={rule} onChange={interval => updateRule({ interval })} />
+          <Row
+            icon="calendar-end-outline"
+            title={t('until')}
+            value={rule.until === null ? t('noUntil') : formatDateWithYear(rule.until)}
+            onPress={() => setIsUntilOpen(true)}
+          />
+        </SheetRowGroup>
+        {renderPreview()}
+        <Button
+          label={t('common:done')}
+          isDisabled={laterDates === null}
+          onPress={() => handleSelect(rule)}
+        />
+        {value && (
+          <Button variant="outline" label={t('remove')} onPress={() => handleSelect(null)} />
+        )}
+      </Sheet>
+      <DatePickerSheet
+        isOpen={isUntilOpen}
+        title={t('until')}
+        value={rule.until}
+        today={today}
+        minDate={date}
+        onSelect={until => updateRule({ until })}
+        clearAction={{ label: t('noUntil'), onPress: () => updateRule({ until: null }) }}
+        onClose={() => setIsUntilOpen(false)}
+      />
+    </>
+  );
+}
