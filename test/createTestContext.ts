@@ -1,4 +1,5 @@
 import type { AppDependencies } from '../src/interfaces/AppDependencies';
+import { cleanBackupDirectories } from '../src/services/backup/backupStorage';
 import { extendOpenEndedSeries } from '../src/services/events/extendOpenEndedSeries';
 import { openStorage } from '../src/services/openStorage';
 import { cleanPhotoDirectories } from '../src/services/photos/photoFiles';
@@ -14,6 +15,7 @@ export async function launchContext<Dependencies extends AppDependencies>(
   const context = { ...dependencies, ...createServiceContext(dependencies) };
   await openStorage(context);
   await cleanPhotoDirectories(context);
+  await cleanBackupDirectories(context);
   await extendOpenEndedSeries(context);
   return context;
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useServiceContext } from '../context/ServiceProvider';
 import { useToday } from '../context/TodayProvider';
 import { useForegroundEffect } from '../context/useForegroundEffect';
+import { cleanBackupDirectories } from '../services/backup/backupStorage';
 import { extendOpenEndedSeries } from '../services/events/extendOpenEndedSeries';
 import { cleanPhotoDirectories } from '../services/photos/photoFiles';
 import { usePublishDataChange } from './usePublishDataChange';
@@ -18,6 +19,9 @@ export function useMaintenance(): void {
   const publishDataChange = usePublishDataChange();
 
   const { mutate: cleanPhotos } = useMutation({ mutationFn: () => cleanPhotoDirectories(context) });
+  const { mutate: cleanBackups } = useMutation({
+    mutationFn: () => cleanBackupDirectories(context),
+  });
   const { mutate: extendSeries } = useMutation({
     mutationFn: () => extendOpenEndedSeries(context),
     onSuccess: createdCount => {
@@ -28,6 +32,7 @@ export function useMaintenance(): void {
   });
 
   useEffect(() => cleanPhotos(), [cleanPhotos]);
+  useEffect(() => cleanBackups(), [cleanBackups]);
   useEffect(() => extendSeries(), [extendSeries, today]);
   useForegroundEffect(extendSeries);
 }

@@ -19,7 +19,10 @@ export interface Archiver {
   ): Promise<void>;
   /** Rejects when the file is not a readable zip archive. */
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
-  /** Extracts the non-empty list `entryPaths`, keeping their paths under `targetDirectory`. */
+  /**
+   * Extracts the non-empty list `entryPaths`, keeping their paths under `targetDirectory`. The path
+   * of a directory selects its contents. The time for each entry grows with the list.
+   */
   extractEntries(
     archivePath: string,
     entryPaths: readonly string[],

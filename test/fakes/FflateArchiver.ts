@@ -52,10 +52,10 @@ export class FflateArchiver implements Archiver {
     onProgress: ProgressListener,
   ): Promise<void> {
     assertExtractable(entryPaths);
-    const requestedPaths = new Set(entryPaths);
     const files = Object.entries(
       unzipSync(await this.fileSystem.readBytes(archivePath), {
-        filter: ({ name }) => requestedPaths.has(name) && !name.endsWith('/'),
+        filter: ({ name }) =>
+          !name.endsWith('/') && entryPaths.some(path => `${name}/`.startsWith(`${path}/`)),
       }),
     );
     for (const [index, [entryPath, bytes]] of files.entries()) {

@@ -1,3 +1,116 @@
 import type { Translation } from '../translation';
 
-export const backup: Translation<'backup'> = {};
+export const backup: Translation<'backup'> = {
+  section: 'データ',
+  backUp: 'バックアップ',
+  restore: '復元',
+  restoreHint: 'この端末のデータをすべて置き換えます',
+  restoreFromBackup: 'バックアップから復元',
+  lastBackup: {
+    never: 'バックアップはまだありません',
+    today: '前回のバックアップ：今日',
+    daysAgo_other: '前回のバックアップ：{{count}}日前',
+  },
+  counts: { events: 'イベント', photos: '写真', tags: 'タグ', userGenres: 'マイジャンル' },
+  keepOpen: 'Wendを開いたままにしてください',
+  creating: {
+    title: 'バックアップを作成中',
+    message: 'イベント、写真、設定を1つのファイルにまとめています。',
+  },
+  ready: {
+    title: 'バックアップができました',
+    message:
+      'この端末以外の場所に保管してください。パスワードはないため、ファイルがあれば誰でも中身を見られます。',
+    saveFile: 'ファイルに保存',
+    shareFile: '共有',
+    missingPhotos_other: '写真{{count}}枚はこの端末に見つからないため、含まれていません。',
+    exportFailed: 'バックアップを送れませんでした。もう一度試すか、別の保存先を選んでください。',
+  },
+  exported: { saveFile: 'バックアップを保存しました', shareFile: 'バックアップを共有しました' },
+  backupFailed: {
+    title: 'バックアップできませんでした',
+    invalidData: 'この端末に正しくないデータがあるため、あとで復元できるバックアップを作れません。',
+  },
+  checking: {
+    title: 'バックアップを確認中',
+    message: '確定するまで、この端末のデータは変わりません。',
+  },
+  confirming: {
+    title: '復元しますか？',
+    replaceMessage: 'イベント、写真、設定がすべて置き換わります。元には戻せません。',
+    emptyMessage: 'バックアップのイベント、写真、設定をこの端末に取り込みます。',
+    currentColumn: 'この端末',
+    backupColumn: 'バックアップ',
+    comparison: '{{label}}：この端末は{{current}}、バックアップは{{backup}}',
+    missingPhotos_other:
+      '写真{{count}}枚がこのファイルにありません。それ以外はすべて復元されます。',
+    backUpFirst: '先にバックアップ',
+    backedUp: '現在のデータをバックアップしました。',
+    replace: 'すべて置き換える',
+  },
+  restoring: {
+    title: 'バックアップを復元中',
+    message: 'すべて取り込み終わるまで、現在のデータは置き換わりません。',
+  },
+  restored_other: '{{formattedCount}}件のイベントを復元しました',
+  chooseFile: 'ファイルを選ぶ',
+  unchanged: 'この端末のデータは変更されていません。',
+  failure: {
+    notZip: {
+      title: 'zipファイルではありません',
+      message: '名前が「wend-backup」で始まり「.zip」で終わるファイルを選んでください。',
+    },
+    damaged: {
+      title: 'ファイルが壊れています',
+      message:
+        'コピーが途中で止まった可能性があります。ダウンロードまたはコピーをやり直してください。',
+    },
+    dataFileMissing: {
+      title: 'Wendのバックアップではありません',
+      message:
+        'このzipファイルにはWendのdata.jsonがありません。名前が「wend-backup」で始まるファイルを選んでください。',
+    },
+    multipleBackups: {
+      title: 'バックアップが複数あります',
+      message: 'ファイルを展開し、復元したいバックアップだけを圧縮し直してください。',
+    },
+    newerVersion: {
+      title: 'アップデートが必要です',
+      message:
+        'このバックアップは新しいバージョンのWendで作成されました。アプリを更新してから、もう一度お試しください。',
+    },
+    invalidRow: {
+      title: '正しくないデータがあります',
+      message:
+        'Wendで扱えない値が含まれています。ファイルを編集した場合は、元のファイルをお試しください。',
+    },
+    duplicateRow: {
+      title: 'データが重複しています',
+      message:
+        '同じデータが複数含まれています。ファイルを編集した場合は、元のファイルをお試しください。',
+    },
+    danglingReference: {
+      title: 'データが欠けています',
+      message:
+        'バックアップにないデータを参照しています。ファイルを編集した場合は、元のファイルをお試しください。',
+    },
+    unsafePath: {
+      title: '安全に復元できません',
+      message:
+        '写真フォルダの外のファイルを参照しています。Wendが作成したままのバックアップを使ってください。',
+    },
+    dataTooLarge: {
+      title: 'バックアップが大きすぎます',
+      message: 'バックアップの上限は、写真を除いて128 MB（イベント約50,000件）です。',
+    },
+    insufficientSpace: {
+      title: '空き容量が足りません',
+      message: 'この端末の空き容量を{{size}}以上増やしてから、もう一度お試しください。',
+    },
+    storageFailure: {
+      title: '復元できませんでした',
+      message:
+        'ファイルを読み書きできませんでした。端末の空き容量を確認して、もう一度お試しください。',
+    },
+  },
+};

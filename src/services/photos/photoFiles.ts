@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 
 import { listReferencedFileNames } from '../../database/repositories/photoRepository';
 import { getPhotoFileNames, type Photo, type PhotoDraft } from '../../domain/photos';
+import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import type { ServiceContext, StorageContext } from '../ServiceContext';
 import {
@@ -42,9 +43,14 @@ export async function discardStagedPhotos(
   );
 }
 
-async function deletePhotoFiles(fileStorage: FileStorage, fileNames: readonly string[]) {
-  for (const fileName of fileNames) {
+async function deletePhotoFiles(
+  fileStorage: FileStorage,
+  fileNames: readonly string[],
+  onProgress?: ProgressListener,
+) {
+  for (const [index, fileName] of fileNames.entries()) {
     await fileStorage.deletePath(getPhotoPath(fileStorage, fileName));
+    onProgress?.((index + 1) / fileNames.length);
   }
 }
 
@@ -69,13 +75,13 @@ export async function deleteUnreferencedPhotos(
 }
 
 /** Deletes every file in the photo directory that has no row. The caller holds `storageMutex`. */
-export async function deleteUnreferencedFiles({
-  database,
-  fileStorage,
-}: Pick<ServiceContext, 'database' | 'fileStorage'>): Promise<void> {
+export async function deleteUnreferencedFiles(
+  { database, fileStorage }: Pick<ServiceContext, 'database' | 'fileStorage'>,
+  onProgress?: ProgressListener,
+): Promise<void> {
   const fileNames = await listPhotoFiles(fileStorage);
   const referencedNames = await listReferencedFileNames(database);
-  await deletePhotoFiles(fileStorage, difference(fileNames, referencedNames));
+  await deletePhotoFiles(fileStorage, difference(fileNames, referencedNames), onProgress);
 }
 
 /** Deletes the files that an interrupted operation left. Runs at launch, before any form opens. */

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '../../components/Sheet';
+import { ExportStep } from './ExportStep';
+import { FailureStep } from './FailureStep';
+import { ProgressStep } from './ProgressStep';
+import type { BackupFlow } from './useBackupFlow';
+
+export interface BackupSheetProps {
+  flow: BackupFlow;
+}
+
+export function BackupSheet({ flow }: BackupSheetProps) {
+  const { t } = useTranslation(['backup', 'common']);
+  const { state, startBackup, exportFile, cancelBackup } = flow;
+  if (state.step === 'idle') {
+    return null;
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={state.step === 'failed' ? t('backupFailed.title') : t(`${state.step}.title`)}
+      hasCloseButton={state.step !== 'creating'}
+      onClose={cancelBackup}
+    >
+      {state.step === 'creating' && <ProgressStep {...state} />}
+      {state.step === 'ready' && <ExportStep {...state} onExport={exportFile} />}
+      {state.step === 'failed' && (
+        <FailureStep
+          failure={state.failure}
+          message={'location' in state.failure ? t('backupFailed.invalidData') : undefined}
+          retryLabel={t('common:tryAgain')}
+          onRetry={startBackup}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import type { BackupFailure } from '../../domain/backup/BackupError';
+import { radius, spacing, useTheme } from '../../theme';
+import { useFileSizeFormatter } from './useFileSizeFormatter';
+
+export interface FailureStepProps {
+  failure: BackupFailure;
+  /** Replaces the message of `failure`. */
+  message?: string;
+  retryLabel: string;
+  onRetry: () => void;
+}
+
+export function FailureStep({ failure, message, retryLabel, onRetry }: FailureStepProps) {
+  const { t } = useTranslation('backup');
+  const { colors } = useTheme();
+  const formatFileSize = useFileSizeFormatter();
+  const failureMessage =
+    failure.code === 'insufficientSpace'
+      ? t('failure.insufficientSpace.message', { size: formatFileSize(failure.missingBytes) })
+      : t(`failure.${failure.code}.message`);
+
+  return (
+    <>
+      <AppText role="alert" aria-live="polite" color="textSecondary">
+        {message ?? failureMessage}
+      </AppText>
+      {'location' in failure && (
+        <View style={[styles.location, { backgroundColor: colors.surfaceVariant }]}>
+          <AppText selectable numberOfLines={3} variant="mono" color="textSecondary">
+            {failure.location}
+          </AppText>
+        </View>
+      )}
+      <Notice icon="shield-check-outline" message={t('unchanged')} style={styles.notice} />
+      <Button label={retryLabel} onPress={onRetry} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  location: { padding: spacing.cardPadding, borderRadius: radius.input },
+  notice: { marginBottom: spacing.xs },
+});

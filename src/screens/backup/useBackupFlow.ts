@@ -1,0 +1,77 @@
+import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
+import { useCreateBackup } from '../../hooks/backup/useCreateBackup';
+import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles';
+import { useExportBackup } from '../../hooks/backup/useExportBackup';
+import { useProgress } from '../../hooks/backup/useProgress';
+import type { BackupFile } from '../../services/backup/createBackup';
+import type { BackupExportRequest, ExportMethod } from '../../services/backup/exportBackup';
+
+type BackupState =
+  | { step: 'idle' }
+  | { step: 'creating'; progress: number }
+  | {
+      step: 'ready';
+      file: BackupFile;
+      pendingMethod: ExportMethod | null;
+      hasExportFailed: boolean;
+    }
+  | { step: 'failed'; failure: BackupFailure };
+
+export interface BackupFlow {
+  state: BackupState;
+  startBackup: () => void;
+  exportFile: (request: BackupExportRequest) => void;
+  /** Does nothing while the archive is being written or exported. */
+  cancelBackup: () => void;
+}
+
+export function useBackupFlow(onExported: (method: ExportMethod) => void): BackupFlow {
+  const [progress, reportProgress] = useProgress();
+  const createMutation = useCreateBackup(reportProgress);
+  const exportMutation = useExportBackup();
+  const discardMutation = useDiscardStagedFiles('backup');
+
+  function getState(): BackupState {
+    switch (createMutation.status) {
+      case 'idle':
+        return { step: 'idle' };
+      case 'pending':
+        return { step: 'creating', progress };
+      case 'error':
+        return { step: 'failed', failure: toBackupFailure(createMutation.error) };
+      case 'success':
+        return {
+          step: 'ready',
+          file: createMutation.data,
+          pendingMethod: exportMutation.isPending ? exportMutation.variables.method : null,
+          hasExportFailed: exportMutation.isError,
+        };
+    }
+  }
+
+  function startBackup() {
+    reportProgress(0);
+    exportMutation.reset();
+    createMutation.mutate();
+  }
+
+  function exportFile(request: BackupExportRequest) {
+    exportMutation.mutate(request, {
+      onSuccess: isExported => {
+        if (isExported) {
+          createMutation.reset();
+          onExported(request.method);
+        }
+      },
+    });
+  }
+
+  function cancelBackup() {
+    if (!createMutation.isPending && !exportMutation.isPending) {
+      createMutation.reset();
+      discardMutation.mutate();
+    }
+  }
+
+  return { state: getState(), startBackup, exportFile, cancelBackup };
+}

@@ -1,0 +1,86 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from '../../components/Snackbar';
+import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
+import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles';
+import { useProgress } from '../../hooks/backup/useProgress';
+import { useRestoreBackup } from '../../hooks/backup/useRestoreBackup';
+import { useStageRestore } from '../../hooks/backup/useStageRestore';
+import { useFormatter } from '../../i18n';
+import type { StagedRestore } from '../../services/backup/stageRestore';
+
+export type RestoreState =
+  | { step: 'idle' }
+  | { step: 'checking' | 'restoring'; progress: number }
+  | { step: 'confirming'; staged: StagedRestore }
+  | { step: 'failed'; failure: BackupFailure };
+
+export interface RestoreFlow {
+  state: RestoreState;
+  chooseFile: () => void;
+  confirmRestore: (staged: StagedRestore) => void;
+  /** Does nothing while the file is being checked or restored. */
+  cancelRestore: () => void;
+}
+
+export function useRestoreFlow(): RestoreFlow {
+  const { t } = useTranslation('backup');
+  const { formatNumber } = useFormatter();
+  const { showSnackbar } = useSnackbar();
+  const [progress, reportProgress] = useProgress();
+  const isConfirmed = useRef(false);
+  const stageMutation = useStageRestore(reportProgress);
+  const discardMutation = useDiscardStagedFiles('restore');
+  const restoreMutation = useRestoreBackup(reportProgress, ({ counts }) => {
+    showSnackbar({
+      message: t('restored', { count: counts.events, formattedCount: formatNumber(counts.events) }),
+    });
+  });
+
+  function getState(): RestoreState {
+    const error = stageMutation.error ?? restoreMutation.error;
+    if (error) {
+      return { step: 'failed', failure: toBackupFailure(error) };
+    }
+    if (stageMutation.isPending) {
+      return { step: 'checking', progress };
+    }
+    if (restoreMutation.isPending) {
+      return { step: 'restoring', progress };
+    }
+    return stageMutation.data
+      ? { step: 'confirming', staged: stageMutation.data }
+      : { step: 'idle' };
+  }
+
+  function resetFlow() {
+    isConfirmed.current = false;
+    stageMutation.reset();
+    restoreMutation.reset();
+  }
+
+  function chooseFile() {
+    resetFlow();
+    reportProgress(0);
+    stageMutation.mutate();
+  }
+
+  function confirmRestore(staged: StagedRestore) {
+    // A second press can arrive before the next render, and staged files can be moved only once.
+    if (!isConfirmed.current) {
+      isConfirmed.current = true;
+      reportProgress(0);
+      restoreMutation.mutate(staged, { onSuccess: resetFlow });
+    }
+  }
+
+  function cancelRestore() {
+    if (!stageMutation.isPending && !restoreMutation.isPending) {
+      resetFlow();
+      discardMutation.mutate();
+    }
+  }
+
+  return { state: getState(), chooseFile, confirmRestore, cancelRestore };
+}

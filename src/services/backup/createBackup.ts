@@ -1,0 +1,116 @@
+import { intersection } from 'es-toolkit';
+
+import { SCHEMA_VERSION } from '../../database/migrateDatabase';
+import { readAllTables } from '../../database/repositories/backupRepository';
+import { getSettings } from '../../database/repositories/settingsRepository';
+import {
+  assertDataFileSize,
+  DATA_FILE_NAME,
+  getBackupFileName,
+  PHOTO_DIRECTORY_NAME,
+} from '../../domain/backup/archiveLayout';
+import type { BackupData } from '../../domain/backup/backupData';
+import { parseBackupData } from '../../domain/backup/parseBackupData';
+import { scaleProgress } from '../../domain/backup/progress';
+import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
+import { toLocalDate } from '../../domain/dates';
+import { getPhotoFileNames } from '../../domain/photos';
+import type { ProgressListener } from '../../interfaces/Archiver';
+import type { FileStorage } from '../../interfaces/FileStorage';
+import { listPhotoFiles } from '../photos/photoFiles';
+import { getPhotoPath } from '../photos/photoPaths';
+import type { ServiceContext, StorageContext } from '../ServiceContext';
+import { assertFreeSpace, stageFiles } from './backupStorage';
+import { writeDataFile } from './dataFile';
+
+/** An archive in the cache directory. */
+export interface BackupFile extends BackupSummary {
+  path: string;
+  name: string;
+  sizeBytes: number;
+}
+
+/** Applies the checks of a restore, so that no archive is written that a restore would refuse. */
+async function readSnapshot(
+  { database, clock }: StorageContext,
+  onProgress: ProgressListener,
+): Promise<BackupData> {
+  const snapshot = await database.transaction().execute(async transaction => ({
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt: clock.getCurrentTime().toISOString(),
+    settings: await getSettings(transaction),
+    ...(await readAllTables(transaction)),
+  }));
+  return parseBackupData(snapshot, SCHEMA_VERSION, onProgress);
+}
+
+async function sumPhotoSizes(
+  fileStorage: FileStorage,
+  fileNames: readonly string[],
+  onProgress: ProgressListener,
+): Promise<number> {
+  let totalBytes = 0;
+  for (const [index, fileName] of fileNames.entries()) {
+    totalBytes += await fileStorage.getFileSize(getPhotoPath(fileStorage, fileName));
+    onProgress((index + 1) / fileNames.length);
+  }
+  return totalBytes;
+}
+
+async function copyPhotoFiles(
+  fileStorage: FileStorage,
+  fileNames: readonly string[],
+  targetDirectory: string,
+  onProgress: ProgressListener,
+): Promise<void> {
+  for (const [index, fileName] of fileNames.entries()) {
+    await fileStorage.copyFile(
+      getPhotoPath(fileStorage, fileName),
+      `${targetDirectory}/${fileName}`,
+    );
+    onProgress((index + 1) / fileNames.length);
+  }
+}
+
+/** Writes an archive of all data. A photo file that is missing on the device is left out. */
+export function createBackup(
+  context: StorageContext & Pick<ServiceContext, 'archiver'>,
+  onProgress: ProgressListener,
+): Promise<BackupFile> {
+  const { fileStorage, archiver } = context;
+
+  return stageFiles(context, 'backup', async stagingDirectory => {
+    const contentDirectory = `${stagingDirectory}/content`;
+    const photoDirectory = `${contentDirectory}/${PHOTO_DIRECTORY_NAME}`;
+    const dataPath = `${contentDirectory}/${DATA_FILE_NAME}`;
+    await fileStorage.createDirectory(photoDirectory);
+
+    const data = await readSnapshot(context, scaleProgress(onProgress, 0, 0.15));
+    await writeDataFile(fileStorage, dataPath, data, scaleProgress(onProgress, 0.15, 0.25));
+    const dataBytes = await fileStorage.getFileSize(dataPath);
+    assertDataFileSize(dataBytes);
+
+    const referencedNames = data.photos.flatMap(getPhotoFileNames);
+    const fileNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
+    const photoBytes = await sumPhotoSizes(
+      fileStorage,
+      fileNames,
+      scaleProgress(onProgress, 0.25, 0.3),
+    );
+    // Each photo is stored twice more: in contentDirectory and in the archive.
+    await assertFreeSpace(fileStorage, dataBytes + 2 * photoBytes);
+    await copyPhotoFiles(
+      fileStorage,
+      fileNames,
+      photoDirectory,
+      scaleProgress(onProgress, 0.3, 0.55),
+    );
+
+    const name = getBackupFileName(toLocalDate(new Date(data.exportedAt)));
+    const path = `${stagingDirectory}/${name}`;
+    await archiver.createArchive(contentDirectory, path, scaleProgress(onProgress, 0.55, 1));
+    await fileStorage.deletePath(contentDirectory);
+    const sizeBytes = await fileStorage.getFileSize(path);
+    return { ...summarizeBackup(data, fileNames), path, name, sizeBytes };
+  });
+}

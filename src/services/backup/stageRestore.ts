@@ -1,0 +1,100 @@
+import { noop, sumBy } from 'es-toolkit';
+
+import { SCHEMA_VERSION } from '../../database/migrateDatabase';
+import { countStoredData } from '../../database/repositories/backupRepository';
+import { resolveArchiveLayout, type ArchiveLayout } from '../../domain/backup/archiveLayout';
+import type { BackupData } from '../../domain/backup/backupData';
+import { BackupError } from '../../domain/backup/BackupError';
+import { parseBackupData } from '../../domain/backup/parseBackupData';
+import { scaleProgress } from '../../domain/backup/progress';
+import { summarizeBackup, type BackupSummary, type DataCounts } from '../../domain/backup/summary';
+import type { ProgressListener } from '../../interfaces/Archiver';
+import type { PickedFile } from '../../interfaces/FileExchange';
+import type { ServiceContext } from '../ServiceContext';
+import { assertFreeSpace, stageFiles } from './backupStorage';
+import { readDataFile } from './dataFile';
+
+type RestoreContext = Pick<
+  ServiceContext,
+  'database' | 'fileStorage' | 'storageMutex' | 'archiver'
+>;
+
+/** A validated backup that awaits the user's confirmation. */
+export interface StagedRestore extends BackupSummary {
+  fileName: string;
+  data: BackupData;
+  /** The path of each extracted photo file, by its name in `data`. */
+  photoPathsByName: ReadonlyMap<string, string>;
+  currentCounts: DataCounts;
+}
+
+async function extractArchive(
+  { archiver, fileStorage }: RestoreContext,
+  file: PickedFile,
+  targetDirectory: string,
+  onProgress: ProgressListener,
+): Promise<ArchiveLayout> {
+  const archiveEntries = await archiver.listEntries(file.path).catch(() => {
+    // A zip's index is at its end, so only the name tells a truncated zip from another file type.
+    throw new BackupError({ code: /\.zip$/i.test(file.name) ? 'damaged' : 'notZip' });
+  });
+  const layout = resolveArchiveLayout(archiveEntries);
+  const entries = [layout.dataEntry, ...layout.photoEntriesByName.values()];
+  const contentBytes = sumBy(entries, entry => entry.size);
+  await assertFreeSpace(fileStorage, contentBytes);
+
+  const entryPaths = [layout.dataEntry.path, layout.photoDirectory];
+  await archiver.extractEntries(file.path, entryPaths, targetDirectory, onProgress).catch(() => {
+    throw new BackupError({ code: 'damaged' });
+  });
+  return layout;
+}
+
+/**
+ * Extracts and validates `file`, then deletes it. No stored data changes.
+ * @throws BackupError when the file cannot be restored.
+ */
+export async function stageRestore(
+  context: RestoreContext,
+  file: PickedFile,
+  onProgress: ProgressListener,
+): Promise<StagedRestore> {
+  const { database, fileStorage } = context;
+  try {
+    return await stageFiles(context, 'restore', async stagingDirectory => {
+      // After a crash, the next launch deletes the archive with the staging directory.
+      const archive = { ...file, path: `${stagingDirectory}/archive.zip` };
+      await fileStorage.movePath(file.path, archive.path);
+      const contentDirectory = `${stagingDirectory}/content`;
+      const layout = await extractArchive(
+        context,
+        archive,
+        contentDirectory,
+        scaleProgress(onProgress, 0, 0.6),
+      );
+      await fileStorage.deletePath(archive.path);
+
+      const data = await parseBackupData(
+        await readDataFile(fileStorage, `${contentDirectory}/${layout.dataEntry.path}`),
+        SCHEMA_VERSION,
+        scaleProgress(onProgress, 0.6, 1),
+      );
+      const photoPathsByName = new Map(
+        [...layout.photoEntriesByName].map(([name, { path }]) => [
+          name,
+          `${contentDirectory}/${path}`,
+        ]),
+      );
+      return {
+        ...summarizeBackup(data, photoPathsByName.keys()),
+        fileName: file.name,
+        data,
+        photoPathsByName,
+        currentCounts: await countStoredData(database),
+      };
+    });
+  } catch (error) {
+    await fileStorage.deletePath(file.path).catch(noop);
+    throw error;
+  }
+}
