@@ -3,10 +3,14 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { i18n } from '../src/i18n';
 import { NotificationBanner } from './adapters/NotificationBanner';
+import { FakeAdOverlay } from './ads';
 import { createPreviewDependencies } from './preview/createPreviewDependencies';
 import { enableTouchDrag } from './preview/enableTouchDrag';
 import { parsePreviewOptions } from './preview/previewOptions';
 import { openPreviewStore } from './preview/previewStore';
+import { seedPreviewData } from './sampleData/seedPreviewData';
+
+const SEED_STATUS_TEXTS = { sample: 'Adding sample events…', large: 'Adding 10,000 events…' };
 
 function getElement(id: string): HTMLElement {
   const element = document.getElementById(id);
@@ -29,6 +33,10 @@ async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
   const [store] = await Promise.all([openPreviewStore(options.data), loadFonts()]);
   const dependencies = await createPreviewDependencies(options, store);
+  if (!store.isSeeded && options.data !== 'empty') {
+    showLaunchStatus(SEED_STATUS_TEXTS[options.data]);
+    await seedPreviewData(dependencies, options.data);
+  }
   await store.markSeeded();
 
   enableTouchDrag();
@@ -39,6 +47,7 @@ async function startPreview(): Promise<void> {
   createRoot(getElement('root')).render(
     <>
       <App dependencies={dependencies} />
+      <FakeAdOverlay adGate={dependencies.adGate} />
       <NotificationBanner notifier={dependencies.notifier} />
     </>,
   );

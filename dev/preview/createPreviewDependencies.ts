@@ -1,6 +1,8 @@
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import { systemClock } from '../../src/native/clock';
 import { getDeviceLocale } from '../../src/native/deviceLocale';
+import { FakeAddressSearch } from '../../test/fakes/FakeAddressSearch';
+import { FakeRoutePlanner } from '../../test/fakes/FakeRoutePlanner';
 import { FflateArchiver } from '../../test/fakes/FflateArchiver';
 import { createBrowserCamera } from '../adapters/browserCamera';
 import { createBrowserFileExchange } from '../adapters/browserFileExchange';
@@ -13,6 +15,7 @@ import { browserPhotoLibrary } from '../adapters/browserPhotoLibrary';
 import { browserHaptics } from '../adapters/browserHaptics';
 import { browserTimePicker } from '../adapters/browserTimePicker';
 import { IndexedDbSqlDriver } from '../adapters/IndexedDbSqlDriver';
+import { FakeAdGate } from '../ads';
 import type { PreviewOptions } from './previewOptions';
 import type { PreviewStore } from './previewStore';
 
@@ -20,6 +23,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
   const fileStorage = await BrowserFileStorage.load(store.fileStore);
   // react-native-localize reads the browser's settings when it runs in one.
   const locale = getDeviceLocale();
+  const isOffline = options.network === 'offline';
 
   return {
     sqlDriver: await IndexedDbSqlDriver.load(store.databaseStore),
@@ -27,9 +31,9 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     archiver: new FflateArchiver(fileStorage),
     clock: systemClock,
     getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
-    createAddressSearch: () => ({ search: () => Promise.resolve([]) }),
-    createRoutePlanner: () => ({ plan: () => Promise.reject(new Error('no route')) }),
-    adGate: { showIfDue: () => Promise.resolve() },
+    createAddressSearch: () => new FakeAddressSearch({ isOffline }),
+    createRoutePlanner: () => new FakeRoutePlanner({ isOffline }),
+    adGate: new FakeAdGate(),
     notifier: new BrowserNotifier(options.notifications === 'granted'),
     camera: createBrowserCamera(options.camera === 'granted'),
     photoLibrary: browserPhotoLibrary,
