@@ -1,9 +1,12 @@
+import { sortBy } from 'es-toolkit';
+
 import type { CostTotal } from './costs';
 import { countDaysBetween, type LocalDate, type YearMonth } from './dates';
 import { isPastEvent, type EventDates } from './eventDates';
 import type { EventList, EventRecord } from './events';
-import type { SearchQuery } from './search';
+import { normalizeSearchText, type SearchQuery } from './search';
 import type { Settings } from './settings';
+import type { TagUsage } from './tags';
 
 /** An event must meet every condition. */
 export interface EventFilter {
@@ -39,6 +42,8 @@ export interface MonthSummary {
 export type Countdown =
   { kind: 'upcoming'; dayCount: number } | { kind: 'inProgress'; day: number; total: number };
 
+const MAX_SUGGESTED_TAG_COUNT = 3;
+
 export const EMPTY_FILTER: EventFilter = { list: null, search: null, genreId: null, tagIds: [] };
 
 export const SORT_MODE_SETTINGS = { went: 'wentSortMode', want: 'wantSortMode' } as const;
@@ -64,6 +69,19 @@ export function findReorderRestriction(filter: EventFilter) {
     return 'filter';
   }
   return filter.list === null ? 'allLists' : null;
+}
+
+/** Returns the unselected tags in use whose names contain the plain text of the search. */
+export function suggestFilterTags(tags: readonly TagUsage[], filter: EventFilter): TagUsage[] {
+  const { search, tagIds } = filter;
+  if (search?.target !== 'text') {
+    return [];
+  }
+  const matches = tags
+    .filter(tag => tag.eventCount > 0 && !tagIds.includes(tag.id))
+    .filter(tag => normalizeSearchText(tag.name).includes(search.term));
+  // The shortest name is the closest match.
+  return sortBy(matches, [tag => tag.name.length]).slice(0, MAX_SUGGESTED_TAG_COUNT);
 }
 
 /** Returns null for a past event. An event that starts today has a `dayCount` of 0. */

@@ -1,3 +1,63 @@
-export function HomeScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AddButton } from '../../components/AddButton';
+import { Chip } from '../../components/Chip';
+import { ListSelector } from '../../components/ListSelector';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useToday } from '../../context/TodayProvider';
+import { hasFilterConditions } from '../../domain/eventListing';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { EventCardList } from './EventCardList';
+import { FilterChips } from './FilterChips';
+import { HomeHeader } from './HomeHeader';
+import { useEventRows } from './useEventRows';
+import { useHomeState } from './useHomeState';
+
+export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
+  const { t } = useTranslation('home');
+  const today = useToday();
+  const home = useHomeState(route.params?.request);
+  const { state, filter, updateState } = home;
+  const source = useEventRows(filter, state.precedingEventId);
+  const hasChips =
+    source.rows.length > 0 || source.query.isPlaceholderData || hasFilterConditions(filter);
+
+  return (
+    <Screen>
+      <HomeHeader />
+      <View style={styles.controls}>
+        <ListSelector
+          value={state.list}
+          onChange={list => updateState({ list, isAllLists: false })}
+        />
+        <SearchField
+          label={t('search.label')}
+          placeholder={t('search.placeholder')}
+          value={state.searchText}
+          onChangeText={searchText => updateState({ searchText })}
+          trailing={
+            <Chip
+              size="compact"
+              label={t('search.allLists')}
+              isSelected={state.isAllLists}
+              onPress={() => updateState({ isAllLists: !state.isAllLists })}
+            />
+          }
+        />
+      </View>
+      {hasChips && <FilterChips filter={filter} updateState={updateState} />}
+      <EventCardList {...home} source={source} />
+      <AddButton
+        label={t('addEvent')}
+        onPress={() => navigation.navigate('EventEditor', { list: state.list, date: today })}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.cardGap, paddingHorizontal: spacing.screenMargin },
+});

@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Card } from '../../components/Card';
+import type { InlineActionProps } from '../../components/InlineAction';
+import { Notice } from '../../components/Notice';
+import { PressableSurface } from '../../components/PressableSurface';
+import { useToday } from '../../context/TodayProvider';
+import { isPastEvent } from '../../domain/eventDates';
+import { motion, radius, shadows, useTheme, useTransitionStyle } from '../../theme';
+import { EventCardContent } from './EventCardContent';
+import { useDoubleTap } from './useDoubleTap';
+import type { EventActions } from './useEventActions';
+import { useEventCardText, type EventCardTextOptions } from './useEventCardText';
+
+export interface EventCardProps extends EventCardTextOptions {
+  isHighlighted: boolean;
+  /** Whether the card is being dragged. */
+  isLifted: boolean;
+  actions: EventActions;
+  startDrag: () => void;
+}
+
+const LONG_PRESS_DELAY_MS = 350;
+
+export function EventCard(props: EventCardProps) {
+  const { event, isHighlighted, isLifted, actions, startDrag } = props;
+  const { t } = useTranslation(['home', 'common']);
+  const { colors } = useTheme();
+  const today = useToday();
+  const text = useEventCardText(props);
+  const liftTransition = useTransitionStyle('transform', motion.controlMs);
+  const hasPastBanner = event.list === 'want' && isPastEvent(event, today);
+
+  const openDetail = () => actions.openEvent('EventDetail', event.id);
+  const openEditor = () => actions.openEvent('EventEditor', event.id);
+  const tapHandlers = useDoubleTap(openDetail, openEditor);
+
+  const moveAction: InlineActionProps = {
+    label: t('past.move'),
+    'aria-label': t('past.moveLabel', { title: event.title }),
+    onPress: () => actions.moveToWent(event.id),
+  };
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+    if (actionName === 'edit') {
+      openEditor();
+    } else if (actionName === 'moveUp' || actionName === 'moveDown') {
+      actions.moveByOffset(event.id, actionName === 'moveUp' ? -1 : 1);
+    }
+  }
+
+  return (
+    <Animated.View
+      style={[
+        styles.container,
+        liftTransition,
+        isLifted && [styles.lifted, { backgroundColor: colors.surface }],
+      ]}
+    >
+      <PressableSurface
+        {...tapHandlers}
+        testID="event-card"
+        aria-label={text.accessibleLabel}
+        accessibilityActions={[
+          { name: 'edit', label: t('common:edit') },
+          { name: 'moveUp', label: t('common:moveUp') },
+          { name: 'moveDown', label: t('common:moveDown') },
+        ]}
+        onAccessibilityAction={handleAccessibilityAction}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        onLongPress={() => actions.requestDrag(startDrag)}
+      >
+        <Card isPadded={false} style={hasPastBanner && styles.cardAboveBanner}>
+          <EventCardContent event={event} text={text} />
+        </Card>
+      </PressableSurface>
+      {hasPastBanner && (
+        <Notice
+          variant="warning"
+          icon="clock-alert-outline"
+          message={t('past.message')}
+          action={moveAction}
+          style={styles.banner}
+        />
+      )}
+      {(isHighlighted || isLifted) && (
+        <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.accent }]} />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderRadius: radius.card, transform: [{ scale: 1 }] },
+  lifted: { boxShadow: shadows.floating, transform: [{ scale: 1.03 }] },
+  cardAboveBanner: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  banner: {
+    borderRadius: 0,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    boxShadow: shadows.card,
+  },
+  outline: { borderRadius: radius.card, borderWidth: 2, pointerEvents: 'none' },
+});

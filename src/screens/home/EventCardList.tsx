@@ -1,0 +1,97 @@
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+
+import { useAddButtonClearance } from '../../components/AddButton';
+import type { EventFilter } from '../../domain/eventListing';
+import { spacing } from '../../theme';
+import { EventRow } from './EventRow';
+import type { EventRowData } from './eventRows';
+import { ListFooter } from './ListFooter';
+import { ListHeader } from './ListHeader';
+import { ListPlaceholder } from './ListPlaceholder';
+import { useEventActions } from './useEventActions';
+import type { EventRowSource } from './useEventRows';
+import type { HomeState, UpdateHomeState } from './useHomeState';
+import { useListPosition } from './useListPosition';
+
+export interface EventCardListProps {
+  state: HomeState;
+  filter: EventFilter;
+  source: EventRowSource;
+  updateState: UpdateHomeState;
+}
+
+/** Exceeds the scroll view's touch slop, so that a swipe scrolls unless a card is lifted. */
+const DRAG_ACTIVATION_DISTANCE = 20;
+/** Critically damped. The list accepts no touch until a dropped card has settled. */
+const DROP_SPRING = { mass: 1, stiffness: 900, damping: 60, energyThreshold: 1e-4 };
+
+function getRowKey(row: EventRowData): string {
+  return row.event.id;
+}
+
+export function EventCardList(props: EventCardListProps) {
+  const { state, filter, source, updateState } = props;
+  const { listRef, handleScrollToIndexFailed } = useListPosition(props);
+  const actions = useEventActions(filter, source);
+  const paddingBottom = useAddButtonClearance();
+  const { highlightedEventId, isAllLists, precedingEventId } = state;
+  const hasRows = source.rows.length > 0;
+
+  const renderRow = useCallback(
+    ({ item: row, drag, isActive }: RenderItemParams<EventRowData>) => (
+      <EventRow
+        {...row}
+        isListShown={isAllLists}
+        isHighlighted={row.event.id === highlightedEventId}
+        isLifted={isActive}
+        actions={actions}
+        startDrag={drag}
+      />
+    ),
+    [actions, highlightedEventId, isAllLists],
+  );
+
+  return (
+    <DraggableFlatList
+      ref={listRef}
+      testID="event-list"
+      data={source.rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={DROP_SPRING}
+      onDragBegin={source.handleDragBegin}
+      onDragEnd={source.handleDragEnd}
+      onEndReached={source.handleEndReached}
+      onEndReachedThreshold={3}
+      onScrollToIndexFailed={handleScrollToIndexFailed}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        hasRows ? (
+          <ListHeader
+            filter={filter}
+            precedingEventId={precedingEventId}
+            actions={actions}
+            updateState={updateState}
+          />
+        ) : null
+      }
+      ListEmptyComponent={
+        <ListPlaceholder filter={filter} query={source.query} updateState={updateState} />
+      }
+      ListFooterComponent={hasRows ? <ListFooter query={source.query} /> : null}
+      containerStyle={styles.fill}
+      style={styles.fill}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
+});

@@ -1,0 +1,107 @@
+import { xor } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { getGenreAppearance } from '../../components/GenreIcon';
+import { suggestFilterTags, type EventFilter } from '../../domain/eventListing';
+import { useGenresInUse } from '../../hooks/eventList/useGenresInUse';
+import { useTags } from '../../hooks/tags/useTags';
+import { useFormatter } from '../../i18n';
+import { spacing } from '../../theme';
+import { SortChip } from './SortChip';
+import { TagFilterSheet } from './TagFilterSheet';
+import type { UpdateHomeState } from './useHomeState';
+
+export interface FilterChipsProps {
+  filter: EventFilter;
+  updateState: UpdateHomeState;
+}
+
+export function FilterChips({ filter, updateState }: FilterChipsProps) {
+  const { t } = useTranslation('home');
+  const { formatGenreName } = useFormatter();
+  const { width: windowWidth } = useWindowDimensions();
+  const { data: genres = [] } = useGenresInUse();
+  const { data: tags = [] } = useTags();
+  const [isTagSheetOpen, setIsTagSheetOpen] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const genreOffsets = useRef(new Map<string | null, number>());
+
+  const { list, genreId, tagIds } = filter;
+  const selectedTags = tags.filter(tag => tagIds.includes(tag.id));
+  const suggestedTags = suggestFilterTags(tags, filter);
+  const hasSuggestions = suggestedTags.length > 0;
+
+  // Suggestions lead the row. Without them, the selected genre is scrolled into view.
+  useEffect(() => {
+    const chipOffset = hasSuggestions ? 0 : (genreOffsets.current.get(genreId) ?? 0);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, chipOffset - windowWidth / 2) });
+  }, [genreId, hasSuggestions, windowWidth]);
+
+  return (
+    <View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {suggestedTags.map(({ id, name }) => (
+          <Chip
+            key={id}
+            icon="plus"
+            label={`#${name}`}
+            aria-label={t('tags.add', { name })}
+            isHighlighted
+            onPress={() => updateState({ searchText: '', tagIds: [...tagIds, id] })}
+          />
+        ))}
+        {list && (
+          <SortChip list={list} onSortModeSaved={() => updateState({ precedingEventId: null })} />
+        )}
+        <Chip icon="pound" label={t('tags.chip')} onPress={() => setIsTagSheetOpen(true)} />
+        {selectedTags.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={`#${name}`}
+            aria-label={t('tags.remove', { name })}
+            trailingIcon="close"
+            isHighlighted
+            onPress={() => updateState({ tagIds: xor(tagIds, [id]) })}
+          />
+        ))}
+        {genres.map(genre => (
+          <View
+            key={genre.id}
+            onLayout={event => genreOffsets.current.set(genre.id, event.nativeEvent.layout.x)}
+          >
+            <Chip
+              icon={getGenreAppearance(genre.iconKey).icon}
+              label={formatGenreName(genre)}
+              isSelected={genre.id === genreId}
+              onPress={() => updateState({ genreId: genre.id === genreId ? null : genre.id })}
+            />
+          </View>
+        ))}
+      </ScrollView>
+      <TagFilterSheet
+        isOpen={isTagSheetOpen}
+        onClose={() => setIsTagSheetOpen(false)}
+        tags={tags.filter(tag => tag.eventCount > 0 || tagIds.includes(tag.id))}
+        selectedTagIds={tagIds}
+        onChange={selectedTagIds => updateState({ tagIds: selectedTagIds })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screenMargin,
+    paddingTop: spacing.sm - spacing.xxs,
+  },
+});

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { Notice } from '../../components/Notice';
+import { useSnackbar } from '../../components/Snackbar';
+import { useToday } from '../../context/TodayProvider';
+import { findReorderRestriction, type EventFilter } from '../../domain/eventListing';
+import type { Settings } from '../../domain/settings';
+import { useSettings } from '../../hooks/settings/useSettings';
+import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
+import { spacing } from '../../theme';
+import { OnThisDayCard } from './OnThisDayCard';
+import type { EventActions } from './useEventActions';
+import type { UpdateHomeState } from './useHomeState';
+
+export interface ListHeaderProps {
+  filter: EventFilter;
+  precedingEventId: string | null;
+  actions: EventActions;
+  updateState: UpdateHomeState;
+}
+
+export function ListHeader({ filter, precedingEventId, actions, updateState }: ListHeaderProps) {
+  const { t } = useTranslation(['home', 'common']);
+  const { showSnackbar } = useSnackbar();
+  const { isGestureHintDismissed, onThisDayDismissedDate } = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+  const today = useToday();
+
+  function saveDismissal(changes: Partial<Settings>) {
+    updateSettings(changes, { onError: () => showSnackbar({ message: t('common:error.save') }) });
+  }
+
+  if (precedingEventId !== null) {
+    return (
+      <View style={styles.positionChips}>
+        <Chip
+          icon="chevron-up"
+          label={t('position.showPrevious')}
+          onPress={() => updateState({ precedingEventId, highlightedEventId: precedingEventId })}
+        />
+        <Chip
+          icon="arrow-collapse-up"
+          label={t('position.backToTop')}
+          onPress={() => updateState({ precedingEventId: null })}
+        />
+      </View>
+    );
+  }
+  if (findReorderRestriction(filter) !== null) {
+    return null;
+  }
+  return (
+    <>
+      {filter.list === 'went' && onThisDayDismissedDate !== today && (
+        <OnThisDayCard
+          onEventPress={eventId => actions.openEvent('EventDetail', eventId)}
+          onDismiss={() => saveDismissal({ onThisDayDismissedDate: today })}
+        />
+      )}
+      {!isGestureHintDismissed && (
+        <Notice
+          icon="gesture-double-tap"
+          message={t('gestureHint')}
+          onDismiss={() => saveDismissal({ isGestureHintDismissed: true })}
+          style={styles.hint}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  positionChips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  hint: { marginTop: spacing.cardGap },
+});

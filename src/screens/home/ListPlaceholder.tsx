@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { hasFilterConditions, type EventFilter } from '../../domain/eventListing';
+import { spacing } from '../../theme';
+import { EmptyIllustration } from './EmptyIllustration';
+import type { EventRowSource } from './useEventRows';
+import { NO_CONDITIONS, type UpdateHomeState } from './useHomeState';
+
+interface NoMatchStateProps {
+  filter: EventFilter;
+  updateState: UpdateHomeState;
+}
+
+export type ListPlaceholderProps = NoMatchStateProps & Pick<EventRowSource, 'query'>;
+
+/** Stays at the top of the list, where the keyboard does not cover it. */
+function NoMatchState({ filter: { list }, updateState }: NoMatchStateProps) {
+  const { t } = useTranslation(['home', 'common']);
+  const message = list
+    ? t('noMatch.inList', { list: t(`common:list.${list}`) })
+    : t('noMatch.inAllLists');
+  return (
+    <View style={styles.noMatch}>
+      <EmptyState icon="magnify" title={t('noMatch.title')} message={message} />
+      <View style={styles.actions}>
+        {list && (
+          <Button
+            variant="tonal"
+            size="compact"
+            label={t('noMatch.searchAllLists')}
+            onPress={() => updateState({ isAllLists: true })}
+          />
+        )}
+        <Button
+          variant="text"
+          size="compact"
+          label={t('noMatch.clear')}
+          onPress={() => updateState(NO_CONDITIONS)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** What the list shows while it has no rows. */
+export function ListPlaceholder({ filter, query, updateState }: ListPlaceholderProps) {
+  const { t } = useTranslation('home');
+  if (query.isError) {
+    return <ErrorState onRetry={query.refetch} />;
+  }
+  if (query.isPending) {
+    return <LoadingState />;
+  }
+  if (hasFilterConditions(filter)) {
+    return <NoMatchState filter={filter} updateState={updateState} />;
+  }
+  if (query.isPlaceholderData) {
+    return null;
+  }
+  return (
+    <View style={styles.empty}>
+      <View>
+        <EmptyState
+          illustration={<EmptyIllustration />}
+          title={t('empty.title')}
+          message={t(`empty.message.${filter.list ?? 'went'}`)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, justifyContent: 'center', marginHorizontal: -spacing.screenMargin },
+  noMatch: { paddingTop: spacing.sm },
+  actions: { alignItems: 'center', gap: spacing.xs, marginTop: -spacing.md },
+});

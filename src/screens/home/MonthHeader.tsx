@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PressableSurface } from '../../components/PressableSurface';
+import { SectionLabel } from '../../components/SectionLabel';
+import type { MonthSummary } from '../../domain/eventListing';
+import { useFormatter } from '../../i18n';
+import { sizes, spacing } from '../../theme';
+
+export interface MonthHeaderProps {
+  summary: MonthSummary;
+  onPress: () => void;
+}
+
+export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
+  const { t } = useTranslation();
+  const { formatMoney, formatMonthYear } = useFormatter();
+  const monthName = formatMonthYear(summary.month);
+  const figures = [
+    t('eventCount', { count: summary.eventCount }),
+    ...summary.totals.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)),
+  ];
+
+  return (
+    <PressableSurface
+      aria-label={[monthName, ...figures].join(', ')}
+      onPress={onPress}
+      style={styles.header}
+    >
+      <SectionLabel label={monthName} trailing={figures.join(' · ')} />
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingTop: spacing.sm },
+});

@@ -1,0 +1,107 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { xor } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Divider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { InlineAction } from '../../components/InlineAction';
+import { useBottomInset } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SelectionRow } from '../../components/SelectionRow';
+import { Sheet, type SheetProps } from '../../components/Sheet';
+import { normalizeSearchText } from '../../domain/search';
+import { cleanTagName, type TagUsage } from '../../domain/tags';
+import { sizes, spacing, useTheme } from '../../theme';
+
+interface TagChecklistProps {
+  tags: readonly TagUsage[];
+  selectedTagIds: readonly string[];
+  onChange: (selectedTagIds: string[]) => void;
+}
+
+export type TagFilterSheetProps = TagChecklistProps & Pick<SheetProps, 'isOpen' | 'onClose'>;
+
+function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
+  const { t } = useTranslation(['home', 'common']);
+  const { colors } = useTheme();
+  const paddingBottom = useBottomInset();
+  const [searchText, setSearchText] = useState('');
+  const term = normalizeSearchText(cleanTagName(searchText));
+
+  function renderTag({ item: tag }: ListRenderItemInfo<TagUsage>) {
+    return (
+      <SelectionRow
+        role="checkbox"
+        title={`#${tag.name}`}
+        value={t('common:eventCount', { count: tag.eventCount })}
+        isSelected={selectedTagIds.includes(tag.id)}
+        onPress={() => onChange(xor(selectedTagIds, [tag.id]))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('tags.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={[styles.search, { backgroundColor: colors.background }]}
+      />
+      <View style={styles.ruleRow}>
+        <AppText variant="caption" color="textTertiary" style={styles.rule}>
+          {t('tags.rule')}
+        </AppText>
+        {selectedTagIds.length > 0 && (
+          <InlineAction label={t('tags.clear')} onPress={() => onChange([])} />
+        )}
+      </View>
+      <BottomSheetFlatList
+        data={tags.filter(tag => normalizeSearchText(tag.name).includes(term))}
+        keyExtractor={(tag: TagUsage) => tag.id}
+        renderItem={renderTag}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t('tags.noMatchTitle')}
+            message={t('tags.noMatchMessage')}
+          />
+        }
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+    </>
+  );
+}
+
+/** Each change applies at once, so closing the sheet loses nothing. */
+export function TagFilterSheet({ isOpen, onClose, ...checklistProps }: TagFilterSheetProps) {
+  const { t } = useTranslation('home');
+  const hasTags = checklistProps.tags.length > 0;
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('tags.title')} hasList={hasTags}>
+      {hasTags ? (
+        <TagChecklist {...checklistProps} />
+      ) : (
+        <EmptyState icon="pound" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.screenMargin, boxShadow: 'none' },
+  ruleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.screenMargin,
+    paddingRight: spacing.sm,
+  },
+  rule: { flex: 1 },
+  list: { paddingHorizontal: spacing.xs },
+});

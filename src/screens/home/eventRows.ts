@@ -1,0 +1,23 @@
+import { getYearMonth } from '../../domain/dates';
+import type { EventSummary, MonthSummary } from '../../domain/eventListing';
+import type { EventPage } from '../../hooks/eventList/useEventPages';
+
+/** A month header belongs to the row of its first event, so a row index is an event index. */
+export interface EventRowData {
+  event: EventSummary;
+  monthHeader: MonthSummary | null;
+  isYearShown: boolean;
+}
+
+export function buildEventRows(pages: readonly EventPage[]): EventRowData[] {
+  const events = pages.flatMap(page => page.events);
+  const months = events.map(event => getYearMonth(event.date));
+  const summaries = new Map(pages.flatMap(page => page.months).map(entry => [entry.month, entry]));
+  const isYearShown = pages[0]?.order === 'custom';
+
+  return events.map((event, index) => {
+    const month = getYearMonth(event.date);
+    const monthHeader = month === months[index - 1] ? null : (summaries.get(month) ?? null);
+    return { event, monthHeader, isYearShown };
+  });
+}

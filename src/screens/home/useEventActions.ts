@@ -1,0 +1,105 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { useSnackbar } from '../../components/Snackbar';
+import { useDependencies } from '../../context/ServiceProvider';
+import { useToday } from '../../context/TodayProvider';
+import { getYearMonth, type LocalDate } from '../../domain/dates';
+import { findReorderRestriction, type EventFilter } from '../../domain/eventListing';
+import { useMoveToWent } from '../../hooks/eventList/useMoveToWent';
+import { useUndoMoveToWent } from '../../hooks/eventList/useUndoMoveToWent';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import type { EventRowSource } from './useEventRows';
+
+export interface EventActions {
+  openEvent: (screenName: 'EventDetail' | 'EventEditor', eventId: string) => void;
+  /** Opens the Day Schedule in the month of `date`. */
+  openMonth: (date: LocalDate) => void;
+  /** Calls `startDrag`, or says why reordering is off. */
+  requestDrag: (startDrag: () => void) => void;
+  moveByOffset: (eventId: string, offset: -1 | 1) => void;
+  moveToWent: (eventId: string) => void;
+}
+
+function useMoveToWentAction(): EventActions['moveToWent'] {
+  const { t } = useTranslation(['home', 'common']);
+  const { showSnackbar } = useSnackbar();
+  const { mutateAsync: moveToWent } = useMoveToWent();
+  const { mutate: undoMove } = useUndoMoveToWent();
+
+  function showSaveError() {
+    showSnackbar({ message: t('common:error.save') });
+  }
+
+  async function moveAndOfferUndo(eventId: string) {
+    const snapshot = await moveToWent(eventId);
+    if (snapshot) {
+      const onPress = () => undoMove(snapshot, { onError: showSaveError });
+      showSnackbar({ message: t('past.moved'), action: { label: t('common:undo'), onPress } });
+    }
+  }
+
+  return useLatestCallback((eventId: string) => {
+    moveAndOfferUndo(eventId).catch(showSaveError);
+  });
+}
+
+/** The result keeps its identity, so a change of `filter` or `rows` re-renders no card. */
+export function useEventActions(
+  filter: EventFilter,
+  { rows, moveRow }: EventRowSource,
+): EventActions {
+  const { t } = useTranslation('home');
+  const { showSnackbar } = useSnackbar();
+  const { haptics } = useDependencies();
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const moveToWent = useMoveToWentAction();
+
+  function runIfReorderable(reorder: () => void) {
+    const restriction = findReorderRestriction(filter);
+    if (restriction === null) {
+      reorder();
+    } else {
+      showSnackbar({ message: t(`reorder.restriction.${restriction}`) });
+    }
+  }
+
+  const openEvent = useLatestCallback<EventActions['openEvent']>((screenName, eventId) => {
+    // Another screen can open during the double-tap interval.
+    if (navigation.isFocused()) {
+      navigation.navigate(screenName, { eventId });
+    }
+  });
+
+  const openMonth = useLatestCallback((date: LocalDate) => {
+    const isCurrentMonth = getYearMonth(date) === getYearMonth(today);
+    navigation.navigate('DaySchedule', { date: isCurrentMonth ? today : date });
+  });
+
+  const requestDrag = useLatestCallback((startDrag: () => void) =>
+    runIfReorderable(() => {
+      haptics.triggerImpact();
+      startDrag();
+    }),
+  );
+
+  const moveByOffset = useLatestCallback((eventId: string, offset: number) =>
+    runIfReorderable(() => {
+      const index = rows.findIndex(row => row.event.id === eventId);
+      const title = rows[index + offset]?.event.title;
+      if (title !== undefined) {
+        void moveRow(index, index + offset);
+        const messageKey = offset < 0 ? 'reorder.movedAbove' : 'reorder.movedBelow';
+        AccessibilityInfo.announceForAccessibility(t(messageKey, { title }));
+      }
+    }),
+  );
+
+  return useMemo(
+    () => ({ openEvent, openMonth, requestDrag, moveByOffset, moveToWent }),
+    [openEvent, openMonth, requestDrag, moveByOffset, moveToWent],
+  );
+}

@@ -1,0 +1,66 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../context/TodayProvider';
+import { calculateDifference, type CostTotal } from '../../domain/costs';
+import { calculateCountdown, type Countdown, type EventSummary } from '../../domain/eventListing';
+import { useFormatter } from '../../i18n';
+
+export interface EventCardTextOptions {
+  event: EventSummary;
+  isYearShown: boolean;
+  isListShown: boolean;
+}
+
+export interface EventCardText {
+  date: string;
+  countdown: string | null;
+  listName: string | null;
+  tag: string | null;
+  accessibleLabel: string;
+}
+
+export function useEventCardText(options: EventCardTextOptions): EventCardText {
+  const { event, isYearShown, isListShown } = options;
+  const { t } = useTranslation(['home', 'common']);
+  const formatter = useFormatter();
+  const today = useToday();
+
+  function formatCountdown(countdown: Countdown): string {
+    if (countdown.kind === 'inProgress') {
+      return t('common:dayOfTotal', { day: countdown.day, total: countdown.total });
+    }
+    if (countdown.dayCount > 1) {
+      return t('card.inDays', { dayCount: formatter.formatNumber(countdown.dayCount) });
+    }
+    return countdown.dayCount === 0 ? t('common:today') : t('card.tomorrow');
+  }
+
+  function describeCost(total: CostTotal): string {
+    return compact([
+      formatter.formatMoney(total.actualMinor, total.currency),
+      t('common:ofBudget', { budget: formatter.formatMoney(total.budgetMinor, total.currency) }),
+      calculateDifference(total) > 0 && t('card.overBudget'),
+    ]).join(' ');
+  }
+
+  const isWant = event.list === 'want';
+  const formatDates = isYearShown ? formatter.formatDateRangeWithYear : formatter.formatDateRange;
+  const time = isWant && event.startTime ? formatter.formatTime(event.startTime) : null;
+  const date = compact([formatDates(event.date, event.endDate), time]).join(' · ');
+  const remainingTime = isWant ? calculateCountdown(event, today) : null;
+  const countdown = remainingTime && formatCountdown(remainingTime);
+  const listName = isListShown ? t(`common:list.${event.list}`) : null;
+  const tag = event.firstTagName === null ? null : `#${event.firstTagName}`;
+  const accessibleLabel = compact([
+    event.title,
+    listName,
+    date,
+    countdown,
+    event.recurrenceId !== null && t('card.repeats'),
+    tag,
+    ...event.costTotals.map(describeCost),
+  ]).join(', ');
+
+  return { date, countdown, listName, tag, accessibleLabel };
+}

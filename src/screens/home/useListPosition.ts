@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FlatList } from 'react-native-gesture-handler';
+
+import { hasFilterConditions, type EventFilter } from '../../domain/eventListing';
+import { useEventLocation } from '../../hooks/eventList/useEventLocation';
+import type { EventRowData } from './eventRows';
+import type { EventRowSource } from './useEventRows';
+import { NO_CONDITIONS, type HomeState, type UpdateHomeState } from './useHomeState';
+
+/** FlatList can scroll to a row only after the row's native layout event. */
+const LAYOUT_DELAY_MS = 150;
+const HIGHLIGHT_DURATION_MS = 2500;
+
+interface ListPositionOptions {
+  state: HomeState;
+  filter: EventFilter;
+  source: EventRowSource;
+  updateState: UpdateHomeState;
+}
+
+/** Loads the page of a highlighted event that has no row, and clears a filter that excludes it. */
+function useHighlightedPage({ state, filter, source, updateState }: ListPositionOptions) {
+  const { highlightedEventId, precedingEventId } = state;
+  const isLoaded = source.query.isSuccess && !source.query.isFetching;
+  const hasRow = source.rows.some(row => row.event.id === highlightedEventId);
+  const { data: location } = useEventLocation(
+    filter,
+    isLoaded && !hasRow ? highlightedEventId : null,
+  );
+
+  const applyLocation = useEffectEvent(() => {
+    if (location) {
+      updateState({ ...location, highlightedEventId });
+    } else if (hasFilterConditions(filter)) {
+      updateState({ ...NO_CONDITIONS, isAllLists: false, highlightedEventId });
+    } else {
+      updateState({ precedingEventId });
+    }
+  });
+  useEffect(() => {
+    if (location !== undefined) {
+      applyLocation();
+    }
+  }, [location]);
+
+  // No row follows precedingEventId once that event, or every later one, has left the list.
+  const isPastEnd = isLoaded && precedingEventId !== null && source.rows.length === 0;
+  useEffect(() => {
+    if (isPastEnd) {
+      updateState({ highlightedEventId });
+    }
+  }, [isPastEnd, highlightedEventId, updateState]);
+}
+
+/** Scrolls to the top for each new filter, and brings the highlighted event into view. */
+export function useListPosition(options: ListPositionOptions) {
+  const { state, filter, source, updateState } = options;
+  const { highlightedEventId, precedingEventId } = state;
+  const listRef = useRef<FlatList<EventRowData>>(null);
+  const [failedScrollCount, setFailedScrollCount] = useState(0);
+  const highlightedIndex = source.rows.findIndex(row => row.event.id === highlightedEventId);
+  const listKey = JSON.stringify([filter, precedingEventId]);
+
+  useHighlightedPage(options);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+
+  useEffect(() => {
+    if (highlightedIndex < 0) {
+      return undefined;
+    }
+    const scrollOptions = { index: highlightedIndex, viewPosition: 0.4, animated: false };
+    const timers = [
+      setTimeout(() => listRef.current?.scrollToIndex(scrollOptions), LAYOUT_DELAY_MS),
+      setTimeout(() => updateState({ precedingEventId }), HIGHLIGHT_DURATION_MS),
+    ];
+    return () => timers.forEach(timer => clearTimeout(timer));
+  }, [highlightedIndex, failedScrollCount, precedingEventId, updateState]);
+
+  /** Scrolls to an estimate, which renders the row, and schedules another attempt. */
+  function handleScrollToIndexFailed(failure: { index: number; averageItemLength: number }) {
+    const offset = failure.index * failure.averageItemLength;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+    setFailedScrollCount(count => count + 1);
+  }
+
+  return { listRef, handleScrollToIndexFailed };
+}
