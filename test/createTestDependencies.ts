@@ -1,5 +1,6 @@
 import type { AppDependencies } from '../src/interfaces/AppDependencies';
 import type { DeviceLocale } from '../src/interfaces/DeviceLocale';
+import { FakeAddressSearch } from './fakes/FakeAddressSearch';
 import { FakeCamera } from './fakes/FakeCamera';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeFileExchange } from './fakes/FakeFileExchange';
@@ -9,6 +10,7 @@ import { FakeLinkOpener } from './fakes/FakeLinkOpener';
 import { FakeNotifier } from './fakes/FakeNotifier';
 import { FakePdfRenderer } from './fakes/FakePdfRenderer';
 import { FakePhotoLibrary } from './fakes/FakePhotoLibrary';
+import { FakeRoutePlanner } from './fakes/FakeRoutePlanner';
 import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { NodeArchiver } from './fakes/NodeArchiver';
 import { NodeFileStorage } from './fakes/NodeFileStorage';
@@ -33,14 +35,16 @@ export function createTestDependencies<Overrides extends Partial<AppDependencies
   overrides?: Overrides,
 ) {
   const fileStorage = overrides?.fileStorage ?? new NodeFileStorage();
-  const defaults = {
+  const addressSearch = new FakeAddressSearch();
+  const routePlanner = new FakeRoutePlanner();
+  const dependencies = {
     sqlDriver: new SqlJsDriver(),
     fileStorage,
     archiver: new NodeArchiver(),
     clock: new FakeClock('2027-01-09T09:00'),
     getDeviceLocale: () => buildDeviceLocale(),
-    createAddressSearch: () => ({ search: () => Promise.resolve([]) }),
-    createRoutePlanner: () => ({ plan: () => Promise.reject(new Error('no route')) }),
+    createAddressSearch: () => addressSearch,
+    createRoutePlanner: () => routePlanner,
     adGate: { showIfDue: () => Promise.resolve() },
     notifier: new FakeNotifier(),
     camera: new FakeCamera(),
@@ -53,6 +57,7 @@ export function createTestDependencies<Overrides extends Partial<AppDependencies
     timePicker: new FakeTimePicker(),
     TileMap: null,
   } satisfies AppDependencies;
+  const defaults = { ...dependencies, addressSearch, routePlanner };
   return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
 }
 

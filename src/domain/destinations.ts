@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { latitudeSchema, longitudeSchema } from './route/coordinates';
 import { idSchema, reportCode, textSchema } from './validation';
 
 export const MAX_DESTINATION_NAME_LENGTH = 200;
@@ -22,8 +23,8 @@ export const destinationFieldsSchema = z
       .max(MAX_DESTINATION_NAME_LENGTH, reportCode('destinationNameTooLong')),
     query: storedQuerySchema,
     address: textSchema.nullable(),
-    lat: z.number().min(-90).max(90).nullable(),
-    lng: z.number().min(-180).max(180).nullable(),
+    lat: latitudeSchema.nullable(),
+    lng: longitudeSchema.nullable(),
   })
   .refine(({ lat, lng }) => (lat === null) === (lng === null), {
     error: 'lat and lng must both be numbers or both be null',

@@ -115,6 +115,7 @@ const STATEMENTS = [
     PRIMARY KEY (eventId, "order"),
     CHECK ((lat IS NULL) = (lng IS NULL))
   ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX destinationBySearchText ON destination (searchText, address)',
 
   `CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

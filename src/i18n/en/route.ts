@@ -1,1 +1,38 @@
-export const route = {} as const;
+export const route = {
+  show: 'Show Route Map',
+  blocker: {
+    tooFewStops: 'A route needs two destinations with an address.',
+    tooManyStops: 'A route can have at most 10 addresses.',
+    mapDisplayOff: 'Edit this event to turn on Map display.',
+  },
+  title: 'Route',
+  opening: 'Opening the route map…',
+  modeLabel: 'Travel mode',
+  mode: { driving: 'Driving', walking: 'Walking' },
+  planning: 'Finding a route…',
+  stopCount_one: '{{count}} stop',
+  stopCount_other: '{{count}} stops',
+  marker: 'Stop {{number}}, {{name}}',
+  scale: 'Each grid square is {{distance}} wide',
+  north: 'N',
+  skipped: 'Skipped: no address',
+  unavailable: 'Route unavailable',
+  failure: {
+    connection: 'Check your connection. Your stops are still shown.',
+    noRoute: 'No road or path joins these stops.',
+    tiles: 'Your stops are shown without the map.',
+  },
+  eventMissing: 'This event no longer exists.',
+  distance: { m: '{{value}} m', km: '{{value}} km', ft: '{{value}} ft', mi: '{{value}} mi' },
+  duration: {
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  },
+  attribution: {
+    data: '© OpenStreetMap contributors',
+    routing: 'OSRM · © OpenStreetMap contributors',
+    fixMap: 'Fix the map',
+    openFailure: 'The link could not be opened.',
+  },
+} as const;

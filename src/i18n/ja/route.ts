@@ -1,3 +1,39 @@
 import type { Translation } from '../translation';
 
-export const route: Translation<'route'> = {};
+export const route: Translation<'route'> = {
+  show: 'ルートマップを表示',
+  blocker: {
+    tooFewStops: 'ルートには住所のある目的地が2つ必要です。',
+    tooManyStops: 'ルートに使える住所は10件までです。',
+    mapDisplayOff: 'イベントを編集して「地図表示」をオンにしてください。',
+  },
+  title: 'ルート',
+  opening: 'ルートマップを開いています…',
+  modeLabel: '移動手段',
+  mode: { driving: '車', walking: '徒歩' },
+  planning: 'ルートを検索中…',
+  stopCount_other: '{{count}}か所',
+  marker: '目的地{{number}}、{{name}}',
+  scale: '1マスは{{distance}}',
+  north: 'N',
+  skipped: '住所がないためスキップ',
+  unavailable: 'ルートを表示できません',
+  failure: {
+    connection: '接続を確認してください。目的地のみ表示しています。',
+    noRoute: '目的地を結ぶ道が見つかりません。',
+    tiles: '地図なしで目的地を表示しています。',
+  },
+  eventMissing: 'このイベントは削除されています。',
+  distance: { m: '{{value}} m', km: '{{value}} km', ft: '{{value}} ft', mi: '{{value}} mi' },
+  duration: {
+    minutes: '{{minutes}}分',
+    hours: '{{hours}}時間',
+    hoursAndMinutes: '{{hours}}時間{{minutes}}分',
+  },
+  attribution: {
+    data: '© OpenStreetMap contributors',
+    routing: 'OSRM · © OpenStreetMap contributors',
+    fixMap: '地図を修正',
+    openFailure: 'リンクを開けませんでした。',
+  },
+};

@@ -1,3 +1,159 @@
-export function DestinationEditorScreen() {
-  return null;
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { DiscardSheet } from '../../components/DiscardSheet';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { TextField, type TextFieldProps } from '../../components/TextField';
+import {
+  applyCandidate,
+  clearLocation,
+  confirmLocation,
+  getLocationStatus,
+} from '../../domain/destinationDraft';
+import type { DestinationFields } from '../../domain/destinations';
+import { createId } from '../../domain/ids';
+import { useValidationMessage } from '../../i18n/useValidationMessage';
+import type { EditorScreenProps } from '../../navigation/routes';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { spacing } from '../../theme';
+import { AttributionLink } from './AttributionLink';
+import { ChosenAddress } from './ChosenAddress';
+import { SearchResult } from './SearchResult';
+import { SuggestionList } from './SuggestionList';
+import { useDestinationForm, type DestinationTextField } from './useDestinationForm';
+import { useDraftDestinations } from './useDraftDestinations';
+
+export function DestinationEditorScreen({
+  navigation,
+  route,
+}: EditorScreenProps<'DestinationEditor'>) {
+  const { t } = useTranslation(['destinations', 'common']);
+  const getValidationMessage = useValidationMessage();
+  // The id is fixed on mount, so that a second press of Save adds no second destination.
+  const [destinationId] = useState(() => route.params.destinationId ?? createId());
+  const { destinations, upsertDestination, removeDestination } = useDraftDestinations();
+  const {
+    form,
+    draft,
+    search,
+    suggestionText,
+    setDraft,
+    handleTextChange,
+    selectSuggestion,
+    startSearch,
+  } = useDestinationForm(destinations.find(({ id }) => id === destinationId));
+  const { discardSheetProps, allowRemoval } = useDiscardGuard(form.formState.isDirty);
+
+  function closeWithoutConfirmation() {
+    allowRemoval();
+    navigation.popTo('EventForm');
+  }
+
+  function handleSave(fields: DestinationFields) {
+    upsertDestination({ ...fields, id: destinationId });
+    closeWithoutConfirmation();
+  }
+
+  function handleRemove() {
+    removeDestination(destinationId);
+    closeWithoutConfirmation();
+  }
+
+  function renderTextField(name: DestinationTextField, inputProps: Partial<TextFieldProps>) {
+    return (
+      <Controller
+        control={form.control}
+        name={name}
+        render={({ field, fieldState }) => (
+          <TextField
+            {...inputProps}
+            ref={field.ref}
+            label={t(`editor.${name}`)}
+            placeholder={t(`editor.${name}Placeholder`)}
+            value={field.value}
+            error={getValidationMessage(fieldState.error)}
+            autoCapitalize="words"
+            submitBehavior="submit"
+            onChangeText={text => {
+              field.onChange(text);
+              handleTextChange(name);
+            }}
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('editor.title')}
+        onBack={() => navigation.goBack()}
+        trailing={
+          route.params.destinationId !== null && (
+            <IconButton
+              icon="trash-can-outline"
+              color="error"
+              label={t('editor.remove')}
+              onPress={handleRemove}
+            />
+          )
+        }
+      />
+      <ScreenScrollView>
+        {renderTextField('name', {
+          autoFocus: route.params.destinationId === null,
+          returnKeyType: 'next',
+          onSubmitEditing: () => form.setFocus('query'),
+        })}
+        {renderTextField('query', { returnKeyType: 'search', onSubmitEditing: startSearch })}
+        <Button
+          variant="tonal"
+          icon="magnify"
+          label={t(search.isPending ? 'search.searching' : 'search.action')}
+          isLoading={search.isPending}
+          onPress={startSearch}
+        />
+        {search.isError && <Notice variant="error" message={t('common:error.save')} />}
+        {search.isSuccess && (
+          <SearchResult
+            candidates={search.data}
+            selectedAddress={getLocationStatus(draft) === 'current' ? draft.address : null}
+            onSelect={candidate => setDraft(applyCandidate(draft, candidate))}
+          />
+        )}
+        <ChosenAddress
+          draft={draft}
+          onClear={() => setDraft(clearLocation(draft))}
+          onKeep={() => setDraft(confirmLocation(draft))}
+        />
+        <SuggestionList text={suggestionText} onSelect={selectSuggestion} />
+        <View style={styles.footnote}>
+          <AppText variant="caption" color="textTertiary" style={styles.privacy}>
+            {t('search.privacy')}
+          </AppText>
+          <AttributionLink kind="data" />
+        </View>
+      </ScreenScrollView>
+      <ActionBar>
+        <Button label={t('editor.save')} onPress={() => void form.handleSubmit(handleSave)()} />
+      </ActionBar>
+      <DiscardSheet {...discardSheetProps} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  footnote: { alignItems: 'flex-start', padding: spacing.xs },
+  // The link's touch target overlaps this text, so that the two read as one paragraph.
+  privacy: { marginBottom: -spacing.md },
+});

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { EventFormValues } from '../../domain/eventForm';
 import { spacing } from '../../theme';
+import { DestinationsSection } from '../destinations/DestinationsSection';
 import { BudgetSection } from './budget/BudgetSection';
 import { EventTextField } from './EventTextField';
 import { GenreField } from './GenreField';
@@ -79,6 +80,7 @@ export const EventFormFields = memo(function EventFormFields({
       </View>
       <EventTextField name="notes" multiline onLayout={event => recordOffset('notes', event)} />
       <BudgetSection />
+      <DestinationsSection />
       {!isNewEvent && (
         <Button
           variant="danger"

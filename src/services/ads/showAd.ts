@@ -1,6 +1,6 @@
 import type { ServiceContext } from '../ServiceContext';
 
-export const AD_TIMEOUT_MS = 15_000;
+const AD_TIMEOUT_MS = 15_000;
 
 /** Resolves when the ad ends, fails or exceeds `AD_TIMEOUT_MS`: an ad never blocks an action. */
 export async function showAd({ adGate }: Pick<ServiceContext, 'adGate'>): Promise<void> {

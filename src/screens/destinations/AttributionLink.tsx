@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { PressableSurface } from '../../components/PressableSurface';
+import { useSnackbar } from '../../components/Snackbar';
+import { useDependencies } from '../../context/ServiceProvider';
+import { sizes } from '../../theme';
+
+const LINK_URLS = {
+  data: 'https://www.openstreetmap.org/copyright',
+  routing: 'https://www.openstreetmap.org/copyright',
+  fixMap: 'https://www.openstreetmap.org/fixthemap',
+};
+
+export interface AttributionLinkProps {
+  kind: keyof typeof LINK_URLS;
+}
+
+/** A link that the usage policy of the address or route service requires beside its results. */
+export function AttributionLink({ kind }: AttributionLinkProps) {
+  const { t } = useTranslation('route');
+  const { linkOpener } = useDependencies();
+  const { showSnackbar } = useSnackbar();
+  const label = t(`attribution.${kind}`);
+
+  function handlePress() {
+    linkOpener
+      .openUrl(LINK_URLS[kind])
+      .catch(() => showSnackbar({ message: t('attribution.openFailure') }));
+  }
+
+  return (
+    <PressableSurface role="link" aria-label={label} onPress={handlePress} style={styles.link}>
+      <AppText variant="caption" color={kind === 'fixMap' ? 'accentText' : 'textTertiary'}>
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+});

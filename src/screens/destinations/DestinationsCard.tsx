@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import type { EventDetails } from '../../domain/eventDraft';
+import { listRouteBlockers } from '../../domain/route/stops';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { spacing } from '../../theme';
+import { DestinationRow } from './DestinationRow';
+import { OpenInMapsButton } from './OpenInMapsButton';
+
+export interface DestinationsCardProps {
+  event: EventDetails;
+}
+
+/** The destinations section of Event Detail. It renders nothing for an event that has none. */
+export function DestinationsCard({ event }: DestinationsCardProps) {
+  const { t } = useTranslation(['destinations', 'route']);
+  const navigation = useRootNavigation();
+  if (event.destinations.length === 0) {
+    return null;
+  }
+  const blockers = listRouteBlockers(event);
+
+  return (
+    <Section label={t('title')}>
+      <RowGroup>
+        {event.destinations.map((destination, index) => (
+          <DestinationRow
+            key={destination.id}
+            destination={destination}
+            index={index}
+            actions={<OpenInMapsButton destination={destination} />}
+          />
+        ))}
+        <View style={styles.footer}>
+          <Button
+            variant="tonal"
+            icon="map-marker-path"
+            label={t('route:show')}
+            isDisabled={blockers.length > 0}
+            onPress={() => navigation.navigate('RouteMap', { eventId: event.id })}
+          />
+          {blockers.length > 0 && (
+            <View>
+              {blockers.map(blocker => (
+                <AppText key={blocker} variant="caption" color="textTertiary" align="center">
+                  {t(`route:blocker.${blocker}`)}
+                </AppText>
+              ))}
+            </View>
+          )}
+        </View>
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, padding: spacing.cardPadding },
+});

@@ -1,0 +1,74 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AddRow } from '../../components/AddRow';
+import { IconButton } from '../../components/IconButton';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import type { Destination } from '../../domain/destinations';
+import type { EventDraft } from '../../domain/eventDraft';
+import { useEditorNavigation } from '../../navigation/useTypedNavigation';
+import { DestinationRow } from './DestinationRow';
+import { useDraftDestinations } from './useDraftDestinations';
+
+/** The destination list and the map-display switch of the Event Editor. */
+export function DestinationsSection() {
+  const { t } = useTranslation('destinations');
+  const navigation = useEditorNavigation();
+  const { control } = useFormContext<EventDraft>();
+  const { field: mapDisplay } = useController({ control, name: 'mapDisplay' });
+  const { destinations, moveDestination } = useDraftDestinations();
+
+  function openEditor(destinationId: string | null) {
+    navigation.navigate('DestinationEditor', { destinationId });
+  }
+
+  function renderMoveButtons(destination: Destination, index: number) {
+    return (
+      <>
+        <IconButton
+          icon="arrow-up"
+          variant="plain"
+          label={t('moveUp', { name: destination.name })}
+          isDisabled={index === 0}
+          onPress={() => moveDestination(destination, index - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          variant="plain"
+          label={t('moveDown', { name: destination.name })}
+          isDisabled={index === destinations.length - 1}
+          onPress={() => moveDestination(destination, index + 1)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Section label={t('title')}>
+      <RowGroup>
+        {destinations.map((destination, index) => (
+          <DestinationRow
+            key={destination.id}
+            destination={destination}
+            index={index}
+            actions={destinations.length > 1 && renderMoveButtons(destination, index)}
+            onPress={() => openEditor(destination.id)}
+          />
+        ))}
+        <AddRow label={t('add')} onPress={() => openEditor(null)} />
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          icon="map-marker-path"
+          tone="green"
+          title={t('mapDisplay')}
+          subtitle={t('mapDisplayHint')}
+          isOn={mapDisplay.value}
+          onChange={mapDisplay.onChange}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import {
+  applySuggestion,
+  createDestinationDraft,
+  destinationDraftSchema,
+  fillBlankQuery,
+  getLocationStatus,
+  type DestinationDraft,
+} from '../../domain/destinationDraft';
+import { addressQuerySchema, type DestinationFields } from '../../domain/destinations';
+import { useAddressSearch } from '../../hooks/destinations/useAddressSearch';
+
+export type DestinationTextField = 'name' | 'query';
+
+/** The Destination Editor's form, with the search and the suggestions that depend on its text. */
+export function useDestinationForm(destination: DestinationFields | undefined) {
+  const form = useForm<DestinationDraft, unknown, DestinationFields>({
+    defaultValues: createDestinationDraft(destination),
+    resolver: zodResolver(destinationDraftSchema),
+  });
+  const draft = useWatch({ control: form.control, compute: values => values });
+  const search = useAddressSearch();
+  const [typedField, setTypedField] = useState<DestinationTextField | null>(null);
+  const needsSuggestions = typedField !== null && getLocationStatus(draft) !== 'current';
+
+  function setDraft(nextDraft: DestinationDraft) {
+    form.reset(nextDraft, { keepDefaultValues: true });
+    setTypedField(null);
+  }
+
+  /** Candidates belong to the query that found them, so an edit discards them, pending or not. */
+  function handleTextChange(field: DestinationTextField) {
+    setTypedField(field);
+    form.clearErrors();
+    if (field === 'query') {
+      search.reset();
+    }
+  }
+
+  function selectSuggestion(suggestion: DestinationFields) {
+    setDraft(applySuggestion(draft, suggestion, typedField ?? 'name'));
+    search.reset();
+    Keyboard.dismiss();
+  }
+
+  function startSearch() {
+    const nextDraft = fillBlankQuery(draft);
+    const { error } = addressQuerySchema.safeParse(nextDraft.query);
+    if (error) {
+      form.setError('query', { message: error.issues[0]?.message }, { shouldFocus: true });
+    } else if (!search.isPending) {
+      setDraft(nextDraft);
+      search.mutate(nextDraft.query);
+      Keyboard.dismiss();
+    }
+  }
+
+  return {
+    form,
+    draft,
+    search,
+    suggestionText: needsSuggestions ? draft[typedField] : '',
+    setDraft,
+    handleTextChange,
+    selectSuggestion,
+    startSearch,
+  };
+}

@@ -1,0 +1,24 @@
+import { incrementAddressSearchCount } from '../../database/repositories/destinationRepository';
+import { addressQuerySchema } from '../../domain/destinations';
+import type { Candidate } from '../../interfaces/AddressSearch';
+import { showAd } from '../ads/showAd';
+import type { ServiceContext } from '../ServiceContext';
+
+const SEARCHES_PER_AD = 2;
+
+/**
+ * Counts the search, shows an ad on every second one, and resolves once both have ended. The result
+ * is null when the service is unreachable. An invalid `query` rejects and is not counted.
+ */
+export async function searchAddress(
+  context: Pick<ServiceContext, 'database' | 'addressSearch' | 'adGate'>,
+  query: string,
+): Promise<Candidate[] | null> {
+  const validQuery = addressQuerySchema.parse(query);
+  const searchCount = await incrementAddressSearchCount(context.database);
+  const pendingCandidates = context.addressSearch.search(validQuery).catch(() => null);
+  if (searchCount % SEARCHES_PER_AD === 0) {
+    await showAd(context);
+  }
+  return pendingCandidates;
+}
