@@ -1,0 +1,108 @@
+import { migrateDatabase } from '../../src/database/migrateDatabase';
+import { deleteEvent } from '../../src/services/events/deleteEvent';
+import { openStorage } from '../../src/services/openStorage';
+import { getPhotoDirectory, getPhotoPath } from '../../src/services/photos/photoPaths';
+import { createSampleArchiveFiles, restoreArchive, writeArchive } from '../backupArchives';
+import { buildBudgetItem, buildRule } from '../builders/events';
+import { launchContext } from '../createTestContext';
+import type { TestDependencies } from '../createTestDependencies';
+import { editEvent, readAllEvents, readEvent, seedEvent, stagePhoto } from '../seedData';
+import { FAULT_MODES } from './FaultInjector';
+import { runFaultTrials } from './faultTrials';
+
+/** A fault before the commit is reported and changes nothing. A later one loses nothing. */
+const ATOMIC_OUTCOMES = {
+  'rejected with the old state': expect.any(Array),
+  'fulfilled with the new state': expect.any(Array),
+};
+
+async function seedEventWithPhotos(dependencies: TestDependencies) {
+  const context = await launchContext(dependencies);
+  const photos = [await stagePhoto(context, 'first'), await stagePhoto(context, 'second')];
+  const eventId = await seedEvent(context, {
+    photos,
+    tagNames: ['live'],
+    budgetItems: [buildBudgetItem()],
+  });
+  return { context, event: await readEvent(context, eventId) };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
+  test('saving an event that gains and loses a photo is atomic', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: async dependencies => {
+        const { context, event } = await seedEventWithPhotos(dependencies);
+        const keptPhoto = { ...event.photos[1], isStaged: false };
+        return { eventId: event.id, photos: [keptPhoto, await stagePhoto(context, 'third')] };
+      },
+      runOperation: (context, { eventId, photos }) =>
+        editEvent(context, eventId, { title: 'Winter Fest', tagNames: ['snow'], photos }),
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
+  });
+
+  test('deleting an event with photos is atomic', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: seedEventWithPhotos,
+      runOperation: (context, { event }) => deleteEvent(context, { eventId: event.id }),
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
+  });
+
+  test('an All future edit that replaces the series is atomic', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: async dependencies => {
+        const context = await launchContext(dependencies);
+        await seedEvent(context, {
+          date: '2027-03-01',
+          recurrence: buildRule({ until: '2027-03-29' }),
+        });
+        const [, secondOccurrence] = await readAllEvents(context);
+        return { eventId: secondOccurrence.id, photos: [await stagePhoto(context)] };
+      },
+      runOperation: (context, { eventId, photos }) => {
+        const recurrence = buildRule({ interval: 2, until: '2027-04-30' });
+        return editEvent(context, eventId, { startTime: '20:00', recurrence, photos }, 'allFuture');
+      },
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
+  });
+
+  test('a restore over other data is atomic', async () => {
+    const archivePath = writeArchive(await createSampleArchiveFiles());
+
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: seedEventWithPhotos,
+      runOperation: context => restoreArchive(context, archivePath),
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
+  });
+
+  test('a migration leaves the old schema and version', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: ({ sqlDriver }) => sqlDriver.open(),
+      runOperation: ({ database }) => migrateDatabase(database),
+      relaunchApp: ({ sqlDriver }) => sqlDriver.open(),
+    });
+
+    expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+  });
+
+  test('an interrupted first launch does not affect the next, which keeps orphaned photos', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: async ({ fileStorage }) => {
+        await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
+        await fileStorage.writeText(getPhotoPath(fileStorage, 'orphan.jpg'), 'orphan');
+      },
+      runOperation: openStorage,
+    });
+
+    expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+  });
+});

@@ -1,0 +1,63 @@
+import { isEqual, range } from 'es-toolkit';
+import uuid from 'react-native-uuid';
+
+import { createServiceContext, type ServiceContext } from '../../src/services/ServiceContext';
+import { launchContext } from '../createTestContext';
+import { createTestDependencies, type TestDependencies } from '../createTestDependencies';
+import { readStorageSnapshot } from '../storageSnapshot';
+import { FaultInjector, type Fault } from './FaultInjector';
+
+export interface FaultScenario<Input> {
+  /** Writes the old state to new storage, and resolves with the input of `runOperation`. */
+  arrangeState: (dependencies: TestDependencies) => Promise<Input>;
+  runOperation: (context: ServiceContext, input: Input) => Promise<unknown>;
+  /** Runs on the storage before it is compared. The default is a complete launch. */
+  relaunchApp?: (dependencies: TestDependencies) => Promise<unknown>;
+}
+
+/** Makes `createId` repeat one sequence, so that the rows of two trials can be compared. */
+function restartIdSequence(): void {
+  let idCount = 0;
+  jest
+    .spyOn(uuid, 'v4')
+    .mockImplementation(() => `ffffffff-0000-4000-8000-${String(idCount++).padStart(12, '0')}`);
+}
+
+async function runTrial<Input>(scenario: FaultScenario<Input>, fault: Fault | null) {
+  const { arrangeState, runOperation, relaunchApp = launchContext } = scenario;
+  restartIdSequence();
+  const dependencies = createTestDependencies();
+  const input = await arrangeState(dependencies);
+
+  const injector = new FaultInjector(fault);
+  const context = createServiceContext(injector.wrapDependencies(dependencies));
+  const [{ status }] = await Promise.allSettled([runOperation(context, input)]);
+
+  // As after a process exit, SQLite rolls back a transaction that is still open.
+  await dependencies.sqlDriver.close();
+  await relaunchApp(dependencies);
+  const snapshot = await readStorageSnapshot(dependencies);
+  await dependencies.sqlDriver.close();
+  return { status, snapshot, callCount: injector.callCount };
+}
+
+/**
+ * Runs the operation once for each of its I/O calls, with a fault at that call. Resolves with the
+ * call indexes that led to each outcome, such as `rejected with the old state`.
+ */
+export async function runFaultTrials<Input>(
+  mode: Fault['mode'],
+  scenario: FaultScenario<Input>,
+): Promise<Record<string, number[]>> {
+  const skippedTrial = await runTrial({ ...scenario, runOperation: () => Promise.resolve() }, null);
+  const completeTrial = await runTrial(scenario, null);
+  const knownStates = Object.entries({ old: skippedTrial.snapshot, new: completeTrial.snapshot });
+
+  const callIndexesByOutcome: Record<string, number[]> = {};
+  for (const callIndex of range(completeTrial.callCount)) {
+    const { status, snapshot } = await runTrial(scenario, { mode, callIndex });
+    const [state] = knownStates.find(([, known]) => isEqual(known, snapshot)) ?? ['mixed'];
+    (callIndexesByOutcome[`${status} with the ${state} state`] ??= []).push(callIndex);
+  }
+  return callIndexesByOutcome;
+}
