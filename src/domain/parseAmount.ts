@@ -9,7 +9,6 @@ export type ParsedAmount =
 
 type Separators = Pick<DeviceLocale, 'decimalSeparator' | 'groupingSeparator'>;
 
-const CURRENCY_SIGN = '(?:[A-Z]{0,2}\\p{Sc}|[円元원])';
 /** Digits, either plain or grouped by one separator as in 1,234,567 and 12,34,567. */
 const INTEGER_PATTERN = /^(?:\d*|[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3})$/;
 /** One separator before exactly three digits, which can be a group or a fraction. */
@@ -48,9 +47,13 @@ export function parseAmount(input: string, currency: string, separators: Separat
     : { isValid: true, amountMinor };
 }
 
+/** Strips the code or a sign, as in `US$5` and `500円`. A multiplier, as in `5k€`, remains. */
 function stripCurrency(text: string, currency: string): string {
-  const affix = `(?:${currency}|${CURRENCY_SIGN})`;
-  return text.replace(new RegExp(`^${affix}|${affix}$`, 'giu'), '').trim();
+  const affixPattern = new RegExp(
+    `^(?:${currency}|[A-Z]{0,2}\\p{Sc})|(?:${currency}|[\\p{Sc}円元원])$`,
+    'giu',
+  );
+  return text.replace(affixPattern, '').trim();
 }
 
 /** Returns null when `text` has no decimal separator. */

@@ -86,8 +86,10 @@ export async function deleteUnreferencedFiles(
 
 /** Deletes the files that an interrupted operation left. Runs at launch, before any form opens. */
 export async function cleanPhotoDirectories(context: StorageContext): Promise<void> {
-  await context.fileStorage.deletePath(getStagedPhotoDirectory(context.fileStorage));
-  await context.storageMutex.runExclusive(() => deleteUnreferencedFiles(context));
+  await context.storageMutex.runExclusive(async () => {
+    await context.fileStorage.deletePath(getStagedPhotoDirectory(context.fileStorage));
+    await deleteUnreferencedFiles(context);
+  });
 }
 
 export async function listPhotoFiles(fileStorage: FileStorage): Promise<string[]> {

@@ -1,0 +1,55 @@
+import { createTestContext } from '../../test/createTestContext';
+import { getSettings, updateSettings } from './repositories/settingsRepository';
+
+function failAfterUpdate(database) {
+  return database.transaction().execute(async transaction => {
+    await updateSettings(transaction, { currency: 'EUR' });
+    throw new RangeError('injected failure');
+  });
+}
+
+function failStatement(sqlDriver, failingSql) {
+  const executeSql = sqlDriver.execute.bind(sqlDriver);
+  jest
+    .spyOn(sqlDriver, 'execute')
+    .mockImplementation((sql, parameters) =>
+      sql === failingSql ? Promise.reject(new Error(`${sql} failed`)) : executeSql(sql, parameters),
+    );
+}
+
+it('enforces foreign keys', async () => {
+  const { database } = await createTestContext();
+
+  const insertion = database.insertInto('eventTag').values({ eventId: 'a', tagId: 'b', order: 0 });
+
+  await expect(insertion.execute()).rejects.toThrow('FOREIGN KEY');
+});
+
+it('hides the writes of a failing transaction from a concurrent query', async () => {
+  const { database } = await createTestContext();
+
+  const [, settings] = await Promise.allSettled([failAfterUpdate(database), getSettings(database)]);
+
+  expect(settings.value.currency).toBe('JPY');
+});
+
+it('rolls back when COMMIT fails', async () => {
+  const { database, sqlDriver } = await createTestContext();
+  failStatement(sqlDriver, 'COMMIT');
+
+  const update = database
+    .transaction()
+    .execute(transaction => updateSettings(transaction, { currency: 'EUR' }));
+
+  await expect(update).rejects.toThrow('COMMIT failed');
+  expect((await getSettings(database)).currency).toBe('JPY');
+});
+
+it('ends the transaction and reports the original error when ROLLBACK fails', async () => {
+  const { database, sqlDriver } = await createTestContext();
+  failStatement(sqlDriver, 'ROLLBACK');
+
+  await expect(failAfterUpdate(database)).rejects.toThrow(RangeError);
+
+  expect((await getSettings(database)).currency).toBe('JPY');
+});

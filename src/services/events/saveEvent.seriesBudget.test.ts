@@ -1,0 +1,92 @@
+import { buildBudgetItem } from '../../../test/builders/events';
+import { createSeriesFixture } from '../../../test/seriesFixture';
+
+const EDITED_DATE = '2027-03-15';
+const LATER_DATE = '2027-03-22';
+
+let series;
+
+beforeEach(async () => {
+  series = await createSeriesFixture({ budgetItems: [buildBudgetItem({ label: 'Fee' })] });
+});
+
+async function readItems(date) {
+  return (await series.readOccurrence(date)).budgetItems;
+}
+
+async function editItem(date, scope, changes) {
+  const [item] = await readItems(date);
+  await series.editOccurrence(date, scope, { budgetItems: [{ ...item, ...changes }] });
+}
+
+function replaceFutureItems(budgetItems) {
+  return series.editOccurrence(EDITED_DATE, 'allFuture', { budgetItems });
+}
+
+describe('an All future edit of a budget item', () => {
+  it('changes only the edited fields of a later item', async () => {
+    await editItem(LATER_DATE, 'thisOne', { label: 'Concert fee', actualMinor: 700 });
+
+    await editItem(EDITED_DATE, 'allFuture', { budgetMinor: 9000 });
+
+    expect(await readItems(LATER_DATE)).toMatchObject([
+      { label: 'Concert fee', budgetMinor: 9000, actualMinor: 700 },
+    ]);
+  });
+
+  it('removes a later item that has no actual', async () => {
+    await replaceFutureItems([]);
+
+    expect(await readItems(LATER_DATE)).toEqual([]);
+  });
+
+  it('keeps a later item that has an actual', async () => {
+    await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
+
+    await replaceFutureItems([]);
+
+    expect(await readItems(LATER_DATE)).toMatchObject([{ label: 'Fee', actualMinor: 700 }]);
+  });
+
+  it('does not duplicate a kept item when it is added again', async () => {
+    await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
+    await replaceFutureItems([]);
+
+    await replaceFutureItems([buildBudgetItem({ label: 'fee', budgetMinor: 900 })]);
+
+    expect(await readItems(LATER_DATE)).toMatchObject([{ budgetMinor: 900, actualMinor: 700 }]);
+  });
+
+  it('changes the currency of a later item that has no actual', async () => {
+    await editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
+
+    expect(await readItems(LATER_DATE)).toMatchObject([{ currency: 'EUR', budgetMinor: 4500 }]);
+  });
+
+  it('keeps the currency and budget of a later item that has an actual', async () => {
+    await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
+
+    await editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
+
+    expect(await readItems(LATER_DATE)).toMatchObject([
+      { currency: 'JPY', budgetMinor: 8000, actualMinor: 700 },
+    ]);
+  });
+
+  it('does not propagate an item that an earlier This one edit added', async () => {
+    const budgetItems = [...(await readItems(EDITED_DATE)), buildBudgetItem({ label: 'Taxi' })];
+    await series.editOccurrence(EDITED_DATE, 'thisOne', { budgetItems });
+
+    await replaceFutureItems([...budgetItems, buildBudgetItem({ label: 'Score' })]);
+
+    expect(await readItems(LATER_DATE)).toMatchObject([{ label: 'Fee' }, { label: 'Score' }]);
+  });
+
+  it('propagates a change to an item that an earlier All future edit added', async () => {
+    await replaceFutureItems([buildBudgetItem({ label: 'Score' })]);
+
+    await editItem(EDITED_DATE, 'allFuture', { budgetMinor: 1200 });
+
+    expect(await readItems(LATER_DATE)).toMatchObject([{ label: 'Score', budgetMinor: 1200 }]);
+  });
+});

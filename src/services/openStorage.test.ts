@@ -1,0 +1,58 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+
+import { createTestContext, launchContext } from '../../test/createTestContext';
+import { buildDeviceLocale } from '../../test/createTestDependencies';
+import { SqlJsDriver } from '../../test/fakes/SqlJsDriver';
+import { readAllEvents, seedEvent, stagePhoto } from '../../test/seedData';
+import { NewerSchemaError } from '../database/migrateDatabase';
+import { getSettings } from '../database/repositories/settingsRepository';
+
+function getAmericanLocale() {
+  return buildDeviceLocale({ currency: 'USD', usesMetricSystem: false });
+}
+
+it("takes the default currency and distance unit from the device's region", async () => {
+  const { database } = await createTestContext({ getDeviceLocale: getAmericanLocale });
+
+  expect(await getSettings(database)).toMatchObject({ currency: 'USD', routeUnits: 'mi' });
+});
+
+it("keeps the settings when the device's region changes", async () => {
+  const context = await createTestContext();
+
+  const { database } = await launchContext({ ...context, getDeviceLocale: getAmericanLocale });
+
+  expect(await getSettings(database)).toMatchObject({ currency: 'JPY', routeUnits: 'km' });
+});
+
+it('creates 64 built-in genres, each with its own icon from the icon font', async () => {
+  const { database } = await createTestContext();
+
+  const genres = await database.selectFrom('genre').select('iconKey').distinct().execute();
+
+  expect(genres.filter(genre => genre.iconKey in glyphMap)).toHaveLength(64);
+});
+
+it('refuses a newer schema without changing the data', async () => {
+  const context = await createTestContext();
+  await seedEvent(context);
+  await context.sqlDriver.execute('PRAGMA user_version = 99');
+
+  await expect(launchContext(context)).rejects.toThrow(NewerSchemaError);
+
+  expect(await readAllEvents(context)).toHaveLength(1);
+});
+
+it('keeps the photo files in a renamed directory when the database is new', async () => {
+  const context = await createTestContext();
+  const { fileStorage } = context;
+  const photo = await stagePhoto(context, 'stage');
+  await seedEvent(context, { photos: [photo] });
+
+  await launchContext({ ...context, sqlDriver: new SqlJsDriver() });
+
+  const [directoryName] = await fileStorage.listDirectory(fileStorage.documentsDirectory);
+  const path = `${fileStorage.documentsDirectory}/${directoryName}/${photo.fileUri}`;
+  expect(directoryName).toMatch(/^photos-orphaned-/);
+  expect(await fileStorage.readText(path)).toBe('stage');
+});
