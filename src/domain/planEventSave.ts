@@ -52,7 +52,7 @@ function applyRule(event: EventRecord, rule: RecurrenceRule | null, today: Local
   if (rule === null) {
     return { recurrences: [], event, occurrences: [] };
   }
-  const start = planSeriesStart(event, rule, today);
+  const start = planSeriesStart(event, rule, { today, reservedDates: [] });
   return {
     recurrences: [start.recurrence],
     event: start.firstOccurrence,

@@ -6,7 +6,12 @@ import { isOccurrence, type SavedEvent } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
 import type { Database } from '../schema';
 import { findGenre } from './genreRepository';
-import { getRecurrence, getRecurrenceRule, listOccurrenceIds } from './recurrenceRepository';
+import {
+  getRecurrence,
+  getRecurrenceRule,
+  listOccurrenceIds,
+  listReservedDates,
+} from './recurrenceRepository';
 
 const RECORD_COLUMNS = [
   'id',
@@ -124,5 +129,6 @@ export async function findSavedEvent(
   }
   const recurrence = await getRecurrence(database, event.recurrenceId);
   const events = await listEventRecords(database, await listOccurrenceIds(database, recurrence.id));
-  return { event, series: { recurrence, occurrences: events.filter(isOccurrence) } };
+  const reservedDates = await listReservedDates(database, recurrence);
+  return { event, series: { recurrence, occurrences: events.filter(isOccurrence), reservedDates } };
 }

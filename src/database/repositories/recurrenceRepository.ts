@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { LocalDate } from '../../domain/dates';
 import type { RecurrenceRule } from '../../domain/recurrence/rule';
@@ -63,6 +64,28 @@ export async function listOccurrenceIds(
     .orderBy('occurrenceDate')
     .execute();
   return rows.map(row => row.id);
+}
+
+/** Lists the dates that the other series of the lineage occupy or exclude. */
+export async function listReservedDates(
+  database: Database,
+  { id, lineageId }: Recurrence,
+): Promise<LocalDate[]> {
+  const otherSeries = database
+    .selectFrom('recurrence')
+    .where('lineageId', '=', lineageId)
+    .where('recurrence.id', '!=', id);
+  const rows = await otherSeries
+    .innerJoin('event', 'event.recurrenceId', 'recurrence.id')
+    .select('occurrenceDate as date')
+    .$narrowType<{ date: LocalDate }>()
+    .union(
+      otherSeries
+        .crossJoin(sql<{ value: LocalDate }>`json_each(excludedDates)`.as('excludedDate'))
+        .select('excludedDate.value as date'),
+    )
+    .execute();
+  return rows.map(row => row.date);
 }
 
 export async function writeRecurrence(database: Database, recurrence: Recurrence): Promise<void> {

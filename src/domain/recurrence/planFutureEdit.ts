@@ -10,6 +10,7 @@ import {
   endSeriesBefore,
   excludeDates,
   extendSeries,
+  type GenerationContext,
   type Occurrence,
   type Recurrence,
   type Series,
@@ -28,7 +29,7 @@ interface EditedSeries {
 
 /** Plans an "All future" edit of `occurrence`. */
 export function planFutureEdit(
-  { recurrence, occurrences }: Series,
+  { recurrence, occurrences, reservedDates }: Series,
   occurrence: Occurrence,
   draft: EventDraft,
   today: LocalDate,
@@ -55,10 +56,10 @@ export function planFutureEdit(
     return planSeriesEnd(series);
   }
   if (draft.date !== occurrence.date || isPatternChanged(recurrence, draft.recurrence)) {
-    return planSeriesReplacement(series, draft.recurrence, today);
+    return planSeriesReplacement(series, draft.recurrence, { today, reservedDates });
   }
   if (draft.recurrence.until !== recurrence.until) {
-    return planUntilChange(series, draft.recurrence.until, today);
+    return planUntilChange(series, draft.recurrence.until, { today, reservedDates });
   }
   return createChangeSet({
     recurrences: [{ ...recurrence, template: series.editedTemplate }],
@@ -97,7 +98,7 @@ function planSeriesEnd(series: EditedSeries): EventChangeSet {
 function planSeriesReplacement(
   series: EditedSeries,
   rule: RecurrenceRule,
-  today: LocalDate,
+  generationContext: GenerationContext,
 ): EventChangeSet {
   const { recurrence, earlierOccurrences, editedOccurrence, laterOccurrences } = series;
   const [keptOccurrences, deletedEvents] = partition(laterOccurrences, event => event.isModified);
@@ -105,7 +106,7 @@ function planSeriesReplacement(
     endSeriesBefore(recurrence, editedOccurrence.occurrenceDate),
     listOccupiedDates([...earlierOccurrences, ...keptOccurrences], editedOccurrence.date),
   );
-  const start = planSeriesStart(editedOccurrence, rule, today, {
+  const start = planSeriesStart(editedOccurrence, rule, generationContext, {
     lineageId: recurrence.lineageId,
     excludedDates: endedRecurrence.excludedDates,
     template: series.editedTemplate,
@@ -129,7 +130,7 @@ function planSeriesReplacement(
 function planUntilChange(
   series: EditedSeries,
   until: LocalDate | null,
-  today: LocalDate,
+  generationContext: GenerationContext,
 ): EventChangeSet {
   const { recurrence, earlierOccurrences, editedOccurrence, laterOccurrences } = series;
   const [deletedEvents, keptOccurrences] = partition(
@@ -146,7 +147,7 @@ function planUntilChange(
       { ...recurrence, until, lastGeneratedDate, template: series.editedTemplate },
       listOccupiedDates([...earlierOccurrences, ...updatedEvents], lastGeneratedDate),
     ),
-    { today, pastList: editedOccurrence.list, maxCount: MAX_GENERATED_COUNT },
+    { ...generationContext, pastList: editedOccurrence.list, maxCount: MAX_GENERATED_COUNT },
   );
   return {
     recurrences: [extension.recurrence],

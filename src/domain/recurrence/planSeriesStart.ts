@@ -1,9 +1,8 @@
 import { hasActual } from '../costs';
-import type { LocalDate } from '../dates';
 import type { EventContent, EventRecord } from '../events';
 import { createId } from '../ids';
 import { MAX_GENERATED_COUNT, type RecurrenceRule } from './rule';
-import { extendSeries, type Occurrence, type Recurrence } from './series';
+import { extendSeries, type GenerationContext, type Occurrence, type Recurrence } from './series';
 import { createTemplate, getTemplateItemId } from './template';
 
 export interface SeriesStart {
@@ -23,7 +22,7 @@ export function hasPhotoOrActual(event: EventContent): boolean {
 export function planSeriesStart(
   event: EventRecord,
   rule: RecurrenceRule,
-  today: LocalDate,
+  generationContext: GenerationContext,
   inheritedFields?: InheritedFields,
 ): SeriesStart {
   const id = createId();
@@ -38,7 +37,7 @@ export function planSeriesStart(
       template: createTemplate(event),
       ...inheritedFields,
     },
-    { today, pastList: event.list, maxCount: MAX_GENERATED_COUNT },
+    { ...generationContext, pastList: event.list, maxCount: MAX_GENERATED_COUNT },
   );
   const firstOccurrence = {
     ...event,

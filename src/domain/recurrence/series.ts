@@ -33,6 +33,8 @@ export interface Occurrence extends EventRecord {
 export interface Series {
   recurrence: Recurrence;
   occurrences: Occurrence[];
+  /** The dates that the other series of the lineage occupy or exclude. */
+  reservedDates: LocalDate[];
 }
 
 /** A saved event, with its series if it belongs to one. */
@@ -50,8 +52,11 @@ export function isOccurrence(event: EventRecord): event is Occurrence {
   return event.recurrenceId !== null;
 }
 
-interface ExtensionOptions {
+export interface GenerationContext extends Pick<Series, 'reservedDates'> {
   today: LocalDate;
+}
+
+interface ExtensionOptions extends GenerationContext {
   /** The list of the occurrences up to `today`. Later ones always start in Want. */
   pastList: EventList;
   /** @throws TooManyOccurrencesError when more occurrences than this are due. */
@@ -61,9 +66,9 @@ interface ExtensionOptions {
 /** Returns the occurrences that are due, and the series with its `lastGeneratedDate` advanced. */
 export function extendSeries(
   recurrence: Recurrence,
-  { today, pastList, maxCount }: ExtensionOptions,
-): Series {
-  const excludedDates = new Set(recurrence.excludedDates);
+  { today, reservedDates, pastList, maxCount }: ExtensionOptions,
+): Pick<Series, 'recurrence' | 'occurrences'> {
+  const excludedDates = new Set([...recurrence.excludedDates, ...reservedDates]);
   const dueDates: LocalDate[] = [];
   for (const date of generateOccurrenceDates(recurrence, recurrence.startDate, today)) {
     if (date > recurrence.lastGeneratedDate && !excludedDates.has(date)) {

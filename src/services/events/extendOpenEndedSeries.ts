@@ -1,5 +1,8 @@
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
-import { listOpenEndedRecurrences } from '../../database/repositories/recurrenceRepository';
+import {
+  listOpenEndedRecurrences,
+  listReservedDates,
+} from '../../database/repositories/recurrenceRepository';
 import { toLocalDate } from '../../domain/dates';
 import { createChangeSet } from '../../domain/eventChangeSet';
 import { extendSeries } from '../../domain/recurrence/series';
@@ -16,14 +19,19 @@ export function extendOpenEndedSeries({
   return database.transaction().execute(async transaction => {
     const currentTime = clock.getCurrentTime();
     const today = toLocalDate(currentTime);
-    const extensions = (await listOpenEndedRecurrences(transaction))
-      .map(recurrence => extendSeries(recurrence, { today, pastList: 'want', maxCount: Infinity }))
-      .filter(extension => extension.occurrences.length > 0);
-
-    const changeSet = createChangeSet({
-      recurrences: extensions.map(extension => extension.recurrence),
-      createdEvents: extensions.flatMap(extension => extension.occurrences),
-    });
+    const changeSet = createChangeSet({});
+    for (const recurrence of await listOpenEndedRecurrences(transaction)) {
+      const extension = extendSeries(recurrence, {
+        today,
+        reservedDates: await listReservedDates(transaction, recurrence),
+        pastList: 'want',
+        maxCount: Infinity,
+      });
+      if (extension.occurrences.length > 0) {
+        changeSet.recurrences.push(extension.recurrence);
+        changeSet.createdEvents.push(...extension.occurrences);
+      }
+    }
     await applyChangeSet(transaction, changeSet, currentTime);
     return changeSet.createdEvents.length;
   });
