@@ -1,3 +1,56 @@
 import type { Translation } from '../translation';
 
-export const insights: Translation<'insights'> = {};
+export const insights: Translation<'insights'> = {
+  title: 'ふりかえり',
+  period: '期間',
+  periodButton: '期間、{{period}}',
+  allTime: '全期間',
+  events: 'イベント',
+  spent: '支出',
+  figures: { events_other: 'イベント', destinations_other: '場所' },
+  chart: {
+    spendingTitle: { month: '月ごとの支出', year: '年ごとの支出' },
+    eventsTitle: { month: '月ごとのイベント', year: '年ごとのイベント' },
+    monthAxisLabel: '{{monthNumber}}',
+    hint: 'グラフをタップすると内訳が見られます',
+    overBudget: '予算オーバー',
+    amounts: '予算{{budget}}、実費{{actual}}',
+    blankActuals_other: '実費が未入力の{{count}}件は、予算との比較に含まれません。',
+  },
+  budgetStatus: {
+    over: '予算を{{amount}}超過',
+    under: '予算より{{amount}}節約',
+    equal: '予算どおり',
+  },
+  comparison: {
+    title: '{{year}}との比較',
+    previousValue: '{{year}}は{{value}}',
+    noChange: '変化なし',
+    partialYear: '今年のここまでと、{{year}}の1年間を比べています。',
+  },
+  byGenre: 'ジャンル別',
+  noGenre: 'ジャンルなし',
+  byCategory: 'カテゴリ別',
+  byTag: 'タグ別',
+  tagFootnote: '複数のタグがあるイベントは、それぞれのタグで集計されます。',
+  showMore: 'もっと見る',
+  showMoreLabel: 'もっと見る、{{section}}',
+  mostVisited: 'よく行った場所',
+  visitCount_other: '{{count}}回',
+  want: {
+    title: '行きたいイベント',
+    budgeted: '予算',
+    paid: '支払い済み',
+    footnote: '「行った」に移動すると、ほかの集計に加わります。',
+  },
+  exportCosts: '費用を書き出す',
+  exportCostsHint: 'すべての予算項目をCSVファイルに',
+  empty: {
+    title: 'まだ集計するものがありません',
+    yearTitle: '{{year}}に行ったイベントはありません',
+    message: '行ったイベントを記録すると、時間とお金の使い道が見えてきます。',
+    yearMessage: 'ほかの年を選ぶか、全期間をまとめて見てみましょう。',
+    addEvent: 'イベントを追加',
+    showAllTime: '全期間を見る',
+  },
+};

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { BUDGET_CATEGORY_APPEARANCES } from '../../components/BudgetCategoryIcon';
+import { getGenreAppearance } from '../../components/GenreIcon';
+import type { CategoryTotals, GenreTotals, TagTotals } from '../../domain/insights';
+import { useFormatter } from '../../i18n';
+import type { HomeRequest } from '../../navigation/routes';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import type { BreakdownEntry } from './BreakdownRow';
+import { BreakdownSection } from './BreakdownSection';
+import type { InsightsProps } from './InsightsProps';
+
+/** The breakdowns by genre, budget category and tag. */
+export function Breakdowns({ insights: { genres, categories, tags, currency } }: InsightsProps) {
+  const { t } = useTranslation(['insights', 'common']);
+  const { formatGenreName } = useFormatter();
+  const navigation = useRootNavigation();
+
+  function openHome(request: HomeRequest) {
+    navigation.popTo('Home', { request });
+  }
+
+  function toGenreEntry({ genre, ...totals }: GenreTotals): BreakdownEntry {
+    if (!genre) {
+      return { ...totals, id: 'none', name: t('noGenre'), appearance: getGenreAppearance(null) };
+    }
+    return {
+      ...totals,
+      id: genre.id,
+      name: formatGenreName(genre),
+      appearance: getGenreAppearance(genre.iconKey),
+      onPress: () => openHome({ kind: 'filterByGenre', genreId: genre.id }),
+    };
+  }
+
+  function toCategoryEntry({ category, actualMinor }: CategoryTotals): BreakdownEntry {
+    return {
+      id: category,
+      name: t(`common:budgetCategory.${category}`),
+      appearance: BUDGET_CATEGORY_APPEARANCES[category],
+      actualMinor,
+    };
+  }
+
+  function toTagEntry(tag: TagTotals): BreakdownEntry {
+    return {
+      ...tag,
+      appearance: { icon: 'pound', tone: 'green' },
+      onPress: () => openHome({ kind: 'filterByTag', tagId: tag.id }),
+    };
+  }
+
+  return (
+    <>
+      <BreakdownSection
+        label={t('byGenre')}
+        entries={genres.map(toGenreEntry)}
+        currency={currency}
+      />
+      <BreakdownSection
+        label={t('byCategory')}
+        entries={categories.map(toCategoryEntry)}
+        currency={currency}
+      />
+      <BreakdownSection
+        label={t('byTag')}
+        entries={tags.map(toTagEntry)}
+        currency={currency}
+        footnote={tags.length > 1 ? t('tagFootnote') : undefined}
+      />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Insights } from '../../domain/insights';
+
+/** The props that the parts of the Insights screen share. */
+export interface InsightsProps {
+  insights: Insights;
+}

@@ -1,0 +1,73 @@
+import { uniq } from 'es-toolkit';
+
+import {
+  getTotals,
+  listCategoryTotals,
+  listGenreTotals,
+  listIntervalTotals,
+  listTagTotals,
+  listUsedCurrencies,
+  listYearUsages,
+  rankDestinations,
+  type InsightsScope,
+} from '../../database/repositories/insightsRepository';
+import { getSettings } from '../../database/repositories/settingsRepository';
+import type { Database } from '../../database/schema';
+import {
+  addEmptyIntervals,
+  chooseCurrency,
+  chooseDefaultYear,
+  sumTotals,
+  type Insights,
+  type InsightsPeriod,
+} from '../../domain/insights';
+import type { ServiceContext } from '../ServiceContext';
+
+/** What the user has selected. Null selects the default. */
+export interface InsightsSelection {
+  period: InsightsPeriod | null;
+  currency: string | null;
+}
+
+async function loadPreviousYear(
+  database: Database,
+  { period, currency }: InsightsScope,
+): Promise<Insights['previousYear']> {
+  if (period === 'allTime') {
+    return null;
+  }
+  const year = period - 1;
+  const totals = await getTotals(database, { period: year, currency }, 'went');
+  return totals.eventCount > 0 ? { year, totals } : null;
+}
+
+export async function loadInsights(
+  { database }: Pick<ServiceContext, 'database'>,
+  selection: InsightsSelection,
+  currentYear: number,
+): Promise<Insights> {
+  const settings = await getSettings(database);
+  const yearUsages = await listYearUsages(database);
+  const period = selection.period ?? chooseDefaultYear(yearUsages, currentYear);
+  const currencies = await listUsedCurrencies(database, period);
+  const currency = chooseCurrency(currencies, selection.currency, settings.currency);
+  const scope = { period, currency };
+  const intervals = await listIntervalTotals(database, scope);
+
+  return {
+    ...scope,
+    years: uniq([currentYear, ...yearUsages.map(usage => usage.year)]).sort(
+      (left, right) => right - left,
+    ),
+    isWentListEmpty: yearUsages.every(usage => usage.wentEventCount === 0),
+    currencies,
+    wentTotals: sumTotals(intervals),
+    wantTotals: await getTotals(database, scope, 'want'),
+    previousYear: await loadPreviousYear(database, scope),
+    intervals: addEmptyIntervals(intervals, period),
+    genres: await listGenreTotals(database, scope),
+    categories: await listCategoryTotals(database, scope),
+    tags: await listTagTotals(database, scope),
+    destinations: await rankDestinations(database, period),
+  };
+}
