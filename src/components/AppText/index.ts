@@ -1,1 +1,2 @@
 export { AppText, type AppTextProps } from './AppText';
+export { useAnnouncement } from './useAnnouncement';

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
-  regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
+  regular: { minHeight: sizes.button, paddingHorizontal: spacing.cardPadding },
   compact: { minHeight: sizes.touchTarget, minWidth: 78, paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
   disabled: { opacity: opacity.disabled },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText, useAnnouncement } from '../AppText';
 import { Icon } from '../Icon';
 
 export interface FieldErrorProps {
@@ -10,13 +10,15 @@ export interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps) {
+  useAnnouncement(message);
+
   if (!message) {
     return null;
   }
   return (
     <View style={styles.row}>
       <Icon name="alert-circle-outline" size={16} color="error" />
-      <AppText role="alert" aria-live="polite" variant="caption" color="error" style={styles.text}>
+      <AppText role="alert" variant="caption" color="error" style={styles.text}>
         {message}
       </AppText>
     </View>

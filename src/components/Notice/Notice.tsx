@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing, useTheme, type ColorName } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText, useAnnouncement } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { InlineAction } from '../InlineAction';
@@ -26,7 +26,7 @@ const VARIANTS: Record<NoticeVariant, { fill: ColorName; content: ColorName; ico
   error: { fill: 'errorContainer', content: 'error', icon: 'alert-circle-outline' },
 };
 
-/** An inline message. The message of the `error` variant has the alert role. */
+/** An inline message. The message of the `error` variant is announced as an alert. */
 export function Notice({
   message,
   variant = 'info',
@@ -38,13 +38,15 @@ export function Notice({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fill, content } = VARIANTS[variant];
+  const isError = variant === 'error';
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon} size={18} color={content} />
       <AppText
-        role={variant === 'error' ? 'alert' : undefined}
-        aria-live="polite"
+        role={isError ? 'alert' : undefined}
+
         variant="captionMedium"
         color={content}
         style={styles.message}

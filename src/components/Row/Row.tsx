@@ -9,8 +9,8 @@ import { IconTile } from '../IconTile';
 export interface RowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
-  /** The current value of a setting, at the end of the row. */
-  value?: string;
+  /** Shown after the title, or below it when both do not fit on one line. */
+  value?: ReactNode;
   icon?: IconName;
   /** Puts `icon` on a tile of this tone. */
   tone?: Tone;
@@ -44,6 +44,7 @@ export function Row({
   ...accessibilityProps
 }: RowProps) {
   const { colors } = useTheme();
+  const valueText = typeof value === 'string' ? value : undefined;
   const bodyStyle = [
     styles.body,
     Boolean(actions) && styles.bodyBeforeActions,
@@ -70,13 +71,15 @@ export function Row({
             </AppText>
           ) : null}
         </View>
-        {value ? (
+        {valueText !== undefined ? (
           <AppText variant="value" color="textTertiary" style={styles.value}>
             {value}
           </AppText>
-        ) : null}
+        ) : (
+          value
+        )}
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
     </>
   );
@@ -86,7 +89,7 @@ export function Row({
       {onPress ? (
         <Pressable
           role="button"
-          aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+          aria-label={[title, subtitle, valueText].filter(Boolean).join(', ')}
           {...accessibilityProps}
           disabled={isDisabled}
           onPress={() => onPress()}
@@ -120,7 +123,6 @@ const styles = StyleSheet.create({
   },
   bodyBeforeActions: { paddingRight: 0 },
   leading: { paddingVertical: 1 },
-  // The value moves below the title when both do not fit on one line.
   texts: {
     flex: 1,
     flexDirection: 'row',
@@ -131,6 +133,7 @@ const styles = StyleSheet.create({
   },
   titles: { flexShrink: 1 },
   value: { flexShrink: 1 },
+  trailing: { maxWidth: '50%' },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xxs },
   disabled: { opacity: opacity.disabled },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,9 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** A title with less room than this, between the buttons of a small phone, is set smaller. */
+const MIN_FULL_TITLE_WIDTH = 150;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -29,13 +32,17 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const [isNarrow, setIsNarrow] = useState(false);
 
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
       {onClose && <IconButton icon="close" label={closeLabel ?? t('close')} onPress={onClose} />}
-      <View style={styles.titles}>
-        <ScreenTitle title={title} />
+      <View
+        style={styles.titles}
+        onLayout={event => setIsNarrow(event.nativeEvent.layout.width < MIN_FULL_TITLE_WIDTH)}
+      >
+        <ScreenTitle title={title} variant={isNarrow ? 'sheetTitle' : 'title'} />
         {typeof subtitle === 'string' ? (
           <AppText variant="mono" color="textTertiary">
             {subtitle}

@@ -2,7 +2,7 @@ import { AppText } from '../AppText';
 
 export interface ScreenTitleProps {
   title: string;
-  variant?: 'title' | 'display';
+  variant?: 'display' | 'title' | 'sheetTitle';
   numberOfLines?: number;
 }
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../Button';
@@ -38,6 +38,8 @@ function openItemSheet() {
   pressButton('Open Item');
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('hides the screen behind it from screen readers', () => {
   openItemSheet();
 
@@ -73,6 +75,7 @@ test('keeps typed text while another sheet covers it', () => {
 });
 
 test('closes only the top sheet on Android back', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   openItemSheet();
   pressButton('Open Currency');

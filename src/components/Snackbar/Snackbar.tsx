@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { motion, radius, shadows, sizes, spacing, useTheme } from '../../theme';
 import { useAddButtonClearance } from '../AddButton';
-import { AppText } from '../AppText';
+import { AppText, useAnnouncement } from '../AppText';
 import { InlineAction } from '../InlineAction';
 import { useKeyboardHeight } from '../Screen';
 
@@ -25,11 +25,11 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
   const bottom = Math.max(useAddButtonClearance(), useKeyboardHeight() + spacing.md);
   const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onDismiss, timeoutMs);
     return () => clearTimeout(timer);
-  }, [message, onDismiss, timeoutMs]);
+  }, [onDismiss, timeoutMs]);
 
   function handleActionPress() {
     onDismiss();

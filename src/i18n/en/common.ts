@@ -55,7 +55,7 @@ export const common = {
   },
   error: {
     loadTitle: 'This could not be loaded',
-    load: 'Nothing was changed or lost. Please try again.',
+    load: 'Nothing was changed or lost.',
     save: 'This could not be saved. Check that your phone has free space, then try again.',
     unexpectedTitle: 'Something went wrong',
     unexpected: 'Wend ran into a problem. Everything you saved is still on this phone.',

@@ -54,7 +54,7 @@ export const common: Translation<'common'> = {
   },
   error: {
     loadTitle: '読み込めませんでした',
-    load: 'データは変更されていません。もう一度お試しください。',
+    load: 'データは変更されていません。',
     save: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
     unexpectedTitle: '問題が発生しました',
     unexpected: '予期しないエラーが発生しました。保存済みのデータは端末に残っています。',
