@@ -5,6 +5,7 @@ export type BackupFailure =
         | 'damaged'
         | 'dataFileMissing'
         | 'multipleBackups'
+        | 'invalidJson'
         | 'newerVersion'
         | 'dataTooLarge';
     }

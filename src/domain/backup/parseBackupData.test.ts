@@ -40,6 +40,7 @@ test('drops unknown fields', async () => {
 });
 
 test.each([
+  ['schemaVersion', '1'],
   ['exportedAt', 'yesterday'],
   ['settings.reminderTime', '25:00'],
   ['events', undefined],

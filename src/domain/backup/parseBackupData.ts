@@ -13,7 +13,7 @@ import { BackupError } from './BackupError';
 import { assertIntegrity } from './integrity';
 import { createBatchRunner } from './progress';
 
-const versionSchema = backupHeaderSchema.pick({ schemaVersion: true });
+const versionSchema = z.object({ schemaVersion: z.coerce.number() });
 const documentSchema = backupHeaderSchema.extend(
   mapValues(backupRowSchemas, () => z.array(z.unknown())),
 );

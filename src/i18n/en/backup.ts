@@ -83,6 +83,10 @@ export const backup = {
       title: 'Wend needs an update',
       message: 'This backup was made by a newer version of Wend. Update the app, then try again.',
     },
+    invalidJson: {
+      title: 'This backup cannot be read',
+      message: 'Its data.json is not valid JSON. If the file was edited, try the original.',
+    },
     invalidRow: {
       title: 'An entry is not valid',
       message:

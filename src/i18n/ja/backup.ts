@@ -79,6 +79,11 @@ export const backup: Translation<'backup'> = {
       message:
         'このバックアップは新しいバージョンのWendで作成されました。アプリを更新してから、もう一度お試しください。',
     },
+    invalidJson: {
+      title: 'バックアップを読み取れません',
+      message:
+        'data.jsonが正しいJSON形式ではありません。ファイルを編集した場合は、元のファイルをお試しください。',
+    },
     invalidRow: {
       title: '正しくないデータがあります',
       message:

@@ -32,10 +32,11 @@ export async function writeDataFile(
 
 /** Resolves with the unvalidated document. */
 export async function readDataFile(fileStorage: FileStorage, path: string): Promise<unknown> {
+  const text = await fileStorage.readText(path);
   try {
     // trimStart also removes a byte order mark.
-    return JSON.parse((await fileStorage.readText(path)).trimStart());
+    return JSON.parse(text.trimStart());
   } catch {
-    throw new BackupError({ code: 'damaged' });
+    throw new BackupError({ code: 'invalidJson' });
   }
 }

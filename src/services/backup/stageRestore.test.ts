@@ -104,7 +104,11 @@ function writeArchiveLargerThanFreeSpace(): string {
 test.each([
   ['a file that is not a zip', 'notZip', writeTextFile],
   ['a truncated archive', 'damaged', writeTruncatedArchive],
-  ['a truncated data.json', 'damaged', () => writeArchiveWithDataText('{"schemaVersion": 1, "ex')],
+  [
+    'a truncated data.json',
+    'invalidJson',
+    () => writeArchiveWithDataText('{"schemaVersion": 1, "ex'),
+  ],
   [
     'an archive without data.json',
     'dataFileMissing',
