@@ -53,6 +53,7 @@ export function EventCard(props: EventCardProps) {
 
   return (
     <Animated.View
+      testID={isLifted ? 'lifted-card' : undefined}
       style={[
         styles.container,
         liftTransition,

@@ -1,7 +1,8 @@
 import { xor } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Chip } from '../../components/Chip';
 import { getGenreAppearance } from '../../components/GenreIcon';
@@ -22,7 +23,7 @@ export interface FilterChipsProps {
 export function FilterChips({ filter, updateState }: FilterChipsProps) {
   const { t } = useTranslation('home');
   const { formatGenreName } = useFormatter();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: screenWidth } = useSafeAreaFrame();
   const { data: genres = [] } = useGenresInUse();
   const { data: tags = [] } = useTags();
   const [isTagSheetOpen, setIsTagSheetOpen] = useState(false);
@@ -37,8 +38,8 @@ export function FilterChips({ filter, updateState }: FilterChipsProps) {
   // Suggestions lead the row. Without them, the selected genre is scrolled into view.
   useEffect(() => {
     const chipOffset = hasSuggestions ? 0 : (genreOffsets.current.get(genreId) ?? 0);
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, chipOffset - windowWidth / 2) });
-  }, [genreId, hasSuggestions, windowWidth]);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, chipOffset - screenWidth / 2) });
+  }, [genreId, hasSuggestions, screenWidth]);
 
   return (
     <View>

@@ -7,6 +7,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { hasFilterConditions, type EventFilter } from '../../domain/eventListing';
 import { spacing } from '../../theme';
+import { RestoreButton } from '../backup/RestoreButton';
 import { EmptyIllustration } from './EmptyIllustration';
 import type { EventRowSource } from './useEventRows';
 import { NO_CONDITIONS, type UpdateHomeState } from './useHomeState';
@@ -70,6 +71,9 @@ export function ListPlaceholder({ filter, query, updateState }: ListPlaceholderP
           title={t('empty.title')}
           message={t(`empty.message.${filter.list ?? 'went'}`)}
         />
+      </View>
+      <View style={styles.actions}>
+        <RestoreButton />
       </View>
     </View>
   );

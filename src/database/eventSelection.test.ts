@@ -1,0 +1,79 @@
+import { buildDestination, getBuiltInGenreId } from '../../test/builders/events';
+import { createTestContext } from '../../test/createTestContext';
+import { readListedTitles, readTagId } from '../../test/eventListing';
+import { seedEvent } from '../../test/seedData';
+import { parseSearchQuery } from '../domain/search';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+function searchTitles(searchText, filterOverrides = {}) {
+  return readListedTitles(context, { search: parseSearchQuery(searchText), ...filterOverrides });
+}
+
+test.each([
+  ['京', { title: '夏の東京ドーム公演' }],
+  ['FETE', { title: 'Fête du café' }],
+  ['encore', { notes: 'Two Encores' }],
+  ['budokan', { destinations: [buildDestination({ name: 'Nippon Budokan' })] }],
+  ['100%', { title: '100% Orange' }],
+  ['rock\'n\'roll "live"', { title: 'Rock\'n\'roll "Live"' }],
+  ['＃ＬＩＶＥ', { tagNames: ['live'] }],
+  ['#iv', { tagNames: ['cafe', 'live'] }],
+  ['#', { tagNames: ['live'] }],
+])('the search %s matches', async (searchText, overrides) => {
+  await seedEvent(context, { title: 'Match', ...overrides });
+  await seedEvent(context, { title: 'Other' });
+
+  expect(await searchTitles(searchText)).toEqual([overrides.title ?? 'Match']);
+});
+
+test.each([
+  ['ハス', { title: 'バスツアー' }],
+  ['%', { title: 'Summer Fest' }],
+  ['s_mmer', { title: 'Summer Fest' }],
+  ['#live', { title: 'Live', notes: '#live' }],
+  ['live', { tagNames: ['live'] }],
+])('the search %s does not match %j', async (searchText, overrides) => {
+  await seedEvent(context, overrides);
+
+  expect(await searchTitles(searchText)).toEqual([]);
+});
+
+test('lists an event once when several of its tags match', async () => {
+  await seedEvent(context, { tagNames: ['live', 'live house'] });
+
+  expect(await searchTitles('#live')).toEqual(['Summer Fest']);
+});
+
+test('searches only the selected list', async () => {
+  await seedEvent(context, { title: 'Jazz night', list: 'went' });
+  await seedEvent(context, { title: 'Jazz cruise', list: 'want' });
+
+  expect(await searchTitles('jazz', { list: 'want' })).toEqual(['Jazz cruise']);
+});
+
+test('the tag filter matches a tag exactly', async () => {
+  await seedEvent(context, { title: 'Exact', tagNames: ['live'] });
+  await seedEvent(context, { title: 'Longer', tagNames: ['live house'] });
+
+  const tagIds = [await readTagId(context, 'live')];
+
+  expect(await readListedTitles(context, { tagIds })).toEqual(['Exact']);
+});
+
+test('combines the search, the genre and every tag with AND', async () => {
+  const genreId = getBuiltInGenreId('Art');
+  const tagNames = ['free', 'tokyo'];
+  await seedEvent(context, { title: 'Print show', genreId, tagNames });
+  await seedEvent(context, { title: 'Sculpture', genreId, tagNames });
+  await seedEvent(context, { title: 'Print without genre', tagNames });
+  await seedEvent(context, { title: 'Print with one tag', genreId, tagNames: ['free'] });
+
+  const tagIds = [await readTagId(context, 'free'), await readTagId(context, 'tokyo')];
+
+  expect(await searchTitles('print', { genreId, tagIds })).toEqual(['Print show']);
+});

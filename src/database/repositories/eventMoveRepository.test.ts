@@ -1,0 +1,115 @@
+import { buildRule } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import { readListedTitles, seedNumberedEvents } from '../../../test/eventListing';
+import { editEvent, readEvent, seedEvent } from '../../../test/seedData';
+import { moveEventToWent, undoMoveToWent } from './eventMoveRepository';
+import { deleteEvents } from './eventWriteRepository';
+import { updateSettings } from './settingsRepository';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  await updateSettings(context.database, { wentSortMode: 'custom', wantSortMode: 'custom' });
+});
+
+function moveEvent(eventId) {
+  return moveEventToWent(context.database, eventId, context.clock.getCurrentTime());
+}
+
+function undoMove(snapshot) {
+  return undoMoveToWent(context.database, snapshot, context.clock.getCurrentTime());
+}
+
+function seedWantEvents(eventCount) {
+  return seedNumberedEvents(context, eventCount, () => ({ list: 'want' }));
+}
+
+function seedOccurrence() {
+  return seedEvent(context, { list: 'want', recurrence: buildRule({ until: '2027-01-31' }) });
+}
+
+describe('moveEventToWent', () => {
+  test('appends the event to Went', async () => {
+    const [eventId] = await seedWantEvents(1);
+    await seedEvent(context, { title: 'Earlier' });
+
+    await moveEvent(eventId);
+
+    expect(await readListedTitles(context)).toEqual(['Earlier', 'Event 0']);
+  });
+
+  test('marks an occurrence as modified', async () => {
+    const eventId = await seedOccurrence();
+
+    await moveEvent(eventId);
+
+    expect((await readEvent(context, eventId)).isModified).toBe(true);
+  });
+
+  test('returns null for a repeated move', async () => {
+    const [eventId] = await seedWantEvents(1);
+    await moveEvent(eventId);
+
+    expect(await moveEvent(eventId)).toBeNull();
+  });
+});
+
+describe('undoMoveToWent', () => {
+  test('restores the former position in Want', async () => {
+    const eventIds = await seedWantEvents(3);
+    const snapshot = await moveEvent(eventIds[1]);
+
+    await undoMove(snapshot);
+
+    expect(await readListedTitles(context, { list: 'want' })).toEqual([
+      'Event 0',
+      'Event 1',
+      'Event 2',
+    ]);
+  });
+
+  test('shifts an event that has taken the former sortOrder', async () => {
+    const [eventId] = await seedWantEvents(1);
+    const snapshot = await moveEvent(eventId);
+    await seedEvent(context, { list: 'want', title: 'Added' });
+
+    await undoMove(snapshot);
+
+    const query = context.database.selectFrom('event').select(['title', 'sortOrder']);
+    expect(await query.orderBy('sortOrder').execute()).toEqual([
+      { title: 'Event 0', sortOrder: 1 },
+      { title: 'Added', sortOrder: 2 },
+    ]);
+  });
+
+  test('clears the modified flag that the move set', async () => {
+    const eventId = await seedOccurrence();
+    const snapshot = await moveEvent(eventId);
+
+    await undoMove(snapshot);
+
+    expect((await readEvent(context, eventId)).isModified).toBe(false);
+  });
+
+  test('keeps the modified flag of an occurrence that was edited after the move', async () => {
+    const eventId = await seedOccurrence();
+    const snapshot = await moveEvent(eventId);
+    context.clock.setCurrentTime('2027-01-09T09:01');
+    await editEvent(context, eventId, { notes: 'Front row' });
+
+    await undoMove(snapshot);
+
+    expect((await readEvent(context, eventId)).isModified).toBe(true);
+  });
+
+  test('does not recreate an event that was deleted after the move', async () => {
+    const [eventId] = await seedWantEvents(1);
+    const snapshot = await moveEvent(eventId);
+    await deleteEvents(context.database, [eventId]);
+
+    await undoMove(snapshot);
+
+    expect(await readListedTitles(context, { list: null })).toEqual([]);
+  });
+});

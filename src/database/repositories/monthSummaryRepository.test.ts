@@ -1,0 +1,108 @@
+import { buildBudgetItem } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import { readAllPages, seedNumberedEvents } from '../../../test/eventListing';
+import { seedEvent } from '../../../test/seedData';
+import { parseSearchQuery } from '../../domain/search';
+import { updateSettings } from './settingsRepository';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+function buildMayEvent(overrides = {}) {
+  const budgetItems = [
+    buildBudgetItem({ budgetMinor: 8000, actualMinor: 8500 }),
+    buildBudgetItem({ budgetMinor: 2000, actualMinor: null }),
+  ];
+  return { date: '2026-05-31', budgetItems, ...overrides };
+}
+
+function buildMaySummary(eventCount, amountMinor) {
+  return { month: '2026-05', eventCount, totals: [{ currency: 'JPY', amountMinor }] };
+}
+
+async function readFirstPageMonths(filterOverrides = {}) {
+  const [firstPage] = await readAllPages(context, filterOverrides);
+  return firstPage.months;
+}
+
+test.each([
+  ['actuals in Went', 'went', buildMaySummary(1, 8500)],
+  ['budgets in Want', 'want', buildMaySummary(1, 10000)],
+  ['each event by its own list in both lists', null, buildMaySummary(2, 18500)],
+])('totals %s', async (_name, list, expectedSummary) => {
+  await seedEvent(context, buildMayEvent({ list: 'went' }));
+  await seedEvent(context, buildMayEvent({ list: 'want' }));
+
+  expect(await readFirstPageMonths({ list })).toEqual([expectedSummary]);
+});
+
+test('never adds different currencies', async () => {
+  const budgetItems = [
+    buildBudgetItem({ actualMinor: 3000 }),
+    buildBudgetItem({ actualMinor: 4500, currency: 'EUR' }),
+  ];
+  await seedEvent(context, buildMayEvent({ budgetItems }));
+
+  const [summary] = await readFirstPageMonths();
+
+  expect(summary.totals).toEqual([
+    { currency: 'EUR', amountMinor: 4500 },
+    { currency: 'JPY', amountMinor: 3000 },
+  ]);
+});
+
+test('omits a total of 0', async () => {
+  await seedEvent(
+    context,
+    buildMayEvent({ budgetItems: [buildBudgetItem({ actualMinor: null })] }),
+  );
+
+  expect(await readFirstPageMonths()).toEqual([{ month: '2026-05', eventCount: 1, totals: [] }]);
+});
+
+test('counts a multi-day event only in the month of its first day', async () => {
+  await seedEvent(context, buildMayEvent({ endDate: '2026-06-02' }));
+  await seedEvent(context, { date: '2026-06-01' });
+
+  expect(await readFirstPageMonths()).toEqual([
+    buildMaySummary(1, 8500),
+    { month: '2026-06', eventCount: 1, totals: [] },
+  ]);
+});
+
+test('counts only matching events, once each', async () => {
+  await seedEvent(context, buildMayEvent({ tagNames: ['live', 'live house'] }));
+  await seedEvent(context, buildMayEvent({ tagNames: ['cafe'] }));
+
+  const months = await readFirstPageMonths({ search: parseSearchQuery('#live') });
+
+  expect(months).toEqual([buildMaySummary(1, 8500)]);
+});
+
+test('counts a month whole on each page that it spans', async () => {
+  await seedNumberedEvents(context, 40, () => buildMayEvent());
+
+  const pages = await readAllPages(context);
+
+  expect(pages.map(page => page.months)).toEqual([
+    [buildMaySummary(40, 340000)],
+    [buildMaySummary(40, 340000)],
+  ]);
+});
+
+test('summarizes only the months on the page', async () => {
+  await seedNumberedEvents(context, 30, () => buildMayEvent());
+  await seedEvent(context, { date: '2026-04-30' });
+
+  expect(await readFirstPageMonths()).toEqual([buildMaySummary(30, 255000)]);
+});
+
+test('summarizes no month in custom order', async () => {
+  await seedEvent(context, buildMayEvent());
+  await updateSettings(context.database, { wentSortMode: 'custom' });
+
+  expect(await readFirstPageMonths()).toEqual([]);
+});
