@@ -1,0 +1,126 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestContext } from '../../../test/createTestContext';
+import { buildDeviceLocale } from '../../../test/createTestDependencies';
+import {
+  openNewEvent,
+  openSavedEvent,
+  pickDate,
+  pressButton,
+  saveForm,
+  typeText,
+} from '../../../test/editorActions';
+import { FakeClock } from '../../../test/fakes/FakeClock';
+import { renderApp } from '../../../test/renderApp';
+import { readAllEvents, seedEvent } from '../../../test/seedData';
+import { setTimeZone } from '../../../test/timeZones';
+
+test('a new event starts on the local date at 00:30 in Asia/Tokyo', async () => {
+  setTimeZone('Asia/Tokyo');
+
+  await openNewEvent(await createTestContext({ clock: new FakeClock('2027-01-01T00:30') }));
+
+  expect(screen.getByRole('button', { name: 'Date, Fri 1 Jan 2027' })).toBeOnTheScreen();
+});
+
+test('a new event starts in the active tab', async () => {
+  await renderApp(await createTestContext());
+  fireEvent.press(screen.getByRole('tab', { name: /^Want/ }));
+
+  await pressButton('Add event');
+
+  expect(await screen.findByRole('radio', { name: 'Want' })).toBeChecked();
+});
+
+test('shows and saves the picked date unshifted in America/Los_Angeles', async () => {
+  setTimeZone('America/Los_Angeles');
+  const context = await createTestContext();
+  await openNewEvent(context);
+  await typeText('Title', 'Summer Fest');
+
+  await pickDate('Date', '2027-06-01');
+  expect(screen.getByRole('button', { name: 'Date, Tue 1 Jun 2027' })).toBeOnTheScreen();
+  await saveForm();
+
+  expect(await readAllEvents(context)).toMatchObject([{ date: '2027-06-01' }]);
+});
+
+test('saves the picked start time', async () => {
+  const context = await createTestContext();
+  await seedEvent(context);
+  await openSavedEvent(context);
+
+  await pressButton('Start time, None');
+  fireEvent.changeText(screen.getByTestId('time-picker'), '18:30');
+  await pressButton('Done');
+  await saveForm();
+
+  expect(await readAllEvents(context)).toMatchObject([{ startTime: '18:30' }]);
+});
+
+test('shows the start time on the 12-hour clock of the device', async () => {
+  const context = await createTestContext({
+    getDeviceLocale: () => buildDeviceLocale({ uses24HourClock: false }),
+  });
+  await seedEvent(context, { startTime: '18:30' });
+
+  await openSavedEvent(context);
+
+  expect(screen.getByRole('button', { name: /^Start time, 6:30\spm$/ })).toBeOnTheScreen();
+});
+
+test('removes the start time', async () => {
+  const context = await createTestContext();
+  await seedEvent(context, { startTime: '18:30' });
+  await openSavedEvent(context);
+
+  await pressButton('Start time, 18:30');
+  await pressButton('Remove start time');
+  await saveForm();
+
+  expect(await readAllEvents(context)).toMatchObject([{ startTime: null }]);
+});
+
+test('saves the picked end date', async () => {
+  const context = await createTestContext();
+  await seedEvent(context);
+  await openSavedEvent(context);
+
+  await pickDate('End date', '2027-01-12');
+  await saveForm();
+
+  expect(await readAllEvents(context)).toMatchObject([{ endDate: '2027-01-12' }]);
+});
+
+test('offers no end date before the date', async () => {
+  await openNewEvent(await createTestContext());
+
+  await pressButton('End date, None');
+
+  expect(screen.getByLabelText('Friday 8 January 2027')).toBeDisabled();
+});
+
+test('removes the end date', async () => {
+  const context = await createTestContext();
+  await seedEvent(context, { endDate: '2027-01-12' });
+  await openSavedEvent(context);
+
+  await pressButton('End date, Tue 12 Jan 2027');
+  await pressButton('Remove end date');
+  await saveForm();
+
+  expect(await readAllEvents(context)).toMatchObject([{ endDate: null }]);
+});
+
+test('keeps the duration when the date moves', async () => {
+  const context = await createTestContext();
+  await seedEvent(context, { date: '2026-05-01', endDate: '2026-05-05' });
+  await openSavedEvent(context);
+
+  await pickDate('Date', '2026-06-28');
+  await saveForm();
+
+  expect(await readAllEvents(context)).toMatchObject([
+    { date: '2026-06-28', endDate: '2026-07-02' },
+  ]);
+});

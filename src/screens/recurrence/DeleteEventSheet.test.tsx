@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildRule } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import {
+  openNewEvent,
+  openSavedEvent,
+  pressButton,
+  typeText,
+  waitForEditorToClose,
+} from '../../../test/editorActions';
+import { editEvent, readAllEvents, seedEvent, stagePhoto } from '../../../test/seedData';
+import * as changeSetRepository from '../../database/repositories/changeSetRepository';
+
+describe('a single event', () => {
+  async function openEvent() {
+    const context = await createTestContext();
+    await seedEvent(context, { photos: [await stagePhoto(context), await stagePhoto(context)] });
+    await openSavedEvent(context);
+    return context;
+  }
+
+  test('cannot be deleted before it is saved', async () => {
+    await openNewEvent(await createTestContext());
+
+    expect(screen.queryByRole('button', { name: 'Delete event' })).not.toBeOnTheScreen();
+  });
+
+  test('is named in the confirmation, with its photo count', async () => {
+    await openEvent();
+
+    await pressButton('Delete event');
+
+    expect(await screen.findByRole('heading', { name: 'Delete “Summer Fest”?' })).toBeOnTheScreen();
+    expect(screen.getByText('Its 2 photos are deleted with it.')).toBeOnTheScreen();
+  });
+
+  test('is deleted without a question about unsaved changes', async () => {
+    const context = await openEvent();
+    await typeText('Title', 'Winter Fest');
+
+    await pressButton('Delete event');
+    await pressButton('Delete');
+    await waitForEditorToClose();
+
+    expect(await readAllEvents(context)).toEqual([]);
+  });
+
+  test('is kept when the confirmation is cancelled', async () => {
+    const context = await openEvent();
+    await pressButton('Delete event');
+    await screen.findByText('This cannot be undone.');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+    expect(await readAllEvents(context)).toHaveLength(1);
+  });
+
+  test('shows the error in the sheet when the deletion fails', async () => {
+    await openEvent();
+    await pressButton('Delete event');
+    jest.spyOn(changeSetRepository, 'applyChangeSet').mockRejectedValueOnce(new Error('I/O'));
+
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^This could not be deleted/);
+  });
+});
+
+describe('the second of four occurrences', () => {
+  async function openConfirmation() {
+    const context = await createTestContext();
+    const recurrence = buildRule({ until: '2027-03-22' });
+    await seedEvent(context, { list: 'want', date: '2027-03-01', recurrence });
+    const occurrences = await readAllEvents(context);
+    await editEvent(context, occurrences[3].id, { photos: [await stagePhoto(context)] });
+    await openSavedEvent(context, { list: 'Want', cardIndex: 1 });
+    await pressButton('Delete event');
+    return context;
+  }
+
+  test('states how many events and photos All future deletes', async () => {
+    await openConfirmation();
+
+    expect(await screen.findByText(/deletes this one and the 2 after it/)).toBeOnTheScreen();
+    expect(screen.getByText('All future deletes 1 photo in total.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['This one', ['2027-03-01', '2027-03-15', '2027-03-22']],
+    ['All future', ['2027-03-01']],
+  ])('%s deletes its occurrences', async (scope, expectedDates) => {
+    const context = await openConfirmation();
+
+    await pressButton(scope);
+    await waitForEditorToClose();
+
+    expect((await readAllEvents(context)).map(event => event.date)).toEqual(expectedDates);
+  });
+
+  test('reports the number of deleted events in a snackbar', async () => {
+    await openConfirmation();
+
+    await pressButton('All future');
+
+    expect(await screen.findByRole('status')).toHaveTextContent('3 events deleted');
+  });
+});

@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildRule } from '../../../test/builders/events';
+import { createTestContext, type TestContext } from '../../../test/createTestContext';
+import {
+  openSavedEvent,
+  pickDate,
+  pressButton,
+  saveForm,
+  selectOption,
+  typeText,
+} from '../../../test/editorActions';
+import { editEvent, readAllEvents, seedEvent } from '../../../test/seedData';
+import * as saveEventService from '../../services/events/saveEvent';
+
+/** Five Mondays, from 2027-03-01 to 2027-03-29. */
+async function seedSeries() {
+  const context = await createTestContext();
+  const recurrence = buildRule({ until: '2027-03-29' });
+  await seedEvent(context, { list: 'want', date: '2027-03-01', recurrence });
+  return context;
+}
+
+async function openOccurrence(context: TestContext, cardIndex: number) {
+  await openSavedEvent(context, { list: 'Want', cardIndex });
+}
+
+async function readField(context: TestContext, fieldName: 'date' | 'list' | 'notes') {
+  return (await readAllEvents(context)).map(event => event[fieldName]);
+}
+
+test.each([
+  ['This one', ['', '', 'Hall B', '', '']],
+  ['All future', ['', '', 'Hall B', 'Hall B', 'Hall B']],
+] as const)('%s applies the edit to its occurrences', async (scope, expectedNotes) => {
+  const context = await seedSeries();
+  await openOccurrence(context, 2);
+
+  await typeText('Notes', 'Hall B');
+  await saveForm(scope);
+
+  expect(await readField(context, 'notes')).toEqual(expectedNotes);
+});
+
+test('states how many events All future changes, and what never propagates', async () => {
+  await openOccurrence(await seedSeries(), 2);
+  await typeText('Notes', 'Hall B');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/changes this one and the 2 after it/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Photos, actual costs and the Went\/Want list/)).toBeOnTheScreen();
+});
+
+test('asks for no scope when only the list changed', async () => {
+  const context = await seedSeries();
+  await openOccurrence(context, 0);
+
+  await selectOption('Went');
+  await saveForm();
+
+  expect(await readField(context, 'list')).toEqual(['went', 'want', 'want', 'want', 'want']);
+});
+
+test('Cancel returns to the form with the edit unsaved', async () => {
+  const context = await seedSeries();
+  await openOccurrence(context, 0);
+  await typeText('Notes', 'Hall B');
+  await pressButton('Save');
+  await screen.findByText('It repeats every week.');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Hall B');
+  expect(await readField(context, 'notes')).toEqual(['', '', '', '', '']);
+});
+
+test('disables This one after a rule change', async () => {
+  await openOccurrence(await seedSeries(), 0);
+  await pressButton('Repeat, Every week');
+  await pressButton('Longer interval');
+  await pressButton('Done');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'This one' })).toBeDisabled();
+});
+
+test('counts the events that a rule change removes, without the modified one', async () => {
+  const context = await seedSeries();
+  const occurrences = await readAllEvents(context);
+  await editEvent(context, occurrences[3].id, { notes: 'Guest speaker' }, 'thisOne');
+  await openOccurrence(context, 0);
+  await pressButton('Repeat, Every week');
+  await pressButton('Do not repeat');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('All future removes 3 other events.')).toBeOnTheScreen();
+});
+
+test('saves an occurrence that lies past the end of its series', async () => {
+  const context = await seedSeries();
+  const occurrences = await readAllEvents(context);
+  await editEvent(context, occurrences[4].id, { date: '2027-04-10' }, 'thisOne');
+  await openOccurrence(context, 4);
+
+  await typeText('Notes', 'Postponed');
+  await saveForm('This one');
+
+  expect(await readField(context, 'notes')).toEqual(['', '', '', '', 'Postponed']);
+});
+
+test('offers only This one for a move past the end of the series', async () => {
+  await openOccurrence(await seedSeries(), 4);
+  await pickDate('Date', '2027-04-10');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'This one' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'All future' })).toBeDisabled();
+});
+
+test('disables All future when its events cannot be counted', async () => {
+  await openOccurrence(await seedSeries(), 0);
+  await typeText('Notes', 'Hall B');
+  jest.spyOn(saveEventService, 'previewEventSave').mockRejectedValueOnce(new Error('I/O'));
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/could not be counted/);
+  expect(screen.getByRole('button', { name: 'All future' })).toBeDisabled();
+});

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+
+import { createEvent, fillField, saveEvent } from './pages/editorPage';
+import { doubleTap, expect, openApp, restartApp, test } from './support';
+
+function getCards(page: Page, title: string) {
+  return page.getByRole('button', { name: new RegExp(`^${title}, `) });
+}
+
+test('acceptance 2: a new Want event appears under Want and not under Went', async ({ page }) => {
+  await openApp(page);
+
+  await createEvent(page, { title: 'Summer Fest', list: 'Want', date: '2026-08-10' });
+
+  await expect(page.getByRole('tab', { name: 'Want', selected: true })).toBeVisible();
+  await expect(getCards(page, 'Summer Fest')).toContainText('10 Aug');
+  await page.getByRole('tab', { name: 'Went' }).tap();
+  await expect(page.getByText('No events yet — tap + to add one')).toBeVisible();
+  await expect(getCards(page, 'Summer Fest')).toHaveCount(0);
+});
+
+test('acceptance 3: a double tap opens the Editor, and the new title is shown', async ({
+  page,
+}) => {
+  await openApp(page);
+  await createEvent(page, { title: 'Summer Fest' });
+
+  await doubleTap(getCards(page, 'Summer Fest'));
+  await fillField(page, 'Title', 'Winter Fest');
+  await saveEvent(page);
+
+  await expect(getCards(page, 'Winter Fest')).toBeVisible();
+  await expect(getCards(page, 'Summer Fest')).toHaveCount(0);
+});
+
+test('acceptance 9: a monthly event on day 31 falls on the last day of shorter months', async ({
+  page,
+}) => {
+  await openApp(page, { currentTime: '2026-01-10T09:00' });
+
+  await createEvent(page, {
+    title: 'Book club',
+    list: 'Want',
+    date: '2026-01-31',
+    repeat: { frequency: 'Monthly', until: '2026-04-30' },
+  });
+
+  await expect(getCards(page, 'Book club')).toHaveText([/31 Jan/, /28 Feb/, /31 Mar/, /30 Apr/]);
+});
+
+test('an entered event keeps its fields after a restart', async ({ page }) => {
+  await openApp(page);
+  await createEvent(page, {
+    title: 'Lisbon',
+    startTime: '18:30',
+    endDate: '2027-01-12',
+    tags: ['trip'],
+    notes: 'Window seat',
+    budgetItems: [{ category: 'Food', budget: '45', actual: '19,99', currency: 'EUR' }],
+  });
+
+  await restartApp(page);
+  await doubleTap(getCards(page, 'Lisbon'));
+
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Window seat');
+  for (const name of [
+    'Start time, 18:30',
+    'End date, Tue 12 Jan 2027',
+    'Remove tag trip',
+    'Food, budget €45.00, actual €19.99',
+  ]) {
+    await expect(page.getByRole('button', { name })).toBeVisible();
+  }
+});
+
+test('Save scrolls the missing title into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await page.getByRole('button', { name: 'Add event' }).tap();
+  await page.getByRole('button', { name: 'Add budget item' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('textbox', { name: 'Title' })).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await expect(page.getByText('Enter a title.')).toBeInViewport();
+});
