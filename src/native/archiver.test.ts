@@ -1,4 +1,4 @@
-import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import { createArchiver } from './archiver';
 
@@ -7,10 +7,6 @@ jest.mock('react-native-zip-archive');
 const deletePath = jest.fn();
 const removeSubscription = jest.fn();
 const archiver = createArchiver({ deletePath });
-
-function mockContents(paths) {
-  listContents.mockResolvedValue(paths.map(path => ({ path, isDirectory: path.endsWith('/') })));
-}
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -46,21 +42,10 @@ it('removes the progress subscription after a failure', async () => {
   expect(removeSubscription).toHaveBeenCalledTimes(1);
 });
 
-it('selects a directory in place of all of its files', async () => {
-  const entryPaths = ['data.json', 'photos/a.jpg', 'photos/b.jpg'];
-  mockContents([...entryPaths, 'photos/', '__MACOSX/._data.json']);
-
-  await archiver.extractEntries('/backup.zip', entryPaths, '/staging', jest.fn());
+it('extracts only the selected entries', async () => {
+  await archiver.extractEntries('/backup.zip', ['data.json', 'photos'], '/staging', jest.fn());
 
   expect(unzip).toHaveBeenCalledWith('/backup.zip', '/staging', {
-    entries: ['data.json', 'photos/'],
+    entries: ['data.json', 'photos'],
   });
-});
-
-it('selects single files in a directory that has an excluded file', async () => {
-  mockContents(['photos/a.jpg', 'photos/other/video.mov']);
-
-  await archiver.extractEntries('/backup.zip', ['photos/a.jpg'], '/staging', jest.fn());
-
-  expect(unzip).toHaveBeenCalledWith('/backup.zip', '/staging', { entries: ['photos/a.jpg'] });
 });

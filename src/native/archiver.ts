@@ -1,4 +1,3 @@
-import { difference, groupBy } from 'es-toolkit';
 import { BEST_SPEED, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import type { Archiver, ProgressListener } from '../interfaces/Archiver';
@@ -19,19 +18,6 @@ async function runWithProgress(
   }
 }
 
-/**
- * `unzip` compares each archive entry with each selected path, which is quadratic. A directory
- * selects all of its entries, so it replaces them when it holds none of `excludedPaths`.
- */
-function collapseSelection(entryPaths: readonly string[], excludedPaths: string[]): string[] {
-  const pathsByDirectory = groupBy(entryPaths, path => path.slice(0, path.lastIndexOf('/') + 1));
-  return Object.entries(pathsByDirectory).flatMap(([directory, paths]) => {
-    const isCollapsible =
-      directory !== '' && !excludedPaths.some(path => path.startsWith(directory));
-    return isCollapsible ? [directory] : paths;
-  });
-}
-
 export function createArchiver(fileStorage: Pick<FileStorage, 'deletePath'>): Archiver {
   return {
     async createArchive(sourceDirectory, archivePath, onProgress) {
@@ -44,9 +30,7 @@ export function createArchiver(fileStorage: Pick<FileStorage, 'deletePath'>): Ar
     listEntries: archivePath => listContents(archivePath),
 
     async extractEntries(archivePath, entryPaths, targetDirectory, onProgress) {
-      const contents = await listContents(archivePath);
-      const filePaths = contents.filter(entry => !entry.isDirectory).map(entry => entry.path);
-      const entries = collapseSelection(entryPaths, difference(filePaths, entryPaths));
+      const entries = [...entryPaths];
       await runWithProgress(() => unzip(archivePath, targetDirectory, { entries }), onProgress);
     },
   };

@@ -1,19 +1,13 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import {
-  Camera,
-  getDefaultCameraDevice,
-  usePhotoOutput,
-  VisionCamera,
-} from 'react-native-vision-camera';
+import { Camera, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
 
 import { camera } from './camera';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
-  getDefaultCameraDevice: jest.fn(),
   usePhotoOutput: jest.fn(),
-  VisionCamera: { requestCameraPermission: jest.fn() },
+  VisionCamera: { createDeviceFactory: jest.fn(), requestCameraPermission: jest.fn() },
 }));
 
 const BACK_DEVICE = { id: '0', position: 'back', hasFlash: true };
@@ -21,9 +15,9 @@ const FRONT_DEVICE = { id: '1', position: 'front', hasFlash: false };
 const capturePhotoToFile = jest.fn();
 
 async function renderViewfinder({ devices = [BACK_DEVICE, FRONT_DEVICE], facing = 'back' } = {}) {
-  getDefaultCameraDevice.mockImplementation(async position =>
-    devices.find(device => device.position === position),
-  );
+  VisionCamera.createDeviceFactory.mockResolvedValue({
+    getDefaultCamera: position => devices.find(device => device.position === position),
+  });
   const props = {
     ref: createRef(),
     facing,

@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
-  getDefaultCameraDevice,
   usePhotoOutput,
   VisionCamera,
   type CameraDevice,
@@ -57,10 +56,8 @@ function CameraSession({
 
 /** `useCameraDevice` is unsuitable: it returns undefined both while loading and with no camera. */
 async function loadCameraDevices(): Promise<CameraDevice[]> {
-  const candidates = await Promise.all([
-    getDefaultCameraDevice('back'),
-    getDefaultCameraDevice('front'),
-  ]);
+  const factory = await VisionCamera.createDeviceFactory();
+  const candidates = [factory.getDefaultCamera('back'), factory.getDefaultCamera('front')];
   const devices = candidates.filter(device => device !== undefined);
   if (devices.length === 0) {
     throw new Error('No camera device has position back or front');
