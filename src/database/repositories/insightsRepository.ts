@@ -55,16 +55,29 @@ function selectTotals(database: Database, { period, currency }: InsightsScope, l
     ]);
 }
 
-/** Selects `GroupTotals`, the highest first. The caller adds the grouping. */
+/**
+ * Selects `GroupTotals`, the highest first. The caller adds the grouping. `wentEvent` is
+ * materialized, so that the items of an event are summed once for all its tags.
+ */
 function selectGroupTotals(database: Database, { period, currency }: InsightsScope) {
   const eventActual = sql`(
     SELECT sum(actualMinor) FROM budgetItem
     WHERE budgetItem.eventId = event.id AND currency = ${currency}
   )`;
-  return selectWentEvents(database, period)
+  const eventActuals = selectWentEvents(database, period).select([
+    'id',
+    'genreId',
+    eventActual.as('eventActualMinor'),
+  ]);
+  return database
+    .with(
+      cte => cte('wentEvent').materialized(),
+      () => eventActuals,
+    )
+    .selectFrom('wentEvent')
     .select([
       sql<number>`count(*)`.as('eventCount'),
-      sql<number>`coalesce(sum(${eventActual}), 0)`.as('actualMinor'),
+      sql<number>`coalesce(sum(eventActualMinor), 0)`.as('actualMinor'),
     ])
     .orderBy('actualMinor', 'desc')
     .orderBy('eventCount', 'desc');
@@ -133,7 +146,7 @@ export async function listGenreTotals(
 /** An event counts in full toward each of its tags. */
 export function listTagTotals(database: Database, scope: InsightsScope): Promise<TagTotals[]> {
   return selectGroupTotals(database, scope)
-    .innerJoin('eventTag', 'eventTag.eventId', 'event.id')
+    .innerJoin('eventTag', 'eventId', 'wentEvent.id')
     .innerJoin('tag', 'tag.id', 'tagId')
     .select(['tag.id', 'name'])
     .groupBy('tag.id')

@@ -18,10 +18,8 @@ export const insights = {
     hint: 'Tap a bar to see its figures',
     overBudget: 'Over budget',
     amounts: '{{actual}} spent of {{budget}}',
-    blankActuals_one:
-      '{{count}} item has no actual yet, so it counts as neither over nor under budget.',
-    blankActuals_other:
-      '{{count}} items have no actual yet, so they count as neither over nor under budget.',
+    blankActuals_one: 'Not compared: {{itemCount}} item without an actual',
+    blankActuals_other: 'Not compared: {{itemCount}} items without an actual',
   },
   budgetStatus: {
     over: '{{amount}} over budget',
@@ -48,7 +46,7 @@ export const insights = {
     title: 'Still in Want',
     budgeted: 'Budgeted',
     paid: 'Already paid',
-    footnote: 'These join the other figures when you move them to Went.',
+    footnote: 'Kept apart until you move them to Went.',
   },
   exportCosts: 'Export costs',
   exportCostsHint: 'Every budget item, as a CSV file',
@@ -56,7 +54,7 @@ export const insights = {
     title: 'Nothing to add up yet',
     yearTitle: 'No Went events in {{year}}',
     message: 'Log an event you went to, and see where your time and money go.',
-    yearMessage: 'Choose another year, or see all your years together.',
+    yearMessage: 'Choose another year, or see them all.',
     addEvent: 'Add an event',
     showAllTime: 'Show all time',
   },

@@ -39,10 +39,12 @@ export function Bar({ width, valueFraction, budgetFraction, isOverBudget, isDimm
   const { colors } = useTheme();
   const valueHeight = toBarHeight(valueFraction);
   const budgetHeight = Math.max(BASELINE_HEIGHT, toBarHeight(budgetFraction));
+  // Items without an actual can make the budget the larger sum even in a bar that is over budget.
+  const isBudgetVisible = !isOverBudget && budgetHeight > valueHeight;
 
   return (
     <Svg aria-hidden width={width} height={CHART_HEIGHT}>
-      {budgetHeight > valueHeight && (
+      {isBudgetVisible && (
         <Rect {...getRectGeometry(width, budgetHeight)} fill={colors.controlTrack} />
       )}
       <G
@@ -50,7 +52,7 @@ export function Bar({ width, valueFraction, budgetFraction, isOverBudget, isDimm
         opacity={isDimmed ? opacity.disabled : 1}
       >
         <Rect {...getRectGeometry(width, valueHeight)} />
-        {isOverBudget && <Path d={buildMarkerPath(width, Math.max(valueHeight, budgetHeight))} />}
+        {isOverBudget && <Path d={buildMarkerPath(width, valueHeight)} />}
       </G>
     </Svg>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { IconTile, type IconTileProps } from '../../components/IconTile';
 import { PressableSurface } from '../../components/PressableSurface';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -61,13 +60,8 @@ export function BreakdownRow({ entry, largestEntry, currency }: BreakdownRowProp
   );
 
   return onPress ? (
-    <PressableSurface
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.row, styles.pressableRow]}
-    >
+    <PressableSurface aria-label={label} onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevron-right" color="textTertiary" />
     </PressableSurface>
   ) : (
     <View accessible role="group" aria-label={label} style={styles.row}>
@@ -84,7 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardPadding,
     paddingVertical: spacing.cardGap,
   },
-  pressableRow: { paddingRight: spacing.sm },
   details: { flex: 1, gap: spacing.sm },
   texts: {
     flexDirection: 'row',

@@ -7,6 +7,8 @@ import { Section, type SectionProps } from '../../components/Section';
 import { BreakdownRow, type BreakdownEntry } from './BreakdownRow';
 
 const INITIAL_ROW_COUNT = 4;
+/** Fewer remaining rows than this are shown at once, because the button takes a row itself. */
+const MIN_HIDDEN_ROW_COUNT = 3;
 const ADDITIONAL_ROW_COUNT = 20;
 
 export interface BreakdownSectionProps extends Pick<SectionProps, 'label' | 'footnote'> {
@@ -23,11 +25,13 @@ export function BreakdownSection({ label, footnote, entries, currency }: Breakdo
   if (!largestEntry) {
     return null;
   }
+  const isTruncated = entries.length - rowCount >= MIN_HIDDEN_ROW_COUNT;
+  const visibleEntries = isTruncated ? entries.slice(0, rowCount) : entries;
 
   return (
     <Section label={label} footnote={footnote}>
       <RowGroup>
-        {entries.slice(0, rowCount).map(entry => (
+        {visibleEntries.map(entry => (
           <BreakdownRow
             key={entry.id}
             entry={entry}
@@ -35,7 +39,7 @@ export function BreakdownSection({ label, footnote, entries, currency }: Breakdo
             currency={currency}
           />
         ))}
-        {entries.length > rowCount && (
+        {isTruncated && (
           <Button
             variant="text"
             size="compact"

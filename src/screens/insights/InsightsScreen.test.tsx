@@ -1,0 +1,171 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildBudgetItem,
+  buildDestination,
+  getBuiltInGenreId,
+} from '../../../test/builders/events';
+import { createTestContext, type TestContext } from '../../../test/createTestContext';
+import { renderApp } from '../../../test/renderApp';
+import { seedEvent } from '../../../test/seedData';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openInsights() {
+  await renderApp(context);
+  await pressControl('Insights');
+  await screen.findByRole('button', { name: /^Period, / });
+}
+
+async function selectPeriod(name: string) {
+  await pressControl(/^Period, /);
+  await pressControl(name, 'radio');
+  await screen.findByRole('button', { name: `Period, ${name}` });
+}
+
+describe('Insights with events', () => {
+  beforeEach(async () => {
+    await seedEvent(context, {
+      title: 'Winter Tour',
+      date: '2026-11-28',
+      genreId: getBuiltInGenreId('Concert'),
+      tagNames: ['live'],
+      destinations: [buildDestination({ name: 'Yoyogi Park' })],
+      budgetItems: [
+        buildBudgetItem({ budgetMinor: 8000, actualMinor: 8500 }),
+        buildBudgetItem({ budgetMinor: 2000, actualMinor: null }),
+        buildBudgetItem({ budgetMinor: 5000, actualMinor: 4500, currency: 'EUR' }),
+      ],
+    });
+    await seedEvent(context, { title: 'Picnic', date: '2026-04-04' });
+    await seedEvent(context, {
+      date: '2025-08-10',
+      budgetItems: [buildBudgetItem({ budgetMinor: 12000, actualMinor: 10000 })],
+    });
+    await openInsights();
+  });
+
+  it('shows the figures of the latest year with Went events', () => {
+    expect(screen.getByLabelText('Events, 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Place, 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spent, ¥8,500')).toBeOnTheScreen();
+  });
+
+  it('states the figures of a bar in its label', () => {
+    const name = 'November, 1 event, ¥8,500 spent of ¥10,000, ¥500 over budget';
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('shows the figures of a pressed bar', async () => {
+    await pressControl(/^November, /);
+
+    expect(screen.getByText('November · 1 event')).toBeOnTheScreen();
+    expect(screen.getByText('¥8,500 of ¥10,000')).toBeOnTheScreen();
+  });
+
+  it('says how many items have no actual', () => {
+    expect(screen.getByText(/^1 item has no actual yet/)).toBeOnTheScreen();
+  });
+
+  it('shows the change from the year before', () => {
+    expect(screen.getByLabelText('Events, +1, 1 in 2025')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spent, −¥1,500, ¥10,000 in 2025')).toBeOnTheScreen();
+  });
+
+  it('switches the amounts to the selected currency', async () => {
+    await pressControl('EUR', 'radio');
+
+    expect(await screen.findByLabelText('Spent, €45.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ticket, €45.00')).toBeOnTheScreen();
+  });
+
+  it('charts years for all time', async () => {
+    await selectPeriod('All time');
+
+    const name = '2025, 1 event, ¥10,000 spent of ¥12,000, ¥2,000 under budget';
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('offers all time in an empty year', async () => {
+    await selectPeriod('2027');
+    expect(screen.getByText('No Went events in 2027')).toBeOnTheScreen();
+
+    await pressControl('Show all time');
+
+    expect(await screen.findByLabelText('Spent, ¥18,500')).toBeOnTheScreen();
+  });
+
+  it.each(['Concert', 'live'])('opens Home filtered by %s', async name => {
+    await pressControl(`${name}, 1 event, ¥8,500`);
+
+    await screen.findByRole('heading', { name: /^Wend/ });
+    await waitFor(() => expect(screen.queryByText('Picnic')).not.toBeOnTheScreen());
+    expect(await screen.findByText('Winter Tour')).toBeOnTheScreen();
+  });
+});
+
+describe('Insights', () => {
+  it('opens the Event Editor from the empty state', async () => {
+    await openInsights();
+
+    await pressControl('Add an event');
+
+    expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+  });
+
+  it('shows Want events as budgeted and already paid', async () => {
+    const budgetItems = [buildBudgetItem({ budgetMinor: 9000, actualMinor: 6500 })];
+    await seedEvent(context, { list: 'want', budgetItems });
+
+    await openInsights();
+
+    expect(screen.getByLabelText('Budgeted, ¥9,000')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Already paid, ¥6,500')).toBeOnTheScreen();
+  });
+
+  it('charts event counts when no event has costs', async () => {
+    await seedEvent(context);
+
+    await openInsights();
+
+    expect(screen.getByRole('heading', { name: 'Events by month' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'January, 1 event' })).toBeOnTheScreen();
+  });
+
+  it('shows the rest of a long breakdown on request', async () => {
+    await seedEvent(context, {
+      tagNames: ['art', 'cafe', 'family', 'friends', 'jazz', 'live', 'solo'],
+    });
+    await openInsights();
+    expect(screen.queryByRole('button', { name: 'solo, 1 event' })).not.toBeOnTheScreen();
+
+    await pressControl('Show more, By tag');
+
+    expect(screen.getByRole('button', { name: 'solo, 1 event' })).toBeOnTheScreen();
+  });
+
+  it('loads the figures on retry after a database error', async () => {
+    await seedEvent(context);
+    await renderApp(context);
+    await screen.findByText('Summer Fest');
+    const executeSpy = jest
+      .spyOn(context.sqlDriver, 'execute')
+      .mockRejectedValue(new Error('disk I/O error'));
+    await pressControl('Insights');
+    await screen.findByText('This could not be loaded');
+    executeSpy.mockRestore();
+
+    await pressControl('Try again');
+
+    expect(await screen.findByLabelText('Event, 1')).toBeOnTheScreen();
+  });
+});

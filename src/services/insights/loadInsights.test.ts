@@ -1,0 +1,192 @@
+import { buildBudgetItem } from '../../../test/builders/events';
+import { createTestContext, type TestContext } from '../../../test/createTestContext';
+import { seedEvent } from '../../../test/seedData';
+import { loadInsights, type InsightsSelection } from './loadInsights';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+function readInsights(selection: Partial<InsightsSelection> = {}) {
+  return loadInsights(context, { period: null, currency: null, ...selection }, 2027);
+}
+
+function seedCost(date: string, actualMinor: number, currency = 'JPY') {
+  const budgetItems = [buildBudgetItem({ budgetMinor: 5000, actualMinor, currency })];
+  return seedEvent(context, { date, budgetItems });
+}
+
+describe('period', () => {
+  it('defaults to the current year when it has a Went event', async () => {
+    await seedEvent(context, { date: '2027-01-02' });
+    await seedEvent(context, { date: '2028-01-02' });
+
+    expect((await readInsights()).period).toBe(2027);
+  });
+
+  it('defaults to the latest year with a Went event when the current year has none', async () => {
+    await seedEvent(context, { date: '2023-05-01' });
+    await seedEvent(context, { date: '2025-05-01' });
+    await seedEvent(context, { date: '2027-05-01', list: 'want' });
+
+    expect((await readInsights()).period).toBe(2025);
+  });
+
+  it('defaults to the current year in an empty log', async () => {
+    expect(await readInsights()).toMatchObject({ period: 2027, isWentListEmpty: true });
+  });
+
+  it('offers the current year and each year with an event', async () => {
+    await seedEvent(context, { date: '2024-05-01' });
+    await seedEvent(context, { date: '2029-05-01', list: 'want' });
+
+    expect((await readInsights()).years).toEqual([2029, 2027, 2024]);
+  });
+
+  it('has zero figures for an empty year', async () => {
+    await seedCost('2025-12-31', 4000);
+    await seedCost('2027-01-01', 4000);
+
+    expect(await readInsights({ period: 2026 })).toMatchObject({
+      wentTotals: { eventCount: 0, budgetMinor: 0, actualMinor: 0, differenceMinor: 0 },
+      intervals: [],
+      genres: [],
+      categories: [],
+      tags: [],
+      destinations: { distinctCount: 0, mostVisited: [] },
+    });
+  });
+
+  it.each([
+    [2026, 1, 60000],
+    [2027, 0, 0],
+    ['allTime', 1, 60000],
+  ] as const)(
+    'counts a trip over New Year on its start date in %s',
+    async (period, eventCount, actualMinor) => {
+      const budgetItems = [buildBudgetItem({ actualMinor: 60000 })];
+      await seedEvent(context, { date: '2026-12-30', endDate: '2027-01-02', budgetItems });
+
+      expect((await readInsights({ period })).wentTotals).toMatchObject({
+        eventCount,
+        actualMinor,
+      });
+    },
+  );
+});
+
+describe('totals', () => {
+  it('leaves an item with a blank actual out of the difference', async () => {
+    await seedEvent(context, {
+      budgetItems: [
+        buildBudgetItem({ budgetMinor: 8000, actualMinor: 8500 }),
+        buildBudgetItem({ budgetMinor: 2000, actualMinor: null }),
+      ],
+    });
+
+    expect((await readInsights()).wentTotals).toEqual({
+      eventCount: 1,
+      itemCount: 2,
+      blankActualCount: 1,
+      budgetMinor: 10000,
+      actualMinor: 8500,
+      differenceMinor: 500,
+    });
+  });
+
+  it('includes an actual of 0 in the difference', async () => {
+    await seedCost('2027-01-02', 0);
+
+    expect((await readInsights()).wentTotals.differenceMinor).toBe(-5000);
+  });
+
+  it('keeps Want events apart from Went events', async () => {
+    await seedCost('2027-01-02', 4000);
+    await seedEvent(context, {
+      list: 'want',
+      budgetItems: [
+        buildBudgetItem({ budgetMinor: 6500, actualMinor: 6000 }),
+        buildBudgetItem({ budgetMinor: 2500, actualMinor: null }),
+      ],
+    });
+
+    expect(await readInsights()).toMatchObject({
+      wentTotals: { eventCount: 1, budgetMinor: 5000, actualMinor: 4000 },
+      wantTotals: { eventCount: 1, budgetMinor: 9000, actualMinor: 6000 },
+    });
+  });
+
+  it('totals the year before in the same currency', async () => {
+    await seedCost('2027-01-02', 4000);
+    await seedCost('2026-03-01', 7000);
+    await seedCost('2026-04-01', 4500, 'EUR');
+    await seedCost('2025-03-01', 9000);
+
+    expect((await readInsights()).previousYear).toMatchObject({
+      year: 2026,
+      totals: { eventCount: 2, actualMinor: 7000 },
+    });
+  });
+
+  it('has no comparison when the year before has no Went event', async () => {
+    await seedCost('2027-01-02', 4000);
+
+    expect((await readInsights()).previousYear).toBeNull();
+  });
+});
+
+describe('intervals', () => {
+  it('lists all twelve months of a year', async () => {
+    await seedCost('2026-01-01', 1000);
+    await seedCost('2026-01-31', 200);
+    await seedCost('2026-12-31', 3000);
+
+    const { intervals } = await readInsights();
+
+    expect(intervals.map(month => month.actualMinor)).toEqual([
+      1200, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 3000,
+    ]);
+  });
+
+  it('lists consecutive years for all time', async () => {
+    await seedCost('2026-06-01', 6000);
+    await seedCost('2024-06-01', 1000);
+
+    expect((await readInsights({ period: 'allTime' })).intervals).toMatchObject([
+      { intervalNumber: 2024, eventCount: 1, budgetMinor: 5000, differenceMinor: -4000 },
+      { intervalNumber: 2025, eventCount: 0, budgetMinor: 0, differenceMinor: 0 },
+      { intervalNumber: 2026, eventCount: 1, budgetMinor: 5000, differenceMinor: 1000 },
+    ]);
+  });
+});
+
+describe('currencies', () => {
+  beforeEach(async () => {
+    await seedCost('2027-01-02', 3000, 'JPY');
+    await seedCost('2027-01-03', 4500, 'EUR');
+  });
+
+  it.each([
+    ['JPY', 3000],
+    ['EUR', 4500],
+  ])('sums only the %s items, and counts every event', async (currency, actualMinor) => {
+    expect((await readInsights({ currency })).wentTotals).toMatchObject({
+      eventCount: 2,
+      actualMinor,
+    });
+  });
+
+  it('defaults to the currency in Settings', async () => {
+    expect(await readInsights()).toMatchObject({ currency: 'JPY', currencies: ['EUR', 'JPY'] });
+  });
+
+  it('falls back to the most used currency of a period without the selected one', async () => {
+    await seedCost('2026-01-01', 100, 'GBP');
+    await seedCost('2026-01-02', 100, 'USD');
+    await seedCost('2026-01-03', 100, 'USD');
+
+    expect((await readInsights({ period: 2026, currency: 'EUR' })).currency).toBe('USD');
+  });
+});
