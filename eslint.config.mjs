@@ -106,7 +106,7 @@ function createLayerConfig([layer, allowedLayers]) {
 }
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'vendor', 'coverage', 'bench/build', 'playwright-report']),
+  globalIgnores(['android', 'ios', 'vendor', 'coverage', '*/build', 'playwright-report']),
   js.configs.recommended,
   reactHooks.configs.flat.recommended,
   { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },

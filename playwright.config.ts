@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/server/chromium.mts';
 import { SCREENSHOT_LOCALE, SCREENSHOT_VIEWPORT } from './test/screenshots/support/settings';
 
+const VITE_COMMAND = 'npx vite --config dev/vite.config.mts';
+
 const port = process.env.PORT ?? '5183';
 const baseURL = `http://127.0.0.1:${port}`;
 
@@ -33,9 +35,9 @@ export default defineConfig({
     },
   ],
   webServer: {
-    // Without --force, Vite finds a newly imported package only mid-test, and reloads the page.
-    command: 'npm run dev -- --strictPort --force',
-    env: { PORT: port },
+    command: `${VITE_COMMAND} build && ${VITE_COMMAND} preview --port ${port} --strictPort`,
+    // React reports misuse, such as a missing key, only in a development build.
+    env: { NODE_ENV: 'development' },
     url: baseURL,
     reuseExistingServer: !process.env.CI,
     timeout: 180_000,

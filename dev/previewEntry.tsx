@@ -26,7 +26,8 @@ function showLaunchStatus(text: string): void {
 
 /** A phone has its fonts before the first layout, so text is never measured in a fallback font. */
 async function loadFonts(): Promise<void> {
-  await Promise.all([...document.fonts].map(fontFace => fontFace.load()));
+  // A face that refers to a system font rejects when that font is not installed.
+  await Promise.allSettled([...document.fonts].map(fontFace => fontFace.load()));
 }
 
 async function startPreview(): Promise<void> {

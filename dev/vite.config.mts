@@ -17,13 +17,14 @@ const GLOBALS = {
   'process.env.JEST_WORKER_ID': 'undefined',
 };
 
-export default defineConfig({
+export default defineConfig(({ command }) => ({
   root: import.meta.dirname,
   clearScreen: false,
   define: GLOBALS,
   plugins: [
     react(),
-    createWorkletsPlugin({ exclude: /node_modules/ }),
+    // The dev server transforms dependencies once, in optimizeDeps.
+    createWorkletsPlugin({ exclude: command === 'serve' ? /node_modules/ : undefined }),
     createPdfPlugin(),
     createUsagePlugin(),
   ],
@@ -34,10 +35,18 @@ export default defineConfig({
   optimizeDeps: {
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
-      plugins: [createWorkletsPlugin({ include: /\.js$/ })],
+      plugins: [createWorkletsPlugin()],
       resolve: { extensions: EXTENSIONS },
       transform: { define: GLOBALS },
     },
   },
   server: { host: '127.0.0.1', port: Number(process.env.PORT ?? DEFAULT_PORT) },
-});
+  // Playwright loads a build, because one file loads much faster than hundreds of modules.
+  build: {
+    outDir: 'build',
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
+}));

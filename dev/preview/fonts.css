@@ -37,3 +37,16 @@
   font-family: MaterialDesignIcons;
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
+
+/* The browser would draw the Japanese text of a bold family in the regular weight. */
+@font-face {
+  font-family: BricolageGrotesque-Bold;
+  src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W6'), local('Yu Gothic Bold');
+  unicode-range: U+3000-30FF, U+4E00-9FFF, U+FF00-FFEF;
+}
+
+@font-face {
+  font-family: BricolageGrotesque-SemiBold;
+  src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W6'), local('Yu Gothic Bold');
+  unicode-range: U+3000-30FF, U+4E00-9FFF, U+FF00-FFEF;
+}

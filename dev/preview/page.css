@@ -54,6 +54,11 @@ textarea {
   outline: none;
 }
 
+/* Chromium scrolls even `overflow: hidden` to a focused input, which displaces a rising sheet. */
+div[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 #root {
   display: flex;
   flex-direction: column;

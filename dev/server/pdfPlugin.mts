@@ -1,6 +1,7 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
-import type { Plugin } from 'vite';
+import type { Connect, Plugin } from 'vite';
 
 import { getChromiumLaunchOptions } from './chromium.mts';
 
@@ -16,22 +17,27 @@ async function printPdf(html: string): Promise<Buffer> {
   }
 }
 
+function handlePdfRequest(
+  request: IncomingMessage,
+  response: ServerResponse,
+  next: Connect.NextFunction,
+): void {
+  // Another site cannot send this content type without passing a CORS preflight.
+  if (request.method !== 'POST' || request.headers['content-type'] !== 'text/html') {
+    response.writeHead(400).end('expected a POST request with content type text/html');
+    return;
+  }
+  readText(request)
+    .then(printPdf)
+    .then(pdf => response.writeHead(200, { 'content-type': 'application/pdf' }).end(pdf))
+    .catch(next);
+}
+
+function addPdfRoute({ middlewares }: { middlewares: Connect.Server }): void {
+  middlewares.use('/render-pdf', handlePdfRequest);
+}
+
 /** Answers `POST /render-pdf`, whose body is HTML, with a PDF that the local Chromium prints. */
 export function createPdfPlugin(): Plugin {
-  return {
-    name: 'wend:pdf',
-    configureServer(server) {
-      server.middlewares.use('/render-pdf', (request, response, next) => {
-        // Another site cannot send this content type without passing a CORS preflight.
-        if (request.method !== 'POST' || request.headers['content-type'] !== 'text/html') {
-          response.writeHead(400).end('expected a POST request with content type text/html');
-          return;
-        }
-        readText(request)
-          .then(printPdf)
-          .then(pdf => response.writeHead(200, { 'content-type': 'application/pdf' }).end(pdf))
-          .catch(next);
-      });
-    },
-  };
+  return { name: 'wend:pdf', configureServer: addPdfRoute, configurePreviewServer: addPdfRoute };
 }

@@ -4,15 +4,12 @@ import type { Rolldown } from 'vite';
 /** Babel is slow, so it runs only on files that can contain a worklet. */
 const WORKLET_PATTERN = /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)/;
 
-/** Runs the worklets transform, as `babel.config.js` does for Metro, on files matching `idFilter`. */
-export function createWorkletsPlugin(idFilter: {
-  include?: RegExp;
-  exclude?: RegExp;
-}): Rolldown.Plugin {
+/** Runs the worklets transform, as `babel.config.js` does for Metro. */
+export function createWorkletsPlugin({ exclude }: { exclude?: RegExp } = {}): Rolldown.Plugin {
   return {
     name: 'wend:worklets',
     transform: {
-      filter: { id: idFilter, code: WORKLET_PATTERN },
+      filter: { id: { include: /\.[jt]sx?$/, exclude }, code: WORKLET_PATTERN },
       async handler(code, filename) {
         const result = await transformAsync(code, {
           filename,
