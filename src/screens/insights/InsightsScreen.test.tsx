@@ -73,7 +73,7 @@ describe('Insights with events', () => {
   });
 
   it('says how many items have no actual', () => {
-    expect(screen.getByText(/^1 item has no actual yet/)).toBeOnTheScreen();
+    expect(screen.getByText('Not compared: 1 item without an actual')).toBeOnTheScreen();
   });
 
   it('shows the change from the year before', () => {
