@@ -1,6 +1,7 @@
 export const recurrence = {
   title: 'Repeat',
   never: 'Never',
+  ruleUntil: '{{rule}} until {{date}}',
   frequencyLabel: 'Frequency',
   frequency: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
   decreaseInterval: 'Shorter interval',
@@ -14,7 +15,7 @@ export const recurrence = {
     count_other: '{{count}} more events',
     empty: 'No other date falls before the repeat ends.',
     lastDate: 'The last one is on {{date}}.',
-    openEnded: 'Wend plans a year ahead, and adds more as time passes.',
+    openEnded: 'Wend keeps adding dates, a year ahead.',
   },
   scope: { thisOne: 'This one', allFuture: 'All future' },
   repeats: 'It repeats {{rule}}.',

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 export const recurrence: Translation<'recurrence'> = {
   title: '繰り返し',
   never: 'なし',
+  ruleUntil: '{{rule}}（{{date}}まで）',
   frequencyLabel: '頻度',
   frequency: { weekly: '週ごと', monthly: '月ごと', yearly: '年ごと' },
   decreaseInterval: '間隔を短くする',

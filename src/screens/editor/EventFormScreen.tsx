@@ -86,7 +86,7 @@ export function EventFormScreen({ eventId, savedEvent, onSaved, onDeleted }: Eve
         isLocked={submission.isSaving}
         onDelete={openDeleteSheet}
       />
-      <DiscardSheet {...discardSheetProps} />
+      {!submission.isSaving && <DiscardSheet {...discardSheetProps} />}
       {submission.scopeSheetProps && <SaveScopeSheet {...submission.scopeSheetProps} />}
       {savedEvent && (
         <DeleteEventSheet

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { GenreIcon } from '../../components/GenreIcon';
 import { Row } from '../../components/Row';
@@ -17,13 +18,18 @@ export function GenreField() {
   const genreId = useWatch({ control, name: 'genreId' });
   const genre = useGenres().data?.find(({ id }) => id === genreId);
 
+  function handlePress() {
+    Keyboard.dismiss();
+    navigation.navigate('GenrePicker');
+  }
+
   return (
     <RowGroup>
       <Row
         leading={<GenreIcon iconKey={genre?.iconKey ?? null} size={40} />}
         title={genre ? formatGenreName(genre) : t('chooseGenre')}
         subtitle={genre && t('genre')}
-        onPress={() => navigation.navigate('GenrePicker')}
+        onPress={handlePress}
       />
     </RowGroup>
   );

@@ -28,7 +28,8 @@ type SheetName = 'date' | 'startTime' | 'endDate' | 'repeat';
 /** The date, start time, end date and repeat rows, with their sheets. */
 export function ScheduleSection({ eventId }: ScheduleSectionProps) {
   const { t } = useTranslation(['editor', 'recurrence', 'common']);
-  const { formatDateWithYear, formatTime, formatRecurrenceRule } = useFormatter();
+  const { formatDateWithYear, formatMonthDayYear, formatTime, formatRecurrenceRule } =
+    useFormatter();
   const getValidationMessage = useValidationMessage();
   const { timePicker } = useDependencies();
   const today = useToday();
@@ -38,6 +39,13 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
   const { field: endDate } = useController({ control, name: 'endDate' });
   const { field: rule, fieldState: ruleState } = useController({ control, name: 'recurrence' });
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+
+  function formatRule({ until, ...pattern }: RecurrenceRule): string {
+    const patternText = formatRecurrenceRule(pattern);
+    return until === null
+      ? patternText
+      : t('recurrence:ruleUntil', { rule: patternText, date: formatMonthDayYear(until) });
+  }
 
   function closeSheet() {
     setOpenSheet(null);
@@ -79,7 +87,7 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
         <Row
           icon="repeat"
           title={t('recurrence:title')}
-          value={rule.value ? formatRecurrenceRule(rule.value) : t('recurrence:never')}
+          value={rule.value ? formatRule(rule.value) : t('recurrence:never')}
           color={ruleState.error ? 'error' : undefined}
           onPress={() => setOpenSheet('repeat')}
         />

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { EventDetails, EventDraft } from '../../domain/eventDraft';
 import { getAvailableScopes } from '../../domain/recurrence/classifyEdit';
@@ -22,6 +23,7 @@ export function useDraftSubmission(
       return;
     }
     isSaveStartedRef.current = true;
+    Keyboard.dismiss();
     setSeriesEdit(null);
     mutate(
       { eventId, draft, scope },

@@ -51,7 +51,7 @@ test('previews an existing series from its own start date', async () => {
   await seedEvent(context, { list: 'want', date: '2027-01-31', recurrence });
   await openSavedEvent(context, { list: 'Want', cardIndex: 1 });
 
-  await pressButton('Repeat, Every month');
+  await pressButton('Repeat, Every month until 30 Apr 2027');
 
   expect(await screen.findByLabelText('Wednesday 31 March 2027')).toBeOnTheScreen();
 });
@@ -128,7 +128,7 @@ test('removing the rule removes its error', async () => {
   await pressButton('Done');
   await pickDate('Date', '2027-04-01');
 
-  await pressButton('Repeat, Every month');
+  await pressButton('Repeat, Every month until 31 Mar 2027');
   await pressButton('Do not repeat');
 
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();

@@ -77,7 +77,7 @@ test('Cancel returns to the form with the edit unsaved', async () => {
 
 test('disables This one after a rule change', async () => {
   await openOccurrence(await seedSeries(), 0);
-  await pressButton('Repeat, Every week');
+  await pressButton('Repeat, Every week until 29 Mar 2027');
   await pressButton('Longer interval');
   await pressButton('Done');
 
@@ -91,7 +91,7 @@ test('counts the events that a rule change removes, without the modified one', a
   const occurrences = await readAllEvents(context);
   await editEvent(context, occurrences[3].id, { notes: 'Guest speaker' }, 'thisOne');
   await openOccurrence(context, 0);
-  await pressButton('Repeat, Every week');
+  await pressButton('Repeat, Every week until 29 Mar 2027');
   await pressButton('Do not repeat');
 
   await pressButton('Save');

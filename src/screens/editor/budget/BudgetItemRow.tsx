@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { BudgetCategoryIcon } from '../../../components/BudgetCategoryIcon';
 import { BudgetSummary } from '../../../components/BudgetSummary';
@@ -29,16 +28,9 @@ export function BudgetItemRow({ item, onPress }: BudgetItemRowProps) {
       leading={<BudgetCategoryIcon category={category} />}
       title={name}
       subtitle={label ? categoryName : undefined}
-      trailing={
-        <View style={styles.amounts}>
-          <BudgetSummary total={item} />
-        </View>
-      }
+      value={<BudgetSummary total={item} />}
+      hasChevron={false}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  amounts: { maxWidth: '45%' },
-});
