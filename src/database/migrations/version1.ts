@@ -115,7 +115,9 @@ const STATEMENTS = [
     PRIMARY KEY (eventId, "order"),
     CHECK ((lat IS NULL) = (lng IS NULL))
   ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX destinationBySearchText ON destination (searchText, address)',
+  // Covering, because SQLite otherwise looks up the row of every entry that suggestions scan.
+  `CREATE INDEX destinationBySearchText
+    ON destination (searchText, address, name, query, lat, lng)`,
 
   `CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -82,8 +82,8 @@ test('reads suggestions from the index without sorting', async () => {
   const steps = await explainQueries(sqlDriver, () => findDestinationSuggestions(database, 'park'));
 
   expect(steps).toEqual([
-    'SEARCH destination USING INDEX destinationBySearchText (searchText>? AND searchText<?)',
-    'SCAN destination USING INDEX destinationBySearchText',
+    'SEARCH destination USING COVERING INDEX destinationBySearchText (searchText>? AND searchText<?)',
+    'SCAN destination USING COVERING INDEX destinationBySearchText',
   ]);
 });
 
