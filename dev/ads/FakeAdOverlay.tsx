@@ -42,7 +42,7 @@ function AdPlaceholder({ durationMs }: { durationMs: number }) {
             Advertisement
           </AppText>
           <AppText variant="sheetTitle">A short break</AppText>
-          <AppText color="textSecondary">This is a test ad. Wend continues in a moment.</AppText>
+          <AppText color="textSecondary">This test ad closes in a moment.</AppText>
           <View style={[styles.track, { backgroundColor: colors.controlTrack }]}>
             <Animated.View style={[styles.progress, { width, backgroundColor: colors.accent }]} />
           </View>

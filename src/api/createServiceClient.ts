@@ -45,7 +45,7 @@ async function sendRequest(url: string, timeoutMs: number): Promise<ServiceRespo
  */
 export function createServiceClient<Result>(
   parseResponse: (response: ServiceResponse) => Result,
-  { minIntervalMs, timeoutMs }: RequestTiming = POLICY_TIMING,
+  { minIntervalMs, timeoutMs } = POLICY_TIMING,
 ): (url: string) => Promise<Result> {
   const rateLimitMutex = new Mutex();
   const resultsByUrl = new Map<string, Promise<Result>>();

@@ -9,10 +9,11 @@ export interface MarkerPosition {
   center: Point;
 }
 
+/** In marker diameters. The rings reach far enough for 10 markers in a corner. */
+const RING_RADII = range(15).map(index => index * 0.35);
 const DIRECTION_COUNT = 12;
 
-/** Offsets in marker diameters, nearest first. Four rings fit 10 markers in a corner. */
-const CANDIDATE_OFFSETS: Point[] = [0, 1.05, 2.1, 3.15, 4.2].flatMap(radius =>
+const CANDIDATE_OFFSETS: Point[] = RING_RADII.flatMap(radius =>
   range(DIRECTION_COUNT).map(index => {
     const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
     return { x: radius * Math.cos(angle), y: radius * Math.sin(angle) };

@@ -32,6 +32,6 @@ export const destinations = {
     noMatchHint: 'The name of a venue or a nearby station often works better than a full address.',
     offline: 'Address search needs a connection',
     offlineHint: 'You can save this destination now and search for its address later.',
-    privacy: 'Only the words you search for and your language are sent.',
+    privacy: 'Only your search words and language are sent.',
   },
 } as const;

@@ -18,7 +18,7 @@ export const route = {
   skipped: 'Skipped: no address',
   unavailable: 'Route unavailable',
   failure: {
-    connection: 'Check your connection. Your stops are still shown.',
+    connection: 'Check your connection.',
     noRoute: 'No road or path joins these stops.',
     tiles: 'Your stops are shown without the map.',
   },

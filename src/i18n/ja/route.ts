@@ -19,7 +19,7 @@ export const route: Translation<'route'> = {
   skipped: '住所がないためスキップ',
   unavailable: 'ルートを表示できません',
   failure: {
-    connection: '接続を確認してください。目的地のみ表示しています。',
+    connection: '接続を確認してください。',
     noRoute: '目的地を結ぶ道が見つかりません。',
     tiles: '地図なしで目的地を表示しています。',
   },

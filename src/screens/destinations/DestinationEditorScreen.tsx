@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { Screen, useKeyboardHeight } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TextField, type TextFieldProps } from '../../components/TextField';
@@ -38,6 +38,8 @@ export function DestinationEditorScreen({
 }: EditorScreenProps<'DestinationEditor'>) {
   const { t } = useTranslation(['destinations', 'common']);
   const getValidationMessage = useValidationMessage();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isNewDestination = route.params.destinationId === null;
   // The id is fixed on mount, so that a second press of Save adds no second destination.
   const [destinationId] = useState(() => route.params.destinationId ?? createId());
   const { destinations, upsertDestination, removeDestination } = useDraftDestinations();
@@ -58,9 +60,13 @@ export function DestinationEditorScreen({
     navigation.popTo('EventForm');
   }
 
-  function handleSave(fields: DestinationFields) {
+  function saveDestination(fields: DestinationFields) {
     upsertDestination({ ...fields, id: destinationId });
     closeWithoutConfirmation();
+  }
+
+  function handleSave() {
+    void form.handleSubmit(saveDestination)();
   }
 
   function handleRemove() {
@@ -99,19 +105,20 @@ export function DestinationEditorScreen({
         title={t('editor.title')}
         onBack={() => navigation.goBack()}
         trailing={
-          route.params.destinationId !== null && (
+          // The keyboard covers the action bar.
+          isKeyboardOpen && (
             <IconButton
-              icon="trash-can-outline"
-              color="error"
-              label={t('editor.remove')}
-              onPress={handleRemove}
+              icon="check"
+              color="accentText"
+              label={t('common:done')}
+              onPress={handleSave}
             />
           )
         }
       />
       <ScreenScrollView>
         {renderTextField('name', {
-          autoFocus: route.params.destinationId === null,
+          autoFocus: isNewDestination,
           returnKeyType: 'next',
           onSubmitEditing: () => form.setFocus('query'),
         })}
@@ -143,9 +150,17 @@ export function DestinationEditorScreen({
           </AppText>
           <AttributionLink kind="data" />
         </View>
+        {!isNewDestination && (
+          <Button
+            variant="danger"
+            icon="trash-can-outline"
+            label={t('editor.remove')}
+            onPress={handleRemove}
+          />
+        )}
       </ScreenScrollView>
       <ActionBar>
-        <Button label={t('editor.save')} onPress={() => void form.handleSubmit(handleSave)()} />
+        <Button label={t('editor.save')} onPress={handleSave} />
       </ActionBar>
       <DiscardSheet {...discardSheetProps} />
     </Screen>

@@ -28,7 +28,8 @@ export function useDestinationForm(destination: DestinationFields | undefined) {
   const needsSuggestions = typedField !== null && getLocationStatus(draft) !== 'current';
 
   function setDraft(nextDraft: DestinationDraft) {
-    form.reset(nextDraft, { keepDefaultValues: true });
+    form.setValues(nextDraft, { shouldDirty: true });
+    form.clearErrors();
     setTypedField(null);
   }
 

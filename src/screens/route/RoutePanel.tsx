@@ -24,7 +24,10 @@ export function RoutePanel({ destinations, onLayout, children }: RoutePanelProps
   return (
     <View
       onLayout={onLayout}
-      style={[styles.panel, { paddingBottom, backgroundColor: colors.surface }]}
+      style={[
+        styles.panel,
+        { paddingBottom, backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
     >
       <View style={styles.header}>{children}</View>
       <Divider />
@@ -54,6 +57,10 @@ const styles = StyleSheet.create({
   panel: {
     maxHeight: '50%',
     marginTop: 'auto',
+    // The side borders are off screen; the top one separates the panel from a dark map.
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: shadows.floating,

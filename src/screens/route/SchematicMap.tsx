@@ -33,7 +33,7 @@ export function SchematicMap({ stops, path, padding, mode }: SchematicMapProps) 
   const { routeUnits } = useSettings();
   const { width, height } = useSafeAreaFrame();
 
-  const legendBottom = padding.bottom + spacing.lg;
+  const legendBottom = padding.bottom - spacing.sm;
   const visibleBounds = {
     left: padding.left,
     top: padding.top,
