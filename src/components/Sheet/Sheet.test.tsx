@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, ScrollView, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../Button';
@@ -84,6 +85,22 @@ test('closes only the top sheet on Android back', () => {
   act(() => void handleBackPress());
 
   expect(screen.getByRole('heading')).toHaveTextContent('Item');
+});
+
+test('scrolls to the focused input when the keyboard shrinks it', () => {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation(select => select({ isVisible: true, height: 300 }));
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue({ measureLayout: (_parent, onSuccess) => onSuccess(0, 400, 320, 44) });
+  openItemSheet();
+
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
+    nativeEvent: { layout: { height: 300 } },
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 176, animated: false });
 });
 
 test('closes when its owner unmounts', () => {

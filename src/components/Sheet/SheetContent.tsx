@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useBottomInset } from '../Screen';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetContentProps {
   title: string;
@@ -49,12 +49,10 @@ export function SheetContent({
     );
   }
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View role="dialog" aria-label={title}>
-        {header}
-        <View style={[styles.body, { paddingBottom }]}>{children}</View>
-      </View>
-    </BottomSheetScrollView>
+    <SheetScrollView role="dialog" aria-label={title}>
+      {header}
+      <View style={[styles.body, { paddingBottom }]}>{children}</View>
+    </SheetScrollView>
   );
 }
 

@@ -22,6 +22,8 @@ interface SheetPanelProps extends SheetProps {
 }
 
 const LIST_SNAP_POINTS = ['92%'];
+/** Must not be 0: when the keyboard resizes the bounds, the library ignores a move to offset 0. */
+const MIN_TOP_GAP = spacing.sm;
 const ANIMATION_CONFIG = { duration: motion.entranceMs, easing: Easing.out(Easing.cubic) };
 /** A touch that moves less than this stays a press on the content. */
 const DRAG_ACTIVATION_OFFSETS: [number, number] = [-10, 10];
@@ -40,6 +42,7 @@ export function SheetPanel({
   const keyboardHeight = useKeyboardHeight();
   const sheetRef = useRef<BottomSheet>(null);
   const [position, setPosition] = useState<'entering' | 'raised' | 'lowered'>('entering');
+  const [maxHeight, setMaxHeight] = useState<number>();
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
@@ -89,7 +92,10 @@ export function SheetPanel({
       <Animated.View style={[styles.overlay, { backgroundColor: colors.scrim }, backdropStyle]}>
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.overlay} />
       </Animated.View>
-      <View style={[styles.bounds, { marginTop: top + spacing.sm, marginBottom: keyboardHeight }]}>
+      <View
+        style={[styles.bounds, { marginTop: top, marginBottom: keyboardHeight }]}
+        onLayout={event => setMaxHeight(event.nativeEvent.layout.height - MIN_TOP_GAP)}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -103,6 +109,7 @@ export function SheetPanel({
           enableDynamicSizing={!hasList}
           enablePanDownToClose
           handleComponent={SheetHandle}
+          maxDynamicContentSize={maxHeight}
           snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
           onChange={handleChange}
           onClose={handleLowered}
