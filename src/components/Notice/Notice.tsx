@@ -5,7 +5,7 @@ import { radius, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { AppText, useAnnouncement } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
-import { InlineAction } from '../InlineAction';
+import { InlineAction, type InlineActionProps } from '../InlineAction';
 
 export type NoticeVariant = 'info' | 'warning' | 'error';
 
@@ -14,7 +14,7 @@ export interface NoticeProps {
   variant?: NoticeVariant;
   /** Overrides the icon of `variant`. */
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: Omit<InlineActionProps, 'color'>;
   /** Shows a close cross. */
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
