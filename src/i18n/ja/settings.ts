@@ -1,3 +1,3 @@
 import type { Translation } from '../translation';
 
-export const settings: Translation<'settings'> = {};
+export const settings: Translation<'settings'> = { title: '設定' };

@@ -1,3 +1,19 @@
-export function SettingsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import type { RootScreenProps } from '../../navigation/routes';
+import { BackupRows } from '../backup/BackupRows';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} onBack={() => navigation.goBack()} />
+      <ScreenScrollView>
+        <BackupRows />
+      </ScreenScrollView>
+    </Screen>
+  );
 }
