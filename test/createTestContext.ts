@@ -1,8 +1,7 @@
 import type { AppDependencies } from '../src/interfaces/AppDependencies';
-import { cleanBackupDirectories } from '../src/services/backup/backupStorage';
+import { cleanStorage } from '../src/services/cleanStorage';
 import { extendOpenEndedSeries } from '../src/services/events/extendOpenEndedSeries';
 import { openStorage } from '../src/services/openStorage';
-import { cleanPhotoDirectories } from '../src/services/photos/photoFiles';
 import { createServiceContext, type ServiceContext } from '../src/services/ServiceContext';
 import { createTestDependencies, type TestDependencies } from './createTestDependencies';
 
@@ -14,8 +13,7 @@ export async function launchContext<Dependencies extends AppDependencies>(
 ): Promise<ServiceContext & Dependencies> {
   const context = { ...dependencies, ...createServiceContext(dependencies) };
   await openStorage(context);
-  await cleanPhotoDirectories(context);
-  await cleanBackupDirectories(context);
+  await cleanStorage(context);
   await extendOpenEndedSeries(context);
   return context;
 }

@@ -28,3 +28,10 @@ export type PhotoDraft = z.infer<typeof photoDraftSchema>;
 export function getPhotoFileNames(photo: Pick<Photo, 'fileUri' | 'thumbnailUri'>): string[] {
   return [photo.fileUri, photo.thumbnailUri];
 }
+
+/** What an import of several images left out. */
+export interface PhotoImportReport {
+  /** Images beyond `MAX_PHOTO_COUNT`. */
+  excessCount: number;
+  failedCount: number;
+}

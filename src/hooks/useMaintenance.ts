@@ -4,9 +4,8 @@ import { useEffect } from 'react';
 import { useServiceContext } from '../context/ServiceProvider';
 import { useToday } from '../context/TodayProvider';
 import { useForegroundEffect } from '../context/useForegroundEffect';
-import { cleanBackupDirectories } from '../services/backup/backupStorage';
+import { cleanStorage } from '../services/cleanStorage';
 import { extendOpenEndedSeries } from '../services/events/extendOpenEndedSeries';
-import { cleanPhotoDirectories } from '../services/photos/photoFiles';
 import { usePublishDataChange } from './usePublishDataChange';
 
 /**
@@ -18,10 +17,7 @@ export function useMaintenance(): void {
   const today = useToday();
   const publishDataChange = usePublishDataChange();
 
-  const { mutate: cleanPhotos } = useMutation({ mutationFn: () => cleanPhotoDirectories(context) });
-  const { mutate: cleanBackups } = useMutation({
-    mutationFn: () => cleanBackupDirectories(context),
-  });
+  const { mutate: cleanFiles } = useMutation({ mutationFn: () => cleanStorage(context) });
   const { mutate: extendSeries } = useMutation({
     mutationFn: () => extendOpenEndedSeries(context),
     onSuccess: createdCount => {
@@ -31,8 +27,7 @@ export function useMaintenance(): void {
     },
   });
 
-  useEffect(() => cleanPhotos(), [cleanPhotos]);
-  useEffect(() => cleanBackups(), [cleanBackups]);
+  useEffect(() => cleanFiles(), [cleanFiles]);
   useEffect(() => extendSeries(), [extendSeries, today]);
   useForegroundEffect(extendSeries);
 }

@@ -1,7 +1,7 @@
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Returns a Reanimated style that eases changes of `property`, or none under Reduce Motion. */
-export function useTransitionStyle(property: 'transform' | 'left', durationMs: number) {
+export function useTransitionStyle(property: 'transform' | 'left' | 'opacity', durationMs: number) {
   const isMotionReduced = useReducedMotion();
   if (isMotionReduced) {
     return null;

@@ -1,8 +1,11 @@
 import { useServiceContext } from '../../context/ServiceProvider';
-import { getPhotoPath } from '../../services/photos/photoPaths';
+import { getPhotoPath, getStagedPhotoPath } from '../../services/photos/photoPaths';
 
-/** Returns a function from a saved photo's `fileUri` or `thumbnailUri` to a URI for an image. */
-export function usePhotoUri(): (fileName: string) => string {
+/** Returns a function from a photo's `fileUri` or `thumbnailUri` to a URI for an image. */
+export function usePhotoUri() {
   const { fileStorage } = useServiceContext();
-  return fileName => fileStorage.getFileUri(getPhotoPath(fileStorage, fileName));
+  return (fileName: string, { isStaged } = { isStaged: false }): string => {
+    const getPath = isStaged ? getStagedPhotoPath : getPhotoPath;
+    return fileStorage.getFileUri(getPath(fileStorage, fileName));
+  };
 }

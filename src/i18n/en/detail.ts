@@ -1,1 +1,33 @@
-export const detail = {} as const;
+export const detail = {
+  title: 'Event',
+  notes: 'Notes',
+  copy: 'Copy',
+  moreActions: 'More actions',
+  openPhoto: 'Open photo {{number}} of {{total}}',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  seeDay: 'see this day',
+  seeFirstDay: 'see the first day',
+  repeatsUntil: 'until {{date}}',
+  repeatsWithoutEnd: 'no end date',
+  costs: {
+    title: 'Costs · {{currency}}',
+    columns: { budget: 'budget', actual: 'actual', difference: 'diff.' },
+    total: 'Total',
+    rowLabel: '{{label}}, budget {{budget}}, actual {{actual}}, difference {{difference}}',
+    blankActuals_one: '{{count}} item has no actual yet.',
+    blankActuals_other: '{{count}} items have no actual yet.',
+  },
+  occurrences: {
+    title: 'Other dates',
+    showAll: 'Show all {{total}} dates',
+    sheetTitle: 'All dates',
+    current: 'This event',
+    loadFailed: 'The other dates could not be loaded.',
+  },
+  missing: {
+    title: 'This event no longer exists',
+    message: 'It was deleted, or replaced by a backup.',
+    action: 'Back to your events',
+  },
+} as const;

@@ -1,1 +1,41 @@
-export const photos = {} as const;
+export const photos = {
+  title: 'Photos',
+  library: 'Library',
+  cover: 'Cover',
+  setAsCover: 'Set as cover',
+  countOfLimit: '{{photoCount}} of {{limit}}',
+  position: 'Photo {{number}} of {{total}}',
+  importing: 'Adding photo {{number}} of {{total}}…',
+  notReadable_one: '{{count}} photo could not be read or stored, and was not added.',
+  notReadable_other: '{{count}} photos could not be read or stored, and were not added.',
+  overLimit_one: '{{count}} photo was not added: an event holds up to {{limit}}.',
+  overLimit_other: '{{count}} photos were not added: an event holds up to {{limit}}.',
+  libraryFailed: 'Your photo library could not be opened. Please try again.',
+  viewer: {
+    share: 'Share photo',
+    shareFailed: 'This photo could not be shared. Its file may be missing.',
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
+  camera: {
+    title: 'Camera',
+    shutter: 'Take photo',
+    flip: 'Switch camera',
+    flash: { off: 'Flash: off', auto: 'Flash: automatic', on: 'Flash: on' },
+    capturedPhoto: 'The photo you just took',
+    retake: 'Retake',
+    accept: 'Use photo',
+    captureFailed: 'The photo could not be taken. Please try again.',
+    openLibrary: 'Choose from library',
+    openSettings: 'Open settings',
+    settingsFailed: 'Open your phone’s Settings and look for Wend.',
+    denied: {
+      title: 'Camera access is off',
+      message: 'Allow the camera in your phone’s settings, or choose photos from your library.',
+    },
+    unavailable: {
+      title: 'No camera is available',
+      message: 'Another app may be using it. You can still choose photos from your library.',
+    },
+  },
+} as const;

@@ -1,3 +1,33 @@
 import type { Translation } from '../translation';
 
-export const detail: Translation<'detail'> = {};
+export const detail: Translation<'detail'> = {
+  title: 'イベント',
+  notes: 'メモ',
+  copy: 'コピー',
+  moreActions: 'その他の操作',
+  openPhoto: '写真を開く（{{number}}/{{total}}）',
+  dayCount_other: '{{count}}日間',
+  seeDay: 'この日の予定を見る',
+  seeFirstDay: '初日の予定を見る',
+  repeatsUntil: '{{date}}まで',
+  repeatsWithoutEnd: '終了日なし',
+  costs: {
+    title: '費用 · {{currency}}',
+    columns: { budget: '予算', actual: '実費', difference: '差額' },
+    total: '合計',
+    rowLabel: '{{label}}、予算 {{budget}}、実費 {{actual}}、差額 {{difference}}',
+    blankActuals_other: '実費が未入力の項目が{{count}}件あります。',
+  },
+  occurrences: {
+    title: 'ほかの日程',
+    showAll: '全{{total}}件の日程を見る',
+    sheetTitle: 'すべての日程',
+    current: 'このイベント',
+    loadFailed: 'ほかの日程を読み込めませんでした。',
+  },
+  missing: {
+    title: 'このイベントは見つかりません',
+    message: '削除されたか、バックアップの復元で置き換えられました。',
+    action: 'イベント一覧に戻る',
+  },
+};

@@ -1,3 +1,16 @@
-export function EventDetailScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { useEventDetails } from '../../hooks/events/useEventDetails';
+import type { RootScreenProps } from '../../navigation/routes';
+import { EventDetail } from './EventDetail';
+import { EventPlaceholder } from './EventPlaceholder';
+
+export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
+  const { t } = useTranslation('detail');
+  const { data: event, status, refetch } = useEventDetails(route.params.eventId);
+  return event ? (
+    <EventDetail key={event.id} event={event} />
+  ) : (
+    <EventPlaceholder title={t('title')} status={status} onRetry={refetch} />
+  );
 }

@@ -11,6 +11,7 @@ import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { DestinationEditorScreen } from '../destinations/DestinationEditorScreen';
 import { GenrePickerScreen } from '../genres/GenrePickerScreen';
 import { CameraScreen } from '../photos/CameraScreen';
+import { PhotoImportProvider } from '../photos/PhotoImportProvider';
 import { EventFormScreen } from './EventFormScreen';
 
 export interface EditorNavigatorProps {
@@ -46,21 +47,23 @@ export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNav
 
   return (
     <FormProvider {...form}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="EventForm">
-          {() => (
-            <EventFormScreen
-              eventId={eventId}
-              savedEvent={savedEvent}
-              onSaved={handleSaved}
-              onDeleted={() => leaveDeletedEvent(eventId)}
-            />
-          )}
-        </Stack.Screen>
-        <Stack.Screen name="GenrePicker" component={GenrePickerScreen} />
-        <Stack.Screen name="DestinationEditor" component={DestinationEditorScreen} />
-        <Stack.Screen name="Camera" component={CameraScreen} options={{ animation: 'fade' }} />
-      </Stack.Navigator>
+      <PhotoImportProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="EventForm">
+            {() => (
+              <EventFormScreen
+                eventId={eventId}
+                savedEvent={savedEvent}
+                onSaved={handleSaved}
+                onDeleted={() => leaveDeletedEvent(eventId)}
+              />
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="GenrePicker" component={GenrePickerScreen} />
+          <Stack.Screen name="DestinationEditor" component={DestinationEditorScreen} />
+          <Stack.Screen name="Camera" component={CameraScreen} options={{ animation: 'fade' }} />
+        </Stack.Navigator>
+      </PhotoImportProvider>
     </FormProvider>
   );
 }

@@ -8,6 +8,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { EventFormValues } from '../../domain/eventForm';
 import { spacing } from '../../theme';
 import { DestinationsSection } from '../destinations/DestinationsSection';
+import { PhotosSection } from '../photos/PhotosSection';
 import { BudgetSection } from './budget/BudgetSection';
 import { EventTextField } from './EventTextField';
 import { GenreField } from './GenreField';
@@ -78,6 +79,7 @@ export const EventFormFields = memo(function EventFormFields({
       <View onLayout={event => recordOffset('tagText', event)}>
         <TagField />
       </View>
+      <PhotosSection />
       <EventTextField name="notes" multiline onLayout={event => recordOffset('notes', event)} />
       <BudgetSection />
       <DestinationsSection />

@@ -14,6 +14,7 @@ import type { EventDetails, EventDraft } from '../../domain/eventDraft';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
+import { usePhotoImport } from '../photos/PhotoImportProvider';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
 import { SaveScopeSheet } from '../recurrence/SaveScopeSheet';
 import { EventFormFields, type EventFormFieldsHandle } from './EventFormFields';
@@ -32,6 +33,7 @@ export function EventFormScreen({ eventId, savedEvent, onSaved, onDeleted }: Eve
   const navigation = useEditorNavigation();
   const { showSnackbar } = useSnackbar();
   const { control, formState, handleSubmit } = useEventForm();
+  const isImportingPhotos = usePhotoImport().progress !== null;
   const fieldsRef = useRef<EventFormFieldsHandle>(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const openDeleteSheet = useCallback(() => setIsDeleteSheetOpen(true), []);
@@ -40,7 +42,7 @@ export function EventFormScreen({ eventId, savedEvent, onSaved, onDeleted }: Eve
     control,
     compute: values => !isEqual(values, formState.defaultValues),
   });
-  const { discardSheetProps, allowRemoval } = useDiscardGuard(hasChanges);
+  const { discardSheetProps, allowRemoval } = useDiscardGuard(hasChanges || isImportingPhotos);
 
   function handleSaved(draft: EventDraft) {
     allowRemoval();
@@ -72,6 +74,7 @@ export function EventFormScreen({ eventId, savedEvent, onSaved, onDeleted }: Eve
             size="compact"
             label={t('common:save')}
             isLoading={submission.isSaving}
+            isDisabled={isImportingPhotos}
             onPress={handleSave}
           />
         }

@@ -1,3 +1,55 @@
-export function CameraScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadingState } from '../../components/LoadingState';
+import type { EditorScreenProps } from '../../navigation/routes';
+import { CameraFallback } from './CameraFallback';
+import { CaptureReview } from './CaptureReview';
+import { CaptureView, type CaptureOptions } from './CaptureView';
+import { MediaScreen } from './MediaScreen';
+import { usePhotoImport } from './PhotoImportProvider';
+import { useCameraAccess } from './useCameraAccess';
+
+export function CameraScreen({ navigation }: EditorScreenProps<'Camera'>) {
+  const { t } = useTranslation('photos');
+  const { addImages, addFromLibrary } = usePhotoImport();
+  const { access, retryAccess, reportUnavailable } = useCameraAccess();
+  const [options, setOptions] = useState<CaptureOptions>({ facing: 'back', flashMode: 'off' });
+  const [capturedUri, setCapturedUri] = useState<string | null>(null);
+
+  /** Ignores a second press during the exit animation. */
+  function closeThenRun(runAction: () => void) {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      runAction();
+    }
+  }
+
+  return (
+    <MediaScreen title={t('camera.title')} onClose={() => navigation.goBack()}>
+      {access === 'requesting' && <LoadingState />}
+      {(access === 'denied' || access === 'unavailable') && (
+        <CameraFallback
+          cause={access}
+          onOpenLibrary={() => closeThenRun(addFromLibrary)}
+          onReturnFromSettings={retryAccess}
+        />
+      )}
+      {access === 'granted' && capturedUri === null && (
+        <CaptureView
+          options={options}
+          onOptionsChange={setOptions}
+          onCaptured={setCapturedUri}
+          onUnavailable={reportUnavailable}
+        />
+      )}
+      {capturedUri !== null && (
+        <CaptureReview
+          uri={capturedUri}
+          onRetake={() => setCapturedUri(null)}
+          onAccept={() => closeThenRun(() => addImages([capturedUri]))}
+        />
+      )}
+    </MediaScreen>
+  );
 }

@@ -1,3 +1,56 @@
-export function PhotoViewerScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { LoadingState } from '../../components/LoadingState';
+import { useSnackbar } from '../../components/Snackbar';
+import { useEventDetails } from '../../hooks/events/useEventDetails';
+import { useSharePhoto } from '../../hooks/photos/useSharePhoto';
+import type { RootScreenProps } from '../../navigation/routes';
+import { MediaScreen } from './MediaScreen';
+import { ZoomGallery } from './ZoomGallery';
+
+export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>) {
+  const { t } = useTranslation('photos');
+  const { showSnackbar } = useSnackbar();
+  const { data: event, isPending, refetch } = useEventDetails(route.params.eventId);
+  const sharing = useSharePhoto();
+  const [photoIndex, setPhotoIndex] = useState(route.params.photoIndex);
+  const photo = event?.photos[photoIndex];
+
+  if (!event || !photo) {
+    return (
+      <MediaScreen title={t('title')} onClose={() => navigation.goBack()}>
+        {isPending ? <LoadingState /> : <ErrorState onRetry={refetch} />}
+      </MediaScreen>
+    );
+  }
+
+  return (
+    <MediaScreen
+      title={t('position', { number: photoIndex + 1, total: event.photos.length })}
+      onClose={() => navigation.goBack()}
+      action={
+        <IconButton
+          variant="viewer"
+          icon="export-variant"
+          label={t('viewer.share')}
+          isLoading={sharing.isPending}
+          onPress={() =>
+            sharing.mutate(photo, {
+              onError: () => showSnackbar({ message: t('viewer.shareFailed') }),
+            })
+          }
+        />
+      }
+    >
+      <ZoomGallery
+        photos={event.photos}
+        caption={event.title}
+        photoIndex={photoIndex}
+        onIndexChange={setPhotoIndex}
+      />
+    </MediaScreen>
+  );
 }

@@ -1,0 +1,47 @@
+import type { EventSummary } from '../../domain/eventListing';
+import type { Occurrence } from '../../domain/recurrence/series';
+import { SORT_KEYS, sortEvents } from '../eventSelection';
+import type { Database } from '../schema';
+import { listEventSummaries } from './eventSummaryRepository';
+
+const NEIGHBOR_COUNT = 2;
+
+/** Covers the series before and after each rule change too, which the user sees as one. */
+function selectLineageEvents(database: Database, recurrenceId: string) {
+  const lineageId = database
+    .selectFrom('recurrence')
+    .select('lineageId')
+    .where('id', '=', recurrenceId);
+  const seriesIds = database
+    .selectFrom('recurrence')
+    .select('id')
+    .where('lineageId', '=', lineageId);
+  return database.selectFrom('event').where('recurrenceId', 'in', seriesIds);
+}
+
+/** In ascending date order. */
+export function listOccurrences(database: Database, recurrenceId: string): Promise<EventSummary[]> {
+  const selection = selectLineageEvents(database, recurrenceId);
+  return listEventSummaries(database, sortEvents(selection, SORT_KEYS.dateAscending));
+}
+
+/** Reads the occurrences on each side of `occurrence`, in ascending date order. */
+export async function getNearbyOccurrences(
+  database: Database,
+  occurrence: Pick<Occurrence, 'id' | 'date' | 'recurrenceId'>,
+): Promise<{ events: EventSummary[]; otherCount: number }> {
+  const others = selectLineageEvents(database, occurrence.recurrenceId).where(
+    'id',
+    '!=',
+    occurrence.id,
+  );
+  const earlier = sortEvents(others.where('date', '<', occurrence.date), SORT_KEYS.dateDescending);
+  const later = sortEvents(others.where('date', '>=', occurrence.date), SORT_KEYS.dateAscending);
+
+  const earlierEvents = await listEventSummaries(database, earlier.limit(NEIGHBOR_COUNT));
+  const laterEvents = await listEventSummaries(database, later.limit(NEIGHBOR_COUNT));
+  const { otherCount } = await others
+    .select(({ fn }) => fn.countAll<number>().as('otherCount'))
+    .executeTakeFirstOrThrow();
+  return { events: [...earlierEvents.reverse(), ...laterEvents], otherCount };
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '../../components/Section';
+import type { BudgetItem } from '../../domain/budgetItems';
+import { calculateCostTotals, hasActual } from '../../domain/costs';
+import { CostTable } from './CostTable';
+
+export interface CostTablesProps {
+  budgetItems: readonly BudgetItem[];
+}
+
+/** One table for each currency, because amounts in different currencies are never added. */
+export function CostTables({ budgetItems }: CostTablesProps) {
+  const { t } = useTranslation('detail');
+
+  return calculateCostTotals(budgetItems).map(total => {
+    const items = budgetItems.filter(item => item.currency === total.currency);
+    const blankCount = items.filter(item => !hasActual(item)).length;
+    return (
+      <Section
+        key={total.currency}
+        label={t('costs.title', { currency: total.currency })}
+        footnote={blankCount > 0 ? t('costs.blankActuals', { count: blankCount }) : undefined}
+      >
+        <CostTable items={items} total={total} />
+      </Section>
+    );
+  });
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { getEndOffsetDays } from '../../domain/eventDates';
+import type { EventDetails } from '../../domain/eventDraft';
+import { useFormatter } from '../../i18n';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+
+export interface DateCardProps {
+  event: EventDetails;
+}
+
+/** The date, which opens the Day Schedule, and the rule of a repeating event. */
+export function DateCard({ event }: DateCardProps) {
+  const { t } = useTranslation('detail');
+  const formatter = useFormatter();
+  const navigation = useRootNavigation();
+  const { date, endDate, startTime, recurrence } = event;
+  const dayCount = (getEndOffsetDays(event) ?? 0) + 1;
+  const subtitleParts = [
+    startTime && formatter.formatTime(startTime),
+    dayCount > 1 && t('dayCount', { count: dayCount }),
+    t(dayCount > 1 ? 'seeFirstDay' : 'seeDay'),
+  ];
+
+  return (
+    <RowGroup>
+      <Row
+        icon="calendar-blank-outline"
+        tone="green"
+        title={
+          dayCount > 1
+            ? formatter.formatDateRangeWithYear(date, endDate)
+            : formatter.formatFullDate(date)
+        }
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('DaySchedule', { date })}
+      />
+      {recurrence && (
+        <Row
+          icon="repeat"
+          tone="teal"
+          title={formatter.formatRecurrenceRule(recurrence)}
+          subtitle={
+            recurrence.until
+              ? t('repeatsUntil', { date: formatter.formatMonthDayYear(recurrence.until) })
+              : t('repeatsWithoutEnd')
+          }
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import type { EventDetails } from '../../domain/eventDraft';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+
+export interface DetailActionsProps {
+  event: EventDetails;
+}
+
+export function DetailActions({ event }: DetailActionsProps) {
+  const { t } = useTranslation(['detail', 'common']);
+  const navigation = useRootNavigation();
+  return (
+    <ActionBar>
+      <Button
+        variant="outline"
+        icon="content-copy"
+        label={t('copy')}
+        onPress={() => navigation.navigate('CopySchedule', { eventId: event.id })}
+        style={styles.secondary}
+      />
+      <Button
+        icon="pencil-outline"
+        label={t('common:edit')}
+        onPress={() => navigation.navigate('EventEditor', { eventId: event.id })}
+        style={styles.primary}
+      />
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 4 },
+});

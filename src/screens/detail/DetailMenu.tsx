@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet } from '../../components/MenuSheet';
+import type { EventDetails } from '../../domain/eventDraft';
+import { useLeaveDeletedEvent } from '../../navigation/useLeaveDeletedEvent';
+import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
+
+export interface DetailMenuProps {
+  event: EventDetails;
+}
+
+export function DetailMenu({ event }: DetailMenuProps) {
+  const { t } = useTranslation(['detail', 'editor']);
+  const leaveDeletedEvent = useLeaveDeletedEvent();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('moreActions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        onClose={() => setOpenSheet(null)}
+        title={event.title}
+        actions={[
+          {
+            label: t('editor:deletion.action'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: () => setOpenSheet('deletion'),
+          },
+        ]}
+      />
+      <DeleteEventSheet
+        event={event}
+        isOpen={openSheet === 'deletion'}
+        onClose={() => setOpenSheet(null)}
+        onDeleted={() => leaveDeletedEvent(event.id)}
+      />
+    </>
+  );
+}

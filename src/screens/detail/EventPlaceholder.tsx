@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+
+export interface EventPlaceholderProps {
+  title: string;
+  /** The status of the event's query. `success` means that the event no longer exists. */
+  status: 'pending' | 'error' | 'success';
+  onRetry: () => unknown;
+}
+
+/** Replaces a screen whose event is loading, failed to load or was deleted. */
+export function EventPlaceholder({ title, status, onRetry }: EventPlaceholderProps) {
+  const { t } = useTranslation('detail');
+  const navigation = useRootNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={() => navigation.goBack()} />
+      {status === 'pending' && <LoadingState />}
+      {status === 'error' && <ErrorState onRetry={onRetry} />}
+      {status === 'success' && (
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('missing.title')}
+          message={t('missing.message')}
+          action={{ label: t('missing.action'), onPress: () => navigation.popToTop() }}
+        />
+      )}
+    </Screen>
+  );
+}

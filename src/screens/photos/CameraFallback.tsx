@@ -1,0 +1,50 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useSnackbar } from '../../components/Snackbar';
+import { useDependencies } from '../../context/ServiceProvider';
+import { useForegroundEffect } from '../../context/useForegroundEffect';
+
+export interface CameraFallbackProps {
+  cause: 'denied' | 'unavailable';
+  onOpenLibrary: () => void;
+  onReturnFromSettings: () => void;
+}
+
+export function CameraFallback({
+  cause,
+  onOpenLibrary,
+  onReturnFromSettings,
+}: CameraFallbackProps) {
+  const { t } = useTranslation('photos');
+  const { linkOpener } = useDependencies();
+  const { showSnackbar } = useSnackbar();
+  const hasOpenedSettingsRef = useRef(false);
+
+  // Closing the permission prompt also foregrounds the app, which must not prompt again.
+  useForegroundEffect(() => {
+    if (hasOpenedSettingsRef.current) {
+      onReturnFromSettings();
+    }
+  });
+
+  function openSettings() {
+    hasOpenedSettingsRef.current = true;
+    linkOpener.openAppSettings().catch(() => showSnackbar({ message: t('camera.settingsFailed') }));
+  }
+
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="camera-off-outline"
+        title={t(`camera.${cause}.title`)}
+        message={t(`camera.${cause}.message`)}
+      />
+      <Button icon="image-outline" label={t('camera.openLibrary')} onPress={onOpenLibrary} />
+      <Button variant="outline" label={t('camera.openSettings')} onPress={openSettings} />
+    </ScreenScrollView>
+  );
+}

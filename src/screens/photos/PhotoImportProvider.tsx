@@ -1,0 +1,59 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from '../../components/Snackbar';
+import { useDependencies } from '../../context/ServiceProvider';
+import type { EventDraft } from '../../domain/eventDraft';
+import { MAX_PHOTO_COUNT } from '../../domain/photos';
+import { usePhotoStaging } from '../../hooks/photos/usePhotoStaging';
+
+export interface PhotoImportProviderProps {
+  children: ReactNode;
+}
+
+interface PhotoImport extends Omit<ReturnType<typeof usePhotoStaging>, 'startImport'> {
+  addImages: (sourceUris: readonly string[]) => void;
+  addFromLibrary: () => void;
+}
+
+const PhotoImportContext = createContext<PhotoImport | null>(null);
+
+/** Appends imported images to the Event Editor's form, from any screen of the Editor. */
+export function PhotoImportProvider({ children }: PhotoImportProviderProps) {
+  const { t } = useTranslation('photos');
+  const { photoLibrary } = useDependencies();
+  const { showSnackbar } = useSnackbar();
+  const { getValues, setValue } = useFormContext<EventDraft>();
+  const { startImport, ...importState } = usePhotoStaging(photo =>
+    setValue('photos', [...getValues('photos'), photo]),
+  );
+
+  function getCapacity(): number {
+    return MAX_PHOTO_COUNT - getValues('photos').length;
+  }
+
+  function addImages(sourceUris: readonly string[]) {
+    startImport({ sourceUris, capacity: getCapacity() });
+  }
+
+  function addFromLibrary() {
+    photoLibrary
+      .pickPhotos(getCapacity())
+      .then(addImages, () => showSnackbar({ message: t('libraryFailed') }));
+  }
+
+  return (
+    <PhotoImportContext value={{ ...importState, addImages, addFromLibrary }}>
+      {children}
+    </PhotoImportContext>
+  );
+}
+
+export function usePhotoImport(): PhotoImport {
+  const photoImport = useContext(PhotoImportContext);
+  if (!photoImport) {
+    throw new Error('usePhotoImport requires a PhotoImportProvider ancestor');
+  }
+  return photoImport;
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { MenuSheet } from '../../components/MenuSheet';
+import { Section } from '../../components/Section';
+import type { EventDraft } from '../../domain/eventDraft';
+import { MAX_PHOTO_COUNT } from '../../domain/photos';
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { useEditorNavigation } from '../../navigation/useTypedNavigation';
+import { ImportStatus } from './ImportStatus';
+import { usePhotoImport } from './PhotoImportProvider';
+import { PhotoSourceTile } from './PhotoSourceTile';
+import { PhotoTile } from './PhotoTile';
+import { TileGrid } from './TileGrid';
+
+/** The Event Editor's photos. The first one is the cover. */
+export function PhotosSection() {
+  const { t } = useTranslation(['photos', 'common']);
+  const navigation = useEditorNavigation();
+  const { addFromLibrary, progress } = usePhotoImport();
+  const getPhotoUri = usePhotoUri();
+  const { control, setValue } = useFormContext<EventDraft>();
+  const photos = useWatch({ control, name: 'photos' });
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const selectedPhotos = photos.filter((_, index) => index === selectedIndex);
+  const otherPhotos = photos.filter((_, index) => index !== selectedIndex);
+  const canAdd = photos.length < MAX_PHOTO_COUNT && progress === null;
+
+  function openCamera() {
+    Keyboard.dismiss();
+    navigation.navigate('Camera');
+  }
+
+  return (
+    <Section
+      label={t('title')}
+      trailing={t('countOfLimit', { photoCount: photos.length, limit: MAX_PHOTO_COUNT })}
+    >
+      <TileGrid columnCount={4}>
+        <PhotoSourceTile
+          icon="camera-outline"
+          label={t('camera.title')}
+          isDisabled={!canAdd}
+          onPress={openCamera}
+        />
+        <PhotoSourceTile
+          icon="image-outline"
+          label={t('library')}
+          isDisabled={!canAdd}
+          onPress={addFromLibrary}
+        />
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            uri={getPhotoUri(photo.thumbnailUri, photo)}
+            label={t('position', { number: index + 1, total: photos.length })}
+            badge={index === 0 && photos.length > 1 ? t('cover') : undefined}
+            onPress={() => setSelectedIndex(index)}
+          />
+        ))}
+      </TileGrid>
+      <ImportStatus />
+      {selectedIndex !== null && (
+        <MenuSheet
+          isOpen
+          title={t('position', { number: selectedIndex + 1, total: photos.length })}
+          onClose={() => setSelectedIndex(null)}
+          actions={[
+            {
+              label: t('setAsCover'),
+              icon: 'star-outline',
+              isDisabled: selectedIndex === 0,
+              onPress: () => setValue('photos', [...selectedPhotos, ...otherPhotos]),
+            },
+            {
+              label: t('common:remove'),
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              onPress: () => setValue('photos', otherPhotos),
+            },
+          ]}
+        />
+      )}
+    </Section>
+  );
+}

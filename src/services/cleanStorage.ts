@@ -1,0 +1,13 @@
+import { cleanBackupDirectories } from './backup/backupStorage';
+import { deleteExportedFiles } from './exportFiles';
+import { cleanPhotoDirectories } from './photos/photoFiles';
+import type { StorageContext } from './ServiceContext';
+
+/** Deletes the files that earlier launches left. Runs after `openStorage` has succeeded. */
+export async function cleanStorage(context: StorageContext): Promise<void> {
+  await Promise.all([
+    cleanPhotoDirectories(context),
+    cleanBackupDirectories(context),
+    deleteExportedFiles(context.fileStorage),
+  ]);
+}

@@ -1,0 +1,79 @@
+import { createId } from '../../domain/ids';
+import {
+  PHOTO_MAX_EDGE_PX,
+  THUMBNAIL_MAX_EDGE_PX,
+  type PhotoDraft,
+  type PhotoImportReport,
+} from '../../domain/photos';
+import type { ServiceContext } from '../ServiceContext';
+import { discardStagedPhotos } from './photoFiles';
+import { getStagedPhotoDirectory, getStagedPhotoPath } from './photoPaths';
+
+type ImportContext = Pick<ServiceContext, 'fileStorage' | 'imageResizer'>;
+
+export interface PhotoImportRequest {
+  sourceUris: readonly string[];
+  /** The number of photos that the event still has room for. */
+  capacity: number;
+  /** Stops the import, and discards the image that is being processed. */
+  signal: AbortSignal;
+  onImported: (photo: PhotoDraft) => void;
+}
+
+/** Stages the images one at a time, which bounds memory. A failed image does not stop the others. */
+export async function importPhotos(
+  context: ImportContext,
+  { sourceUris, capacity, signal, onImported }: PhotoImportRequest,
+): Promise<PhotoImportReport> {
+  let importedCount = 0;
+  let failedCount = 0;
+  for (const sourceUri of sourceUris) {
+    if (importedCount === capacity || signal.aborted) {
+      break;
+    }
+    try {
+      onImported(await stageImage(context, sourceUri, signal));
+      importedCount += 1;
+    } catch {
+      failedCount += 1;
+    }
+  }
+  return { failedCount, excessCount: sourceUris.length - importedCount - failedCount };
+}
+
+/** Writes the resized image and its thumbnail to the staging directory, or neither. */
+async function stageImage(
+  context: ImportContext,
+  sourceUri: string,
+  signal: AbortSignal,
+): Promise<PhotoDraft> {
+  const { fileStorage } = context;
+  const id = createId();
+  const fileUri = `${id}.jpg`;
+  const size = await stageResizedImage(context, sourceUri, PHOTO_MAX_EDGE_PX, fileUri);
+  const photo = { id, fileUri, thumbnailUri: `${id}-thumbnail.jpg`, ...size, isStaged: true };
+  try {
+    // The resized image decodes faster than the source.
+    const resizedUri = fileStorage.getFileUri(getStagedPhotoPath(fileStorage, fileUri));
+    await stageResizedImage(context, resizedUri, THUMBNAIL_MAX_EDGE_PX, photo.thumbnailUri);
+    if (signal.aborted) {
+      throw new Error(`the import of sourceUri ${sourceUri} was aborted`);
+    }
+    return photo;
+  } catch (error) {
+    await discardStagedPhotos(fileStorage, [photo]);
+    throw error;
+  }
+}
+
+async function stageResizedImage(
+  { fileStorage, imageResizer }: ImportContext,
+  sourceUri: string,
+  maxEdgePx: number,
+  fileName: string,
+) {
+  const { path, width, height } = await imageResizer.resizeImage(sourceUri, maxEdgePx);
+  await fileStorage.createDirectory(getStagedPhotoDirectory(fileStorage));
+  await fileStorage.movePath(path, getStagedPhotoPath(fileStorage, fileName));
+  return { width, height };
+}
