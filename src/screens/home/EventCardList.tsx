@@ -22,8 +22,8 @@ export interface EventCardListProps {
   updateState: UpdateHomeState;
 }
 
-/** Exceeds the scroll view's touch slop, so that a swipe scrolls unless a card is lifted. */
-const DRAG_ACTIVATION_DISTANCE = 20;
+/** Exceeds the scroll view's touch slop, so that a swipe scrolls while no card is lifted. */
+const IDLE_ACTIVATION_DISTANCE = 20;
 /** Critically damped. The list accepts no touch until a dropped card has settled. */
 const DROP_SPRING = { mass: 1, stiffness: 900, damping: 60, energyThreshold: 1e-4 };
 
@@ -60,7 +60,7 @@ export function EventCardList(props: EventCardListProps) {
       data={source.rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={source.isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       onDragBegin={source.handleDragBegin}
       onDragEnd={source.handleDragEnd}

@@ -55,6 +55,7 @@ export function useEventRows(filter: EventFilter, precedingEventId: string | nul
   return {
     query,
     rows,
+    isDragging,
     moveRow,
     handleDragBegin: () => setIsDragging(true),
     handleDragEnd,

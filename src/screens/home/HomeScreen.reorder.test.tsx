@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getBuiltInGenreId } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import { readListedTitles } from '../../../test/eventListing';
+import {
+  dropCard,
+  expectCardTitles,
+  findCard,
+  getCardTitles,
+  pressControl,
+  typeSearch,
+} from '../../../test/homeActions';
+import { renderApp } from '../../../test/renderApp';
+import { seedEvent } from '../../../test/seedData';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  await seedEvent(context, { title: 'Third', date: '2026-11-03' });
+  await seedEvent(context, {
+    title: 'First',
+    date: '2026-11-28',
+    genreId: getBuiltInGenreId('Art'),
+  });
+  await seedEvent(context, { title: 'Second', date: '2026-11-14' });
+  await renderApp(context);
+  await expectCardTitles(['First', 'Second', 'Third']);
+});
+
+function waitForCustomOrder() {
+  return screen.findByRole('button', { name: 'Order: Custom' });
+}
+
+test('a long press lifts the card with a haptic', async () => {
+  fireEvent(await findCard('Second'), 'longPress');
+
+  expect(await screen.findByTestId('lifted-card')).toHaveTextContent(/Second/);
+  expect(context.haptics.impactCount).toBe(1);
+});
+
+test('a drop reorders the cards synchronously', async () => {
+  fireEvent(await findCard('Third'), 'longPress');
+
+  dropCard(2, 0);
+
+  expect(getCardTitles()).toEqual(['Third', 'First', 'Second']);
+  await waitForCustomOrder();
+});
+
+test('a drop stores the order', async () => {
+  dropCard(2, 0);
+
+  await waitForCustomOrder();
+  screen.unmount();
+  expect(await readListedTitles(context)).toEqual(['Third', 'First', 'Second']);
+});
+
+test('custom order replaces month headers with years on the cards', async () => {
+  dropCard(2, 0);
+
+  expect(await screen.findByText('Tue 3 Nov 2026')).toBeOnTheScreen();
+  expect(screen.queryByText('November 2026')).not.toBeOnTheScreen();
+});
+
+test('"Sort by date" restores the date order', async () => {
+  dropCard(2, 0);
+  await pressControl('button', 'Order: Custom');
+
+  await pressControl('radio', /^Sort by date/);
+
+  await expectCardTitles(['First', 'Second', 'Third']);
+});
+
+test('a failed drop restores the order and says why', async () => {
+  await context.sqlDriver.execute('PRAGMA query_only = ON', []);
+
+  dropCard(2, 0);
+
+  expect(await screen.findByText(/^The new order could not be saved/)).toBeOnTheScreen();
+  await expectCardTitles(['First', 'Second', 'Third']);
+});
+
+test.each([
+  ['moveUp', ['Second', 'First', 'Third']],
+  ['moveDown', ['First', 'Third', 'Second']],
+])('the %s accessibility action moves the card by one row', async (actionName, expectedTitles) => {
+  fireEvent(await findCard('Second'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+  await expectCardTitles(expectedTitles);
+});
+
+test.each([
+  ['Clear the search to reorder events', () => typeSearch('first')],
+  ['Clear the filters to reorder events', () => pressControl('checkbox', 'Art')],
+  ['Turn off All to reorder events', () => pressControl('checkbox', 'All')],
+])('a long press lifts nothing and says "%s"', async (expectedMessage, restrictList) => {
+  await restrictList();
+
+  fireEvent(await findCard('First'), 'longPress');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.queryByTestId('lifted-card')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import { expectCardTitles, findCard, pressControl, typeSearch } from '../../../test/homeActions';
+import { renderApp } from '../../../test/renderApp';
+import { seedEvent } from '../../../test/seedData';
+import * as eventCardText from './useEventCardText';
+
+beforeEach(async () => {
+  const context = await createTestContext();
+  await seedEvent(context, { title: 'Jazz cruise', list: 'want', date: '2027-01-10' });
+  await seedEvent(context, {
+    title: 'Jazz night',
+    date: '2026-11-28',
+    tagNames: ['live', 'friends'],
+    budgetItems: [buildBudgetItem({ actualMinor: 5000 })],
+  });
+  await seedEvent(context, {
+    title: 'Jazz kissa',
+    date: '2026-11-14',
+    tagNames: ['cafe', 'friends'],
+    budgetItems: [buildBudgetItem({ actualMinor: 900 })],
+  });
+  await seedEvent(context, {
+    title: 'Prints',
+    date: '2026-11-03',
+    genreId: getBuiltInGenreId('Art'),
+  });
+  await renderApp(context);
+  await expectCardTitles(['Jazz night', 'Jazz kissa', 'Prints']);
+});
+
+test('"#live" lists only the event with that tag', async () => {
+  typeSearch('#live');
+
+  await expectCardTitles(['Jazz night']);
+});
+
+test('the month header follows the search', async () => {
+  typeSearch('kissa');
+
+  expect(await screen.findByText('1 event · ¥900')).toBeOnTheScreen();
+});
+
+test('typing renders only the cards that enter the list', async () => {
+  const renderSpy = jest.spyOn(eventCardText, 'useEventCardText');
+
+  typeSearch('jazz k');
+  await expectCardTitles(['Jazz kissa']);
+  typeSearch('jazz');
+  await expectCardTitles(['Jazz night', 'Jazz kissa']);
+
+  expect(renderSpy.mock.calls.map(([{ event }]) => event.title)).toEqual(['Jazz night']);
+});
+
+describe('All', () => {
+  beforeEach(() => pressControl('checkbox', 'All'));
+
+  test('searches both lists', async () => {
+    typeSearch('jazz');
+
+    await expectCardTitles(['Jazz cruise', 'Jazz night', 'Jazz kissa']);
+  });
+
+  test('marks the list of each card', async () => {
+    expect(await findCard('Jazz cruise')).toHaveTextContent(/Want/);
+    expect(await findCard('Prints')).toHaveTextContent(/Went/);
+  });
+
+  test('ends when a tab is pressed', async () => {
+    await pressControl('tab', 'Want');
+
+    await expectCardTitles(['Jazz cruise']);
+  });
+});
+
+describe('without a match', () => {
+  beforeEach(() => typeSearch('cruise'));
+
+  test('offers to search both lists', async () => {
+    await pressControl('button', 'Search both lists');
+
+    await expectCardTitles(['Jazz cruise']);
+  });
+
+  test('offers to clear the search', async () => {
+    await pressControl('button', 'Clear search and filters');
+
+    await expectCardTitles(['Jazz night', 'Jazz kissa', 'Prints']);
+  });
+});
+
+describe('filters', () => {
+  test('a genre chip lists only that genre', async () => {
+    await pressControl('checkbox', 'Art');
+
+    await expectCardTitles(['Prints']);
+  });
+
+  test('the Tags sheet lists events that have every selected tag', async () => {
+    await pressControl('button', 'Tags');
+
+    await pressControl('checkbox', /^#friends/);
+    await pressControl('checkbox', /^#cafe/);
+    await pressControl('button', 'Close');
+
+    await expectCardTitles(['Jazz kissa']);
+  });
+
+  test('a suggested tag replaces the plain text that matched it', async () => {
+    typeSearch('LIV');
+
+    await pressControl('button', 'Filter by #live');
+
+    await expectCardTitles(['Jazz night']);
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
+  test('the chip of a selected tag removes it', async () => {
+    typeSearch('live');
+    await pressControl('button', 'Filter by #live');
+    await expectCardTitles(['Jazz night']);
+
+    await pressControl('button', 'Remove the #live filter');
+
+    await expectCardTitles(['Jazz night', 'Jazz kissa', 'Prints']);
+  });
+});

@@ -1,0 +1,125 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildBudgetItem } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import { seedNumberedEvents } from '../../../test/eventListing';
+import { expectCardTitles, findCard, pressControl, typeSearch } from '../../../test/homeActions';
+import { renderApp } from '../../../test/renderApp';
+import { seedEvent } from '../../../test/seedData';
+import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+test('a fresh install shows the empty Went tab and "+"', async () => {
+  await renderApp(context);
+
+  expect(await screen.findByText('No events yet — tap + to add one')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Went' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Add event' })).toBeOnTheScreen();
+});
+
+test('each tab lists only its own events', async () => {
+  await seedEvent(context, { title: 'Recital', list: 'went' });
+  await seedEvent(context, { title: 'Summer Fest', list: 'want' });
+  await renderApp(context);
+  await expectCardTitles(['Recital']);
+
+  await pressControl('tab', 'Want');
+
+  await expectCardTitles(['Summer Fest']);
+});
+
+test('"+" starts an event in the active tab on the local date', async () => {
+  context.clock.setCurrentTime('2027-01-01T00:30');
+  await renderApp(context);
+  await pressControl('tab', 'Want');
+
+  await pressControl('button', 'Add event');
+
+  expect(await screen.findByRole('radio', { name: 'Want' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Date, Fri 1 Jan 2027' })).toBeOnTheScreen();
+});
+
+test('a month has one header, with its count and total', async () => {
+  await seedNumberedEvents(context, 2, () => ({
+    date: '2026-11-28',
+    budgetItems: [buildBudgetItem({ actualMinor: 8500 })],
+  }));
+
+  await renderApp(context);
+
+  expect(await screen.findAllByLabelText('November 2026, 2 events, ¥17,000')).toHaveLength(1);
+});
+
+test('loads the next page at the end of the list', async () => {
+  await seedNumberedEvents(context, 70);
+  await renderApp(context);
+  await findCard('Event 69');
+
+  fireEvent(screen.getByTestId('event-list'), 'endReached');
+
+  await waitFor(() => expect(screen.getByTestId('event-list').props.data.length).toBe(60));
+});
+
+test('a failed load offers a retry', async () => {
+  await seedEvent(context);
+  await renderApp(context);
+  await findCard('Summer Fest');
+  const executeSpy = jest.spyOn(context.sqlDriver, 'execute').mockRejectedValue(new Error('I/O'));
+  typeSearch('summer');
+  await screen.findByText('This could not be loaded');
+  executeSpy.mockRestore();
+
+  await pressControl('button', 'Try again');
+
+  await expectCardTitles(['Summer Fest']);
+});
+
+test('closing the gesture hint hides it permanently', async () => {
+  await seedEvent(context);
+  await renderApp(context);
+  await screen.findByText(/^Double-tap an event/);
+
+  await pressControl('button', 'Close');
+
+  await waitFor(() => expect(screen.queryByText(/^Double-tap an event/)).not.toBeOnTheScreen());
+  expect((await getSettings(context.database)).isGestureHintDismissed).toBe(true);
+});
+
+describe('On this day', () => {
+  beforeEach(() => seedEvent(context, { title: 'Sailing', date: '2025-01-09' }));
+
+  async function expectHidden() {
+    await waitFor(() => expect(screen.queryByText('On this day')).not.toBeOnTheScreen());
+  }
+
+  test('shows an event of an earlier year, even if it was dismissed on another date', async () => {
+    await updateSettings(context.database, { onThisDayDismissedDate: '2026-01-09' });
+
+    await renderApp(context);
+
+    expect(await screen.findByRole('button', { name: 'Sailing, 2 years ago' })).toBeOnTheScreen();
+  });
+
+  test('can be dismissed for the day', async () => {
+    await renderApp(context);
+
+    await pressControl('button', 'Hide On this day for today');
+
+    await expectHidden();
+    expect((await getSettings(context.database)).onThisDayDismissedDate).toBe('2027-01-09');
+  });
+
+  test('is hidden during a search', async () => {
+    await renderApp(context);
+    await screen.findByText('On this day');
+
+    typeSearch('sail');
+
+    await expectHidden();
+  });
+});

@@ -1,0 +1,41 @@
+import { createEvent } from './pages/editorPage';
+import { expectCardTitles, getCard } from './pages/homePage';
+import { expect, getCenter, openApp, test } from './support';
+
+test('acceptance 1: a fresh install shows the empty Went tab and "+"', async ({ page }) => {
+  await openApp(page);
+
+  await expect(page.getByRole('tab', { name: 'Went', selected: true })).toBeVisible();
+  await expect(page.getByText('No events yet — tap + to add one')).toBeVisible();
+  const addButton = page.getByRole('button', { name: 'Add event' });
+  await expect(addButton).toBeInViewport({ ratio: 1 });
+  const { x, y } = await getCenter(addButton);
+  expect(x).toBeGreaterThan(320);
+  expect(y).toBeGreaterThan(740);
+});
+
+test('acceptance 5: "#live" lists only the event tagged "live"', async ({ page }) => {
+  await openApp(page);
+  await createEvent(page, { title: 'Arena show', tags: ['live'] });
+  await createEvent(page, { title: 'Live jazz at the café', tags: ['cafe'] });
+
+  await page.getByRole('searchbox', { name: 'Search events' }).fill('#live');
+
+  await expectCardTitles(page, ['Arena show']);
+});
+
+test('scrolls to a saved event that is below the fold', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+
+  await createEvent(page, { title: 'Old recital', date: '2026-03-01' });
+
+  await expect(getCard(page, 'Old recital')).toBeInViewport({ ratio: 1 });
+});
+
+test('scrolls to a saved event that is thousands of rows down', async ({ page }) => {
+  await openApp(page, { data: 'large' });
+
+  await createEvent(page, { title: 'Old recital', date: '2021-03-01' });
+
+  await expect(getCard(page, 'Old recital')).toBeInViewport({ ratio: 1 });
+});

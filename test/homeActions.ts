@@ -1,0 +1,30 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { escapeRegExp } from 'es-toolkit';
+
+export function findCard(title: string) {
+  return screen.findByLabelText(new RegExp(`^${escapeRegExp(title)}, `));
+}
+
+/** Returns the titles of the rendered cards. No title may contain a comma. */
+export function getCardTitles(): string[] {
+  return screen
+    .queryAllByTestId('event-card')
+    .map(card => card.props.accessibilityLabel.split(', ')[0]);
+}
+
+export async function expectCardTitles(expectedTitles: string[]): Promise<void> {
+  await waitFor(() => expect(getCardTitles()).toEqual(expectedTitles));
+}
+
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function typeSearch(searchText: string): void {
+  fireEvent.changeText(screen.getByRole('searchbox', { name: 'Search events' }), searchText);
+}
+
+/** Reports a drop as DraggableFlatList does. Playwright covers the gesture itself. */
+export function dropCard(sourceIndex: number, targetIndex: number): void {
+  fireEvent(screen.getByTestId('event-list'), 'dragEnd', { from: sourceIndex, to: targetIndex });
+}
