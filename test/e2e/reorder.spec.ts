@@ -110,8 +110,6 @@ test('scrolls while a card is held at the top edge', async ({ page }) => {
 });
 
 test.describe('with a mouse', () => {
-  test.use({ hasTouch: false, isMobile: false });
-
   async function liftCard(page: Page, title: string) {
     await getCard(page, title).hover();
     await page.mouse.down();

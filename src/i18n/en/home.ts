@@ -71,8 +71,8 @@ export const home = {
   },
   noMatch: {
     title: 'No events match',
-    inList: 'Nothing in {{list}} fits. Try another word, or look in both lists.',
-    inAllLists: 'Try another word, or start with # to search tags.',
+    inList: 'Nothing in {{list}} fits. It may be in the other list.',
+    inAllLists: 'Try another word or fewer filters. Start with # to search tags.',
     searchAllLists: 'Search both lists',
     clear: 'Clear search and filters',
   },

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
 import { useAddButtonClearance } from '../../components/AddButton';
-import type { EventFilter } from '../../domain/eventListing';
 import { spacing } from '../../theme';
 import { EventRow } from './EventRow';
 import type { EventRowData } from './eventRows';
@@ -11,16 +10,9 @@ import { ListFooter } from './ListFooter';
 import { ListHeader } from './ListHeader';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useEventActions } from './useEventActions';
-import type { EventRowSource } from './useEventRows';
-import type { HomeState, UpdateHomeState } from './useHomeState';
-import { useListPosition } from './useListPosition';
+import { useListPosition, type ListPositionOptions } from './useListPosition';
 
-export interface EventCardListProps {
-  state: HomeState;
-  filter: EventFilter;
-  source: EventRowSource;
-  updateState: UpdateHomeState;
-}
+export type EventCardListProps = ListPositionOptions;
 
 /** Exceeds the scroll view's touch slop, so that a swipe scrolls while no card is lifted. */
 const IDLE_ACTIVATION_DISTANCE = 20;
@@ -53,6 +45,12 @@ export function EventCardList(props: EventCardListProps) {
     [actions, highlightedEventId, isAllLists],
   );
 
+  function handleDragBegin() {
+    // A highlighted event would scroll the list again when the drop changes its index.
+    updateState({ precedingEventId, highlightedEventId: null });
+    source.handleDragBegin();
+  }
+
   return (
     <DraggableFlatList
       ref={listRef}
@@ -62,7 +60,7 @@ export function EventCardList(props: EventCardListProps) {
       renderItem={renderRow}
       activationDistance={source.isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
-      onDragBegin={source.handleDragBegin}
+      onDragBegin={handleDragBegin}
       onDragEnd={source.handleDragEnd}
       onEndReached={source.handleEndReached}
       onEndReachedThreshold={3}

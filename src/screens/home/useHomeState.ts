@@ -55,10 +55,15 @@ export function useHomeState(request: HomeRequest | undefined) {
   const { data: tags } = useTags();
   const [state, setState] = useState(INITIAL_STATE);
   const [appliedRequest, setAppliedRequest] = useState<HomeRequest>();
+  const genreId = includesId(genres, state.genreId) ? state.genreId : null;
+  const tagIds = state.tagIds.filter(tagId => includesId(tags, tagId));
 
   if (request !== appliedRequest) {
     setAppliedRequest(request);
     setState(applyRequest(state, request));
+  } else if (genreId !== state.genreId || tagIds.length < state.tagIds.length) {
+    // The user could not deselect a genre or a tag that no longer has a chip.
+    setState({ ...state, genreId, tagIds });
   }
 
   const updateState = useCallback<UpdateHomeState>(
@@ -66,12 +71,11 @@ export function useHomeState(request: HomeRequest | undefined) {
     [],
   );
 
-  // A genre or tag that no longer has a chip could not be deselected, so it is ignored.
   const filter: EventFilter = {
     list: state.isAllLists ? null : state.list,
     search: parseSearchQuery(state.searchText),
-    genreId: includesId(genres, state.genreId) ? state.genreId : null,
-    tagIds: state.tagIds.filter(tagId => includesId(tags, tagId)),
+    genreId,
+    tagIds,
   };
 
   return { state, filter, updateState };

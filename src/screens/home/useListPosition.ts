@@ -11,7 +11,7 @@ import { NO_CONDITIONS, type HomeState, type UpdateHomeState } from './useHomeSt
 const LAYOUT_DELAY_MS = 150;
 const HIGHLIGHT_DURATION_MS = 2500;
 
-interface ListPositionOptions {
+export interface ListPositionOptions {
   state: HomeState;
   filter: EventFilter;
   source: EventRowSource;
@@ -34,7 +34,7 @@ function useHighlightedPage({ state, filter, source, updateState }: ListPosition
     } else if (hasFilterConditions(filter)) {
       updateState({ ...NO_CONDITIONS, isAllLists: false, highlightedEventId });
     } else {
-      updateState({ precedingEventId });
+      updateState({ precedingEventId, highlightedEventId: null });
     }
   });
   useEffect(() => {
@@ -47,7 +47,7 @@ function useHighlightedPage({ state, filter, source, updateState }: ListPosition
   const isPastEnd = isLoaded && precedingEventId !== null && source.rows.length === 0;
   useEffect(() => {
     if (isPastEnd) {
-      updateState({ highlightedEventId });
+      updateState({ precedingEventId: null, highlightedEventId });
     }
   }, [isPastEnd, highlightedEventId, updateState]);
 }
@@ -72,7 +72,10 @@ export function useListPosition(options: ListPositionOptions) {
     const scrollOptions = { index: highlightedIndex, viewPosition: 0.4, animated: false };
     const timers = [
       setTimeout(() => listRef.current?.scrollToIndex(scrollOptions), LAYOUT_DELAY_MS),
-      setTimeout(() => updateState({ precedingEventId }), HIGHLIGHT_DURATION_MS),
+      setTimeout(
+        () => updateState({ precedingEventId, highlightedEventId: null }),
+        HIGHLIGHT_DURATION_MS,
+      ),
     ];
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [highlightedIndex, failedScrollCount, precedingEventId, updateState]);
