@@ -20,7 +20,7 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-/** A title with less room than this, between the buttons of a small phone, is set smaller. */
+/** Below this available width, as between the buttons on a small phone, the title is smaller. */
 const MIN_FULL_TITLE_WIDTH = 150;
 
 export function ScreenHeader({
