@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import type { BackupFailure } from '../../domain/backup/BackupError';
 import { radius, spacing, useTheme } from '../../theme';
@@ -27,9 +28,7 @@ export function FailureStep({ failure, message, retryLabel, onRetry }: FailureSt
 
   return (
     <>
-      <AppText role="alert" aria-live="polite" color="textSecondary">
-        {message ?? failureMessage}
-      </AppText>
+      <Notice variant="error" message={message ?? failureMessage} />
       {'location' in failure && (
         <View style={[styles.location, { backgroundColor: colors.surfaceVariant }]}>
           <AppText selectable numberOfLines={3} variant="mono" color="textSecondary">
@@ -37,7 +36,12 @@ export function FailureStep({ failure, message, retryLabel, onRetry }: FailureSt
           </AppText>
         </View>
       )}
-      <Notice icon="shield-check-outline" message={t('unchanged')} style={styles.notice} />
+      <View style={styles.footnote}>
+        <Icon name="shield-check-outline" size={18} color="accentText" />
+        <AppText variant="captionMedium" color="textSecondary" style={styles.footnoteText}>
+          {t('unchanged')}
+        </AppText>
+      </View>
       <Button label={retryLabel} onPress={onRetry} />
     </>
   );
@@ -45,5 +49,13 @@ export function FailureStep({ failure, message, retryLabel, onRetry }: FailureSt
 
 const styles = StyleSheet.create({
   location: { padding: spacing.cardPadding, borderRadius: radius.input },
-  notice: { marginBottom: spacing.xs },
+  footnote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.cardPadding,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  footnoteText: { flex: 1 },
 });
