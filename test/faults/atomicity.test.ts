@@ -27,6 +27,9 @@ async function seedEventWithPhotos(dependencies: TestDependencies) {
   return { context, event: await readEvent(context, eventId) };
 }
 
+// Each test runs its operation once for each I/O call.
+jest.setTimeout(180_000);
+
 afterEach(() => jest.restoreAllMocks());
 
 describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {

@@ -1,0 +1,196 @@
+import { truncateSync } from 'node:fs';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { omitBy } from 'es-toolkit';
+
+import {
+  createSampleArchiveFiles,
+  editDataFile,
+  parseDataFile,
+  readArchive,
+  writeArchive,
+  type ArchiveFiles,
+} from '../../../test/backupArchives';
+import { createTestContext, type TestContext } from '../../../test/createTestContext';
+import { pressButton } from '../../../test/editorActions';
+import { renderApp } from '../../../test/renderApp';
+import { readAllEvents, seedEvent } from '../../../test/seedData';
+import { readFileTree } from '../../../test/storageSnapshot';
+
+let files: ArchiveFiles;
+let context: TestContext;
+
+beforeAll(async () => {
+  files = await createSampleArchiveFiles();
+});
+
+beforeEach(async () => {
+  context = await createTestContext();
+  context.fileExchange.selectedPath = writeArchive(files);
+});
+
+describe('on the empty Home', () => {
+  async function chooseFile() {
+    await renderApp(context);
+    await pressButton('Restore from a backup');
+  }
+
+  test('shows the restored events and reports success', async () => {
+    await chooseFile();
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText('Restored 4 events')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Summer Fest, / })).toBeOnTheScreen();
+  });
+
+  test('does not offer to back up an empty app', async () => {
+    await chooseFile();
+
+    await screen.findByRole('heading', { name: 'Restore this backup?' });
+
+    expect(screen.queryByRole('button', { name: 'Back up first' })).toBeNull();
+  });
+
+  test('schedules the reminders of the restored events', async () => {
+    const reminderFiles = editDataFile(files, data => (data.settings.reminderEnabled = true));
+    context.fileExchange.selectedPath = writeArchive(reminderFiles);
+    await chooseFile();
+
+    await pressButton('Restore');
+
+    await waitFor(() => expect(context.notifier.pendingNotifications).toHaveLength(3));
+  });
+});
+
+describe('in Settings', () => {
+  async function chooseFile() {
+    await seedEvent(context, { title: 'Current' });
+    await renderApp(context);
+    await pressButton('Settings');
+    await pressButton('Restore, Replaces everything on this phone');
+  }
+
+  test("shows the backup's date and counts beside the current counts", async () => {
+    await chooseFile();
+
+    expect(await screen.findByText('Sat 9 Jan 2027 · 09:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Events: 1 on this phone, 4 in the backup')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Photos: 0 on this phone, 2 in the backup')).toBeOnTheScreen();
+  });
+
+  test('reports a missing photo without blocking the restore', async () => {
+    context.fileExchange.selectedPath = writeArchive(omitBy(files, text => text === 'stage'));
+
+    await chooseFile();
+
+    expect(await screen.findByText(/^1 photo is missing from this file/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Replace everything' })).toBeEnabled();
+  });
+
+  test('Cancel keeps the data and deletes the staged files', async () => {
+    await chooseFile();
+
+    await pressButton('Cancel');
+
+    await waitFor(() => expect(readFileTree(context.fileStorage.cacheDirectory)).toEqual({}));
+    expect(await readAllEvents(context)).toMatchObject([{ title: 'Current' }]);
+  });
+
+  test('"Back up first" exports the current data and returns to the confirmation', async () => {
+    await chooseFile();
+
+    await pressButton('Back up first');
+    await pressButton('Save to files');
+    await screen.findByText('Your current data is backed up.');
+    await pressButton('Replace everything');
+
+    expect(await screen.findByText('Restored 4 events')).toBeOnTheScreen();
+    const [{ path }] = context.fileExchange.savedFiles;
+    expect(parseDataFile(readArchive(path)).events).toMatchObject([{ title: 'Current' }]);
+  });
+
+  test('a running restore cannot be dismissed', async () => {
+    await chooseFile();
+    await screen.findByRole('heading', { name: 'Restore this backup?' });
+    await context.storageMutex.acquire();
+    await pressButton('Replace everything');
+    const progressBar = await screen.findByRole('progressbar', { name: 'Restoring your backup' });
+    // Suspends the last step, which deletes the old photo files.
+    jest.spyOn(context.fileStorage, 'listDirectory').mockReturnValue(new Promise(() => undefined));
+
+    fireEvent(progressBar, 'accessibilityEscape');
+    context.storageMutex.release();
+
+    expect(await screen.findByRole('progressbar', { value: { now: 90 } })).toBeOnTheScreen();
+  });
+
+  test('a double press restores once', async () => {
+    await chooseFile();
+    const button = await screen.findByRole('button', { name: 'Replace everything' });
+    const moveSpy = jest.spyOn(context.fileStorage, 'movePath');
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await screen.findByText('Last backup today');
+    expect(moveSpy).toHaveBeenCalledTimes(4);
+  });
+
+  test('cancelling the file picker returns to Settings', async () => {
+    let cancelPicker;
+    const pickedFile = new Promise<null>(resolve => (cancelPicker = () => resolve(null)));
+    jest.spyOn(context.fileExchange, 'pickFile').mockReturnValue(pickedFile);
+    await chooseFile();
+    await screen.findByRole('heading', { name: 'Checking the backup' });
+
+    cancelPicker();
+
+    expect(await screen.findByRole('button', { name: /^Restore, / })).toBeOnTheScreen();
+  });
+
+  test('a truncated file shows an error, and another file can be chosen', async () => {
+    truncateSync(context.fileExchange.selectedPath, 500);
+    await chooseFile();
+    await screen.findByRole('heading', { name: 'This file is damaged' });
+    context.fileExchange.selectedPath = writeArchive(files);
+
+    await pressButton('Choose a file');
+
+    expect(await screen.findByRole('heading', { name: 'Restore this backup?' })).toBeOnTheScreen();
+  });
+
+  test('a newer backup asks for an app update', async () => {
+    context.fileExchange.selectedPath = writeArchive({ 'data.json': '{"schemaVersion": 999}' });
+
+    await chooseFile();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'This backup was made by a newer version of Wend. Update the app, then try again.',
+    );
+  });
+
+  test('an invalid row is shown with its location', async () => {
+    const invalidFiles = editDataFile(files, data => (data.events[2].date = '2027-02-30'));
+    context.fileExchange.selectedPath = writeArchive(invalidFiles);
+
+    await chooseFile();
+
+    expect(await screen.findByText('events[2].date')).toBeOnTheScreen();
+  });
+
+  test('a storage failure says that nothing was changed', async () => {
+    await chooseFile();
+    await screen.findByRole('heading', { name: 'Restore this backup?' });
+    jest.spyOn(context.fileStorage, 'movePath').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Replace everything');
+
+    expect(
+      await screen.findByRole('heading', { name: 'The restore did not finish' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Nothing on this phone was changed.')).toBeOnTheScreen();
+  });
+});
