@@ -16,6 +16,21 @@ function getChunk(fileBytes: Uint8Array, index: number): Uint8Array {
   return fileBytes.subarray(index * CHUNK_SIZE_BYTES, (index + 1) * CHUNK_SIZE_BYTES);
 }
 
+/** Compares 32-bit words in a plain loop, because each commit compares the whole file. */
+function areChunksEqual(first: Uint8Array, second: Uint8Array): boolean {
+  const firstWords = new Int32Array(first.buffer, first.byteOffset, first.length / 4);
+  const secondWords = new Int32Array(second.buffer, second.byteOffset, second.length / 4);
+  if (firstWords.length !== secondWords.length) {
+    return false;
+  }
+  for (let index = 0; index < firstWords.length; index += 1) {
+    if (firstWords[index] !== secondWords[index]) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /**
  * sql.js with its file in IndexedDB. A commit resolves only when it is stored, so it survives an
  * immediate reload. The file is stored in chunks, and a commit writes only those that changed.
@@ -61,7 +76,7 @@ export class IndexedDbSqlDriver extends SqlJsDriver {
   private async storeFile(fileBytes: Uint8Array): Promise<void> {
     const chunkCount = Math.ceil(fileBytes.length / CHUNK_SIZE_BYTES);
     const changedIndexes = range(chunkCount).filter(
-      index => indexedDB.cmp(getChunk(fileBytes, index), getChunk(this.storedBytes, index)) !== 0,
+      index => !areChunksEqual(getChunk(fileBytes, index), getChunk(this.storedBytes, index)),
     );
     await this.store('readwrite', objectStore => {
       for (const index of changedIndexes) {

@@ -3,9 +3,11 @@ import type { Rolldown } from 'vite';
 
 /** Babel is slow, so it runs only on files that can contain a worklet. */
 const WORKLET_PATTERN = /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)/;
+/** In a browser these need the transform only in the code that calls their hooks. */
+const RUNTIME_PACKAGES_PATTERN = /node_modules\/react-native-(reanimated|worklets)\//;
 
 /** Runs the worklets transform, as `babel.config.js` does for Metro. */
-export function createWorkletsPlugin({ exclude }: { exclude?: RegExp } = {}): Rolldown.Plugin {
+export function createWorkletsPlugin({ exclude = RUNTIME_PACKAGES_PATTERN } = {}): Rolldown.Plugin {
   return {
     name: 'wend:worklets',
     transform: {
