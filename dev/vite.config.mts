@@ -35,7 +35,8 @@ export default defineConfig(({ command }) => ({
   optimizeDeps: {
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
-      plugins: [createWorkletsPlugin()],
+      // The dependency scan also passes uncompiled TypeScript through this plugin.
+      plugins: [createWorkletsPlugin({ include: /\.js$/ })],
       resolve: { extensions: EXTENSIONS },
       transform: { define: GLOBALS },
     },

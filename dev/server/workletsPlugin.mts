@@ -7,11 +7,14 @@ const WORKLET_PATTERN = /['"]worklet['"]|react-native-(reanimated|worklets|gestu
 const RUNTIME_PACKAGES_PATTERN = /node_modules\/react-native-(reanimated|worklets)\//;
 
 /** Runs the worklets transform, as `babel.config.js` does for Metro. */
-export function createWorkletsPlugin({ exclude = RUNTIME_PACKAGES_PATTERN } = {}): Rolldown.Plugin {
+export function createWorkletsPlugin({
+  include = /\.[jt]sx?$/,
+  exclude = RUNTIME_PACKAGES_PATTERN,
+} = {}): Rolldown.Plugin {
   return {
     name: 'wend:worklets',
     transform: {
-      filter: { id: { include: /\.[jt]sx?$/, exclude }, code: WORKLET_PATTERN },
+      filter: { id: { include, exclude }, code: WORKLET_PATTERN },
       async handler(code, filename) {
         const result = await transformAsync(code, {
           filename,
