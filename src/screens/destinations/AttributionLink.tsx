@@ -40,5 +40,5 @@ export function AttributionLink({ kind }: AttributionLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  link: { justifyContent: 'center', minHeight: sizes.touchTarget },
 });

@@ -46,7 +46,9 @@ export function RoutePanel({ destinations, onLayout, children }: RoutePanelProps
       </ScrollView>
       <Divider />
       <View style={styles.attribution}>
-        <AttributionLink kind="routing" />
+        <View style={styles.credit}>
+          <AttributionLink kind="routing" />
+        </View>
         <AttributionLink kind="fixMap" />
       </View>
     </View>
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   },
   header: { padding: spacing.screenMargin, paddingBottom: spacing.md },
   list: { paddingHorizontal: spacing.xs },
+  credit: { flexShrink: 1 },
   attribution: {
     flexDirection: 'row',
     justifyContent: 'space-between',
