@@ -10,6 +10,8 @@ import {
 import type { DeviceLocale } from '../interfaces/DeviceLocale';
 import type { Language } from './resources';
 
+type MonthNameWidth = 'long' | 'short' | 'narrow';
+
 /** The examples are for `en-GB`. */
 export interface DateFormatter {
   /** `Sat 28 Nov` */
@@ -29,7 +31,7 @@ export interface DateFormatter {
   /** `November 2026` */
   formatMonthYear: (month: YearMonth) => string;
   /** `November`, `Nov` or `N`. `monthNumber` is 1 to 12. */
-  formatMonthName: (monthNumber: number, width: 'long' | 'short' | 'narrow') => string;
+  formatMonthName: (monthNumber: number, width: MonthNameWidth) => string;
   /** `2026` */
   formatYear: (year: number) => string;
   /** `Saturday` */
@@ -123,6 +125,14 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
       : joinDates('monthDay', pattern);
   }
 
+  function formatMonthName(monthNumber: number, width: MonthNameWidth): string {
+    // Intl's narrow Japanese name, such as 11月, is too wide for a chart axis.
+    if (language === 'ja' && width === 'narrow') {
+      return String(monthNumber);
+    }
+    return getFormat(`${width}Month`).format(Date.UTC(2000, monthNumber - 1));
+  }
+
   return {
     formatDate: date => formatWithWeekday('monthDay', date),
     formatDateWithYear: date => formatWithWeekday('monthDayYear', date),
@@ -132,8 +142,7 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
     formatDateRange: (date, endDate) => formatRange('monthDay', date, endDate),
     formatDateRangeWithYear: (date, endDate) => formatRange('monthDayYear', date, endDate),
     formatMonthYear: month => formatPattern('monthYear', `${month}-01`),
-    formatMonthName: (monthNumber, width) =>
-      getFormat(`${width}Month`).format(Date.UTC(2000, monthNumber - 1)),
+    formatMonthName,
     formatYear: year => formatPattern('year', `${year}-01-01`),
     formatWeekday: date => formatPattern('longWeekday', date),
     formatWeekdayInitial: date => formatPattern('narrowWeekday', date),

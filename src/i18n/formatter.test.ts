@@ -59,6 +59,10 @@ describe('dates', () => {
     expect(british.formatMonthName(1, 'long')).toBe('January');
   });
 
+  test('uses the number as the narrow name of a Japanese month', () => {
+    expect(japanese.formatMonthName(11, 'narrow')).toBe('11');
+  });
+
   test.each(TEST_TIME_ZONES)('keeps the calendar date in %s', timeZone => {
     setTimeZone(timeZone);
 
