@@ -24,7 +24,7 @@ export interface CostTableProps {
 const COLUMNS = ['budget', 'actual', 'difference'] as const;
 /** Every glyph of JetBrains Mono advances by 0.6 em. */
 const CHARACTER_WIDTH = 0.6 * typography.table.fontSize;
-const MIN_COLUMN_LENGTH = 7;
+const MIN_COLUMN_LENGTH = 6;
 
 type Cells = Record<(typeof COLUMNS)[number], string>;
 
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: 6,
+    columnGap: spacing.md,
     maxWidth: '100%',
   },
 });

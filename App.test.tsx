@@ -1,0 +1,71 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildRule } from './test/builders/events';
+import { createTestContext } from './test/createTestContext';
+import { pressButton } from './test/editorActions';
+import { enterForeground, renderApp } from './test/renderApp';
+import { readAllEvents, seedEvent } from './test/seedData';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+it('opens the events on a retry after the database failed to open', async () => {
+  await seedEvent(context);
+  jest.spyOn(context.sqlDriver, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderApp(context);
+  await screen.findByText('Your events could not be opened');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Summer Fest')).toBeOnTheScreen();
+});
+
+it('asks for an update when the database has a newer schema', async () => {
+  await context.sqlDriver.execute('PRAGMA user_version = 99');
+
+  await renderApp(context);
+
+  expect(screen.getByText('Wend needs an update')).toBeOnTheScreen();
+});
+
+it('advances today at midnight', async () => {
+  context.clock.setCurrentTime('2027-01-09T23:59:59.900');
+  await renderApp(context);
+
+  act(() => context.clock.setCurrentTime('2027-01-10T00:00'));
+
+  expect(await screen.findByText(/^Sun 10 Jan/)).toBeOnTheScreen();
+});
+
+it('advances today on foreground', async () => {
+  await renderApp(context);
+
+  context.clock.setCurrentTime('2027-01-12T08:00');
+  await enterForeground();
+
+  expect(await screen.findByText(/^Tue 12 Jan/)).toBeOnTheScreen();
+});
+
+describe('an open-ended series', () => {
+  beforeEach(() => seedEvent(context, { recurrence: buildRule({ freq: 'yearly' }) }));
+
+  it('is extended at launch', async () => {
+    context.clock.setCurrentTime('2028-01-09T09:00');
+
+    await renderApp(context);
+
+    await waitFor(async () => expect(await readAllEvents(context)).toHaveLength(3));
+  });
+
+  it('is extended on foreground', async () => {
+    await renderApp(context);
+
+    context.clock.setCurrentTime('2028-01-09T09:00');
+    await enterForeground();
+
+    await waitFor(async () => expect(await readAllEvents(context)).toHaveLength(3));
+  });
+});

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBudgetItem, buildRule, getBuiltInGenreId } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import { openFirstDetail } from '../../../test/detailActions';
+import { pressButton, saveForm, typeText } from '../../../test/editorActions';
+import { seedEvent } from '../../../test/seedData';
+import { setTimeZone } from '../../../test/timeZones';
+import { COLORS } from '../../theme/colors';
+
+async function openDetail(overrides) {
+  const context = await createTestContext();
+  await seedEvent(context, overrides);
+  await openFirstDetail(context);
+}
+
+function buildTicketAndTrain() {
+  return [
+    buildBudgetItem({ budgetMinor: 8000, actualMinor: 8500 }),
+    buildBudgetItem({ category: 'transport', label: 'Train', budgetMinor: 2000 }),
+  ];
+}
+
+it('shows the genre, tags, time and notes', async () => {
+  await openDetail({
+    genreId: getBuiltInGenreId('Jazz'),
+    tagNames: ['live', 'front row'],
+    startTime: '18:00',
+    notes: 'Row 3',
+  });
+
+  for (const text of ['Jazz', '#front row', '18:00 · see this day', 'Row 3']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('omits empty sections', async () => {
+  await openDetail();
+
+  expect(screen.queryByText(/^(Notes|Costs|Photos|Destinations|Other dates)/)).toBeNull();
+});
+
+it('shows the stored date in a zone behind UTC', async () => {
+  setTimeZone('America/Los_Angeles');
+
+  await openDetail({ date: '2027-06-01' });
+
+  expect(screen.getByText('Tuesday 1 June 2027')).toBeOnTheScreen();
+});
+
+it('counts both ends of a multi-day event', async () => {
+  await openDetail({ date: '2026-05-01', endDate: '2026-05-05' });
+
+  expect(screen.getByText('5 days · see the first day')).toBeOnTheScreen();
+});
+
+it('shows an edit after returning from the Editor', async () => {
+  await openDetail();
+
+  await pressButton('Edit');
+  await typeText('Title', 'Winter Fest');
+  await saveForm();
+
+  expect(await screen.findByRole('heading', { name: 'Winter Fest' })).toBeOnTheScreen();
+});
+
+it('returns to the empty Home after the event is deleted', async () => {
+  await openDetail();
+
+  await pressButton('More actions');
+  await pressButton('Delete event');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No events yet — tap + to add one')).toBeOnTheScreen();
+});
+
+it("links to last year's occurrence with its cost", async () => {
+  await openDetail({
+    date: '2026-01-09',
+    budgetItems: [buildBudgetItem({ actualMinor: 7200 })],
+    recurrence: buildRule({ freq: 'yearly' }),
+  });
+
+  await pressButton('Fri 9 Jan 2026, Went, ¥7,200');
+
+  expect(await screen.findByText('Friday 9 January 2026')).toBeOnTheScreen();
+});
+
+describe('the cost table', () => {
+  it('totals the budget, actual and difference', async () => {
+    await openDetail({ budgetItems: buildTicketAndTrain() });
+
+    expect(
+      screen.getByLabelText('Total, budget 10,000, actual 8,500, difference −1,500'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows a dash for a blank actual', async () => {
+    await openDetail({ budgetItems: buildTicketAndTrain() });
+
+    expect(
+      screen.getByLabelText('Train, budget 2,000, actual —, difference −2,000'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says how many items have no actual', async () => {
+    await openDetail({ budgetItems: buildTicketAndTrain() });
+
+    expect(screen.getByText('1 item has no actual yet.')).toBeOnTheScreen();
+  });
+
+  it('shows only a positive difference in red', async () => {
+    await openDetail({ budgetItems: buildTicketAndTrain() });
+
+    expect(screen.getByText('+500')).toHaveStyle({ color: COLORS.light.error });
+    expect(screen.getByText('−2,000')).not.toHaveStyle({ color: COLORS.light.error });
+  });
+
+  it('has a separate total for each currency', async () => {
+    await openDetail({
+      budgetItems: [
+        buildBudgetItem({ budgetMinor: 3000 }),
+        buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' }),
+      ],
+    });
+
+    expect(screen.getByLabelText(/^Total, budget 3,000,/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Total, budget 45.00,/)).toBeOnTheScreen();
+  });
+});
