@@ -7,7 +7,7 @@ import type { AppDependencies } from '../src/interfaces/AppDependencies';
 /** Renders the whole app, usually on a seeded `TestContext`, and waits for Home. */
 export async function renderApp(dependencies: AppDependencies): Promise<void> {
   render(<App dependencies={dependencies} />);
-  await screen.findByRole('heading', { name: /^Wend/ });
+  await screen.findByRole('heading', { name: 'Wend' });
 }
 
 /** Notifies the app's listeners that it has returned from the background. */
