@@ -1,7 +1,7 @@
 import { findEventDetails } from '../src/database/repositories/eventReadRepository';
 import { toEventDraft, type EventDetails, type EventDraft } from '../src/domain/eventDraft';
 import { createId } from '../src/domain/ids';
-import type { PhotoDraft } from '../src/domain/photos';
+import { createPhotoFileNames, type PhotoDraft } from '../src/domain/photos';
 import type { SeriesScope } from '../src/domain/recurrence/series';
 import { saveEvent } from '../src/services/events/saveEvent';
 import { getStagedPhotoDirectory, getStagedPhotoPath } from '../src/services/photos/photoPaths';
@@ -24,8 +24,7 @@ export async function stagePhoto(
   content = 'image',
 ): Promise<PhotoDraft> {
   const id = createId();
-  const fileUri = `${id}.jpg`;
-  const thumbnailUri = `${id}-thumbnail.jpg`;
+  const { fileUri, thumbnailUri } = createPhotoFileNames(id);
   await fileStorage.createDirectory(getStagedPhotoDirectory(fileStorage));
   await fileStorage.writeText(getStagedPhotoPath(fileStorage, fileUri), content);
   await fileStorage.writeText(getStagedPhotoPath(fileStorage, thumbnailUri), `small ${content}`);

@@ -25,7 +25,13 @@ export const photoDraftSchema = photoSchema.extend({
 export type Photo = z.infer<typeof photoSchema>;
 export type PhotoDraft = z.infer<typeof photoDraftSchema>;
 
-export function getPhotoFileNames(photo: Pick<Photo, 'fileUri' | 'thumbnailUri'>): string[] {
+type PhotoFileNames = Pick<Photo, 'fileUri' | 'thumbnailUri'>;
+
+export function createPhotoFileNames(fileId: string): PhotoFileNames {
+  return { fileUri: `${fileId}.jpg`, thumbnailUri: `${fileId}-thumbnail.jpg` };
+}
+
+export function getPhotoFileNames(photo: PhotoFileNames): string[] {
   return [photo.fileUri, photo.thumbnailUri];
 }
 

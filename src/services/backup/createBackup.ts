@@ -14,7 +14,7 @@ import { parseBackupData } from '../../domain/backup/parseBackupData';
 import { scaleProgress } from '../../domain/backup/progress';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
 import { toLocalDate } from '../../domain/dates';
-import { getPhotoFileNames } from '../../domain/photos';
+import { getPhotoFileNames, type Photo } from '../../domain/photos';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import { listPhotoFiles } from '../photos/photoFiles';
@@ -44,32 +44,55 @@ async function readSnapshot(
   return parseBackupData(snapshot, SCHEMA_VERSION, onProgress);
 }
 
-async function sumPhotoSizes(
-  fileStorage: FileStorage,
-  fileNames: readonly string[],
-  onProgress: ProgressListener,
-): Promise<number> {
-  let totalBytes = 0;
-  for (const [index, fileName] of fileNames.entries()) {
-    totalBytes += await fileStorage.getFileSize(getPhotoPath(fileStorage, fileName));
-    onProgress((index + 1) / fileNames.length);
-  }
-  return totalBytes;
-}
-
+/** Copies the files that exist, and resolves with their names. */
 async function copyPhotoFiles(
   fileStorage: FileStorage,
-  fileNames: readonly string[],
+  photos: readonly Photo[],
   targetDirectory: string,
   onProgress: ProgressListener,
-): Promise<void> {
+): Promise<string[]> {
+  const referencedNames = photos.flatMap(getPhotoFileNames);
+  const fileNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
+  const reportMeasured = scaleProgress(onProgress, 0, 0.2);
+  const reportCopied = scaleProgress(onProgress, 0.2, 1);
+
+  let photoBytes = 0;
   for (const [index, fileName] of fileNames.entries()) {
-    await fileStorage.copyFile(
-      getPhotoPath(fileStorage, fileName),
-      `${targetDirectory}/${fileName}`,
-    );
-    onProgress((index + 1) / fileNames.length);
+    photoBytes += await fileStorage.getFileSize(getPhotoPath(fileStorage, fileName));
+    reportMeasured((index + 1) / fileNames.length);
   }
+  // Each photo is stored twice more: in targetDirectory and in the archive.
+  await assertFreeSpace(fileStorage, 2 * photoBytes);
+
+  await fileStorage.createDirectory(targetDirectory);
+  for (const [index, fileName] of fileNames.entries()) {
+    const sourcePath = getPhotoPath(fileStorage, fileName);
+    await fileStorage.copyFile(sourcePath, `${targetDirectory}/${fileName}`);
+    reportCopied((index + 1) / fileNames.length);
+  }
+  return fileNames;
+}
+
+async function writeArchiveContents(
+  context: StorageContext,
+  contentDirectory: string,
+  onProgress: ProgressListener,
+): Promise<BackupSummary> {
+  const { fileStorage } = context;
+  const dataPath = `${contentDirectory}/${DATA_FILE_NAME}`;
+  await fileStorage.createDirectory(contentDirectory);
+
+  const data = await readSnapshot(context, scaleProgress(onProgress, 0, 0.3));
+  await writeDataFile(fileStorage, dataPath, data, scaleProgress(onProgress, 0.3, 0.5));
+  assertDataFileSize(await fileStorage.getFileSize(dataPath));
+
+  const copiedNames = await copyPhotoFiles(
+    fileStorage,
+    data.photos,
+    `${contentDirectory}/${PHOTO_DIRECTORY_NAME}`,
+    scaleProgress(onProgress, 0.5, 1),
+  );
+  return summarizeBackup(data, copiedNames);
 }
 
 /** Writes an archive of all data. A photo file that is missing on the device is left out. */
@@ -81,36 +104,16 @@ export function createBackup(
 
   return stageFiles(context, 'backup', async stagingDirectory => {
     const contentDirectory = `${stagingDirectory}/content`;
-    const photoDirectory = `${contentDirectory}/${PHOTO_DIRECTORY_NAME}`;
-    const dataPath = `${contentDirectory}/${DATA_FILE_NAME}`;
-    await fileStorage.createDirectory(photoDirectory);
-
-    const data = await readSnapshot(context, scaleProgress(onProgress, 0, 0.15));
-    await writeDataFile(fileStorage, dataPath, data, scaleProgress(onProgress, 0.15, 0.25));
-    const dataBytes = await fileStorage.getFileSize(dataPath);
-    assertDataFileSize(dataBytes);
-
-    const referencedNames = data.photos.flatMap(getPhotoFileNames);
-    const fileNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
-    const photoBytes = await sumPhotoSizes(
-      fileStorage,
-      fileNames,
-      scaleProgress(onProgress, 0.25, 0.3),
-    );
-    // Each photo is stored twice more: in contentDirectory and in the archive.
-    await assertFreeSpace(fileStorage, dataBytes + 2 * photoBytes);
-    await copyPhotoFiles(
-      fileStorage,
-      fileNames,
-      photoDirectory,
-      scaleProgress(onProgress, 0.3, 0.55),
+    const summary = await writeArchiveContents(
+      context,
+      contentDirectory,
+      scaleProgress(onProgress, 0, 0.5),
     );
 
-    const name = getBackupFileName(toLocalDate(new Date(data.exportedAt)));
+    const name = getBackupFileName(toLocalDate(new Date(summary.exportedAt)));
     const path = `${stagingDirectory}/${name}`;
-    await archiver.createArchive(contentDirectory, path, scaleProgress(onProgress, 0.55, 1));
+    await archiver.createArchive(contentDirectory, path, scaleProgress(onProgress, 0.5, 1));
     await fileStorage.deletePath(contentDirectory);
-    const sizeBytes = await fileStorage.getFileSize(path);
-    return { ...summarizeBackup(data, fileNames), path, name, sizeBytes };
+    return { ...summary, path, name, sizeBytes: await fileStorage.getFileSize(path) };
   });
 }

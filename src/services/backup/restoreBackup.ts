@@ -5,6 +5,7 @@ import { updateSettings } from '../../database/repositories/settingsRepository';
 import type { BackupRow } from '../../domain/backup/backupData';
 import { scaleProgress } from '../../domain/backup/progress';
 import { createId } from '../../domain/ids';
+import { createPhotoFileNames } from '../../domain/photos';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import { extendOpenEndedSeries } from '../events/extendOpenEndedSeries';
@@ -40,8 +41,7 @@ async function installPhotoFiles(
   await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
   const installedPhotos: BackupRow<'photos'>[] = [];
   for (const photo of data.photos) {
-    const fileId = createId();
-    const newNames = { fileUri: `${fileId}.jpg`, thumbnailUri: `${fileId}-thumbnail.jpg` };
+    const newNames = createPhotoFileNames(createId());
     const hasThumbnail = photoPathsByName.has(photo.thumbnailUri);
     await installFile(photo.fileUri, newNames.fileUri);
     await installFile(hasThumbnail ? photo.thumbnailUri : photo.fileUri, newNames.thumbnailUri);

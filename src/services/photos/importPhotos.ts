@@ -1,5 +1,6 @@
 import { createId } from '../../domain/ids';
 import {
+  createPhotoFileNames,
   PHOTO_MAX_EDGE_PX,
   THUMBNAIL_MAX_EDGE_PX,
   type PhotoDraft,
@@ -49,13 +50,13 @@ async function stageImage(
 ): Promise<PhotoDraft> {
   const { fileStorage } = context;
   const id = createId();
-  const fileUri = `${id}.jpg`;
+  const { fileUri, thumbnailUri } = createPhotoFileNames(id);
   const size = await stageResizedImage(context, sourceUri, PHOTO_MAX_EDGE_PX, fileUri);
-  const photo = { id, fileUri, thumbnailUri: `${id}-thumbnail.jpg`, ...size, isStaged: true };
+  const photo = { id, fileUri, thumbnailUri, ...size, isStaged: true };
   try {
     // The resized image decodes faster than the source.
     const resizedUri = fileStorage.getFileUri(getStagedPhotoPath(fileStorage, fileUri));
-    await stageResizedImage(context, resizedUri, THUMBNAIL_MAX_EDGE_PX, photo.thumbnailUri);
+    await stageResizedImage(context, resizedUri, THUMBNAIL_MAX_EDGE_PX, thumbnailUri);
     if (signal.aborted) {
       throw new Error(`the import of sourceUri ${sourceUri} was aborted`);
     }
