@@ -44,33 +44,30 @@ async function readSnapshot(
   return parseBackupData(snapshot, SCHEMA_VERSION, onProgress);
 }
 
-/** Copies the files that exist, and resolves with their names. */
+async function sumPhotoSizes(
+  fileStorage: FileStorage,
+  fileNames: readonly string[],
+  onProgress: ProgressListener,
+): Promise<number> {
+  let totalBytes = 0;
+  for (const [index, fileName] of fileNames.entries()) {
+    totalBytes += await fileStorage.getFileSize(getPhotoPath(fileStorage, fileName));
+    onProgress((index + 1) / fileNames.length);
+  }
+  return totalBytes;
+}
+
 async function copyPhotoFiles(
   fileStorage: FileStorage,
-  photos: readonly Photo[],
+  fileNames: readonly string[],
   targetDirectory: string,
   onProgress: ProgressListener,
-): Promise<string[]> {
-  const referencedNames = photos.flatMap(getPhotoFileNames);
-  const fileNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
-  const reportMeasured = scaleProgress(onProgress, 0, 0.2);
-  const reportCopied = scaleProgress(onProgress, 0.2, 1);
-
-  let photoBytes = 0;
-  for (const [index, fileName] of fileNames.entries()) {
-    photoBytes += await fileStorage.getFileSize(getPhotoPath(fileStorage, fileName));
-    reportMeasured((index + 1) / fileNames.length);
-  }
-  // Each photo is stored twice more: in targetDirectory and in the archive.
-  await assertFreeSpace(fileStorage, 2 * photoBytes);
-
-  await fileStorage.createDirectory(targetDirectory);
+): Promise<void> {
   for (const [index, fileName] of fileNames.entries()) {
     const sourcePath = getPhotoPath(fileStorage, fileName);
     await fileStorage.copyFile(sourcePath, `${targetDirectory}/${fileName}`);
-    reportCopied((index + 1) / fileNames.length);
+    onProgress((index + 1) / fileNames.length);
   }
-  return fileNames;
 }
 
 async function writeArchiveContents(
@@ -80,19 +77,25 @@ async function writeArchiveContents(
 ): Promise<BackupSummary> {
   const { fileStorage } = context;
   const dataPath = `${contentDirectory}/${DATA_FILE_NAME}`;
-  await fileStorage.createDirectory(contentDirectory);
+  const photoDirectory = `${contentDirectory}/${PHOTO_DIRECTORY_NAME}`;
+  await fileStorage.createDirectory(photoDirectory);
 
   const data = await readSnapshot(context, scaleProgress(onProgress, 0, 0.3));
   await writeDataFile(fileStorage, dataPath, data, scaleProgress(onProgress, 0.3, 0.5));
-  assertDataFileSize(await fileStorage.getFileSize(dataPath));
+  const dataBytes = await fileStorage.getFileSize(dataPath);
+  assertDataFileSize(dataBytes);
 
-  const copiedNames = await copyPhotoFiles(
+  const referencedNames = data.photos.flatMap(getPhotoFileNames);
+  const fileNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
+  const photoBytes = await sumPhotoSizes(
     fileStorage,
-    data.photos,
-    `${contentDirectory}/${PHOTO_DIRECTORY_NAME}`,
-    scaleProgress(onProgress, 0.5, 1),
+    fileNames,
+    scaleProgress(onProgress, 0.5, 0.6),
   );
-  return summarizeBackup(data, copiedNames);
+  // Each photo is stored twice more: in photoDirectory and in the archive.
+  await assertFreeSpace(fileStorage, dataBytes + 2 * photoBytes);
+  await copyPhotoFiles(fileStorage, fileNames, photoDirectory, scaleProgress(onProgress, 0.6, 1));
+  return summarizeBackup(data, fileNames);
 }
 
 /** Writes an archive of all data. A photo file that is missing on the device is left out. */
