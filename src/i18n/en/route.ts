@@ -6,7 +6,6 @@ export const route = {
     mapDisplayOff: 'Edit this event to turn on Map display.',
   },
   title: 'Route',
-  opening: 'Opening the route map…',
   modeLabel: 'Travel mode',
   mode: { driving: 'Driving', walking: 'Walking' },
   planning: 'Finding a route…',
@@ -22,7 +21,6 @@ export const route = {
     noRoute: 'No road or path joins these stops.',
     tiles: 'Your stops are shown without the map.',
   },
-  eventMissing: 'This event no longer exists.',
   distance: { m: '{{value}} m', km: '{{value}} km', ft: '{{value}} ft', mi: '{{value}} mi' },
   duration: {
     minutes: '{{minutes}} min',

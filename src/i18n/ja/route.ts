@@ -8,7 +8,6 @@ export const route: Translation<'route'> = {
     mapDisplayOff: 'イベントを編集して「地図表示」をオンにしてください。',
   },
   title: 'ルート',
-  opening: 'ルートマップを開いています…',
   modeLabel: '移動手段',
   mode: { driving: '車', walking: '徒歩' },
   planning: 'ルートを検索中…',
@@ -23,7 +22,6 @@ export const route: Translation<'route'> = {
     noRoute: '目的地を結ぶ道が見つかりません。',
     tiles: '地図なしで目的地を表示しています。',
   },
-  eventMissing: 'このイベントは削除されています。',
   distance: { m: '{{value}} m', km: '{{value}} km', ft: '{{value}} ft', mi: '{{value}} mi' },
   duration: {
     minutes: '{{minutes}}分',
