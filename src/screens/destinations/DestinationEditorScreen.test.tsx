@@ -1,0 +1,194 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { editDestinations, PARK } from '../../../test/destinationActions';
+import { pressButton, selectOption, typeText } from '../../../test/editorActions';
+import { NO_MATCH_QUERY } from '../../../test/fakes/FakeAddressSearch';
+import { KNOWN_PLACES } from '../../../test/fakes/knownPlaces';
+import type { Destination } from '../../domain/destinations';
+import type { Candidate } from '../../interfaces/AddressSearch';
+
+const QUERY_LABEL = 'Place or address';
+
+async function openEditor(destinations: Destination[] = [], rowLabel: RegExp = /^Add destination/) {
+  const { context, saveAndReadEvent } = await editDestinations(destinations);
+  await pressButton(rowLabel);
+
+  async function saveAndReadDestinations() {
+    await pressButton('Save destination');
+    return (await saveAndReadEvent()).destinations;
+  }
+
+  return { ...context, saveAndReadEvent, saveAndReadDestinations };
+}
+
+async function searchAddress(query: string) {
+  await typeText(QUERY_LABEL, query);
+  await pressButton('Search Address');
+}
+
+describe('searching', () => {
+  test('stores the address and the coordinates of the chosen candidate', async () => {
+    const { saveAndReadDestinations } = await openEditor();
+
+    await searchAddress('ueno');
+    await selectOption(/^Ueno Park/);
+
+    expect(await saveAndReadDestinations()).toMatchObject([
+      {
+        name: 'Ueno Park',
+        query: 'ueno',
+        address: 'Ueno Park, Taito, Tokyo, Japan',
+        lat: 35.7148,
+        lng: 139.7734,
+      },
+    ]);
+  });
+
+  test('shows an ad on the second search only', async () => {
+    const { adGate } = await openEditor();
+    const showIfDue = jest.spyOn(adGate, 'showIfDue');
+
+    await searchAddress('Yoyogi Park');
+    await screen.findByText('3 matches');
+    expect(showIfDue).toHaveBeenCalledTimes(0);
+
+    await searchAddress('Tokyo');
+    await screen.findByText('5 matches');
+    expect(showIfDue).toHaveBeenCalledTimes(1);
+  });
+
+  test('searches for the name when the query is blank', async () => {
+    await openEditor();
+    await typeText('Name', 'Tokyo Dome');
+
+    await pressButton('Search Address');
+
+    expect(await screen.findByRole('radio', { name: /^Tokyo Dome/ })).toBeOnTheScreen();
+    expect(screen.getByLabelText(QUERY_LABEL)).toHaveDisplayValue('Tokyo Dome');
+  });
+
+  test.each([
+    [1, 'Enter at least 2 characters.'],
+    [201, 'A search can have up to 200 characters.'],
+  ])('refuses a query of %d characters', async (length, expectedMessage) => {
+    const { addressSearch } = await openEditor();
+
+    await searchAddress('a'.repeat(length));
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(addressSearch.queries).toEqual([]);
+  });
+
+  test('reports that nothing matches', async () => {
+    await openEditor();
+
+    await searchAddress(NO_MATCH_QUERY);
+
+    expect(await screen.findByText('No match; try a different wording')).toBeOnTheScreen();
+  });
+
+  test('offline, saves the destination without coordinates', async () => {
+    const { addressSearch, saveAndReadDestinations } = await openEditor();
+    addressSearch.isOffline = true;
+
+    await searchAddress('Ueno Park');
+
+    expect(await screen.findByText('Address search needs a connection')).toBeOnTheScreen();
+    expect(await saveAndReadDestinations()).toMatchObject([{ name: 'Ueno Park', lat: null }]);
+  });
+
+  test('discards candidates that arrive after the query was edited', async () => {
+    const { addressSearch } = await openEditor();
+    let resolveSearch: (candidates: Candidate[]) => void;
+    jest
+      .spyOn(addressSearch, 'search')
+      .mockReturnValue(new Promise(resolve => (resolveSearch = resolve)));
+    await searchAddress('Yoyogi Park');
+    await screen.findByText('Searching…');
+
+    await typeText(QUERY_LABEL, 'Ueno');
+    jest.mocked(addressSearch.search).mockRestore();
+    await pressButton('Search Address');
+    await screen.findByText('Ueno Park');
+    await act(async () => resolveSearch(KNOWN_PLACES.slice(0, 1)));
+
+    await selectOption(/^Ueno Park/);
+    expect(screen.queryByText('Yoyogi Park')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a stored address', () => {
+  test('is removed, with a notice, when the query is edited', async () => {
+    const { saveAndReadDestinations } = await openEditor([PARK], /^Yoyogi Park, /);
+
+    await typeText(QUERY_LABEL, 'Ueno');
+
+    expect(screen.getByText(/this address will be removed: Yoyogi Park/)).toBeOnTheScreen();
+    expect(await saveAndReadDestinations()).toMatchObject([{ address: null, lat: null }]);
+  });
+
+  test('can be kept after the query is edited', async () => {
+    const { saveAndReadDestinations } = await openEditor([PARK], /^Yoyogi Park, /);
+    await typeText(QUERY_LABEL, 'Yoyogi Park, west gate');
+
+    await pressButton('Keep it');
+
+    expect(await saveAndReadDestinations()).toEqual([{ ...PARK, query: 'Yoyogi Park, west gate' }]);
+  });
+
+  test('can be cleared', async () => {
+    const { saveAndReadDestinations } = await openEditor([PARK], /^Yoyogi Park, /);
+
+    await pressButton('Clear address');
+
+    expect(await saveAndReadDestinations()).toEqual([
+      { ...PARK, address: null, lat: null, lng: null },
+    ]);
+  });
+
+  test('is suggested for a new destination, without a request', async () => {
+    const { addressSearch, saveAndReadDestinations } = await openEditor([PARK]);
+    await typeText('Name', 'yoyo');
+    await screen.findByText('Your earlier destinations');
+
+    await pressButton(/^Yoyogi Park, /);
+
+    expect(await saveAndReadDestinations()).toEqual([PARK, { ...PARK, id: expect.any(String) }]);
+    expect(addressSearch.queries).toEqual([]);
+  });
+});
+
+describe('leaving', () => {
+  test('Save asks for a name when everything is blank', async () => {
+    await openEditor();
+
+    await pressButton('Save destination');
+
+    expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  });
+
+  test('two presses of Save add one destination', async () => {
+    const { saveAndReadEvent } = await openEditor();
+    await typeText('Name', 'Home');
+    const saveButton = screen.getByLabelText('Save destination');
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect((await saveAndReadEvent()).destinations).toMatchObject([{ name: 'Home' }]);
+  });
+
+  test.each([
+    ['typed text', () => typeText('Name', 'Picnic spot')],
+    ['a cleared address', () => pressButton('Clear address')],
+  ])('Back asks before discarding %s', async (_description, makeChange) => {
+    await openEditor([PARK], /^Yoyogi Park, /);
+    await makeChange();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+});

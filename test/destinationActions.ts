@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Destination } from '../src/domain/destinations';
+import type { EventDraft } from '../src/domain/eventDraft';
+import type { ServiceContext } from '../src/services/ServiceContext';
+import { buildDestination } from './builders/events';
+import { createTestContext } from './createTestContext';
+import { openSavedEvent, pressButton, saveForm } from './editorActions';
+import { renderApp } from './renderApp';
+import { readEvent, seedEvent } from './seedData';
+
+export const PARK = buildDestination();
+export const STATION = buildDestination({
+  name: 'Tokyo Station',
+  query: 'Tokyo Station',
+  address: 'Tokyo Station, Chiyoda, Tokyo, Japan',
+  lat: 35.6812,
+  lng: 139.7671,
+});
+export const UNLOCATED_BAR = buildDestination({
+  name: 'Soba bar',
+  query: 'Soba Yurakucho',
+  address: null,
+  lat: null,
+  lng: null,
+});
+
+/** Launches the app and opens the Editor of an event that has `destinations`. */
+export async function editDestinations(destinations: Destination[] = []) {
+  const context = await createTestContext();
+  const eventId = await seedEvent(context, { destinations });
+  await openSavedEvent(context);
+
+  async function saveAndReadEvent() {
+    await saveForm();
+    return readEvent(context, eventId);
+  }
+
+  return { context, saveAndReadEvent };
+}
+
+/** Launches the app and opens the Detail of an event that, by default, has a route. */
+export async function openRouteDetail(
+  context: ServiceContext,
+  overrides: Partial<EventDraft> = {},
+) {
+  await seedEvent(context, { mapDisplay: true, destinations: [PARK, STATION], ...overrides });
+  await renderApp(context);
+  await pressButton(/^Summer Fest, /);
+  await screen.findByText('Show Route Map');
+}
