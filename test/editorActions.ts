@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 
@@ -47,11 +48,17 @@ export async function selectDateOnYearPage(date: LocalDate): Promise<void> {
   }
 }
 
+/** Also lets the queries that the form starts on mount deliver their results. */
+async function waitForForm(): Promise<void> {
+  await screen.findByLabelText('Title');
+  await act(() => new Promise(resolve => notifyManager.schedule(() => resolve(undefined))));
+}
+
 /** Launches the app and opens the Editor for a new event. */
 export async function openNewEvent(dependencies: AppDependencies): Promise<void> {
   await renderApp(dependencies);
   await pressButton('Add event');
-  await screen.findByLabelText('Title');
+  await waitForForm();
 }
 
 /** Launches the app and double-taps the card at `cardIndex` of `list`. */
@@ -64,7 +71,7 @@ export async function openSavedEvent(
   const card = (await screen.findAllByLabelText(/^Summer Fest, /))[cardIndex];
   fireEvent.press(card);
   fireEvent.press(card);
-  await screen.findByLabelText('Title');
+  await waitForForm();
 }
 
 export async function waitForEditorToClose(): Promise<void> {

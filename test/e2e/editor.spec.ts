@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { createEvent, fillField, saveEvent } from './pages/editorPage';
+import { getCard } from './pages/homePage';
 import { doubleTap, expect, openApp, restartApp, test } from './support';
-
-function getCards(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(`^${title}, `) });
-}
 
 test('acceptance 2: a new Want event appears under Want and not under Went', async ({ page }) => {
   await openApp(page);
@@ -13,10 +8,10 @@ test('acceptance 2: a new Want event appears under Want and not under Went', asy
   await createEvent(page, { title: 'Summer Fest', list: 'Want', date: '2026-08-10' });
 
   await expect(page.getByRole('tab', { name: 'Want', selected: true })).toBeVisible();
-  await expect(getCards(page, 'Summer Fest')).toContainText('10 Aug');
+  await expect(getCard(page, 'Summer Fest')).toContainText('10 Aug');
   await page.getByRole('tab', { name: 'Went' }).tap();
   await expect(page.getByText('No events yet — tap + to add one')).toBeVisible();
-  await expect(getCards(page, 'Summer Fest')).toHaveCount(0);
+  await expect(getCard(page, 'Summer Fest')).toHaveCount(0);
 });
 
 test('acceptance 3: a double tap opens the Editor, and the new title is shown', async ({
@@ -25,12 +20,12 @@ test('acceptance 3: a double tap opens the Editor, and the new title is shown', 
   await openApp(page);
   await createEvent(page, { title: 'Summer Fest' });
 
-  await doubleTap(getCards(page, 'Summer Fest'));
+  await doubleTap(getCard(page, 'Summer Fest'));
   await fillField(page, 'Title', 'Winter Fest');
   await saveEvent(page);
 
-  await expect(getCards(page, 'Winter Fest')).toBeVisible();
-  await expect(getCards(page, 'Summer Fest')).toHaveCount(0);
+  await expect(getCard(page, 'Winter Fest')).toBeVisible();
+  await expect(getCard(page, 'Summer Fest')).toHaveCount(0);
 });
 
 test('acceptance 9: a monthly event on day 31 falls on the last day of shorter months', async ({
@@ -45,7 +40,7 @@ test('acceptance 9: a monthly event on day 31 falls on the last day of shorter m
     repeat: { frequency: 'Monthly', until: '2026-04-30' },
   });
 
-  await expect(getCards(page, 'Book club')).toHaveText([/31 Jan/, /28 Feb/, /31 Mar/, /30 Apr/]);
+  await expect(getCard(page, 'Book club')).toHaveText([/31 Jan/, /28 Feb/, /31 Mar/, /30 Apr/]);
 });
 
 test('an entered event keeps its fields after a restart', async ({ page }) => {
@@ -60,7 +55,7 @@ test('an entered event keeps its fields after a restart', async ({ page }) => {
   });
 
   await restartApp(page);
-  await doubleTap(getCards(page, 'Lisbon'));
+  await doubleTap(getCard(page, 'Lisbon'));
 
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Window seat');
   for (const name of [
@@ -83,4 +78,21 @@ test('Save scrolls the missing title into view', async ({ page }) => {
   await page.getByRole('button', { name: 'Save' }).tap();
 
   await expect(page.getByText('Enter a title.')).toBeInViewport();
+});
+
+test('a tag that an IME converts is committed once, in its converted form', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Add event' }).tap();
+  await page.getByRole('textbox', { name: 'Tags' }).tap();
+  const session = await page.context().newCDPSession(page);
+
+  await session.send('Input.imeSetComposition', {
+    text: 'はなび、',
+    selectionStart: 4,
+    selectionEnd: 4,
+  });
+  await session.send('Input.insertText', { text: '花火、' });
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('button', { name: /^Remove tag / })).toHaveText([/^#花火/]);
 });

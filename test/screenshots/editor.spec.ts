@@ -43,6 +43,19 @@ test('new event', async ({ page }) => {
   await captureSheet(page, 'editor-discard');
 });
 
+test('failed save', async ({ page }) => {
+  await openNewEvent(page);
+  await getInput(page, translate('editor:title')).fill('Summer Fest');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+  await getButton(page, translate('common:save')).tap();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'editor-save-failed');
+});
+
 test('date and time sheets', async ({ page }) => {
   await openNewEvent(page);
   await getButton(page, translate('editor:endDate')).tap();

@@ -2,10 +2,6 @@ export const editor = {
   newTitle: 'New event',
   editTitle: 'Edit event',
   saved: 'Event saved',
-  missing: {
-    title: 'This event no longer exists',
-    message: 'It was deleted, so there is nothing to edit.',
-  },
   title: 'Title',
   titlePlaceholder: 'Concert, trip, dinner…',
   date: 'Date',

@@ -4,10 +4,6 @@ export const editor: Translation<'editor'> = {
   newTitle: '新規作成',
   editTitle: '編集',
   saved: 'イベントを保存しました',
-  missing: {
-    title: 'このイベントは見つかりません',
-    message: '削除されたため、編集できません。',
-  },
   title: 'タイトル',
   titlePlaceholder: 'ライブ、旅行、食事会など',
   date: '日付',

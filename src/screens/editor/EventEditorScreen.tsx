@@ -1,18 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import type { LocalDate } from '../../domain/dates';
 import { createEmptyDraft, toEventDraft } from '../../domain/eventDraft';
 import type { EventList } from '../../domain/events';
 import { createId } from '../../domain/ids';
 import { useEventDetails } from '../../hooks/events/useEventDetails';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { EventPlaceholder } from '../detail/EventPlaceholder';
 import { EditorNavigator } from './EditorNavigator';
 
 function NewEventEditor({ list, date }: { list: EventList; date: LocalDate }) {
@@ -27,8 +22,7 @@ function NewEventEditor({ list, date }: { list: EventList; date: LocalDate }) {
 }
 
 function SavedEventEditor({ eventId }: { eventId: string }) {
-  const { t } = useTranslation(['editor', 'common']);
-  const navigation = useRootNavigation();
+  const { t } = useTranslation('editor');
   const { data: event, status, refetch } = useEventDetails(eventId);
 
   if (event) {
@@ -36,21 +30,7 @@ function SavedEventEditor({ eventId }: { eventId: string }) {
       <EditorNavigator eventId={eventId} savedEvent={event} initialDraft={toEventDraft(event)} />
     );
   }
-  return (
-    <Screen>
-      <ScreenHeader title={t('editTitle')} onClose={() => navigation.goBack()} />
-      {status === 'pending' && <LoadingState />}
-      {status === 'error' && <ErrorState onRetry={refetch} />}
-      {status === 'success' && (
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('missing.title')}
-          message={t('missing.message')}
-          action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
-        />
-      )}
-    </Screen>
-  );
+  return <EventPlaceholder title={t('editTitle')} status={status} onRetry={refetch} />;
 }
 
 export function EventEditorScreen({ route: { params } }: RootScreenProps<'EventEditor'>) {
