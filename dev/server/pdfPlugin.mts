@@ -5,11 +5,15 @@ import type { Connect, Plugin } from 'vite';
 
 import { getChromiumLaunchOptions } from './chromium.mts';
 
+const FONT_DIRECTORY_URL = new URL('../../assets/fonts/', import.meta.url).href;
+
 async function printPdf(html: string): Promise<Buffer> {
   const { chromium } = await import('@playwright/test');
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    // The content keeps this URL, against which it resolves its font files.
+    await page.goto(FONT_DIRECTORY_URL);
     await page.setContent(html);
     return await page.pdf({ format: 'A4', printBackground: true });
   } finally {

@@ -14,6 +14,10 @@ export function getEndOffsetDays({ date, endDate }: EventDates): number | null {
   return endDate === null ? null : countDaysBetween(date, endDate);
 }
 
+export function countEventDays(event: EventDates): number {
+  return (getEndOffsetDays(event) ?? 0) + 1;
+}
+
 /** The inverse of `getEndOffsetDays`, limited to `MAX_DATE`. */
 export function calculateEndDate(date: LocalDate, endOffsetDays: number | null): LocalDate | null {
   if (endOffsetDays === null) {

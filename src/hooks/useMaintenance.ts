@@ -4,8 +4,10 @@ import { useEffect } from 'react';
 import { useServiceContext } from '../context/ServiceProvider';
 import { useToday } from '../context/TodayProvider';
 import { useForegroundEffect } from '../context/useForegroundEffect';
+import { useFormatter } from '../i18n';
 import { cleanStorage } from '../services/cleanStorage';
 import { extendOpenEndedSeries } from '../services/events/extendOpenEndedSeries';
+import { useRescheduleReminders } from './reminder/useRescheduleReminders';
 import { usePublishDataChange } from './usePublishDataChange';
 
 /**
@@ -15,7 +17,9 @@ import { usePublishDataChange } from './usePublishDataChange';
 export function useMaintenance(): void {
   const context = useServiceContext();
   const today = useToday();
+  const { language } = useFormatter();
   const publishDataChange = usePublishDataChange();
+  const rescheduleReminders = useRescheduleReminders();
 
   const { mutate: cleanFiles } = useMutation({ mutationFn: () => cleanStorage(context) });
   const { mutate: extendSeries } = useMutation({
@@ -30,4 +34,7 @@ export function useMaintenance(): void {
   useEffect(() => cleanFiles(), [cleanFiles]);
   useEffect(() => extendSeries(), [extendSeries, today]);
   useForegroundEffect(extendSeries);
+  // The text of a notification is fixed when it is scheduled, so it depends on `language`.
+  useEffect(() => rescheduleReminders(), [rescheduleReminders, language]);
+  useForegroundEffect(rescheduleReminders);
 }

@@ -23,6 +23,7 @@ it('prints white A4 pages to the default directory', async () => {
 
   expect(generatePDF).toHaveBeenCalledWith({
     html: '<p>Day</p>',
+    baseURL: 'file:///android_asset/fonts/',
     width: 595,
     height: 842,
     padding: 40,

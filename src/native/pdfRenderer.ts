@@ -20,6 +20,9 @@ const A4_PAGE_OPTIONS: Omit<PDFOptions, 'html'> = {
   shouldPrintBackgrounds: true,
 };
 
+/** Only Android reads `baseURL`. iOS uses the main bundle, which has the fonts at its root. */
+const ANDROID_FONT_DIRECTORY_URL = 'file:///android_asset/fonts/';
+
 export function createPdfRenderer(fileStorage: Pick<FileStorage, 'movePath'>): PdfRenderer {
   // The library has one web view, so concurrent conversions fail.
   const mutex = new Mutex();
@@ -28,7 +31,7 @@ export function createPdfRenderer(fileStorage: Pick<FileStorage, 'movePath'>): P
     renderPdf: (html, outputPath) =>
       mutex.runExclusive(async () => {
         const { filePath } = await withTimeout(
-          () => generatePDF({ html, ...A4_PAGE_OPTIONS }),
+          () => generatePDF({ html, baseURL: ANDROID_FONT_DIRECTORY_URL, ...A4_PAGE_OPTIONS }),
           RENDER_TIMEOUT_MS,
         );
         await fileStorage.movePath(filePath, outputPath);

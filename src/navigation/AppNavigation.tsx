@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useMaintenance } from '../hooks/useMaintenance';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
+import { useReminderNavigation } from './useReminderNavigation';
 
 /** The navigation container, and the background work that lasts as long as it does. */
 export function AppNavigation() {
@@ -16,11 +17,12 @@ export function AppNavigation() {
     }),
     [colors, colorScheme],
   );
+  const containerProps = useReminderNavigation();
 
   useMaintenance();
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer {...containerProps} theme={navigationTheme}>
       <RootNavigator />
     </NavigationContainer>
   );

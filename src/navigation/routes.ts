@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LocalDate } from '../domain/dates';
+import type { LocalDate, YearMonth } from '../domain/dates';
 import type { EventList } from '../domain/events';
 import type { PickedFile } from '../interfaces/FileExchange';
 
@@ -17,7 +17,8 @@ export type RootStackParamList = {
   EventEditor: { eventId: string } | { list: EventList; date: LocalDate };
   PhotoViewer: { eventId: string; photoIndex: number };
   RouteMap: { eventId: string };
-  DaySchedule: { date: LocalDate };
+  /** The calendar shows `month`, which defaults to that of the selected `date`. */
+  DaySchedule: { date: LocalDate; month?: YearMonth };
   CopySchedule: { eventId: string } | { date: LocalDate };
   Insights: undefined;
   Settings: undefined;

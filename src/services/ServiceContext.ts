@@ -16,6 +16,8 @@ export interface ServiceContext extends AppDependencies {
    * and the removal of unreferenced files. It is not reentrant.
    */
   storageMutex: Mutex;
+  /** Held while the pending notifications are replaced. */
+  reminderMutex: Mutex;
   addressSearch: AddressSearch;
   routePlanner: RoutePlanner;
 }
@@ -32,6 +34,7 @@ export function createServiceContext(dependencies: AppDependencies): ServiceCont
     ...dependencies,
     database,
     storageMutex: new Mutex(),
+    reminderMutex: new Mutex(),
     addressSearch: dependencies.createAddressSearch(
       async () => (await getSettings(database)).addressServerUrl ?? DEFAULT_ADDRESS_SERVER_URL,
     ),

@@ -5,8 +5,8 @@ import type { LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
 import { opacity, radius, sizes, useTheme } from '../../theme';
 import { AppText } from '../AppText';
+import { ListDot } from './ListDot';
 
-/** Went is drawn as a filled dot and Want as a ring. */
 export interface DayMarker {
   hasWent: boolean;
   hasWant: boolean;
@@ -35,7 +35,7 @@ export function DayCell({
   const { colors } = useTheme();
   const { formatFullDate } = useFormatter();
   const unselectedColor = isToday ? 'accentText' : 'textPrimary';
-  const dotColor = isSelected ? colors.onAccent : colors.accent;
+  const dotColor = isSelected ? 'onAccent' : 'accent';
   const labelParts = [
     formatFullDate(date),
     isToday && t('today'),
@@ -65,10 +65,8 @@ export function DayCell({
         {dayNumber}
       </AppText>
       <View style={styles.dots}>
-        {marker?.hasWent && (
-          <View style={[styles.dot, { borderColor: dotColor, backgroundColor: dotColor }]} />
-        )}
-        {marker?.hasWant && <View style={[styles.dot, { borderColor: dotColor }]} />}
+        {marker?.hasWent && <ListDot list="went" color={dotColor} />}
+        {marker?.hasWant && <ListDot list="want" color={dotColor} />}
       </View>
     </Pressable>
   );
@@ -82,6 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   dots: { position: 'absolute', bottom: 4, flexDirection: 'row', gap: 3 },
-  dot: { width: 6, height: 6, borderRadius: radius.pill, borderWidth: 1 },
   disabled: { opacity: opacity.disabled },
 });

@@ -1,2 +1,3 @@
 export { MonthCalendar, type MonthCalendarProps } from './MonthCalendar';
 export type { DayMarker } from './DayCell';
+export { ListDot, type ListDotProps } from './ListDot';

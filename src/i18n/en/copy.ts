@@ -1,1 +1,27 @@
-export const copy = {} as const;
+export const copy = {
+  title: 'Copy schedule',
+  titleSuffix: ' (copy)',
+  modeLabel: 'What to copy',
+  mode: { event: 'One event', day: 'A whole day' },
+  from: 'From',
+  to: 'To',
+  sourceDay: 'Day',
+  targetDate: 'Date',
+  chooseEvent: 'Choose an event',
+  chooseDay: 'Day to copy',
+  chooseTargetDate: 'Copy to',
+  emptyDay: 'This day has no events. Choose another day.',
+  explanation:
+    'Notes, tags, budgets and destinations are copied. Photos and actual spending are not.',
+  sameDate: 'The date is the same, so “(copy)” is added to the title.',
+  submitEmpty: 'Nothing to copy',
+  submit_one: 'Copy {{count}} event',
+  submit_other: 'Copy {{count}} events',
+  copied_one: '{{count}} event copied to {{list}}',
+  copied_other: '{{count}} events copied to {{list}}',
+  picker: {
+    search: 'Search events',
+    noMatch: 'No events found',
+    noMatchHint: 'Try another word, or a #tag.',
+  },
+} as const;

@@ -1,1 +1,13 @@
-export const schedule = {} as const;
+export const schedule = {
+  addEvent: 'Add event',
+  copyDay: 'Copy this day',
+  noEvents: 'No events',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  moreDestinations: '{{name}} +{{otherCount}}',
+  monthLoadFailed: 'The days with events could not be marked.',
+  empty: {
+    went: { title: 'Nothing logged', message: 'Tap + to add what you did on this day.' },
+    want: { title: 'Nothing planned', message: 'Tap + to plan something for this day.' },
+  },
+} as const;

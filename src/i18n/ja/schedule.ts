@@ -1,3 +1,15 @@
 import type { Translation } from '../translation';
 
-export const schedule: Translation<'schedule'> = {};
+export const schedule: Translation<'schedule'> = {
+  addEvent: 'イベントを追加',
+  copyDay: 'この日の予定をコピー',
+  noEvents: 'イベントなし',
+  yesterday: '昨日',
+  tomorrow: '明日',
+  moreDestinations: '{{name}} ほか{{otherCount}}か所',
+  monthLoadFailed: 'イベントのある日を表示できませんでした。',
+  empty: {
+    went: { title: '記録はありません', message: '＋からこの日の思い出を追加できます。' },
+    want: { title: '予定はありません', message: '＋からこの日の予定を追加できます。' },
+  },
+};

@@ -1,3 +1,22 @@
-export function CopyScheduleScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { useEventDetails } from '../../hooks/events/useEventDetails';
+import type { RootScreenProps } from '../../navigation/routes';
+import { EventPlaceholder } from '../detail/EventPlaceholder';
+import { CopyForm } from './CopyForm';
+
+function EventCopyForm({ eventId }: { eventId: string }) {
+  const { t } = useTranslation('copy');
+  const { data: event, status, refetch } = useEventDetails(eventId);
+  if (!event) {
+    return <EventPlaceholder title={t('title')} status={status} onRetry={refetch} />;
+  }
+  return <CopyForm initialSource={{ mode: 'event', date: event.date, eventId }} />;
+}
+
+export function CopyScheduleScreen({ route: { params } }: RootScreenProps<'CopySchedule'>) {
+  if ('eventId' in params) {
+    return <EventCopyForm eventId={params.eventId} />;
+  }
+  return <CopyForm initialSource={{ mode: 'day', date: params.date, eventId: null }} />;
 }

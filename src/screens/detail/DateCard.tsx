@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { getEndOffsetDays } from '../../domain/eventDates';
+import { countEventDays } from '../../domain/eventDates';
 import type { EventDetails } from '../../domain/eventDraft';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
@@ -17,7 +17,7 @@ export function DateCard({ event }: DateCardProps) {
   const formatter = useFormatter();
   const navigation = useRootNavigation();
   const { date, endDate, startTime, recurrence } = event;
-  const dayCount = (getEndOffsetDays(event) ?? 0) + 1;
+  const dayCount = countEventDays(event);
   const subtitleParts = [
     startTime && formatter.formatTime(startTime),
     dayCount > 1 && t('dayCount', { count: dayCount }),

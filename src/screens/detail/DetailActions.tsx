@@ -5,14 +5,16 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import type { EventDetails } from '../../domain/eventDraft';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { usePdfExport } from '../schedule/usePdfExport';
 
 export interface DetailActionsProps {
   event: EventDetails;
 }
 
 export function DetailActions({ event }: DetailActionsProps) {
-  const { t } = useTranslation(['detail', 'common']);
+  const { t } = useTranslation(['detail', 'common', 'pdf']);
   const navigation = useRootNavigation();
+  const { exportPdf, isExporting } = usePdfExport(event.date);
   return (
     <ActionBar>
       <Button
@@ -20,6 +22,14 @@ export function DetailActions({ event }: DetailActionsProps) {
         icon="content-copy"
         label={t('copy')}
         onPress={() => navigation.navigate('CopySchedule', { eventId: event.id })}
+        style={styles.secondary}
+      />
+      <Button
+        variant="outline"
+        icon="file-pdf-box"
+        label={t('pdf:action')}
+        isLoading={isExporting}
+        onPress={exportPdf}
         style={styles.secondary}
       />
       <Button

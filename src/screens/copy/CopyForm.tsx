@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useToday } from '../../context/TodayProvider';
+import type { EventList } from '../../domain/events';
+import { getDefaultList } from '../../domain/schedule';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { spacing } from '../../theme';
+import { SourceSection } from './SourceSection';
+import { TargetSection } from './TargetSection';
+import { COPY_MODES, useCopySource, type InitialCopySource } from './useCopySource';
+import { useCopySubmission } from './useCopySubmission';
+
+export interface CopyFormProps {
+  initialSource: InitialCopySource;
+}
+
+export function CopyForm({ initialSource }: CopyFormProps) {
+  const { t } = useTranslation(['copy', 'common']);
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const source = useCopySource(initialSource);
+  const { submitCopy, isCopying, hasCopyFailed } = useCopySubmission();
+  const [targetDate, setTargetDate] = useState(
+    initialSource.date > today ? initialSource.date : today,
+  );
+  const [chosenList, setChosenList] = useState<EventList | null>(null);
+
+  const { sourceDate, selectedEvents } = source;
+  const list = chosenList ?? getDefaultList(targetDate, today);
+  const eventIds = selectedEvents.map(event => event.id);
+  const hasSelection = eventIds.length > 0;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} onClose={() => navigation.goBack()} />
+      <ScreenScrollView>
+        <SegmentedControl
+          aria-label={t('modeLabel')}
+          options={COPY_MODES.map(mode => ({ value: mode, label: t(`mode.${mode}`) }))}
+          value={source.mode}
+          onChange={source.setMode}
+        />
+        <SourceSection source={source} />
+        <TargetSection
+          date={targetDate}
+          list={list}
+          onDateChange={setTargetDate}
+          onListChange={setChosenList}
+        />
+        {hasSelection && targetDate === sourceDate && <Notice message={t('sameDate')} />}
+      </ScreenScrollView>
+      {hasCopyFailed && (
+        <Notice variant="error" message={t('common:error.save')} style={styles.error} />
+      )}
+      <ActionBar>
+        <Button
+          label={hasSelection ? t('submit', { count: eventIds.length }) : t('submitEmpty')}
+          isDisabled={!hasSelection}
+          isLoading={isCopying}
+          onPress={() => submitCopy({ eventIds, sourceDate, targetDate, list })}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: spacing.screenMargin, marginTop: spacing.cardGap },
+});

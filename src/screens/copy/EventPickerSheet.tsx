@@ -1,0 +1,109 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+
+import { Divider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { GenreIcon } from '../../components/GenreIcon';
+import { LoadingState } from '../../components/LoadingState';
+import { useBottomInset } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SelectionRow } from '../../components/SelectionRow';
+import { Sheet, type SheetProps } from '../../components/Sheet';
+import { EMPTY_FILTER, type EventSummary } from '../../domain/eventListing';
+import { parseSearchQuery } from '../../domain/search';
+import { useEventPages } from '../../hooks/eventList/useEventPages';
+import { spacing, useTheme } from '../../theme';
+import { useEventSubtitle } from './useEventSubtitle';
+
+interface EventPickerProps {
+  selectedEventId: string | undefined;
+  /** Called after `onClose`. */
+  onSelect: (event: EventSummary) => void;
+}
+
+export type EventPickerSheetProps = EventPickerProps & Pick<SheetProps, 'isOpen' | 'onClose'>;
+
+function EventPicker({ selectedEventId, onSelect }: EventPickerProps) {
+  const { t } = useTranslation('copy');
+  const { colors } = useTheme();
+  const formatSubtitle = useEventSubtitle();
+  const paddingBottom = useBottomInset();
+  const [searchText, setSearchText] = useState('');
+  const query = useEventPages({ ...EMPTY_FILTER, search: parseSearchQuery(searchText) });
+
+  const placeholders = {
+    pending: <LoadingState />,
+    error: null,
+    success: (
+      <EmptyState icon="magnify" title={t('picker.noMatch')} message={t('picker.noMatchHint')} />
+    ),
+  };
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  function renderEvent({ item: event }: ListRenderItemInfo<EventSummary>) {
+    return (
+      <SelectionRow
+        title={event.title}
+        subtitle={formatSubtitle(event)}
+        leading={<GenreIcon iconKey={event.genreIconKey} />}
+        isSelected={event.id === selectedEventId}
+        onPress={() => onSelect(event)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('picker.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={[styles.search, { backgroundColor: colors.background }]}
+      />
+      <BottomSheetFlatList
+        data={query.data?.pages.flatMap(page => page.events)}
+        keyExtractor={(event: EventSummary) => event.id}
+        renderItem={renderEvent}
+        onEndReached={loadNextPage}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={placeholders[query.status]}
+        ListFooterComponent={query.isError ? <ErrorState onRetry={query.refetch} /> : null}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+    </>
+  );
+}
+
+export function EventPickerSheet({
+  isOpen,
+  onClose,
+  selectedEventId,
+  onSelect,
+}: EventPickerSheetProps) {
+  const { t } = useTranslation('copy');
+
+  function handleSelect(event: EventSummary) {
+    onClose();
+    onSelect(event);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('chooseEvent')} hasList>
+      <EventPicker selectedEventId={selectedEventId} onSelect={handleSelect} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.sm, boxShadow: 'none' },
+  list: { paddingHorizontal: spacing.xs },
+});

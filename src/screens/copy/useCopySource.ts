@@ -1,0 +1,58 @@
+import { compact, xor } from 'es-toolkit';
+import { useState } from 'react';
+
+import type { LocalDate } from '../../domain/dates';
+import type { EventSummary } from '../../domain/eventListing';
+import { useDayEvents } from '../../hooks/schedule/useDayEvents';
+
+export const COPY_MODES = ['event', 'day'] as const;
+
+export interface InitialCopySource {
+  mode: (typeof COPY_MODES)[number];
+  date: LocalDate;
+  /** An event on `date`. Null selects the day's first event. */
+  eventId: string | null;
+}
+
+export type CopySource = ReturnType<typeof useCopySource>;
+
+/** Holds what is copied. Both modes select from the events of one day. */
+export function useCopySource(initialSource: InitialCopySource) {
+  const [mode, setMode] = useState(initialSource.mode);
+  const [date, setDate] = useState(initialSource.date);
+  const [eventId, setEventId] = useState(initialSource.eventId);
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const dayQuery = useDayEvents(date);
+
+  // Placeholder data belongs to another day, so it must never be copied.
+  const status = dayQuery.isPlaceholderData ? 'pending' : dayQuery.status;
+  const dayEvents = status === 'success' ? (dayQuery.data ?? []) : [];
+  const singleEvent = dayEvents.find(event => event.id === eventId) ?? dayEvents[0];
+
+  function selectEvent(event: EventSummary) {
+    setDate(event.date);
+    setEventId(event.id);
+  }
+
+  function selectDate(newDate: LocalDate) {
+    setDate(newDate);
+    setExcludedIds([]);
+  }
+
+  return {
+    mode,
+    status,
+    dayEvents,
+    /** The date that the target date replaces. A single event is copied from its first day. */
+    sourceDate: mode === 'event' && singleEvent ? singleEvent.date : date,
+    selectedEvents:
+      mode === 'event'
+        ? compact([singleEvent])
+        : dayEvents.filter(event => !excludedIds.includes(event.id)),
+    setMode,
+    selectEvent,
+    selectDate,
+    toggleEvent: (toggledId: string) => setExcludedIds(ids => xor(ids, [toggledId])),
+    reloadEvents: dayQuery.refetch,
+  };
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { LocalDate } from '../../domain/dates';
+import type { DayEvent } from '../../domain/schedule';
+import { useFormatter } from '../../i18n';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { createScheduleText } from './scheduleText';
+import { usePdfExport } from './usePdfExport';
+
+export interface DayHeaderProps {
+  date: LocalDate;
+  /** Undefined until the day has loaded. */
+  events: readonly DayEvent[] | undefined;
+}
+
+export function DayHeader({ date, events }: DayHeaderProps) {
+  const { t } = useTranslation(['schedule', 'pdf']);
+  const formatter = useFormatter();
+  const navigation = useRootNavigation();
+  const { exportPdf, isExporting } = usePdfExport(date);
+  const { formatDaySummary } = createScheduleText(formatter);
+  const hasEvents = events !== undefined && events.length > 0;
+
+  return (
+    <ScreenHeader
+      title={formatter.formatDate(date)}
+      subtitle={events && (hasEvents ? formatDaySummary(events) : t('noEvents'))}
+      onBack={() => navigation.goBack()}
+      trailing={
+        <>
+          <IconButton
+            icon="content-copy"
+            label={t('copyDay')}
+            isDisabled={!hasEvents}
+            onPress={() => navigation.navigate('CopySchedule', { date })}
+          />
+          <IconButton
+            icon="file-pdf-box"
+            label={t('pdf:action')}
+            isDisabled={!hasEvents}
+            isLoading={isExporting}
+            onPress={exportPdf}
+          />
+        </>
+      }
+    />
+  );
+}

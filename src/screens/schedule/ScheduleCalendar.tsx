@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { MonthCalendar, type MonthCalendarProps } from '../../components/MonthCalendar';
+import { Notice } from '../../components/Notice';
+import { useToday } from '../../context/TodayProvider';
+import { useMonthDays } from '../../hooks/schedule/useMonthDays';
+
+export type ScheduleCalendarProps = Omit<MonthCalendarProps, 'today' | 'markers'>;
+
+/** A month with a marker on each day that has events. */
+export function ScheduleCalendar(calendarProps: ScheduleCalendarProps) {
+  const { t } = useTranslation(['schedule', 'common']);
+  const today = useToday();
+  const { data: markers, isError, refetch } = useMonthDays(calendarProps.month);
+
+  return (
+    <>
+      <MonthCalendar {...calendarProps} today={today} markers={markers} />
+      {isError && (
+        <Notice
+          variant="error"
+          message={t('monthLoadFailed')}
+          action={{ label: t('common:tryAgain'), onPress: () => void refetch() }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { compact, sumBy } from 'es-toolkit';
+
+import { getGenreAppearance } from '../../../components/GenreIcon/genreAppearance';
+import type { Destination } from '../../../domain/destinations';
+import { calculateBudgetTotals, type DayEvent } from '../../../domain/schedule';
+import type { Formatter } from '../../../i18n/formatter';
+import { i18n } from '../../../i18n/instance';
+import { createScheduleText } from '../scheduleText';
+import { html, type Html } from './html';
+
+/** The capacity of a line in full-width characters, so the estimate is high for Latin text. */
+const CHARACTERS_PER_LINE = 40;
+/** About a third of a page. A longer event may span pages instead of leaving a large gap. */
+const MAX_UNBROKEN_LINE_COUNT = 18;
+
+function estimateLineCount({ notes, destinations }: DayEvent): number {
+  const noteLineCount = sumBy(notes.split('\n'), line =>
+    Math.ceil((line.length + 1) / CHARACTERS_PER_LINE),
+  );
+  return noteLineCount + destinations.length * 2;
+}
+
+function buildDestinationHtml({ name, address }: Destination): Html {
+  return html`<li>
+    <h3>${name}</h3>
+    <p class="caption">${address}</p>
+  </li>`;
+}
+
+function buildBudgetHtml(event: DayEvent, formatter: Formatter): Html | null {
+  const t = i18n.getFixedT(formatter.language, ['pdf', 'common']);
+  const budgets = createScheduleText(formatter).formatBudgets(calculateBudgetTotals([event]));
+  if (budgets.length === 0) {
+    return null;
+  }
+  const label = t(event.dayCount > 1 ? 'wholeEventBudget' : 'common:budget');
+  return html`<p class="caption">${label} <b class="mono amount">${budgets.join(' · ')}</b></p>`;
+}
+
+export function buildEventHtml(event: DayEvent, formatter: Formatter): Html {
+  const { title, genre, destinations, notes } = event;
+  const { formatTimeOnDay, formatDayNumber } = createScheduleText(formatter);
+  const { tone } = getGenreAppearance(genre?.iconKey ?? null);
+  const badges = compact([genre && formatter.formatGenreName(genre), formatDayNumber(event)]);
+  const isLong = estimateLineCount(event) > MAX_UNBROKEN_LINE_COUNT;
+
+  return html`<article class="${tone} ${isLong && 'long'}">
+    <div class="heading">
+      <p class="mono time">${formatTimeOnDay(event)}</p>
+      <h2>${title}</h2>
+      <div class="split details">
+        <p>${badges.map(badge => html`<span class="badge">${badge}</span>`)}</p>
+        ${buildBudgetHtml(event, formatter)}
+      </div>
+    </div>
+    ${
+      destinations.length > 0 &&
+      html`<ol>
+        ${destinations.map(buildDestinationHtml)}
+      </ol>`
+    }
+    ${notes !== '' && html`<p class="notes" dir="auto">${notes}</p>`}
+  </article>`;
+}

@@ -1,0 +1,57 @@
+import type { LocalDate } from '../../../domain/dates';
+import { calculateDayBudget, type DayEvent } from '../../../domain/schedule';
+import type { Formatter } from '../../../i18n/formatter';
+import { i18n } from '../../../i18n/instance';
+import { createScheduleText } from '../scheduleText';
+import { buildEventHtml } from './buildEventHtml';
+import { html, type Html } from './html';
+import { STYLE_ELEMENT } from './styleElement';
+
+function buildFooterHtml(events: readonly DayEvent[], formatter: Formatter): Html | null {
+  const t = i18n.getFixedT(formatter.language, 'pdf');
+  const budgets = createScheduleText(formatter).formatBudgets(calculateDayBudget(events));
+  if (budgets.length === 0) {
+    return null;
+  }
+  const hasMultiDayBudget = events.some(
+    event => event.dayCount > 1 && event.budgetItems.length > 0,
+  );
+  return html`<footer class="split">
+    <div>
+      <h3>${t('dayBudget')}</h3>
+      <p class="caption">${hasMultiDayBudget && t('multiDayNote')}</p>
+    </div>
+    <div>${budgets.map(budget => html`<p class="total">${budget}</p>`)}</div>
+  </footer>`;
+}
+
+/** Builds the printable document of one day, in the language of `formatter`. */
+export function buildScheduleHtml(
+  date: LocalDate,
+  events: readonly DayEvent[],
+  formatter: Formatter,
+): string {
+  const t = i18n.getFixedT(formatter.language, ['pdf', 'common']);
+  const fullDate = formatter.formatFullDate(date);
+
+  return html`<!doctype html>
+    <html lang="${formatter.language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${t('documentTitle', { date: fullDate })}</title>
+        ${STYLE_ELEMENT}
+      </head>
+      <body>
+        <header>
+          <div class="split">
+            <p class="mono label">${t('heading')}</p>
+            <b class="brand">${t('common:appName')}<span class="accent">.</span></b>
+          </div>
+          <h1>${fullDate}<span class="accent">.</span></h1>
+          <p class="mono summary">${createScheduleText(formatter).formatDaySummary(events)}</p>
+        </header>
+        ${events.map(event => buildEventHtml(event, formatter))}
+        ${buildFooterHtml(events, formatter)}
+      </body>
+    </html>`.markup;
+}
