@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { PressableSurface } from '../../components/PressableSurface';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useToday } from '../../context/TodayProvider';
+import { useDayEvents } from '../../hooks/schedule/useDayEvents';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { sizes, typography } from '../../theme';
@@ -16,7 +17,9 @@ export const HomeHeader = memo(function HomeHeader() {
   const { formatDate } = useFormatter();
   const navigation = useRootNavigation();
   const today = useToday();
-  const summary = formatDate(today);
+  const eventCount = useDayEvents(today).data?.length ?? 0;
+  const date = formatDate(today);
+  const summary = eventCount > 0 ? t('header.todayCount', { date, eventCount }) : date;
 
   function openToday() {
     navigation.navigate('DaySchedule', { date: today });

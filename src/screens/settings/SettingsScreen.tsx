@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BackupRows } from '../backup/BackupRows';
+import { ReminderSection } from '../reminder/ReminderSection';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation('settings');
@@ -12,6 +13,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
     <Screen>
       <ScreenHeader title={t('title')} onBack={() => navigation.goBack()} />
       <ScreenScrollView>
+        <ReminderSection />
         <BackupRows />
       </ScreenScrollView>
     </Screen>
