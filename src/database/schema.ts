@@ -62,6 +62,7 @@ export interface DatabaseSchema {
   event: EventTable;
   genre: WithIntegerBooleans<Genre>;
   tag: TagTable;
+  /** Deleting or merging a tag leaves gaps in `order`; the lowest value marks the first tag. */
   eventTag: EventChildColumns & { tagId: string };
   photo: EventChildColumns & Photo;
   budgetItem: EventChildColumns & BudgetItem;

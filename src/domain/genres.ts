@@ -1,12 +1,15 @@
 import * as z from 'zod';
 
 import { BUILT_IN_GENRES, type BuiltInGenre, type GenreGroup } from './builtInGenres';
+import { normalizeSearchText } from './search';
 import { idSchema, reportCode, textSchema } from './validation';
 
 export const MAX_GENRE_NAME_LENGTH = 30;
 
 /** A user genre takes its icon from the built-in genres. */
 export type GenreIconKey = BuiltInGenre['iconKey'];
+
+export const DEFAULT_GENRE_ICON_KEY: GenreIconKey = 'star-outline';
 
 const GENRES_BY_ID = new Map(BUILT_IN_GENRES.map(genre => [genre.id, genre]));
 const GROUPS_BY_ICON_KEY = new Map<string, GenreGroup>(
@@ -36,3 +39,21 @@ export const genreSchema = z.object({
 });
 
 export type Genre = z.infer<typeof genreSchema>;
+
+export interface GenreUsage extends Genre {
+  eventCount: number;
+}
+
+export const genreDraftSchema = genreSchema.omit({ builtIn: true });
+
+/** A user genre that is being created or edited. */
+export type GenreDraft = z.infer<typeof genreDraftSchema>;
+
+/** Also rejects a name that equals one of `takenNames` after normalization. */
+export function createGenreFormSchema(takenNames: readonly string[]) {
+  const takenKeys = new Set(takenNames.map(normalizeSearchText));
+  return genreDraftSchema.refine(({ name }) => !takenKeys.has(normalizeSearchText(name)), {
+    ...reportCode('genreNameTaken'),
+    path: ['name'],
+  });
+}

@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 
+import { normalizeSearchText } from './search';
 import { idSchema, reportCode, textSchema } from './validation';
 
 export const MAX_TAG_NAME_LENGTH = 30;
@@ -31,4 +32,23 @@ export type Tag = z.infer<typeof tagSchema>;
 
 export interface TagUsage extends Tag {
   eventCount: number;
+}
+
+/** Returns the tags whose name contains `searchText`, which may start with `#`. */
+export function filterTags(tags: readonly TagUsage[], searchText: string): TagUsage[] {
+  const term = normalizeSearchText(cleanTagName(searchText));
+  return tags.filter(tag => normalizeSearchText(tag.name).includes(term));
+}
+
+export function isSameTagName(firstName: string, secondName: string): boolean {
+  return getTagKey(firstName) === getTagKey(secondName);
+}
+
+/** If `names` already has `newName`, it keeps the lower of the two indexes. */
+export function replaceTagName(
+  names: readonly string[],
+  oldName: string,
+  newName: string,
+): string[] {
+  return deduplicateTagNames(names.map(name => (isSameTagName(name, oldName) ? newName : name)));
 }

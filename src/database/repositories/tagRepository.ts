@@ -46,3 +46,55 @@ export function listTags(database: Database): Promise<TagUsage[]> {
     .orderBy('tag.nameKey')
     .execute();
 }
+
+export function getTag(database: Database, tagId: string): Promise<Tag> {
+  return database
+    .selectFrom('tag')
+    .select(['id', 'name'])
+    .where('id', '=', tagId)
+    .executeTakeFirstOrThrow();
+}
+
+export function findTagByName(database: Database, name: string): Promise<Tag | undefined> {
+  return database
+    .selectFrom('tag')
+    .select(['id', 'name'])
+    .where('nameKey', '=', getTagKey(name))
+    .executeTakeFirst();
+}
+
+export async function updateTag(database: Database, tag: Tag): Promise<void> {
+  const { id, ...columns } = toTagRow(tag);
+  await database.updateTable('tag').set(columns).where('id', '=', id).execute();
+}
+
+/**
+ * Adds the target tag to each event of the source tag, with the source's `order`. An event that
+ * has both keeps the lower `order`.
+ */
+export async function copyTagAssignments(
+  database: Database,
+  sourceTagId: string,
+  targetTagId: string,
+): Promise<void> {
+  await database
+    .insertInto('eventTag')
+    .columns(['eventId', 'tagId', 'order'])
+    .expression(
+      database
+        .selectFrom('eventTag')
+        .select(builder => ['eventId', builder.val(targetTagId).as('tagId'), 'order'])
+        .where('eventTag.tagId', '=', sourceTagId),
+    )
+    .onConflict(conflict =>
+      conflict.columns(['eventId', 'tagId']).doUpdateSet(({ fn }) => ({
+        order: fn<number>('min', ['eventTag.order', 'excluded.order']),
+      })),
+    )
+    .execute();
+}
+
+/** The foreign key removes the tag from its events. */
+export async function deleteTagRow(database: Database, tagId: string): Promise<void> {
+  await database.deleteFrom('tag').where('id', '=', tagId).execute();
+}

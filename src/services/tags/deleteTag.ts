@@ -1,0 +1,19 @@
+import { updateTemplates } from '../../database/repositories/recurrenceRepository';
+import { deleteTagRow, getTag } from '../../database/repositories/tagRepository';
+import { isSameTagName } from '../../domain/tags';
+import type { ServiceContext } from '../ServiceContext';
+
+/** Removes the tag from its events and from series templates. The events are kept. */
+export async function deleteTag(
+  { database }: Pick<ServiceContext, 'database'>,
+  tagId: string,
+): Promise<void> {
+  await database.transaction().execute(async transaction => {
+    const tag = await getTag(transaction, tagId);
+    await deleteTagRow(transaction, tagId);
+    await updateTemplates(transaction, template => ({
+      ...template,
+      tagNames: template.tagNames.filter(name => !isSameTagName(name, tag.name)),
+    }));
+  });
+}

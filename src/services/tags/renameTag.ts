@@ -1,0 +1,43 @@
+import { updateTemplates } from '../../database/repositories/recurrenceRepository';
+import {
+  copyTagAssignments,
+  deleteTagRow,
+  findTagByName,
+  getTag,
+  updateTag,
+} from '../../database/repositories/tagRepository';
+import type { Database } from '../../database/schema';
+import { replaceTagName, tagNameSchema } from '../../domain/tags';
+import type { ServiceContext } from '../ServiceContext';
+
+export interface TagRenameRequest {
+  tagId: string;
+  name: string;
+}
+
+function renameInTemplates(transaction: Database, oldName: string, newName: string): Promise<void> {
+  return updateTemplates(transaction, template => ({
+    ...template,
+    tagNames: replaceTagName(template.tagNames, oldName, newName),
+  }));
+}
+
+/** If another tag has `name`, merges the tag into it. Series templates follow in either case. */
+export async function renameTag(
+  { database }: Pick<ServiceContext, 'database'>,
+  { tagId, name }: TagRenameRequest,
+): Promise<void> {
+  const newName = tagNameSchema.parse(name);
+  await database.transaction().execute(async transaction => {
+    const tag = await getTag(transaction, tagId);
+    const existingTag = await findTagByName(transaction, newName);
+    if (existingTag && existingTag.id !== tagId) {
+      await copyTagAssignments(transaction, tagId, existingTag.id);
+      await deleteTagRow(transaction, tagId);
+      await renameInTemplates(transaction, tag.name, existingTag.name);
+    } else {
+      await updateTag(transaction, { id: tagId, name: newName });
+      await renameInTemplates(transaction, tag.name, newName);
+    }
+  });
+}
