@@ -1,7 +1,35 @@
 import type { Translation } from '../translation';
 
 export const genres: Translation<'genres'> = {
+  pickerTitle: 'ジャンル',
+  manageTitle: 'ジャンル',
+  search: 'ジャンルを検索',
+  new: '新規',
+  noGenre: 'ジャンルなし',
+  builtInLabel: '標準',
+  builtInHint: '標準のジャンルは変更・削除できません。「新規」から自分のジャンルを追加できます。',
+  noMatch: {
+    title: '該当するジャンルがありません',
+    message: '好きなアイコンを選んで追加できます。',
+    create: '「{{name}}」を作成',
+  },
+  form: {
+    newTitle: '新しいジャンル',
+    editTitle: 'ジャンルを編集',
+    name: '名前',
+    namePlaceholder: '陶芸、相撲、天体観測など',
+    icon: 'アイコン',
+    saved: '「{{name}}」を保存しました',
+  },
+  deletion: {
+    action: 'ジャンルを削除',
+    title: '「{{name}}」を削除しますか？',
+    unused: 'このジャンルのイベントはありません。',
+    message_other: '{{count}}件のイベントは、ジャンルなしとして残ります。',
+    done: '「{{name}}」を削除しました',
+  },
   groups: {
+    user: 'マイジャンル',
     music: '音楽',
     stage: '舞台・祭り',
     food: 'グルメ',

@@ -6,6 +6,10 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BackupRows } from '../backup/BackupRows';
 import { ReminderSection } from '../reminder/ReminderSection';
+import { AboutSection } from './AboutSection';
+import { DisplaySection } from './DisplaySection';
+import { OrganiseSection } from './OrganiseSection';
+import { ServersSection } from './ServersSection';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation('settings');
@@ -15,6 +19,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <ScreenScrollView>
         <ReminderSection />
         <BackupRows />
+        <OrganiseSection />
+        <DisplaySection />
+        <ServersSection />
+        <AboutSection />
       </ScreenScrollView>
     </Screen>
   );

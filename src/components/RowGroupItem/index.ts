@@ -1,0 +1,1 @@
+export { RowGroupItem, type RowGroupItemProps } from './RowGroupItem';

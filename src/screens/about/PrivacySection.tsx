@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useDependencies } from '../../context/ServiceProvider';
+import { removeUrlScheme } from '../../domain/serverUrl';
+import { DEFAULT_ADDRESS_SERVER_URL, DEFAULT_ROUTE_SERVER_URL } from '../../domain/settings';
+import { useSettings } from '../../hooks/settings/useSettings';
+
+/** Names the servers that are in use. A build without a tile map never contacts Mapbox. */
+export function PrivacySection() {
+  const { t } = useTranslation('about');
+  const { addressServerUrl, routeServerUrl } = useSettings();
+  const hasTileMap = useDependencies().TileMap !== null;
+  const addressServer = removeUrlScheme(addressServerUrl ?? DEFAULT_ADDRESS_SERVER_URL);
+  const routeServer = removeUrlScheme(routeServerUrl ?? DEFAULT_ROUTE_SERVER_URL);
+
+  return (
+    <Section label={t('privacy.section')} footnote={t('privacy.footnote')}>
+      <RowGroup>
+        <Row
+          icon="map-search-outline"
+          tone="blue"
+          title={t('privacy.addresses.title')}
+          subtitle={t('privacy.addresses.message', { server: addressServer })}
+        />
+        <Row
+          icon="map-marker-path"
+          tone="teal"
+          title={t('privacy.routes.title')}
+          subtitle={t('privacy.routes.message', { server: routeServer })}
+        />
+        {hasTileMap && (
+          <Row
+            icon="map-outline"
+            tone="violet"
+            title={t('privacy.map.title')}
+            subtitle={t('privacy.map.message')}
+          />
+        )}
+        <Row
+          icon="tray-arrow-up"
+          tone="amber"
+          title={t('privacy.files.title')}
+          subtitle={t('privacy.files.message')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { PressableSurface } from '../../components/PressableSurface';
+import { Section } from '../../components/Section';
+import type { Genre } from '../../domain/genres';
+import type { GenreSection } from '../../domain/genreSections';
+import { useFormatter } from '../../i18n';
+import { spacing } from '../../theme';
+import { SelectableGenreIcon } from './SelectableGenreIcon';
+
+export interface GenreGridProps {
+  section: GenreSection<Genre>;
+  selectedGenreId: string | null;
+  onSelect: (genreId: string) => void;
+}
+
+/** Above this font scale the grid has two columns, so that no name breaks inside a word. */
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+
+export function GenreGrid({ section, selectedGenreId, onSelect }: GenreGridProps) {
+  const { t } = useTranslation('genres');
+  const { formatGenreName } = useFormatter();
+  const { fontScale } = useWindowDimensions();
+  const width = fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
+
+  return (
+    <Section label={t(`groups.${section.key}`)} style={styles.section}>
+      <Card isPadded={false} style={styles.grid}>
+        {section.data.map(genre => (
+          <PressableSurface
+            key={genre.id}
+            role="radio"
+            aria-label={formatGenreName(genre)}
+            aria-checked={genre.id === selectedGenreId}
+            onPress={() => onSelect(genre.id)}
+            style={[styles.cell, { width }]}
+          >
+            <SelectableGenreIcon
+              iconKey={genre.iconKey}
+              size={48}
+              isSelected={genre.id === selectedGenreId}
+            />
+            <AppText variant="badge" align="center" numberOfLines={3}>
+              {formatGenreName(genre)}
+            </AppText>
+          </PressableSurface>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingBottom: spacing.cardGap },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.cardGap },
+  cell: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+  },
+});

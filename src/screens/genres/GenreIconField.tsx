@@ -1,0 +1,55 @@
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { PressableSurface } from '../../components/PressableSurface';
+import { BUILT_IN_GENRES } from '../../domain/builtInGenres';
+import type { GenreDraft } from '../../domain/genres';
+import { useFormatter } from '../../i18n';
+import { sizes, spacing } from '../../theme';
+import { SelectableGenreIcon } from './SelectableGenreIcon';
+
+export interface GenreIconFieldProps {
+  control: Control<GenreDraft>;
+}
+
+/** Each icon's accessible label is the name of the built-in genre that has it. */
+export function GenreIconField({ control }: GenreIconFieldProps) {
+  const { t } = useTranslation('genres');
+  const { formatGenreName } = useFormatter();
+  const { field } = useController({ control, name: 'iconKey' });
+
+  return (
+    <View>
+      <AppText aria-hidden variant="sectionLabel" color="textTertiary" style={styles.label}>
+        {t('form.icon')}
+      </AppText>
+      <View role="radiogroup" aria-label={t('form.icon')} style={styles.grid}>
+        {BUILT_IN_GENRES.map(genre => (
+          <PressableSurface
+            key={genre.iconKey}
+            role="radio"
+            aria-label={formatGenreName(genre)}
+            aria-checked={genre.iconKey === field.value}
+            onPress={() => field.onChange(genre.iconKey)}
+            style={styles.cell}
+          >
+            <SelectableGenreIcon
+              iconKey={genre.iconKey}
+              size={36}
+              isSelected={genre.iconKey === field.value}
+            />
+          </PressableSurface>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { padding: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // Where eight touch targets fit, each row is one genre group.
+  cell: { width: '12.5%', minWidth: sizes.touchTarget, alignItems: 'center' },
+});

@@ -1,0 +1,81 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+
+import { Divider } from '../../components/Divider';
+import { useBottomInset } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { filterTags, type Tag, type TagUsage } from '../../domain/tags';
+import { spacing, useTheme } from '../../theme';
+import { MergeConfirmationSheet } from './MergeConfirmationSheet';
+import { NoTagMatch } from './NoTagMatch';
+import { TagRow } from './TagRow';
+
+export interface MergeTargetSheetProps {
+  tag: TagUsage;
+  otherTags: readonly TagUsage[];
+  onClose: () => void;
+}
+
+interface TargetListProps {
+  tags: readonly TagUsage[];
+  onSelect: (tag: Tag) => void;
+}
+
+function TargetList({ tags, onSelect }: TargetListProps) {
+  const { t } = useTranslation('tags');
+  const { colors } = useTheme();
+  const paddingBottom = useBottomInset();
+  const [searchText, setSearchText] = useState('');
+
+  return (
+    <>
+      <SearchField
+        label={t('search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={[styles.search, { backgroundColor: colors.background }]}
+      />
+      <BottomSheetFlatList
+        data={filterTags(tags, searchText)}
+        renderItem={({ item }: ListRenderItemInfo<TagUsage>) => (
+          <TagRow tag={item} onPress={onSelect} />
+        )}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={NoTagMatch}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+    </>
+  );
+}
+
+/** Selects the tag that `tag` is merged into. */
+export function MergeTargetSheet({ tag, otherTags, onClose }: MergeTargetSheetProps) {
+  const { t } = useTranslation('tags');
+  const [targetTag, setTargetTag] = useState<Tag | null>(null);
+
+  return (
+    <>
+      <Sheet isOpen hasList title={t('merge.chooseTarget', { source: tag.name })} onClose={onClose}>
+        <TargetList tags={otherTags} onSelect={setTargetTag} />
+      </Sheet>
+      {targetTag && (
+        <MergeConfirmationSheet
+          sourceTag={tag}
+          targetTag={targetTag}
+          onMerged={onClose}
+          onCancel={() => setTargetTag(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.sm, boxShadow: 'none' },
+  list: { paddingHorizontal: spacing.xs },
+});
