@@ -48,8 +48,6 @@ export const insights = {
     paid: 'Already paid',
     footnote: 'Kept apart until you move them to Went.',
   },
-  exportCosts: 'Export costs',
-  exportCostsHint: 'Every budget item, as a CSV file',
   empty: {
     title: 'Nothing to add up yet',
     yearTitle: 'No Went events in {{year}}',

@@ -43,8 +43,6 @@ export const insights: Translation<'insights'> = {
     paid: '支払い済み',
     footnote: '「行った」に移動すると、ほかの集計に加わります。',
   },
-  exportCosts: '費用を書き出す',
-  exportCostsHint: 'すべての予算項目をCSVファイルに',
   empty: {
     title: 'まだ集計するものがありません',
     yearTitle: '{{year}}に行ったイベントはありません',

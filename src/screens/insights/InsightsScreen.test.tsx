@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildBudgetItem,
@@ -6,6 +6,7 @@ import {
   getBuiltInGenreId,
 } from '../../../test/builders/events';
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
+import { pressButton, selectOption } from '../../../test/editorActions';
 import { renderApp } from '../../../test/renderApp';
 import { seedEvent } from '../../../test/seedData';
 
@@ -15,19 +16,15 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openInsights() {
   await renderApp(context);
-  await pressControl('Insights');
+  await pressButton('Insights');
   await screen.findByRole('button', { name: /^Period, / });
 }
 
 async function selectPeriod(name: string) {
-  await pressControl(/^Period, /);
-  await pressControl(name, 'radio');
+  await pressButton(/^Period, /);
+  await selectOption(name);
   await screen.findByRole('button', { name: `Period, ${name}` });
 }
 
@@ -66,7 +63,7 @@ describe('Insights with events', () => {
   });
 
   it('shows the figures of a pressed bar', async () => {
-    await pressControl(/^November, /);
+    await pressButton(/^November, /);
 
     expect(screen.getByText('November · 1 event')).toBeOnTheScreen();
     expect(screen.getByText('¥8,500 of ¥10,000')).toBeOnTheScreen();
@@ -82,7 +79,7 @@ describe('Insights with events', () => {
   });
 
   it('switches the amounts to the selected currency', async () => {
-    await pressControl('EUR', 'radio');
+    await selectOption('EUR');
 
     expect(await screen.findByLabelText('Spent, €45.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ticket, €45.00')).toBeOnTheScreen();
@@ -99,13 +96,13 @@ describe('Insights with events', () => {
     await selectPeriod('2027');
     expect(screen.getByText('No Went events in 2027')).toBeOnTheScreen();
 
-    await pressControl('Show all time');
+    await pressButton('Show all time');
 
     expect(await screen.findByLabelText('Spent, ¥18,500')).toBeOnTheScreen();
   });
 
   it.each(['Concert', 'live'])('opens Home filtered by %s', async name => {
-    await pressControl(`${name}, 1 event, ¥8,500`);
+    await pressButton(`${name}, 1 event, ¥8,500`);
 
     await screen.findByRole('heading', { name: /^Wend/ });
     await waitFor(() => expect(screen.queryByText('Picnic')).not.toBeOnTheScreen());
@@ -117,7 +114,7 @@ describe('Insights', () => {
   it('opens the Event Editor from the empty state', async () => {
     await openInsights();
 
-    await pressControl('Add an event');
+    await pressButton('Add an event');
 
     expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
   });
@@ -148,7 +145,7 @@ describe('Insights', () => {
     await openInsights();
     expect(screen.queryByRole('button', { name: 'solo, 1 event' })).not.toBeOnTheScreen();
 
-    await pressControl('Show more, By tag');
+    await pressButton('Show more, By tag');
 
     expect(screen.getByRole('button', { name: 'solo, 1 event' })).toBeOnTheScreen();
   });
@@ -160,11 +157,11 @@ describe('Insights', () => {
     const executeSpy = jest
       .spyOn(context.sqlDriver, 'execute')
       .mockRejectedValue(new Error('disk I/O error'));
-    await pressControl('Insights');
+    await pressButton('Insights');
     await screen.findByText('This could not be loaded');
     executeSpy.mockRestore();
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByLabelText('Event, 1')).toBeOnTheScreen();
   });
