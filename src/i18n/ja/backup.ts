@@ -4,21 +4,21 @@ export const backup: Translation<'backup'> = {
   section: 'データ',
   backUp: 'バックアップ',
   restore: '復元',
-  restoreHint: 'この端末のデータをすべて置き換えます',
+  restoreHint: 'すべてのデータを置き換え',
   restoreFromBackup: 'バックアップから復元',
   lastBackup: {
-    never: 'バックアップはまだありません',
+    never: 'まだ作成していません',
     today: '前回のバックアップ：今日',
     daysAgo_other: '前回のバックアップ：{{count}}日前',
   },
   counts: { events: 'イベント', photos: '写真', tags: 'タグ', userGenres: 'マイジャンル' },
-  keepOpen: 'Wendを開いたままにしてください',
+  keepOpen: 'このままお待ちください',
   creating: {
     title: 'バックアップを作成中',
     message: 'イベント、写真、設定を1つのファイルにまとめています。',
   },
   ready: {
-    title: 'バックアップができました',
+    title: '保存の準備ができました',
     message:
       'この端末以外の場所に保管してください。パスワードはないため、ファイルがあれば誰でも中身を見られます。',
     saveFile: 'ファイルに保存',
@@ -28,7 +28,7 @@ export const backup: Translation<'backup'> = {
   },
   exported: { saveFile: 'バックアップを保存しました', shareFile: 'バックアップを共有しました' },
   backupFailed: {
-    title: 'バックアップできませんでした',
+    title: '作成できませんでした',
     invalidData: 'この端末に正しくないデータがあるため、あとで復元できるバックアップを作れません。',
   },
   checking: {
@@ -45,7 +45,7 @@ export const backup: Translation<'backup'> = {
     missingPhotos_other:
       '写真{{count}}枚がこのファイルにありません。それ以外はすべて復元されます。',
     backUpFirst: '先にバックアップ',
-    backedUp: '現在のデータをバックアップしました。',
+    backedUp: '今のデータは保存済みです。',
     replace: 'すべて置き換える',
   },
   restoring: {
@@ -54,7 +54,7 @@ export const backup: Translation<'backup'> = {
   },
   restored_other: '{{formattedCount}}件のイベントを復元しました',
   chooseFile: 'ファイルを選ぶ',
-  unchanged: 'この端末のデータは変更されていません。',
+  unchanged: 'データは変更されていません。',
   failure: {
     notZip: {
       title: 'zipファイルではありません',
@@ -85,7 +85,7 @@ export const backup: Translation<'backup'> = {
         'data.jsonが正しいJSON形式ではありません。ファイルを編集した場合は、元のファイルをお試しください。',
     },
     invalidRow: {
-      title: '正しくないデータがあります',
+      title: 'データに誤りがあります',
       message:
         'Wendで扱えない値が含まれています。ファイルを編集した場合は、元のファイルをお試しください。',
     },
