@@ -110,10 +110,13 @@ async function checkReleaseBundle(platform, outputDirectory) {
   console.log(
     `Release bundle (${platform}): ${modulePaths.length} modules, ${megabytes} MB of bytecode`,
   );
-  assert(
-    byteCount <= MAX_BYTECODE_BYTES,
-    `The ${platform} bytecode has ${byteCount} bytes, which exceeds ${MAX_BYTECODE_BYTES}`,
-  );
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    // The remaining checks do not depend on the size, so they still run.
+    console.error(
+      `The ${platform} bytecode has ${byteCount} bytes, which exceeds ${MAX_BYTECODE_BYTES}`,
+    );
+    process.exitCode = 1;
+  }
 }
 
 async function checkDebugBundle(platform, outputDirectory) {
