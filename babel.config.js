@@ -1,5 +1,8 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the version, Babel copies its newer helpers into each module instead of importing them.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
   plugins: [
     ['module:react-native-dotenv', { allowlist: ['MAPBOX_ACCESS_TOKEN'], quiet: true }],
     // zod uses `export * as`, which the React Native preset does not transform.
