@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { App } from './App';
@@ -8,7 +9,7 @@ import { createNativeDependencies } from './src/native/createNativeDependencies'
 const dependencies = createNativeDependencies(unavailableAdGate);
 
 function ReleaseApp() {
-  return <App dependencies={dependencies} />;
+  return createElement(App, { dependencies });
 }
 
 AppRegistry.registerComponent(appName, () => ReleaseApp);
