@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
-import { useSnackbar } from '../../components/Snackbar';
-import { useDependencies } from '../../context/ServiceProvider';
 import { sizes } from '../../theme';
+import { useOpenLink } from '../about/useOpenLink';
 
 const LINK_URLS = {
   data: 'https://www.openstreetmap.org/copyright',
@@ -20,18 +19,16 @@ export interface AttributionLinkProps {
 /** A link that the usage policy of the address or route service requires beside its results. */
 export function AttributionLink({ kind }: AttributionLinkProps) {
   const { t } = useTranslation('route');
-  const { linkOpener } = useDependencies();
-  const { showSnackbar } = useSnackbar();
+  const openLink = useOpenLink();
   const label = t(`attribution.${kind}`);
 
-  function handlePress() {
-    linkOpener
-      .openUrl(LINK_URLS[kind])
-      .catch(() => showSnackbar({ message: t('attribution.openFailure') }));
-  }
-
   return (
-    <PressableSurface role="link" aria-label={label} onPress={handlePress} style={styles.link}>
+    <PressableSurface
+      role="link"
+      aria-label={label}
+      onPress={() => openLink(LINK_URLS[kind])}
+      style={styles.link}
+    >
       <AppText variant="caption" color={kind === 'fixMap' ? 'accentText' : 'textTertiary'}>
         {label}
       </AppText>
