@@ -10,7 +10,7 @@ import {
   type EventList,
   type EventRecord,
 } from '../../src/domain/events';
-import type { Photo } from '../../src/domain/photos';
+import { createPhotoFileNames, type Photo } from '../../src/domain/photos';
 import { DESTINATION_KEYS, getSampleDestination } from './sampleDestinations';
 import { SeededRandom } from './SeededRandom';
 
@@ -71,13 +71,7 @@ function generateDestination(random: SeededRandom): Destination {
 
 function generatePhoto(random: SeededRandom): Photo {
   const id = random.generateId();
-  return {
-    id,
-    fileUri: `${id}.jpg`,
-    thumbnailUri: `${id}-thumbnail.jpg`,
-    width: 2048,
-    height: 1536,
-  };
+  return { id, ...createPhotoFileNames(id), width: 2048, height: 1536 };
 }
 
 function generateNotes(random: SeededRandom, sentences: readonly string[]): string {

@@ -1,7 +1,12 @@
 import { memoize } from 'es-toolkit';
 
 import { createId } from '../../src/domain/ids';
-import { PHOTO_MAX_EDGE_PX, THUMBNAIL_MAX_EDGE_PX, type Photo } from '../../src/domain/photos';
+import {
+  createPhotoFileNames,
+  PHOTO_MAX_EDGE_PX,
+  THUMBNAIL_MAX_EDGE_PX,
+  type Photo,
+} from '../../src/domain/photos';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import autumn from './photos/autumn.jpg';
 import coffee from './photos/coffee.jpg';
@@ -37,7 +42,7 @@ export async function createPhotoWriter(
   return async name => {
     const [{ path, width, height }, thumbnail] = await resizePhoto(name);
     const id = createId();
-    const photo = { id, fileUri: `${id}.jpg`, thumbnailUri: `${id}-thumbnail.jpg`, width, height };
+    const photo = { id, ...createPhotoFileNames(id), width, height };
     await fileStorage.copyFile(path, `${directory}/${photo.fileUri}`);
     await fileStorage.copyFile(thumbnail.path, `${directory}/${photo.thumbnailUri}`);
     return photo;

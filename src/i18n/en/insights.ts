@@ -14,7 +14,6 @@ export const insights = {
   chart: {
     spendingTitle: { month: 'Spending by month', year: 'Spending by year' },
     eventsTitle: { month: 'Events by month', year: 'Events by year' },
-    monthAxisLabel: '{{initial}}',
     hint: 'Tap a bar to see its figures',
     overBudget: 'Over budget',
     amounts: '{{actual}} spent of {{budget}}',

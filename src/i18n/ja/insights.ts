@@ -11,7 +11,6 @@ export const insights: Translation<'insights'> = {
   chart: {
     spendingTitle: { month: '月ごとの支出', year: '年ごとの支出' },
     eventsTitle: { month: '月ごとのイベント', year: '年ごとのイベント' },
-    monthAxisLabel: '{{monthNumber}}',
     hint: 'グラフをタップすると内訳が見られます',
     overBudget: '予算オーバー',
     amounts: '予算{{budget}}、実費{{actual}}',
@@ -41,12 +40,12 @@ export const insights: Translation<'insights'> = {
     title: '行きたいイベント',
     budgeted: '予算',
     paid: '支払い済み',
-    footnote: '「行った」に移動すると、ほかの集計に加わります。',
+    footnote: '「行った」に移すまでは別に集計します。',
   },
   empty: {
-    title: 'まだ集計するものがありません',
+    title: 'まだ記録がありません',
     yearTitle: '{{year}}に行ったイベントはありません',
-    message: '行ったイベントを記録すると、時間とお金の使い道が見えてきます。',
+    message: 'イベントを記録すると、時間とお金の使い道がわかります。',
     yearMessage: 'ほかの年を選ぶか、全期間をまとめて見てみましょう。',
     addEvent: 'イベントを追加',
     showAllTime: '全期間を見る',

@@ -16,11 +16,9 @@ export function useChartText({ period, currency }: Insights) {
   const { formatMoney, formatMonthName, formatYear } = useFormatter();
 
   function formatAxisLabel({ intervalNumber }: IntervalTotals): string {
-    if (period === 'allTime') {
-      return String(intervalNumber);
-    }
-    const initial = formatMonthName(intervalNumber, 'narrow');
-    return t('chart.monthAxisLabel', { initial, monthNumber: intervalNumber });
+    return period === 'allTime'
+      ? String(intervalNumber)
+      : formatMonthName(intervalNumber, 'narrow');
   }
 
   function formatIntervalName({ intervalNumber }: IntervalTotals): string {
