@@ -133,7 +133,7 @@ test.describe('with a mouse', () => {
 
   test('a long press after a swipe leaves the card in place', async ({ page }) => {
     await openThreeEvents(page);
-    await getCard(page, 'First').dragTo(getCard(page, 'Third'), { steps: 3 });
+    await page.getByText(/^Double-tap an event/).dragTo(getCard(page, 'Third'), { steps: 3 });
 
     await liftCard(page, 'First');
     await page.mouse.up();

@@ -76,10 +76,10 @@ test('tag filter', async ({ page }) => {
 
 test('custom order', async ({ page }) => {
   await openSampleList(page);
-  const card = page.getByTestId('event-card').nth(2);
+  const card = page.getByTestId('event-card').first();
   const { x, y } = await getCenter(card);
   const touch = await startLongPress(card);
-  await touch.moveTo({ x, y: y - 160 });
+  await touch.moveTo({ x, y: y + 95 });
   await captureScreen(page, 'home-dragging');
 
   await touch.release();

@@ -39,7 +39,7 @@ export const home: Translation<'home'> = {
     overBudget: '予算オーバー',
   },
   past: {
-    message: '終了済み。「行った」に移しますか？',
+    message: '終了 —「行った」に移す？',
     move: '移す',
     moveLabel: '{{title}}を「行った」に移す',
     moved: '「行った」に移しました',
@@ -50,12 +50,12 @@ export const home: Translation<'home'> = {
     movedBelow: '{{title}}の下に移動しました',
     failed: '並び順を保存できませんでした。端末の空き容量を確認してください。',
     restriction: {
-      search: '並べ替えるには検索をクリアしてください',
-      filter: '並べ替えるには絞り込みを解除してください',
+      search: '検索中は並べ替えできません',
+      filter: '絞り込み中は並べ替えできません',
       allLists: '並べ替えるには「すべて」をオフにしてください',
     },
   },
-  gestureHint: 'ダブルタップで編集、長押ししてドラッグで並べ替えができます。',
+  gestureHint: 'ダブルタップで編集、長押しで並べ替えができます。',
   onThisDay: {
     title: 'この日の思い出',
     dismiss: '今日は「この日の思い出」を表示しない',
@@ -71,11 +71,11 @@ export const home: Translation<'home'> = {
     },
   },
   noMatch: {
-    title: '一致するイベントがありません',
-    inList: '「{{list}}」には見つかりませんでした。もう一方のリストにあるかもしれません。',
+    title: '見つかりませんでした',
+    inList: '「{{list}}」にはありません。もう一方のリストにあるかもしれません。',
     inAllLists: '言葉を変えるか、絞り込みを減らしてください。先頭に#を付けるとタグを検索できます。',
     searchAllLists: '両方のリストを検索',
-    clear: '検索と絞り込みをクリア',
+    clear: '条件をクリア',
   },
   loadMoreFailed: 'リストの続きを読み込めませんでした。',
 };

@@ -3,7 +3,6 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Card } from '../../components/Card';
-import type { InlineActionProps } from '../../components/InlineAction';
 import { Notice } from '../../components/Notice';
 import { PressableSurface } from '../../components/PressableSurface';
 import { useToday } from '../../context/TodayProvider';
@@ -36,12 +35,6 @@ export function EventCard(props: EventCardProps) {
   const openDetail = () => actions.openEvent('EventDetail', event.id);
   const openEditor = () => actions.openEvent('EventEditor', event.id);
   const tapHandlers = useDoubleTap(openDetail, openEditor);
-
-  const moveAction: InlineActionProps = {
-    label: t('past.move'),
-    'aria-label': t('past.moveLabel', { title: event.title }),
-    onPress: () => actions.moveToWent(event.id),
-  };
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     if (actionName === 'edit') {
@@ -82,7 +75,11 @@ export function EventCard(props: EventCardProps) {
           variant="warning"
           icon="clock-alert-outline"
           message={t('past.message')}
-          action={moveAction}
+          action={{
+            label: t('past.move'),
+            'aria-label': t('past.moveLabel', { title: event.title }),
+            onPress: () => actions.moveToWent(event.id),
+          }}
           style={styles.banner}
         />
       )}
