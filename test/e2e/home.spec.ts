@@ -1,6 +1,6 @@
-import { createEvent } from './pages/editorPage';
+import { createEvent, pickDate, saveEvent } from './pages/editorPage';
 import { expectCardTitles, getCard } from './pages/homePage';
-import { expect, getCenter, openApp, test } from './support';
+import { doubleTap, expect, getCenter, openApp, test } from './support';
 
 test('acceptance 1: a fresh install shows the empty Went tab and "+"', async ({ page }) => {
   await openApp(page);
@@ -38,4 +38,14 @@ test('scrolls to a saved event that is thousands of rows down', async ({ page })
   await createEvent(page, { title: 'Old recital', date: '2021-03-01' });
 
   await expect(getCard(page, 'Old recital')).toBeInViewport({ ratio: 1 });
+});
+
+test('scrolls to an event whose new date moves it down the list', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  await doubleTap(getCard(page, 'Autumn leaves in Nikko'));
+
+  await pickDate(page, 'Date', '2026-03-01');
+  await saveEvent(page);
+
+  await expect(getCard(page, 'Autumn leaves in Nikko')).toBeInViewport({ ratio: 1 });
 });
