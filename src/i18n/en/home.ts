@@ -1,7 +1,7 @@
 export const home = {
   addEvent: 'Add event',
   header: {
-    todayCount: '{{date}} · {{eventCount}} today',
+    todayCount: '{{date}} · {{eventCount}}\u00a0today',
     openToday: '{{summary}}, open today’s schedule',
     calendar: 'Calendar',
     insights: 'Insights',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const home: Translation<'home'> = {
   addEvent: 'イベントを追加',
   header: {
-    todayCount: '{{date}} · 今日{{eventCount}}件',
+    todayCount: '{{date}} · {{eventCount}}件',
     openToday: '{{summary}}、今日の予定を開く',
     calendar: 'カレンダー',
     insights: 'ふりかえり',

@@ -55,6 +55,32 @@ test('a month has one header, with its count and total', async () => {
   expect(await screen.findAllByLabelText('November 2026, 2 events, ¥17,000')).toHaveLength(1);
 });
 
+test('a month header opens the Day Schedule in its month', async () => {
+  await seedEvent(context, { date: '2026-11-28' });
+  await renderApp(context);
+
+  await pressControl('button', 'November 2026, 1 event');
+
+  expect(await screen.findByRole('heading', { name: 'Sat 28 Nov' })).toBeOnTheScreen();
+});
+
+test('the date line counts the events of today in both lists', async () => {
+  await seedEvent(context, { list: 'went', date: '2027-01-09' });
+  await seedEvent(context, { list: 'want', date: '2027-01-08', endDate: '2027-01-10' });
+
+  await renderApp(context);
+
+  expect(await screen.findByText('Sat 9 Jan · 2 today ›')).toBeOnTheScreen();
+});
+
+test('the date line opens the Day Schedule of today', async () => {
+  await renderApp(context);
+
+  await pressControl('button', 'Sat 9 Jan, open today’s schedule');
+
+  expect(await screen.findByRole('heading', { name: 'Sat 9 Jan' })).toBeOnTheScreen();
+});
+
 test('loads the next page at the end of the list', async () => {
   await seedNumberedEvents(context, 70);
   await renderApp(context);

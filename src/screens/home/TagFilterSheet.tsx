@@ -12,8 +12,7 @@ import { useBottomInset } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet, type SheetProps } from '../../components/Sheet';
-import { normalizeSearchText } from '../../domain/search';
-import { cleanTagName, type TagUsage } from '../../domain/tags';
+import { filterTags, type TagUsage } from '../../domain/tags';
 import { sizes, spacing, useTheme } from '../../theme';
 
 interface TagChecklistProps {
@@ -29,7 +28,6 @@ function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const [searchText, setSearchText] = useState('');
-  const term = normalizeSearchText(cleanTagName(searchText));
 
   function renderTag({ item: tag }: ListRenderItemInfo<TagUsage>) {
     return (
@@ -60,7 +58,7 @@ function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
         )}
       </View>
       <BottomSheetFlatList
-        data={tags.filter(tag => normalizeSearchText(tag.name).includes(term))}
+        data={filterTags(tags, searchText)}
         keyExtractor={(tag: TagUsage) => tag.id}
         renderItem={renderTag}
         keyboardShouldPersistTaps="handled"
