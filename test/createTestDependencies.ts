@@ -57,8 +57,9 @@ export function createTestDependencies<Overrides extends Partial<AppDependencies
     timePicker: new FakeTimePicker(),
     TileMap: null,
   } satisfies AppDependencies;
-  const defaults = { ...dependencies, addressSearch, routePlanner };
-  return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
+  const fakes = { ...dependencies, addressSearch, routePlanner };
+  const defaults: Omit<typeof fakes, keyof Overrides> = fakes;
+  return Object.assign(defaults, overrides);
 }
 
 export type TestDependencies = ReturnType<typeof createTestDependencies<object>>;

@@ -1,4 +1,4 @@
-import { insertRows } from '../../src/database/batching';
+import { writeUserGenre } from '../../src/database/repositories/genreRepository';
 import type { BudgetItem } from '../../src/domain/budgetItems';
 import {
   addDaysToDate,
@@ -53,7 +53,7 @@ function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, '
 export async function seedSampleEvents(context: ServiceContext): Promise<void> {
   const today = toLocalDate(context.clock.getCurrentTime());
   const writePhoto = await createPhotoWriter(context, getStagedPhotoDirectory(context.fileStorage));
-  await insertRows(context.database, 'genre', [{ ...USER_GENRE, builtIn: 0 }]);
+  await writeUserGenre(context.database, USER_GENRE);
 
   for (const list of EVENT_LISTS) {
     for (const event of EVENTS_BY_LIST[list]) {
