@@ -31,3 +31,15 @@ export async function explainQueries(
   }
   return steps;
 }
+
+/** Rejects each statement that starts with `sqlPrefix`, until the returned spy is restored. */
+export function failStatement(sqlDriver: SqlDriver, sqlPrefix: string) {
+  const executeSql = sqlDriver.execute.bind(sqlDriver);
+  return jest
+    .spyOn(sqlDriver, 'execute')
+    .mockImplementation((sql, parameters) =>
+      sql.startsWith(sqlPrefix)
+        ? Promise.reject(new Error(`${sqlPrefix} failed`))
+        : executeSql(sql, parameters),
+    );
+}

@@ -1,4 +1,5 @@
 import { createTestContext } from '../../test/createTestContext';
+import { failStatement } from '../../test/queryInspection';
 import { getSettings, updateSettings } from './repositories/settingsRepository';
 
 function failAfterUpdate(database) {
@@ -6,15 +7,6 @@ function failAfterUpdate(database) {
     await updateSettings(transaction, { currency: 'EUR' });
     throw new RangeError('injected failure');
   });
-}
-
-function failStatement(sqlDriver, failingSql) {
-  const executeSql = sqlDriver.execute.bind(sqlDriver);
-  jest
-    .spyOn(sqlDriver, 'execute')
-    .mockImplementation((sql, parameters) =>
-      sql === failingSql ? Promise.reject(new Error(`${sql} failed`)) : executeSql(sql, parameters),
-    );
 }
 
 it('enforces foreign keys', async () => {

@@ -49,9 +49,13 @@ export const genreDraftSchema = genreSchema.omit({ builtIn: true });
 /** A user genre that is being created or edited. */
 export type GenreDraft = z.infer<typeof genreDraftSchema>;
 
-/** Also rejects a name that equals one of `takenNames` after normalization. */
-export function createGenreFormSchema(takenNames: readonly string[]) {
-  const takenKeys = new Set(takenNames.map(normalizeSearchText));
+/**
+ * Also rejects a name that equals one of `displayedNames` after normalization. `savedName` stays
+ * valid even if, after a change of language, a built-in genre shares it.
+ */
+export function createGenreFormSchema(displayedNames: readonly string[], savedName = '') {
+  const takenKeys = new Set(displayedNames.map(normalizeSearchText));
+  takenKeys.delete(normalizeSearchText(savedName));
   return genreDraftSchema.refine(({ name }) => !takenKeys.has(normalizeSearchText(name)), {
     ...reportCode('genreNameTaken'),
     path: ['name'],

@@ -27,12 +27,10 @@ export function GenreFormSheet({ initialDraft, onSaved, ...sheetProps }: GenreFo
   const { showSnackbar } = useSnackbar();
   const { data: genres = [] } = useGenres();
   const saveMutation = useSaveGenre();
-  // A genre can keep its name even if, after a change of language, a built-in genre shares it.
   const savedName = genres.find(genre => genre.id === initialDraft.id)?.name;
-  const takenNames = genres.map(formatGenreName).filter(name => name !== savedName);
   const { control, formState, handleSubmit } = useForm<GenreDraft>({
     defaultValues: initialDraft,
-    resolver: zodResolver(createGenreFormSchema(takenNames)),
+    resolver: zodResolver(createGenreFormSchema(genres.map(formatGenreName), savedName)),
   });
 
   function handleSaved({ id, name }: GenreDraft) {
