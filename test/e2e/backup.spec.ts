@@ -51,6 +51,7 @@ test('acceptance 12: a backup restores the events, photos and order after a rein
   browser,
   page: newPhone,
 }) => {
+  test.slow(true, 'The test launches the app three times');
   const oldPhone = await browser.newPage();
   await openApp(oldPhone, { data: 'sample' });
   const [first, second, ...otherTitles] = await readFirstFiveTitles(oldPhone);

@@ -14,6 +14,9 @@ import { EVENT_LISTS } from '../../domain/events';
 import { tagNameSchema } from '../../domain/tags';
 import { createBackup } from './createBackup';
 
+// Each test backs up and restores once for each generated input.
+jest.setTimeout(180_000);
+
 const RUN_PARAMETERS = { seed: 20270109, numRuns: 20 };
 const SPECIAL_CHARACTERS = ['"', "'", '\\', '\n', '\r', '\0', '\u2028', '\uFEFF', '%', '夏', '🎆'];
 
