@@ -1,19 +1,31 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
+import { basename, join } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 
+import type { Route } from '@playwright/test';
 import type { Connect, Plugin } from 'vite';
 
 import { getChromiumLaunchOptions } from './chromium.mts';
 
-const FONT_DIRECTORY_URL = new URL('../../assets/fonts/', import.meta.url).href;
+const FONT_DIRECTORY = join(import.meta.dirname, '../../assets/fonts');
+/** The URL against which the document resolves its fonts. `fulfillRequest` answers for it. */
+const DOCUMENT_URL = 'http://localhost/';
+
+/** Serves the app's fonts, and an empty page for every other URL. */
+function fulfillRequest(route: Route): Promise<void> {
+  const fileName = basename(route.request().url());
+  return fileName.endsWith('.ttf')
+    ? route.fulfill({ path: join(FONT_DIRECTORY, fileName) })
+    : route.fulfill({ contentType: 'text/html', body: '' });
+}
 
 async function printPdf(html: string): Promise<Buffer> {
   const { chromium } = await import('@playwright/test');
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-    // The content keeps this URL, against which it resolves its font files.
-    await page.goto(FONT_DIRECTORY_URL);
+    await page.route('**', route => fulfillRequest(route).catch(() => route.abort()));
+    await page.goto(DOCUMENT_URL);
     await page.setContent(html);
     return await page.pdf({ format: 'A4', printBackground: true });
   } finally {

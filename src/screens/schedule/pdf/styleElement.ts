@@ -44,24 +44,31 @@ const layoutRules = `
   .caption { font-size: 9pt; color: ${colors.textTertiary}; }
   .split { display: flex; justify-content: space-between; align-items: baseline; gap: 16pt; }
 
-  header { margin-bottom: 22pt; padding: 18pt 22pt 20pt; border-radius: 18pt; background: ${colors.background}; }
+  header {
+    margin-bottom: 22pt; padding: 18pt 22pt 20pt;
+    border-radius: 18pt; background: ${colors.background};
+  }
   header .label { color: ${colors.accentText}; text-transform: lowercase; }
   header .brand { font-size: 13pt; letter-spacing: -0.3pt; }
   header .summary { color: ${colors.textSecondary}; }
   h1 { margin: 14pt 0 6pt; font-size: 27pt; line-height: 1.15; letter-spacing: -0.7pt; }
 
   article {
-    position: relative; margin-left: 72pt; padding: 0 0 18pt 18pt;
+    margin-left: 72pt; padding: 0 0 18pt 18pt;
     border-left: 1.5pt solid ${colors.border}; break-inside: avoid;
   }
   article.long { break-inside: auto; }
   article:last-of-type { border-left-color: transparent; }
-  .heading { position: relative; break-inside: avoid; break-after: avoid; }
+  .heading { position: relative; break-inside: avoid; }
+  .long .heading { break-after: avoid; }
   .heading::before {
     content: ''; position: absolute; top: 0; left: -27.75pt; width: 8pt; height: 8pt;
     border: 5pt solid var(--tone-container); border-radius: 50%; background: var(--tone);
   }
-  .time { float: left; width: 56pt; margin: 2pt 0 0 -92pt; font-size: 10pt; font-weight: 700; text-align: right; white-space: nowrap; }
+  .time {
+    float: left; width: 56pt; margin: 2pt 0 0 -92pt; font-size: 10pt;
+    font-weight: 700; text-align: right; white-space: nowrap;
+  }
   h2 { font-size: 14.5pt; line-height: 18pt; letter-spacing: -0.2pt; }
   .details { margin-top: 4pt; flex-wrap: wrap; row-gap: 4pt; }
   .badge {
@@ -79,7 +86,8 @@ const layoutRules = `
   }
   h3 { font-size: inherit; font-weight: 600; }
   .notes {
-    margin-top: 9pt; padding: 9pt 12pt; border-radius: 10pt; white-space: pre-wrap; orphans: 3; widows: 3;
+    margin-top: 9pt; padding: 9pt 12pt; border-radius: 10pt;
+    white-space: pre-wrap; orphans: 3; widows: 3;
     font-size: 10pt; color: ${colors.textSecondary}; background: ${colors.surfaceVariant};
     -webkit-box-decoration-break: clone; box-decoration-break: clone;
   }
@@ -89,7 +97,10 @@ const layoutRules = `
     color: ${colors.accentText}; background: ${colors.accentContainer};
   }
   footer .caption { color: inherit; }
-  .total { font-size: 16pt; font-weight: 700; line-height: 1.25; text-align: right; white-space: nowrap; }
+  .total {
+    font-size: 16pt; font-weight: 700; line-height: 1.25;
+    text-align: right; white-space: nowrap;
+  }
 `;
 
 export const STYLE_ELEMENT: Html = {
