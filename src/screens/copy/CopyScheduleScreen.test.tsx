@@ -1,0 +1,115 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton, selectOption } from '../../../test/editorActions';
+import { pressControl, typeSearch } from '../../../test/homeActions';
+import { expectDayEvents, openToday } from '../../../test/scheduleActions';
+import { readAllEvents } from '../../../test/seedData';
+
+const EVENTS = [
+  { title: 'Brunch', startTime: '11:00' },
+  { title: 'Trio', startTime: '19:30' },
+];
+
+async function openDayCopy(drafts = EVENTS) {
+  const context = await openToday(drafts);
+  await pressButton('Copy this day');
+  return context;
+}
+
+async function selectDate(rowTitle, dayLabel) {
+  await pressButton(new RegExp(`^${rowTitle}, `));
+  await pressButton(dayLabel);
+}
+
+it('copies a day and shows the copies on the target date', async () => {
+  await openDayCopy();
+  await selectDate('Date', 'Wednesday 20 January 2027');
+
+  await pressButton('Copy 2 events');
+
+  expect(await screen.findByText('2 events copied to Want')).toBeOnTheScreen();
+  await expectDayEvents(['Brunch, 11:00, Want', 'Trio, 19:30, Want']);
+});
+
+it('omits a deselected event', async () => {
+  await openDayCopy();
+  await pressControl('checkbox', 'Brunch, 11:00');
+  await selectDate('Date', 'Wednesday 20 January 2027');
+
+  await pressButton('Copy 1 event');
+
+  await expectDayEvents(['Trio, 19:30, Want']);
+});
+
+it('opens from Detail with that event selected', async () => {
+  await openToday(EVENTS);
+  await pressButton(/^Trio, /);
+  await pressButton('Copy');
+
+  await pressButton('Copy 1 event');
+
+  await expectDayEvents(['Brunch, 11:00, Went', 'Trio, 19:30, Went', 'Trio (copy), 19:30, Want']);
+});
+
+it('copies an event that was found in the picker', async () => {
+  await openDayCopy([...EVENTS, { title: 'Lisbon', date: '2026-05-01', endDate: '2026-05-05' }]);
+  await selectDate('Date', 'Wednesday 20 January 2027');
+  await pressControl('tab', 'One event');
+  await pressButton(/^Brunch, /);
+  typeSearch('lis');
+  await selectOption(/^Lisbon, /);
+
+  await pressButton('Copy 1 event');
+
+  await expectDayEvents(['Lisbon, All day, Day 1 of 5, Want']);
+});
+
+it('preselects Went for a past date', async () => {
+  await openDayCopy();
+
+  await selectDate('Date', 'Monday 4 January 2027');
+
+  expect(await screen.findByRole('radio', { name: 'Went' })).toBeChecked();
+});
+
+it('keeps the chosen list when the date changes', async () => {
+  await openDayCopy();
+  await selectOption('Went');
+
+  await selectDate('Date', 'Wednesday 20 January 2027');
+
+  expect(await screen.findByRole('radio', { name: 'Went' })).toBeChecked();
+});
+
+it('disables copying for a day without events', async () => {
+  await openDayCopy();
+
+  await selectDate('Day', 'Monday 4 January 2027');
+
+  expect(await screen.findByText(/^This day has no events/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Nothing to copy')).toBeDisabled();
+});
+
+it('copies once when the button is pressed twice', async () => {
+  const context = await openDayCopy();
+  const button = await screen.findByLabelText('Copy 2 events');
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await screen.findByText('2 events copied to Want');
+  expect(await readAllEvents(context)).toHaveLength(4);
+});
+
+it('keeps the form for a retry after a failure', async () => {
+  const { sqlDriver } = await openDayCopy();
+  jest.spyOn(sqlDriver, 'execute').mockRejectedValueOnce(new Error('disk full'));
+  await pressButton('Copy 2 events');
+  await screen.findByText(/^This could not be saved/);
+
+  await pressButton('Copy 2 events');
+
+  expect(await screen.findByText('2 events copied to Want')).toBeOnTheScreen();
+});

@@ -1,0 +1,119 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestContext } from '../../../test/createTestContext';
+import { pressButton } from '../../../test/editorActions';
+import { pressControl } from '../../../test/homeActions';
+import { enterForeground, renderApp } from '../../../test/renderApp';
+import { seedEvent } from '../../../test/seedData';
+import { updateSettings } from '../../database/repositories/settingsRepository';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  await seedEvent(context, { date: '2027-01-10' });
+});
+
+async function openSettings({ reminderEnabled }) {
+  await updateSettings(context.database, { reminderEnabled });
+  await renderApp(context);
+  await pressButton('Settings');
+}
+
+function expectPendingTimes(expectedTimes) {
+  return waitFor(() =>
+    expect(context.notifier.pendingNotifications.map(({ time }) => time)).toEqual(expectedTimes),
+  );
+}
+
+async function expectDeniedState() {
+  await screen.findByRole('link', { name: /^Open system settings/ });
+  await waitFor(() => expect(screen.getByLabelText('Daily reminder')).not.toBeChecked());
+}
+
+it('requests the permission and schedules when the switch is turned on', async () => {
+  context.notifier.permissionStatus.isGranted = false;
+  context.notifier.grantsPermissionOnRequest = true;
+  await openSettings({ reminderEnabled: false });
+
+  await pressControl('switch', 'Daily reminder');
+
+  await screen.findByText('Notifications are allowed');
+  await expectPendingTimes(['08:00']);
+});
+
+it('cancels the notifications when the switch is turned off', async () => {
+  await openSettings({ reminderEnabled: true });
+  await expectPendingTimes(['08:00']);
+
+  await pressControl('switch', 'Daily reminder');
+
+  await expectPendingTimes([]);
+});
+
+it('reschedules at a new time', async () => {
+  await openSettings({ reminderEnabled: true });
+
+  await pressButton('Time, 08:00');
+  fireEvent.changeText(screen.getByTestId('time-picker'), '18:30');
+  await pressButton('Done');
+
+  await expectPendingTimes(['18:30']);
+});
+
+it('shows no link to system settings before the permission was requested', async () => {
+  context.notifier.permissionStatus.isGranted = false;
+
+  await openSettings({ reminderEnabled: false });
+
+  await screen.findByText(/^Notifications are not allowed/);
+  expect(screen.queryByText('Open system settings')).toBeNull();
+});
+
+it('turns the switch off and links to system settings when the permission is denied', async () => {
+  context.notifier.permissionStatus.isGranted = false;
+  await openSettings({ reminderEnabled: false });
+
+  await pressControl('switch', 'Daily reminder');
+
+  await expectDeniedState();
+  await pressControl('link', /^Open system settings/);
+  expect(context.notifier.openedSettings).toEqual(['notifications']);
+});
+
+it('detects a revoked permission on foreground', async () => {
+  await openSettings({ reminderEnabled: true });
+  await screen.findByText('Notifications are allowed');
+
+  context.notifier.permissionStatus.isGranted = false;
+  await enterForeground();
+
+  await expectDeniedState();
+});
+
+it('explains a permission that was revoked before the launch', async () => {
+  context.notifier.permissionStatus.isGranted = false;
+
+  await openSettings({ reminderEnabled: true });
+
+  await expectDeniedState();
+});
+
+it('links to the exact-alarm permission when the reminder may be late', async () => {
+  context.notifier.permissionStatus.canScheduleExactly = false;
+  await openSettings({ reminderEnabled: true });
+
+  await pressControl('link', /may be up to an hour late/);
+
+  expect(context.notifier.openedSettings).toEqual(['exactAlarms']);
+});
+
+it('offers a retry when scheduling fails', async () => {
+  jest.spyOn(context.notifier, 'schedule').mockRejectedValueOnce(new Error('alarm limit'));
+  await openSettings({ reminderEnabled: true });
+  await screen.findByText('The reminder could not be set.');
+
+  await pressButton('Try again');
+
+  await expectPendingTimes(['08:00']);
+});

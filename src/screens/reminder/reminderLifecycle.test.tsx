@@ -1,0 +1,146 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '../../../App';
+import { createTestContext } from '../../../test/createTestContext';
+import { buildDeviceLocale } from '../../../test/createTestDependencies';
+import { openFirstDetail } from '../../../test/detailActions';
+import {
+  openNewEvent,
+  openSavedEvent,
+  pickDate,
+  pressButton,
+  saveForm,
+  typeText,
+} from '../../../test/editorActions';
+import { findCard } from '../../../test/homeActions';
+import { enterForeground, renderApp } from '../../../test/renderApp';
+import { expectDayEvents } from '../../../test/scheduleActions';
+import { seedEvent } from '../../../test/seedData';
+import { updateSettings } from '../../database/repositories/settingsRepository';
+import { i18n } from '../../i18n';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext({ getDeviceLocale: jest.fn(() => buildDeviceLocale()) });
+  await updateSettings(context.database, { reminderEnabled: true, reminderTime: '20:00' });
+  await seedEvent(context, { date: '2027-01-20' });
+});
+
+function expectPending(expectedNotifications) {
+  return waitFor(() =>
+    expect(context.notifier.pendingNotifications).toMatchObject(expectedNotifications),
+  );
+}
+
+describe('rescheduling', () => {
+  it('runs at launch', async () => {
+    await renderApp(context);
+
+    await expectPending([{ date: '2027-01-20', time: '20:00', count: 1 }]);
+  });
+
+  it('runs on foreground', async () => {
+    await renderApp(context);
+    await expectPending([{ date: '2027-01-20' }]);
+    await context.notifier.cancelAll();
+
+    await enterForeground();
+
+    await expectPending([{ date: '2027-01-20' }]);
+  });
+
+  it('runs after an event is created', async () => {
+    await openNewEvent(context);
+    await typeText('Title', 'Picnic');
+
+    await saveForm();
+
+    await expectPending([{ date: '2027-01-09' }, { date: '2027-01-20' }]);
+  });
+
+  it('runs after an event is moved', async () => {
+    await openSavedEvent(context);
+    await pickDate('Date', '2027-02-01');
+
+    await saveForm();
+
+    await expectPending([{ date: '2027-02-01' }]);
+  });
+
+  it('runs after an event is deleted', async () => {
+    await openSavedEvent(context);
+    await expectPending([{ date: '2027-01-20' }]);
+
+    await pressButton('Delete event');
+    await pressButton('Delete');
+
+    await expectPending([]);
+  });
+
+  it('runs after an event is copied', async () => {
+    await openFirstDetail(context);
+    await pressButton('Copy');
+
+    await pressButton('Copy 1 event');
+
+    await expectPending([{ date: '2027-01-20', count: 2 }]);
+  });
+
+  it('runs in the new language after a language change', async () => {
+    let scheduledLanguage;
+    jest.spyOn(context.notifier, 'schedule').mockImplementation(async () => {
+      scheduledLanguage = i18n.language;
+    });
+    await renderApp(context);
+
+    context.getDeviceLocale.mockReturnValue(buildDeviceLocale({ languageTag: 'ja-JP' }));
+    await enterForeground();
+
+    await waitFor(() => expect(scheduledLanguage).toBe('ja'));
+  });
+
+  it('does not fail the save when it fails', async () => {
+    jest.spyOn(context.notifier, 'cancelAll').mockRejectedValue(new Error('service unavailable'));
+    await openNewEvent(context);
+    await typeText('Title', 'Picnic');
+
+    await saveForm();
+
+    expect(await findCard('Picnic')).toBeOnTheScreen();
+  });
+});
+
+describe('a pressed notification', () => {
+  it('opens its day when it launched the app', async () => {
+    jest.spyOn(context.notifier, 'subscribeToPress').mockImplementationOnce(listener => {
+      listener('2027-01-20');
+      return jest.fn();
+    });
+
+    render(<App dependencies={context} />);
+
+    await expectDayEvents(['Summer Fest, All day, Went']);
+  });
+
+  it('opens its day above an Editor, which keeps its text', async () => {
+    await openNewEvent(context);
+    await typeText('Title', 'Picnic');
+
+    await act(async () => context.notifier.pressNotification('2027-01-20'));
+
+    await expectDayEvents(['Summer Fest, All day, Went']);
+    await pressButton('Back');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Picnic');
+  });
+
+  it('moves an open Day Schedule to its month and day', async () => {
+    await renderApp(context);
+    await pressButton('Calendar');
+    await pressButton('Next month');
+
+    await act(async () => context.notifier.pressNotification('2027-01-20'));
+
+    expect(await screen.findByLabelText('Wednesday 20 January 2027, Went')).toBeSelected();
+  });
+});

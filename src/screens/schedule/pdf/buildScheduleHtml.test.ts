@@ -1,0 +1,93 @@
+import { unescape } from 'es-toolkit';
+
+import {
+  buildBudgetItem,
+  buildDestination,
+  getBuiltInGenreId,
+} from '../../../../test/builders/events';
+import { buildDayEvent } from '../../../../test/builders/schedule';
+import { buildDeviceLocale } from '../../../../test/createTestDependencies';
+import { createFormatter } from '../../../i18n/formatter';
+import { buildScheduleHtml } from './buildScheduleHtml';
+
+function buildHtml(events, language = 'en') {
+  return buildScheduleHtml('2027-01-09', events, createFormatter(language, buildDeviceLocale()));
+}
+
+/** Returns the text of the body, with one space between elements. */
+function buildText(events, language) {
+  const [, body] = buildHtml(events, language).split('<body>');
+  return unescape(body.replace(/\s*(<[^>]+>\s*)+/g, ' '));
+}
+
+it('lists the time, title, genre, budget, destinations and notes', () => {
+  const event = buildDayEvent({
+    startTime: '19:30',
+    genreId: getBuiltInGenreId('Jazz'),
+    budgetItems: [buildBudgetItem(), buildBudgetItem({ budgetMinor: 2000 })],
+    destinations: [buildDestination({ name: 'Hall', address: '1 Main Street' })],
+    notes: 'Row F',
+  });
+
+  expect(buildText([event])).toContain(
+    '19:30 Summer Fest Jazz Budget ¥10,000 Hall 1 Main Street Row F',
+  );
+});
+
+it('prints user text literally, followed by the next event', () => {
+  const events = [
+    buildDayEvent({ title: '上海音乐节', notes: 'A → B 🎆 <VIP> & more' }),
+    buildDayEvent({ title: 'Dinner' }),
+  ];
+
+  expect(buildText(events)).toContain('上海音乐节 A → B 🎆 <VIP> & more All day Dinner');
+});
+
+it('escapes every field that holds user text', () => {
+  const text = '<script>';
+  const event = {
+    ...buildDayEvent({
+      title: text,
+      notes: text,
+      destinations: [buildDestination({ name: text, address: text })],
+    }),
+    genre: { id: 'user-genre', name: text, iconKey: text, builtIn: false },
+  };
+
+  const markup = buildHtml([event]);
+
+  expect(markup).not.toContain('<script>');
+  expect(markup.match(/&lt;script&gt;/g)).toHaveLength(5);
+});
+
+it('keeps the line breaks of notes, and adds none', () => {
+  expect(buildHtml([buildDayEvent({ notes: 'One\n\nTwo' })])).toContain('>One\n\nTwo</p>');
+});
+
+it('labels the budget of a multi-day event as the whole event’s', () => {
+  const trip = { date: '2027-01-08', endDate: '2027-01-12', budgetItems: [buildBudgetItem()] };
+
+  expect(buildText([buildDayEvent(trip)])).toContain(
+    'Day 2 of 5 Budget for the whole event ¥8,000',
+  );
+});
+
+it('totals the day in each currency', () => {
+  const events = [
+    buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 3000 })] }),
+    buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' })] }),
+  ];
+
+  expect(buildText(events)).toContain('Budget for the day ¥3,000 €45.00');
+});
+
+it('mentions no budget when the day has none', () => {
+  expect(buildText([buildDayEvent()])).not.toContain('Budget');
+});
+
+it('is written in the language of the formatter', () => {
+  const markup = buildHtml([buildDayEvent()], 'ja');
+
+  expect(markup).toContain('<html lang="ja">');
+  expect(markup).toContain('<title>2027年1月9日(土)のスケジュール</title>');
+});

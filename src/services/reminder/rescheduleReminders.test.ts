@@ -1,0 +1,125 @@
+import { buildRule } from '../../../test/builders/events';
+import { createTestContext } from '../../../test/createTestContext';
+import { editEvent, seedEvent } from '../../../test/seedData';
+import { setTimeZone } from '../../../test/timeZones';
+import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
+import { rescheduleReminders } from './rescheduleReminders';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  context.clock.setCurrentTime('2027-01-09T07:00');
+  await updateSettings(context.database, { reminderEnabled: true, reminderTime: '08:00' });
+});
+
+it('schedules each day with its own count from both lists, and skips empty days', async () => {
+  await seedEvent(context, { date: '2027-01-09', list: 'went' });
+  await seedEvent(context, { date: '2027-01-09', list: 'want' });
+  await seedEvent(context, { date: '2027-01-10' });
+  await seedEvent(context, { date: '2027-01-12' });
+
+  await rescheduleReminders(context);
+
+  expect(context.notifier.pendingNotifications).toEqual([
+    { date: '2027-01-09', time: '08:00', count: 2 },
+    { date: '2027-01-10', time: '08:00', count: 1 },
+    { date: '2027-01-12', time: '08:00', count: 1 },
+  ]);
+});
+
+it('counts a multi-day event on each of its remaining days', async () => {
+  context.clock.setCurrentTime('2027-05-03T07:00');
+  await seedEvent(context, { date: '2027-05-01', endDate: '2027-05-05', list: 'want' });
+  await seedEvent(context, { date: '2027-05-04' });
+
+  await rescheduleReminders(context);
+
+  expect(context.notifier.pendingNotifications).toMatchObject([
+    { date: '2027-05-03', count: 1 },
+    { date: '2027-05-04', count: 2 },
+    { date: '2027-05-05', count: 1 },
+  ]);
+});
+
+it('skips today from the reminder time on', async () => {
+  context.clock.setCurrentTime('2027-01-09T08:00');
+  await seedEvent(context, { date: '2027-01-09', endDate: '2027-01-10' });
+
+  await rescheduleReminders(context);
+
+  expect(context.notifier.pendingNotifications).toMatchObject([{ date: '2027-01-10' }]);
+});
+
+it('schedules at most 48 dates', async () => {
+  await seedEvent(context, { recurrence: buildRule({ freq: 'weekly' }) });
+
+  await rescheduleReminders(context);
+
+  expect(context.notifier.pendingNotifications).toHaveLength(48);
+});
+
+it('keeps the wall time across the daylight-saving change in Berlin', async () => {
+  setTimeZone('Europe/Berlin');
+  await seedEvent(context, { date: '2027-03-27', endDate: '2027-03-29' });
+
+  await rescheduleReminders(context);
+
+  expect(context.notifier.pendingNotifications).toMatchObject([
+    { date: '2027-03-27', time: '08:00' },
+    { date: '2027-03-28', time: '08:00' },
+    { date: '2027-03-29', time: '08:00' },
+  ]);
+});
+
+describe('with a pending notification', () => {
+  let eventId;
+
+  beforeEach(async () => {
+    eventId = await seedEvent(context, { date: '2027-01-10' });
+    await rescheduleReminders(context);
+  });
+
+  it('replaces it after its event has moved', async () => {
+    await editEvent(context, eventId, { date: '2027-01-20' });
+
+    await rescheduleReminders(context);
+
+    expect(context.notifier.pendingNotifications).toMatchObject([{ date: '2027-01-20' }]);
+  });
+
+  it('cancels it when the reminder is off', async () => {
+    await updateSettings(context.database, { reminderEnabled: false });
+
+    await rescheduleReminders(context);
+
+    expect(context.notifier.pendingNotifications).toEqual([]);
+  });
+
+  it('turns the reminder off when the permission is revoked', async () => {
+    context.notifier.permissionStatus.isGranted = false;
+
+    expect(await rescheduleReminders(context)).toBe('permissionDenied');
+    expect(await getSettings(context.database)).toMatchObject({ reminderEnabled: false });
+    expect(context.notifier.pendingNotifications).toEqual([]);
+  });
+
+  it('keeps it when the database cannot be read', async () => {
+    jest.spyOn(context.sqlDriver, 'execute').mockRejectedValueOnce(new Error('I/O error'));
+
+    expect(await rescheduleReminders(context)).toBe('failed');
+    expect(context.notifier.pendingNotifications).toHaveLength(1);
+  });
+
+  it('does not duplicate it under concurrent calls', async () => {
+    await Promise.all([rescheduleReminders(context), rescheduleReminders(context)]);
+
+    expect(context.notifier.pendingNotifications).toHaveLength(1);
+  });
+});
+
+it('coalesces the calls that queue behind a run', async () => {
+  const outcomes = await Promise.all(Array.from({ length: 4 }, () => rescheduleReminders(context)));
+
+  expect(outcomes).toEqual(['scheduled', 'skipped', 'skipped', 'scheduled']);
+});

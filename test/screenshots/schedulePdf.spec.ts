@@ -1,0 +1,78 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+
+import { range } from 'es-toolkit';
+
+import { BUILT_IN_GENRES } from '../../src/domain/builtInGenres';
+import { createFormatter } from '../../src/i18n/formatter';
+import { buildScheduleHtml } from '../../src/screens/schedule/pdf/buildScheduleHtml';
+import { buildBudgetItem, buildDestination, getBuiltInGenreId } from '../builders/events';
+import { buildDayEvent } from '../builders/schedule';
+import { buildDeviceLocale } from '../createTestDependencies';
+import { expect, test } from './support';
+import { SCREENSHOT_DIRECTORY, SCREENSHOT_LANGUAGE } from './support/settings';
+
+const concert = buildDayEvent({
+  title: 'Blue Hour Trio',
+  startTime: '19:30',
+  genreId: getBuiltInGenreId('Jazz'),
+  notes: 'Doors open at 18:45.\nRow F, seats 11 and 12.',
+  destinations: [buildDestination(), buildDestination({ name: 'Stage door', address: null })],
+  budgetItems: [buildBudgetItem()],
+});
+
+const DOCUMENTS = {
+  'one-event': [concert],
+  'mixed-text': [
+    buildDayEvent({
+      title: 'Five days in Lisbon',
+      date: '2027-01-08',
+      endDate: '2027-01-12',
+      genreId: getBuiltInGenreId('Trip'),
+      budgetItems: [buildBudgetItem({ budgetMinor: 168000 }), buildBudgetItem({ currency: 'EUR' })],
+    }),
+    buildDayEvent({
+      title: '隅田川花火大会 🎆 上海音乐节',
+      startTime: '12:30',
+      genreId: getBuiltInGenreId('Festival'),
+      notes: 'A → B 🎆 <VIP> & more\n浴衣で集合。レジャーシートを忘れずに。',
+      destinations: [buildDestination({ name: '浅草駅', address: '東京都台東区浅草一丁目' })],
+      budgetItems: [buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' })],
+    }),
+    concert,
+  ],
+  'long-notes': [
+    {
+      ...concert,
+      title: 'W'.repeat(100),
+      notes: 'The whole hall sang the last verse of the encore. '.repeat(100),
+    },
+    concert,
+  ],
+  'thirty-events': range(30).map(index =>
+    buildDayEvent({
+      title: `Stage ${index + 1}`,
+      startTime: `12:${index + 10}`,
+      genreId: BUILT_IN_GENRES[index * 2].id,
+      notes: index % 4 === 0 ? concert.notes : '',
+      destinations: concert.destinations.slice(0, index % 3),
+      budgetItems: concert.budgetItems.slice(0, index % 2),
+    }),
+  ),
+};
+
+for (const [name, events] of Object.entries(DOCUMENTS)) {
+  test(`PDF: ${name}`, async ({ request }) => {
+    const formatter = createFormatter(SCREENSHOT_LANGUAGE, buildDeviceLocale());
+    const response = await request.post('/render-pdf', {
+      headers: { 'content-type': 'text/html' },
+      data: buildScheduleHtml('2027-01-09', events, formatter),
+    });
+    await expect(response).toBeOK();
+
+    mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
+    execFileSync('pdftoppm', ['-png', '-r', '96', '-', `${SCREENSHOT_DIRECTORY}/pdf-${name}`], {
+      input: await response.body(),
+    });
+  });
+}
