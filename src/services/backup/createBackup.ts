@@ -14,7 +14,7 @@ import { parseBackupData } from '../../domain/backup/parseBackupData';
 import { scaleProgress } from '../../domain/backup/progress';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
 import { toLocalDate } from '../../domain/dates';
-import { getPhotoFileNames, type Photo } from '../../domain/photos';
+import { getPhotoFileNames } from '../../domain/photos';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import { listPhotoFiles } from '../photos/photoFiles';
