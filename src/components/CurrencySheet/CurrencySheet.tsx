@@ -7,13 +7,12 @@ import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { CURRENCY_CODES, getCurrencyName } from '../../domain/currencies';
 import { normalizeSearchText } from '../../domain/search';
 import { useFormatter } from '../../i18n';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { Divider } from '../Divider';
 import { EmptyState } from '../EmptyState';
 import { useBottomInset } from '../Screen';
-import { SearchField } from '../SearchField';
 import { SelectionRow } from '../SelectionRow';
-import { Sheet, type SheetProps } from '../Sheet';
+import { Sheet, SheetSearchField, type SheetProps } from '../Sheet';
 
 interface CurrencyListProps {
   value: string;
@@ -27,7 +26,6 @@ export type CurrencySheetProps = CurrencyListProps & Pick<SheetProps, 'isOpen' |
 
 function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyListProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { getCurrencySymbol } = useFormatter();
   const paddingBottom = useBottomInset();
   const [query, setQuery] = useState('');
@@ -58,12 +56,7 @@ function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyLis
 
   return (
     <>
-      <SearchField
-        label={t('currency.search')}
-        value={query}
-        onChangeText={setQuery}
-        style={[styles.search, { backgroundColor: colors.background }]}
-      />
+      <SheetSearchField label={t('currency.search')} value={query} onChangeText={setQuery} />
       <BottomSheetFlatList
         data={currencies}
         keyExtractor={(code: string) => code}
@@ -100,6 +93,5 @@ export function CurrencySheet({ isOpen, onClose, onSelect, ...listProps }: Curre
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.sm, boxShadow: 'none' },
   list: { paddingHorizontal: spacing.xs },
 });

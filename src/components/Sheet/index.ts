@@ -2,3 +2,4 @@ export { Sheet } from './Sheet';
 export type { SheetProps } from './SheetPanel';
 export { SheetProvider } from './SheetProvider';
 export { SheetRowGroup } from './SheetRowGroup';
+export { SheetSearchField } from './SheetSearchField';

@@ -9,7 +9,7 @@ export const about = {
       'Each server also sees your IP address and which app is asking. Wend never asks for your location. Your phone’s own backup or transfer may include Wend’s data.',
     addresses: {
       title: 'When you search for an address',
-      message: 'Your search words and your phone’s language go to {{server}}.',
+      message: 'Your search and your phone’s language go to {{server}}.',
     },
     routes: {
       title: 'When you open a route',

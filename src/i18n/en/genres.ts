@@ -8,7 +8,7 @@ export const genres = {
   builtInHint: 'Built-in genres cannot be changed or deleted. Tap New to add your own.',
   noMatch: {
     title: 'No genre matches',
-    message: 'Make it one of your own, with an icon you like.',
+    message: 'Pick an icon and make it your own.',
     create: 'Create “{{name}}”',
   },
   form: {

@@ -27,8 +27,6 @@ export const home = {
     remove: 'Remove the #{{name}} filter',
     emptyTitle: 'No tags yet',
     emptyMessage: 'Add tags such as “live” or “family” to an event, then filter by them here.',
-    noMatchTitle: 'No tag matches',
-    noMatchMessage: 'Try a shorter word.',
   },
   card: {
     tomorrow: 'Tomorrow',

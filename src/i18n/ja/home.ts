@@ -29,8 +29,6 @@ export const home: Translation<'home'> = {
     remove: '#{{name}}の絞り込みを解除',
     emptyTitle: 'タグはまだありません',
     emptyMessage: 'イベントに「ライブ」「家族」などのタグを付けると、ここで絞り込めます。',
-    noMatchTitle: '一致するタグがありません',
-    noMatchMessage: '短い言葉で試してください。',
   },
   card: {
     tomorrow: '明日',

@@ -1,8 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import { createTestContext } from '../../../test/createTestContext';
-import { pressControl } from '../../../test/homeActions';
 import { expectText, openSettingsRow } from '../../../test/settingsActions';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 
@@ -22,7 +21,7 @@ test('names a custom server as the recipient of searches', async () => {
 
   await openAbout(context);
 
-  await expectText('Your search words and your phone’s language go to geo.example.org.');
+  await expectText('Your search and your phone’s language go to geo.example.org.');
 });
 
 test('names Mapbox as a recipient in a build with a tile map', async () => {
@@ -42,7 +41,7 @@ test('a credit opens its link', async () => {
   const context = await createTestContext();
   await openAbout(context);
 
-  await pressControl('link', /^OpenStreetMap/);
+  fireEvent.press(screen.getByRole('link', { name: /^OpenStreetMap/ }));
 
   expect(context.linkOpener.openedUrls).toEqual(['https://www.openstreetmap.org/copyright']);
 });
@@ -52,7 +51,7 @@ test('reports a link that no app can open', async () => {
   jest.spyOn(context.linkOpener, 'openUrl').mockRejectedValue(new Error('no browser'));
   await openAbout(context);
 
-  await pressControl('link', /^Nominatim/);
+  await act(async () => fireEvent.press(screen.getByRole('link', { name: /^Nominatim/ })));
 
   await expectText('The link could not be opened.');
 });

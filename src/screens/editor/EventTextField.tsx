@@ -1,8 +1,7 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField, type TextFieldProps } from '../../components/TextField';
-import { useValidationMessage } from '../../i18n/useValidationMessage';
+import { FormTextField } from '../../components/FormTextField';
+import type { TextFieldProps } from '../../components/TextField';
 import { useEventForm } from './useEventForm';
 
 export interface EventTextFieldProps extends Omit<TextFieldProps, 'label'> {
@@ -12,22 +11,14 @@ export interface EventTextFieldProps extends Omit<TextFieldProps, 'label'> {
 /** The input has no `maxLength`, which would silently truncate pasted text. */
 export function EventTextField({ name, ...fieldProps }: EventTextFieldProps) {
   const { t } = useTranslation('editor');
-  const getValidationMessage = useValidationMessage();
   const { control } = useEventForm();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-
   return (
-    <TextField
+    <FormTextField
       {...fieldProps}
-      ref={ref}
+      control={control}
+      name={name}
       label={t(name)}
       placeholder={t(`${name}Placeholder`)}
-      value={value}
-      error={getValidationMessage(error)}
-      onChangeText={onChange}
     />
   );
 }

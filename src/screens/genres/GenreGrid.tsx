@@ -43,7 +43,7 @@ export function GenreGrid({ section, selectedGenreId, onSelect }: GenreGridProps
               size={48}
               isSelected={genre.id === selectedGenreId}
             />
-            <AppText variant="badge" align="center" numberOfLines={3}>
+            <AppText variant="badge" align="center" style={styles.name}>
               {formatGenreName(genre)}
             </AppText>
           </PressableSurface>
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.xxs,
   },
+  name: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
@@ -14,18 +15,26 @@ export interface GenreIconFieldProps {
   control: Control<GenreDraft>;
 }
 
+/** With eight columns, each row is one genre group. */
+const EIGHT_COLUMN_WIDTH = 8 * sizes.touchTarget;
+
 /** Each icon's accessible label is the name of the built-in genre that has it. */
 export function GenreIconField({ control }: GenreIconFieldProps) {
   const { t } = useTranslation('genres');
   const { formatGenreName } = useFormatter();
   const { field } = useController({ control, name: 'iconKey' });
+  const hasEightColumns = useSafeAreaFrame().width >= EIGHT_COLUMN_WIDTH;
 
   return (
     <View>
       <AppText aria-hidden variant="sectionLabel" color="textTertiary" style={styles.label}>
         {t('form.icon')}
       </AppText>
-      <View role="radiogroup" aria-label={t('form.icon')} style={styles.grid}>
+      <View
+        role="radiogroup"
+        aria-label={t('form.icon')}
+        style={[styles.grid, hasEightColumns && styles.eightColumns]}
+      >
         {BUILT_IN_GENRES.map(genre => (
           <PressableSurface
             key={genre.iconKey}
@@ -49,7 +58,8 @@ export function GenreIconField({ control }: GenreIconFieldProps) {
 
 const styles = StyleSheet.create({
   label: { padding: spacing.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  // Where eight touch targets fit, each row is one genre group.
+  grid: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // The grid extends into the sheet's margins where it needs them.
+  eightColumns: { minWidth: EIGHT_COLUMN_WIDTH, alignSelf: 'center' },
   cell: { width: '12.5%', minWidth: sizes.touchTarget, alignItems: 'center' },
 });

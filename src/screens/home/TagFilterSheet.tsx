@@ -9,11 +9,11 @@ import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineAction } from '../../components/InlineAction';
 import { useBottomInset } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { SelectionRow } from '../../components/SelectionRow';
-import { Sheet, type SheetProps } from '../../components/Sheet';
+import { Sheet, SheetSearchField, type SheetProps } from '../../components/Sheet';
 import { filterTags, type TagUsage } from '../../domain/tags';
-import { sizes, spacing, useTheme } from '../../theme';
+import { sizes, spacing } from '../../theme';
+import { NoTagMatch } from '../tags/NoTagMatch';
 
 interface TagChecklistProps {
   tags: readonly TagUsage[];
@@ -25,7 +25,6 @@ export type TagFilterSheetProps = TagChecklistProps & Pick<SheetProps, 'isOpen' 
 
 function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
   const { t } = useTranslation(['home', 'common']);
-  const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const [searchText, setSearchText] = useState('');
 
@@ -43,12 +42,7 @@ function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
 
   return (
     <>
-      <SearchField
-        label={t('tags.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={[styles.search, { backgroundColor: colors.background }]}
-      />
+      <SheetSearchField label={t('tags.search')} value={searchText} onChangeText={setSearchText} />
       <View style={styles.ruleRow}>
         <AppText variant="caption" color="textTertiary" style={styles.rule}>
           {t('tags.rule')}
@@ -63,13 +57,7 @@ function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
         renderItem={renderTag}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title={t('tags.noMatchTitle')}
-            message={t('tags.noMatchMessage')}
-          />
-        }
+        ListEmptyComponent={NoTagMatch}
         contentContainerStyle={[styles.list, { paddingBottom }]}
       />
     </>
@@ -92,7 +80,6 @@ export function TagFilterSheet({ isOpen, onClose, ...checklistProps }: TagFilter
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screenMargin, boxShadow: 'none' },
   ruleRow: {
     flexDirection: 'row',
     alignItems: 'center',

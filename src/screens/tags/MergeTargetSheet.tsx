@@ -5,10 +5,9 @@ import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { Divider } from '../../components/Divider';
 import { useBottomInset } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetSearchField } from '../../components/Sheet';
 import { filterTags, type Tag, type TagUsage } from '../../domain/tags';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { MergeConfirmationSheet } from './MergeConfirmationSheet';
 import { NoTagMatch } from './NoTagMatch';
 import { TagRow } from './TagRow';
@@ -26,18 +25,12 @@ interface TargetListProps {
 
 function TargetList({ tags, onSelect }: TargetListProps) {
   const { t } = useTranslation('tags');
-  const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const [searchText, setSearchText] = useState('');
 
   return (
     <>
-      <SearchField
-        label={t('search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={[styles.search, { backgroundColor: colors.background }]}
-      />
+      <SheetSearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       <BottomSheetFlatList
         data={filterTags(tags, searchText)}
         renderItem={({ item }: ListRenderItemInfo<TagUsage>) => (
@@ -76,6 +69,5 @@ export function MergeTargetSheet({ tag, otherTags, onClose }: MergeTargetSheetPr
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.sm, boxShadow: 'none' },
   list: { paddingHorizontal: spacing.xs },
 });
