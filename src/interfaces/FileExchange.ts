@@ -1,5 +1,7 @@
 export type PickedFileKind = 'backup' | 'calendar';
 
+export type ExportMethod = 'saveFile' | 'shareFile';
+
 export interface PickedFile {
   /** A copy in the cache directory, which the caller deletes. */
   path: string;

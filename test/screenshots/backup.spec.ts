@@ -42,7 +42,7 @@ test('backup: ready, saved and out of space', async ({ page }) => {
   await getButton(page, translate('backup:backUp')).tap();
   await captureSheet(page, translate('backup:ready.title'), 'backup-ready');
 
-  await getButton(page, translate('backup:ready.saveFile')).tap();
+  await getButton(page, translate('common:saveFile')).tap();
   await expect(page.getByText(translate('backup:exported.saveFile'))).toBeVisible();
   await captureScreen(page, 'backup-saved');
 
@@ -74,7 +74,7 @@ test('restore: refused files and confirmation', async ({ page }) => {
   await captureSheet(page, translate('backup:confirming.title'), 'restore-confirmation');
 
   await getButton(page, translate('backup:confirming.backUpFirst')).tap();
-  await getButton(page, translate('backup:ready.saveFile')).tap();
+  await getButton(page, translate('common:saveFile')).tap();
   await captureSheet(page, translate('backup:confirming.title'), 'restore-backed-up');
 });
 

@@ -11,7 +11,6 @@ export const backup = {
     daysAgo_other: 'Last backup {{count}} days ago',
   },
   counts: { events: 'Events', photos: 'Photos', tags: 'Tags', userGenres: 'Your genres' },
-  keepOpen: 'Keep Wend open',
   creating: {
     title: 'Creating your backup',
     message: 'Your events, photos and settings are going into one file.',
@@ -20,8 +19,6 @@ export const backup = {
     title: 'Your backup is ready',
     message:
       'Keep it somewhere other than this phone. It has no password, so anyone who has it can read it.',
-    saveFile: 'Save to files',
-    shareFile: 'Share',
     missingPhotos_one: '{{count}} photo is no longer on this phone, so it is not in the backup.',
     missingPhotos_other:
       '{{count}} photos are no longer on this phone, so they are not in the backup.',

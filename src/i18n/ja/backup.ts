@@ -12,7 +12,6 @@ export const backup: Translation<'backup'> = {
     daysAgo_other: '前回のバックアップ：{{count}}日前',
   },
   counts: { events: 'イベント', photos: '写真', tags: 'タグ', userGenres: 'マイジャンル' },
-  keepOpen: 'このままお待ちください',
   creating: {
     title: 'バックアップを作成中',
     message: 'イベント、写真、設定を1つのファイルにまとめています。',
@@ -21,8 +20,6 @@ export const backup: Translation<'backup'> = {
     title: '保存の準備ができました',
     message:
       'この端末以外の場所に保管してください。パスワードはないため、ファイルがあれば誰でも中身を見られます。',
-    saveFile: 'ファイルに保存',
-    shareFile: '共有',
     missingPhotos_other: '写真{{count}}枚はこの端末に見つからないため、含まれていません。',
     exportFailed: 'バックアップを送れませんでした。もう一度試すか、別の保存先を選んでください。',
   },

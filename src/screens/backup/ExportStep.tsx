@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button, type ButtonProps } from '../../components/Button';
+import { ExportButtons } from '../../components/ExportButtons';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { SheetRowGroup } from '../../components/Sheet';
 import { useFormatter } from '../../i18n';
+import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { BackupFile } from '../../services/backup/createBackup';
-import type { BackupExportRequest, ExportMethod } from '../../services/backup/exportBackup';
+import type { BackupExportRequest } from '../../services/backup/exportBackup';
 import { spacing } from '../../theme';
 import { useFileSizeFormatter } from './useFileSizeFormatter';
 
@@ -24,15 +25,6 @@ export function ExportStep({ file, pendingMethod, hasExportFailed, onExport }: E
   const { formatNumber } = useFormatter();
   const formatFileSize = useFileSizeFormatter();
   const { counts, missingPhotoCount } = file;
-
-  function getButtonProps(method: ExportMethod): ButtonProps {
-    return {
-      label: t(`ready.${method}`),
-      isLoading: pendingMethod === method,
-      isDisabled: pendingMethod !== null && pendingMethod !== method,
-      onPress: () => onExport({ file, method }),
-    };
-  }
 
   return (
     <>
@@ -54,8 +46,10 @@ export function ExportStep({ file, pendingMethod, hasExportFailed, onExport }: E
         />
       )}
       {hasExportFailed && <Notice variant="error" message={t('ready.exportFailed')} />}
-      <Button icon="folder-download-outline" {...getButtonProps('saveFile')} />
-      <Button icon="share-variant-outline" variant="outline" {...getButtonProps('shareFile')} />
+      <ExportButtons
+        pendingMethod={pendingMethod}
+        onExport={method => onExport({ file, method })}
+      />
     </>
   );
 }

@@ -3,8 +3,9 @@ import { useCreateBackup } from '../../hooks/backup/useCreateBackup';
 import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles';
 import { useExportBackup } from '../../hooks/backup/useExportBackup';
 import { useProgress } from '../../hooks/backup/useProgress';
+import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { BackupFile } from '../../services/backup/createBackup';
-import type { BackupExportRequest, ExportMethod } from '../../services/backup/exportBackup';
+import type { BackupExportRequest } from '../../services/backup/exportBackup';
 
 type BackupState =
   | { step: 'idle' }

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import type { EventDetails } from '../../domain/eventDraft';
 import { useLeaveDeletedEvent } from '../../navigation/useLeaveDeletedEvent';
+import { useAddToCalendarAction } from '../exchange/useAddToCalendarAction';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
 
 export interface DetailMenuProps {
@@ -14,6 +15,7 @@ export interface DetailMenuProps {
 export function DetailMenu({ event }: DetailMenuProps) {
   const { t } = useTranslation(['detail', 'editor']);
   const leaveDeletedEvent = useLeaveDeletedEvent();
+  const addToCalendarAction = useAddToCalendarAction(event);
   const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
 
   return (
@@ -28,6 +30,7 @@ export function DetailMenu({ event }: DetailMenuProps) {
         onClose={() => setOpenSheet(null)}
         title={event.title}
         actions={[
+          addToCalendarAction,
           {
             label: t('editor:deletion.action'),
             icon: 'trash-can-outline',

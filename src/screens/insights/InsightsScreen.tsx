@@ -9,6 +9,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { InsightsPeriod } from '../../domain/insights';
 import { useInsights } from '../../hooks/insights/useInsights';
 import type { RootScreenProps } from '../../navigation/routes';
+import { CostExportSection } from '../exchange/CostExportSection';
 import { CurrencySelector } from './CurrencySelector';
 import { InsightsEmptyState } from './InsightsEmptyState';
 import { PeriodSelector } from './PeriodSelector';
@@ -40,6 +41,7 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
             <InsightsEmptyState insights={insights} onShowAllTime={() => setPeriod('allTime')} />
           )}
           <WantSection insights={insights} />
+          <CostExportSection />
         </ScreenScrollView>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BackupRows } from '../backup/BackupRows';
+import { ExchangeSection } from '../exchange/ExchangeSection';
 import { ReminderSection } from '../reminder/ReminderSection';
 import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <ScreenScrollView>
         <ReminderSection />
         <BackupRows />
+        <ExchangeSection />
         <OrganiseSection />
         <DisplaySection />
         <ServersSection />

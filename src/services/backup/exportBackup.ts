@@ -1,10 +1,9 @@
 import { updateSettings } from '../../database/repositories/settingsRepository';
+import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { ServiceContext } from '../ServiceContext';
 import type { BackupFile } from './createBackup';
 
 const ZIP_MIME_TYPE = 'application/zip';
-
-export type ExportMethod = 'saveFile' | 'shareFile';
 
 export interface BackupExportRequest {
   file: BackupFile;

@@ -1,0 +1,53 @@
+import type ICAL from 'ical.js';
+
+import type { LocalDate, LocalTime } from '../dates';
+
+export const UTC_ZONE_ID = 'UTC';
+
+export interface CalendarTime {
+  /** What a clock in the zone shows, as the epoch milliseconds of that reading in UTC. */
+  wallMs: number;
+  isAllDay: boolean;
+  /** Null for a floating time and for a date. */
+  zoneId: string | null;
+}
+
+const JCAL_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
+
+/** Returns `YYYY-MM-DDTHH:mm:ss`. */
+export function formatWallDateTime(wallMs: number): string {
+  return new Date(wallMs).toISOString().slice(0, 19);
+}
+
+export function getWallDate(wallMs: number): LocalDate {
+  return formatWallDateTime(wallMs).slice(0, 10);
+}
+
+export function getWallTime(wallMs: number): LocalTime {
+  return formatWallDateTime(wallMs).slice(11, 16);
+}
+
+/** Reads a jCal value. `ICAL.Time` is not used, because it turns February 30 into March 2. */
+export function parseCalendarTime(value: string, zoneId: string | null = null): CalendarTime {
+  const [, date = '', time, seconds = '00', utcSuffix] = JCAL_TIME_PATTERN.exec(value) ?? [];
+  const wallMs = Date.parse(`${date}T${time ?? '00:00'}:${seconds}Z`);
+  if (Number.isNaN(wallMs) || getWallDate(Date.parse(date)) !== date) {
+    throw new RangeError(`value "${value}" is not a valid date or date-time`);
+  }
+  if (time === undefined) {
+    return { wallMs, isAllDay: true, zoneId: null };
+  }
+  return { wallMs, isAllDay: false, zoneId: utcSuffix ? UTC_ZONE_ID : zoneId };
+}
+
+/** Reads every value of every property called `name`. A period is read as its start. */
+export function readCalendarTimes(component: ICAL.Component, name: string): CalendarTime[] {
+  return component.getAllProperties(name).flatMap(property => {
+    const values = (property.toJSON() as unknown[]).slice(3);
+    const zoneId = property.getFirstParameter('tzid');
+    return values
+      .map(value => String(Array.isArray(value) ? value[0] : value))
+      .filter(value => /\w\w/.test(value)) // ical.js turns an empty value into "--T::".
+      .map(value => parseCalendarTime(value, zoneId));
+  });
+}

@@ -1,0 +1,89 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import type { CalendarEntry } from './calendarEntry';
+import { formatWallDateTime, getWallDate, type CalendarTime } from './calendarTime';
+import { expandRule, type ExpansionContext } from './expandRule';
+import { assertEventCount } from './importPreview';
+import type { ZoneConverter } from './timeZones';
+
+export interface OverrideEntry extends CalendarEntry {
+  recurrenceId: CalendarTime;
+}
+
+export interface Occurrence {
+  /** The source of the content, the duration and the status. */
+  entry: CalendarEntry;
+  start: CalendarTime;
+  /** The start before any override, which identifies the occurrence. */
+  originalStart: CalendarTime;
+}
+
+export interface EntryExpansion {
+  occurrences: Occurrence[];
+  /** Whether a rule continues after the last date of the expansion. */
+  isLimited: boolean;
+}
+
+export function isOverride(entry: CalendarEntry): entry is OverrideEntry {
+  return entry.recurrenceId !== null;
+}
+
+/** Gives each start the content and the shift of the latest THISANDFUTURE override before it. */
+function applyFutureOverrides(
+  entry: CalendarEntry,
+  starts: readonly CalendarTime[],
+  overrides: readonly OverrideEntry[],
+  convertZone: ZoneConverter,
+): Occurrence[] {
+  const toWallMs = (time: CalendarTime) => convertZone(time, entry.start.zoneId);
+  const futureOverrides = sortBy(
+    overrides.filter(override => override.appliesToFuture),
+    [override => -toWallMs(override.recurrenceId)],
+  );
+  return starts.map(start => {
+    const override = futureOverrides.find(
+      ({ recurrenceId }) => toWallMs(recurrenceId) < toWallMs(start),
+    );
+    if (!override) {
+      return { entry, start, originalStart: start };
+    }
+    const wallMs = override.start.wallMs + toWallMs(start) - toWallMs(override.recurrenceId);
+    return { entry: override, start: { ...override.start, wallMs }, originalStart: start };
+  });
+}
+
+/** Lists the occurrences of `entry`, without those that it excludes or that `overrides` replace. */
+export async function expandEntry(
+  entry: CalendarEntry,
+  overrides: readonly OverrideEntry[],
+  context: ExpansionContext,
+): Promise<EntryExpansion> {
+  const { start, recurrenceId } = entry;
+  if (recurrenceId) {
+    return { occurrences: [{ entry, start, originalStart: recurrenceId }], isLimited: false };
+  }
+
+  /** Times in different zones have the same key when they are the same instant. */
+  function getTimeKey(time: CalendarTime): string {
+    return time.isAllDay || start.isAllDay
+      ? getWallDate(time.wallMs)
+      : formatWallDateTime(context.convertZone(time, start.zoneId));
+  }
+
+  const replacedStarts = overrides.map(override => override.recurrenceId);
+  const excludedKeys = new Set([...entry.excludedStarts, ...replacedStarts].map(getTimeKey));
+  // An exclusion without a time applies to the whole day.
+  const isIncluded = (time: CalendarTime) =>
+    !excludedKeys.has(getTimeKey(time)) && !excludedKeys.has(getWallDate(time.wallMs));
+
+  let starts = uniqBy([start, ...entry.additionalStarts].filter(isIncluded), getTimeKey);
+  let isLimited = false;
+  for (const rule of entry.rules) {
+    const expansion = await expandRule(rule, start, context);
+    starts = uniqBy([...starts, ...expansion.starts.filter(isIncluded)], getTimeKey);
+    isLimited ||= expansion.isLimited;
+    assertEventCount(starts.length);
+  }
+  const occurrences = applyFutureOverrides(entry, starts, overrides, context.convertZone);
+  return { occurrences, isLimited };
+}

@@ -1,0 +1,63 @@
+import ICAL from 'ical.js';
+
+import { addDaysToDate } from '../dates';
+import type { Destination } from '../destinations';
+import type { EventRecord } from '../events';
+import { formatWallDateTime } from './calendarTime';
+import { formatEventUid } from './eventUid';
+
+// A line has at most 75 bytes, and ical.js does not count the space that starts a folded line.
+ICAL.foldLength = 74;
+
+export const CALENDAR_HEADER = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Wend//Wend//EN\r\n';
+export const CALENDAR_FOOTER = 'END:VCALENDAR\r\n';
+
+type JcalProperty = [name: string, parameters: object, type: string, ...values: unknown[]];
+
+function createTextProperty(name: string, ...values: string[]): JcalProperty {
+  // iCalendar has no escape for a carriage return.
+  return [name, {}, 'text', ...values.map(value => value.replace(/\r\n?/g, '\n'))];
+}
+
+function createDateProperties({ date, startTime, endDate }: EventRecord): JcalProperty[] {
+  const lastDate = endDate ?? date;
+  if (startTime === null) {
+    return [
+      ['dtstart', {}, 'date', date],
+      ['dtend', {}, 'date', addDaysToDate(lastDate, 1)],
+    ];
+  }
+  // An event has no end time, so a multi-day event lasts until the end of its last day.
+  const start: JcalProperty = ['dtstart', {}, 'date-time', `${date}T${startTime}:00`];
+  return lastDate === date ? [start] : [start, ['dtend', {}, 'date-time', `${lastDate}T23:59:00`]];
+}
+
+function createLocationProperties({ name, address, lat, lng }: Destination): JcalProperty[] {
+  const parts = address?.startsWith(name) ? [address] : [name, address];
+  const property = createTextProperty('location', parts.filter(Boolean).join(', '));
+  return lat === null || lng === null
+    ? [property]
+    : [property, ['geo', {}, 'float', [lat.toFixed(6), lng.toFixed(6)]]];
+}
+
+function createCategoryProperties(tagNames: readonly string[]): JcalProperty[] {
+  // ical.js reads a comma after an escaped backslash as part of the value.
+  const canShareLine = tagNames.length > 0 && !tagNames.some(name => name.endsWith('\\'));
+  return canShareLine
+    ? [createTextProperty('categories', ...tagNames)]
+    : tagNames.map(name => createTextProperty('categories', name));
+}
+
+/** Returns a VEVENT without a rule, because a monthly RRULE skips the months that Wend clamps. */
+export function formatCalendarEvent(event: EventRecord, currentTime: Date): string {
+  const properties: JcalProperty[] = [
+    createTextProperty('uid', formatEventUid(event.id)),
+    ['dtstamp', {}, 'date-time', `${formatWallDateTime(currentTime.getTime())}Z`],
+    ...createDateProperties(event),
+    createTextProperty('summary', event.title),
+    ...(event.notes === '' ? [] : [createTextProperty('description', event.notes)]),
+    ...event.destinations.slice(0, 1).flatMap(createLocationProperties),
+    ...createCategoryProperties(event.tagNames),
+  ];
+  return ICAL.stringify(['vevent', properties, []]);
+}

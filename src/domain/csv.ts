@@ -1,0 +1,12 @@
+import Papa from 'papaparse';
+
+/** Excel reads a CSV file as UTF-8 only if it starts with this character. */
+export const BYTE_ORDER_MARK = '\uFEFF';
+
+/** The default pattern of papaparse misses multi-line cells and full-width signs. */
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－−＠]/;
+
+/** Ends every row with CRLF, and puts an apostrophe before a cell that would be a formula. */
+export function formatCsvRows(rows: string[][]): string {
+  return rows.length === 0 ? '' : `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}

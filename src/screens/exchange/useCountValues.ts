@@ -1,0 +1,7 @@
+import { useFormatter } from '../../i18n';
+
+/** Returns a function that builds the values of a plural message whose count can exceed 999. */
+export function useCountValues() {
+  const { formatNumber } = useFormatter();
+  return (count: number) => ({ count, formattedCount: formatNumber(count) });
+}

@@ -1,0 +1,42 @@
+import { writeEvents } from '../../database/repositories/eventWriteRepository';
+import { createBatchRunner } from '../../domain/backup/progress';
+import type { ImportCandidate } from '../../domain/calendar/importPreview';
+import { createEventRecord, type EventRecord } from '../../domain/events';
+import { createId } from '../../domain/ids';
+import { i18n } from '../../i18n/instance';
+import type { ProgressListener } from '../../interfaces/Archiver';
+import type { ServiceContext } from '../ServiceContext';
+import { partitionCandidates } from './partitionCandidates';
+
+function toEventRecord(candidate: ImportCandidate): EventRecord {
+  const { title, destination, importKey, exportedEventId, isRecurring, ...fields } = candidate;
+  const event = createEventRecord(createId(), {
+    ...fields,
+    title: title || i18n.t('exchange:untitled'),
+    genreId: null,
+    mapDisplay: false,
+    destinations: destination ? [{ ...destination, id: createId() }] : [],
+    budgetItems: [],
+    photos: [],
+  });
+  return { ...event, importKey };
+}
+
+/** Adds the candidates that are not stored yet in one transaction, and resolves with them. */
+export function importEvents(
+  { database, clock }: Pick<ServiceContext, 'database' | 'clock'>,
+  candidates: readonly ImportCandidate[],
+  onProgress: ProgressListener,
+): Promise<EventRecord[]> {
+  return database.transaction().execute(async transaction => {
+    const { newCandidates } = await partitionCandidates(transaction, candidates);
+    const runInBatches = createBatchRunner(newCandidates.length, onProgress);
+    const addedEvents: EventRecord[] = [];
+    await runInBatches(newCandidates, async batch => {
+      const events = batch.map(toEventRecord);
+      await writeEvents(transaction, events, clock.getCurrentTime());
+      addedEvents.push(...events);
+    });
+    return addedEvents;
+  });
+}
