@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { CostTotal } from './costs';
 import { countDaysBetween, type LocalDate, type YearMonth } from './dates';
-import { isPastEvent, type EventDates } from './eventDates';
+import { countEventDays, isPastEvent, type EventDates } from './eventDates';
 import type { EventList, EventRecord } from './events';
 import { normalizeSearchText, type SearchQuery } from './search';
 import type { Settings } from './settings';
@@ -93,6 +93,5 @@ export function calculateCountdown(event: EventDates, today: LocalDate): Countdo
   if (dayCount >= 0) {
     return { kind: 'upcoming', dayCount };
   }
-  const total = countDaysBetween(event.date, event.endDate ?? event.date) + 1;
-  return { kind: 'inProgress', day: 1 - dayCount, total };
+  return { kind: 'inProgress', day: 1 - dayCount, total: countEventDays(event) };
 }

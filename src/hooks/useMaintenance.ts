@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { noop } from 'es-toolkit';
+import { useCallback, useEffect } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { useToday } from '../context/TodayProvider';
@@ -21,17 +21,19 @@ export function useMaintenance(): void {
   const publishDataChange = usePublishDataChange();
   const rescheduleReminders = useRescheduleReminders();
 
-  const { mutate: cleanFiles } = useMutation({ mutationFn: () => cleanStorage(context) });
-  const { mutate: extendSeries } = useMutation({
-    mutationFn: () => extendOpenEndedSeries(context),
-    onSuccess: createdCount => {
-      if (createdCount > 0) {
-        publishDataChange();
-      }
-    },
-  });
+  const extendSeries = useCallback(() => {
+    extendOpenEndedSeries(context)
+      .then(createdCount => {
+        if (createdCount > 0) {
+          publishDataChange();
+        }
+      })
+      .catch(noop);
+  }, [context, publishDataChange]);
 
-  useEffect(() => cleanFiles(), [cleanFiles]);
+  useEffect(() => {
+    cleanStorage(context).catch(noop);
+  }, [context]);
   useEffect(() => extendSeries(), [extendSeries, today]);
   useForegroundEffect(extendSeries);
   // The text of a notification is fixed when it is scheduled, so it depends on `language`.

@@ -9,13 +9,12 @@ import { ErrorState } from '../../components/ErrorState';
 import { GenreIcon } from '../../components/GenreIcon';
 import { LoadingState } from '../../components/LoadingState';
 import { useBottomInset } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { SelectionRow } from '../../components/SelectionRow';
-import { Sheet, type SheetProps } from '../../components/Sheet';
+import { Sheet, SheetSearchField, type SheetProps } from '../../components/Sheet';
 import { EMPTY_FILTER, type EventSummary } from '../../domain/eventListing';
 import { parseSearchQuery } from '../../domain/search';
 import { useEventPages } from '../../hooks/eventList/useEventPages';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { useEventSubtitle } from './useEventSubtitle';
 
 interface EventPickerProps {
@@ -28,7 +27,6 @@ export type EventPickerSheetProps = EventPickerProps & Pick<SheetProps, 'isOpen'
 
 function EventPicker({ selectedEventId, onSelect }: EventPickerProps) {
   const { t } = useTranslation('copy');
-  const { colors } = useTheme();
   const formatSubtitle = useEventSubtitle();
   const paddingBottom = useBottomInset();
   const [searchText, setSearchText] = useState('');
@@ -62,11 +60,10 @@ function EventPicker({ selectedEventId, onSelect }: EventPickerProps) {
 
   return (
     <>
-      <SearchField
+      <SheetSearchField
         label={t('picker.search')}
         value={searchText}
         onChangeText={setSearchText}
-        style={[styles.search, { backgroundColor: colors.background }]}
       />
       <BottomSheetFlatList
         data={query.data?.pages.flatMap(page => page.events)}
@@ -104,6 +101,5 @@ export function EventPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.sm, boxShadow: 'none' },
   list: { paddingHorizontal: spacing.xs },
 });

@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { EventDetails, EventDraft } from '../../domain/eventDraft';
 import { getAvailableScopes } from '../../domain/recurrence/classifyEdit';
 import type { SeriesScope } from '../../domain/recurrence/series';
 import { useSaveEvent } from '../../hooks/events/useSaveEvent';
+import { useMutateOnce } from '../../hooks/useMutateOnce';
 import type { SaveScopeSheetProps, SeriesEdit } from '../recurrence/SaveScopeSheet';
 
 /** Saves a validated draft, after asking for the scope if the edit can affect a series. */
@@ -15,25 +16,12 @@ export function useDraftSubmission(
 ) {
   const { mutate, isPending, isError } = useSaveEvent();
   const [seriesEdit, setSeriesEdit] = useState<SeriesEdit | null>(null);
-  // A second press can arrive before isPending has rendered.
-  const isSaveStartedRef = useRef(false);
+  const saveOnce = useMutateOnce(mutate, (_result, { draft }) => onSaved(draft));
 
   function saveDraft(draft: EventDraft, scope?: SeriesScope) {
-    if (isSaveStartedRef.current) {
-      return;
-    }
-    isSaveStartedRef.current = true;
     Keyboard.dismiss();
     setSeriesEdit(null);
-    mutate(
-      { eventId, draft, scope },
-      {
-        onSuccess: () => onSaved(draft),
-        onError: () => {
-          isSaveStartedRef.current = false;
-        },
-      },
-    );
+    saveOnce({ eventId, draft, scope });
   }
 
   function submitDraft(draft: EventDraft) {
