@@ -9,7 +9,7 @@ export const schedule: Translation<'schedule'> = {
   moreDestinations: '{{name}} ほか{{otherCount}}か所',
   monthLoadFailed: 'イベントのある日を表示できませんでした。',
   empty: {
-    went: { title: '記録はありません', message: '＋からこの日の思い出を追加できます。' },
-    want: { title: '予定はありません', message: '＋からこの日の予定を追加できます。' },
+    went: { title: '記録はありません', message: '＋から思い出を追加できます。' },
+    want: { title: '予定はありません', message: '＋から予定を追加できます。' },
   },
 };

@@ -5,6 +5,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import type { EventDetails } from '../../domain/eventDraft';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { spacing } from '../../theme';
 import { usePdfExport } from '../schedule/usePdfExport';
 
 export interface DetailActionsProps {
@@ -43,6 +44,6 @@ export function DetailActions({ event }: DetailActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  secondary: { flexGrow: 1 },
-  primary: { flexGrow: 4 },
+  secondary: { flexGrow: 2, paddingHorizontal: spacing.sm },
+  primary: { flexGrow: 5 },
 });

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -19,6 +20,8 @@ export interface DayEventRowProps {
 
 /** Fits `12:30 pm`, so that the cards align. */
 const TIME_COLUMN_WIDTH = 59;
+/** On a narrower screen, the time moves from its column into the card. */
+const MIN_TWO_COLUMN_WIDTH = 350;
 
 /** Names the first destination, or the genre of an event without destinations. */
 function useEventDescription({ destinations, genre }: DayEvent): string | null {
@@ -36,19 +39,22 @@ export function DayEventRow({ event, onPress }: DayEventRowProps) {
   const { t } = useTranslation();
   const { formatTimeOnDay, formatDayNumber } = createScheduleText(useFormatter());
   const description = useEventDescription(event);
+  const hasTimeColumn = useSafeAreaFrame().width >= MIN_TWO_COLUMN_WIDTH;
   const time = formatTimeOnDay(event);
   const details = compact([formatDayNumber(event), description]);
 
   return (
     <View testID="day-event" style={styles.row}>
-      <AppText aria-hidden variant="mono" color="textSecondary" style={styles.time}>
-        {time}
-      </AppText>
+      {hasTimeColumn && (
+        <AppText aria-hidden variant="mono" color="textSecondary" style={styles.time}>
+          {time}
+        </AppText>
+      )}
       <Card isPadded={false} style={styles.card}>
         <Row
           aria-label={[event.title, time, ...details, t(`list.${event.list}`)].join(', ')}
           title={event.title}
-          subtitle={details.join(' · ')}
+          subtitle={(hasTimeColumn ? details : [time, ...details]).join(' · ')}
           leading={<GenreIcon iconKey={event.genre?.iconKey ?? null} />}
           trailing={<ListDot list={event.list} />}
           onPress={onPress}
