@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRule } from './test/builders/events';
-import { createTestContext } from './test/createTestContext';
-import { pressButton } from './test/editorActions';
-import { enterForeground, renderApp } from './test/renderApp';
-import { readAllEvents, seedEvent } from './test/seedData';
+import { pressButton } from './test/screens/controls';
+import { renderApp } from './test/screens/renderApp';
+import { enterForeground } from './test/screens/systemEvents';
+import { createTestContext } from './test/support/createTestContext';
+import { readAllEvents, seedEvent } from './test/support/seedData';
 
 let context;
 

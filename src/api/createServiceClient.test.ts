@@ -5,7 +5,7 @@ import {
   respondWithJson,
   startLoopbackServer,
   UNLIMITED_TIMING,
-} from '../../test/loopbackServer';
+} from '../../test/support/loopbackServer';
 import { createServiceClient } from './createServiceClient';
 
 async function startClient(handleRequest = respondWithJson(['result'])) {

@@ -2,12 +2,12 @@ import { range } from 'es-toolkit';
 
 import {
   FAILURE_RESPONSES,
+  type RequestHandler,
   respondWithJson,
   STALLED_RESPONSES,
   startLoopbackServer,
   UNLIMITED_TIMING,
-  type RequestHandler,
-} from '../../test/loopbackServer';
+} from '../../test/support/loopbackServer';
 import { createNominatimAddressSearch } from './nominatimAddressSearch';
 
 const PLACE = {

@@ -1,11 +1,11 @@
 import {
   FAILURE_RESPONSES,
+  type RequestHandler,
   respondWithJson,
   STALLED_RESPONSES,
   startLoopbackServer,
   UNLIMITED_TIMING,
-  type RequestHandler,
-} from '../../test/loopbackServer';
+} from '../../test/support/loopbackServer';
 import { NoRouteError } from '../domain/route/NoRouteError';
 import { createOsrmRoutePlanner } from './osrmRoutePlanner';
 

@@ -1,5 +1,5 @@
-import { createTestContext } from '../../test/createTestContext';
-import { failStatement } from '../../test/queryInspection';
+import { createTestContext } from '../../test/support/createTestContext';
+import { failStatement } from '../../test/support/queryInspection';
 import { getSettings, updateSettings } from './repositories/settingsRepository';
 
 function failAfterUpdate(database) {

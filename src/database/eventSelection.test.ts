@@ -1,7 +1,8 @@
 import { buildDestination, getBuiltInGenreId } from '../../test/builders/events';
-import { createTestContext } from '../../test/createTestContext';
-import { readListedTitles, readTagId } from '../../test/eventListing';
-import { seedEvent } from '../../test/seedData';
+import { createTestContext } from '../../test/support/createTestContext';
+import { readListedTitles } from '../../test/support/eventListing';
+import { readTagId } from '../../test/support/genresAndTags';
+import { seedEvent } from '../../test/support/seedData';
 import { parseSearchQuery } from '../domain/search';
 
 let context;

@@ -1,4 +1,4 @@
-import { setTimeZone, TEST_TIME_ZONES } from '../../test/timeZones';
+import { setTimeZone, TEST_TIME_ZONES } from '../../test/support/timeZones';
 import {
   addDaysToDate,
   addMonthsToDate,

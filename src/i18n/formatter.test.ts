@@ -1,5 +1,5 @@
-import { buildDeviceLocale } from '../../test/createTestDependencies';
-import { setTimeZone, TEST_TIME_ZONES } from '../../test/timeZones';
+import { buildDeviceLocale } from '../../test/support/createTestDependencies';
+import { setTimeZone, TEST_TIME_ZONES } from '../../test/support/timeZones';
 import { BUILT_IN_GENRES } from '../domain/builtInGenres';
 import { CURRENCY_CODES } from '../domain/currencies';
 import { createFormatter } from './formatter';

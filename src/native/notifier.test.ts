@@ -6,7 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { setTimeZone } from '../../test/timeZones';
+import { setTimeZone } from '../../test/support/timeZones';
 import { i18n } from '../i18n';
 import { createNotifier } from './notifier';
 

@@ -1,9 +1,9 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 
-import { createTestContext, launchContext } from '../../test/createTestContext';
-import { buildDeviceLocale } from '../../test/createTestDependencies';
 import { SqlJsDriver } from '../../test/fakes/SqlJsDriver';
-import { readAllEvents, seedEvent, stagePhoto } from '../../test/seedData';
+import { createTestContext, launchContext } from '../../test/support/createTestContext';
+import { buildDeviceLocale } from '../../test/support/createTestDependencies';
+import { readAllEvents, seedEvent, stagePhoto } from '../../test/support/seedData';
 import { NewerSchemaError } from '../database/migrateDatabase';
 import { getSettings } from '../database/repositories/settingsRepository';
 

@@ -2,11 +2,11 @@ import { migrateDatabase } from '../../src/database/migrateDatabase';
 import { deleteEvent } from '../../src/services/events/deleteEvent';
 import { openStorage } from '../../src/services/openStorage';
 import { getPhotoDirectory, getPhotoPath } from '../../src/services/photos/photoPaths';
-import { createSampleArchiveFiles, restoreArchive, writeArchive } from '../backupArchives';
 import { buildBudgetItem, buildRule } from '../builders/events';
-import { launchContext } from '../createTestContext';
-import type { TestDependencies } from '../createTestDependencies';
-import { editEvent, readAllEvents, readEvent, seedEvent, stagePhoto } from '../seedData';
+import { createSampleArchiveFiles, restoreArchive, writeArchive } from '../support/backupArchives';
+import { launchContext } from '../support/createTestContext';
+import type { TestDependencies } from '../support/createTestDependencies';
+import { editEvent, readAllEvents, readEvent, seedEvent, stagePhoto } from '../support/seedData';
 import { FAULT_MODES } from './FaultInjector';
 import { runFaultTrials } from './faultTrials';
 

@@ -2,9 +2,9 @@ import { isEqual, range } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 
 import { createServiceContext, type ServiceContext } from '../../src/services/ServiceContext';
-import { launchContext } from '../createTestContext';
-import { createTestDependencies, type TestDependencies } from '../createTestDependencies';
-import { readStorageSnapshot } from '../storageSnapshot';
+import { launchContext } from '../support/createTestContext';
+import { createTestDependencies, type TestDependencies } from '../support/createTestDependencies';
+import { readStorageSnapshot } from '../support/storageSnapshot';
 import { FaultInjector, type Fault } from './FaultInjector';
 
 export interface FaultScenario<Input> {

@@ -8,7 +8,7 @@ import { createFormatter } from '../../src/i18n/formatter';
 import { buildScheduleHtml } from '../../src/screens/schedule/pdf/buildScheduleHtml';
 import { buildBudgetItem, buildDestination, getBuiltInGenreId } from '../builders/events';
 import { buildDayEvent } from '../builders/schedule';
-import { buildDeviceLocale } from '../createTestDependencies';
+import { buildDeviceLocale } from '../support/createTestDependencies';
 import { expect, test } from './support';
 import { SCREENSHOT_DIRECTORY, SCREENSHOT_LANGUAGE } from './support/settings';
 

@@ -1,5 +1,5 @@
 import { deleteTemporaryDirectories } from '../fakes/NodeFileStorage';
-import { resetTimeZone } from '../timeZones';
+import { resetTimeZone } from '../support/timeZones';
 
 afterEach(resetTimeZone);
 afterEach(deleteTemporaryDirectories);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/renderComponent';
+import { renderComponent } from '../../../test/screens/renderComponent';
 import { Button } from './Button';
 
 test.each(['isLoading', 'isDisabled'])('ignores a press while %s', propName => {

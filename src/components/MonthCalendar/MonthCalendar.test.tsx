@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/renderComponent';
+import { renderComponent } from '../../../test/screens/renderComponent';
 import { MonthCalendar } from './MonthCalendar';
 
 function renderJanuary(localeOverrides?) {

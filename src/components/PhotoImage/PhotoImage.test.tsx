@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { renderComponent } from '../../../test/renderComponent';
+import { renderComponent } from '../../../test/screens/renderComponent';
 import { PhotoImage } from './PhotoImage';
 
 function renderMissingPhoto() {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { BackHandler, Platform, ScrollView, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { renderComponent } from '../../../test/renderComponent';
+import { renderComponent } from '../../../test/screens/renderComponent';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { Sheet } from './Sheet';

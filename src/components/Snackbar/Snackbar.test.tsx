@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { renderComponent } from '../../../test/renderComponent';
+import { renderComponent } from '../../../test/screens/renderComponent';
 import { Button } from '../Button';
 import { useSnackbar } from './SnackbarProvider';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/renderComponent';
+import { renderComponent } from '../../../test/screens/renderComponent';
 import { SwitchRow } from './SwitchRow';
 
 test('requests the opposite state when pressed', () => {

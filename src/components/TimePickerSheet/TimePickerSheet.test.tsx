@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/renderComponent';
 import { FakeTimePicker } from '../../../test/fakes/FakeTimePicker';
+import { renderComponent } from '../../../test/screens/renderComponent';
 import { TimePickerSheet } from './TimePickerSheet';
 
 function renderPicker(presentation, props = {}) {

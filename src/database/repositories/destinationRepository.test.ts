@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { buildDestination, buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { explainQueries } from '../../../test/queryInspection';
-import { readAllEvents, seedEvent } from '../../../test/seedData';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { explainQueries } from '../../../test/support/queryInspection';
+import { readAllEvents, seedEvent } from '../../../test/support/seedData';
 import type { Destination } from '../../domain/destinations';
 import { findDestinationSuggestions } from './destinationRepository';
 

@@ -1,13 +1,13 @@
 import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
+import { createTestContext } from '../../../test/support/createTestContext';
 import {
   buildFilter,
   readAllPages,
   readListedTitles,
   seedNumberedEvents,
-} from '../../../test/eventListing';
-import { explainQueries, recordStatements } from '../../../test/queryInspection';
-import { editEvent, seedEvent } from '../../../test/seedData';
+} from '../../../test/support/eventListing';
+import { explainQueries, recordStatements } from '../../../test/support/queryInspection';
+import { editEvent, seedEvent } from '../../../test/support/seedData';
 import { findEventLocation, getEventPage, listGenresInUse } from './eventListRepository';
 import { deleteEvents } from './eventWriteRepository';
 import { updateSettings } from './settingsRepository';

@@ -1,7 +1,7 @@
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { readListedTitles, seedNumberedEvents } from '../../../test/eventListing';
-import { editEvent, readEvent, seedEvent } from '../../../test/seedData';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readListedTitles, seedNumberedEvents } from '../../../test/support/eventListing';
+import { editEvent, readEvent, seedEvent } from '../../../test/support/seedData';
 import { moveEventToWent, undoMoveToWent } from './eventMoveRepository';
 import { deleteEvents } from './eventWriteRepository';
 import { updateSettings } from './settingsRepository';

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { readAllPages, readListedTitles, seedNumberedEvents } from '../../../test/eventListing';
-import { explainQueries } from '../../../test/queryInspection';
-import { seedEvent } from '../../../test/seedData';
+import { createTestContext } from '../../../test/support/createTestContext';
+import {
+  readAllPages,
+  readListedTitles,
+  seedNumberedEvents,
+} from '../../../test/support/eventListing';
+import { explainQueries } from '../../../test/support/queryInspection';
+import { seedEvent } from '../../../test/support/seedData';
 import { addDaysToDate } from '../../domain/dates';
 import { reorderEvent } from './eventOrderRepository';
 import { deleteEvents } from './eventWriteRepository';

@@ -1,7 +1,7 @@
 import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { explainQueries } from '../../../test/queryInspection';
-import { seedEvent, stagePhoto } from '../../../test/seedData';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { explainQueries } from '../../../test/support/queryInspection';
+import { seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { listAnniversaryEvents, listEventSummaries } from './eventSummaryRepository';
 
 let context;

@@ -3,9 +3,9 @@ import {
   buildDestination,
   getBuiltInGenreId,
 } from '../../../test/builders/events';
-import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { explainQueries } from '../../../test/queryInspection';
-import { seedEvent } from '../../../test/seedData';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { explainQueries } from '../../../test/support/queryInspection';
+import { seedEvent } from '../../../test/support/seedData';
 import {
   listCategoryTotals,
   listGenreTotals,

@@ -1,7 +1,7 @@
 import { buildBudgetItem } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { readAllPages, seedNumberedEvents } from '../../../test/eventListing';
-import { seedEvent } from '../../../test/seedData';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readAllPages, seedNumberedEvents } from '../../../test/support/eventListing';
+import { seedEvent } from '../../../test/support/seedData';
 import { parseSearchQuery } from '../../domain/search';
 import { updateSettings } from './settingsRepository';
 

@@ -1,4 +1,4 @@
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { getNearbyOccurrences, listOccurrences } from './occurrenceRepository';
 
 it('reads at most two occurrences on each side, and counts all the others', async () => {

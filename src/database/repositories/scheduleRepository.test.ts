@@ -1,8 +1,8 @@
 import { buildRule, getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { explainQueries } from '../../../test/queryInspection';
-import { seedEvent } from '../../../test/seedData';
-import { setTimeZone, TEST_TIME_ZONES } from '../../../test/timeZones';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { explainQueries } from '../../../test/support/queryInspection';
+import { seedEvent } from '../../../test/support/seedData';
+import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
 import { listDayEvents, listMonthDays, listUpcomingDays } from './scheduleRepository';
 
 const TRIP = { title: 'Trip', date: '2027-05-01', endDate: '2027-05-05', startTime: '22:00' };

@@ -2,10 +2,10 @@ import { noop } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 
 import {
+  type ArchiveFiles,
   createSampleArchiveFiles,
   parseDataFile,
-  type ArchiveFiles,
-} from '../../../test/backupArchives';
+} from '../../../test/support/backupArchives';
 import { BACKUP_TABLE_NAMES, type BackupData } from './backupData';
 import { toBackupFailure } from './BackupError';
 import { parseBackupData } from './parseBackupData';

@@ -1,5 +1,5 @@
 import { buildRule } from '../../../test/builders/events';
-import { setTimeZone, TEST_TIME_ZONES } from '../../../test/timeZones';
+import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
 import { previewOccurrenceDates } from './rule';
 
 function previewDates(startDate, ruleOverrides) {

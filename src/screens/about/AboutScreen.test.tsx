@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
-import { createTestContext } from '../../../test/createTestContext';
-import { expectText, openSettingsRow } from '../../../test/settingsActions';
+import { expectText } from '../../../test/screens/controls';
+import { openSettingsRow } from '../../../test/screens/settingsActions';
+import { createTestContext } from '../../../test/support/createTestContext';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 
 function openAbout(context) {

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { pressButton } from '../../../test/editorActions';
-import { renderApp } from '../../../test/renderApp';
-import { seedEvent, stagePhoto } from '../../../test/seedData';
-import { readFileTree } from '../../../test/storageSnapshot';
+import { pressButton } from '../../../test/screens/controls';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { seedEvent, stagePhoto } from '../../../test/support/seedData';
+import { readFileTree } from '../../../test/support/storageSnapshot';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import { getPhotoDirectory } from '../../services/photos/photoPaths';
 

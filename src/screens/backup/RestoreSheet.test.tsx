@@ -3,19 +3,19 @@ import { truncateSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { omitBy } from 'es-toolkit';
 
+import { pressButton } from '../../../test/screens/controls';
+import { renderApp } from '../../../test/screens/renderApp';
 import {
+  type ArchiveFiles,
   createSampleArchiveFiles,
   editDataFile,
   parseDataFile,
   readArchive,
   writeArchive,
-  type ArchiveFiles,
-} from '../../../test/backupArchives';
-import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { pressButton } from '../../../test/editorActions';
-import { renderApp } from '../../../test/renderApp';
-import { readAllEvents, seedEvent } from '../../../test/seedData';
-import { readFileTree } from '../../../test/storageSnapshot';
+} from '../../../test/support/backupArchives';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { readAllEvents, seedEvent } from '../../../test/support/seedData';
+import { readFileTree } from '../../../test/support/storageSnapshot';
 
 let files: ArchiveFiles;
 let context: TestContext;

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, selectOption } from '../../../test/editorActions';
-import { pressControl, typeSearch } from '../../../test/homeActions';
-import { expectDayEvents, openToday } from '../../../test/scheduleActions';
-import { readAllEvents } from '../../../test/seedData';
+import { pressButton, pressControl, selectOption } from '../../../test/screens/controls';
+import { typeSearch } from '../../../test/screens/homeActions';
+import { expectDayEvents, openToday } from '../../../test/screens/scheduleActions';
+import { readAllEvents } from '../../../test/support/seedData';
 
 const EVENTS = [
   { title: 'Brunch', startTime: '11:00' },

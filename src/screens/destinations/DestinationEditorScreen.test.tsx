@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { editDestinations, PARK } from '../../../test/destinationActions';
-import { pressButton, selectOption, typeText } from '../../../test/editorActions';
 import { NO_MATCH_QUERY } from '../../../test/fakes/FakeAddressSearch';
 import { KNOWN_PLACES } from '../../../test/fakes/knownPlaces';
+import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import { editDestinations, PARK } from '../../../test/screens/destinationActions';
 import type { Destination } from '../../domain/destinations';
 import type { Candidate } from '../../interfaces/AddressSearch';
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { buildDestination } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { openRouteDetail, PARK, UNLOCATED_BAR } from '../../../test/destinationActions';
-import { pressButton } from '../../../test/editorActions';
+import { pressButton } from '../../../test/screens/controls';
+import { openRouteDetail, PARK, UNLOCATED_BAR } from '../../../test/screens/destinationActions';
+import { createTestContext } from '../../../test/support/createTestContext';
 
 test.each([
   ['A route needs two destinations with an address.', { destinations: [PARK, UNLOCATED_BAR] }],

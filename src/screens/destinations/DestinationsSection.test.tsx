@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { editDestinations, PARK, STATION, UNLOCATED_BAR } from '../../../test/destinationActions';
-import { pressButton, typeText } from '../../../test/editorActions';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import {
+  editDestinations,
+  PARK,
+  STATION,
+  UNLOCATED_BAR,
+} from '../../../test/screens/destinationActions';
 
 test.each([
   ['Move Tokyo Station up', [STATION, PARK, UNLOCATED_BAR]],

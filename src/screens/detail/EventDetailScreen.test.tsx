@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBudgetItem, buildRule, getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { openFirstDetail } from '../../../test/detailActions';
-import { pressButton, saveForm, typeText } from '../../../test/editorActions';
-import { seedEvent } from '../../../test/seedData';
-import { setTimeZone } from '../../../test/timeZones';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import { openFirstDetail } from '../../../test/screens/detailActions';
+import { saveForm } from '../../../test/screens/editorActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedEvent } from '../../../test/support/seedData';
+import { setTimeZone } from '../../../test/support/timeZones';
 import { COLORS } from '../../theme/colors';
 
 async function openDetail(overrides) {

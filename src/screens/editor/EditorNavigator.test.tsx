@@ -2,16 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import {
-  openNewEvent,
-  pressButton,
-  saveForm,
-  typeText,
-  waitForEditorToClose,
-} from '../../../test/editorActions';
-import { renderApp } from '../../../test/renderApp';
-import { seedEvent } from '../../../test/seedData';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import { openNewEvent, saveForm, waitForEditorToClose } from '../../../test/screens/editorActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedEvent } from '../../../test/support/seedData';
 import type { EventDraft } from '../../domain/eventDraft';
 
 /** Opens the Detail of the latest Went event. */

@@ -2,21 +2,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
+import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
 import {
   openNewEvent,
   openSavedEvent,
-  pressButton,
   saveForm,
-  selectOption,
-  typeText,
   waitForEditorToClose,
-} from '../../../test/editorActions';
-import { renderApp } from '../../../test/renderApp';
-import { readAllEvents, readEvent, seedEvent } from '../../../test/seedData';
+} from '../../../test/screens/editorActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readAllEvents, readEvent, seedEvent } from '../../../test/support/seedData';
 import * as appTextModule from '../../components/AppText/AppText';
-import * as eventReadRepository from '../../database/repositories/eventReadRepository';
 import * as changeSetRepository from '../../database/repositories/changeSetRepository';
+import * as eventReadRepository from '../../database/repositories/eventReadRepository';
 
 afterEach(() => jest.restoreAllMocks());
 

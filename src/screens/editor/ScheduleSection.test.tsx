@@ -1,19 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { buildDeviceLocale } from '../../../test/createTestDependencies';
-import {
-  openNewEvent,
-  openSavedEvent,
-  pickDate,
-  pressButton,
-  saveForm,
-  typeText,
-} from '../../../test/editorActions';
 import { FakeClock } from '../../../test/fakes/FakeClock';
-import { renderApp } from '../../../test/renderApp';
-import { readAllEvents, seedEvent } from '../../../test/seedData';
-import { setTimeZone } from '../../../test/timeZones';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import { pickDate } from '../../../test/screens/datePickerActions';
+import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
+import { readAllEvents, seedEvent } from '../../../test/support/seedData';
+import { setTimeZone } from '../../../test/support/timeZones';
 
 test('a new event starts on the local date at 00:30 in Asia/Tokyo', async () => {
   setTimeZone('Asia/Tokyo');

@@ -1,14 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import {
-  openNewEvent,
-  openSavedEvent,
-  pressButton,
-  saveForm,
-  typeText,
-} from '../../../test/editorActions';
-import { readAllEvents, seedEvent } from '../../../test/seedData';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readAllEvents, seedEvent } from '../../../test/support/seedData';
 
 function listChipNames(): string[] {
   return screen

@@ -1,15 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import {
-  openNewEvent,
-  openSavedEvent,
-  pressButton,
-  selectOption,
-  typeText,
-} from '../../../test/editorActions';
-import { pressHardwareBack } from '../../../test/hardwareBack';
-import { readAllEvents, seedEvent } from '../../../test/seedData';
+import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import { openNewEvent, openSavedEvent } from '../../../test/screens/editorActions';
+import { pressHardwareBack } from '../../../test/screens/systemEvents';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readAllEvents, seedEvent } from '../../../test/support/seedData';
 
 test('Cancel closes an unchanged form without a question', async () => {
   await openNewEvent(await createTestContext());

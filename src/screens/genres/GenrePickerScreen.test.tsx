@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import {
-  openSavedEvent,
-  pressButton,
-  saveForm,
-  selectOption,
-  typeText,
-} from '../../../test/editorActions';
-import { failStatement } from '../../../test/queryInspection';
-import { readEvent, seedEvent } from '../../../test/seedData';
-import { expectText } from '../../../test/settingsActions';
+import { expectText, pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import { openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { failStatement } from '../../../test/support/queryInspection';
+import { readEvent, seedEvent } from '../../../test/support/seedData';
 
 /** Opens the picker for an event whose genre is Concert. */
 async function openPicker() {

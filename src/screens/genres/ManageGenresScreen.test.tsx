@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { pressButton, selectOption, typeText } from '../../../test/editorActions';
-import { seedGenre } from '../../../test/genresAndTags';
-import { failStatement } from '../../../test/queryInspection';
-import { seedEvent } from '../../../test/seedData';
-import { expectText, openSettingsRow } from '../../../test/settingsActions';
+import { expectText, pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import { openSettingsRow } from '../../../test/screens/settingsActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedGenre } from '../../../test/support/genresAndTags';
+import { failStatement } from '../../../test/support/queryInspection';
+import { seedEvent } from '../../../test/support/seedData';
 import { findGenre } from '../../database/repositories/genreRepository';
 
 /** Seeds a user genre with two events and Jazz with one, and returns a reader of the user genre. */

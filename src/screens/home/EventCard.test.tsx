@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBudgetItem, buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { expectCardTitles, findCard, pressControl } from '../../../test/homeActions';
-import { enterForeground, renderApp } from '../../../test/renderApp';
-import { readEvent, seedEvent } from '../../../test/seedData';
-import { setTimeZone, TEST_TIME_ZONES } from '../../../test/timeZones';
+import { pressControl } from '../../../test/screens/controls';
+import { expectCardTitles, findCard } from '../../../test/screens/homeActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { enterForeground } from '../../../test/screens/systemEvents';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readEvent, seedEvent } from '../../../test/support/seedData';
+import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
 
 const PAST_BANNER = 'Past — move to Went?';
 

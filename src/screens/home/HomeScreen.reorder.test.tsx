@@ -1,18 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { readListedTitles } from '../../../test/eventListing';
+import { pressControl } from '../../../test/screens/controls';
 import {
   dropCard,
   expectCardTitles,
   findCard,
   getCardTitles,
-  pressControl,
   typeSearch,
-} from '../../../test/homeActions';
-import { renderApp } from '../../../test/renderApp';
-import { seedEvent } from '../../../test/seedData';
+} from '../../../test/screens/homeActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readListedTitles } from '../../../test/support/eventListing';
+import { seedEvent } from '../../../test/support/seedData';
 
 let context;
 

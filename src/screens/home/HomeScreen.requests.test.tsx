@@ -2,11 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { readTagId, seedNumberedEvents } from '../../../test/eventListing';
-import { expectCardTitles, findCard, pressControl, typeSearch } from '../../../test/homeActions';
-import { renderApp } from '../../../test/renderApp';
-import { editEvent, seedEvent } from '../../../test/seedData';
+import { pressControl } from '../../../test/screens/controls';
+import { expectCardTitles, findCard, typeSearch } from '../../../test/screens/homeActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedNumberedEvents } from '../../../test/support/eventListing';
+import { readTagId } from '../../../test/support/genresAndTags';
+import { editEvent, seedEvent } from '../../../test/support/seedData';
 import { deleteEvents } from '../../database/repositories/eventWriteRepository';
 import { createDatabaseQueryKey } from '../../hooks/useDatabaseQuery';
 import { HomeScreen } from './HomeScreen';

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { expectCardTitles, findCard, pressControl, typeSearch } from '../../../test/homeActions';
-import { renderApp } from '../../../test/renderApp';
-import { seedEvent } from '../../../test/seedData';
+import { pressControl } from '../../../test/screens/controls';
+import { expectCardTitles, findCard, typeSearch } from '../../../test/screens/homeActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedEvent } from '../../../test/support/seedData';
 import * as eventCardText from './useEventCardText';
 
 beforeEach(async () => {

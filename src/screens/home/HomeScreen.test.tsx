@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBudgetItem } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { seedNumberedEvents } from '../../../test/eventListing';
-import { expectCardTitles, findCard, pressControl, typeSearch } from '../../../test/homeActions';
-import { renderApp } from '../../../test/renderApp';
-import { seedEvent } from '../../../test/seedData';
+import { pressControl } from '../../../test/screens/controls';
+import { expectCardTitles, findCard, typeSearch } from '../../../test/screens/homeActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedNumberedEvents } from '../../../test/support/eventListing';
+import { seedEvent } from '../../../test/support/seedData';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 
 let context;

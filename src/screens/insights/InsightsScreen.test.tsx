@@ -5,10 +5,10 @@ import {
   buildDestination,
   getBuiltInGenreId,
 } from '../../../test/builders/events';
-import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { pressButton, selectOption } from '../../../test/editorActions';
-import { renderApp } from '../../../test/renderApp';
-import { seedEvent } from '../../../test/seedData';
+import { pressButton, selectOption } from '../../../test/screens/controls';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { seedEvent } from '../../../test/support/seedData';
 
 let context: TestContext;
 

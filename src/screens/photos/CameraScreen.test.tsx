@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { openNewEvent, pressButton } from '../../../test/editorActions';
-import { enterForeground } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screens/controls';
+import { openNewEvent } from '../../../test/screens/editorActions';
+import { enterForeground } from '../../../test/screens/systemEvents';
+import { createTestContext } from '../../../test/support/createTestContext';
 
 async function openCamera(cameraState = {}) {
   const context = await createTestContext();

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { openFirstDetail } from '../../../test/detailActions';
-import { pressButton } from '../../../test/editorActions';
-import { seedEvent, stagePhoto } from '../../../test/seedData';
+import { pressButton } from '../../../test/screens/controls';
+import { openFirstDetail } from '../../../test/screens/detailActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { getPhotoDirectory } from '../../services/photos/photoPaths';
 
 async function openSecondPhoto() {

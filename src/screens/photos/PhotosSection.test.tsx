@@ -1,14 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import {
-  openNewEvent,
-  openSavedEvent,
-  pressButton,
-  saveForm,
-  typeText,
-} from '../../../test/editorActions';
-import { readAllEvents, readEvent, seedEvent, stagePhoto } from '../../../test/seedData';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readAllEvents, readEvent, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { listPhotoFiles } from '../../services/photos/photoFiles';
 import { getStagedPhotoDirectory } from '../../services/photos/photoPaths';
 

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
+import { pressButton, typeText } from '../../../test/screens/controls';
 import {
   openNewEvent,
   openSavedEvent,
-  pressButton,
-  typeText,
   waitForEditorToClose,
-} from '../../../test/editorActions';
-import { editEvent, readAllEvents, seedEvent, stagePhoto } from '../../../test/seedData';
+} from '../../../test/screens/editorActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { editEvent, readAllEvents, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import * as changeSetRepository from '../../database/repositories/changeSetRepository';
 
 describe('a single event', () => {

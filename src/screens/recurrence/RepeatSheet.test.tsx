@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
+import { pressButton, selectOption } from '../../../test/screens/controls';
 import {
-  openSavedEvent,
   openYearPage,
   pickDate,
-  pressButton,
-  saveForm,
   selectDateOnYearPage,
-  selectOption,
-} from '../../../test/editorActions';
-import { readAllEvents, seedEvent } from '../../../test/seedData';
+} from '../../../test/screens/datePickerActions';
+import { openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readAllEvents, seedEvent } from '../../../test/support/seedData';
 
 async function openRepeatSheet(date: string) {
   const context = await createTestContext();

@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import {
-  openSavedEvent,
-  pickDate,
-  pressButton,
-  saveForm,
-  selectOption,
-  typeText,
-} from '../../../test/editorActions';
-import { editEvent, readAllEvents, seedEvent } from '../../../test/seedData';
+import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import { pickDate } from '../../../test/screens/datePickerActions';
+import { openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { editEvent, readAllEvents, seedEvent } from '../../../test/support/seedData';
 import * as saveEventService from '../../services/events/saveEvent';
 
 /** Five Mondays, from 2027-03-01 to 2027-03-29. */

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { pressButton } from '../../../test/editorActions';
-import { pressControl } from '../../../test/homeActions';
-import { enterForeground, renderApp } from '../../../test/renderApp';
-import { seedEvent } from '../../../test/seedData';
+import { pressButton, pressControl } from '../../../test/screens/controls';
+import { renderApp } from '../../../test/screens/renderApp';
+import { enterForeground } from '../../../test/screens/systemEvents';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedEvent } from '../../../test/support/seedData';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 
 let context;

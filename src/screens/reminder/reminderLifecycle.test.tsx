@@ -1,21 +1,17 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../../App';
-import { createTestContext } from '../../../test/createTestContext';
-import { buildDeviceLocale } from '../../../test/createTestDependencies';
-import { openFirstDetail } from '../../../test/detailActions';
-import {
-  openNewEvent,
-  openSavedEvent,
-  pickDate,
-  pressButton,
-  saveForm,
-  typeText,
-} from '../../../test/editorActions';
-import { findCard } from '../../../test/homeActions';
-import { enterForeground, renderApp } from '../../../test/renderApp';
-import { expectDayEvents } from '../../../test/scheduleActions';
-import { seedEvent } from '../../../test/seedData';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import { pickDate } from '../../../test/screens/datePickerActions';
+import { openFirstDetail } from '../../../test/screens/detailActions';
+import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { findCard } from '../../../test/screens/homeActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { expectDayEvents } from '../../../test/screens/scheduleActions';
+import { enterForeground } from '../../../test/screens/systemEvents';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
+import { seedEvent } from '../../../test/support/seedData';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import { i18n } from '../../i18n';
 

@@ -2,9 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { buildDestination } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { openRouteDetail, PARK, STATION, UNLOCATED_BAR } from '../../../test/destinationActions';
-import { pressButton } from '../../../test/editorActions';
+import { pressButton } from '../../../test/screens/controls';
+import {
+  openRouteDetail,
+  PARK,
+  STATION,
+  UNLOCATED_BAR,
+} from '../../../test/screens/destinationActions';
+import { createTestContext } from '../../../test/support/createTestContext';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import type { EventDraft } from '../../domain/eventDraft';
 import { NoRouteError } from '../../domain/route/NoRouteError';

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBudgetItem, buildDestination } from '../../../test/builders/events';
-import { pressButton, saveForm, typeText } from '../../../test/editorActions';
-import { expectDayEvents, openToday } from '../../../test/scheduleActions';
+import { pressButton, typeText } from '../../../test/screens/controls';
+import { saveForm } from '../../../test/screens/editorActions';
+import { expectDayEvents, openToday } from '../../../test/screens/scheduleActions';
 
 it('lists the events of today by time', async () => {
   await openToday([

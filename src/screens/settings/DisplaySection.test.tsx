@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBudgetItem } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { buildDeviceLocale } from '../../../test/createTestDependencies';
-import { pressButton, saveForm, selectOption, typeText } from '../../../test/editorActions';
-import { failStatement } from '../../../test/queryInspection';
-import { enterForeground, renderApp } from '../../../test/renderApp';
-import { readEvent, seedEvent } from '../../../test/seedData';
-import { expectText, openSettingsRow } from '../../../test/settingsActions';
+import { expectText, pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import { saveForm } from '../../../test/screens/editorActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { openSettingsRow } from '../../../test/screens/settingsActions';
+import { enterForeground } from '../../../test/screens/systemEvents';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
+import { failStatement } from '../../../test/support/queryInspection';
+import { readEvent, seedEvent } from '../../../test/support/seedData';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 
 function createContextWithLocale(overrides) {

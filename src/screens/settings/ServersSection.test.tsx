@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { pressButton, typeText } from '../../../test/editorActions';
 import { FakeAddressSearch } from '../../../test/fakes/FakeAddressSearch';
-import { expectText, openSettingsRow } from '../../../test/settingsActions';
+import { expectText, pressButton, typeText } from '../../../test/screens/controls';
+import { openSettingsRow } from '../../../test/screens/settingsActions';
+import { createTestContext } from '../../../test/support/createTestContext';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 
 async function saveUrl(url) {

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { pressButton, typeText } from '../../../test/editorActions';
-import { readTagCounts } from '../../../test/genresAndTags';
-import { expectCardTitles, typeSearch } from '../../../test/homeActions';
-import { failStatement } from '../../../test/queryInspection';
-import { seedEvent } from '../../../test/seedData';
-import { expectText, openSettingsRow } from '../../../test/settingsActions';
+import { expectText, pressButton, typeText } from '../../../test/screens/controls';
+import { expectCardTitles, typeSearch } from '../../../test/screens/homeActions';
+import { openSettingsRow } from '../../../test/screens/settingsActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readTagCounts } from '../../../test/support/genresAndTags';
+import { failStatement } from '../../../test/support/queryInspection';
+import { seedEvent } from '../../../test/support/seedData';
 
 async function openTags() {
   const context = await createTestContext();

@@ -1,15 +1,15 @@
 import { noop } from 'es-toolkit';
 
-import { parseDataFile, readArchive, seedEveryTable } from '../../../test/backupArchives';
+import { parseDataFile, readArchive, seedEveryTable } from '../../../test/support/backupArchives';
 import {
   createTestContext,
   launchContext,
   type TestContext,
-} from '../../../test/createTestContext';
-import { recordStatements } from '../../../test/queryInspection';
-import { readAllEvents } from '../../../test/seedData';
-import { readFileTree } from '../../../test/storageSnapshot';
-import { setTimeZone, TEST_TIME_ZONES } from '../../../test/timeZones';
+} from '../../../test/support/createTestContext';
+import { recordStatements } from '../../../test/support/queryInspection';
+import { readAllEvents } from '../../../test/support/seedData';
+import { readFileTree } from '../../../test/support/storageSnapshot';
+import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 import { deleteEvent } from '../events/deleteEvent';
 import { getPhotoPath } from '../photos/photoPaths';

@@ -1,22 +1,22 @@
 import { noop, omitBy } from 'es-toolkit';
 
+import { buildRule } from '../../../test/builders/events';
 import {
+  type ArchiveFiles,
   createSampleArchiveFiles,
   editDataFile,
   readArchive,
   restoreArchive,
   stageArchive,
   writeArchive,
-  type ArchiveFiles,
-} from '../../../test/backupArchives';
-import { buildRule } from '../../../test/builders/events';
-import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { editEvent, readAllEvents, seedEvent, stagePhoto } from '../../../test/seedData';
+} from '../../../test/support/backupArchives';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { editEvent, readAllEvents, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import {
   readFileTree,
   readRestorableData,
   readStorageSnapshot,
-} from '../../../test/storageSnapshot';
+} from '../../../test/support/storageSnapshot';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 import { discardStagedFiles } from './backupStorage';
 import { createBackup } from './createBackup';

@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { restoreArchive, seedEveryTable } from '../../../test/backupArchives';
 import { buildBudgetItem, buildDestination } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { seedEvent, stagePhoto } from '../../../test/seedData';
-import { readRestorableData } from '../../../test/storageSnapshot';
+import { restoreArchive, seedEveryTable } from '../../../test/support/backupArchives';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedEvent, stagePhoto } from '../../../test/support/seedData';
+import { readRestorableData } from '../../../test/support/storageSnapshot';
 import { BUDGET_CATEGORIES, MAX_AMOUNT_MINOR } from '../../domain/budgetItems';
 import { BUILT_IN_GENRES } from '../../domain/builtInGenres';
 import { CURRENCY_CODES } from '../../domain/currencies';

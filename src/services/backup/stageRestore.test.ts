@@ -3,25 +3,25 @@ import { statSync, truncateSync, writeFileSync } from 'node:fs';
 import { mapKeys, omit, omitBy } from 'es-toolkit';
 
 import {
+  type ArchiveFiles,
   createSampleArchiveFiles,
   editDataFile,
   parseDataFile,
   restoreArchive,
   stageArchive,
   writeArchive,
-  type ArchiveFiles,
-} from '../../../test/backupArchives';
+} from '../../../test/support/backupArchives';
 import {
   createTestContext,
   launchContext,
   type TestContext,
-} from '../../../test/createTestContext';
-import { seedEvent, stagePhoto } from '../../../test/seedData';
+} from '../../../test/support/createTestContext';
+import { seedEvent, stagePhoto } from '../../../test/support/seedData';
 import {
   readFileTree,
   readRestorableData,
   readStorageSnapshot,
-} from '../../../test/storageSnapshot';
+} from '../../../test/support/storageSnapshot';
 
 let files: ArchiveFiles;
 let context: TestContext;

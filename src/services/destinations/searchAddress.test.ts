@@ -2,7 +2,7 @@ import {
   createTestContext,
   launchContext,
   type TestContext,
-} from '../../../test/createTestContext';
+} from '../../../test/support/createTestContext';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import { searchAddress } from './searchAddress';
 

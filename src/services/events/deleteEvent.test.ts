@@ -1,6 +1,6 @@
 import { buildRule } from '../../../test/builders/events';
-import { stagePhoto } from '../../../test/seedData';
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { stagePhoto } from '../../../test/support/seedData';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { previewEventDeletion } from './deleteEvent';
 
 it('deletes only one occurrence for This one', async () => {

@@ -1,8 +1,8 @@
 import { buildBudgetItem, buildDestination, buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { countTransactions } from '../../../test/queryInspection';
-import { readAllEvents, seedEvent, stagePhoto } from '../../../test/seedData';
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { countTransactions } from '../../../test/support/queryInspection';
+import { readAllEvents, seedEvent, stagePhoto } from '../../../test/support/seedData';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { TooManyOccurrencesError } from '../../domain/recurrence/series';
 
 describe('saving a new series', () => {

@@ -1,5 +1,5 @@
 import { buildBudgetItem } from '../../../test/builders/events';
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 
 const EDITED_DATE = '2027-03-15';
 const LATER_DATE = '2027-03-22';

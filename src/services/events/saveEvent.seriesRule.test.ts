@@ -1,5 +1,5 @@
 import { buildRule } from '../../../test/builders/events';
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { toEventDraft } from '../../domain/eventDraft';
 import { previewEventSave } from './saveEvent';
 

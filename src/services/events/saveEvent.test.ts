@@ -4,9 +4,9 @@ import {
   buildEventDraft,
   getBuiltInGenreId,
 } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { explainQueries } from '../../../test/queryInspection';
-import { editEvent, readAllEvents, readEvent, seedEvent } from '../../../test/seedData';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { explainQueries } from '../../../test/support/queryInspection';
+import { editEvent, readAllEvents, readEvent, seedEvent } from '../../../test/support/seedData';
 import { listTags } from '../../database/repositories/tagRepository';
 import { toEventDraft } from '../../domain/eventDraft';
 import { createId } from '../../domain/ids';

@@ -2,8 +2,8 @@ import { differenceBy, differenceWith, intersectionWith, isEqual, xor } from 'es
 import fc from 'fast-check';
 
 import { buildBudgetItem } from '../../../test/builders/events';
-import { createTestContext, launchContext } from '../../../test/createTestContext';
-import { editEvent, readEvent, seedEvent, stagePhoto } from '../../../test/seedData';
+import { createTestContext, launchContext } from '../../../test/support/createTestContext';
+import { editEvent, readEvent, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { addDaysToDate, toLocalDate } from '../../domain/dates';
 import { toEventDraft } from '../../domain/eventDraft';
 import { getPhotoFileNames } from '../../domain/photos';

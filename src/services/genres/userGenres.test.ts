@@ -1,8 +1,8 @@
 import { buildRule, getBuiltInGenreId } from '../../../test/builders/events';
-import { createTestContext, launchContext } from '../../../test/createTestContext';
-import { seedGenre } from '../../../test/genresAndTags';
-import { failStatement } from '../../../test/queryInspection';
-import { readAllEvents, seedEvent } from '../../../test/seedData';
+import { createTestContext, launchContext } from '../../../test/support/createTestContext';
+import { seedGenre } from '../../../test/support/genresAndTags';
+import { failStatement } from '../../../test/support/queryInspection';
+import { readAllEvents, seedEvent } from '../../../test/support/seedData';
 import { findGenre } from '../../database/repositories/genreRepository';
 import { deleteGenre, saveGenre } from './userGenres';
 

@@ -1,6 +1,6 @@
 import { buildBudgetItem } from '../../../test/builders/events';
-import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { seedEvent } from '../../../test/seedData';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { seedEvent } from '../../../test/support/seedData';
 import { loadInsights, type InsightsSelection } from './loadInsights';
 
 let context: TestContext;

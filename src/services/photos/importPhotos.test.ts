@@ -1,4 +1,4 @@
-import { createTestDependencies } from '../../../test/createTestDependencies';
+import { createTestDependencies } from '../../../test/support/createTestDependencies';
 import { importPhotos } from './importPhotos';
 import { getStagedPhotoDirectory, getStagedPhotoPath } from './photoPaths';
 

@@ -1,6 +1,12 @@
 import { buildEventDraft } from '../../../test/builders/events';
-import { createTestContext, launchContext } from '../../../test/createTestContext';
-import { editEvent, readAllEvents, readEvent, seedEvent, stagePhoto } from '../../../test/seedData';
+import { createTestContext, launchContext } from '../../../test/support/createTestContext';
+import {
+  editEvent,
+  readAllEvents,
+  readEvent,
+  seedEvent,
+  stagePhoto,
+} from '../../../test/support/seedData';
 import { createId } from '../../domain/ids';
 import { deleteEvent } from '../events/deleteEvent';
 import { saveEvent } from '../events/saveEvent';

@@ -1,7 +1,7 @@
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { editEvent, seedEvent } from '../../../test/seedData';
-import { setTimeZone } from '../../../test/timeZones';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { editEvent, seedEvent } from '../../../test/support/seedData';
+import { setTimeZone } from '../../../test/support/timeZones';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 import { rescheduleReminders } from './rescheduleReminders';
 

@@ -4,9 +4,9 @@ import {
   buildRule,
   getBuiltInGenreId,
 } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { countTransactions } from '../../../test/queryInspection';
-import { readAllEvents, readEvent, seedEvent, stagePhoto } from '../../../test/seedData';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { countTransactions } from '../../../test/support/queryInspection';
+import { readAllEvents, readEvent, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { eventFieldSchemas } from '../../domain/events';
 import { copyEvents } from './copyEvents';
 

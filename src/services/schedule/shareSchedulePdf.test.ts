@@ -1,5 +1,5 @@
-import { createTestContext } from '../../../test/createTestContext';
-import { setTimeZone, TEST_TIME_ZONES } from '../../../test/timeZones';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
 import { shareSchedulePdf } from './shareSchedulePdf';
 
 const REQUEST = { date: '2027-06-01', buildHtml: () => '<p>Day</p>' };

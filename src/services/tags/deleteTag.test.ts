@@ -1,9 +1,9 @@
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { readTagCounts, readTagId } from '../../../test/genresAndTags';
-import { failStatement } from '../../../test/queryInspection';
-import { editEvent, readEvent, seedEvent } from '../../../test/seedData';
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readTagCounts, readTagId } from '../../../test/support/genresAndTags';
+import { failStatement } from '../../../test/support/queryInspection';
+import { editEvent, readEvent, seedEvent } from '../../../test/support/seedData';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { deleteTag } from './deleteTag';
 
 test('keeps the events and the order of their other tags', async () => {

@@ -1,9 +1,9 @@
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/createTestContext';
-import { readTagCounts, readTagId } from '../../../test/genresAndTags';
-import { failStatement } from '../../../test/queryInspection';
-import { readEvent, seedEvent } from '../../../test/seedData';
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readTagCounts, readTagId } from '../../../test/support/genresAndTags';
+import { failStatement } from '../../../test/support/queryInspection';
+import { readEvent, seedEvent } from '../../../test/support/seedData';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { renameTag } from './renameTag';
 
 async function renameTagByName(context, oldName, name) {

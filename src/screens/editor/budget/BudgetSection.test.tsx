@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBudgetItem } from '../../../../test/builders/events';
-import { createTestContext } from '../../../../test/createTestContext';
-import { buildDeviceLocale } from '../../../../test/createTestDependencies';
-import {
-  openSavedEvent,
-  pressButton,
-  saveForm,
-  selectOption,
-  typeText,
-} from '../../../../test/editorActions';
-import { readEvent, seedEvent } from '../../../../test/seedData';
+import { pressButton, selectOption, typeText } from '../../../../test/screens/controls';
+import { openSavedEvent, saveForm } from '../../../../test/screens/editorActions';
+import { createTestContext } from '../../../../test/support/createTestContext';
+import { buildDeviceLocale } from '../../../../test/support/createTestDependencies';
+import { readEvent, seedEvent } from '../../../../test/support/seedData';
 import { updateSettings } from '../../../database/repositories/settingsRepository';
 import type { BudgetItem } from '../../../domain/budgetItems';
 

@@ -6,7 +6,7 @@ import {
   getBuiltInGenreId,
 } from '../../../../test/builders/events';
 import { buildDayEvent } from '../../../../test/builders/schedule';
-import { buildDeviceLocale } from '../../../../test/createTestDependencies';
+import { buildDeviceLocale } from '../../../../test/support/createTestDependencies';
 import { createFormatter } from '../../../i18n/formatter';
 import { buildScheduleHtml } from './buildScheduleHtml';
 

@@ -1,11 +1,11 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { SheetProvider } from '../src/components/Sheet';
-import { SnackbarProvider } from '../src/components/Snackbar';
-import { createFormatter, FormatterProvider } from '../src/i18n';
-import type { DeviceLocale } from '../src/interfaces/DeviceLocale';
-import { buildDeviceLocale } from './createTestDependencies';
+import { SheetProvider } from '../../src/components/Sheet';
+import { SnackbarProvider } from '../../src/components/Snackbar';
+import { createFormatter, FormatterProvider } from '../../src/i18n';
+import type { DeviceLocale } from '../../src/interfaces/DeviceLocale';
+import { buildDeviceLocale } from '../support/createTestDependencies';
 
 /** Renders a component that takes its data through props: no navigator and no database. */
 export function renderComponent(element: ReactElement, localeOverrides?: Partial<DeviceLocale>) {

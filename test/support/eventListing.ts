@@ -1,12 +1,11 @@
-import { getEventPage, type EventPage } from '../src/database/repositories/eventListRepository';
-import { writeEvents } from '../src/database/repositories/eventWriteRepository';
-import { listTags } from '../src/database/repositories/tagRepository';
-import { toEventContent, type EventDraft } from '../src/domain/eventDraft';
-import { EMPTY_FILTER, type EventFilter } from '../src/domain/eventListing';
-import { createEventRecord } from '../src/domain/events';
-import { createId } from '../src/domain/ids';
-import type { StorageContext } from '../src/services/ServiceContext';
-import { buildEventDraft } from './builders/events';
+import { getEventPage, type EventPage } from '../../src/database/repositories/eventListRepository';
+import { writeEvents } from '../../src/database/repositories/eventWriteRepository';
+import { toEventContent, type EventDraft } from '../../src/domain/eventDraft';
+import { EMPTY_FILTER, type EventFilter } from '../../src/domain/eventListing';
+import { createEventRecord } from '../../src/domain/events';
+import { createId } from '../../src/domain/ids';
+import type { StorageContext } from '../../src/services/ServiceContext';
+import { buildEventDraft } from '../builders/events';
 
 export function buildFilter(overrides: Partial<EventFilter> = {}): EventFilter {
   return { ...EMPTY_FILTER, list: 'went', ...overrides };
@@ -49,12 +48,4 @@ export async function readListedTitles(
 ): Promise<string[]> {
   const pages = await readAllPages(context, filterOverrides);
   return pages.flatMap(page => page.events).map(event => event.title);
-}
-
-export async function readTagId({ database }: StorageContext, name: string): Promise<string> {
-  const tag = (await listTags(database)).find(candidate => candidate.name === name);
-  if (!tag) {
-    throw new RangeError(`no tag has the name "${name}"`);
-  }
-  return tag.id;
 }

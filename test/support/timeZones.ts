@@ -1,4 +1,4 @@
-/** Defined by `setup/TimeZoneEnvironment.js`. */
+/** Defined by `test/setup/TimeZoneEnvironment.js`. */
 declare function setProcessTimeZone(timeZone?: string): void;
 
 /** One zone far on each side of UTC, and one with European daylight-saving rules. */

@@ -1,8 +1,8 @@
-import type { AppDependencies } from '../src/interfaces/AppDependencies';
-import { cleanStorage } from '../src/services/cleanStorage';
-import { extendOpenEndedSeries } from '../src/services/events/extendOpenEndedSeries';
-import { openStorage } from '../src/services/openStorage';
-import { createServiceContext, type ServiceContext } from '../src/services/ServiceContext';
+import type { AppDependencies } from '../../src/interfaces/AppDependencies';
+import { cleanStorage } from '../../src/services/cleanStorage';
+import { extendOpenEndedSeries } from '../../src/services/events/extendOpenEndedSeries';
+import { openStorage } from '../../src/services/openStorage';
+import { createServiceContext, type ServiceContext } from '../../src/services/ServiceContext';
 import { createTestDependencies, type TestDependencies } from './createTestDependencies';
 
 export type TestContext = ServiceContext & TestDependencies;

@@ -1,20 +1,20 @@
-import type { AppDependencies } from '../src/interfaces/AppDependencies';
-import type { DeviceLocale } from '../src/interfaces/DeviceLocale';
-import { FakeAddressSearch } from './fakes/FakeAddressSearch';
-import { FakeCamera } from './fakes/FakeCamera';
-import { FakeClock } from './fakes/FakeClock';
-import { FakeFileExchange } from './fakes/FakeFileExchange';
-import { FakeHaptics } from './fakes/FakeHaptics';
-import { FakeImageResizer } from './fakes/FakeImageResizer';
-import { FakeLinkOpener } from './fakes/FakeLinkOpener';
-import { FakeNotifier } from './fakes/FakeNotifier';
-import { FakePdfRenderer } from './fakes/FakePdfRenderer';
-import { FakePhotoLibrary } from './fakes/FakePhotoLibrary';
-import { FakeRoutePlanner } from './fakes/FakeRoutePlanner';
-import { FakeTimePicker } from './fakes/FakeTimePicker';
-import { NodeArchiver } from './fakes/NodeArchiver';
-import { NodeFileStorage } from './fakes/NodeFileStorage';
-import { SqlJsDriver } from './fakes/SqlJsDriver';
+import type { AppDependencies } from '../../src/interfaces/AppDependencies';
+import type { DeviceLocale } from '../../src/interfaces/DeviceLocale';
+import { FakeAddressSearch } from '../fakes/FakeAddressSearch';
+import { FakeCamera } from '../fakes/FakeCamera';
+import { FakeClock } from '../fakes/FakeClock';
+import { FakeFileExchange } from '../fakes/FakeFileExchange';
+import { FakeHaptics } from '../fakes/FakeHaptics';
+import { FakeImageResizer } from '../fakes/FakeImageResizer';
+import { FakeLinkOpener } from '../fakes/FakeLinkOpener';
+import { FakeNotifier } from '../fakes/FakeNotifier';
+import { FakePdfRenderer } from '../fakes/FakePdfRenderer';
+import { FakePhotoLibrary } from '../fakes/FakePhotoLibrary';
+import { FakeRoutePlanner } from '../fakes/FakeRoutePlanner';
+import { FakeTimePicker } from '../fakes/FakeTimePicker';
+import { NodeArchiver } from '../fakes/NodeArchiver';
+import { NodeFileStorage } from '../fakes/NodeFileStorage';
+import { SqlJsDriver } from '../fakes/SqlJsDriver';
 
 export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): DeviceLocale {
   return {

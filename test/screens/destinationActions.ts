@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Destination } from '../src/domain/destinations';
-import type { EventDraft } from '../src/domain/eventDraft';
-import type { ServiceContext } from '../src/services/ServiceContext';
-import { buildDestination } from './builders/events';
-import { createTestContext } from './createTestContext';
-import { openSavedEvent, pressButton, saveForm } from './editorActions';
+import type { Destination } from '../../src/domain/destinations';
+import type { EventDraft } from '../../src/domain/eventDraft';
+import type { ServiceContext } from '../../src/services/ServiceContext';
+import { buildDestination } from '../builders/events';
+import { createTestContext } from '../support/createTestContext';
+import { readEvent, seedEvent } from '../support/seedData';
+import { pressButton } from './controls';
+import { openSavedEvent, saveForm } from './editorActions';
 import { renderApp } from './renderApp';
-import { readEvent, seedEvent } from './seedData';
 
 export const PARK = buildDestination();
 export const STATION = buildDestination({

@@ -16,10 +16,6 @@ export async function expectCardTitles(expectedTitles: string[]): Promise<void> 
   await waitFor(() => expect(getCardTitles()).toEqual(expectedTitles));
 }
 
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 export function typeSearch(searchText: string): void {
   fireEvent.changeText(screen.getByRole('searchbox', { name: 'Search events' }), searchText);
 }

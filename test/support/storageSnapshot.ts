@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
-import type { AppDependencies } from '../src/interfaces/AppDependencies';
-import type { SqlRow } from '../src/interfaces/SqlDriver';
+import type { AppDependencies } from '../../src/interfaces/AppDependencies';
+import type { SqlRow } from '../../src/interfaces/SqlDriver';
 
 type Storage = Pick<AppDependencies, 'sqlDriver' | 'fileStorage'>;
 

@@ -1,10 +1,10 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import type { EventDraft } from '../src/domain/eventDraft';
-import { createTestContext } from './createTestContext';
-import { pressButton } from './editorActions';
+import type { EventDraft } from '../../src/domain/eventDraft';
+import { createTestContext } from '../support/createTestContext';
+import { seedEvent } from '../support/seedData';
+import { pressButton } from './controls';
 import { renderApp } from './renderApp';
-import { seedEvent } from './seedData';
 
 /** Launches the app with `drafts` saved, and opens the Day Schedule of today. */
 export async function openToday(drafts: Partial<EventDraft>[] = []) {

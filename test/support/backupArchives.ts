@@ -4,16 +4,21 @@ import { basename } from 'node:path';
 import { mapValues, noop } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { updateSettings } from '../src/database/repositories/settingsRepository';
-import type { BackupData } from '../src/domain/backup/backupData';
-import { createId } from '../src/domain/ids';
-import { createBackup } from '../src/services/backup/createBackup';
-import { restoreBackup } from '../src/services/backup/restoreBackup';
-import { stageRestore } from '../src/services/backup/stageRestore';
-import type { ServiceContext } from '../src/services/ServiceContext';
-import { buildBudgetItem, buildDestination, buildRule, getBuiltInGenreId } from './builders/events';
+import { updateSettings } from '../../src/database/repositories/settingsRepository';
+import type { BackupData } from '../../src/domain/backup/backupData';
+import { createId } from '../../src/domain/ids';
+import { createBackup } from '../../src/services/backup/createBackup';
+import { restoreBackup } from '../../src/services/backup/restoreBackup';
+import { stageRestore } from '../../src/services/backup/stageRestore';
+import type { ServiceContext } from '../../src/services/ServiceContext';
+import {
+  buildBudgetItem,
+  buildDestination,
+  buildRule,
+  getBuiltInGenreId,
+} from '../builders/events';
 import { createTestContext } from './createTestContext';
-import { NodeFileStorage } from './fakes/NodeFileStorage';
+import { NodeFileStorage } from '../fakes/NodeFileStorage';
 import { seedEvent, stagePhoto } from './seedData';
 
 /** The text of each file by its path. The photos of tests are text too. */

@@ -1,4 +1,4 @@
-import type { SqlDriver } from '../src/interfaces/SqlDriver';
+import type { SqlDriver } from '../../src/interfaces/SqlDriver';
 
 /** Runs `runOperation`, and resolves with each statement that it executed. */
 export async function recordStatements(sqlDriver: SqlDriver, runOperation: () => Promise<unknown>) {

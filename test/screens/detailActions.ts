@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { AppDependencies } from '../src/interfaces/AppDependencies';
+import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import { renderApp } from './renderApp';
 
 /** Launches the app and opens the Detail of the first card in Went. */

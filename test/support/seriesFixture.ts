@@ -1,7 +1,7 @@
-import type { EventDetails, EventDraft } from '../src/domain/eventDraft';
-import type { SeriesScope } from '../src/domain/recurrence/series';
-import { deleteEvent } from '../src/services/events/deleteEvent';
-import { buildRule } from './builders/events';
+import type { EventDetails, EventDraft } from '../../src/domain/eventDraft';
+import type { SeriesScope } from '../../src/domain/recurrence/series';
+import { deleteEvent } from '../../src/services/events/deleteEvent';
+import { buildRule } from '../builders/events';
 import { createTestContext, launchContext } from './createTestContext';
 import { editEvent, readAllEvents, seedEvent } from './seedData';
 

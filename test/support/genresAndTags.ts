@@ -1,7 +1,7 @@
-import { findTagByName, listTags } from '../src/database/repositories/tagRepository';
-import { createId } from '../src/domain/ids';
-import { saveGenre } from '../src/services/genres/userGenres';
-import type { StorageContext } from '../src/services/ServiceContext';
+import { findTagByName, listTags } from '../../src/database/repositories/tagRepository';
+import { createId } from '../../src/domain/ids';
+import { saveGenre } from '../../src/services/genres/userGenres';
+import type { StorageContext } from '../../src/services/ServiceContext';
 
 /** Saves a user genre, and resolves with its id. */
 export async function seedGenre(context: StorageContext, name: string): Promise<string> {

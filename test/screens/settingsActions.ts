@@ -1,7 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
-import type { AppDependencies } from '../src/interfaces/AppDependencies';
-import { pressButton } from './editorActions';
+import type { AppDependencies } from '../../src/interfaces/AppDependencies';
+import { pressButton } from './controls';
 import { renderApp } from './renderApp';
 
 /** Launches the app, opens Settings and presses the row whose label matches `rowLabel`. */
@@ -12,8 +10,4 @@ export async function openSettingsRow(
   await renderApp(dependencies);
   await pressButton('Settings');
   await pressButton(rowLabel);
-}
-
-export async function expectText(text: string | RegExp): Promise<void> {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }

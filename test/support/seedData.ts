@@ -1,12 +1,12 @@
-import { findEventDetails } from '../src/database/repositories/eventReadRepository';
-import { toEventDraft, type EventDetails, type EventDraft } from '../src/domain/eventDraft';
-import { createId } from '../src/domain/ids';
-import { createPhotoFileNames, type PhotoDraft } from '../src/domain/photos';
-import type { SeriesScope } from '../src/domain/recurrence/series';
-import { saveEvent } from '../src/services/events/saveEvent';
-import { getStagedPhotoDirectory, getStagedPhotoPath } from '../src/services/photos/photoPaths';
-import type { StorageContext } from '../src/services/ServiceContext';
-import { buildEventDraft } from './builders/events';
+import { findEventDetails } from '../../src/database/repositories/eventReadRepository';
+import { toEventDraft, type EventDetails, type EventDraft } from '../../src/domain/eventDraft';
+import { createId } from '../../src/domain/ids';
+import { createPhotoFileNames, type PhotoDraft } from '../../src/domain/photos';
+import type { SeriesScope } from '../../src/domain/recurrence/series';
+import { saveEvent } from '../../src/services/events/saveEvent';
+import { getStagedPhotoDirectory, getStagedPhotoPath } from '../../src/services/photos/photoPaths';
+import type { StorageContext } from '../../src/services/ServiceContext';
+import { buildEventDraft } from '../builders/events';
 
 /** Saves a new event, and resolves with its id. */
 export async function seedEvent(
