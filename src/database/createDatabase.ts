@@ -12,7 +12,7 @@ import {
 import type { SqlDriver, SqlValue } from '../interfaces/SqlDriver';
 import type { Database, DatabaseSchema } from './schema';
 
-/** Lends the only connection to one query or one transaction at a time. */
+/** Serializes queries and transactions on the only connection. */
 class SingleConnectionDriver implements Driver, DatabaseConnection {
   private readonly mutex = new Mutex();
   private isOpen = false;

@@ -9,10 +9,16 @@ import {
 } from '../../domain/backup/backupData';
 import { createBatchRunner } from '../../domain/backup/progress';
 import type { DataCounts } from '../../domain/backup/summary';
-import { buildEventSearchText, normalizeSearchText } from '../../domain/search';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { insertRows, toValueList } from '../batching';
+import {
+  decodeEventColumns,
+  encodeEventColumns,
+  RECORD_COLUMNS,
+  toDestinationRow,
+} from '../eventColumns';
 import type { Database, DatabaseSchema } from '../schema';
+import { toGenre } from './genreRepository';
 import { toRecurrence, toRecurrenceRow } from './recurrenceRepository';
 import { toTagRow } from './tagRepository';
 
@@ -32,7 +38,7 @@ export async function readAllTables(transaction: Database): Promise<BackupTables
   const genres = await transaction.selectFrom('genre').selectAll().execute();
   const recurrences = await transaction.selectFrom('recurrence').selectAll().execute();
   return {
-    genres: genres.map(genre => ({ ...genre, builtIn: Boolean(genre.builtIn) })),
+    genres: genres.map(toGenre),
     tags: await transaction.selectFrom('tag').select(['id', 'name']).execute(),
     recurrences: recurrences.map(toRecurrence),
     events: await readEvents(transaction),
@@ -49,16 +55,10 @@ export async function readAllTables(transaction: Database): Promise<BackupTables
 async function readEvents(database: Database): Promise<BackupRow<'events'>[]> {
   const rows = await database
     .selectFrom('event')
-    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate', 'notes', 'genreId'])
-    .select(['sortOrder', 'mapDisplay', 'recurrenceId', 'parentEventId', 'occurrenceDate'])
-    .select(['isModified', 'importKey', 'createdAt', 'updatedAt'])
+    .select(['id', ...RECORD_COLUMNS, 'sortOrder', 'parentEventId', 'createdAt', 'updatedAt'])
     .orderBy('creationIndex')
     .execute();
-  return rows.map(row => ({
-    ...row,
-    mapDisplay: Boolean(row.mapDisplay),
-    isModified: Boolean(row.isModified),
-  }));
+  return rows.map(row => ({ ...row, ...decodeEventColumns(row) }));
 }
 
 export async function countStoredData(database: Database): Promise<DataCounts> {
@@ -111,30 +111,15 @@ async function insertTables(
   await insertTable('genre', tables.genres, genre => ({ ...genre, builtIn: 0 }));
   await insertTable('tag', tables.tags, toTagRow);
   await insertTable('recurrence', tables.recurrences, toRecurrenceRow);
-  await insertTable('event', tables.events, event =>
-    toUnlinkedEventRow(event, destinationsByEventId[event.id] ?? []),
-  );
+  await insertTable('event', tables.events, event => ({
+    ...event,
+    ...encodeEventColumns(event, destinationsByEventId[event.id] ?? []),
+    parentEventId: null,
+  }));
   await insertTable('eventTag', tables.eventTags, row => row);
   await insertTable('photo', tables.photos, row => row);
   await insertTable('budgetItem', tables.budgetItems, row => row);
-  await insertTable('destination', tables.destinations, destination => ({
-    ...destination,
-    searchText: normalizeSearchText(destination.name),
-  }));
-}
-
-function toUnlinkedEventRow(
-  event: BackupRow<'events'>,
-  destinations: readonly BackupRow<'destinations'>[],
-): InsertObject<DatabaseSchema, 'event'> {
-  const destinationNames = destinations.map(destination => destination.name);
-  return {
-    ...event,
-    parentEventId: null,
-    mapDisplay: Number(event.mapDisplay),
-    isModified: Number(event.isModified),
-    searchText: buildEventSearchText(event.title, event.notes, destinationNames),
-  };
+  await insertTable('destination', tables.destinations, toDestinationRow);
 }
 
 /** A separate step, because the foreign key is immediate and a parent can follow its children. */

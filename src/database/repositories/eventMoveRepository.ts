@@ -1,3 +1,4 @@
+import type { EventList } from '../../domain/events';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
 
@@ -6,7 +7,7 @@ export interface MoveSnapshot extends Pick<EventTable, 'id' | 'sortOrder' | 'isM
   movedAt: string;
 }
 
-function findEventInList(database: Database, eventId: string, list: EventTable['list']) {
+function findEventInList(database: Database, eventId: string, list: EventList) {
   return database
     .selectFrom('event')
     .select(['sortOrder', 'isModified', 'recurrenceId', 'updatedAt'])
@@ -15,8 +16,8 @@ function findEventInList(database: Database, eventId: string, list: EventTable['
     .executeTakeFirst();
 }
 
-/** Shifts later Want events if one of them has taken `sortOrder`. */
-async function freeWantSortOrder(transaction: Database, sortOrder: number): Promise<void> {
+/** If a Want event has `sortOrder`, increments that value and every higher one. */
+async function resolveSortOrderConflict(transaction: Database, sortOrder: number): Promise<void> {
   const conflictingEvent = await transaction
     .selectFrom('event')
     .select('id')
@@ -71,7 +72,7 @@ export function undoMoveToWent(
       return;
     }
     const isEditedSinceMove = event.updatedAt !== snapshot.movedAt;
-    await freeWantSortOrder(transaction, snapshot.sortOrder);
+    await resolveSortOrderConflict(transaction, snapshot.sortOrder);
     await transaction
       .updateTable('event')
       .set({

@@ -4,6 +4,7 @@ import type { EventDetails } from '../../domain/eventDraft';
 import type { EventRecord } from '../../domain/events';
 import { isOccurrence, type SavedEvent } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
+import { decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database } from '../schema';
 import { findGenre } from './genreRepository';
 import {
@@ -12,22 +13,6 @@ import {
   listOccurrenceIds,
   listReservedDates,
 } from './recurrenceRepository';
-
-const RECORD_COLUMNS = [
-  'id',
-  'title',
-  'list',
-  'date',
-  'startTime',
-  'endDate',
-  'notes',
-  'genreId',
-  'mapDisplay',
-  'recurrenceId',
-  'occurrenceDate',
-  'isModified',
-  'importKey',
-] as const;
 
 /** Returns a function from an event's id to its rows, without their `eventId`. */
 function indexByEvent<Row extends { eventId: string }>(rows: readonly Row[]) {
@@ -44,7 +29,7 @@ export async function listEventRecords(
   const [events, tags, budgetItems, destinations, photos] = await Promise.all([
     database
       .selectFrom('event')
-      .select(RECORD_COLUMNS)
+      .select(['id', ...RECORD_COLUMNS])
       .where('id', 'in', idList)
       .orderBy('date')
       .orderBy('timeKey')
@@ -84,8 +69,7 @@ export async function listEventRecords(
   const getPhotos = indexByEvent(photos);
   return events.map(event => ({
     ...event,
-    mapDisplay: Boolean(event.mapDisplay),
-    isModified: Boolean(event.isModified),
+    ...decodeEventColumns(event),
     tagNames: getTags(event.id).map(tag => tag.name),
     budgetItems: getBudgetItems(event.id),
     destinations: getDestinations(event.id),

@@ -1,31 +1,16 @@
+import { pick } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 
 import type { EventList, EventRecord } from '../../domain/events';
-import { buildEventSearchText, normalizeSearchText } from '../../domain/search';
 import { insertRows, splitIntoBatches, toValueList } from '../batching';
+import { encodeEventColumns, RECORD_COLUMNS, toDestinationRow } from '../eventColumns';
 import type { Database, EventTable } from '../schema';
 import { ensureTags } from './tagRepository';
 
 const CHILD_TABLES = ['eventTag', 'budgetItem', 'destination', 'photo'] as const;
 
 /** Everything but `id`, `createdAt` and `parentEventId`, which an update keeps. */
-const UPDATED_COLUMNS = [
-  'title',
-  'list',
-  'date',
-  'startTime',
-  'endDate',
-  'notes',
-  'genreId',
-  'sortOrder',
-  'mapDisplay',
-  'recurrenceId',
-  'occurrenceDate',
-  'isModified',
-  'importKey',
-  'updatedAt',
-  'searchText',
-] as const;
+const UPDATED_COLUMNS = [...RECORD_COLUMNS, 'sortOrder', 'updatedAt', 'searchText'] as const;
 
 /**
  * Inserts or updates whole events, and creates their missing tags. An event that is new, or that
@@ -105,25 +90,12 @@ function toEventRow(
   sortOrder: number,
   timestamp: string,
 ): Insertable<EventTable> {
-  const destinationNames = event.destinations.map(destination => destination.name);
   return {
-    id: event.id,
-    title: event.title,
-    list: event.list,
-    date: event.date,
-    startTime: event.startTime,
-    endDate: event.endDate,
-    notes: event.notes,
-    genreId: event.genreId,
+    ...pick(event, ['id', ...RECORD_COLUMNS]),
+    ...encodeEventColumns(event, event.destinations),
     sortOrder,
-    mapDisplay: Number(event.mapDisplay),
-    recurrenceId: event.recurrenceId,
-    occurrenceDate: event.occurrenceDate,
-    isModified: Number(event.isModified),
-    importKey: event.importKey,
     createdAt: timestamp,
     updatedAt: timestamp,
-    searchText: buildEventSearchText(event.title, event.notes, destinationNames),
   };
 }
 
@@ -153,12 +125,7 @@ async function insertChildRows(
   const tagRows = toChildRows(event => event.tagNames.map(name => ({ tagId: getTagId(name) })));
   const budgetItemRows = toChildRows(event => event.budgetItems);
   const photoRows = toChildRows(event => event.photos);
-  const destinationRows = toChildRows(event =>
-    event.destinations.map(destination => ({
-      ...destination,
-      searchText: normalizeSearchText(destination.name),
-    })),
-  );
+  const destinationRows = toChildRows(event => event.destinations.map(toDestinationRow));
 
   await insertRows(transaction, 'eventTag', tagRows);
   await insertRows(transaction, 'budgetItem', budgetItemRows);

@@ -1,5 +1,9 @@
 import type { Genre, GenreDraft, GenreUsage } from '../../domain/genres';
-import type { Database } from '../schema';
+import type { Database, DatabaseSchema } from '../schema';
+
+export function toGenre(row: DatabaseSchema['genre']): Genre {
+  return { ...row, builtIn: Boolean(row.builtIn) };
+}
 
 export async function findGenre(database: Database, genreId: string): Promise<Genre | null> {
   const row = await database
@@ -7,7 +11,7 @@ export async function findGenre(database: Database, genreId: string): Promise<Ge
     .selectAll()
     .where('id', '=', genreId)
     .executeTakeFirst();
-  return row ? { ...row, builtIn: Boolean(row.builtIn) } : null;
+  return row ? toGenre(row) : null;
 }
 
 export async function listGenres(database: Database): Promise<Genre[]> {
@@ -16,7 +20,7 @@ export async function listGenres(database: Database): Promise<Genre[]> {
     .selectAll()
     .orderBy('name', order => order.collate('nocase'))
     .execute();
-  return rows.map(row => ({ ...row, builtIn: Boolean(row.builtIn) }));
+  return rows.map(toGenre);
 }
 
 export async function listGenreUsage(database: Database): Promise<GenreUsage[]> {

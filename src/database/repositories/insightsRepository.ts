@@ -26,7 +26,7 @@ export interface InsightsScope {
   currency: string;
 }
 
-function selectEvents(database: Database, period: InsightsPeriod) {
+function selectPeriodEvents(database: Database, period: InsightsPeriod) {
   const { firstDate, lastDate } = getPeriodRange(period);
   return database
     .selectFrom('event')
@@ -35,11 +35,11 @@ function selectEvents(database: Database, period: InsightsPeriod) {
 }
 
 function selectWentEvents(database: Database, period: InsightsPeriod) {
-  return selectEvents(database, period).where('list', '=', 'went');
+  return selectPeriodEvents(database, period).where('list', '=', 'went');
 }
 
 function selectTotals(database: Database, { period, currency }: InsightsScope, list: EventList) {
-  return selectEvents(database, period)
+  return selectPeriodEvents(database, period)
     .where('list', '=', list)
     .leftJoin('budgetItem', join =>
       join.onRef('eventId', '=', 'event.id').on('currency', '=', currency),
@@ -97,7 +97,7 @@ export async function listUsedCurrencies(
   database: Database,
   period: InsightsPeriod,
 ): Promise<string[]> {
-  const rows = await selectEvents(database, period)
+  const rows = await selectPeriodEvents(database, period)
     .innerJoin('budgetItem', 'eventId', 'event.id')
     .select('currency')
     .groupBy('currency')
