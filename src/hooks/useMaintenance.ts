@@ -11,8 +11,8 @@ import { useRescheduleReminders } from './reminder/useRescheduleReminders';
 import { usePublishDataChange } from './usePublishDataChange';
 
 /**
- * Runs the upkeep that no screen waits for. A failure is not shown, because each step is repeated
- * at the next launch or foreground.
+ * Runs the background tasks that no screen waits for. A failure is not shown, because each step
+ * is repeated at the next launch or foreground.
  */
 export function useMaintenance(): void {
   const context = useServiceContext();

@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useServiceContext } from '../../context/ServiceProvider';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { createBackup } from '../../services/backup/createBackup';
+import { useServiceMutation } from '../useServiceMutation';
 
 export function useCreateBackup(onProgress: ProgressListener) {
-  const context = useServiceContext();
-  return useMutation({ mutationFn: () => createBackup(context, onProgress) });
+  return useServiceMutation(context => createBackup(context, onProgress));
 }

@@ -1,9 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useServiceContext } from '../../context/ServiceProvider';
 import { discardStagedFiles, type StagedOperation } from '../../services/backup/backupStorage';
+import { useServiceMutation } from '../useServiceMutation';
 
 export function useDiscardStagedFiles(operation: StagedOperation) {
-  const context = useServiceContext();
-  return useMutation({ mutationFn: () => discardStagedFiles(context, operation) });
+  return useServiceMutation(context => discardStagedFiles(context, operation));
 }

@@ -1,10 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useServiceContext } from '../../context/ServiceProvider';
-import type { Photo } from '../../domain/photos';
 import { sharePhoto } from '../../services/photos/sharePhoto';
+import { useServiceMutation } from '../useServiceMutation';
 
 export function useSharePhoto() {
-  const context = useServiceContext();
-  return useMutation({ mutationFn: (photo: Photo) => sharePhoto(context, photo) });
+  return useServiceMutation(sharePhoto);
 }
