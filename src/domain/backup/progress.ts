@@ -18,6 +18,20 @@ export function scaleProgress(
   return fraction => onProgress(Math.min(start + (end - start) * fraction, end));
 }
 
+/** Processes `items` in sequence, and reports the completed fraction after each one. */
+export async function mapWithProgress<Item, Result>(
+  items: readonly Item[],
+  processItem: (item: Item) => Promise<Result>,
+  onProgress?: ProgressListener,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(await processItem(item));
+    onProgress?.(results.length / items.length);
+  }
+  return results;
+}
+
 /**
  * Returns a function that processes rows in batches, and reports the fraction of `totalRowCount`
  * that all its calls have completed.

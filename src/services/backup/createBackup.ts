@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection, sum } from 'es-toolkit';
 
 import { SCHEMA_VERSION } from '../../database/migrateDatabase';
 import { readAllTables } from '../../database/repositories/backupRepository';
@@ -11,12 +11,11 @@ import {
 } from '../../domain/backup/archiveLayout';
 import type { BackupData } from '../../domain/backup/backupData';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
-import { scaleProgress } from '../../domain/backup/progress';
+import { mapWithProgress, scaleProgress } from '../../domain/backup/progress';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
 import { toLocalDate } from '../../domain/dates';
 import { getPhotoFileNames } from '../../domain/photos';
 import type { ProgressListener } from '../../interfaces/Archiver';
-import type { FileStorage } from '../../interfaces/FileStorage';
 import { listPhotoFiles } from '../photos/photoFiles';
 import { getPhotoPath } from '../photos/photoPaths';
 import type { ServiceContext, StorageContext } from '../ServiceContext';
@@ -44,32 +43,6 @@ async function readSnapshot(
   return parseBackupData(snapshot, SCHEMA_VERSION, onProgress);
 }
 
-async function sumPhotoSizes(
-  fileStorage: FileStorage,
-  fileNames: readonly string[],
-  onProgress: ProgressListener,
-): Promise<number> {
-  let totalBytes = 0;
-  for (const [index, fileName] of fileNames.entries()) {
-    totalBytes += await fileStorage.getFileSize(getPhotoPath(fileStorage, fileName));
-    onProgress((index + 1) / fileNames.length);
-  }
-  return totalBytes;
-}
-
-async function copyPhotoFiles(
-  fileStorage: FileStorage,
-  fileNames: readonly string[],
-  targetDirectory: string,
-  onProgress: ProgressListener,
-): Promise<void> {
-  for (const [index, fileName] of fileNames.entries()) {
-    const sourcePath = getPhotoPath(fileStorage, fileName);
-    await fileStorage.copyFile(sourcePath, `${targetDirectory}/${fileName}`);
-    onProgress((index + 1) / fileNames.length);
-  }
-}
-
 async function writeArchiveContents(
   context: StorageContext,
   contentDirectory: string,
@@ -87,14 +60,18 @@ async function writeArchiveContents(
 
   const referencedNames = data.photos.flatMap(getPhotoFileNames);
   const fileNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
-  const photoBytes = await sumPhotoSizes(
-    fileStorage,
+  const photoSizes = await mapWithProgress(
     fileNames,
+    name => fileStorage.getFileSize(getPhotoPath(fileStorage, name)),
     scaleProgress(onProgress, 0.5, 0.6),
   );
   // Each photo is stored twice more: in photoDirectory and in the archive.
-  await assertFreeSpace(fileStorage, dataBytes + 2 * photoBytes);
-  await copyPhotoFiles(fileStorage, fileNames, photoDirectory, scaleProgress(onProgress, 0.6, 1));
+  await assertFreeSpace(fileStorage, dataBytes + 2 * sum(photoSizes));
+  await mapWithProgress(
+    fileNames,
+    name => fileStorage.copyFile(getPhotoPath(fileStorage, name), `${photoDirectory}/${name}`),
+    scaleProgress(onProgress, 0.6, 1),
+  );
   return summarizeBackup(data, fileNames);
 }
 

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { replaceAllTables } from '../../database/repositories/backupRepository';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import type { BackupRow } from '../../domain/backup/backupData';
-import { scaleProgress } from '../../domain/backup/progress';
+import { mapWithProgress, scaleProgress } from '../../domain/backup/progress';
 import { createId } from '../../domain/ids';
 import { createPhotoFileNames } from '../../domain/photos';
 import type { ProgressListener } from '../../interfaces/Archiver';
@@ -38,17 +38,16 @@ async function installPhotoFiles(
     }
   }
 
-  await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
-  const installedPhotos: BackupRow<'photos'>[] = [];
-  for (const photo of data.photos) {
+  async function installPhoto(photo: BackupRow<'photos'>): Promise<BackupRow<'photos'>> {
     const newNames = createPhotoFileNames(createId());
     const hasThumbnail = photoPathsByName.has(photo.thumbnailUri);
     await installFile(photo.fileUri, newNames.fileUri);
     await installFile(hasThumbnail ? photo.thumbnailUri : photo.fileUri, newNames.thumbnailUri);
-    installedPhotos.push({ ...photo, ...newNames });
-    onProgress(installedPhotos.length / data.photos.length);
+    return { ...photo, ...newNames };
   }
-  return installedPhotos;
+
+  await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
+  return mapWithProgress(data.photos, installPhoto, onProgress);
 }
 
 async function replaceData(
@@ -78,7 +77,7 @@ export async function restoreBackup(
   try {
     await replaceData(context, staged, scaleProgress(onProgress, 0, 0.9));
   } finally {
-    // The transaction has decided the outcome. The next launch repeats each later step that fails.
+    // The transaction has already ended. The next launch repeats each later step that fails.
     await deleteUnreferencedFiles(context, scaleProgress(onProgress, 0.9, 1)).catch(noop);
     releaseMutex();
     await discardStagedFiles(context, 'restore');

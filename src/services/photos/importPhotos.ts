@@ -14,7 +14,7 @@ type ImportContext = Pick<ServiceContext, 'fileStorage' | 'imageResizer'>;
 
 export interface PhotoImportRequest {
   sourceUris: readonly string[];
-  /** The number of photos that the event still has room for. */
+  /** `MAX_PHOTO_COUNT` minus the number of photos that the event has. */
   capacity: number;
   /** Stops the import, and discards the image that is being processed. */
   signal: AbortSignal;

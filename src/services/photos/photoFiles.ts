@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit';
 
 import { listReferencedFileNames } from '../../database/repositories/photoRepository';
+import { mapWithProgress } from '../../domain/backup/progress';
 import { getPhotoFileNames, type Photo, type PhotoDraft } from '../../domain/photos';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
@@ -47,11 +48,12 @@ async function deletePhotoFiles(
   fileStorage: FileStorage,
   fileNames: readonly string[],
   onProgress?: ProgressListener,
-) {
-  for (const [index, fileName] of fileNames.entries()) {
-    await fileStorage.deletePath(getPhotoPath(fileStorage, fileName));
-    onProgress?.((index + 1) / fileNames.length);
-  }
+): Promise<void> {
+  await mapWithProgress(
+    fileNames,
+    fileName => fileStorage.deletePath(getPhotoPath(fileStorage, fileName)),
+    onProgress,
+  );
 }
 
 /**
@@ -70,7 +72,7 @@ export async function deleteUnreferencedPhotos(
       difference(photos.flatMap(getPhotoFileNames), referencedNames),
     );
   } catch {
-    // The transaction has decided the outcome, and the next launch deletes any file that remains.
+    // The transaction has already ended, and the next launch deletes any file that remains.
   }
 }
 
