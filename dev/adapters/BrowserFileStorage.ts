@@ -1,5 +1,4 @@
-import { delMany, entries, setMany } from 'idb-keyval';
-import type { UseStore } from 'idb-keyval';
+import { delMany, entries, setMany, type UseStore } from 'idb-keyval';
 
 import type { FileStorage } from '../../src/interfaces/FileStorage';
 import type { BinaryFileSystem } from '../../test/fakes/FflateArchiver';

@@ -1,8 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { toInstant } from '../../src/domain/dates';
-import { FakeNotifier } from '../../test/fakes/FakeNotifier';
-import type { PendingNotification } from '../../test/fakes/FakeNotifier';
+import { FakeNotifier, type PendingNotification } from '../../test/fakes/FakeNotifier';
 import { browserLinkOpener } from './browserLinkOpener';
 
 /** Polling follows a change of the system time, which a single timeout would not. */

@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit';
-import { promisifyRequest, values } from 'idb-keyval';
-import type { UseStore } from 'idb-keyval';
+import { promisifyRequest, values, type UseStore } from 'idb-keyval';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import type { SqlRow, SqlValue } from '../../src/interfaces/SqlDriver';

@@ -1,5 +1,4 @@
-import { useImperativeHandle } from 'react';
-import type { CSSProperties } from 'react';
+import { useImperativeHandle, type CSSProperties } from 'react';
 
 import type { Camera, CameraFacing, ViewfinderProps } from '../../src/interfaces/Camera';
 import backSceneUrl from './cameraScenes/back.svg';

@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit';
 
 import type { AdGate } from '../../src/interfaces/AdGate';
 
-/** Stands in for an ad network. `FakeAdOverlay` draws its placeholder. */
+/** Simulates an ad network. `FakeAdOverlay` draws its placeholder. */
 export class FakeAdGate implements AdGate {
   readonly durationMs: number;
   private activeAdCount = 0;

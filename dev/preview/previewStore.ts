@@ -1,5 +1,4 @@
-import { clear, createStore, get, set } from 'idb-keyval';
-import type { UseStore } from 'idb-keyval';
+import { clear, createStore, get, set, type UseStore } from 'idb-keyval';
 
 import type { PreviewOptions } from './previewOptions';
 

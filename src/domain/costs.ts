@@ -26,6 +26,10 @@ export function calculateDifference({ budgetMinor, actualMinor }: Cost): number 
   return (actualMinor ?? 0) - budgetMinor;
 }
 
+export function isOverBudget(cost: Cost): boolean {
+  return calculateDifference(cost) > 0;
+}
+
 export function hasActual(cost: Cost): boolean {
   return cost.actualMinor !== null;
 }

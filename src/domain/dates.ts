@@ -5,6 +5,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { range } from 'es-toolkit';
 
 /** `YYYY-MM-DD`, with no zone. String order equals chronological order. */
 export type LocalDate = string;
@@ -26,6 +27,7 @@ export interface DateRange {
 
 export const MIN_DATE: LocalDate = '1900-01-01';
 export const MAX_DATE: LocalDate = '2199-12-31';
+export const MONTH_NUMBERS = range(1, 13);
 
 /** Returns the calendar date of `instant` in the device's zone. */
 export function toLocalDate(instant: Date): LocalDate {
@@ -57,6 +59,14 @@ export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return differenceInCalendarDays(toInstant(endDate), toInstant(startDate));
+}
+
+export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first > second ? first : second;
 }
 
 export function getYear(date: LocalDate): number {

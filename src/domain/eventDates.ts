@@ -1,4 +1,4 @@
-import { addDaysToDate, countDaysBetween, MAX_DATE, type LocalDate } from './dates';
+import { addDaysToDate, countDaysBetween, getEarlierDate, MAX_DATE, type LocalDate } from './dates';
 
 export interface EventDates {
   date: LocalDate;
@@ -23,6 +23,5 @@ export function calculateEndDate(date: LocalDate, endOffsetDays: number | null):
   if (endOffsetDays === null) {
     return null;
   }
-  const endDate = addDaysToDate(date, endOffsetDays);
-  return endDate > MAX_DATE ? MAX_DATE : endDate;
+  return getEarlierDate(addDaysToDate(date, endOffsetDays), MAX_DATE);
 }

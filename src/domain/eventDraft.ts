@@ -7,11 +7,11 @@ import { eventFieldsSchema, type EventContent, type EventList, type EventRecord 
 import type { Genre } from './genres';
 import { MAX_PHOTO_COUNT, photoDraftSchema } from './photos';
 import { recurrenceRuleSchema, type RecurrenceRule } from './recurrence/rule';
-import { deduplicateTagNames, tagNameSchema } from './tags';
+import { tagNamesSchema } from './tags';
 
 /** The Event Editor's form values, and the input of `saveEvent`. */
 export const eventDraftSchema = eventFieldsSchema.safeExtend({
-  tagNames: z.array(tagNameSchema).overwrite(deduplicateTagNames),
+  tagNames: tagNamesSchema,
   budgetItems: z.array(budgetItemSchema),
   destinations: z.array(destinationSchema),
   photos: z.array(photoDraftSchema).max(MAX_PHOTO_COUNT),

@@ -4,9 +4,9 @@ import type { CostTotal } from './costs';
 import { countDaysBetween, type LocalDate, type YearMonth } from './dates';
 import { countEventDays, isPastEvent, type EventDates } from './eventDates';
 import type { EventList, EventRecord } from './events';
-import { normalizeSearchText, type SearchQuery } from './search';
+import type { SearchQuery } from './search';
 import type { Settings } from './settings';
-import type { TagUsage } from './tags';
+import { filterTags, type TagUsage } from './tags';
 
 /** An event must meet every condition. */
 export interface EventFilter {
@@ -77,9 +77,9 @@ export function suggestFilterTags(tags: readonly TagUsage[], filter: EventFilter
   if (search?.target !== 'text') {
     return [];
   }
-  const matches = tags
-    .filter(tag => tag.eventCount > 0 && !tagIds.includes(tag.id))
-    .filter(tag => normalizeSearchText(tag.name).includes(search.term));
+  const matches = filterTags(tags, search.term).filter(
+    tag => tag.eventCount > 0 && !tagIds.includes(tag.id),
+  );
   // The shortest name is the closest match.
   return sortBy(matches, [tag => tag.name.length]).slice(0, MAX_SUGGESTED_TAG_COUNT);
 }

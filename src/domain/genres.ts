@@ -54,9 +54,9 @@ export type GenreDraft = z.infer<typeof genreDraftSchema>;
  * valid even if, after a change of language, a built-in genre shares it.
  */
 export function createGenreFormSchema(displayedNames: readonly string[], savedName = '') {
-  const takenKeys = new Set(displayedNames.map(normalizeSearchText));
-  takenKeys.delete(normalizeSearchText(savedName));
-  return genreDraftSchema.refine(({ name }) => !takenKeys.has(normalizeSearchText(name)), {
+  const existingKeys = new Set(displayedNames.map(normalizeSearchText));
+  existingKeys.delete(normalizeSearchText(savedName));
+  return genreDraftSchema.refine(({ name }) => !existingKeys.has(normalizeSearchText(name)), {
     ...reportCode('genreNameTaken'),
     path: ['name'],
   });

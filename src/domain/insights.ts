@@ -1,7 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 
 import type { BudgetCategory } from './budgetItems';
-import { MAX_DATE, MIN_DATE, type DateRange } from './dates';
+import { MAX_DATE, MIN_DATE, MONTH_NUMBERS, type DateRange } from './dates';
 import type { Genre } from './genres';
 import type { Tag } from './tags';
 
@@ -71,8 +71,6 @@ export interface Insights {
 
 export type BudgetStatus = 'over' | 'under' | 'equal';
 
-const MONTH_NUMBERS = range(1, 13);
-
 export function getPeriodRange(period: InsightsPeriod): DateRange {
   return period === 'allTime'
     ? { firstDate: MIN_DATE, lastDate: MAX_DATE }
@@ -115,7 +113,7 @@ export function addEmptyIntervals(
   period: InsightsPeriod,
 ): IntervalTotals[] {
   const [first] = intervals;
-  const last = intervals[intervals.length - 1];
+  const last = intervals.at(-1);
   if (!first || !last) {
     return [];
   }

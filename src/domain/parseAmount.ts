@@ -32,7 +32,7 @@ export function parseAmount(input: string, currency: string, separators: Separat
     return { isValid: false, errorCode: 'notANumber' };
   }
 
-  // Surplus zeros, as in 8500.00 yen, are harmless unless the text can also be a group: 1,000.
+  // Trailing zeros, as in 8500.00 yen, are ignored unless the text can also be a group: 1,000.
   const significantFraction = AMBIGUOUS_PATTERN.test(text)
     ? fractionText
     : fractionText.replace(/0+$/, '');

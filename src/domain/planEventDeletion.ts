@@ -6,7 +6,7 @@ import {
   type SeriesScope,
 } from './recurrence/series';
 
-/** The dates of deleted occurrences are excluded from the series, so that they never return. */
+/** Adds the dates of deleted occurrences to `excludedDates`, so that they are not regenerated. */
 export function planEventDeletion(
   { event, series }: SavedEvent,
   scope: SeriesScope,

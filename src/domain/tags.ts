@@ -26,6 +26,8 @@ export const tagNameSchema = textSchema
   .min(1, reportCode('nameRequired'))
   .max(MAX_TAG_NAME_LENGTH, reportCode('tagNameTooLong'));
 
+export const tagNamesSchema = z.array(tagNameSchema).overwrite(deduplicateTagNames);
+
 export const tagSchema = z.object({ id: idSchema, name: tagNameSchema });
 
 export type Tag = z.infer<typeof tagSchema>;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isOverBudget } from '../../domain/costs';
 import { useFormatter } from '../../i18n';
 import { AppText } from '../AppText';
 
@@ -15,11 +16,10 @@ export function BudgetSummary({ total, otherCurrencyCount = 0 }: BudgetSummaryPr
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { currency, budgetMinor, actualMinor } = total;
-  const isOverBudget = (actualMinor ?? 0) > budgetMinor;
 
   return (
     <AppText variant="mono" color="textTertiary">
-      <AppText variant="monoMedium" color={isOverBudget ? 'error' : 'textPrimary'}>
+      <AppText variant="monoMedium" color={isOverBudget(total) ? 'error' : 'textPrimary'}>
         {actualMinor === null ? '—' : formatMoney(actualMinor, currency)}
       </AppText>
       {` ${t('ofBudget', { budget: formatMoney(budgetMinor, currency) })}`}

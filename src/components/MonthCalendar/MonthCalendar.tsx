@@ -9,6 +9,7 @@ import {
   getYearMonth,
   MAX_DATE,
   MIN_DATE,
+  MONTH_NUMBERS,
   type YearMonth,
 } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
@@ -25,7 +26,6 @@ export interface MonthCalendarProps extends DayGridProps {
   onMonthChange: (month: YearMonth) => void;
 }
 
-const MONTH_NUMBERS = range(1, 13);
 const YEARS_PER_PAGE = 12;
 const MAX_MONTH = getYearMonth(MAX_DATE);
 

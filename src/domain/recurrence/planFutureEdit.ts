@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 
-import type { LocalDate } from '../dates';
+import { getEarlierDate, MAX_DATE, type LocalDate } from '../dates';
 import { createChangeSet, type EventChangeSet } from '../eventChangeSet';
 import { toEventContent, type EventDraft } from '../eventDraft';
 import { isPatternChanged } from './classifyEdit';
@@ -140,8 +140,7 @@ function planUntilChange(
   const updatedEvents = [editedOccurrence, ...keptOccurrences];
 
   // After a trim, a later `until` generates the trimmed dates again.
-  const lastGeneratedDate =
-    until !== null && until < recurrence.lastGeneratedDate ? until : recurrence.lastGeneratedDate;
+  const lastGeneratedDate = getEarlierDate(until ?? MAX_DATE, recurrence.lastGeneratedDate);
   const extension = extendSeries(
     excludeDates(
       { ...recurrence, until, lastGeneratedDate, template: series.editedTemplate },

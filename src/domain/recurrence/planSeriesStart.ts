@@ -11,7 +11,7 @@ export interface SeriesStart {
   generatedOccurrences: Occurrence[];
 }
 
-/** What a series takes over from the one that it replaces. */
+/** Copied from the series that the new one replaces. */
 type InheritedFields = Pick<Recurrence, 'lineageId' | 'excludedDates' | 'template'>;
 
 export function hasPhotoOrActual(event: EventContent): boolean {

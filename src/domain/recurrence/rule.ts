@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { addDaysToDate, addMonthsToDate, MAX_DATE, type LocalDate } from '../dates';
+import { addDaysToDate, addMonthsToDate, getLaterDate, MAX_DATE, type LocalDate } from '../dates';
 import { localDateSchema } from '../validation';
 
 export const FREQUENCIES = ['weekly', 'monthly', 'yearly'] as const;
@@ -46,7 +46,7 @@ export function* generateOccurrenceDates(
   startDate: LocalDate,
   today: LocalDate,
 ): Generator<LocalDate> {
-  const referenceDate = today > startDate ? today : startDate;
+  const referenceDate = getLaterDate(today, startDate);
   const lastDate = rule.until ?? addMonthsToDate(referenceDate, HORIZON_MONTH_COUNT);
   let previousDate = startDate;
   for (let index = 1; ; index += 1) {

@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit';
 import * as z from 'zod';
 
-import { addDaysToDate, MIN_DATE, type LocalDate } from '../dates';
+import { addDaysToDate, getLaterDate, MIN_DATE, type LocalDate } from '../dates';
 import { createEventRecord, type EventList, type EventRecord } from '../events';
 import { createId } from '../ids';
 import { idSchema, localDateSchema } from '../validation';
@@ -104,5 +104,5 @@ export function endSeriesBefore(recurrence: Recurrence, date: LocalDate): Recurr
   if (recurrence.until !== null && recurrence.until < date) {
     return recurrence;
   }
-  return { ...recurrence, until: date > MIN_DATE ? addDaysToDate(date, -1) : MIN_DATE };
+  return { ...recurrence, until: getLaterDate(addDaysToDate(date, -1), MIN_DATE) };
 }

@@ -6,7 +6,7 @@ import { destinationFieldsSchema } from '../destinations';
 import { calculateEndDate, getEndOffsetDays } from '../eventDates';
 import { eventFieldSchemas, type EventContent, type EventList } from '../events';
 import { createId } from '../ids';
-import { deduplicateTagNames, tagNameSchema } from '../tags';
+import { tagNamesSchema } from '../tags';
 
 const templateItemSchema = budgetItemSchema.omit({ actualMinor: true, templateItemId: true });
 
@@ -18,7 +18,7 @@ export const eventTemplateSchema = z.object({
   notes: eventFieldSchemas.notes,
   genreId: eventFieldSchemas.genreId,
   mapDisplay: eventFieldSchemas.mapDisplay,
-  tagNames: z.array(tagNameSchema).overwrite(deduplicateTagNames),
+  tagNames: tagNamesSchema,
   budgetItems: z.array(templateItemSchema),
   destinations: z.array(destinationFieldsSchema),
 });
@@ -26,7 +26,7 @@ export const eventTemplateSchema = z.object({
 export type TemplateItem = z.infer<typeof templateItemSchema>;
 export type EventTemplate = z.infer<typeof eventTemplateSchema>;
 
-/** An item that no template item generated lends its own id to the template. */
+/** Falls back to `item.id` for an item that was not generated from a template. */
 export function getTemplateItemId(item: BudgetItem): string {
   return item.templateItemId ?? item.id;
 }

@@ -55,7 +55,7 @@ function mergeItemFields(target: TemplateItem, itemsEdit: Edit<TemplateItem[]>):
   if (!before || !after) {
     return after ?? target;
   }
-  // An amount means nothing without its currency, so the two change together.
+  // budgetMinor is in units of currency, so the two fields are merged as one value.
   const isAmountChanged =
     before.budgetMinor !== after.budgetMinor || before.currency !== after.currency;
   const { budgetMinor, currency } = isAmountChanged ? after : target;

@@ -32,7 +32,7 @@ export function layOutMarkers(
 ): MarkerPosition[] {
   const positions: MarkerPosition[] = [];
 
-  function isFree(point: Point): boolean {
+  function isValidCenter(point: Point): boolean {
     return (
       containsPoint(bounds, point) &&
       positions.every(({ center }) => measureDistance(center, point) >= diameter)
@@ -44,7 +44,7 @@ export function layOutMarkers(
       x: anchor.x + offset.x * diameter,
       y: anchor.y + offset.y * diameter,
     }));
-    positions.push({ anchor, center: candidates.find(isFree) ?? anchor });
+    positions.push({ anchor, center: candidates.find(isValidCenter) ?? anchor });
   }
   return positions;
 }

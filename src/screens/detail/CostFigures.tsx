@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FigureRow } from '../../components/FigureRow';
 import type { BudgetItem } from '../../domain/budgetItems';
-import { calculateCostTotals, calculateDifference } from '../../domain/costs';
+import { calculateCostTotals, calculateDifference, isOverBudget } from '../../domain/costs';
 import { useFormatter } from '../../i18n';
 
 export interface CostFiguresProps {
@@ -16,7 +16,7 @@ export function CostFigures({ budgetItems }: CostFiguresProps) {
 
   return calculateCostTotals(budgetItems).map(total => {
     const { currency, budgetMinor, actualMinor } = total;
-    const differenceMinor = calculateDifference(total);
+
     return (
       <FigureRow
         key={currency}
@@ -25,8 +25,8 @@ export function CostFigures({ budgetItems }: CostFiguresProps) {
           { label: t('actual'), value: formatMoney(actualMinor, currency) },
           {
             label: t('difference'),
-            value: formatSignedMoney(differenceMinor, currency),
-            color: differenceMinor > 0 ? 'error' : 'textPrimary',
+            value: formatSignedMoney(calculateDifference(total), currency),
+            color: isOverBudget(total) ? 'error' : 'textPrimary',
           },
         ]}
       />

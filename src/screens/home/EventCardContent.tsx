@@ -7,7 +7,7 @@ import { GenreIcon } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
 import { PhotoImage } from '../../components/PhotoImage';
 import { ProgressBar } from '../../components/ProgressBar';
-import { calculateDifference } from '../../domain/costs';
+import { isOverBudget } from '../../domain/costs';
 import type { EventSummary } from '../../domain/eventListing';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { radius, spacing } from '../../theme';
@@ -54,7 +54,7 @@ export function EventCardContent({ event, text }: EventCardContentProps) {
             <BudgetSummary total={firstTotal} otherCurrencyCount={otherTotals.length} />
             <ProgressBar
               progress={firstTotal.actualMinor / firstTotal.budgetMinor}
-              color={calculateDifference(firstTotal) > 0 ? 'error' : 'accent'}
+              color={isOverBudget(firstTotal) ? 'error' : 'accent'}
             />
           </View>
         )}

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../context/TodayProvider';
-import { calculateDifference, type CostTotal } from '../../domain/costs';
+import { isOverBudget, type CostTotal } from '../../domain/costs';
 import { calculateCountdown, type Countdown, type EventSummary } from '../../domain/eventListing';
 import { useFormatter } from '../../i18n';
 
@@ -40,7 +40,7 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
     return compact([
       formatter.formatMoney(total.actualMinor, total.currency),
       t('common:ofBudget', { budget: formatter.formatMoney(total.budgetMinor, total.currency) }),
-      calculateDifference(total) > 0 && t('card.overBudget'),
+      isOverBudget(total) && t('card.overBudget'),
     ]).join(' ');
   }
 
