@@ -10,7 +10,7 @@ import { SnackbarProvider } from './src/components/Snackbar';
 import { LocalizationProvider } from './src/context/LocalizationProvider';
 import { ServiceProvider } from './src/context/ServiceProvider';
 import { TodayProvider } from './src/context/TodayProvider';
-import type { Settings } from './src/domain/settings';
+import type { Settings } from './src/domain/settings/settings';
 import { useSettings } from './src/hooks/settings/useSettings';
 import { useStorageStartup } from './src/hooks/useStorageStartup';
 import type { AppDependencies } from './src/interfaces/AppDependencies';

@@ -1,6 +1,6 @@
-import type { BudgetCategory } from '../../src/domain/budgetItems';
-import type { BuiltInGenre } from '../../src/domain/builtInGenres';
+import type { BudgetCategory } from '../../src/domain/budget/budgetItem';
 import type { LocalTime } from '../../src/domain/dates';
+import type { BuiltInGenre } from '../../src/domain/genres/builtInGenres';
 import type { Frequency } from '../../src/domain/recurrence/rule';
 import type { DestinationKey } from './sampleDestinations';
 import type { SamplePhotoName } from './samplePhotos';

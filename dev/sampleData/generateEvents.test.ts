@@ -1,7 +1,7 @@
 import { meanBy } from 'es-toolkit';
 
-import { eventDraftSchema } from '../../src/domain/eventDraft';
-import { getPhotoFileNames } from '../../src/domain/photos';
+import { eventDraftSchema } from '../../src/domain/events/eventDraft';
+import { getPhotoFileNames } from '../../src/domain/photos/photo';
 import { generateEvents } from './generateEvents';
 
 const OPTIONS = { eventCount: 1000, seed: 1, today: '2027-01-09' };

@@ -1,16 +1,16 @@
 import { range, uniq } from 'es-toolkit';
 
-import { BUDGET_CATEGORIES, type BudgetItem } from '../../src/domain/budgetItems';
-import { BUILT_IN_GENRES } from '../../src/domain/builtInGenres';
+import { BUDGET_CATEGORIES, type BudgetItem } from '../../src/domain/budget/budgetItem';
 import { addDaysToDate, type LocalDate } from '../../src/domain/dates';
-import type { Destination } from '../../src/domain/destinations';
+import type { Destination } from '../../src/domain/destinations/destination';
 import {
   createEventRecord,
   type EventContent,
   type EventList,
   type EventRecord,
-} from '../../src/domain/events';
-import { createPhotoFileNames, type Photo } from '../../src/domain/photos';
+} from '../../src/domain/events/event';
+import { BUILT_IN_GENRES } from '../../src/domain/genres/builtInGenres';
+import { createPhotoFileNames, type Photo } from '../../src/domain/photos/photo';
 import { DESTINATION_KEYS, getSampleDestination } from './sampleDestinations';
 import { SeededRandom } from './SeededRandom';
 

@@ -1,4 +1,4 @@
-import type { DestinationFields } from '../../src/domain/destinations';
+import type { DestinationFields } from '../../src/domain/destinations/destination';
 
 const DESTINATION_ROWS = {
   harajuku: ['Harajuku Station', 'Jingumae 1, Shibuya, Tokyo', 35.6702, 139.7027],

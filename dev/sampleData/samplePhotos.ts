@@ -6,7 +6,7 @@ import {
   PHOTO_MAX_EDGE_PX,
   THUMBNAIL_MAX_EDGE_PX,
   type Photo,
-} from '../../src/domain/photos';
+} from '../../src/domain/photos/photo';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import autumn from './photos/autumn.jpg';
 import coffee from './photos/coffee.jpg';

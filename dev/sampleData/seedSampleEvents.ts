@@ -1,13 +1,13 @@
 import { writeUserGenre } from '../../src/database/repositories/genreRepository';
-import type { BudgetItem } from '../../src/domain/budgetItems';
+import type { BudgetItem } from '../../src/domain/budget/budgetItem';
 import {
   addDaysToDate,
   addMonthsToDate,
   toLocalDate,
   type LocalDate,
 } from '../../src/domain/dates';
-import type { EventDraft } from '../../src/domain/eventDraft';
-import { EVENT_LISTS } from '../../src/domain/events';
+import { EVENT_LISTS } from '../../src/domain/events/event';
+import type { EventDraft } from '../../src/domain/events/eventDraft';
 import { createId } from '../../src/domain/ids';
 import { saveEvent } from '../../src/services/events/saveEvent';
 import { getStagedPhotoDirectory } from '../../src/services/photos/photoPaths';

@@ -1,4 +1,4 @@
-import type { BudgetCategory } from '../../src/domain/budgetItems';
+import type { BudgetCategory } from '../../src/domain/budget/budgetItem';
 import type { DestinationKey } from './sampleDestinations';
 import type { SampleEvent } from './SampleEvent';
 

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 
-import type { Settings } from '../domain/settings';
+import type { Settings } from '../domain/settings/settings';
 import { createFormatter, FormatterProvider, i18n, type Language } from '../i18n';
 import { useDependencies } from './ServiceProvider';
 import { useForegroundEffect } from './useForegroundEffect';

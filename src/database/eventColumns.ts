@@ -1,5 +1,5 @@
-import type { DestinationFields } from '../domain/destinations';
-import type { EventRecord } from '../domain/events';
+import type { DestinationFields } from '../domain/destinations/destination';
+import type { EventRecord } from '../domain/events/event';
 import { buildEventSearchText, normalizeSearchText } from '../domain/search';
 import type { EventTable } from './schema';
 

@@ -1,6 +1,6 @@
 import { sql, type OrderByDirection, type Selectable, type SqlBool } from 'kysely';
 
-import type { EventFilter, EventOrder } from '../domain/eventListing';
+import type { EventFilter, EventOrder } from '../domain/eventList/eventListing';
 import type { SearchQuery } from '../domain/search';
 import type { Database, EventTable } from './schema';
 

@@ -1,14 +1,14 @@
 import type { GeneratedAlways, Kysely } from 'kysely';
 
-import type { BudgetItem } from '../domain/budgetItems';
+import type { BudgetItem } from '../domain/budget/budgetItem';
 import type { LocalDate } from '../domain/dates';
-import type { Destination } from '../domain/destinations';
-import type { EventFields } from '../domain/events';
-import type { Genre } from '../domain/genres';
-import type { Photo } from '../domain/photos';
+import type { Destination } from '../domain/destinations/destination';
+import type { EventFields } from '../domain/events/event';
+import type { Genre } from '../domain/genres/genre';
+import type { Photo } from '../domain/photos/photo';
 import type { Recurrence } from '../domain/recurrence/series';
-import type { Settings } from '../domain/settings';
-import type { Tag } from '../domain/tags';
+import type { Settings } from '../domain/settings/settings';
+import type { Tag } from '../domain/tags/tag';
 
 /** SQLite stores a boolean as 0 or 1. */
 type WithIntegerBooleans<Entity> = {

@@ -1,7 +1,7 @@
 import { buildDeviceLocale } from '../../test/support/createTestDependencies';
 import { setTimeZone, TEST_TIME_ZONES } from '../../test/support/timeZones';
-import { BUILT_IN_GENRES } from '../domain/builtInGenres';
-import { CURRENCY_CODES } from '../domain/currencies';
+import { CURRENCY_CODES } from '../domain/budget/currencies';
+import { BUILT_IN_GENRES } from '../domain/genres/builtInGenres';
 import { createFormatter } from './formatter';
 
 const british = createFormatter('en', buildDeviceLocale());

@@ -1,4 +1,4 @@
-import { findBuiltInGenre, type Genre } from '../domain/genres';
+import { findBuiltInGenre, type Genre } from '../domain/genres/genre';
 import type { RecurrenceRule } from '../domain/recurrence/rule';
 import type { DeviceLocale } from '../interfaces/DeviceLocale';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';

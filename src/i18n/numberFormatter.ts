@@ -1,4 +1,4 @@
-import { getCurrencyExponent } from '../domain/currencies';
+import { getCurrencyExponent } from '../domain/budget/currencies';
 import type { DeviceLocale } from '../interfaces/DeviceLocale';
 
 /** Amounts are in minor units. Separators are those of the device's region settings. */

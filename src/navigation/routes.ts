@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocalDate, YearMonth } from '../domain/dates';
-import type { EventList } from '../domain/events';
+import type { EventList } from '../domain/events/event';
 import type { PickedFile } from '../interfaces/FileExchange';
 
 /** What Home shows when another screen returns to it. */

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createDatabase } from '../database/createDatabase';
 import { getSettings } from '../database/repositories/settingsRepository';
 import type { Database } from '../database/schema';
-import { DEFAULT_ADDRESS_SERVER_URL, DEFAULT_ROUTE_SERVER_URL } from '../domain/settings';
+import { DEFAULT_ADDRESS_SERVER_URL, DEFAULT_ROUTE_SERVER_URL } from '../domain/settings/settings';
 import type { AddressSearch } from '../interfaces/AddressSearch';
 import type { AppDependencies } from '../interfaces/AppDependencies';
 import type { RoutePlanner } from '../interfaces/RoutePlanner';

@@ -1,6 +1,6 @@
 import { getSchemaVersion, migrateDatabase } from '../database/migrateDatabase';
 import { getSettings, initializeSettings } from '../database/repositories/settingsRepository';
-import { createDefaultSettings, type Settings } from '../domain/settings';
+import { createDefaultSettings, type Settings } from '../domain/settings/settings';
 import { preserveOrphanedPhotoDirectory } from './photos/photoFiles';
 import type { ServiceContext } from './ServiceContext';
 

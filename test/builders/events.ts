@@ -1,7 +1,7 @@
-import type { BudgetItem } from '../../src/domain/budgetItems';
-import { BUILT_IN_GENRES, type BuiltInGenre } from '../../src/domain/builtInGenres';
-import type { Destination } from '../../src/domain/destinations';
-import { createEmptyDraft, type EventDraft } from '../../src/domain/eventDraft';
+import type { BudgetItem } from '../../src/domain/budget/budgetItem';
+import type { Destination } from '../../src/domain/destinations/destination';
+import { createEmptyDraft, type EventDraft } from '../../src/domain/events/eventDraft';
+import { BUILT_IN_GENRES, type BuiltInGenre } from '../../src/domain/genres/builtInGenres';
 import { createId } from '../../src/domain/ids';
 import type { RecurrenceRule } from '../../src/domain/recurrence/rule';
 

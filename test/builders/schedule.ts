@@ -1,8 +1,8 @@
 import type { LocalDate } from '../../src/domain/dates';
-import { createEventRecord, type EventRecord } from '../../src/domain/events';
-import { findBuiltInGenre } from '../../src/domain/genres';
+import { createEventRecord, type EventRecord } from '../../src/domain/events/event';
+import { findBuiltInGenre } from '../../src/domain/genres/genre';
 import { createId } from '../../src/domain/ids';
-import { toDayEvent, type DayEvent } from '../../src/domain/schedule';
+import { toDayEvent, type DayEvent } from '../../src/domain/schedule/daySchedule';
 import { buildEventDraft } from './events';
 
 export function buildEventRecord(overrides: Partial<EventRecord> = {}): EventRecord {

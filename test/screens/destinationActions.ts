@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Destination } from '../../src/domain/destinations';
-import type { EventDraft } from '../../src/domain/eventDraft';
+import type { Destination } from '../../src/domain/destinations/destination';
+import type { EventDraft } from '../../src/domain/events/eventDraft';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import { buildDestination } from '../builders/events';
 import { createTestContext } from '../support/createTestContext';

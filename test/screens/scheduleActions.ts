@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import type { EventDraft } from '../../src/domain/eventDraft';
+import type { EventDraft } from '../../src/domain/events/eventDraft';
 import { createTestContext } from '../support/createTestContext';
 import { seedEvent } from '../support/seedData';
 import { pressButton } from './controls';

@@ -3,7 +3,7 @@ import { mkdirSync } from 'node:fs';
 
 import { range } from 'es-toolkit';
 
-import { BUILT_IN_GENRES } from '../../src/domain/builtInGenres';
+import { BUILT_IN_GENRES } from '../../src/domain/genres/builtInGenres';
 import { createFormatter } from '../../src/i18n/formatter';
 import { buildScheduleHtml } from '../../src/screens/schedule/pdf/buildScheduleHtml';
 import { buildBudgetItem, buildDestination, getBuiltInGenreId } from '../builders/events';

@@ -1,8 +1,8 @@
 import { getEventPage, type EventPage } from '../../src/database/repositories/eventListRepository';
 import { writeEvents } from '../../src/database/repositories/eventWriteRepository';
-import { toEventContent, type EventDraft } from '../../src/domain/eventDraft';
-import { EMPTY_FILTER, type EventFilter } from '../../src/domain/eventListing';
-import { createEventRecord } from '../../src/domain/events';
+import { EMPTY_FILTER, type EventFilter } from '../../src/domain/eventList/eventListing';
+import { createEventRecord } from '../../src/domain/events/event';
+import { toEventContent, type EventDraft } from '../../src/domain/events/eventDraft';
 import { createId } from '../../src/domain/ids';
 import type { StorageContext } from '../../src/services/ServiceContext';
 import { buildEventDraft } from '../builders/events';

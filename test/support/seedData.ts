@@ -1,7 +1,11 @@
 import { findEventDetails } from '../../src/database/repositories/eventReadRepository';
-import { toEventDraft, type EventDetails, type EventDraft } from '../../src/domain/eventDraft';
+import {
+  toEventDraft,
+  type EventDetails,
+  type EventDraft,
+} from '../../src/domain/events/eventDraft';
 import { createId } from '../../src/domain/ids';
-import { createPhotoFileNames, type PhotoDraft } from '../../src/domain/photos';
+import { createPhotoFileNames, type PhotoDraft } from '../../src/domain/photos/photo';
 import type { SeriesScope } from '../../src/domain/recurrence/series';
 import { saveEvent } from '../../src/services/events/saveEvent';
 import { getStagedPhotoDirectory, getStagedPhotoPath } from '../../src/services/photos/photoPaths';

@@ -1,4 +1,4 @@
-import type { EventDetails, EventDraft } from '../../src/domain/eventDraft';
+import type { EventDetails, EventDraft } from '../../src/domain/events/eventDraft';
 import type { SeriesScope } from '../../src/domain/recurrence/series';
 import { deleteEvent } from '../../src/services/events/deleteEvent';
 import { buildRule } from '../builders/events';

@@ -1,4 +1,4 @@
-import type { BudgetCategory } from '../../domain/budgetItems';
+import type { BudgetCategory } from '../../domain/budget/budgetItem';
 import type { Tone } from '../../theme';
 import type { IconName } from '../Icon';
 import { IconTile, type IconTileProps } from '../IconTile';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isOverBudget } from '../../domain/costs';
+import { isOverBudget } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
 import { AppText } from '../AppText';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { CURRENCY_CODES, getCurrencyName } from '../../domain/currencies';
+import { CURRENCY_CODES, getCurrencyName } from '../../domain/budget/currencies';
 import { normalizeSearchText } from '../../domain/search';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';

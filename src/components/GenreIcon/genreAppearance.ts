@@ -1,5 +1,5 @@
-import type { GenreGroup } from '../../domain/builtInGenres';
-import { getGenreGroup, isGenreIconKey } from '../../domain/genres';
+import type { GenreGroup } from '../../domain/genres/builtInGenres';
+import { getGenreGroup, isGenreIconKey } from '../../domain/genres/genre';
 import type { Tone } from '../../theme';
 import type { IconName } from '../Icon';
 

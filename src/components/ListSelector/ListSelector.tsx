@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EVENT_LISTS, type EventList } from '../../domain/events';
+import { EVENT_LISTS, type EventList } from '../../domain/events/event';
 import { SegmentedControl, type SegmentedControlProps } from '../SegmentedControl';
 
 export type ListSelectorProps = Omit<SegmentedControlProps<EventList>, 'options'>;

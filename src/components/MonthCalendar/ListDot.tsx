@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { EventList } from '../../domain/events';
+import type { EventList } from '../../domain/events/event';
 import { radius, useTheme, type ColorName } from '../../theme';
 
 export interface ListDotProps {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { BUILT_IN_GENRES } from '../../domain/builtInGenres';
+import { BUILT_IN_GENRES } from '../../domain/genres/builtInGenres';
 import type { Database } from '../schema';
 
 // One statement for each string: the SQLite binding ignores everything after the first.

@@ -7,8 +7,8 @@ import {
   type BackupRow,
   type BackupTables,
 } from '../../domain/backup/backupData';
-import { createBatchRunner } from '../../domain/backup/progress';
 import type { DataCounts } from '../../domain/backup/summary';
+import { createBatchRunner } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { insertRows, toValueList } from '../batching';
 import {

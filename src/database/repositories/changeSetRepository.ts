@@ -1,4 +1,4 @@
-import type { EventChangeSet } from '../../domain/eventChangeSet';
+import type { EventChangeSet } from '../../domain/events/eventChangeSet';
 import type { Database } from '../schema';
 import { deleteEvents, writeEvents } from './eventWriteRepository';
 import {

@@ -4,7 +4,7 @@ import { buildDestination, buildRule } from '../../../test/builders/events';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { explainQueries } from '../../../test/support/queryInspection';
 import { readAllEvents, seedEvent } from '../../../test/support/seedData';
-import type { Destination } from '../../domain/destinations';
+import type { Destination } from '../../domain/destinations/destination';
 import { findDestinationSuggestions } from './destinationRepository';
 
 const NO_LOCATION = { address: null, lat: null, lng: null };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { DestinationFields } from '../../domain/destinations';
+import type { DestinationFields } from '../../domain/destinations/destination';
 import { normalizeSearchText } from '../../domain/search';
 import type { Database } from '../schema';
 

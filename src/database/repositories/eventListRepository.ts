@@ -5,8 +5,8 @@ import {
   type EventOrder,
   type EventSummary,
   type MonthSummary,
-} from '../../domain/eventListing';
-import type { Genre } from '../../domain/genres';
+} from '../../domain/eventList/eventListing';
+import type { Genre } from '../../domain/genres/genre';
 import {
   CURSOR_COLUMNS,
   reverseSortKey,

@@ -1,4 +1,4 @@
-import type { EventList } from '../../domain/events';
+import type { EventList } from '../../domain/events/event';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
 

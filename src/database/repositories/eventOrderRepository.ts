@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import { getEventOrder, SORT_MODE_SETTINGS } from '../../domain/eventListing';
-import type { EventList } from '../../domain/events';
+import { getEventOrder, SORT_MODE_SETTINGS } from '../../domain/eventList/eventListing';
+import type { EventList } from '../../domain/events/event';
 import { SORT_KEYS, type SortKey } from '../eventSelection';
 import type { Database } from '../schema';
 import { getSettings, updateSettings } from './settingsRepository';

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
-import type { EventDetails } from '../../domain/eventDraft';
-import type { EventRecord } from '../../domain/events';
+import type { EventRecord } from '../../domain/events/event';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence, type SavedEvent } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
 import { decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';

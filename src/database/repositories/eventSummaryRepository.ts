@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { calculateCostTotals } from '../../domain/costs';
+import { calculateCostTotals } from '../../domain/budget/costs';
 import type { LocalDate } from '../../domain/dates';
-import type { EventSummary } from '../../domain/eventListing';
+import type { EventSummary } from '../../domain/eventList/eventListing';
 import { toValueList } from '../batching';
 import { SORT_KEYS, sortEvents, type EventSelection } from '../eventSelection';
 import type { Database } from '../schema';

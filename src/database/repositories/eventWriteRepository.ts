@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 
-import type { EventList, EventRecord } from '../../domain/events';
+import type { EventList, EventRecord } from '../../domain/events/event';
 import { insertRows, splitIntoBatches, toValueList } from '../batching';
 import { encodeEventColumns, RECORD_COLUMNS, toDestinationRow } from '../eventColumns';
 import type { Database, EventTable } from '../schema';

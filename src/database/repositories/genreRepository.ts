@@ -1,4 +1,4 @@
-import type { Genre, GenreDraft, GenreUsage } from '../../domain/genres';
+import type { Genre, GenreDraft, GenreUsage } from '../../domain/genres/genre';
 import type { Database, DatabaseSchema } from '../schema';
 
 export function toGenre(row: DatabaseSchema['genre']): Genre {

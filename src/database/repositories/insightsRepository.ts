@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { EventList } from '../../domain/events';
+import type { EventList } from '../../domain/events/event';
 import {
   getPeriodRange,
   type CategoryTotals,
@@ -11,7 +11,7 @@ import {
   type TagTotals,
   type Totals,
   type YearUsage,
-} from '../../domain/insights';
+} from '../../domain/insights/insights';
 import type { Database } from '../schema';
 
 const MAX_RANKED_DESTINATION_COUNT = 5;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { getMonthRange, type YearMonth } from '../../domain/dates';
-import type { EventFilter, MonthSummary } from '../../domain/eventListing';
+import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
 import { selectEvents } from '../eventSelection';
 import type { Database } from '../schema';
 

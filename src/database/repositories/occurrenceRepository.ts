@@ -1,4 +1,4 @@
-import type { EventSummary } from '../../domain/eventListing';
+import type { EventSummary } from '../../domain/eventList/eventListing';
 import type { Occurrence } from '../../domain/recurrence/series';
 import { SORT_KEYS, sortEvents } from '../eventSelection';
 import type { Database } from '../schema';

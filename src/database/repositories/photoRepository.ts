@@ -1,4 +1,4 @@
-import { getPhotoFileNames } from '../../domain/photos';
+import { getPhotoFileNames } from '../../domain/photos/photo';
 import { toValueList } from '../batching';
 import type { Database } from '../schema';
 

@@ -13,7 +13,7 @@ import {
   type DayEvent,
   type DaySummary,
   type EventSpan,
-} from '../../domain/schedule';
+} from '../../domain/schedule/daySchedule';
 import type { Database } from '../schema';
 import { listEventRecords } from './eventReadRepository';
 import { listGenres } from './genreRepository';

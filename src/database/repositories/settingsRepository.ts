@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import type { Updateable } from 'kysely';
 
-import type { Settings } from '../../domain/settings';
+import type { Settings } from '../../domain/settings/settings';
 import type { Database, SettingsTable } from '../schema';
 
 function toColumns(settings: Partial<Settings>): Updateable<SettingsTable> {

@@ -1,6 +1,6 @@
 import { createId } from '../../domain/ids';
 import { normalizeSearchText } from '../../domain/search';
-import { deduplicateTagNames, getTagKey, type Tag, type TagUsage } from '../../domain/tags';
+import { deduplicateTagNames, getTagKey, type Tag, type TagUsage } from '../../domain/tags/tag';
 import { insertRows, toValueList } from '../batching';
 import type { Database, TagTable } from '../schema';
 

@@ -1,14 +1,14 @@
 import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
-import { budgetItemSchema } from '../budgetItems';
-import { destinationSchema } from '../destinations';
-import { eventFieldsSchema } from '../events';
-import { findBuiltInGenre, genreSchema, type Genre } from '../genres';
-import { MAX_PHOTO_COUNT, photoSchema } from '../photos';
+import { budgetItemSchema } from '../budget/budgetItem';
+import { destinationSchema } from '../destinations/destination';
+import { eventFieldsSchema } from '../events/event';
+import { findBuiltInGenre, genreSchema, type Genre } from '../genres/genre';
+import { MAX_PHOTO_COUNT, photoSchema } from '../photos/photo';
 import { recurrenceSchema } from '../recurrence/series';
-import { settingsSchema } from '../settings';
-import { tagSchema } from '../tags';
+import { settingsSchema } from '../settings/settings';
+import { tagSchema } from '../tags/tag';
 import { idSchema, localDateSchema, timestampSchema } from '../validation';
 
 const childFields = { eventId: idSchema, order: z.int().min(0) };

@@ -1,5 +1,5 @@
-import { BUILT_IN_GENRES } from '../builtInGenres';
-import { getTagKey } from '../tags';
+import { BUILT_IN_GENRES } from '../genres/builtInGenres';
+import { getTagKey } from '../tags/tag';
 import type { BackupRow, BackupTableName, BackupTables } from './backupData';
 import { BackupError } from './BackupError';
 

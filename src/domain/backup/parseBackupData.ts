@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import * as z from 'zod';
 
 import type { ProgressListener } from '../../interfaces/Archiver';
+import { createBatchRunner } from '../progress';
 import {
   backupHeaderSchema,
   backupRowSchemas,
@@ -11,7 +12,6 @@ import {
 } from './backupData';
 import { BackupError } from './BackupError';
 import { assertIntegrity } from './integrity';
-import { createBatchRunner } from './progress';
 
 const versionSchema = z.object({ schemaVersion: z.coerce.number() });
 const documentSchema = backupHeaderSchema.extend(

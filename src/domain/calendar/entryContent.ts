@@ -2,10 +2,10 @@ import { compact } from 'es-toolkit';
 import type ICAL from 'ical.js';
 import * as z from 'zod';
 
-import { MAX_DESTINATION_NAME_LENGTH, MAX_QUERY_LENGTH } from '../destinations';
-import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../events';
+import { MAX_DESTINATION_NAME_LENGTH, MAX_QUERY_LENGTH } from '../destinations/destination';
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../events/event';
 import { latitudeSchema, longitudeSchema } from '../route/coordinates';
-import { cleanTagName, deduplicateTagNames, MAX_TAG_NAME_LENGTH } from '../tags';
+import { cleanTagName, deduplicateTagNames, MAX_TAG_NAME_LENGTH } from '../tags/tag';
 import { truncateText } from '../text';
 import { textSchema } from '../validation';
 import type { EntryContent, IssueReason } from './importPreview';

@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 
 import { addDaysToDate } from '../dates';
-import type { Destination } from '../destinations';
-import type { EventRecord } from '../events';
+import type { Destination } from '../destinations/destination';
+import type { EventRecord } from '../events/event';
 import { formatWallDateTime } from './calendarTime';
 import { formatEventUid } from './eventUid';
 

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { MAX_DATE, MIN_DATE, type LocalDate } from '../dates';
-import { isPastEvent } from '../eventDates';
+import { isPastEvent } from '../events/eventDates';
 import { formatWallDateTime, getWallDate, getWallTime } from './calendarTime';
 import { parseEventUid } from './eventUid';
 import type { Occurrence } from './expandEntry';

@@ -1,5 +1,5 @@
-import type { DestinationFields } from '../destinations';
-import type { EventContent, EventFields } from '../events';
+import type { DestinationFields } from '../destinations/destination';
+import type { EventContent, EventFields } from '../events/event';
 
 export const MAX_FILE_SIZE_BYTES = 20_000_000;
 export const MAX_EVENT_COUNT = 20_000;

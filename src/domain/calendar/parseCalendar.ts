@@ -1,7 +1,7 @@
 import { AbortError, sortBy } from 'es-toolkit';
 
 import { addMonthsToDate, type LocalDate } from '../dates';
-import { MAX_TITLE_LENGTH } from '../events';
+import { MAX_TITLE_LENGTH } from '../events/event';
 import { truncateText } from '../text';
 import { parseCalendarEntry, type CalendarEntry } from './calendarEntry';
 import { findRawValue, splitCalendar } from './calendarText';

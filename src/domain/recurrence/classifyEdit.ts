@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
-import type { EventDraft } from '../eventDraft';
-import type { EventContent } from '../events';
+import type { EventContent } from '../events/event';
+import type { EventDraft } from '../events/eventDraft';
 import type { RecurrenceRule } from './rule';
 import type { SeriesScope } from './series';
 import { createTemplate } from './template';

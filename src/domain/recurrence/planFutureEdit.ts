@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
 
 import { getEarlierDate, MAX_DATE, type LocalDate } from '../dates';
-import { createChangeSet, type EventChangeSet } from '../eventChangeSet';
-import { toEventContent, type EventDraft } from '../eventDraft';
+import { createChangeSet, type EventChangeSet } from '../events/eventChangeSet';
+import { toEventContent, type EventDraft } from '../events/eventDraft';
 import { isPatternChanged } from './classifyEdit';
 import { hasPhotoOrActual, planSeriesStart } from './planSeriesStart';
 import { MAX_GENERATED_COUNT, type RecurrenceRule } from './rule';

@@ -1,5 +1,5 @@
-import { hasActual } from '../costs';
-import type { EventContent, EventRecord } from '../events';
+import { hasActual } from '../budget/costs';
+import type { EventContent, EventRecord } from '../events/event';
 import { createId } from '../ids';
 import { MAX_GENERATED_COUNT, type RecurrenceRule } from './rule';
 import { extendSeries, type GenerationContext, type Occurrence, type Recurrence } from './series';

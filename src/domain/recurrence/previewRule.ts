@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates';
-import { toEventDraft } from '../eventDraft';
+import { toEventDraft } from '../events/eventDraft';
 import { isRuleChanged } from './classifyEdit';
 import { planFutureEdit } from './planFutureEdit';
 import { previewOccurrenceDates, type RecurrenceRule } from './rule';

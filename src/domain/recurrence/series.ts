@@ -2,7 +2,7 @@ import { union } from 'es-toolkit';
 import * as z from 'zod';
 
 import { addDaysToDate, getLaterDate, MIN_DATE, type LocalDate } from '../dates';
-import { createEventRecord, type EventList, type EventRecord } from '../events';
+import { createEventRecord, type EventList, type EventRecord } from '../events/event';
 import { createId } from '../ids';
 import { idSchema, localDateSchema } from '../validation';
 import { generateOccurrenceDates, MAX_GENERATED_COUNT, recurrenceRuleSchema } from './rule';

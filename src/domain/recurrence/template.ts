@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
-import { budgetItemSchema, type BudgetItem } from '../budgetItems';
+import { budgetItemSchema, type BudgetItem } from '../budget/budgetItem';
 import { countDaysBetween, MAX_DATE, MIN_DATE, type LocalDate } from '../dates';
-import { destinationFieldsSchema } from '../destinations';
-import { calculateEndDate, getEndOffsetDays } from '../eventDates';
-import { eventFieldSchemas, type EventContent, type EventList } from '../events';
+import { destinationFieldsSchema } from '../destinations/destination';
+import { eventFieldSchemas, type EventContent, type EventList } from '../events/event';
+import { calculateEndDate, getEndOffsetDays } from '../events/eventDates';
 import { createId } from '../ids';
-import { tagNamesSchema } from '../tags';
+import { tagNamesSchema } from '../tags/tag';
 
 const templateItemSchema = budgetItemSchema.omit({ actualMinor: true, templateItemId: true });
 

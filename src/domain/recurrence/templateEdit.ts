@@ -1,12 +1,11 @@
-import type { BudgetItem } from '../budgetItems';
-import { hasActual } from '../costs';
-import type { DestinationFields } from '../destinations';
-import { calculateEndDate } from '../eventDates';
-import type { EventContent } from '../events';
+import type { BudgetItem } from '../budget/budgetItem';
+import { hasActual } from '../budget/costs';
+import type { DestinationFields } from '../destinations/destination';
+import type { EventContent } from '../events/event';
+import { calculateEndDate } from '../events/eventDates';
 import { createId } from '../ids';
 import { normalizeSearchText } from '../search';
-import { getTagKey } from '../tags';
-import { mergeLists, mergeValue, type Edit } from '../threeWayMerge';
+import { getTagKey } from '../tags/tag';
 import {
   createTemplate,
   getTemplateItemId,
@@ -14,6 +13,7 @@ import {
   type EventTemplate,
   type TemplateItem,
 } from './template';
+import { mergeLists, mergeValue, type Edit } from './threeWayMerge';
 
 /** One occurrence's repeating fields, before and after an "All future" edit. */
 export type TemplateEdit = Edit<EventTemplate>;

@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
 
-import type { RouteUnits } from '../settings';
+import type { RouteUnits } from '../settings/settings';
 
 export type DistanceUnit = RouteUnits | 'm' | 'ft';
 

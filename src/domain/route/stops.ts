@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../interfaces/RoutePlanner';
-import type { Destination, DestinationFields } from '../destinations';
+import type { Destination, DestinationFields } from '../destinations/destination';
 
 const MIN_STOP_COUNT = 2;
 const MAX_STOP_COUNT = 10;

@@ -1,5 +1,5 @@
 import { findEventLocation } from '../../database/repositories/eventListRepository';
-import type { EventFilter } from '../../domain/eventListing';
+import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
 /** The data is null when the event does not match `filter`, and undefined for a null `eventId`. */

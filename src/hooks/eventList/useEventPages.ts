@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/rea
 
 import { useServiceContext } from '../../context/ServiceProvider';
 import { getEventPage } from '../../database/repositories/eventListRepository';
-import type { EventFilter } from '../../domain/eventListing';
+import type { EventFilter } from '../../domain/eventList/eventListing';
 import { createDatabaseQueryKey } from '../useDatabaseQuery';
 
 export type { EventPage } from '../../database/repositories/eventListRepository';

@@ -5,7 +5,7 @@ import {
   reorderEvent,
   type ReorderRequest,
 } from '../../database/repositories/eventOrderRepository';
-import type { EventFilter } from '../../domain/eventListing';
+import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useDatabaseMutation } from '../useDatabaseMutation';
 import { createEventPagesKey } from './useEventPages';
 

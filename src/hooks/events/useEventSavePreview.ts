@@ -1,5 +1,5 @@
 import { useDependencies } from '../../context/ServiceProvider';
-import type { EventSaveRequest } from '../../domain/planEventSave';
+import type { EventSaveRequest } from '../../domain/events/planEventSave';
 import { previewEventSave } from '../../services/events/saveEvent';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 

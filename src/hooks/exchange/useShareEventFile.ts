@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useServiceContext } from '../../context/ServiceProvider';
-import type { EventRecord } from '../../domain/events';
+import type { EventRecord } from '../../domain/events/event';
 
 /** Shares one event as a calendar file. The data is false after a cancellation. */
 export function useShareEventFile() {

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServiceContext } from '../../context/ServiceProvider';
-import type { PhotoDraft } from '../../domain/photos';
+import type { PhotoDraft } from '../../domain/photos/photo';
 import { importPhotos, type PhotoImportRequest } from '../../services/photos/importPhotos';
 import { discardStagedPhotos } from '../../services/photos/photoFiles';
 

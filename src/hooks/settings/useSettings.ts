@@ -2,7 +2,7 @@ import { useSuspenseQuery } from '@tanstack/react-query';
 
 import { useServiceContext } from '../../context/ServiceProvider';
 import { getSettings } from '../../database/repositories/settingsRepository';
-import type { Settings } from '../../domain/settings';
+import type { Settings } from '../../domain/settings/settings';
 import { createDatabaseQueryKey } from '../useDatabaseQuery';
 
 export const SETTINGS_QUERY_KEY = createDatabaseQueryKey(['settings']);

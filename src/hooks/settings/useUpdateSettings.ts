@@ -1,5 +1,5 @@
 import { updateSettings } from '../../database/repositories/settingsRepository';
-import type { Settings } from '../../domain/settings';
+import type { Settings } from '../../domain/settings/settings';
 import { useDatabaseMutation } from '../useDatabaseMutation';
 
 export function useUpdateSettings() {

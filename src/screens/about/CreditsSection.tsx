@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useOpenLink } from './useOpenLink';
+import { useOpenLink } from '../shared/useOpenLink';
 
 const CREDITS = [
   { key: 'mapData', name: 'OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },

@@ -4,8 +4,11 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useDependencies } from '../../context/ServiceProvider';
-import { removeUrlScheme } from '../../domain/serverUrl';
-import { DEFAULT_ADDRESS_SERVER_URL, DEFAULT_ROUTE_SERVER_URL } from '../../domain/settings';
+import { removeUrlScheme } from '../../domain/settings/serverUrl';
+import {
+  DEFAULT_ADDRESS_SERVER_URL,
+  DEFAULT_ROUTE_SERVER_URL,
+} from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
 
 /** Names the servers that are in use. A build without a tile map never contacts Mapbox. */

@@ -2,7 +2,7 @@ import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupE
 import { useCreateBackup } from '../../hooks/backup/useCreateBackup';
 import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles';
 import { useExportBackup } from '../../hooks/backup/useExportBackup';
-import { useProgress } from '../../hooks/backup/useProgress';
+import { useProgress } from '../../hooks/useProgress';
 import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { BackupFile } from '../../services/backup/createBackup';
 import type { BackupExportRequest } from '../../services/backup/exportBackup';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components/Snackbar';
 import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
 import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles';
-import { useProgress } from '../../hooks/backup/useProgress';
 import { useRestoreBackup } from '../../hooks/backup/useRestoreBackup';
 import { useStageRestore } from '../../hooks/backup/useStageRestore';
+import { useProgress } from '../../hooks/useProgress';
 import { useFormatter } from '../../i18n';
 import type { StagedRestore } from '../../services/backup/stageRestore';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventDetails } from '../../hooks/events/useEventDetails';
 import type { RootScreenProps } from '../../navigation/routes';
-import { EventPlaceholder } from '../detail/EventPlaceholder';
+import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { CopyForm } from './CopyForm';
 
 function EventCopyForm({ eventId }: { eventId: string }) {

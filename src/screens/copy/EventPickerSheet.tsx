@@ -11,7 +11,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { useBottomInset } from '../../components/Screen';
 import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet, SheetSearchField, type SheetProps } from '../../components/Sheet';
-import { EMPTY_FILTER, type EventSummary } from '../../domain/eventListing';
+import { EMPTY_FILTER, type EventSummary } from '../../domain/eventList/eventListing';
 import { parseSearchQuery } from '../../domain/search';
 import { useEventPages } from '../../hooks/eventList/useEventPages';
 import { spacing } from '../../theme';

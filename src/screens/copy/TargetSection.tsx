@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { ListSelector } from '../../components/ListSelector';
 import { Section } from '../../components/Section';
 import type { LocalDate } from '../../domain/dates';
-import type { EventList } from '../../domain/events';
+import type { EventList } from '../../domain/events/event';
 import { spacing } from '../../theme';
 import { DateRow } from './DateRow';
 

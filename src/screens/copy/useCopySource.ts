@@ -2,7 +2,7 @@ import { compact, xor } from 'es-toolkit';
 import { useState } from 'react';
 
 import type { LocalDate } from '../../domain/dates';
-import type { EventSummary } from '../../domain/eventListing';
+import type { EventSummary } from '../../domain/eventList/eventListing';
 import { useDayEvents } from '../../hooks/schedule/useDayEvents';
 
 export const COPY_MODES = ['event', 'day'] as const;

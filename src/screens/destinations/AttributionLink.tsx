@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
 import { sizes } from '../../theme';
-import { useOpenLink } from '../about/useOpenLink';
+import { useOpenLink } from '../shared/useOpenLink';
 
 const LINK_URLS = {
   data: 'https://www.openstreetmap.org/copyright',

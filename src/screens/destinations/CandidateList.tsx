@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SelectionRow } from '../../components/SelectionRow';
-import { splitAddress } from '../../domain/addresses';
+import { splitAddress } from '../../domain/destinations/addresses';
 import type { Candidate } from '../../interfaces/AddressSearch';
 
 export interface CandidateListProps {

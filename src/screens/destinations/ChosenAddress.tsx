@@ -5,8 +5,11 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { splitAddress } from '../../domain/addresses';
-import { getLocationStatus, type DestinationDraft } from '../../domain/destinationDraft';
+import { splitAddress } from '../../domain/destinations/addresses';
+import {
+  getLocationStatus,
+  type DestinationDraft,
+} from '../../domain/destinations/destinationDraft';
 import { useLocationText } from './useLocationText';
 
 export interface ChosenAddressProps {

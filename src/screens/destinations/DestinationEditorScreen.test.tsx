@@ -4,7 +4,7 @@ import { NO_MATCH_QUERY } from '../../../test/fakes/FakeAddressSearch';
 import { KNOWN_PLACES } from '../../../test/fakes/knownPlaces';
 import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
 import { editDestinations, PARK } from '../../../test/screens/destinationActions';
-import type { Destination } from '../../domain/destinations';
+import type { Destination } from '../../domain/destinations/destination';
 import type { Candidate } from '../../interfaces/AddressSearch';
 
 const QUERY_LABEL = 'Place or address';

@@ -13,13 +13,13 @@ import { Screen, useKeyboardHeight } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TextField, type TextFieldProps } from '../../components/TextField';
+import type { DestinationFields } from '../../domain/destinations/destination';
 import {
   applyCandidate,
   clearLocation,
   confirmLocation,
   getLocationStatus,
-} from '../../domain/destinationDraft';
-import type { DestinationFields } from '../../domain/destinations';
+} from '../../domain/destinations/destinationDraft';
 import { createId } from '../../domain/ids';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import type { EditorScreenProps } from '../../navigation/routes';

@@ -1,6 +1,6 @@
 import { NumberBadge } from '../../components/NumberBadge';
 import { Row, type RowProps } from '../../components/Row';
-import type { Destination } from '../../domain/destinations';
+import type { Destination } from '../../domain/destinations/destination';
 import { getCoordinates } from '../../domain/route/stops';
 import { useLocationText } from './useLocationText';
 

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import type { EventDetails } from '../../domain/eventDraft';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { listRouteBlockers } from '../../domain/route/stops';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';

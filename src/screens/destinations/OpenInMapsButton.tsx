@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { useSnackbar } from '../../components/Snackbar';
 import { useDependencies } from '../../context/ServiceProvider';
-import type { Destination } from '../../domain/destinations';
+import type { Destination } from '../../domain/destinations/destination';
 import { getCoordinates } from '../../domain/route/stops';
 import type { MapsLocation } from '../../interfaces/LinkOpener';
 

@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import type { DestinationFields } from '../../domain/destinations';
+import type { DestinationFields } from '../../domain/destinations/destination';
 import { useDestinationSuggestions } from '../../hooks/destinations/useDestinationSuggestions';
 import { useLocationText } from './useLocationText';
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { addressQuerySchema, type DestinationFields } from '../../domain/destinations/destination';
 import {
   applySuggestion,
   createDestinationDraft,
@@ -10,8 +11,7 @@ import {
   fillBlankQuery,
   getLocationStatus,
   type DestinationDraft,
-} from '../../domain/destinationDraft';
-import { addressQuerySchema, type DestinationFields } from '../../domain/destinations';
+} from '../../domain/destinations/destinationDraft';
 import { useAddressSearch } from '../../hooks/destinations/useAddressSearch';
 
 export type DestinationTextField = 'name' | 'query';

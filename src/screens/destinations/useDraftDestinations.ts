@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import type { Destination } from '../../domain/destinations';
-import type { EventDraft } from '../../domain/eventDraft';
+import type { Destination } from '../../domain/destinations/destination';
+import type { EventDraft } from '../../domain/events/eventDraft';
 
 /** The destinations in the Event Editor's form. Two screens edit them, so `useFieldArray` cannot. */
 export function useDraftDestinations() {

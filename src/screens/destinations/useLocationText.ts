@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { shortenAddress } from '../../domain/addresses';
-import type { DestinationLocation } from '../../domain/destinationDraft';
+import { shortenAddress } from '../../domain/destinations/addresses';
+import type { DestinationLocation } from '../../domain/destinations/destinationDraft';
 import { getCoordinates } from '../../domain/route/stops';
 
 /** Returns a function that describes a location without repeating `destinationName`. */

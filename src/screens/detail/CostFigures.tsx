@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { FigureRow } from '../../components/FigureRow';
-import type { BudgetItem } from '../../domain/budgetItems';
-import { calculateCostTotals, calculateDifference, isOverBudget } from '../../domain/costs';
+import type { BudgetItem } from '../../domain/budget/budgetItem';
+import { calculateCostTotals, calculateDifference, isOverBudget } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
 
 export interface CostFiguresProps {

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
-import type { BudgetItem } from '../../domain/budgetItems';
-import { calculateDifference, type CostTotal } from '../../domain/costs';
+import type { BudgetItem } from '../../domain/budget/budgetItem';
+import { calculateDifference, type CostTotal } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
 import {
   MAX_FONT_SCALE,

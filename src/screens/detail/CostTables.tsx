@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/Section';
-import type { BudgetItem } from '../../domain/budgetItems';
-import { calculateCostTotals, hasActual } from '../../domain/costs';
+import type { BudgetItem } from '../../domain/budget/budgetItem';
+import { calculateCostTotals, hasActual } from '../../domain/budget/costs';
 import { CostTable } from './CostTable';
 
 export interface CostTablesProps {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { countEventDays } from '../../domain/eventDates';
-import type { EventDetails } from '../../domain/eventDraft';
+import { countEventDays } from '../../domain/events/eventDates';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 

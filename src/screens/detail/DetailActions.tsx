@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-import type { EventDetails } from '../../domain/eventDraft';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
 import { usePdfExport } from '../schedule/usePdfExport';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { getGenreAppearance } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
-import type { EventDetails } from '../../domain/eventDraft';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { radius, shadows, spacing, useTheme } from '../../theme';
 import { CoverPager } from './CoverPager';
 

@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import type { EventDetails } from '../../domain/eventDraft';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { motion, sizes, spacing, useTheme, useTransitionStyle } from '../../theme';
 import { DetailMenu } from './DetailMenu';

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import type { EventDetails } from '../../domain/eventDraft';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence } from '../../domain/recurrence/series';
 import { spacing } from '../../theme';
 import { DestinationsCard } from '../destinations/DestinationsCard';

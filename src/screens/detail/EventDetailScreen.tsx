@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventDetails } from '../../hooks/events/useEventDetails';
 import type { RootScreenProps } from '../../navigation/routes';
+import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { EventDetail } from './EventDetail';
-import { EventPlaceholder } from './EventPlaceholder';
 
 export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
   const { t } = useTranslation('detail');

@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { getGenreAppearance } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import type { EventDetails } from '../../domain/eventDraft';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { useFormatter } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 

@@ -5,7 +5,7 @@ import { Divider } from '../../components/Divider';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { useBottomInset } from '../../components/Screen';
-import type { EventSummary } from '../../domain/eventListing';
+import type { EventSummary } from '../../domain/eventList/eventListing';
 import type { Occurrence } from '../../domain/recurrence/series';
 import { useOccurrences } from '../../hooks/events/useOccurrences';
 import { spacing } from '../../theme';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BudgetSummary } from '../../components/BudgetSummary';
 import { Row } from '../../components/Row';
-import type { EventSummary } from '../../domain/eventListing';
+import type { EventSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 
 export interface OccurrenceRowProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/Section';
-import type { EventDetails } from '../../domain/eventDraft';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { PhotoTile } from '../photos/PhotoTile';

@@ -7,7 +7,7 @@ import { openNewEvent, saveForm, waitForEditorToClose } from '../../../test/scre
 import { renderApp } from '../../../test/screens/renderApp';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { seedEvent } from '../../../test/support/seedData';
-import type { EventDraft } from '../../domain/eventDraft';
+import type { EventDraft } from '../../domain/events/eventDraft';
 
 /** Opens the Detail of the latest Went event. */
 async function openDetail(overrides: Partial<EventDraft> = {}) {

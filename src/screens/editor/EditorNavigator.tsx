@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { useToday } from '../../context/TodayProvider';
-import type { EventDetails, EventDraft } from '../../domain/eventDraft';
-import { createEventFormSchema, type EventFormValues } from '../../domain/eventForm';
+import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
+import { createEventFormSchema, type EventFormValues } from '../../domain/events/eventForm';
 import type { EditorStackParamList } from '../../navigation/routes';
 import { useLeaveDeletedEvent } from '../../navigation/useLeaveDeletedEvent';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '../../domain/dates';
-import { createEmptyDraft, toEventDraft } from '../../domain/eventDraft';
-import type { EventList } from '../../domain/events';
+import type { EventList } from '../../domain/events/event';
+import { createEmptyDraft, toEventDraft } from '../../domain/events/eventDraft';
 import { createId } from '../../domain/ids';
 import { useEventDetails } from '../../hooks/events/useEventDetails';
 import type { RootScreenProps } from '../../navigation/routes';
-import { EventPlaceholder } from '../detail/EventPlaceholder';
+import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { EditorNavigator } from './EditorNavigator';
 
 function NewEventEditor({ list, date }: { list: EventList; date: LocalDate }) {

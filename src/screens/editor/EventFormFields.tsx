@@ -5,7 +5,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import type { EventFormValues } from '../../domain/eventForm';
+import type { EventFormValues } from '../../domain/events/eventForm';
 import { spacing } from '../../theme';
 import { DestinationsSection } from '../destinations/DestinationsSection';
 import { PhotosSection } from '../photos/PhotosSection';

@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSnackbar } from '../../components/Snackbar';
-import type { EventDetails, EventDraft } from '../../domain/eventDraft';
+import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';

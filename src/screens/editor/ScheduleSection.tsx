@@ -11,7 +11,7 @@ import { TimePickerSheet } from '../../components/TimePickerSheet';
 import { useDependencies } from '../../context/ServiceProvider';
 import { useToday } from '../../context/TodayProvider';
 import type { LocalDate } from '../../domain/dates';
-import { calculateEndDate, getEndOffsetDays } from '../../domain/eventDates';
+import { calculateEndDate, getEndOffsetDays } from '../../domain/events/eventDates';
 import type { RecurrenceRule } from '../../domain/recurrence/rule';
 import { useFormatter } from '../../i18n';
 import { useValidationMessage } from '../../i18n/useValidationMessage';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppTextInput, useInputFocus } from '../../components/AppTextInput';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
-import { appendTagText, tagTextSchema } from '../../domain/eventForm';
+import { appendTagText, tagTextSchema } from '../../domain/events/eventForm';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import { sizes } from '../../theme';
 import { TagSuggestions } from './TagSuggestions';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { suggestTags } from '../../domain/suggestTags';
+import { suggestTags } from '../../domain/tags/suggestTags';
 import { useTags } from '../../hooks/tags/useTags';
 import { spacing } from '../../theme';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { EventDetails, EventDraft } from '../../domain/eventDraft';
+import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
 import { getAvailableScopes } from '../../domain/recurrence/classifyEdit';
 import type { SeriesScope } from '../../domain/recurrence/series';
 import { useSaveEvent } from '../../hooks/events/useSaveEvent';

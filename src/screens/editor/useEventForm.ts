@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 
-import type { EventDraft } from '../../domain/eventDraft';
-import type { EventFormValues } from '../../domain/eventForm';
+import type { EventDraft } from '../../domain/events/eventDraft';
+import type { EventFormValues } from '../../domain/events/eventForm';
 
 /** Valid only inside `EditorNavigator`. */
 export function useEventForm() {

@@ -7,7 +7,7 @@ import { InlineAction } from '../../components/InlineAction';
 import { RowGroupItem } from '../../components/RowGroupItem';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { ImportCandidate } from '../../domain/calendar/importPreview';
-import type { EventList } from '../../domain/events';
+import type { EventList } from '../../domain/events/event';
 import { useFormatter } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { CandidateRow } from './CandidateRow';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '../../components/MenuSheet';
 import { useSnackbar } from '../../components/Snackbar';
-import type { EventRecord } from '../../domain/events';
+import type { EventRecord } from '../../domain/events/event';
 import { useShareEventFile } from '../../hooks/exchange/useShareEventFile';
 
 /** Returns the menu action that shares `event` as a calendar file. */

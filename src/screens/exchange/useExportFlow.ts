@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { useProgress } from '../../hooks/backup/useProgress';
 import { useSendExportFile } from '../../hooks/exchange/useSendExportFile';
 import { useWriteExportFile, type ExportKind } from '../../hooks/exchange/useWriteExportFile';
+import { useProgress } from '../../hooks/useProgress';
 import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { ExportFile } from '../../services/exchange/writeExportFile';
 

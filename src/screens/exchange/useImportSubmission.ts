@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
 import type { ImportCandidate } from '../../domain/calendar/importPreview';
-import type { EventRecord } from '../../domain/events';
-import { useProgress } from '../../hooks/backup/useProgress';
+import type { EventRecord } from '../../domain/events/event';
 import { useImportEvents } from '../../hooks/exchange/useImportEvents';
+import { useProgress } from '../../hooks/useProgress';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { useCountValues } from './useCountValues';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
-import type { GenreUsage } from '../../domain/genres';
+import type { GenreUsage } from '../../domain/genres/genre';
 import { useDeleteGenre } from '../../hooks/genres/useDeleteGenre';
 import { GenreFormSheet } from './GenreFormSheet';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet, type FormSheetProps } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSnackbar } from '../../components/Snackbar';
-import { createGenreFormSchema, type GenreDraft } from '../../domain/genres';
+import { createGenreFormSchema, type GenreDraft } from '../../domain/genres/genre';
 import { useGenres } from '../../hooks/genres/useGenres';
 import { useSaveGenre } from '../../hooks/genres/useSaveGenre';
 import { useFormatter } from '../../i18n';

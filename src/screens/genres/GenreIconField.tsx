@@ -5,8 +5,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
-import { BUILT_IN_GENRES } from '../../domain/builtInGenres';
-import type { GenreDraft } from '../../domain/genres';
+import { BUILT_IN_GENRES } from '../../domain/genres/builtInGenres';
+import type { GenreDraft } from '../../domain/genres/genre';
 import { useFormatter } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { SelectableGenreIcon } from './SelectableGenreIcon';

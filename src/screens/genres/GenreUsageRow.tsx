@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GenreIcon } from '../../components/GenreIcon';
 import { Row } from '../../components/Row';
-import type { GenreUsage } from '../../domain/genres';
+import type { GenreUsage } from '../../domain/genres/genre';
 import { useFormatter } from '../../i18n';
 
 export interface GenreUsageRowProps {

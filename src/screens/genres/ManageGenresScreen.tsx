@@ -5,7 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowGroupItem } from '../../components/RowGroupItem';
 import { SectionLabel } from '../../components/SectionLabel';
-import type { GenreUsage } from '../../domain/genres';
+import type { GenreUsage } from '../../domain/genres/genre';
 import { useGenreUsage } from '../../hooks/genres/useGenreUsage';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PressableSurface } from '../../components/PressableSurface';
 import { useToday } from '../../context/TodayProvider';
-import { isPastEvent } from '../../domain/eventDates';
+import { isPastEvent } from '../../domain/events/eventDates';
 import { motion, radius, shadows, useTheme, useTransitionStyle } from '../../theme';
 import { EventCardContent } from './EventCardContent';
 import { useDoubleTap } from './useDoubleTap';

@@ -6,7 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Chip } from '../../components/Chip';
 import { getGenreAppearance } from '../../components/GenreIcon';
-import { suggestFilterTags, type EventFilter } from '../../domain/eventListing';
+import { suggestFilterTags, type EventFilter } from '../../domain/eventList/eventListing';
 import { useGenresInUse } from '../../hooks/eventList/useGenresInUse';
 import { useTags } from '../../hooks/tags/useTags';
 import { useFormatter } from '../../i18n';

@@ -7,7 +7,7 @@ import { ListSelector } from '../../components/ListSelector';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useToday } from '../../context/TodayProvider';
-import { hasFilterConditions } from '../../domain/eventListing';
+import { hasFilterConditions } from '../../domain/eventList/eventListing';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { EventCardList } from './EventCardList';

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
-import { hasFilterConditions, type EventFilter } from '../../domain/eventListing';
+import { hasFilterConditions, type EventFilter } from '../../domain/eventList/eventListing';
 import { spacing } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
 import { EmptyIllustration } from './EmptyIllustration';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { PressableSurface } from '../../components/PressableSurface';
 import { SectionLabel } from '../../components/SectionLabel';
-import type { MonthSummary } from '../../domain/eventListing';
+import type { MonthSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 

@@ -12,7 +12,7 @@ import { PhotoImage } from '../../components/PhotoImage';
 import { Row } from '../../components/Row';
 import { useToday } from '../../context/TodayProvider';
 import { getYear } from '../../domain/dates';
-import type { EventSummary } from '../../domain/eventListing';
+import type { EventSummary } from '../../domain/eventList/eventListing';
 import { useAnniversaryEvents } from '../../hooks/eventList/useAnniversaryEvents';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { radius, spacing } from '../../theme';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useSnackbar } from '../../components/Snackbar';
-import { SORT_MODE_SETTINGS } from '../../domain/eventListing';
-import type { EventList } from '../../domain/events';
-import type { SortMode } from '../../domain/settings';
+import { SORT_MODE_SETTINGS } from '../../domain/eventList/eventListing';
+import type { EventList } from '../../domain/events/event';
+import type { SortMode } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
 

@@ -11,7 +11,7 @@ import { InlineAction } from '../../components/InlineAction';
 import { useBottomInset } from '../../components/Screen';
 import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet, SheetSearchField, type SheetProps } from '../../components/Sheet';
-import { filterTags, type TagUsage } from '../../domain/tags';
+import { filterTags, type TagUsage } from '../../domain/tags/tag';
 import { sizes, spacing } from '../../theme';
 import { NoTagMatch } from '../tags/NoTagMatch';
 

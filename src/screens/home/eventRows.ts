@@ -1,5 +1,5 @@
 import { getYearMonth } from '../../domain/dates';
-import type { EventSummary, MonthSummary } from '../../domain/eventListing';
+import type { EventSummary, MonthSummary } from '../../domain/eventList/eventListing';
 import type { EventPage } from '../../hooks/eventList/useEventPages';
 
 /** A month header belongs to the row of its first event, so a row index is an event index. */

@@ -7,7 +7,7 @@ import { useSnackbar } from '../../components/Snackbar';
 import { useDependencies } from '../../context/ServiceProvider';
 import { useToday } from '../../context/TodayProvider';
 import { getYearMonth, type LocalDate } from '../../domain/dates';
-import { findReorderRestriction, type EventFilter } from '../../domain/eventListing';
+import { findReorderRestriction, type EventFilter } from '../../domain/eventList/eventListing';
 import { useMoveToWent } from '../../hooks/eventList/useMoveToWent';
 import { useUndoMoveToWent } from '../../hooks/eventList/useUndoMoveToWent';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';

@@ -2,8 +2,12 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../context/TodayProvider';
-import { isOverBudget, type CostTotal } from '../../domain/costs';
-import { calculateCountdown, type Countdown, type EventSummary } from '../../domain/eventListing';
+import { isOverBudget, type CostTotal } from '../../domain/budget/costs';
+import {
+  calculateCountdown,
+  type Countdown,
+  type EventSummary,
+} from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 
 export interface EventCardTextOptions {

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import type { EventFilter } from '../../domain/eventListing';
+import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useEventPages } from '../../hooks/eventList/useEventPages';
 import { useReorderEvent } from '../../hooks/eventList/useReorderEvent';
 import { buildEventRows } from './eventRows';

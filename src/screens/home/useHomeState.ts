@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import type { EventFilter } from '../../domain/eventListing';
-import type { EventList } from '../../domain/events';
+import type { EventFilter } from '../../domain/eventList/eventListing';
+import type { EventList } from '../../domain/events/event';
 import { parseSearchQuery } from '../../domain/search';
 import { useGenresInUse } from '../../hooks/eventList/useGenresInUse';
 import { useTags } from '../../hooks/tags/useTags';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList } from 'react-native-gesture-handler';
 
-import { hasFilterConditions, type EventFilter } from '../../domain/eventListing';
+import { hasFilterConditions, type EventFilter } from '../../domain/eventList/eventListing';
 import { useEventLocation } from '../../hooks/eventList/useEventLocation';
 import type { EventRowData } from './eventRows';
 import type { EventRowSource } from './useEventRows';

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
-import { getBudgetStatus, hasAmounts } from '../../domain/insights';
+import { getBudgetStatus, hasAmounts } from '../../domain/insights/insights';
 import { sizes, spacing } from '../../theme';
 import { Bar } from './Bar';
 import type { InsightsProps } from './InsightsProps';

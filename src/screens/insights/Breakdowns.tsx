@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BUDGET_CATEGORY_APPEARANCES } from '../../components/BudgetCategoryIcon';
 import { getGenreAppearance } from '../../components/GenreIcon';
-import type { CategoryTotals, GenreTotals, TagTotals } from '../../domain/insights';
+import type { CategoryTotals, GenreTotals, TagTotals } from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
 import type { HomeRequest } from '../../navigation/routes';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';

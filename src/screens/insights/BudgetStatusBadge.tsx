@@ -1,5 +1,5 @@
 import { Badge } from '../../components/Badge';
-import { getBudgetStatus, type Totals } from '../../domain/insights';
+import { getBudgetStatus, type Totals } from '../../domain/insights/insights';
 import type { InsightsProps } from './InsightsProps';
 import { useChartText } from './useChartText';
 

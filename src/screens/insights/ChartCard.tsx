@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { hasAmounts } from '../../domain/insights';
+import { hasAmounts } from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 import { BarChart } from './BarChart';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconProps } from '../../components/Icon';
-import { getBudgetStatus, hasAmounts } from '../../domain/insights';
+import { getBudgetStatus, hasAmounts } from '../../domain/insights/insights';
 import { spacing } from '../../theme';
 import type { InsightsProps } from './InsightsProps';
 

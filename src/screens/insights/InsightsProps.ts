@@ -1,4 +1,4 @@
-import type { Insights } from '../../domain/insights';
+import type { Insights } from '../../domain/insights/insights';
 
 /** The props that the parts of the Insights screen share. */
 export interface InsightsProps {

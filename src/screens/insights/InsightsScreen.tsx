@@ -6,7 +6,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import type { InsightsPeriod } from '../../domain/insights';
+import type { InsightsPeriod } from '../../domain/insights/insights';
 import { useInsights } from '../../hooks/insights/useInsights';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CostExportSection } from '../exchange/CostExportSection';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BudgetSummary } from '../../components/BudgetSummary';
-import { hasAmounts, type IntervalTotals } from '../../domain/insights';
+import { hasAmounts, type IntervalTotals } from '../../domain/insights/insights';
 import { radius, spacing, useTheme } from '../../theme';
 import { BudgetStatusBadge } from './BudgetStatusBadge';
 import type { InsightsProps } from './InsightsProps';

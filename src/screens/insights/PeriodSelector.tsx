@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
-import type { InsightsPeriod } from '../../domain/insights';
+import type { InsightsPeriod } from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
 import type { InsightsProps } from './InsightsProps';
 

@@ -7,7 +7,7 @@ import {
   type Insights,
   type IntervalTotals,
   type Totals,
-} from '../../domain/insights';
+} from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
 
 /** Returns the formatters that the chart and its text alternative share. */

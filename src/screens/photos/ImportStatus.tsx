@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
-import { MAX_PHOTO_COUNT } from '../../domain/photos';
+import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { spacing } from '../../theme';
 import { usePhotoImport } from './PhotoImportProvider';
 

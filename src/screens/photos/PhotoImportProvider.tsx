@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
 import { useDependencies } from '../../context/ServiceProvider';
-import type { EventDraft } from '../../domain/eventDraft';
-import { MAX_PHOTO_COUNT } from '../../domain/photos';
+import type { EventDraft } from '../../domain/events/eventDraft';
+import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoStaging } from '../../hooks/photos/usePhotoStaging';
 
 export interface PhotoImportProviderProps {

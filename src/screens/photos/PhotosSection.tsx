@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { MenuSheet } from '../../components/MenuSheet';
 import { Section } from '../../components/Section';
-import type { EventDraft } from '../../domain/eventDraft';
-import { MAX_PHOTO_COUNT } from '../../domain/photos';
+import type { EventDraft } from '../../domain/events/eventDraft';
+import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
 import { ImportStatus } from './ImportStatus';

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { PhotoImage } from '../../components/PhotoImage';
 import { useBottomInset } from '../../components/Screen';
-import type { Photo } from '../../domain/photos';
+import type { Photo } from '../../domain/photos/photo';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { spacing } from '../../theme';
 

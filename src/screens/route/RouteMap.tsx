@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { Screen } from '../../components/Screen';
 import { useDependencies } from '../../context/ServiceProvider';
-import type { Destination } from '../../domain/destinations';
+import type { Destination } from '../../domain/destinations/destination';
 import { NoRouteError } from '../../domain/route/NoRouteError';
 import { listStops } from '../../domain/route/stops';
 import { usePlannedRoute } from '../../hooks/route/usePlannedRoute';

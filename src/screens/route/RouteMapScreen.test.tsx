@@ -11,7 +11,7 @@ import {
 } from '../../../test/screens/destinationActions';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { updateSettings } from '../../database/repositories/settingsRepository';
-import type { EventDraft } from '../../domain/eventDraft';
+import type { EventDraft } from '../../domain/events/eventDraft';
 import { NoRouteError } from '../../domain/route/NoRouteError';
 import type { Route } from '../../interfaces/RoutePlanner';
 import type { TileMapProps } from '../../interfaces/TileMap';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useEventDetails } from '../../hooks/events/useEventDetails';
 import { useEntryAd } from '../../hooks/route/useEntryAd';
 import type { RootScreenProps } from '../../navigation/routes';
-import { EventPlaceholder } from '../detail/EventPlaceholder';
+import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { RouteMap } from './RouteMap';
 
 /** Requires an event without route blockers; `DestinationsCard` opens it for no other. */

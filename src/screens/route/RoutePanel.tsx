@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '../../components/Divider';
-import type { Destination } from '../../domain/destinations';
+import type { Destination } from '../../domain/destinations/destination';
 import { getCoordinates } from '../../domain/route/stops';
 import { radius, shadows, spacing, useTheme } from '../../theme';
 import { AttributionLink } from '../destinations/AttributionLink';

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { GenreIcon } from '../../components/GenreIcon';
 import { ListDot } from '../../components/MonthCalendar';
 import { Row } from '../../components/Row';
-import type { DayEvent } from '../../domain/schedule';
+import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 import { createScheduleText } from './scheduleText';

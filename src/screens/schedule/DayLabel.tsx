@@ -6,7 +6,7 @@ import { ListDot } from '../../components/MonthCalendar';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useToday } from '../../context/TodayProvider';
 import { addDaysToDate, type LocalDate } from '../../domain/dates';
-import { EVENT_LISTS } from '../../domain/events';
+import { EVENT_LISTS } from '../../domain/events/event';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 

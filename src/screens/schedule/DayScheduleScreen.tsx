@@ -9,7 +9,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../context/TodayProvider';
 import { getYearMonth } from '../../domain/dates';
-import { getDefaultList } from '../../domain/schedule';
+import { getDefaultList } from '../../domain/schedule/daySchedule';
 import { useDayEvents } from '../../hooks/schedule/useDayEvents';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';

@@ -1,5 +1,5 @@
-import type { CostTotal } from '../../domain/costs';
-import { calculateDayBudget, type DayEvent } from '../../domain/schedule';
+import type { CostTotal } from '../../domain/budget/costs';
+import { calculateDayBudget, type DayEvent } from '../../domain/schedule/daySchedule';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 

@@ -7,7 +7,12 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useSnackbar } from '../../components/Snackbar';
-import { APPEARANCES, LANGUAGE_SETTINGS, ROUTE_UNITS, type Settings } from '../../domain/settings';
+import {
+  APPEARANCES,
+  LANGUAGE_SETTINGS,
+  ROUTE_UNITS,
+  type Settings,
+} from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
 import { OptionRow } from './OptionRow';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { removeUrlScheme } from '../../domain/serverUrl';
+import { removeUrlScheme } from '../../domain/settings/serverUrl';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { ServerSheet, type ServerSheetProps } from './ServerSheet';
 

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSnackbar } from '../../components/Snackbar';
-import { serverUrlSchema } from '../../domain/serverUrl';
+import { serverUrlSchema } from '../../domain/settings/serverUrl';
 import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
 
 export interface ServerSheetProps {

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { DEFAULT_ADDRESS_SERVER_URL, DEFAULT_ROUTE_SERVER_URL } from '../../domain/settings';
+import {
+  DEFAULT_ADDRESS_SERVER_URL,
+  DEFAULT_ROUTE_SERVER_URL,
+} from '../../domain/settings/settings';
 import { ServerRow } from './ServerRow';
 
 export function ServersSection() {

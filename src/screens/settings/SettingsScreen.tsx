@@ -4,12 +4,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { RootScreenProps } from '../../navigation/routes';
-import { BackupRows } from '../backup/BackupRows';
+import { BackupSection } from '../backup/BackupSection';
 import { ExchangeSection } from '../exchange/ExchangeSection';
 import { ReminderSection } from '../reminder/ReminderSection';
 import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
-import { OrganiseSection } from './OrganiseSection';
+import { OrganizeSection } from './OrganizeSection';
 import { ServersSection } from './ServersSection';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
@@ -19,9 +19,9 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <ScreenHeader title={t('title')} onBack={() => navigation.goBack()} />
       <ScreenScrollView>
         <ReminderSection />
-        <BackupRows />
+        <BackupSection />
         <ExchangeSection />
-        <OrganiseSection />
+        <OrganizeSection />
         <DisplaySection />
         <ServersSection />
         <AboutSection />

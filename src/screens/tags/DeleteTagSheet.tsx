@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
-import type { TagUsage } from '../../domain/tags';
+import type { TagUsage } from '../../domain/tags/tag';
 import { useDeleteTag } from '../../hooks/tags/useDeleteTag';
 
 export interface DeleteTagSheetProps {

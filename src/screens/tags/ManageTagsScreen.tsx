@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { RowGroupItem } from '../../components/RowGroupItem';
 import { SearchScreen, useSearchListProps } from '../../components/SearchScreen';
-import { filterTags } from '../../domain/tags';
+import { filterTags } from '../../domain/tags/tag';
 import { useTags } from '../../hooks/tags/useTags';
 import type { RootScreenProps } from '../../navigation/routes';
 import { NoTagMatch } from './NoTagMatch';

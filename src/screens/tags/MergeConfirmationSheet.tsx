@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
-import type { Tag, TagUsage } from '../../domain/tags';
+import type { Tag, TagUsage } from '../../domain/tags/tag';
 import { useRenameTag } from '../../hooks/tags/useRenameTag';
 
 export interface MergeConfirmationSheetProps {

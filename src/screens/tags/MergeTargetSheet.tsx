@@ -6,7 +6,7 @@ import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { useBottomInset } from '../../components/Screen';
 import { Sheet, SheetSearchField } from '../../components/Sheet';
-import { filterTags, type Tag, type TagUsage } from '../../domain/tags';
+import { filterTags, type Tag, type TagUsage } from '../../domain/tags/tag';
 import { spacing } from '../../theme';
 import { MergeConfirmationSheet } from './MergeConfirmationSheet';
 import { NoTagMatch } from './NoTagMatch';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSnackbar } from '../../components/Snackbar';
-import { isSameTagName, tagSchema, type Tag, type TagUsage } from '../../domain/tags';
+import { isSameTagName, tagSchema, type Tag, type TagUsage } from '../../domain/tags/tag';
 import { useRenameTag } from '../../hooks/tags/useRenameTag';
 import { MergeConfirmationSheet } from './MergeConfirmationSheet';
 

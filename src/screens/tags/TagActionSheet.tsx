@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
-import type { TagUsage } from '../../domain/tags';
+import type { TagUsage } from '../../domain/tags/tag';
 import { DeleteTagSheet } from './DeleteTagSheet';
 import { MergeTargetSheet } from './MergeTargetSheet';
 import { RenameTagSheet } from './RenameTagSheet';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Row';
-import type { TagUsage } from '../../domain/tags';
+import type { TagUsage } from '../../domain/tags/tag';
 
 export interface TagRowProps {
   tag: TagUsage;

@@ -11,10 +11,10 @@ import {
 } from '../../domain/backup/archiveLayout';
 import type { BackupData } from '../../domain/backup/backupData';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
-import { mapWithProgress, scaleProgress } from '../../domain/backup/progress';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
 import { toLocalDate } from '../../domain/dates';
-import { getPhotoFileNames } from '../../domain/photos';
+import { getPhotoFileNames } from '../../domain/photos/photo';
+import { mapWithProgress, scaleProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { listPhotoFiles } from '../photos/photoFiles';
 import { getPhotoPath } from '../photos/photoPaths';

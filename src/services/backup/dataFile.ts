@@ -1,6 +1,6 @@
 import { BACKUP_TABLE_NAMES, countRows, type BackupData } from '../../domain/backup/backupData';
 import { BackupError } from '../../domain/backup/BackupError';
-import { createBatchRunner } from '../../domain/backup/progress';
+import { createBatchRunner } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 

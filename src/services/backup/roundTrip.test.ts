@@ -6,12 +6,12 @@ import { restoreArchive, seedEveryTable } from '../../../test/support/backupArch
 import { createTestContext } from '../../../test/support/createTestContext';
 import { seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { readRestorableData } from '../../../test/support/storageSnapshot';
-import { BUDGET_CATEGORIES, MAX_AMOUNT_MINOR } from '../../domain/budgetItems';
-import { BUILT_IN_GENRES } from '../../domain/builtInGenres';
-import { CURRENCY_CODES } from '../../domain/currencies';
+import { BUDGET_CATEGORIES, MAX_AMOUNT_MINOR } from '../../domain/budget/budgetItem';
+import { CURRENCY_CODES } from '../../domain/budget/currencies';
 import { addDaysToDate } from '../../domain/dates';
-import { EVENT_LISTS } from '../../domain/events';
-import { tagNameSchema } from '../../domain/tags';
+import { EVENT_LISTS } from '../../domain/events/event';
+import { BUILT_IN_GENRES } from '../../domain/genres/builtInGenres';
+import { tagNameSchema } from '../../domain/tags/tag';
 import { createBackup } from './createBackup';
 
 // Each test backs up and restores once for each generated input.

@@ -6,8 +6,8 @@ import { resolveArchiveLayout, type ArchiveLayout } from '../../domain/backup/ar
 import type { BackupData } from '../../domain/backup/backupData';
 import { BackupError } from '../../domain/backup/BackupError';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
-import { scaleProgress } from '../../domain/backup/progress';
 import { summarizeBackup, type BackupSummary, type DataCounts } from '../../domain/backup/summary';
+import { scaleProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { PickedFile } from '../../interfaces/FileExchange';
 import type { ServiceContext } from '../ServiceContext';

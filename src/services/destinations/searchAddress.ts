@@ -1,5 +1,5 @@
 import { incrementAddressSearchCount } from '../../database/repositories/destinationRepository';
-import { addressQuerySchema } from '../../domain/destinations';
+import { addressQuerySchema } from '../../domain/destinations/destination';
 import type { Candidate } from '../../interfaces/AddressSearch';
 import { showAd } from '../ads/showAd';
 import type { ServiceContext } from '../ServiceContext';

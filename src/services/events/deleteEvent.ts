@@ -6,8 +6,8 @@ import {
   summarizeChangeSet,
   type ChangeSummary,
   type EventChangeSet,
-} from '../../domain/eventChangeSet';
-import { planEventDeletion } from '../../domain/planEventDeletion';
+} from '../../domain/events/eventChangeSet';
+import { planEventDeletion } from '../../domain/events/planEventDeletion';
 import type { SeriesScope } from '../../domain/recurrence/series';
 import { deleteUnreferencedPhotos } from '../photos/photoFiles';
 import type { StorageContext } from '../ServiceContext';

@@ -4,7 +4,7 @@ import {
   listReservedDates,
 } from '../../database/repositories/recurrenceRepository';
 import { toLocalDate } from '../../domain/dates';
-import { createChangeSet } from '../../domain/eventChangeSet';
+import { createChangeSet } from '../../domain/events/eventChangeSet';
 import { extendSeries } from '../../domain/recurrence/series';
 import type { ServiceContext } from '../ServiceContext';
 

@@ -1,6 +1,6 @@
 import { buildRule } from '../../../test/builders/events';
 import { createSeriesFixture } from '../../../test/support/seriesFixture';
-import { toEventDraft } from '../../domain/eventDraft';
+import { toEventDraft } from '../../domain/events/eventDraft';
 import { previewEventSave } from './saveEvent';
 
 let series;

@@ -8,7 +8,7 @@ import { createTestContext } from '../../../test/support/createTestContext';
 import { explainQueries } from '../../../test/support/queryInspection';
 import { editEvent, readAllEvents, readEvent, seedEvent } from '../../../test/support/seedData';
 import { listTags } from '../../database/repositories/tagRepository';
-import { toEventDraft } from '../../domain/eventDraft';
+import { toEventDraft } from '../../domain/events/eventDraft';
 import { createId } from '../../domain/ids';
 import { saveEvent } from './saveEvent';
 

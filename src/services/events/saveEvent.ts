@@ -3,10 +3,10 @@ import { differenceBy } from 'es-toolkit';
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
 import { findSavedEvent } from '../../database/repositories/eventReadRepository';
 import { toLocalDate } from '../../domain/dates';
-import { summarizeChangeSet, type ChangeSummary } from '../../domain/eventChangeSet';
-import { eventDraftSchema } from '../../domain/eventDraft';
-import type { Photo } from '../../domain/photos';
-import { planEventSave, type EventSaveRequest } from '../../domain/planEventSave';
+import { summarizeChangeSet, type ChangeSummary } from '../../domain/events/eventChangeSet';
+import { eventDraftSchema } from '../../domain/events/eventDraft';
+import { planEventSave, type EventSaveRequest } from '../../domain/events/planEventSave';
+import type { Photo } from '../../domain/photos/photo';
 import {
   copyStagedPhotos,
   deleteUnreferencedPhotos,

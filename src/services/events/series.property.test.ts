@@ -5,8 +5,8 @@ import { buildBudgetItem } from '../../../test/builders/events';
 import { createTestContext, launchContext } from '../../../test/support/createTestContext';
 import { editEvent, readEvent, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { addDaysToDate, toLocalDate } from '../../domain/dates';
-import { toEventDraft } from '../../domain/eventDraft';
-import { getPhotoFileNames } from '../../domain/photos';
+import { toEventDraft } from '../../domain/events/eventDraft';
+import { getPhotoFileNames } from '../../domain/photos/photo';
 import { listPhotoFiles } from '../photos/photoFiles';
 import { deleteEvent } from './deleteEvent';
 

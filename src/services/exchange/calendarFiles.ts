@@ -7,7 +7,7 @@ import {
   formatCalendarEvent,
 } from '../../domain/calendar/formatCalendar';
 import { toLocalDate } from '../../domain/dates';
-import type { EventRecord } from '../../domain/events';
+import type { EventRecord } from '../../domain/events/event';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import {
   writeExportFile,

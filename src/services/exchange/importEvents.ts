@@ -1,8 +1,8 @@
 import { writeEvents } from '../../database/repositories/eventWriteRepository';
-import { createBatchRunner } from '../../domain/backup/progress';
 import type { ImportCandidate } from '../../domain/calendar/importPreview';
-import { createEventRecord, type EventRecord } from '../../domain/events';
+import { createEventRecord, type EventRecord } from '../../domain/events/event';
 import { createId } from '../../domain/ids';
+import { createBatchRunner } from '../../domain/progress';
 import { i18n } from '../../i18n/instance';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { ServiceContext } from '../ServiceContext';

@@ -1,10 +1,10 @@
 import { listEventIds } from '../../database/repositories/exchangeRepository';
 import { listGenres } from '../../database/repositories/genreRepository';
-import type { BudgetItem } from '../../domain/budgetItems';
+import type { BudgetItem } from '../../domain/budget/budgetItem';
+import { getCurrencyExponent } from '../../domain/budget/currencies';
 import { BYTE_ORDER_MARK, formatCsvRows } from '../../domain/csv';
-import { getCurrencyExponent } from '../../domain/currencies';
 import { toLocalDate } from '../../domain/dates';
-import type { EventRecord } from '../../domain/events';
+import type { EventRecord } from '../../domain/events/event';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 import type { ProgressListener } from '../../interfaces/Archiver';

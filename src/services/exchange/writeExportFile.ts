@@ -1,6 +1,6 @@
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
-import { createBatchRunner } from '../../domain/backup/progress';
-import type { EventRecord } from '../../domain/events';
+import type { EventRecord } from '../../domain/events/event';
+import { createBatchRunner } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { prepareExportPath } from '../exportFiles';
 import type { ServiceContext } from '../ServiceContext';

@@ -1,6 +1,6 @@
 import { deleteGenreRow, writeUserGenre } from '../../database/repositories/genreRepository';
 import { updateTemplates } from '../../database/repositories/recurrenceRepository';
-import { findBuiltInGenre, genreDraftSchema, type GenreDraft } from '../../domain/genres';
+import { findBuiltInGenre, genreDraftSchema, type GenreDraft } from '../../domain/genres/genre';
 import type { ServiceContext } from '../ServiceContext';
 
 function assertUserGenre(genreId: string): void {

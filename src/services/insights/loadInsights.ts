@@ -20,7 +20,7 @@ import {
   sumTotals,
   type Insights,
   type InsightsPeriod,
-} from '../../domain/insights';
+} from '../../domain/insights/insights';
 import type { ServiceContext } from '../ServiceContext';
 
 /** What the user has selected. Null selects the default. */

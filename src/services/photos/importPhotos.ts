@@ -5,7 +5,7 @@ import {
   THUMBNAIL_MAX_EDGE_PX,
   type PhotoDraft,
   type PhotoImportReport,
-} from '../../domain/photos';
+} from '../../domain/photos/photo';
 import type { ServiceContext } from '../ServiceContext';
 import { discardStagedPhotos } from './photoFiles';
 import { getStagedPhotoDirectory, getStagedPhotoPath } from './photoPaths';

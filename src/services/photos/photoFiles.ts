@@ -1,8 +1,8 @@
 import { difference } from 'es-toolkit';
 
 import { listReferencedFileNames } from '../../database/repositories/photoRepository';
-import { mapWithProgress } from '../../domain/backup/progress';
-import { getPhotoFileNames, type Photo, type PhotoDraft } from '../../domain/photos';
+import { getPhotoFileNames, type Photo, type PhotoDraft } from '../../domain/photos/photo';
+import { mapWithProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import type { ServiceContext, StorageContext } from '../ServiceContext';

@@ -1,4 +1,4 @@
-import type { Photo } from '../../domain/photos';
+import type { Photo } from '../../domain/photos/photo';
 import { prepareExportPath } from '../exportFiles';
 import type { ServiceContext } from '../ServiceContext';
 import { getPhotoPath } from './photoPaths';

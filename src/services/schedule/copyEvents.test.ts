@@ -7,7 +7,7 @@ import {
 import { createTestContext } from '../../../test/support/createTestContext';
 import { countTransactions } from '../../../test/support/queryInspection';
 import { readAllEvents, readEvent, seedEvent, stagePhoto } from '../../../test/support/seedData';
-import { eventFieldSchemas } from '../../domain/events';
+import { eventFieldSchemas } from '../../domain/events/event';
 import { copyEvents } from './copyEvents';
 
 const REQUEST = { sourceDate: '2027-01-09', targetDate: '2027-03-13', list: 'want' };

@@ -1,6 +1,6 @@
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
 import { writeEvents } from '../../database/repositories/eventWriteRepository';
-import { createEventCopy, type CopyRequest } from '../../domain/eventCopy';
+import { createEventCopy, type CopyRequest } from '../../domain/schedule/eventCopy';
 import { i18n } from '../../i18n/instance';
 import type { ServiceContext } from '../ServiceContext';
 

@@ -1,6 +1,6 @@
 import { listDayEvents } from '../../database/repositories/scheduleRepository';
 import type { LocalDate } from '../../domain/dates';
-import type { DayEvent } from '../../domain/schedule';
+import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { showAd } from '../ads/showAd';
 import { prepareExportPath } from '../exportFiles';
 import type { ServiceContext } from '../ServiceContext';

@@ -1,6 +1,6 @@
 import { updateTemplates } from '../../database/repositories/recurrenceRepository';
 import { deleteTagRow, getTag } from '../../database/repositories/tagRepository';
-import { isSameTagName } from '../../domain/tags';
+import { isSameTagName } from '../../domain/tags/tag';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Removes the tag from its events and from series templates. The events are kept. */

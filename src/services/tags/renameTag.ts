@@ -7,7 +7,7 @@ import {
   updateTag,
 } from '../../database/repositories/tagRepository';
 import type { Database } from '../../database/schema';
-import { replaceTagName, tagNameSchema } from '../../domain/tags';
+import { replaceTagName, tagNameSchema } from '../../domain/tags/tag';
 import type { ServiceContext } from '../ServiceContext';
 
 export interface TagRenameRequest {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../../components/TextField';
-import type { AmountFieldName, BudgetItemFormValues } from '../../../domain/budgetItemForm';
-import { MAX_AMOUNT_MINOR } from '../../../domain/budgetItems';
-import { getCurrencyExponent } from '../../../domain/currencies';
+import { MAX_AMOUNT_MINOR } from '../../../domain/budget/budgetItem';
+import type { AmountFieldName, BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
+import { getCurrencyExponent } from '../../../domain/budget/currencies';
 import { useFormatter } from '../../../i18n';
 
 export interface AmountFieldProps extends TextFieldProps {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { SheetRowGroup } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
-import type { BudgetItemFormValues } from '../../../domain/budgetItemForm';
+import type { BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
 import { useFormatter } from '../../../i18n';
 import { useValidationMessage } from '../../../i18n/useValidationMessage';
 import { radius, spacing } from '../../../theme';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BudgetCategoryIcon } from '../../../components/BudgetCategoryIcon';
 import { BudgetSummary } from '../../../components/BudgetSummary';
 import { Row } from '../../../components/Row';
-import type { BudgetItem } from '../../../domain/budgetItems';
+import type { BudgetItem } from '../../../domain/budget/budgetItem';
 import { useFormatter } from '../../../i18n';
 
 export interface BudgetItemRowProps {

@@ -8,11 +8,11 @@ import { CurrencySheet } from '../../../components/CurrencySheet';
 import { DiscardSheet } from '../../../components/DiscardSheet';
 import { Sheet } from '../../../components/Sheet';
 import { useDependencies } from '../../../context/ServiceProvider';
+import type { BudgetItem } from '../../../domain/budget/budgetItem';
 import {
   createBudgetItemFormSchema,
   type BudgetItemFormValues,
-} from '../../../domain/budgetItemForm';
-import type { BudgetItem } from '../../../domain/budgetItems';
+} from '../../../domain/budget/budgetItemForm';
 import { useFormatter, type Formatter } from '../../../i18n';
 import { BudgetItemFields } from './BudgetItemFields';
 

@@ -7,7 +7,7 @@ import { createTestContext } from '../../../../test/support/createTestContext';
 import { buildDeviceLocale } from '../../../../test/support/createTestDependencies';
 import { readEvent, seedEvent } from '../../../../test/support/seedData';
 import { updateSettings } from '../../../database/repositories/settingsRepository';
-import type { BudgetItem } from '../../../domain/budgetItems';
+import type { BudgetItem } from '../../../domain/budget/budgetItem';
 
 const SEPARATORS = {
   point: { decimalSeparator: '.', groupingSeparator: ',' },

@@ -6,8 +6,8 @@ import { AppText } from '../../../components/AppText';
 import { BUDGET_CATEGORY_APPEARANCES } from '../../../components/BudgetCategoryIcon';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
-import type { BudgetItemFormValues } from '../../../domain/budgetItemForm';
-import { BUDGET_CATEGORIES, type BudgetCategory } from '../../../domain/budgetItems';
+import { BUDGET_CATEGORIES, type BudgetCategory } from '../../../domain/budget/budgetItem';
+import type { BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
 import { radius, sizes, spacing, useTheme } from '../../../theme';
 
 interface CategoryOptionProps {

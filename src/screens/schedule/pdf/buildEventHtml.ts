@@ -1,8 +1,8 @@
 import { compact, sumBy } from 'es-toolkit';
 
 import { getGenreAppearance } from '../../../components/GenreIcon/genreAppearance';
-import type { Destination } from '../../../domain/destinations';
-import { calculateBudgetTotals, type DayEvent } from '../../../domain/schedule';
+import type { Destination } from '../../../domain/destinations/destination';
+import { calculateBudgetTotals, type DayEvent } from '../../../domain/schedule/daySchedule';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/instance';
 import { createScheduleText } from '../scheduleText';

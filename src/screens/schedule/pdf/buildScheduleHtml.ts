@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../../domain/dates';
-import { calculateDayBudget, type DayEvent } from '../../../domain/schedule';
+import { calculateDayBudget, type DayEvent } from '../../../domain/schedule/daySchedule';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/instance';
 import { createScheduleText } from '../scheduleText';

@@ -1,0 +1,97 @@
+import { sortBy } from 'es-toolkit';
+
+import type { CostTotal } from '../budget/costs';
+import { countDaysBetween, type LocalDate, type YearMonth } from '../dates';
+import type { EventList, EventRecord } from '../events/event';
+import { countEventDays, isPastEvent, type EventDates } from '../events/eventDates';
+import type { SearchQuery } from '../search';
+import type { Settings } from '../settings/settings';
+import { filterTags, type TagUsage } from '../tags/tag';
+
+/** An event must meet every condition. */
+export interface EventFilter {
+  /** Null covers both lists. */
+  list: EventList | null;
+  search: SearchQuery | null;
+  genreId: string | null;
+  tagIds: readonly string[];
+}
+
+export type EventOrder = 'dateAscending' | 'dateDescending' | 'custom';
+
+/** What a card shows of an event. */
+export interface EventSummary extends Pick<
+  EventRecord,
+  'id' | 'title' | 'list' | 'date' | 'startTime' | 'endDate' | 'recurrenceId'
+> {
+  genreIconKey: string | null;
+  firstTagName: string | null;
+  /** The first photo's thumbnail, relative to the photo directory. */
+  thumbnailUri: string | null;
+  costTotals: CostTotal[];
+}
+
+/** Covers the events that start in `month` and match a filter. */
+export interface MonthSummary {
+  month: YearMonth;
+  eventCount: number;
+  /** Actuals of Went events and budgets of Want events. A currency that sums to 0 is omitted. */
+  totals: { currency: string; amountMinor: number }[];
+}
+
+export type Countdown =
+  { kind: 'upcoming'; dayCount: number } | { kind: 'inProgress'; day: number; total: number };
+
+const MAX_SUGGESTED_TAG_COUNT = 3;
+
+export const EMPTY_FILTER: EventFilter = { list: null, search: null, genreId: null, tagIds: [] };
+
+export const SORT_MODE_SETTINGS = { went: 'wentSortMode', want: 'wantSortMode' } as const;
+
+/** Whether `filter` can hide events of its list. */
+export function hasFilterConditions({ search, genreId, tagIds }: EventFilter): boolean {
+  return search !== null || genreId !== null || tagIds.length > 0;
+}
+
+export function getEventOrder(list: EventList | null, settings: Settings): EventOrder {
+  if (list !== null && settings[SORT_MODE_SETTINGS[list]] === 'custom') {
+    return 'custom';
+  }
+  return list === 'want' ? 'dateAscending' : 'dateDescending';
+}
+
+/** Returns why events cannot be reordered under `filter`, or null when they can. */
+export function findReorderRestriction(filter: EventFilter) {
+  if (filter.search !== null) {
+    return 'search';
+  }
+  if (hasFilterConditions(filter)) {
+    return 'filter';
+  }
+  return filter.list === null ? 'allLists' : null;
+}
+
+/** Returns the unselected tags in use whose names contain the plain text of the search. */
+export function suggestFilterTags(tags: readonly TagUsage[], filter: EventFilter): TagUsage[] {
+  const { search, tagIds } = filter;
+  if (search?.target !== 'text') {
+    return [];
+  }
+  const matches = filterTags(tags, search.term).filter(
+    tag => tag.eventCount > 0 && !tagIds.includes(tag.id),
+  );
+  // The shortest name is the closest match.
+  return sortBy(matches, [tag => tag.name.length]).slice(0, MAX_SUGGESTED_TAG_COUNT);
+}
+
+/** Returns null for a past event. An event that starts today has a `dayCount` of 0. */
+export function calculateCountdown(event: EventDates, today: LocalDate): Countdown | null {
+  if (isPastEvent(event, today)) {
+    return null;
+  }
+  const dayCount = countDaysBetween(today, event.date);
+  if (dayCount >= 0) {
+    return { kind: 'upcoming', dayCount };
+  }
+  return { kind: 'inProgress', day: 1 - dayCount, total: countEventDays(event) };
+}

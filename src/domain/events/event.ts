@@ -1,0 +1,67 @@
+import * as z from 'zod';
+
+import type { BudgetItem } from '../budget/budgetItem';
+import type { Destination } from '../destinations/destination';
+import type { Photo } from '../photos/photo';
+import { idSchema, localDateSchema, localTimeSchema, reportCode, textSchema } from '../validation';
+
+export const EVENT_LISTS = ['went', 'want'] as const;
+export const MAX_TITLE_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 5000;
+
+/** The rule for each single-valued field that the user edits. */
+export const eventFieldSchemas = {
+  title: textSchema
+    .min(1, reportCode('titleRequired'))
+    .max(MAX_TITLE_LENGTH, reportCode('titleTooLong')),
+  list: z.enum(EVENT_LISTS),
+  date: localDateSchema,
+  startTime: localTimeSchema.nullable(),
+  /** Inclusive. */
+  endDate: localDateSchema.nullable(),
+  notes: textSchema.max(MAX_NOTES_LENGTH, reportCode('notesTooLong')),
+  genreId: idSchema.nullable(),
+  mapDisplay: z.boolean(),
+};
+
+export const eventFieldsSchema = z
+  .object(eventFieldSchemas)
+  .refine(({ date, endDate }) => endDate === null || endDate >= date, {
+    ...reportCode('endDateBeforeDate'),
+    path: ['endDate'],
+  });
+
+export type EventList = (typeof EVENT_LISTS)[number];
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+/** Everything that the user enters for one event. Each array is in display order. */
+export interface EventContent extends EventFields {
+  tagNames: string[];
+  budgetItems: BudgetItem[];
+  destinations: Destination[];
+  photos: Photo[];
+}
+
+/** An event with its child rows. It is always read and written whole. */
+export interface EventRecord extends EventContent {
+  id: string;
+  recurrenceId: string | null;
+  /** The date that the series assigned, which stays the same when the event is moved. */
+  occurrenceDate: string | null;
+  /** Whether the occurrence holds the user's own data, so that a rule change keeps it. */
+  isModified: boolean;
+  /** Identifies the calendar entry that the event was imported from. */
+  importKey: string | null;
+}
+
+/** Creates a record that belongs to no series. */
+export function createEventRecord(id: string, content: EventContent): EventRecord {
+  return {
+    ...content,
+    id,
+    recurrenceId: null,
+    occurrenceDate: null,
+    isModified: false,
+    importKey: null,
+  };
+}

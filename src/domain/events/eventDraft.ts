@@ -1,0 +1,67 @@
+import * as z from 'zod';
+
+import { budgetItemSchema } from '../budget/budgetItem';
+import type { LocalDate } from '../dates';
+import { destinationSchema } from '../destinations/destination';
+import type { Genre } from '../genres/genre';
+import { MAX_PHOTO_COUNT, photoDraftSchema } from '../photos/photo';
+import { recurrenceRuleSchema, type RecurrenceRule } from '../recurrence/rule';
+import { tagNamesSchema } from '../tags/tag';
+import { eventFieldsSchema, type EventContent, type EventList, type EventRecord } from './event';
+
+/** The Event Editor's form values, and the input of `saveEvent`. */
+export const eventDraftSchema = eventFieldsSchema.safeExtend({
+  tagNames: tagNamesSchema,
+  budgetItems: z.array(budgetItemSchema),
+  destinations: z.array(destinationSchema),
+  photos: z.array(photoDraftSchema).max(MAX_PHOTO_COUNT),
+  recurrence: recurrenceRuleSchema.nullable(),
+});
+
+export type EventDraft = z.infer<typeof eventDraftSchema>;
+
+/** A saved event with its genre and the rule of its series. */
+export interface EventDetails extends EventRecord {
+  genre: Genre | null;
+  recurrence: RecurrenceRule | null;
+}
+
+export function createEmptyDraft(list: EventList, date: LocalDate): EventDraft {
+  return {
+    title: '',
+    list,
+    date,
+    startTime: null,
+    endDate: null,
+    notes: '',
+    genreId: null,
+    mapDisplay: false,
+    tagNames: [],
+    budgetItems: [],
+    destinations: [],
+    photos: [],
+    recurrence: null,
+  };
+}
+
+export function toEventDraft(event: EventDetails): EventDraft {
+  return {
+    title: event.title,
+    list: event.list,
+    date: event.date,
+    startTime: event.startTime,
+    endDate: event.endDate,
+    notes: event.notes,
+    genreId: event.genreId,
+    mapDisplay: event.mapDisplay,
+    tagNames: event.tagNames,
+    budgetItems: event.budgetItems,
+    destinations: event.destinations,
+    photos: event.photos.map(photo => ({ ...photo, isStaged: false })),
+    recurrence: event.recurrence,
+  };
+}
+
+export function toEventContent({ recurrence, photos, ...fields }: EventDraft): EventContent {
+  return { ...fields, photos: photos.map(({ isStaged, ...photo }) => photo) };
+}

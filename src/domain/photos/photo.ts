@@ -1,0 +1,43 @@
+import * as z from 'zod';
+
+import { idSchema } from '../validation';
+
+export const MAX_PHOTO_COUNT = 20;
+export const PHOTO_MAX_EDGE_PX = 2048;
+export const THUMBNAIL_MAX_EDGE_PX = 480;
+
+/** A name directly inside the photo directory, whose own path changes when iOS updates the app. */
+export const photoFileNameSchema = z.string().regex(/^[\w-][\w.-]*$/);
+
+export const photoSchema = z.object({
+  id: idSchema,
+  fileUri: photoFileNameSchema,
+  thumbnailUri: photoFileNameSchema,
+  width: z.int().positive(),
+  height: z.int().positive(),
+});
+
+export const photoDraftSchema = photoSchema.extend({
+  /** True until the event is saved: the files are still in the staging directory. */
+  isStaged: z.boolean(),
+});
+
+export type Photo = z.infer<typeof photoSchema>;
+export type PhotoDraft = z.infer<typeof photoDraftSchema>;
+
+type PhotoFileNames = Pick<Photo, 'fileUri' | 'thumbnailUri'>;
+
+export function createPhotoFileNames(fileId: string): PhotoFileNames {
+  return { fileUri: `${fileId}.jpg`, thumbnailUri: `${fileId}-thumbnail.jpg` };
+}
+
+export function getPhotoFileNames(photo: PhotoFileNames): string[] {
+  return [photo.fileUri, photo.thumbnailUri];
+}
+
+/** What an import of several images left out. */
+export interface PhotoImportReport {
+  /** Images beyond `MAX_PHOTO_COUNT`. */
+  excessCount: number;
+  failedCount: number;
+}

@@ -1,0 +1,98 @@
+import { sumBy } from 'es-toolkit';
+
+import { calculateCostTotals, type CostTotal } from '../budget/costs';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  type DateRange,
+  type LocalDate,
+  type LocalTime,
+} from '../dates';
+import type { EventList, EventRecord } from '../events/event';
+import { countEventDays, isPastEvent, type EventDates } from '../events/eventDates';
+import type { Genre } from '../genres/genre';
+
+/** An event as it appears on one of its days. */
+export interface DayEvent extends EventRecord {
+  genre: Genre | null;
+  /** From 1 to `dayCount`. */
+  dayNumber: number;
+  dayCount: number;
+  /** `startTime` on the first day, and null on later days. */
+  timeOnDay: LocalTime | null;
+}
+
+/** The events that share a list, a date and an end date. */
+export interface EventSpan extends EventDates {
+  list: EventList;
+  eventCount: number;
+}
+
+export interface DaySummary {
+  date: LocalDate;
+  eventCount: number;
+  hasWent: boolean;
+  hasWant: boolean;
+}
+
+export function toDayEvent(event: EventRecord, genre: Genre | null, date: LocalDate): DayEvent {
+  return {
+    ...event,
+    genre,
+    dayNumber: countDaysBetween(event.date, date) + 1,
+    dayCount: countEventDays(event),
+    timeOnDay: event.date === date ? event.startTime : null,
+  };
+}
+
+/** Returns one total for each currency in which `events` have a budget above 0. */
+export function calculateBudgetTotals(events: readonly EventRecord[]): CostTotal[] {
+  const totals = calculateCostTotals(events.flatMap(event => event.budgetItems));
+  return totals.filter(total => total.budgetMinor > 0);
+}
+
+/** Counts a multi-day event only on its first day. */
+export function calculateDayBudget(events: readonly DayEvent[]): CostTotal[] {
+  return calculateBudgetTotals(events.filter(event => event.dayNumber === 1));
+}
+
+/** Returns the list that is preselected for a new event or a copy on `date`. */
+export function getDefaultList(date: LocalDate, today: LocalDate): EventList {
+  return date < today ? 'went' : 'want';
+}
+
+/**
+ * Summarizes the first `maxDayCount` days of the range that have events. `spans` must be in
+ * ascending date order.
+ */
+export function summarizeDays(
+  spans: readonly EventSpan[],
+  { firstDate, lastDate }: DateRange,
+  maxDayCount = Infinity,
+): DaySummary[] {
+  const days: DaySummary[] = [];
+  let date = findNextEventDate(spans, firstDate);
+  while (date !== null && date <= lastDate && days.length < maxDayCount) {
+    days.push(summarizeDay(spans, date));
+    date = findNextEventDate(spans, addDaysToDate(date, 1));
+  }
+  return days;
+}
+
+function findNextEventDate(spans: readonly EventSpan[], minDate: LocalDate): LocalDate | null {
+  const nextSpan = spans.find(span => !isPastEvent(span, minDate));
+  if (!nextSpan) {
+    return null;
+  }
+  return nextSpan.date > minDate ? nextSpan.date : minDate;
+}
+
+function summarizeDay(spans: readonly EventSpan[], date: LocalDate): DaySummary {
+  const daySpans = spans.filter(span => span.date <= date && !isPastEvent(span, date));
+  return {
+    date,
+    eventCount: sumBy(daySpans, span => span.eventCount),
+    hasWent: daySpans.some(span => span.list === 'went'),
+    hasWant: daySpans.some(span => span.list === 'want'),
+  };
+}
