@@ -1,4 +1,4 @@
-import { expect, openApp, test } from './support';
+import { expect, openApp, restartApp, test } from './support';
 
 test('the language setting survives a restart', async ({ page }) => {
   await openApp(page);
@@ -7,7 +7,7 @@ test('the language setting survives a restart', async ({ page }) => {
   await page.getByRole('radio', { name: '日本語' }).tap();
   await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByRole('tab', { name: '行った' })).toBeVisible();
 });
