@@ -6,6 +6,7 @@ import { parseComponent } from './calendarText';
 import { readCalendarTimes, type CalendarTime } from './calendarTime';
 import { readEntryContent, readText } from './entryContent';
 import type { EntryContent, IssueReason } from './importPreview';
+import { isSupportedRule } from './ruleCorrections';
 import { getDisplayedWallMs, type ZoneConverter } from './timeZones';
 
 /** Bounds the import key, which every occurrence stores. */
@@ -50,6 +51,10 @@ function readRules(component: ICAL.Component): ICAL.Recur[] {
     .getAllProperties('rrule')
     .map(property => property.getFirstValue())
     .filter(value => value instanceof ICAL.Recur);
+  const unsupportedRule = rules.find(rule => !isSupportedRule(rule));
+  if (unsupportedRule) {
+    throw new RangeError(`rule ${unsupportedRule.toString()} is not supported`);
+  }
   return uniqBy(rules, rule => rule.toString());
 }
 

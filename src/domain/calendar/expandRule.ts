@@ -3,6 +3,7 @@ import ICAL from 'ical.js';
 
 import type { LocalDate } from '../dates';
 import { formatWallDateTime, parseCalendarTime, type CalendarTime } from './calendarTime';
+import { isRuleDate } from './ruleCorrections';
 import type { ZoneConverter } from './timeZones';
 
 const MAX_ITERATION_COUNT = 20_000;
@@ -32,6 +33,12 @@ export class IterationLimitError extends Error {
 /** The base class searches without end for a date that never occurs, such as February 30. */
 class BoundedRuleIterator extends ICAL.RecurIterator {
   private iterationCount = 0;
+  private readonly isOccurrence: (time: ICAL.Time) => boolean;
+
+  constructor(rule: ICAL.Recur, dtstart: ICAL.Time, isOccurrence: (time: ICAL.Time) => boolean) {
+    super({ rule, dtstart });
+    this.isOccurrence = isOccurrence;
+  }
 
   /** Called for each candidate. Accepting one after UNTIL makes `next` end the iteration. */
   override check_contracting_rules(): boolean {
@@ -40,22 +47,15 @@ class BoundedRuleIterator extends ICAL.RecurIterator {
       throw new IterationLimitError(this.rule);
     }
     const isAfterUntil = this.rule.until !== null && this.last.compare(this.rule.until) > 0;
-    return isAfterUntil || (super.check_contracting_rules() && !this.hasDayOverflow());
+    return isAfterUntil || (super.check_contracting_rules() && this.isOccurrence(this.last));
   }
 
-  /** Bounds the constructor's search for the first candidate. */
-  override increment_year(yearCount: number): void {
+  /** Bounds the constructor's search for a fifth weekday that the interval never reaches. */
+  override increment_month(): void {
     if (this.last.year > MAX_ICALENDAR_YEAR) {
       throw new IterationLimitError(this.rule);
     }
-    super.increment_year(yearCount);
-  }
-
-  /** In a yearly rule, the base class moves a day that the month lacks into the next month. */
-  hasDayOverflow(): boolean {
-    const { BYDAY, BYYEARDAY, BYMONTHDAY = [this.dtstart.day] } = this.rule.parts;
-    const hasFixedDays = this.rule.freq === 'YEARLY' && !BYDAY && !BYYEARDAY;
-    return hasFixedDays && BYMONTHDAY.every(day => day > 0 && day !== this.last.day);
+    super.increment_month();
   }
 }
 
@@ -85,12 +85,18 @@ export async function expandRule(
     : Infinity;
   const boundedRule = rule.clone();
   boundedRule.until = toFloatingTime(Math.min(untilMs, limitMs));
+  if (rule.freq === 'MONTHLY') {
+    // With BYMONTH, ical.js ignores INTERVAL and repeats dates, so isRuleDate applies that part.
+    delete boundedRule.parts.BYMONTH;
+  }
   const dtstart = toFloatingTime(start.wallMs);
-  const iterator = new BoundedRuleIterator({ rule: boundedRule, dtstart });
+  const isOccurrence = (time: ICAL.Time) => isRuleDate(rule, dtstart, time);
+  const iterator = new BoundedRuleIterator(boundedRule, dtstart, isOccurrence);
 
   const starts: CalendarTime[] = [];
   for (let time = iterator.next(); !iterator.completed; time = iterator.next()) {
-    if (!iterator.hasDayOverflow()) {
+    // The iterator returns its first candidate without checking it.
+    if (isOccurrence(time)) {
       starts.push({ ...start, wallMs: Date.parse(`${time.toString()}Z`) });
     }
     await yieldControl();
