@@ -61,7 +61,10 @@ export const exchange = {
     skipped: '{{formattedCount}} skipped',
     shortened: '{{formattedCount}} shortened',
     moreCount: 'and {{formattedCount}} more',
-    toList: 'To {{list}} · {{formattedCount}}',
+    listLabel: {
+      want: 'Want · {{formattedCount}} upcoming',
+      went: 'Went · {{formattedCount}} past',
+    },
     selectAll: 'Select all',
     selectNone: 'Select none',
     selectList: { label: 'All', description: 'Select all for {{list}}' },
@@ -116,7 +119,8 @@ export const exchange = {
     cancelled: { title: 'Cancelled', message: 'Marked as cancelled in the calendar.' },
     unreadable: {
       title: 'Could not be read',
-      message: 'The date or the repeat is missing or not valid, or the entry is damaged.',
+      message:
+        'The entry is damaged, has no valid date, or repeats in a way that Wend does not support.',
     },
     dateOutOfRange: {
       title: 'Date out of range',

@@ -60,7 +60,10 @@ export const exchange: Translation<'exchange'> = {
     skipped: '{{formattedCount}}件をスキップ',
     shortened: '{{formattedCount}}件を短縮',
     moreCount: 'ほか{{formattedCount}}件',
-    toList: '「{{list}}」へ · {{formattedCount}}件',
+    listLabel: {
+      want: '「行きたい」へ · {{formattedCount}}件',
+      went: '「行った」へ · {{formattedCount}}件',
+    },
     selectAll: '全選択',
     selectNone: '全解除',
     selectList: { label: '選択', description: '「{{list}}」をすべて選択' },
@@ -114,7 +117,7 @@ export const exchange: Translation<'exchange'> = {
     cancelled: { title: 'キャンセル済み', message: 'カレンダーでキャンセルされています。' },
     unreadable: {
       title: '読み取り不可',
-      message: '日付や繰り返しが正しくないか、データが壊れています。',
+      message: 'データや日付が正しくないか、対応していない繰り返しです。',
     },
     dateOutOfRange: { title: '範囲外の日付', message: '扱える日付は1900年から2199年までです。' },
     ruleTooLong: {

@@ -48,7 +48,7 @@ export function CandidateList({ header, candidates, selection, isDisabled }: Can
     const action = isAllSelected ? 'deselectList' : 'selectList';
     return (
       <SectionLabel
-        label={t('import.toList', { list, formattedCount: formatNumber(data.length) })}
+        label={t(`import.listLabel.${key}`, { formattedCount: formatNumber(data.length) })}
         style={styles.sectionLabel}
         trailing={
           hasSectionActions && (

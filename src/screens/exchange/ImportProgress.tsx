@@ -14,7 +14,7 @@ export function ImportProgress({ step, progress }: ImportProgressProps) {
   return (
     <Card>
       <ProgressMeter
-        icon={step === 'reading' ? 'calendar-search' : 'calendar-plus'}
+        icon={step === 'reading' ? 'calendar-search' : 'calendar-check-outline'}
         progress={progress}
         label={label}
         caption={label}

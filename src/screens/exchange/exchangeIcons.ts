@@ -1,7 +1,7 @@
 import type { IconTileProps } from '../../components/IconTile';
 
 export const EXCHANGE_ICONS = {
-  import: { icon: 'calendar-import', tone: 'violet' },
-  calendar: { icon: 'calendar-export', tone: 'teal' },
+  import: { icon: 'calendar-plus', tone: 'violet' },
+  calendar: { icon: 'calendar-arrow-right', tone: 'teal' },
   costs: { icon: 'file-table-outline', tone: 'green' },
 } satisfies Record<string, IconTileProps>;
