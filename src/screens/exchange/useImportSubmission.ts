@@ -1,10 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import type { ImportCandidate } from '../../domain/calendar/importPreview';
-import type { EventRecord } from '../../domain/events/event';
 import { useImportEvents } from '../../hooks/exchange/useImportEvents';
+import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { useProgress } from '../../hooks/useProgress';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { useCountValues } from './useCountValues';
@@ -19,34 +17,24 @@ export function useImportSubmission() {
   const getCountValues = useCountValues();
   const { showSnackbar } = useSnackbar();
   const [progress, reportProgress] = useProgress();
-  const { mutateAsync, isPending, isError } = useImportEvents(reportProgress);
-  // A second press can arrive before isPending has rendered.
-  const isImportStartedRef = useRef(false);
-
-  function handleSuccess(events: EventRecord[]) {
-    showSnackbar({ message: t('import.added', getCountValues(events.length)) });
-    const event = events.find(({ list }) => list === 'want') ?? events.at(-1);
-    if (navigation.isFocused()) {
-      navigation.popTo('Home', {
-        request: event && { kind: 'showEvent', eventId: event.id, list: event.list },
-      });
-    }
-  }
-
-  function handleError() {
-    isImportStartedRef.current = false;
-    if (!navigation.isFocused()) {
-      showSnackbar({ message: t('import.addFailed') });
-    }
-  }
-
-  function submitImport(candidates: readonly ImportCandidate[]) {
-    if (!isImportStartedRef.current) {
-      isImportStartedRef.current = true;
+  const { mutate, isPending, isError } = useImportEvents({
+    onProgress: reportProgress,
+    onSuccess: events =>
+      showSnackbar({ message: t('import.added', getCountValues(events.length)) }),
+    onError: () => {
       reportProgress(0);
-      mutateAsync(candidates).then(handleSuccess, handleError);
-    }
-  }
+      if (!navigation.isFocused()) {
+        showSnackbar({ message: t('import.addFailed') });
+      }
+    },
+  });
+
+  const submitImport = useMutateOnce(mutate, events => {
+    const event = events.find(({ list }) => list === 'want') ?? events.at(-1);
+    navigation.popTo('Home', {
+      request: event && { kind: 'showEvent', eventId: event.id, list: event.list },
+    });
+  });
 
   return { submitImport, progress, isImporting: isPending, hasImportFailed: isError };
 }
