@@ -10,4 +10,6 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself, whereas Jest needs it converted to `require`.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

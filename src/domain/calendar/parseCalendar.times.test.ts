@@ -1,0 +1,74 @@
+import { buildEventText } from '../../../test/builders/calendars';
+import { parseParts } from '../../../test/support/calendarFiles';
+import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
+
+describe.each(TEST_TIME_ZONES)('on a device in %s', timeZone => {
+  beforeEach(() => setTimeZone(timeZone));
+
+  test.each([
+    'DTSTART:20270601T003000',
+    'DTSTART;TZID=Europe/Berlin:20270601T003000',
+    'DTSTART;TZID="Eastern Standard Time":20270601T003000',
+  ])('keeps the wall time of %s', async line => {
+    const { candidates } = await parseParts(buildEventText(line));
+
+    expect(candidates).toMatchObject([{ date: '2027-06-01', startTime: '00:30' }]);
+  });
+
+  test.each([
+    ['20270102T020000Z', '2027-01-01', '21:00'],
+    ['20270702T040000Z', '2027-07-02', '00:00'],
+  ])('converts %s to X-WR-TIMEZONE', async (value, date, startTime) => {
+    const { candidates } = await parseParts(
+      'X-WR-TIMEZONE:America/New_York',
+      buildEventText(`DTSTART:${value}`),
+    );
+
+    expect(candidates).toMatchObject([{ date, startTime }]);
+  });
+});
+
+test.each([
+  ['Asia/Tokyo', '2027-06-02', '03:00'],
+  ['America/Los_Angeles', '2027-06-01', '11:00'],
+])('converts UTC to the device zone %s', async (timeZone, date, startTime) => {
+  setTimeZone(timeZone);
+
+  const { candidates } = await parseParts(buildEventText('DTSTART:20270601T180000Z'));
+
+  expect(candidates).toMatchObject([{ date, startTime }]);
+});
+
+test('uses the device zone when X-WR-TIMEZONE is unknown', async () => {
+  const { candidates } = await parseParts(
+    'X-WR-TIMEZONE:Unknown/Zone',
+    buildEventText('DTSTART:20270601T000000Z'),
+  );
+
+  expect(candidates).toMatchObject([{ startTime: '09:00' }]);
+});
+
+test.each([
+  ['DTSTART;VALUE=DATE:20270501', 'DTEND;VALUE=DATE:20270502', null],
+  ['DTSTART;VALUE=DATE:20270501', 'DTEND;VALUE=DATE:20270506', '2027-05-05'],
+  ['DTSTART;VALUE=DATE:20270501', 'DURATION:P3D', '2027-05-03'],
+  ['DTSTART:20270501', 'DTEND:20270501', null],
+  ['DTSTART:20270501', 'DTEND:', null],
+  ['DTSTART:20270501T200000', 'DTEND:20270502T000000', null],
+  ['DTSTART:20270501T200000', 'DTEND:20270503T100000', '2027-05-03'],
+  ['DTSTART:20270501T200000', 'DTEND:20270430T100000', null],
+])('reads %s with %s as endDate %s', async (startLine, endLine, endDate) => {
+  const { candidates } = await parseParts(buildEventText(startLine, endLine));
+
+  expect(candidates).toMatchObject([{ date: '2027-05-01', endDate }]);
+});
+
+test.each([
+  ['ended yesterday', 'went', ['DTSTART:20270108']],
+  ['is today', 'want', ['DTSTART:20270109T060000']],
+  ['is in progress', 'want', ['DTSTART:20270107', 'DTEND:20270110']],
+])('puts an event that %s in %s', async (_description, list, lines) => {
+  const { candidates } = await parseParts(buildEventText(...lines));
+
+  expect(candidates).toMatchObject([{ list }]);
+});
