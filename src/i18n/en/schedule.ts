@@ -7,7 +7,7 @@ export const schedule = {
   moreDestinations: '{{name}} +{{otherCount}}',
   monthLoadFailed: 'The days with events could not be marked.',
   empty: {
-    went: { title: 'Nothing logged', message: 'Tap + to add what you did on this day.' },
-    want: { title: 'Nothing planned', message: 'Tap + to plan something for this day.' },
+    went: { title: 'Nothing logged', message: 'Tap + to add what you did.' },
+    want: { title: 'Nothing planned', message: 'Tap + to plan something.' },
   },
 } as const;
