@@ -9,8 +9,8 @@ export const genres: Translation<'genres'> = {
   builtInLabel: '標準',
   builtInHint: '標準のジャンルは変更・削除できません。「新規」から自分のジャンルを追加できます。',
   noMatch: {
-    title: '該当するジャンルがありません',
-    message: '好きなアイコンを選んで追加できます。',
+    title: '見つかりませんでした',
+    message: '自分のジャンルを作れます。',
     create: '「{{name}}」を作成',
   },
   form: {

@@ -13,7 +13,7 @@ export const settings: Translation<'settings'> = {
     footnote:
       'サーバーの移転時や、自分のサーバーを使うときだけ変更してください。バックアップには含まれません。',
     custom: '変更済み',
-    url: 'サーバーのURL',
+    url: '接続先',
     reset: '初期設定に戻す',
     saved: 'サーバーを保存しました',
     resetDone: '初期設定のサーバーを使います',
@@ -31,6 +31,6 @@ export const settings: Translation<'settings'> = {
   about: {
     section: 'アプリ情報',
     title: 'Wendについて',
-    subtitle: 'バージョン、プライバシー、クレジット',
+    subtitle: 'バージョン、プライバシーなど',
   },
 };

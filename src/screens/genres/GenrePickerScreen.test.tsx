@@ -56,6 +56,17 @@ test('selects a new genre with its name and icon', async () => {
   expect(await saveAndReadGenre()).toMatchObject({ name: 'Pottery', iconKey: 'palette-outline' });
 });
 
+test('lists a created genre as selected when it opens again', async () => {
+  await openPicker();
+  await pressButton('New');
+  await typeText('Name', 'Pottery');
+  await pressButton('Save');
+
+  await pressButton('Pottery, Genre');
+
+  expect(await screen.findByLabelText('Pottery')).toBeChecked();
+});
+
 test('offers to create the typed name when nothing matches', async () => {
   await openPicker();
 

@@ -10,6 +10,7 @@ import { spacing } from '../../theme';
 import { useEventForm } from '../editor/useEventForm';
 import { GenreGrid } from './GenreGrid';
 import { GenreSearchScreen } from './GenreSearchScreen';
+import { UserGenreList } from './UserGenreList';
 
 export function GenrePickerScreen({ navigation }: EditorScreenProps<'GenrePicker'>) {
   const { t } = useTranslation('genres');
@@ -47,9 +48,16 @@ export function GenrePickerScreen({ navigation }: EditorScreenProps<'GenrePicker
           {...listProps}
           data={sections}
           initialNumToRender={4}
-          renderItem={({ item }) => (
-            <GenreGrid section={item} selectedGenreId={selectedGenreId} onSelect={handleSelect} />
-          )}
+          renderItem={({ item }) => {
+            const SectionComponent = item.key === 'user' ? UserGenreList : GenreGrid;
+            return (
+              <SectionComponent
+                section={item}
+                selectedGenreId={selectedGenreId}
+                onSelect={handleSelect}
+              />
+            );
+          }}
         />
       )}
       onCreated={handleSelect}
