@@ -1,16 +1,17 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 
 import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
-import { isOccurrence, type SavedEvent } from '../../domain/recurrence/series';
+import { isOccurrence, type SavedEvent, type Series } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
 import { decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database } from '../schema';
 import { findGenre } from './genreRepository';
+import { listLineageEventIds } from './occurrenceRepository';
 import {
   getRecurrence,
   getRecurrenceRule,
-  listOccurrenceIds,
+  listRelatedRecurrences,
   listReservedDates,
 } from './recurrenceRepository';
 
@@ -111,8 +112,21 @@ export async function findSavedEvent(
   if (!isOccurrence(event)) {
     return { event, series: null };
   }
-  const recurrence = await getRecurrence(database, event.recurrenceId);
-  const events = await listEventRecords(database, await listOccurrenceIds(database, recurrence.id));
-  const reservedDates = await listReservedDates(database, recurrence);
-  return { event, series: { recurrence, occurrences: events.filter(isOccurrence), reservedDates } };
+  return { event, series: await getSeries(database, event.recurrenceId) };
+}
+
+async function getSeries(database: Database, recurrenceId: string): Promise<Series> {
+  const recurrence = await getRecurrence(database, recurrenceId);
+  const eventIds = await listLineageEventIds(database, recurrenceId);
+  const [occurrences, relatedOccurrences] = partition(
+    (await listEventRecords(database, eventIds)).filter(isOccurrence),
+    occurrence => occurrence.recurrenceId === recurrenceId,
+  );
+  return {
+    recurrence,
+    occurrences,
+    relatedRecurrences: await listRelatedRecurrences(database, recurrence),
+    relatedOccurrences,
+    reservedDates: await listReservedDates(database, recurrence),
+  };
 }

@@ -19,6 +19,14 @@ function selectLineageEvents(database: Database, recurrenceId: string) {
   return database.selectFrom('event').where('recurrenceId', 'in', seriesIds);
 }
 
+export async function listLineageEventIds(
+  database: Database,
+  recurrenceId: string,
+): Promise<string[]> {
+  const rows = await selectLineageEvents(database, recurrenceId).select('id').execute();
+  return rows.map(row => row.id);
+}
+
 /** In ascending date order. */
 export function listOccurrences(database: Database, recurrenceId: string): Promise<EventSummary[]> {
   const selection = selectLineageEvents(database, recurrenceId);

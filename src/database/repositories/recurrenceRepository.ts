@@ -53,10 +53,7 @@ export async function listOpenEndedRecurrences(database: Database): Promise<Recu
 }
 
 /** Ordered by `occurrenceDate`. */
-export async function listOccurrenceIds(
-  database: Database,
-  recurrenceId: string,
-): Promise<string[]> {
+async function listOccurrenceIds(database: Database, recurrenceId: string): Promise<string[]> {
   const rows = await database
     .selectFrom('event')
     .select('id')
@@ -66,15 +63,28 @@ export async function listOccurrenceIds(
   return rows.map(row => row.id);
 }
 
-/** Lists the dates that the other series of the lineage occupy or exclude. */
-export async function listReservedDates(
-  database: Database,
-  { id, lineageId }: Recurrence,
-): Promise<LocalDate[]> {
-  const otherSeries = database
+function selectRelatedRecurrences(database: Database, { id, lineageId }: Recurrence) {
+  return database
     .selectFrom('recurrence')
     .where('lineageId', '=', lineageId)
     .where('recurrence.id', '!=', id);
+}
+
+/** Lists the other series of the lineage. */
+export async function listRelatedRecurrences(
+  database: Database,
+  recurrence: Recurrence,
+): Promise<Recurrence[]> {
+  const rows = await selectRelatedRecurrences(database, recurrence).selectAll().execute();
+  return rows.map(toRecurrence);
+}
+
+/** Lists the dates that the other series of the lineage occupy or exclude. */
+export async function listReservedDates(
+  database: Database,
+  recurrence: Recurrence,
+): Promise<LocalDate[]> {
+  const otherSeries = selectRelatedRecurrences(database, recurrence);
   const rows = await otherSeries
     .innerJoin('event', 'event.recurrenceId', 'recurrence.id')
     .select('occurrenceDate as date')

@@ -1,6 +1,7 @@
 import {
   endSeriesBefore,
   excludeDates,
+  isLaterOccurrence,
   type SavedEvent,
   type SeriesScope,
 } from '../recurrence/series';
@@ -19,12 +20,13 @@ export function planEventDeletion(
     return createChangeSet({ recurrences: [recurrence], deletedEvents: [event] });
   }
 
-  const deletedEvents = series.occurrences.filter(
-    ({ occurrenceDate }) => occurrenceDate >= event.occurrenceDate,
+  const laterOccurrences = [...series.occurrences, ...series.relatedOccurrences].filter(
+    occurrence => isLaterOccurrence(occurrence, event),
   );
-  const recurrence = excludeDates(
-    endSeriesBefore(series.recurrence, event.occurrenceDate),
-    deletedEvents.map(({ occurrenceDate }) => occurrenceDate),
+  const deletedEvents = [event, ...laterOccurrences];
+  const deletedDates = deletedEvents.map(({ occurrenceDate }) => occurrenceDate);
+  const recurrences = [series.recurrence, ...series.relatedRecurrences].map(recurrence =>
+    excludeDates(endSeriesBefore(recurrence, event.date), deletedDates),
   );
-  return createChangeSet({ recurrences: [recurrence], deletedEvents });
+  return createChangeSet({ recurrences, deletedEvents });
 }

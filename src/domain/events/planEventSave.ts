@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { LocalDate } from '../dates';
 import { isRuleChanged } from '../recurrence/classifyEdit';
-import { planFutureEdit } from '../recurrence/planFutureEdit';
+import { planLineageEdit } from '../recurrence/planLineageEdit';
 import { planSeriesStart } from '../recurrence/planSeriesStart';
 import type { RecurrenceRule } from '../recurrence/rule';
 import type { SavedEvent, SeriesScope } from '../recurrence/series';
@@ -38,7 +38,7 @@ export function planEventSave(
   }
 
   if (scope === 'allFuture') {
-    return planFutureEdit(saved.series, saved.event, draft, today);
+    return planLineageEdit(saved.series, saved.event, draft, today);
   }
   if (isRuleChanged(saved.series.recurrence, draft.recurrence)) {
     throw new Error(`scope "thisOne" cannot change the recurrence rule of event ${eventId}`);

@@ -10,6 +10,7 @@ import {
   endSeriesBefore,
   excludeDates,
   extendSeries,
+  isLaterOccurrence,
   type GenerationContext,
   type Occurrence,
   type Recurrence,
@@ -22,12 +23,14 @@ import { applyEditToEvent, applyEditToTemplate } from './templateEdit';
 interface EditedSeries {
   recurrence: Recurrence;
   editedTemplate: EventTemplate;
+  /** The date of `editedOccurrence` before the edit. */
+  savedDate: LocalDate;
   earlierOccurrences: Occurrence[];
   editedOccurrence: Occurrence;
   laterOccurrences: Occurrence[];
 }
 
-/** Plans an "All future" edit of `occurrence`. */
+/** Plans an "All future" edit of `occurrence` within its own series. */
 export function planFutureEdit(
   { recurrence, occurrences, reservedDates }: Series,
   occurrence: Occurrence,
@@ -35,21 +38,22 @@ export function planFutureEdit(
   today: LocalDate,
 ): EventChangeSet {
   const edit = { before: createTemplate(occurrence), after: createTemplate(draft) };
+  const [laterOccurrences, earlierOccurrences] = partition(
+    occurrences.filter(({ id }) => id !== occurrence.id),
+    otherOccurrence => isLaterOccurrence(otherOccurrence, occurrence),
+  );
   const series: EditedSeries = {
     recurrence,
     editedTemplate: applyEditToTemplate(recurrence.template, edit),
-    earlierOccurrences: occurrences.filter(
-      ({ occurrenceDate }) => occurrenceDate < occurrence.occurrenceDate,
-    ),
+    savedDate: occurrence.date,
+    earlierOccurrences,
     editedOccurrence: {
       ...occurrence,
       ...toEventContent(draft),
       isModified:
         occurrence.isModified || draft.list !== occurrence.list || hasPhotoOrActual(draft),
     },
-    laterOccurrences: occurrences
-      .filter(({ occurrenceDate }) => occurrenceDate > occurrence.occurrenceDate)
-      .map(laterOccurrence => applyEditToEvent(laterOccurrence, edit)),
+    laterOccurrences: laterOccurrences.map(event => applyEditToEvent(event, edit)),
   };
 
   if (draft.recurrence === null) {
@@ -87,7 +91,7 @@ function planSeriesEnd(series: EditedSeries): EventChangeSet {
   const { date, occurrenceDate } = editedOccurrence;
   return createChangeSet({
     recurrences: [
-      excludeDates(endSeriesBefore(recurrence, occurrenceDate), [date, occurrenceDate]),
+      excludeDates(endSeriesBefore(recurrence, series.savedDate), [date, occurrenceDate]),
     ],
     updatedEvents: [singleEvent, ...keptOccurrences],
     deletedEvents,
@@ -103,7 +107,7 @@ function planSeriesReplacement(
   const { recurrence, earlierOccurrences, editedOccurrence, laterOccurrences } = series;
   const [keptOccurrences, deletedEvents] = partition(laterOccurrences, event => event.isModified);
   const endedRecurrence = excludeDates(
-    endSeriesBefore(recurrence, editedOccurrence.occurrenceDate),
+    endSeriesBefore(recurrence, series.savedDate),
     listOccupiedDates([...earlierOccurrences, ...keptOccurrences], editedOccurrence.date),
   );
   const start = planSeriesStart(editedOccurrence, rule, generationContext, {

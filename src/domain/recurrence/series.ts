@@ -33,7 +33,10 @@ export interface Occurrence extends EventRecord {
 export interface Series {
   recurrence: Recurrence;
   occurrences: Occurrence[];
-  /** The dates that the other series of the lineage occupy or exclude. */
+  /** The other series of the lineage. "All future" covers them, because the user sees one repeat. */
+  relatedRecurrences: Recurrence[];
+  relatedOccurrences: Occurrence[];
+  /** The dates that `relatedRecurrences` occupy or exclude. */
   reservedDates: LocalDate[];
 }
 
@@ -50,6 +53,13 @@ export class TooManyOccurrencesError extends Error {
 
 export function isOccurrence(event: EventRecord): event is Occurrence {
   return event.recurrenceId !== null;
+}
+
+/** Compares the dates that the user sees, because a moved occurrence can pass others. */
+export function isLaterOccurrence(occurrence: Occurrence, reference: Occurrence): boolean {
+  return occurrence.date === reference.date
+    ? occurrence.occurrenceDate > reference.occurrenceDate
+    : occurrence.date > reference.date;
 }
 
 export interface GenerationContext extends Pick<Series, 'reservedDates'> {

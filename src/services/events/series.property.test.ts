@@ -88,7 +88,7 @@ async function readState({ database, fileStorage }) {
     events: await database
       .selectFrom('event')
       .leftJoin('recurrence', 'recurrence.id', 'event.recurrenceId')
-      .select(['event.id', 'recurrenceId', 'occurrenceDate', 'lineageId'])
+      .select(['event.id', 'date', 'recurrenceId', 'occurrenceDate', 'lineageId'])
       .orderBy('date')
       .orderBy('creationIndex')
       .execute(),
@@ -111,8 +111,9 @@ function listConfirmedDeletions(events, action, target) {
     return [target];
   }
   return events.filter(
-    ({ recurrenceId, occurrenceDate }) =>
-      recurrenceId === target.recurrenceId && occurrenceDate >= target.occurrenceDate,
+    ({ lineageId, date, occurrenceDate }) =>
+      lineageId === target.lineageId &&
+      date + occurrenceDate >= target.date + target.occurrenceDate,
   );
 }
 
