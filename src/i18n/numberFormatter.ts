@@ -1,4 +1,4 @@
-import { getCurrencyExponent } from '../domain/budget/currencies';
+import { CURRENCY_SYMBOLS, getCurrencyExponent } from '../domain/budget/currencies';
 import type { DeviceLocale } from '../interfaces/DeviceLocale';
 
 /** Amounts are in minor units. Separators are those of the device's region settings. */
@@ -21,32 +21,6 @@ export interface NumberFormatter {
 
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00a0';
-
-/**
- * Each symbol names exactly one currency. Intl's symbols depend on the operating system and the
- * locale (`JP¥` in `en-GB`), and its narrow symbols are ambiguous (`$`, `¥`).
- */
-const CURRENCY_SYMBOLS: Record<string, string> = {
-  AUD: 'A$',
-  BRL: 'R$',
-  CAD: 'CA$',
-  CNY: 'CN¥',
-  EUR: '€',
-  GBP: '£',
-  HKD: 'HK$',
-  ILS: '₪',
-  INR: '₹',
-  JPY: '¥',
-  KRW: '₩',
-  MXN: 'MX$',
-  NZD: 'NZ$',
-  PHP: '₱',
-  SGD: 'S$',
-  THB: '฿',
-  TWD: 'NT$',
-  USD: '$',
-  VND: '₫',
-};
 
 function prependMinusSign(value: number, text: string): string {
   return value < 0 ? MINUS_SIGN + text : text;

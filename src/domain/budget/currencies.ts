@@ -9,6 +9,32 @@ export const CURRENCY_CODES: readonly string[] = [...ENTRIES_BY_CODE.keys()];
 /** Used where the device's region has no ISO 4217 currency. */
 export const FALLBACK_CURRENCY = 'USD';
 
+/**
+ * Each symbol names exactly one currency. Intl's symbols depend on the operating system and the
+ * locale (`JP¥` in `en-GB`), and its narrow symbols are ambiguous (`$`, `¥`).
+ */
+export const CURRENCY_SYMBOLS: Record<string, string> = {
+  AUD: 'A$',
+  BRL: 'R$',
+  CAD: 'CA$',
+  CNY: 'CN¥',
+  EUR: '€',
+  GBP: '£',
+  HKD: 'HK$',
+  ILS: '₪',
+  INR: '₹',
+  JPY: '¥',
+  KRW: '₩',
+  MXN: 'MX$',
+  NZD: 'NZ$',
+  PHP: '₱',
+  SGD: 'S$',
+  THB: '฿',
+  TWD: 'NT$',
+  USD: '$',
+  VND: '₫',
+};
+
 export function isCurrencyCode(code: string): boolean {
   return ENTRIES_BY_CODE.has(code);
 }

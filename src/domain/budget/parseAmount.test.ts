@@ -8,6 +8,11 @@ const SEPARATORS = {
   'de-DE': { decimalSeparator: ',', groupingSeparator: '.' },
   'de-CH': { decimalSeparator: '.', groupingSeparator: '’' },
   'fr-FR': { decimalSeparator: ',', groupingSeparator: '\u202f' },
+  'ar-KW': { decimalSeparator: '٫', groupingSeparator: '٬' },
+  'fa-IR': { decimalSeparator: '٫', groupingSeparator: '٬' },
+  'mr-IN': { decimalSeparator: '.', groupingSeparator: ',' },
+  'bn-BD': { decimalSeparator: '.', groupingSeparator: ',' },
+  'my-MM': { decimalSeparator: '.', groupingSeparator: ',' },
 };
 
 describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
@@ -28,6 +33,8 @@ describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
     ['.5', 'USD', 50],
     ['5.', 'USD', 500],
     ['US$5', 'USD', 500],
+    ['$5', 'CAD', 500],
+    ['₺5', 'TRY', 500],
     ['0,125', 'KWD', 125],
     ['0', 'JPY', 0],
     ['99,999,999', 'JPY', 99999999],
@@ -43,6 +50,9 @@ describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
     ['12.5', 'JPY', 'tooManyDecimals'],
     ['0.125', 'USD', 'tooManyDecimals'],
     ['-5', 'JPY', 'negative'],
+    ['€45', 'JPY', 'otherCurrency'],
+    ['45 €', 'CHF', 'otherCurrency'],
+    ['8500円', 'EUR', 'otherCurrency'],
     ['100000000', 'JPY', 'tooLarge'],
     ['1000000', 'USD', 'tooLarge'],
     ['10k', 'JPY', 'notANumber'],

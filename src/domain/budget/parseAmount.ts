@@ -1,8 +1,11 @@
+import { range } from 'es-toolkit';
+
 import type { DeviceLocale } from '../../interfaces/DeviceLocale';
 import { MAX_AMOUNT_MINOR } from './budgetItem';
-import { getCurrencyExponent } from './currencies';
+import { CURRENCY_SYMBOLS, getCurrencyExponent } from './currencies';
 
-export type AmountErrorCode = 'notANumber' | 'negative' | 'tooManyDecimals' | 'tooLarge';
+export type AmountErrorCode =
+  'notANumber' | 'negative' | 'otherCurrency' | 'tooManyDecimals' | 'tooLarge';
 
 export type ParsedAmount =
   { isValid: true; amountMinor: number | null } | { isValid: false; errorCode: AmountErrorCode };
@@ -13,13 +16,28 @@ type Separators = Pick<DeviceLocale, 'decimalSeparator' | 'groupingSeparator'>;
 const INTEGER_PATTERN = /^(?:\d*|[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3})$/;
 /** One separator before exactly three digits, which can be a group or a fraction. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** Arabic, Persian, Devanagari, Bengali and Burmese number pads type digits that NFKC keeps. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+const CHARACTER_REPLACEMENTS = new Map<string, string>([
+  ['٫', '.'],
+  ['٬', ','],
+  ['円', '¥'],
+  ['원', '₩'],
+  ...ZERO_CODE_POINTS.flatMap(zero =>
+    range(10).map(digit => [String.fromCodePoint(zero + digit), String(digit)] as const),
+  ),
+]);
 
 /** Converts typed text to minor units. Blank text is valid and has the amount null. */
 export function parseAmount(input: string, currency: string, separators: Separators): ParsedAmount {
   if (input.trim() === '') {
     return { isValid: true, amountMinor: null };
   }
-  const text = stripCurrency(input.normalize('NFKC').trim(), currency);
+  const normalizedInput = normalizeCharacters(input).trim();
+  if (hasOtherCurrencySign(normalizedInput, currency)) {
+    return { isValid: false, errorCode: 'otherCurrency' };
+  }
+  const text = stripCurrency(normalizedInput, currency);
   if (/^[-−]/.test(text)) {
     return { isValid: false, errorCode: 'negative' };
   }
@@ -47,10 +65,24 @@ export function parseAmount(input: string, currency: string, separators: Separat
     : { isValid: true, amountMinor };
 }
 
-/** Strips the code or a sign, as in `US$5` and `500円`. A multiplier, as in `5k€`, remains. */
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/./gu, character => CHARACTER_REPLACEMENTS.get(character) ?? character);
+}
+
+/** Whether `text` has a sign that belongs only to other currencies, as `€45` does for JPY. */
+function hasOtherCurrencySign(text: string, currency: string): boolean {
+  const signCurrencies = Object.entries(CURRENCY_SYMBOLS)
+    .filter(([, symbol]) => text.includes(symbol.slice(-1)))
+    .map(([code]) => code);
+  return signCurrencies.length > 0 && !signCurrencies.includes(currency);
+}
+
+/** Strips the code or a sign, as in `US$5` and `500元`. A multiplier, as in `5k€`, remains. */
 function stripCurrency(text: string, currency: string): string {
   const affixPattern = new RegExp(
-    `^(?:${currency}|[A-Z]{0,2}\\p{Sc})|(?:${currency}|[\\p{Sc}円元원])$`,
+    `^(?:${currency}|[A-Z]{0,2}\\p{Sc})|(?:${currency}|[\\p{Sc}元])$`,
     'giu',
   );
   return text.replace(affixPattern, '').trim();
@@ -73,6 +105,6 @@ function isGroupSeparator(separator: string, exponent: number, separators: Separ
     return true;
   }
   return exponent >= 3
-    ? separator !== separators.decimalSeparator
-    : separator === separators.groupingSeparator;
+    ? separator !== normalizeCharacters(separators.decimalSeparator)
+    : separator === normalizeCharacters(separators.groupingSeparator);
 }

@@ -28,6 +28,8 @@ export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps)
     switch (errorCode) {
       case 'negative':
         return t('amountError.negative');
+      case 'otherCurrency':
+        return t('amountError.otherCurrency', { currency });
       case 'tooLarge':
         return t('amountError.tooLarge', { maximum: formatMoney(MAX_AMOUNT_MINOR, currency) });
       case 'tooManyDecimals':
