@@ -9,7 +9,13 @@ export function usePublishDataChange(): () => void {
   const queryClient = useQueryClient();
   const rescheduleReminders = useRescheduleReminders();
   return useCallback(() => {
-    void queryClient.invalidateQueries({ queryKey: createDatabaseQueryKey() });
+    const queryKey = createDatabaseQueryKey();
+    // Invalidation does not restart a first read, whose result would then be cached as current.
+    void queryClient.cancelQueries({
+      queryKey,
+      predicate: query => query.state.data === undefined,
+    });
+    void queryClient.invalidateQueries({ queryKey });
     rescheduleReminders();
   }, [queryClient, rescheduleReminders]);
 }
