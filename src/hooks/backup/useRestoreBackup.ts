@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { restoreBackup } from '../../services/backup/restoreBackup';
 import type { StagedRestore } from '../../services/backup/stageRestore';
@@ -9,7 +11,13 @@ export function useRestoreBackup(
   onRestored: (staged: StagedRestore) => void,
 ) {
   return useDatabaseMutation(
-    (context, staged: StagedRestore) => restoreBackup(context, staged, onProgress),
+    async (context, staged: StagedRestore) => {
+      await restoreBackup(context, staged, onProgress);
+      // A new phone lacks the permission, without which the reschedule turns the reminder off.
+      if (staged.data.settings.reminderEnabled) {
+        await context.notifier.requestPermission().catch(noop);
+      }
+    },
     { onSuccess: (_result, staged) => onRestored(staged) },
   );
 }

@@ -60,13 +60,25 @@ describe('on the empty Home', () => {
     expect(screen.queryByRole('button', { name: 'Back up first' })).toBeNull();
   });
 
-  test('schedules the reminders of the restored events', async () => {
+  async function restoreWithReminder() {
     const reminderFiles = editDataFile(files, data => (data.settings.reminderEnabled = true));
     context.fileExchange.selectedPath = writeArchive(reminderFiles);
     await chooseFile();
-
     await pressButton('Restore');
     await waitForSheetExit();
+  }
+
+  test('schedules the reminders of the restored events', async () => {
+    await restoreWithReminder();
+
+    await waitFor(() => expect(context.notifier.pendingNotifications).toHaveLength(3));
+  });
+
+  test('keeps the reminder on a new phone, once its permission is granted', async () => {
+    context.notifier.permissionStatus.isGranted = false;
+    context.notifier.grantsPermissionOnRequest = true;
+
+    await restoreWithReminder();
 
     await waitFor(() => expect(context.notifier.pendingNotifications).toHaveLength(3));
   });
