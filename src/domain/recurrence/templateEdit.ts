@@ -13,14 +13,10 @@ import {
   type EventTemplate,
   type TemplateItem,
 } from './template';
-import { mergeLists, mergeValue, type Edit } from './threeWayMerge';
+import { mergeLists, mergeValue, selectField, type Edit } from './threeWayMerge';
 
 /** One occurrence's repeating fields, before and after an "All future" edit. */
 export type TemplateEdit = Edit<EventTemplate>;
-
-function selectField<Field extends keyof EventTemplate>(edit: TemplateEdit, field: Field) {
-  return { before: edit.before[field], after: edit.after[field] };
-}
 
 function getDestinationKey({ name, query, address, lat, lng }: DestinationFields): string {
   return JSON.stringify([name, query, address, lat, lng]);

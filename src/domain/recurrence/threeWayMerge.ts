@@ -5,6 +5,13 @@ export interface Edit<Value> {
   after: Value;
 }
 
+export function selectField<Value, Field extends keyof Value>(
+  edit: Edit<Value>,
+  field: Field,
+): Edit<Value[Field]> {
+  return { before: edit.before[field], after: edit.after[field] };
+}
+
 /** Returns `edit.after` if the edit changed the value, and `target` otherwise. */
 export function mergeValue<Value>(target: Value, edit: Edit<Value>): Value {
   return isEqual(edit.before, edit.after) ? target : edit.after;

@@ -13,12 +13,13 @@ import { GenrePickerScreen } from '../genres/GenrePickerScreen';
 import { CameraScreen } from '../photos/CameraScreen';
 import { PhotoImportProvider } from '../photos/PhotoImportProvider';
 import { EventFormScreen } from './EventFormScreen';
+import { useSavedDraftMerge } from './useSavedDraftMerge';
 
 export interface EditorNavigatorProps {
   eventId: string;
   /** Null while the event is being created. */
   savedEvent: EventDetails | null;
-  /** Read once, on mount. */
+  /** The form's values without the user's changes. */
   initialDraft: EventDraft;
 }
 
@@ -29,12 +30,14 @@ export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNav
   const navigation = useRootNavigation();
   const leaveDeletedEvent = useLeaveDeletedEvent();
   const today = useToday();
+  const unchangedValues = { ...initialDraft, tagText: '' };
   const form = useForm<EventFormValues, unknown, EventDraft>({
-    defaultValues: { ...initialDraft, tagText: '' },
+    defaultValues: unchangedValues,
     resolver: zodResolver(createEventFormSchema(savedEvent?.recurrence ?? null, today)),
     // EventFormFields shows the first error, which can belong to a row that takes no focus.
     shouldFocusError: false,
   });
+  useSavedDraftMerge(form, initialDraft);
 
   function handleSaved({ list }: EventDraft) {
     const previousRoute = navigation.getState().routes.at(-2);
@@ -54,6 +57,7 @@ export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNav
               <EventFormScreen
                 eventId={eventId}
                 savedEvent={savedEvent}
+                unchangedValues={unchangedValues}
                 onSaved={handleSaved}
                 onDeleted={() => leaveDeletedEvent(eventId)}
               />

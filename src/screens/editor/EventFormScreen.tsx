@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSnackbar } from '../../components/Snackbar';
 import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
+import type { EventFormValues } from '../../domain/events/eventForm';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
@@ -24,15 +25,22 @@ import { useEventForm } from './useEventForm';
 export interface EventFormScreenProps {
   eventId: string;
   savedEvent: EventDetails | null;
+  unchangedValues: EventFormValues;
   onSaved: (draft: EventDraft) => void;
   onDeleted: () => void;
 }
 
-export function EventFormScreen({ eventId, savedEvent, onSaved, onDeleted }: EventFormScreenProps) {
+export function EventFormScreen({
+  eventId,
+  savedEvent,
+  unchangedValues,
+  onSaved,
+  onDeleted,
+}: EventFormScreenProps) {
   const { t } = useTranslation(['editor', 'common']);
   const navigation = useEditorNavigation();
   const { showSnackbar } = useSnackbar();
-  const { control, formState, handleSubmit } = useEventForm();
+  const { control, handleSubmit } = useEventForm();
   const isImportingPhotos = usePhotoImport().progress !== null;
   const fieldsRef = useRef<EventFormFieldsHandle>(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
@@ -40,7 +48,7 @@ export function EventFormScreen({ eventId, savedEvent, onSaved, onDeleted }: Eve
 
   const hasChanges = useWatch({
     control,
-    compute: values => !isEqual(values, formState.defaultValues),
+    compute: values => !isEqual(values, unchangedValues),
   });
   const { discardSheetProps, allowRemoval } = useDiscardGuard(hasChanges || isImportingPhotos);
 
