@@ -1,6 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '../../test/createTestContext';
+import { createTestContext } from '../../test/support/createTestContext';
 import { ServiceProvider } from '../context/ServiceProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePublishDataChange } from './usePublishDataChange';

@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit';
 
 import type { LocalDate } from '../dates';
-import type { EventChangeSet } from '../eventChangeSet';
-import type { EventDraft } from '../eventDraft';
+import type { EventChangeSet } from '../events/eventChangeSet';
+import type { EventDraft } from '../events/eventDraft';
 import { planFutureEdit } from './planFutureEdit';
 import { isLaterOccurrence, type Occurrence, type Series } from './series';
 import { createTemplate } from './template';

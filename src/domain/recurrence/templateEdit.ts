@@ -6,6 +6,7 @@ import { calculateEndDate } from '../events/eventDates';
 import { createId } from '../ids';
 import { normalizeSearchText } from '../search';
 import { getTagKey } from '../tags/tag';
+import { mergeLists, mergeValue, selectField, type Edit } from '../threeWayMerge';
 import {
   createTemplate,
   getTemplateItemId,
@@ -13,7 +14,6 @@ import {
   type EventTemplate,
   type TemplateItem,
 } from './template';
-import { mergeLists, mergeValue, selectField, type Edit } from './threeWayMerge';
 
 /** One occurrence's repeating fields, before and after an "All future" edit. */
 export type TemplateEdit = Edit<EventTemplate>;

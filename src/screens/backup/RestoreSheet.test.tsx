@@ -6,12 +6,12 @@ import { omitBy } from 'es-toolkit';
 import { pressButton } from '../../../test/screens/controls';
 import { renderApp } from '../../../test/screens/renderApp';
 import {
-  type ArchiveFiles,
   createSampleArchiveFiles,
   editDataFile,
   parseDataFile,
   readArchive,
   writeArchive,
+  type ArchiveFiles,
 } from '../../../test/support/backupArchives';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { readAllEvents, seedEvent } from '../../../test/support/seedData';

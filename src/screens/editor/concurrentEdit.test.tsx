@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
+import { pressButton, typeText } from '../../../test/screens/controls';
 import {
   openSavedEvent,
-  pressButton,
   saveForm,
-  typeText,
   waitForEditorToClose,
-} from '../../../test/editorActions';
-import { readEvent, seedEvent } from '../../../test/seedData';
+} from '../../../test/screens/editorActions';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { readEvent, seedEvent } from '../../../test/support/seedData';
 
 let context;
 let eventId;

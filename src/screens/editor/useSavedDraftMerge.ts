@@ -2,9 +2,9 @@ import { isEqual } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { EventDraft } from '../../domain/eventDraft';
-import type { EventFormValues } from '../../domain/eventForm';
-import { mergeDrafts } from '../../domain/mergeDrafts';
+import type { EventDraft } from '../../domain/events/eventDraft';
+import type { EventFormValues } from '../../domain/events/eventForm';
+import { mergeDrafts } from '../../domain/events/mergeDrafts';
 
 /**
  * Merges each change of `savedDraft` into `form`, so that Save does not revert it. The event can

@@ -1,5 +1,5 @@
 import { buildRule } from '../../../test/builders/events';
-import { createSeriesFixture } from '../../../test/seriesFixture';
+import { createSeriesFixture } from '../../../test/support/seriesFixture';
 
 let series;
 

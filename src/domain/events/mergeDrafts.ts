@@ -1,6 +1,6 @@
+import { getTagKey } from '../tags/tag';
+import { mergeLists, mergeValue, selectField, type Edit } from '../threeWayMerge';
 import type { EventDraft } from './eventDraft';
-import { getTagKey } from './tags';
-import { mergeLists, mergeValue, selectField, type Edit } from './threeWayMerge';
 
 function mergeItems<Item extends { id: string }>(target: Item[], edit: Edit<Item[]>): Item[] {
   return mergeLists(target, edit, item => item.id).map(item => {

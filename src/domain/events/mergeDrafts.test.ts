@@ -1,4 +1,4 @@
-import { buildBudgetItem, buildEventDraft } from '../../test/builders/events';
+import { buildBudgetItem, buildEventDraft } from '../../../test/builders/events';
 import { mergeDrafts } from './mergeDrafts';
 
 const ticket = buildBudgetItem({ category: 'ticket' });
