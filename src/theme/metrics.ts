@@ -12,7 +12,6 @@ export const spacing = {
 } as const;
 
 export const radius = {
-  small: 8,
   tile: 14,
   input: 16,
   addButton: 20,

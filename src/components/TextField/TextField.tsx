@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing, typography } from '../../theme';
@@ -11,7 +10,6 @@ export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   error?: string;
   /** Fixed text before the input, such as a currency symbol. */
   prefix?: string;
-  trailing?: ReactNode;
   /** Applies to the whole field, as does `onLayout`. */
   style?: StyleProp<ViewStyle>;
 }
@@ -20,7 +18,6 @@ export function TextField({
   label,
   error,
   prefix,
-  trailing,
   style,
   onLayout,
   ...inputProps
@@ -40,7 +37,6 @@ export function TextField({
         {...focusHandlers}
         style={[styles.input, inputProps.multiline && styles.multiline]}
       />
-      {trailing}
     </Field>
   );
 }

@@ -40,8 +40,6 @@ export const common = {
   loading: 'Loading',
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
   dayOfTotal: 'Day {{day}} of {{total}}',
   photoUnavailable: 'Photo unavailable',
   repeatEvery: { weekly: 'Every week', monthly: 'Every month', yearly: 'Every year' },

@@ -40,7 +40,6 @@ export const common: Translation<'common'> = {
   changeTime: '時刻を変更',
   loading: '読み込み中',
   eventCount_other: '{{count}}件',
-  photoCount_other: '写真{{count}}枚',
   dayOfTotal: '{{day}}日目（全{{total}}日）',
   photoUnavailable: '写真を表示できません',
   repeatEvery: { weekly: '毎週', monthly: '毎月', yearly: '毎年' },
