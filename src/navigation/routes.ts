@@ -28,7 +28,7 @@ export type RootStackParamList = {
   About: undefined;
 };
 
-/** The screens inside `EventEditor`. They share its form through `useFormContext<EventDraft>`. */
+/** The screens inside `EventEditor`. They share its form through `useEventForm`. */
 export type EditorStackParamList = {
   EventForm: undefined;
   GenrePicker: undefined;

@@ -10,8 +10,10 @@ export interface FormSheetProps {
   title: string;
   /** While true, closing needs a confirmation. */
   hasChanges: boolean;
-  isSaving: boolean;
-  hasSaveFailed: boolean;
+  isSaving?: boolean;
+  hasSaveFailed?: boolean;
+  /** Defaults to "Save". */
+  saveLabel?: string;
   /** A button below Save. */
   secondaryAction?: ButtonProps;
   onSave: () => void;
@@ -25,6 +27,7 @@ export function FormSheet({
   hasChanges,
   isSaving,
   hasSaveFailed,
+  saveLabel,
   secondaryAction,
   onSave,
   onClose,
@@ -42,7 +45,7 @@ export function FormSheet({
       >
         {children}
         {hasSaveFailed && <Notice variant="error" message={t('error.save')} />}
-        <Button label={t('save')} isLoading={isSaving} onPress={onSave} />
+        <Button label={saveLabel ?? t('save')} isLoading={isSaving} onPress={onSave} />
         {secondaryAction && <Button {...secondaryAction} />}
       </Sheet>
       <DiscardSheet

@@ -17,6 +17,7 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onChangeText,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
   const getValidationMessage = useValidationMessage();
@@ -25,13 +26,18 @@ export function FormTextField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
 
+  function handleChangeText(text: string) {
+    onChange(text);
+    onChangeText?.(text);
+  }
+
   return (
     <TextField
       {...fieldProps}
       ref={ref}
       value={value}
       error={getValidationMessage(error)}
-      onChangeText={onChange}
+      onChangeText={handleChangeText}
     />
   );
 }

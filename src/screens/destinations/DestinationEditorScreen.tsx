@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,12 +6,12 @@ import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DiscardSheet } from '../../components/DiscardSheet';
+import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen, useKeyboardHeight } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { TextField, type TextFieldProps } from '../../components/TextField';
 import type { DestinationFields } from '../../domain/destinations/destination';
 import {
   applyCandidate,
@@ -21,7 +20,6 @@ import {
   getLocationStatus,
 } from '../../domain/destinations/destinationDraft';
 import { createId } from '../../domain/ids';
-import { useValidationMessage } from '../../i18n/useValidationMessage';
 import type { EditorScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { spacing } from '../../theme';
@@ -29,7 +27,7 @@ import { AttributionLink } from './AttributionLink';
 import { ChosenAddress } from './ChosenAddress';
 import { SearchResult } from './SearchResult';
 import { SuggestionList } from './SuggestionList';
-import { useDestinationForm, type DestinationTextField } from './useDestinationForm';
+import { useDestinationForm } from './useDestinationForm';
 import { useDraftDestinations } from './useDraftDestinations';
 
 export function DestinationEditorScreen({
@@ -37,7 +35,6 @@ export function DestinationEditorScreen({
   route,
 }: EditorScreenProps<'DestinationEditor'>) {
   const { t } = useTranslation(['destinations', 'common']);
-  const getValidationMessage = useValidationMessage();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const isNewDestination = route.params.destinationId === null;
   // The id is fixed on mount, so that a second press of Save adds no second destination.
@@ -74,31 +71,6 @@ export function DestinationEditorScreen({
     closeWithoutConfirmation();
   }
 
-  function renderTextField(name: DestinationTextField, inputProps: Partial<TextFieldProps>) {
-    return (
-      <Controller
-        control={form.control}
-        name={name}
-        render={({ field, fieldState }) => (
-          <TextField
-            {...inputProps}
-            ref={field.ref}
-            label={t(`editor.${name}`)}
-            placeholder={t(`editor.${name}Placeholder`)}
-            value={field.value}
-            error={getValidationMessage(fieldState.error)}
-            autoCapitalize="words"
-            submitBehavior="submit"
-            onChangeText={text => {
-              field.onChange(text);
-              handleTextChange(name);
-            }}
-          />
-        )}
-      />
-    );
-  }
-
   return (
     <Screen>
       <ScreenHeader
@@ -117,12 +89,29 @@ export function DestinationEditorScreen({
         }
       />
       <ScreenScrollView>
-        {renderTextField('name', {
-          autoFocus: isNewDestination,
-          returnKeyType: 'next',
-          onSubmitEditing: () => form.setFocus('query'),
-        })}
-        {renderTextField('query', { returnKeyType: 'search', onSubmitEditing: startSearch })}
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('editor.name')}
+          placeholder={t('editor.namePlaceholder')}
+          autoFocus={isNewDestination}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onChangeText={() => handleTextChange('name')}
+          onSubmitEditing={() => form.setFocus('query')}
+        />
+        <FormTextField
+          control={form.control}
+          name="query"
+          label={t('editor.query')}
+          placeholder={t('editor.queryPlaceholder')}
+          autoCapitalize="words"
+          returnKeyType="search"
+          submitBehavior="submit"
+          onChangeText={() => handleTextChange('query')}
+          onSubmitEditing={startSearch}
+        />
         <Button
           variant="tonal"
           icon="magnify"

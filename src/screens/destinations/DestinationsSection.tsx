@@ -1,4 +1,4 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AddRow } from '../../components/AddRow';
@@ -7,8 +7,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { Destination } from '../../domain/destinations/destination';
-import type { EventDraft } from '../../domain/events/eventDraft';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
+import { useEventForm } from '../editor/useEventForm';
 import { DestinationRow } from './DestinationRow';
 import { useDraftDestinations } from './useDraftDestinations';
 
@@ -16,7 +16,7 @@ import { useDraftDestinations } from './useDraftDestinations';
 export function DestinationsSection() {
   const { t } = useTranslation('destinations');
   const navigation = useEditorNavigation();
-  const { control } = useFormContext<EventDraft>();
+  const { control } = useEventForm();
   const { field: mapDisplay } = useController({ control, name: 'mapDisplay' });
   const { destinations, moveDestination } = useDraftDestinations();
 

@@ -1,11 +1,11 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import type { Destination } from '../../domain/destinations/destination';
-import type { EventDraft } from '../../domain/events/eventDraft';
+import { useEventForm } from '../editor/useEventForm';
 
 /** The destinations in the Event Editor's form. Two screens edit them, so `useFieldArray` cannot. */
 export function useDraftDestinations() {
-  const { control, setValue } = useFormContext<EventDraft>();
+  const { control, setValue } = useEventForm();
   const destinations = useWatch({ control, name: 'destinations' });
 
   function setDestinations(nextDestinations: Destination[]) {

@@ -1,12 +1,11 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
 import { useDependencies } from '../../context/ServiceProvider';
-import type { EventDraft } from '../../domain/events/eventDraft';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoStaging } from '../../hooks/photos/usePhotoStaging';
+import { useEventForm } from '../editor/useEventForm';
 
 export interface PhotoImportProviderProps {
   children: ReactNode;
@@ -24,7 +23,7 @@ export function PhotoImportProvider({ children }: PhotoImportProviderProps) {
   const { t } = useTranslation('photos');
   const { photoLibrary } = useDependencies();
   const { showSnackbar } = useSnackbar();
-  const { getValues, setValue } = useFormContext<EventDraft>();
+  const { getValues, setValue } = useEventForm();
   const { startImport, ...importState } = usePhotoStaging(photo =>
     setValue('photos', [...getValues('photos'), photo]),
   );

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { MenuSheet } from '../../components/MenuSheet';
 import { Section } from '../../components/Section';
-import type { EventDraft } from '../../domain/events/eventDraft';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
+import { useEventForm } from '../editor/useEventForm';
 import { ImportStatus } from './ImportStatus';
 import { usePhotoImport } from './PhotoImportProvider';
 import { PhotoSourceTile } from './PhotoSourceTile';
@@ -21,7 +21,7 @@ export function PhotosSection() {
   const navigation = useEditorNavigation();
   const { addFromLibrary, progress } = usePhotoImport();
   const getPhotoUri = usePhotoUri();
-  const { control, setValue } = useFormContext<EventDraft>();
+  const { control, setValue } = useEventForm();
   const photos = useWatch({ control, name: 'photos' });
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedPhotos = photos.filter((_, index) => index === selectedIndex);

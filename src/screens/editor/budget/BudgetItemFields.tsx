@@ -1,13 +1,12 @@
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormTextField } from '../../../components/FormTextField';
 import { Row } from '../../../components/Row';
 import { SheetRowGroup } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
 import type { BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
 import { useFormatter } from '../../../i18n';
-import { useValidationMessage } from '../../../i18n/useValidationMessage';
 import { radius, spacing } from '../../../theme';
 import { AmountField } from './AmountField';
 import { CategoryField } from './CategoryField';
@@ -21,22 +20,21 @@ export interface BudgetItemFieldsProps {
 export function BudgetItemFields({ currency, onCurrencyPress, onSubmit }: BudgetItemFieldsProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { formatEditableAmount } = useFormatter();
-  const getValidationMessage = useValidationMessage();
   const { control, setFocus } = useFormContext<BudgetItemFormValues>();
   const category = useWatch({ control, name: 'category' });
-  const { field: label, fieldState: labelState } = useController({ control, name: 'label' });
 
   return (
     <>
       <CategoryField />
-      <TextField
+      <FormTextField
+        control={control}
+        name="label"
         label={t('budget.label')}
         placeholder={t(`budget.labelPlaceholder.${category}`)}
-        value={label.value}
-        error={getValidationMessage(labelState.error)}
+
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={label.onChange}
+
         onSubmitEditing={() => setFocus('budgetText')}
       />
       <View style={styles.amounts}>

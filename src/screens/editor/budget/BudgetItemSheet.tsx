@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { CurrencySheet } from '../../../components/CurrencySheet';
-import { DiscardSheet } from '../../../components/DiscardSheet';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { useDependencies } from '../../../context/ServiceProvider';
 import type { BudgetItem } from '../../../domain/budget/budgetItem';
 import {
@@ -52,13 +50,12 @@ export function BudgetItemSheet({
     defaultValues: toFormValues(item, formatter),
     resolver: zodResolver(createBudgetItemFormSchema(getDeviceLocale())),
   });
-  const { isDirty } = form.formState;
   const { field: currency } = useController({
     control: form.control,
     name: 'currency',
     rules: { deps: ['budgetText', 'actualText'] },
   });
-  const [upperSheet, setUpperSheet] = useState<'currency' | 'discard' | null>(null);
+  const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
 
   function handleDone() {
     void form.handleSubmit(submittedItem => onSubmit(submittedItem))();
@@ -66,32 +63,30 @@ export function BudgetItemSheet({
 
   return (
     <>
-      <Sheet
-        isOpen
+      <FormSheet
         title={t(onRemove ? 'budget.editItem' : 'budget.newItem')}
-        onClose={isDirty ? () => setUpperSheet('discard') : onClose}
+        hasChanges={form.formState.isDirty}
+        saveLabel={t('common:done')}
+        secondaryAction={
+          onRemove && { variant: 'danger', label: t('budget.removeItem'), onPress: onRemove }
+        }
+        onSave={handleDone}
+        onClose={onClose}
       >
         <FormProvider {...form}>
           <BudgetItemFields
             currency={currency.value}
-            onCurrencyPress={() => setUpperSheet('currency')}
+            onCurrencyPress={() => setIsCurrencySheetOpen(true)}
             onSubmit={handleDone}
           />
         </FormProvider>
-        <Button label={t('common:done')} onPress={handleDone} />
-        {onRemove && <Button variant="danger" label={t('budget.removeItem')} onPress={onRemove} />}
-      </Sheet>
+      </FormSheet>
       <CurrencySheet
-        isOpen={upperSheet === 'currency'}
+        isOpen={isCurrencySheetOpen}
         value={currency.value}
         suggestedCurrencies={suggestedCurrencies}
         onSelect={currency.onChange}
-        onClose={() => setUpperSheet(null)}
-      />
-      <DiscardSheet
-        isOpen={upperSheet === 'discard'}
-        onDiscard={onClose}
-        onClose={() => setUpperSheet(null)}
+        onClose={() => setIsCurrencySheetOpen(false)}
       />
     </>
   );
