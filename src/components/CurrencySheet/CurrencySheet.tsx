@@ -1,18 +1,14 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 
 import { CURRENCY_CODES, getCurrencyName } from '../../domain/budget/currencies';
 import { normalizeSearchText } from '../../domain/search';
 import { useFormatter } from '../../i18n';
-import { spacing } from '../../theme';
-import { Divider } from '../Divider';
 import { EmptyState } from '../EmptyState';
-import { useBottomInset } from '../Screen';
 import { SelectionRow } from '../SelectionRow';
-import { Sheet, SheetSearchField, type SheetProps } from '../Sheet';
+import { Sheet, SheetList, SheetSearchField, type SheetProps } from '../Sheet';
 
 interface CurrencyListProps {
   value: string;
@@ -27,7 +23,6 @@ export type CurrencySheetProps = CurrencyListProps & Pick<SheetProps, 'isOpen' |
 function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyListProps) {
   const { t } = useTranslation();
   const { getCurrencySymbol } = useFormatter();
-  const paddingBottom = useBottomInset();
   const [query, setQuery] = useState('');
   // Only widely used currencies are translated, because Hermes has no Intl.DisplayNames.
   const translatedNames: Record<string, string> = t('currency.names', { returnObjects: true });
@@ -57,13 +52,11 @@ function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyLis
   return (
     <>
       <SheetSearchField label={t('currency.search')} value={query} onChangeText={setQuery} />
-      <BottomSheetFlatList
+      <SheetList
         data={currencies}
-        keyExtractor={(code: string) => code}
+        keyExtractor={code => code}
         renderItem={renderCurrency}
         initialNumToRender={14}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
@@ -71,7 +64,6 @@ function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyLis
             message={t('currency.noMatchHint')}
           />
         }
-        contentContainerStyle={[styles.list, { paddingBottom }]}
       />
     </>
   );
@@ -91,7 +83,3 @@ export function CurrencySheet({ isOpen, onClose, onSelect, ...listProps }: Curre
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.xs },
-});

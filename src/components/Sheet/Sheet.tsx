@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import type { SheetProps } from './SheetPanel';
 import { useSheetHost } from './SheetProvider';
 
-/** Each mount has a new id, so the content's state starts afresh each time the sheet opens. */
+/** Each mount has a new id, so the content's state is reset each time the sheet opens. */
 function OpenSheet(props: SheetProps) {
   const id = useId();
   const { showSheet, closeSheet } = useSheetHost();

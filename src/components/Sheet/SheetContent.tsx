@@ -14,7 +14,7 @@ export interface SheetContentProps {
   onClose: () => void;
   /** Pass `false` when the content has its own Cancel button. */
   hasCloseButton?: boolean;
-  /** Gives the sheet a fixed height and no margins, for `children` with a `BottomSheetFlatList`. */
+  /** Gives the sheet a fixed height and no margins, for `children` with a `SheetList`. */
   hasList?: boolean;
   children: ReactNode;
 }

@@ -1,4 +1,5 @@
 export { Sheet } from './Sheet';
+export { SheetList } from './SheetList';
 export type { SheetProps } from './SheetPanel';
 export { SheetProvider } from './SheetProvider';
 export { SheetRowGroup } from './SheetRowGroup';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
@@ -18,7 +18,7 @@ export interface OccurrencesSectionProps {
 
 /** Links to the nearest occurrences with their costs, and to a sheet of all of them. */
 export function OccurrencesSection({ occurrence }: OccurrencesSectionProps) {
-  const { t } = useTranslation(['detail', 'common']);
+  const { t } = useTranslation('detail');
   const navigation = useRootNavigation();
   const { data: nearby, isError, refetch } = useNearbyOccurrences(occurrence);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -31,8 +31,7 @@ export function OccurrencesSection({ occurrence }: OccurrencesSectionProps) {
   }
 
   if (isError) {
-    const action = { label: t('common:tryAgain'), onPress: () => void refetch() };
-    return <Notice variant="error" message={t('occurrences.loadFailed')} action={action} />;
+    return <RetryNotice message={t('occurrences.loadFailed')} onRetry={refetch} />;
   }
   if (!nearby || nearby.otherCount === 0) {
     return null;

@@ -2,22 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LoadingState } from '../../components/LoadingState';
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { spacing } from '../../theme';
 import type { EventRowSource } from './useEventRows';
 
 export type ListFooterProps = Pick<EventRowSource, 'query'>;
 
 export function ListFooter({ query }: ListFooterProps) {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation('home');
   if (query.isError) {
     return (
-      <Notice
-        variant="error"
-        message={t('loadMoreFailed')}
-        action={{ label: t('common:tryAgain'), onPress: () => void query.refetch() }}
-        style={styles.notice}
-      />
+      <RetryNotice message={t('loadMoreFailed')} onRetry={query.refetch} style={styles.notice} />
     );
   }
   return query.hasNextPage ? <LoadingState /> : null;

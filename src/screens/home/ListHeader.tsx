@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
-import { useSnackbar } from '../../components/Snackbar';
 import { useToday } from '../../context/TodayProvider';
 import { findReorderRestriction, type EventFilter } from '../../domain/eventList/eventListing';
-import type { Settings } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
-import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
 import { spacing } from '../../theme';
+import { useSaveSettings } from '../shared/useSaveSettings';
 import { OnThisDayCard } from './OnThisDayCard';
 import type { EventActions } from './useEventActions';
 import type { UpdateHomeState } from './useHomeState';
@@ -22,15 +20,10 @@ export interface ListHeaderProps {
 }
 
 export function ListHeader({ filter, precedingEventId, actions, updateState }: ListHeaderProps) {
-  const { t } = useTranslation(['home', 'common']);
-  const { showSnackbar } = useSnackbar();
+  const { t } = useTranslation('home');
   const { isGestureHintDismissed, onThisDayDismissedDate } = useSettings();
-  const { mutate: updateSettings } = useUpdateSettings();
+  const saveSettings = useSaveSettings();
   const today = useToday();
-
-  function saveDismissal(changes: Partial<Settings>) {
-    updateSettings(changes, { onError: () => showSnackbar({ message: t('common:error.save') }) });
-  }
 
   if (precedingEventId !== null) {
     return (
@@ -56,14 +49,14 @@ export function ListHeader({ filter, precedingEventId, actions, updateState }: L
       {filter.list === 'went' && onThisDayDismissedDate !== today && (
         <OnThisDayCard
           onEventPress={eventId => actions.openEvent('EventDetail', eventId)}
-          onDismiss={() => saveDismissal({ onThisDayDismissedDate: today })}
+          onDismiss={() => saveSettings({ onThisDayDismissedDate: today })}
         />
       )}
       {!isGestureHintDismissed && (
         <Notice
           icon="gesture-double-tap"
           message={t('gestureHint')}
-          onDismiss={() => saveDismissal({ isGestureHintDismissed: true })}
+          onDismiss={() => saveSettings({ isGestureHintDismissed: true })}
           style={styles.hint}
         />
       )}

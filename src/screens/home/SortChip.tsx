@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
-import { useSnackbar } from '../../components/Snackbar';
 import { SORT_MODE_SETTINGS } from '../../domain/eventList/eventListing';
 import type { EventList } from '../../domain/events/event';
 import type { SortMode } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
-import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
+import { useSaveSettings } from '../shared/useSaveSettings';
 
 export interface SortChipProps {
   list: EventList;
@@ -16,21 +15,14 @@ export interface SortChipProps {
 }
 
 export function SortChip({ list, onSortModeSaved }: SortChipProps) {
-  const { t } = useTranslation(['home', 'common']);
-  const { showSnackbar } = useSnackbar();
-  const { mutate: updateSettings } = useUpdateSettings();
+  const { t } = useTranslation('home');
+  const saveSettings = useSaveSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sortMode = useSettings()[SORT_MODE_SETTINGS[list]];
   const label = t(`sort.chip.${sortMode}`);
 
   function handleSelect(selectedMode: SortMode) {
-    updateSettings(
-      { [SORT_MODE_SETTINGS[list]]: selectedMode },
-      {
-        onSuccess: onSortModeSaved,
-        onError: () => showSnackbar({ message: t('common:error.save') }),
-      },
-    );
+    saveSettings({ [SORT_MODE_SETTINGS[list]]: selectedMode }, onSortModeSaved);
   }
 
   return (

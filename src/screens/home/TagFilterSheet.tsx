@@ -1,16 +1,13 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineAction } from '../../components/InlineAction';
-import { useBottomInset } from '../../components/Screen';
 import { SelectionRow } from '../../components/SelectionRow';
-import { Sheet, SheetSearchField, type SheetProps } from '../../components/Sheet';
+import { Sheet, SheetList, SheetSearchField, type SheetProps } from '../../components/Sheet';
 import { filterTags, type TagUsage } from '../../domain/tags/tag';
 import { sizes, spacing } from '../../theme';
 import { NoTagMatch } from '../tags/NoTagMatch';
@@ -25,7 +22,6 @@ export type TagFilterSheetProps = TagChecklistProps & Pick<SheetProps, 'isOpen' 
 
 function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
   const { t } = useTranslation(['home', 'common']);
-  const paddingBottom = useBottomInset();
   const [searchText, setSearchText] = useState('');
 
   function renderTag({ item: tag }: ListRenderItemInfo<TagUsage>) {
@@ -51,14 +47,11 @@ function TagChecklist({ tags, selectedTagIds, onChange }: TagChecklistProps) {
           <InlineAction label={t('tags.clear')} onPress={() => onChange([])} />
         )}
       </View>
-      <BottomSheetFlatList
+      <SheetList
         data={filterTags(tags, searchText)}
-        keyExtractor={(tag: TagUsage) => tag.id}
+        keyExtractor={tag => tag.id}
         renderItem={renderTag}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={NoTagMatch}
-        contentContainerStyle={[styles.list, { paddingBottom }]}
       />
     </>
   );
@@ -88,5 +81,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   rule: { flex: 1 },
-  list: { paddingHorizontal: spacing.xs },
 });

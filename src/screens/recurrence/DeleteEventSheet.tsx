@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { useSnackbar } from '../../components/Snackbar';
 import type { ChangeSummary } from '../../domain/events/eventChangeSet';
 import type { EventDetails } from '../../domain/events/eventDraft';
@@ -12,7 +13,6 @@ import type { SeriesScope } from '../../domain/recurrence/series';
 import { useDeleteEvent } from '../../hooks/events/useDeleteEvent';
 import { useEventDeletionPreview } from '../../hooks/events/useEventDeletionPreview';
 import { ConsequenceList, type Consequence } from './ConsequenceList';
-import { CountErrorNotice } from './CountErrorNotice';
 import { useRuleSentence } from './useRuleSentence';
 
 export interface DeleteEventSheetProps {
@@ -55,7 +55,7 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
   const { showSnackbar } = useSnackbar();
   const ruleSentence = useRuleSentence(event.recurrence);
   const preview = useEventDeletionPreview({ eventId: event.id, scope: 'allFuture' });
-  const deletion = useDeleteEvent();
+  const deleteMutation = useDeleteEvent();
   const isSeries = event.recurrence !== null;
 
   function handleDeleted(deletedCount: number) {
@@ -65,14 +65,14 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
   }
 
   function createAction(label: string, scope: SeriesScope, eventCount: number): ButtonProps {
-    const isLoading = deletion.isPending && deletion.variables.scope === scope;
+    const isLoading = deleteMutation.isPending && deleteMutation.variables.scope === scope;
     return {
       label,
       variant: 'danger',
       isLoading,
-      isDisabled: eventCount === 0 || (deletion.isPending && !isLoading),
+      isDisabled: eventCount === 0 || (deleteMutation.isPending && !isLoading),
       onPress: () =>
-        deletion.mutate(
+        deleteMutation.mutate(
           { eventId: event.id, scope },
           { onSuccess: () => handleDeleted(eventCount) },
         ),
@@ -95,14 +95,16 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
     <ConfirmationSheet
       isOpen={preview.isFetched}
       // Unmounting during the deletion would skip onDeleted.
-      onClose={deletion.isPending ? noop : onClose}
+      onClose={deleteMutation.isPending ? noop : onClose}
       title={t('deletion.title', { title: event.title })}
       message={ruleSentence ?? t('deletion.irreversible')}
       actions={actions}
     >
       <ConsequenceList consequences={consequences} />
-      {isSeries && preview.isError && <CountErrorNotice onRetry={preview.refetch} />}
-      {deletion.isError && <Notice variant="error" message={t('deletion.failed')} />}
+      {isSeries && preview.isError && (
+        <RetryNotice message={t('recurrence:countFailed')} onRetry={preview.refetch} />
+      )}
+      {deleteMutation.isError && <Notice variant="error" message={t('deletion.failed')} />}
     </ConfirmationSheet>
   );
 }

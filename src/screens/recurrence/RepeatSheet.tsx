@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DatePickerSheet } from '../../components/DatePickerSheet';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet, SheetRowGroup } from '../../components/Sheet';
@@ -13,7 +14,6 @@ import { findRuleEditError, previewLaterDates } from '../../domain/recurrence/pr
 import { FREQUENCIES, type RecurrenceRule } from '../../domain/recurrence/rule';
 import { useSavedEvent } from '../../hooks/events/useSavedEvent';
 import { useFormatter } from '../../i18n';
-import { CountErrorNotice } from './CountErrorNotice';
 import { IntervalRow } from './IntervalRow';
 import { OccurrencePreview } from './OccurrencePreview';
 
@@ -52,7 +52,7 @@ export function RepeatSheet({ eventId, date, value, onSelect, onClose }: RepeatS
 
   function renderPreview() {
     if (isError) {
-      return <CountErrorNotice onRetry={refetch} />;
+      return <RetryNotice message={t('countFailed')} onRetry={refetch} />;
     }
     if (laterDates === null) {
       return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { useToday } from '../../context/TodayProvider';
 import type { ChangeSummary } from '../../domain/events/eventChangeSet';
 import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
@@ -11,7 +12,6 @@ import { findSeriesStartError } from '../../domain/recurrence/previewRule';
 import { TooManyOccurrencesError, type SeriesScope } from '../../domain/recurrence/series';
 import { useEventSavePreview } from '../../hooks/events/useEventSavePreview';
 import { ConsequenceList, type Consequence } from './ConsequenceList';
-import { CountErrorNotice } from './CountErrorNotice';
 import { useRuleSentence } from './useRuleSentence';
 
 /** A validated edit of an occurrence, for which the user has to choose one of `scopes`. */
@@ -71,7 +71,7 @@ export function SaveScopeSheet({ edit, onSelect, onClose }: SaveScopeSheetProps)
     if (preview.data) {
       return <ConsequenceList consequences={listConsequences(preview.data, t)} />;
     }
-    return preview.isError && <CountErrorNotice onRetry={preview.refetch} />;
+    return preview.isError && <RetryNotice message={t('countFailed')} onRetry={preview.refetch} />;
   }
 
   return (

@@ -1,3 +1,4 @@
+import type { QueryStatus } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -10,7 +11,7 @@ import { useRootNavigation } from '../../navigation/useTypedNavigation';
 export interface EventPlaceholderProps {
   title: string;
   /** The status of the event's query. `success` means that the event no longer exists. */
-  status: 'pending' | 'error' | 'success';
+  status: QueryStatus;
   onRetry: () => unknown;
 }
 

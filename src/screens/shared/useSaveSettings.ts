@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from '../../components/Snackbar';
+import type { Settings } from '../../domain/settings/settings';
+import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
+
+/** Returns a function that stores `changes`, and reports a failure in a snackbar. */
+export function useSaveSettings(): (changes: Partial<Settings>, onSuccess?: () => void) => void {
+  const { t } = useTranslation();
+  const { showSnackbar } = useSnackbar();
+  const { mutate } = useUpdateSettings();
+
+  return (changes, onSuccess) =>
+    mutate(changes, { onSuccess, onError: () => showSnackbar({ message: t('error.save') }) });
+}
