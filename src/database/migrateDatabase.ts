@@ -9,9 +9,10 @@ const MIGRATIONS = [migrateToVersion1];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 export class NewerSchemaError extends Error {
+  override name = 'NewerSchemaError';
+
   constructor(schemaVersion: number) {
     super(`schemaVersion ${schemaVersion} exceeds supported version ${SCHEMA_VERSION}`);
-    this.name = 'NewerSchemaError';
   }
 }
 

@@ -5,11 +5,11 @@ import type { DiscardSheetProps } from '../components/DiscardSheet';
 
 export interface DiscardGuard {
   discardSheetProps: DiscardSheetProps;
-  /** Turns the guard off. Call it before navigating away from changes that were saved. */
+  /** Disables the guard. Call it before navigating away from changes that were saved. */
   allowRemoval: () => void;
 }
 
-/** While `hasChanges`, holds back Cancel, Android back and the iOS swipe for a confirmation. */
+/** While `hasChanges`, Cancel, Android back and the iOS swipe require a confirmation. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

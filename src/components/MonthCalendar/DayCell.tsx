@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,7 @@ export interface DayMarker {
   hasWant: boolean;
 }
 
-interface DayCellProps {
+export interface DayCellProps {
   date: LocalDate;
   dayNumber: number;
   marker: DayMarker | undefined;
@@ -46,7 +47,7 @@ export function DayCell({
   return (
     <Pressable
       role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={compact(labelParts).join(', ')}
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onSelect(date)}

@@ -4,7 +4,7 @@ import { opacity, radius, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { PressableSurface } from '../PressableSurface';
 
-interface PeriodGridProps {
+export interface PeriodGridProps {
   /** Month numbers or years. */
   values: readonly number[];
   selectedValue: number;

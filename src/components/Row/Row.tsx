@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
 
@@ -89,7 +90,7 @@ export function Row({
       {onPress ? (
         <Pressable
           role="button"
-          aria-label={[title, subtitle, valueText].filter(Boolean).join(', ')}
+          aria-label={compact([title, subtitle, valueText]).join(', ')}
           {...accessibilityProps}
           disabled={isDisabled}
           onPress={() => onPress()}

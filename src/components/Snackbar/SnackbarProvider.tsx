@@ -23,10 +23,10 @@ const SnackbarContext = createContext<SnackbarController | null>(null);
 
 export function SnackbarProvider({ children }: SnackbarProviderProps) {
   const [snackbar, setSnackbar] = useState<{ id: number; content: SnackbarContent } | null>(null);
-  const nextId = useRef(0);
+  const nextIdRef = useRef(0);
   const dismissSnackbar = useCallback(() => setSnackbar(null), []);
   const controller = useMemo<SnackbarController>(
-    () => ({ showSnackbar: content => setSnackbar({ id: nextId.current++, content }) }),
+    () => ({ showSnackbar: content => setSnackbar({ id: nextIdRef.current++, content }) }),
     [],
   );
 

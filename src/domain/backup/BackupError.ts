@@ -16,11 +16,11 @@ export type BackupFailure =
 
 /** A backup or a restore was refused before it changed any data. */
 export class BackupError extends Error {
+  override name = 'BackupError';
   readonly failure: BackupFailure;
 
   constructor(failure: BackupFailure) {
     super(`backup check failed: ${JSON.stringify(failure)}`);
-    this.name = 'BackupError';
     this.failure = failure;
   }
 }

@@ -35,7 +35,7 @@ export function getPhotoFileNames(photo: PhotoFileNames): string[] {
   return [photo.fileUri, photo.thumbnailUri];
 }
 
-/** What an import of several images left out. */
+/** Counts the images that an import skipped. */
 export interface PhotoImportReport {
   /** Images beyond `MAX_PHOTO_COUNT`. */
   excessCount: number;

@@ -45,9 +45,10 @@ export type SavedEvent =
   { event: EventRecord; series: null } | { event: Occurrence; series: Series };
 
 export class TooManyOccurrencesError extends Error {
+  override name = 'TooManyOccurrencesError';
+
   constructor() {
     super(`the rule generates more than ${MAX_GENERATED_COUNT} occurrences`);
-    this.name = 'TooManyOccurrencesError';
   }
 }
 

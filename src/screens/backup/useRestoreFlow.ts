@@ -29,7 +29,7 @@ export function useRestoreFlow(): RestoreFlow {
   const { formatNumber } = useFormatter();
   const { showSnackbar } = useSnackbar();
   const [progress, reportProgress] = useProgress();
-  const isConfirmed = useRef(false);
+  const isConfirmedRef = useRef(false);
   const stageMutation = useStageRestore(reportProgress);
   const discardMutation = useDiscardStagedFiles('restore');
   const restoreMutation = useRestoreBackup(reportProgress, ({ counts }) => {
@@ -55,7 +55,7 @@ export function useRestoreFlow(): RestoreFlow {
   }
 
   function resetFlow() {
-    isConfirmed.current = false;
+    isConfirmedRef.current = false;
     stageMutation.reset();
     restoreMutation.reset();
   }
@@ -68,8 +68,8 @@ export function useRestoreFlow(): RestoreFlow {
 
   function confirmRestore(staged: StagedRestore) {
     // A second press can arrive before the next render, and staged files can be moved only once.
-    if (!isConfirmed.current) {
-      isConfirmed.current = true;
+    if (!isConfirmedRef.current) {
+      isConfirmedRef.current = true;
       reportProgress(0);
       restoreMutation.mutate(staged, { onSuccess: resetFlow });
     }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Row';
@@ -34,7 +35,7 @@ export function DateCard({ event }: DateCardProps) {
             ? formatter.formatDateRangeWithYear(date, endDate)
             : formatter.formatFullDate(date)
         }
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        subtitle={compact(subtitleParts).join(' · ')}
         onPress={() => navigation.navigate('DaySchedule', { date })}
       />
       {recurrence && (

@@ -34,7 +34,7 @@ function SavedEventEditor({ eventId }: { eventId: string }) {
 }
 
 export function EventEditorScreen({ route: { params } }: RootScreenProps<'EventEditor'>) {
-  // A form never outlives its event, even if the route's parameters are replaced.
+  // The key resets the form when params.eventId changes.
   return 'eventId' in params ? (
     <SavedEventEditor key={params.eventId} eventId={params.eventId} />
   ) : (

@@ -26,7 +26,7 @@ export function GenreField() {
   return (
     <RowGroup>
       <Row
-        leading={<GenreIcon iconKey={genre?.iconKey ?? null} size={40} />}
+        leading={<GenreIcon iconKey={genre?.iconKey ?? null} />}
         title={genre ? formatGenreName(genre) : t('chooseGenre')}
         subtitle={genre && t('genre')}
         onPress={handlePress}

@@ -15,8 +15,7 @@ import { useEventCardText, type EventCardTextOptions } from './useEventCardText'
 
 export interface EventCardProps extends EventCardTextOptions {
   isHighlighted: boolean;
-  /** Whether the card is being dragged. */
-  isLifted: boolean;
+  isDragged: boolean;
   actions: EventActions;
   startDrag: () => void;
 }
@@ -24,12 +23,12 @@ export interface EventCardProps extends EventCardTextOptions {
 const LONG_PRESS_DELAY_MS = 350;
 
 export function EventCard(props: EventCardProps) {
-  const { event, isHighlighted, isLifted, actions, startDrag } = props;
+  const { event, isHighlighted, isDragged, actions, startDrag } = props;
   const { t } = useTranslation(['home', 'common']);
   const { colors } = useTheme();
   const today = useToday();
   const text = useEventCardText(props);
-  const liftTransition = useTransitionStyle('transform', motion.controlMs);
+  const transition = useTransitionStyle('transform', motion.controlMs);
   const hasPastBanner = event.list === 'want' && isPastEvent(event, today);
 
   const openDetail = () => actions.openEvent('EventDetail', event.id);
@@ -46,11 +45,11 @@ export function EventCard(props: EventCardProps) {
 
   return (
     <Animated.View
-      testID={isLifted ? 'lifted-card' : undefined}
+      testID={isDragged ? 'lifted-card' : undefined}
       style={[
         styles.container,
-        liftTransition,
-        isLifted && [styles.lifted, { backgroundColor: colors.surface }],
+        transition,
+        isDragged && [styles.dragged, { backgroundColor: colors.surface }],
       ]}
     >
       <PressableSurface
@@ -83,7 +82,7 @@ export function EventCard(props: EventCardProps) {
           style={styles.banner}
         />
       )}
-      {(isHighlighted || isLifted) && (
+      {(isHighlighted || isDragged) && (
         <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.accent }]} />
       )}
     </Animated.View>
@@ -92,7 +91,7 @@ export function EventCard(props: EventCardProps) {
 
 const styles = StyleSheet.create({
   container: { borderRadius: radius.card, transform: [{ scale: 1 }] },
-  lifted: { boxShadow: shadows.floating, transform: [{ scale: 1.03 }] },
+  dragged: { boxShadow: shadows.floating, transform: [{ scale: 1.03 }] },
   cardAboveBanner: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   banner: {
     borderRadius: 0,

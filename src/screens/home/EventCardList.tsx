@@ -14,7 +14,7 @@ import { useListPosition, type ListPositionOptions } from './useListPosition';
 
 export type EventCardListProps = ListPositionOptions;
 
-/** Exceeds the scroll view's touch slop, so that a swipe scrolls while no card is lifted. */
+/** Exceeds the scroll view's touch slop, so that a swipe scrolls while no card is dragged. */
 const IDLE_ACTIVATION_DISTANCE = 20;
 /** Critically damped. The list accepts no touch until a dropped card has settled. */
 const DROP_SPRING = { mass: 1, stiffness: 900, damping: 60, energyThreshold: 1e-4 };
@@ -37,7 +37,7 @@ export function EventCardList(props: EventCardListProps) {
         {...row}
         isListShown={isAllLists}
         isHighlighted={row.event.id === highlightedEventId}
-        isLifted={isActive}
+        isDragged={isActive}
         actions={actions}
         startDrag={drag}
       />

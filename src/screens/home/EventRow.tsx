@@ -13,11 +13,11 @@ export type EventRowProps = EventRowData & EventCardProps;
 const MemoizedEventCard = memo(EventCard, isEqual);
 
 export function EventRow({ monthHeader, ...cardProps }: EventRowProps) {
-  const { event, isLifted, actions } = cardProps;
+  const { event, isDragged, actions } = cardProps;
   return (
     <View>
-      {/* A lifted row keeps its height, because the list has already measured it. */}
-      <View style={[styles.header, isLifted && styles.hidden]}>
+      {/* A dragged row keeps its height, because the list has already measured it. */}
+      <View style={[styles.header, isDragged && styles.hidden]}>
         {monthHeader && (
           <MonthHeader summary={monthHeader} onPress={() => actions.openMonth(event.date)} />
         )}

@@ -28,16 +28,16 @@ export function FilterChips({ filter, updateState }: FilterChipsProps) {
   const { data: tags = [] } = useTags();
   const [isTagSheetOpen, setIsTagSheetOpen] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
-  const genreOffsets = useRef(new Map<string | null, number>());
+  const genreOffsetsRef = useRef(new Map<string | null, number>());
 
   const { list, genreId, tagIds } = filter;
   const selectedTags = tags.filter(tag => tagIds.includes(tag.id));
   const suggestedTags = suggestFilterTags(tags, filter);
   const hasSuggestions = suggestedTags.length > 0;
 
-  // Suggestions lead the row. Without them, the selected genre is scrolled into view.
+  // Suggestions are at offset 0. Without them, the selected genre is scrolled into view.
   useEffect(() => {
-    const chipOffset = hasSuggestions ? 0 : (genreOffsets.current.get(genreId) ?? 0);
+    const chipOffset = hasSuggestions ? 0 : (genreOffsetsRef.current.get(genreId) ?? 0);
     scrollViewRef.current?.scrollTo({ x: Math.max(0, chipOffset - screenWidth / 2) });
   }, [genreId, hasSuggestions, screenWidth]);
 
@@ -77,7 +77,7 @@ export function FilterChips({ filter, updateState }: FilterChipsProps) {
         {genres.map(genre => (
           <View
             key={genre.id}
-            onLayout={event => genreOffsets.current.set(genre.id, event.nativeEvent.layout.x)}
+            onLayout={event => genreOffsetsRef.current.set(genre.id, event.nativeEvent.layout.x)}
           >
             <Chip
               icon={getGenreAppearance(genre.iconKey).icon}

@@ -34,7 +34,7 @@ function EventImage({ event }: { event: EventSummary }) {
   );
 }
 
-/** Renders nothing when no event fell on today's date in an earlier year. */
+/** Renders nothing when no earlier year has a Went event on today's month and day. */
 export function OnThisDayCard({ onEventPress, onDismiss }: OnThisDayCardProps) {
   const { t } = useTranslation('home');
   const today = useToday();

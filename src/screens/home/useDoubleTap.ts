@@ -7,33 +7,33 @@ const DOUBLE_TAP_INTERVAL_MS = 250;
  * interval after the first one ends, and otherwise call `onSingleTap` when the interval expires.
  */
 export function useDoubleTap(onSingleTap: () => void, onDoubleTap: () => void) {
-  const singleTapTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const isSecondPress = useRef(false);
+  const singleTapTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isSecondPressRef = useRef(false);
 
-  useEffect(() => () => clearTimeout(singleTapTimer.current), []);
+  useEffect(() => () => clearTimeout(singleTapTimerRef.current), []);
 
   /** Returns whether a single tap was pending. */
   function cancelSingleTap(): boolean {
-    const wasPending = singleTapTimer.current !== undefined;
-    clearTimeout(singleTapTimer.current);
-    singleTapTimer.current = undefined;
+    const wasPending = singleTapTimerRef.current !== undefined;
+    clearTimeout(singleTapTimerRef.current);
+    singleTapTimerRef.current = undefined;
     return wasPending;
   }
 
   function handlePressIn() {
-    isSecondPress.current = cancelSingleTap();
+    isSecondPressRef.current = cancelSingleTap();
   }
 
   function handlePress() {
     // A keyboard or a screen reader sends onPress without onPressIn.
-    const isDoubleTap = cancelSingleTap() || isSecondPress.current;
-    isSecondPress.current = false;
+    const isDoubleTap = cancelSingleTap() || isSecondPressRef.current;
+    isSecondPressRef.current = false;
     if (isDoubleTap) {
       onDoubleTap();
       return;
     }
-    singleTapTimer.current = setTimeout(() => {
-      singleTapTimer.current = undefined;
+    singleTapTimerRef.current = setTimeout(() => {
+      singleTapTimerRef.current = undefined;
       onSingleTap();
     }, DOUBLE_TAP_INTERVAL_MS);
   }

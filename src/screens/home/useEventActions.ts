@@ -17,7 +17,7 @@ export interface EventActions {
   openEvent: (screenName: 'EventDetail' | 'EventEditor', eventId: string) => void;
   /** Opens the Day Schedule in the month of `date`. */
   openMonth: (date: LocalDate) => void;
-  /** Calls `startDrag`, or says why reordering is off. */
+  /** Calls `startDrag`, or shows the reorder restriction in a snackbar. */
   requestDrag: (startDrag: () => void) => void;
   moveByOffset: (eventId: string, offset: -1 | 1) => void;
   moveToWent: (eventId: string) => void;

@@ -18,7 +18,7 @@ export function CameraScreen({ navigation }: EditorScreenProps<'Camera'>) {
   const [capturedUri, setCapturedUri] = useState<string | null>(null);
 
   /** Ignores a second press during the exit animation. */
-  function closeThenRun(runAction: () => void) {
+  function closeWithAction(runAction: () => void) {
     if (navigation.isFocused()) {
       navigation.goBack();
       runAction();
@@ -31,7 +31,7 @@ export function CameraScreen({ navigation }: EditorScreenProps<'Camera'>) {
       {(access === 'denied' || access === 'unavailable') && (
         <CameraFallback
           cause={access}
-          onOpenLibrary={() => closeThenRun(addFromLibrary)}
+          onOpenLibrary={() => closeWithAction(addFromLibrary)}
           onReturnFromSettings={retryAccess}
         />
       )}
@@ -47,7 +47,7 @@ export function CameraScreen({ navigation }: EditorScreenProps<'Camera'>) {
         <CaptureReview
           uri={capturedUri}
           onRetake={() => setCapturedUri(null)}
-          onAccept={() => closeThenRun(() => addImages([capturedUri]))}
+          onAccept={() => closeWithAction(() => addImages([capturedUri]))}
         />
       )}
     </MediaScreen>

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { spacing } from '../../theme';
 import { usePhotoImport } from './PhotoImportProvider';
 
-/** The progress of a running import, or what the last one left out. */
+/** The progress of a running import, or the skipped counts of the last one. */
 export function ImportStatus() {
   const { t } = useTranslation('photos');
   const { progress, report, dismissReport } = usePhotoImport();
@@ -30,10 +31,10 @@ export function ImportStatus() {
   }
 
   const { failedCount = 0, excessCount = 0 } = report ?? {};
-  const sentences = [
+  const sentences = compact([
     failedCount > 0 && t('notReadable', { count: failedCount }),
     excessCount > 0 && t('overLimit', { count: excessCount, limit: MAX_PHOTO_COUNT }),
-  ].filter(Boolean);
+  ]);
   return sentences.length > 0 ? (
     <Notice variant="warning" message={sentences.join(' ')} onDismiss={dismissReport} />
   ) : null;

@@ -15,7 +15,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const { t } = useTranslation('photos');
   const { showSnackbar } = useSnackbar();
   const { data: event, isPending, refetch } = useEventDetails(route.params.eventId);
-  const sharing = useSharePhoto();
+  const shareMutation = useSharePhoto();
   const [photoIndex, setPhotoIndex] = useState(route.params.photoIndex);
   const photo = event?.photos[photoIndex];
 
@@ -36,9 +36,9 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
           variant="viewer"
           icon="export-variant"
           label={t('viewer.share')}
-          isLoading={sharing.isPending}
+          isLoading={shareMutation.isPending}
           onPress={() =>
-            sharing.mutate(photo, {
+            shareMutation.mutate(photo, {
               onError: () => showSnackbar({ message: t('viewer.shareFailed') }),
             })
           }
