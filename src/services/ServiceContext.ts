@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createDatabase } from '../database/createDatabase';
 import { getSettings } from '../database/repositories/settingsRepository';
 import type { Database } from '../database/schema';
-import { DEFAULT_ADDRESS_SERVER_URL, DEFAULT_ROUTE_SERVER_URL } from '../domain/settings/settings';
+import { getServerUrl } from '../domain/settings/settings';
 import type { AddressSearch } from '../interfaces/AddressSearch';
 import type { AppDependencies } from '../interfaces/AppDependencies';
 import type { RoutePlanner } from '../interfaces/RoutePlanner';
@@ -35,11 +35,11 @@ export function createServiceContext(dependencies: AppDependencies): ServiceCont
     database,
     storageMutex: new Mutex(),
     reminderMutex: new Mutex(),
-    addressSearch: dependencies.createAddressSearch(
-      async () => (await getSettings(database)).addressServerUrl ?? DEFAULT_ADDRESS_SERVER_URL,
+    addressSearch: dependencies.createAddressSearch(async () =>
+      getServerUrl(await getSettings(database), 'addressServerUrl'),
     ),
-    routePlanner: dependencies.createRoutePlanner(
-      async () => (await getSettings(database)).routeServerUrl ?? DEFAULT_ROUTE_SERVER_URL,
+    routePlanner: dependencies.createRoutePlanner(async () =>
+      getServerUrl(await getSettings(database), 'routeServerUrl'),
     ),
   };
 }

@@ -9,8 +9,10 @@ export const SORT_MODES = ['date', 'custom'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_SETTINGS = ['system', 'en', 'ja'] as const;
 
-export const DEFAULT_ADDRESS_SERVER_URL = 'https://nominatim.openstreetmap.org';
-export const DEFAULT_ROUTE_SERVER_URL = 'https://routing.openstreetmap.de';
+export const DEFAULT_SERVER_URLS = {
+  addressServerUrl: 'https://nominatim.openstreetmap.org',
+  routeServerUrl: 'https://routing.openstreetmap.de',
+};
 
 export const settingsSchema = z.object({
   reminderEnabled: z.boolean(),
@@ -25,15 +27,19 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_SETTINGS),
   isGestureHintDismissed: z.boolean(),
   onThisDayDismissedDate: localDateSchema.nullable(),
-  /** Null selects `DEFAULT_ADDRESS_SERVER_URL`, so that an app update can change the default. */
+  // A null URL selects its `DEFAULT_SERVER_URLS` entry, so that an app update can change that.
   addressServerUrl: z.string().nullable(),
-  /** Null selects `DEFAULT_ROUTE_SERVER_URL`. */
   routeServerUrl: z.string().nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type RouteUnits = (typeof ROUTE_UNITS)[number];
 export type SortMode = (typeof SORT_MODES)[number];
+export type ServerSettingName = keyof typeof DEFAULT_SERVER_URLS;
+
+export function getServerUrl(settings: Settings, settingName: ServerSettingName): string {
+  return settings[settingName] ?? DEFAULT_SERVER_URLS[settingName];
+}
 
 export function createDefaultSettings(locale: DeviceLocale): Settings {
   return {

@@ -5,19 +5,16 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useDependencies } from '../../context/ServiceProvider';
 import { removeUrlScheme } from '../../domain/settings/serverUrl';
-import {
-  DEFAULT_ADDRESS_SERVER_URL,
-  DEFAULT_ROUTE_SERVER_URL,
-} from '../../domain/settings/settings';
+import { getServerUrl } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
 
 /** Names the servers that are in use. A build without a tile map never contacts Mapbox. */
 export function PrivacySection() {
   const { t } = useTranslation('about');
-  const { addressServerUrl, routeServerUrl } = useSettings();
+  const settings = useSettings();
   const hasTileMap = useDependencies().TileMap !== null;
-  const addressServer = removeUrlScheme(addressServerUrl ?? DEFAULT_ADDRESS_SERVER_URL);
-  const routeServer = removeUrlScheme(routeServerUrl ?? DEFAULT_ROUTE_SERVER_URL);
+  const addressServer = removeUrlScheme(getServerUrl(settings, 'addressServerUrl'));
+  const routeServer = removeUrlScheme(getServerUrl(settings, 'routeServerUrl'));
 
   return (
     <Section label={t('privacy.section')} footnote={t('privacy.footnote')}>

@@ -5,16 +5,18 @@ import { Badge } from '../../components/Badge';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { removeUrlScheme } from '../../domain/settings/serverUrl';
+import { getServerUrl } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { ServerSheet, type ServerSheetProps } from './ServerSheet';
 
-export interface ServerRowProps extends Pick<ServerSheetProps, 'settingName' | 'defaultUrl'> {
+export interface ServerRowProps extends Pick<ServerSheetProps, 'settingName'> {
   icon: IconName;
 }
 
-export function ServerRow({ icon, settingName, defaultUrl }: ServerRowProps) {
+export function ServerRow({ icon, settingName }: ServerRowProps) {
   const { t } = useTranslation('settings');
-  const customUrl = useSettings()[settingName];
+  const settings = useSettings();
+  const customUrl = settings[settingName];
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -22,7 +24,7 @@ export function ServerRow({ icon, settingName, defaultUrl }: ServerRowProps) {
       <Row
         icon={icon}
         title={t(`servers.${settingName}.row`)}
-        subtitle={removeUrlScheme(customUrl ?? defaultUrl)}
+        subtitle={removeUrlScheme(getServerUrl(settings, settingName))}
         trailing={customUrl !== null && <Badge label={t('servers.custom')} />}
         hasChevron
         onPress={() => setIsEditing(true)}
@@ -30,7 +32,7 @@ export function ServerRow({ icon, settingName, defaultUrl }: ServerRowProps) {
       {isEditing && (
         <ServerSheet
           settingName={settingName}
-          defaultUrl={defaultUrl}
+
           customUrl={customUrl}
           onClose={() => setIsEditing(false)}
         />

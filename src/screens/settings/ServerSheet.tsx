@@ -8,22 +8,23 @@ import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSnackbar } from '../../components/Snackbar';
 import { serverUrlSchema } from '../../domain/settings/serverUrl';
+import { DEFAULT_SERVER_URLS, type ServerSettingName } from '../../domain/settings/settings';
 import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
 
 export interface ServerSheetProps {
-  settingName: 'addressServerUrl' | 'routeServerUrl';
-  defaultUrl: string;
-  /** Null while `defaultUrl` applies. */
+  settingName: ServerSettingName;
+  /** Null while the default URL applies. */
   customUrl: string | null;
   onClose: () => void;
 }
 
 const serverFormSchema = z.object({ url: serverUrlSchema });
 
-export function ServerSheet({ settingName, defaultUrl, customUrl, onClose }: ServerSheetProps) {
+export function ServerSheet({ settingName, customUrl, onClose }: ServerSheetProps) {
   const { t } = useTranslation('settings');
   const { showSnackbar } = useSnackbar();
   const { mutate, isPending, isError } = useUpdateSettings();
+  const defaultUrl = DEFAULT_SERVER_URLS[settingName];
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { url: customUrl ?? defaultUrl },
     resolver: zodResolver(serverFormSchema),
