@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { Notice } from '../../components/Notice';
-import { useSnackbar } from '../../components/Snackbar';
 import type { GenreUsage } from '../../domain/genres/genre';
 import { useDeleteGenre } from '../../hooks/genres/useDeleteGenre';
+import { DeleteGenreOrTagSheet } from '../shared/DeleteGenreOrTagSheet';
 import { GenreFormSheet } from './GenreFormSheet';
 
 export interface EditGenreSheetProps {
@@ -15,16 +13,10 @@ export interface EditGenreSheetProps {
 
 /** Renames a user genre, changes its icon or deletes it. */
 export function EditGenreSheet({ genre, onClose }: EditGenreSheetProps) {
-  const { id, name, iconKey, eventCount } = genre;
-  const { t } = useTranslation(['genres', 'common']);
-  const { showSnackbar } = useSnackbar();
-  const deletion = useDeleteGenre();
+  const { id, name, iconKey } = genre;
+  const { t } = useTranslation('genres');
+  const deleteMutation = useDeleteGenre();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-
-  function handleDeleted() {
-    onClose();
-    showSnackbar({ message: t('deletion.done', { name }) });
-  }
 
   return (
     <>
@@ -38,24 +30,15 @@ export function EditGenreSheet({ genre, onClose }: EditGenreSheetProps) {
         }}
         onClose={onClose}
       />
-      <ConfirmationSheet
-        isOpen={isConfirmingDeletion}
-        title={t('deletion.title', { name })}
-        message={
-          eventCount > 0 ? t('deletion.message', { count: eventCount }) : t('deletion.unused')
-        }
-        actions={[
-          {
-            variant: 'danger',
-            label: t('common:delete'),
-            isLoading: deletion.isPending,
-            onPress: () => deletion.mutate(id, { onSuccess: handleDeleted }),
-          },
-        ]}
-        onClose={() => setIsConfirmingDeletion(false)}
-      >
-        {deletion.isError && <Notice variant="error" message={t('common:error.save')} />}
-      </ConfirmationSheet>
+      {isConfirmingDeletion && (
+        <DeleteGenreOrTagSheet
+          namespace="genres"
+          usage={genre}
+          deleteMutation={deleteMutation}
+          onDeleted={onClose}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </>
   );
 }

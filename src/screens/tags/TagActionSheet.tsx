@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
 import type { TagUsage } from '../../domain/tags/tag';
-import { DeleteTagSheet } from './DeleteTagSheet';
+import { useDeleteTag } from '../../hooks/tags/useDeleteTag';
+import { DeleteGenreOrTagSheet } from '../shared/DeleteGenreOrTagSheet';
 import { MergeTargetSheet } from './MergeTargetSheet';
 import { RenameTagSheet } from './RenameTagSheet';
 
@@ -25,6 +26,7 @@ export function TagActionSheet({
   onActionChange,
 }: TagActionSheetProps) {
   const { t } = useTranslation('tags');
+  const deleteMutation = useDeleteTag();
   const otherTags = tags.filter(({ id }) => id !== tag.id);
   const menuActions: MenuAction[] = [
     {
@@ -60,6 +62,14 @@ export function TagActionSheet({
     case 'merge':
       return <MergeTargetSheet tag={tag} otherTags={otherTags} onClose={handleClose} />;
     case 'delete':
-      return <DeleteTagSheet tag={tag} onClose={handleClose} />;
+      return (
+        <DeleteGenreOrTagSheet
+          namespace="tags"
+          usage={tag}
+          deleteMutation={deleteMutation}
+          onDeleted={handleClose}
+          onCancel={handleClose}
+        />
+      );
   }
 }
