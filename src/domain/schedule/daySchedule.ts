@@ -4,6 +4,7 @@ import { calculateCostTotals, type CostTotal } from '../budget/costs';
 import {
   addDaysToDate,
   countDaysBetween,
+  getLaterDate,
   type DateRange,
   type LocalDate,
   type LocalTime,
@@ -81,10 +82,7 @@ export function summarizeDays(
 
 function findNextEventDate(spans: readonly EventSpan[], minDate: LocalDate): LocalDate | null {
   const nextSpan = spans.find(span => !isPastEvent(span, minDate));
-  if (!nextSpan) {
-    return null;
-  }
-  return nextSpan.date > minDate ? nextSpan.date : minDate;
+  return nextSpan ? getLaterDate(nextSpan.date, minDate) : null;
 }
 
 function summarizeDay(spans: readonly EventSpan[], date: LocalDate): DaySummary {

@@ -1,4 +1,4 @@
-import { addDaysToDate, countDaysBetween, MIN_DATE, type LocalDate } from '../dates';
+import { addDaysToDate, countDaysBetween, getLaterDate, MIN_DATE, type LocalDate } from '../dates';
 import {
   createEventRecord,
   MAX_TITLE_LENGTH,
@@ -32,7 +32,7 @@ export function createEventCopy(
 ): EventRecord {
   const shiftedDate = addDaysToDate(event.date, countDaysBetween(sourceDate, targetDate));
   // A multi-day event can start before targetDate, and so before MIN_DATE.
-  const date = shiftedDate < MIN_DATE ? MIN_DATE : shiftedDate;
+  const date = getLaterDate(shiftedDate, MIN_DATE);
   const content = instantiateTemplate(createTemplate(event), date, list);
   return createEventRecord(createId(), {
     ...content,

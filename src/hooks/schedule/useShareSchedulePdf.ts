@@ -1,14 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useServiceContext } from '../../context/ServiceProvider';
-import {
-  shareSchedulePdf,
-  type SchedulePdfRequest,
-} from '../../services/schedule/shareSchedulePdf';
+import { shareSchedulePdf } from '../../services/schedule/shareSchedulePdf';
+import { useServiceMutation } from '../useServiceMutation';
 
 export function useShareSchedulePdf() {
-  const context = useServiceContext();
-  return useMutation({
-    mutationFn: (request: SchedulePdfRequest) => shareSchedulePdf(context, request),
-  });
+  return useServiceMutation(shareSchedulePdf);
 }

@@ -34,6 +34,8 @@ export const common = {
   moveDown: 'Move down',
   none: 'None',
   today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
   allDay: 'All day',
   time: 'Time',
   changeTime: 'Change time',
@@ -60,6 +62,16 @@ export const common = {
     save: 'This could not be saved. Check that your phone has free space, then try again.',
     unexpectedTitle: 'Something went wrong',
     unexpected: 'Wend ran into a problem. Everything you saved is still on this phone.',
+  },
+  openFailure: {
+    link: 'The link could not be opened.',
+    mapsApp: 'No maps app could be opened.',
+    settings: 'Open your phone’s Settings app and choose Wend.',
+  },
+  missingEvent: {
+    title: 'This event no longer exists',
+    message: 'It was deleted, or replaced by a backup.',
+    action: 'Back to your events',
   },
   calendar: {
     previousMonth: 'Previous month',

@@ -7,7 +7,6 @@ export const destinations = {
   mapDisplay: 'Map display',
   mapDisplayHint: 'Offers a route between addresses',
   openInMaps: 'Open {{name}} in the maps app',
-  mapsAppUnavailable: 'No maps app could be opened.',
   editor: {
     title: 'Destination',
     name: 'Name',

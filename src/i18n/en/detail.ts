@@ -25,9 +25,4 @@ export const detail = {
     current: 'This event',
     loadFailed: 'The other dates could not be loaded.',
   },
-  missing: {
-    title: 'This event no longer exists',
-    message: 'It was deleted, or replaced by a backup.',
-    action: 'Back to your events',
-  },
 } as const;

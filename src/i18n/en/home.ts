@@ -29,7 +29,6 @@ export const home = {
     emptyMessage: 'Add tags such as “live” or “family” to an event, then filter by them here.',
   },
   card: {
-    tomorrow: 'Tomorrow',
     inDays: 'in {{dayCount}} days',
     repeats: 'Repeats',
     overBudget: 'over budget',

@@ -28,7 +28,6 @@ export const photos = {
     captureFailed: 'The photo could not be taken. Please try again.',
     openLibrary: 'Choose from library',
     openSettings: 'Open settings',
-    settingsFailed: 'Open your phone’s Settings and look for Wend.',
     denied: {
       title: 'Camera access is off',
       message: 'Allow the camera in your phone’s settings, or choose photos from your library.',

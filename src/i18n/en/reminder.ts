@@ -12,6 +12,5 @@ export const reminder = {
   openSystemSettings: 'Open system settings',
   mayBeLate: 'The reminder may be up to an hour late.',
   allowExactAlarms: 'Allow alarms and reminders',
-  openSettingsFailed: 'Open your phone’s Settings app and choose Wend.',
   scheduleFailed: 'The reminder could not be set.',
 } as const;

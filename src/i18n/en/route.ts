@@ -31,6 +31,5 @@ export const route = {
     data: '© OpenStreetMap contributors',
     routing: 'OSRM · © OpenStreetMap contributors',
     fixMap: 'Fix the map',
-    openFailure: 'The link could not be opened.',
   },
 } as const;

@@ -2,8 +2,6 @@ export const schedule = {
   addEvent: 'Add event',
   copyDay: 'Copy this day',
   noEvents: 'No events',
-  yesterday: 'Yesterday',
-  tomorrow: 'Tomorrow',
   moreDestinations: '{{name}} +{{otherCount}}',
   monthLoadFailed: 'The days with events could not be marked.',
   empty: {

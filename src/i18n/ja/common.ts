@@ -35,6 +35,8 @@ export const common: Translation<'common'> = {
   moveDown: '下へ移動',
   none: 'なし',
   today: '今日',
+  tomorrow: '明日',
+  yesterday: '昨日',
   allDay: '終日',
   time: '時刻',
   changeTime: '時刻を変更',
@@ -60,6 +62,16 @@ export const common: Translation<'common'> = {
     save: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
     unexpectedTitle: '問題が発生しました',
     unexpected: '予期しないエラーが発生しました。保存済みのデータは端末に残っています。',
+  },
+  openFailure: {
+    link: 'リンクを開けませんでした。',
+    mapsApp: '地図アプリを開けませんでした。',
+    settings: '端末の設定アプリを開き、Wendを選んでください。',
+  },
+  missingEvent: {
+    title: 'このイベントは見つかりません',
+    message: '削除されたか、バックアップの復元で置き換えられました。',
+    action: 'イベント一覧に戻る',
   },
   calendar: {
     previousMonth: '前の月',

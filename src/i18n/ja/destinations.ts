@@ -9,7 +9,6 @@ export const destinations: Translation<'destinations'> = {
   mapDisplay: '地図表示',
   mapDisplayHint: '住所を結ぶルートを表示できます',
   openInMaps: '{{name}}を地図アプリで開く',
-  mapsAppUnavailable: '地図アプリを開けませんでした。',
   editor: {
     title: '目的地',
     name: '名前',

@@ -25,9 +25,4 @@ export const detail: Translation<'detail'> = {
     current: 'このイベント',
     loadFailed: 'ほかの日程を読み込めませんでした。',
   },
-  missing: {
-    title: 'このイベントは見つかりません',
-    message: '削除されたか、バックアップの復元で置き換えられました。',
-    action: 'イベント一覧に戻る',
-  },
 };

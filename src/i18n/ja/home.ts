@@ -31,7 +31,6 @@ export const home: Translation<'home'> = {
     emptyMessage: 'イベントに「ライブ」「家族」などのタグを付けると、ここで絞り込めます。',
   },
   card: {
-    tomorrow: '明日',
     inDays: 'あと{{dayCount}}日',
     repeats: '繰り返し',
     overBudget: '予算オーバー',

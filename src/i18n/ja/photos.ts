@@ -28,7 +28,6 @@ export const photos: Translation<'photos'> = {
     captureFailed: '撮影できませんでした。もう一度お試しください。',
     openLibrary: 'ライブラリから選ぶ',
     openSettings: '設定を開く',
-    settingsFailed: '端末の設定アプリでWendを開いてください。',
     denied: {
       title: 'カメラへのアクセスがオフです',
       message: '端末の設定でカメラを許可するか、ライブラリから写真を選んでください。',

@@ -14,6 +14,5 @@ export const reminder: Translation<'reminder'> = {
   openSystemSettings: '端末の設定を開く',
   mayBeLate: '通知が最大1時間遅れることがあります。',
   allowExactAlarms: 'アラームとリマインダーを許可',
-  openSettingsFailed: '端末の設定アプリを開き、Wendを選んでください。',
   scheduleFailed: 'リマインダーを設定できませんでした。',
 };

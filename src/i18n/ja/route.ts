@@ -32,6 +32,5 @@ export const route: Translation<'route'> = {
     data: '© OpenStreetMap contributors',
     routing: 'OSRM · © OpenStreetMap contributors',
     fixMap: '地図を修正',
-    openFailure: 'リンクを開けませんでした。',
   },
 };

@@ -4,8 +4,6 @@ export const schedule: Translation<'schedule'> = {
   addEvent: 'イベントを追加',
   copyDay: 'この日の予定をコピー',
   noEvents: 'イベントなし',
-  yesterday: '昨日',
-  tomorrow: '明日',
   moreDestinations: '{{name}} ほか{{otherCount}}か所',
   monthLoadFailed: 'イベントのある日を表示できませんでした。',
   empty: {

@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useOpenLink } from '../shared/useOpenLink';
+import { useExternalApps } from '../shared/useExternalApps';
 
 const CREDITS = [
   { key: 'mapData', name: 'OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
@@ -19,7 +19,7 @@ const CREDITS = [
 
 export function CreditsSection() {
   const { t } = useTranslation('about');
-  const openLink = useOpenLink();
+  const { openLink } = useExternalApps();
   return (
     <Section label={t('credits.section')}>
       <RowGroup>

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useToday } from '../../context/TodayProvider';
+import { getLaterDate } from '../../domain/dates';
 import type { EventList } from '../../domain/events/event';
 import { getDefaultList } from '../../domain/schedule/daySchedule';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
@@ -29,9 +30,7 @@ export function CopyForm({ initialSource }: CopyFormProps) {
   const today = useToday();
   const source = useCopySource(initialSource);
   const { submitCopy, isCopying, hasCopyFailed } = useCopySubmission();
-  const [targetDate, setTargetDate] = useState(
-    initialSource.date > today ? initialSource.date : today,
-  );
+  const [targetDate, setTargetDate] = useState(getLaterDate(initialSource.date, today));
   const [chosenList, setChosenList] = useState<EventList | null>(null);
 
   const { sourceDate, selectedEvents } = source;

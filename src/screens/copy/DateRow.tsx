@@ -27,7 +27,7 @@ function SheetCalendar({ date, onChange }: SheetCalendarProps) {
   );
 }
 
-/** Opens a calendar that marks the days with events, so that full and free days are visible. */
+/** Opens a calendar that marks the days with events. */
 export function DateRow({ sheetTitle, date, onChange, ...rowProps }: DateRowProps) {
   const { formatDateWithYear } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);

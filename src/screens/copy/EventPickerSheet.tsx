@@ -1,20 +1,16 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 
-import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { GenreIcon } from '../../components/GenreIcon';
 import { LoadingState } from '../../components/LoadingState';
-import { useBottomInset } from '../../components/Screen';
 import { SelectionRow } from '../../components/SelectionRow';
-import { Sheet, SheetSearchField, type SheetProps } from '../../components/Sheet';
+import { Sheet, SheetList, SheetSearchField, type SheetProps } from '../../components/Sheet';
 import { EMPTY_FILTER, type EventSummary } from '../../domain/eventList/eventListing';
 import { parseSearchQuery } from '../../domain/search';
 import { useEventPages } from '../../hooks/eventList/useEventPages';
-import { spacing } from '../../theme';
 import { useEventSubtitle } from './useEventSubtitle';
 
 interface EventPickerProps {
@@ -28,7 +24,6 @@ export type EventPickerSheetProps = EventPickerProps & Pick<SheetProps, 'isOpen'
 function EventPicker({ selectedEventId, onSelect }: EventPickerProps) {
   const { t } = useTranslation('copy');
   const formatSubtitle = useEventSubtitle();
-  const paddingBottom = useBottomInset();
   const [searchText, setSearchText] = useState('');
   const query = useEventPages({ ...EMPTY_FILTER, search: parseSearchQuery(searchText) });
 
@@ -65,16 +60,13 @@ function EventPicker({ selectedEventId, onSelect }: EventPickerProps) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <BottomSheetFlatList
+      <SheetList
         data={query.data?.pages.flatMap(page => page.events)}
-        keyExtractor={(event: EventSummary) => event.id}
+        keyExtractor={event => event.id}
         renderItem={renderEvent}
         onEndReached={loadNextPage}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={placeholders[query.status]}
         ListFooterComponent={query.isError ? <ErrorState onRetry={query.refetch} /> : null}
-        contentContainerStyle={[styles.list, { paddingBottom }]}
       />
     </>
   );
@@ -99,7 +91,3 @@ export function EventPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.xs },
-});

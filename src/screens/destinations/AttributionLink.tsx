@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
 import { sizes } from '../../theme';
-import { useOpenLink } from '../shared/useOpenLink';
+import { useExternalApps } from '../shared/useExternalApps';
 
 const LINK_URLS = {
   data: 'https://www.openstreetmap.org/copyright',
@@ -19,7 +19,7 @@ export interface AttributionLinkProps {
 /** A link that the usage policy of the address or route service requires beside its results. */
 export function AttributionLink({ kind }: AttributionLinkProps) {
   const { t } = useTranslation('route');
-  const openLink = useOpenLink();
+  const { openLink } = useExternalApps();
   const label = t(`attribution.${kind}`);
 
   return (

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { useSnackbar } from '../../components/Snackbar';
-import { useDependencies } from '../../context/ServiceProvider';
 import type { Destination } from '../../domain/destinations/destination';
 import { getCoordinates } from '../../domain/route/stops';
 import type { MapsLocation } from '../../interfaces/LinkOpener';
+import { useExternalApps } from '../shared/useExternalApps';
 
 export interface OpenInMapsButtonProps {
   destination: Destination;
@@ -20,14 +19,7 @@ function toMapsLocation(destination: Destination): MapsLocation {
 
 export function OpenInMapsButton({ destination }: OpenInMapsButtonProps) {
   const { t } = useTranslation('destinations');
-  const { linkOpener } = useDependencies();
-  const { showSnackbar } = useSnackbar();
-
-  function handlePress() {
-    linkOpener
-      .openMapsApp(toMapsLocation(destination))
-      .catch(() => showSnackbar({ message: t('mapsAppUnavailable') }));
-  }
+  const { openMapsApp } = useExternalApps();
 
   return (
     <IconButton
@@ -35,7 +27,7 @@ export function OpenInMapsButton({ destination }: OpenInMapsButtonProps) {
       variant="plain"
       color="accentText"
       label={t('openInMaps', { name: destination.name })}
-      onPress={handlePress}
+      onPress={() => openMapsApp(toMapsLocation(destination))}
     />
   );
 }

@@ -37,7 +37,7 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
     if (countdown.dayCount > 1) {
       return t('card.inDays', { dayCount: formatter.formatNumber(countdown.dayCount) });
     }
-    return countdown.dayCount === 0 ? t('common:today') : t('card.tomorrow');
+    return countdown.dayCount === 0 ? t('common:today') : t('common:tomorrow');
   }
 
   function describeCost(total: CostTotal): string {

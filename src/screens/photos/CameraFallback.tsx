@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { useSnackbar } from '../../components/Snackbar';
-import { useDependencies } from '../../context/ServiceProvider';
 import { useForegroundEffect } from '../../context/useForegroundEffect';
+import { useExternalApps } from '../shared/useExternalApps';
 
 export interface CameraFallbackProps {
   cause: 'denied' | 'unavailable';
@@ -20,8 +19,7 @@ export function CameraFallback({
   onReturnFromSettings,
 }: CameraFallbackProps) {
   const { t } = useTranslation('photos');
-  const { linkOpener } = useDependencies();
-  const { showSnackbar } = useSnackbar();
+  const { openSystemSettings } = useExternalApps();
   const hasOpenedSettingsRef = useRef(false);
 
   // Closing the permission prompt also foregrounds the app, which must not prompt again.
@@ -33,7 +31,7 @@ export function CameraFallback({
 
   function openSettings() {
     hasOpenedSettingsRef.current = true;
-    linkOpener.openAppSettings().catch(() => showSnackbar({ message: t('camera.settingsFailed') }));
+    openSystemSettings('app');
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
@@ -13,8 +13,8 @@ import { useReminderStatus } from '../../hooks/reminder/useReminderStatus';
 import { useRescheduleReminders } from '../../hooks/reminder/useRescheduleReminders';
 import { useSetReminderEnabled } from '../../hooks/reminder/useSetReminderEnabled';
 import { useSettings } from '../../hooks/settings/useSettings';
-import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
 import { useFormatter } from '../../i18n';
+import { useSaveSettings } from '../shared/useSaveSettings';
 import { SystemSettingsRow } from './SystemSettingsRow';
 
 /** The "reminder" section of Settings. */
@@ -22,18 +22,21 @@ export function ReminderSection() {
   const { t } = useTranslation(['reminder', 'common']);
   const { formatTime } = useFormatter();
   const { showSnackbar } = useSnackbar();
-  const { notifier, timePicker } = useDependencies();
+  const { timePicker } = useDependencies();
   const { reminderEnabled, reminderTime } = useSettings();
   const { permission, lastOutcome } = useReminderStatus();
   const { mutate: setReminderEnabled } = useSetReminderEnabled();
-  const { mutate: updateSettings } = useUpdateSettings();
+  const saveSettings = useSaveSettings();
   const rescheduleReminders = useRescheduleReminders();
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
 
   // Android reports a permission that was never requested as missing, which is not yet a denial.
   const isDenied = permission?.isGranted === false && lastOutcome === 'permissionDenied';
   const mayBeLate = reminderEnabled && permission?.isGranted && !permission.canScheduleExactly;
-  const saveOptions = { onError: () => showSnackbar({ message: t('common:error.save') }) };
+
+  function handleToggle(isOn: boolean) {
+    setReminderEnabled(isOn, { onError: () => showSnackbar({ message: t('common:error.save') }) });
+  }
 
   return (
     <Section label={t('section')} footnote={t('explanation')}>
@@ -46,13 +49,13 @@ export function ReminderSection() {
             permission && t(permission.isGranted ? 'permissionGranted' : 'permissionMissing')
           }
           isOn={reminderEnabled}
-          onChange={isOn => setReminderEnabled(isOn, saveOptions)}
+          onChange={handleToggle}
         />
         {isDenied && (
           <SystemSettingsRow
             title={t('openSystemSettings')}
             reason={t('permissionDenied')}
-            openSettings={() => notifier.openNotificationSettings()}
+            page="notifications"
           />
         )}
         <Row
@@ -65,23 +68,19 @@ export function ReminderSection() {
           <SystemSettingsRow
             title={t('allowExactAlarms')}
             reason={t('mayBeLate')}
-            openSettings={() => notifier.openExactAlarmSettings()}
+            page="exactAlarms"
           />
         )}
       </RowGroup>
       {reminderEnabled && lastOutcome === 'failed' && (
-        <Notice
-          variant="error"
-          message={t('scheduleFailed')}
-          action={{ label: t('common:tryAgain'), onPress: rescheduleReminders }}
-        />
+        <RetryNotice message={t('scheduleFailed')} onRetry={rescheduleReminders} />
       )}
       <TimePickerSheet
         isOpen={isTimeSheetOpen}
         title={t('timeTitle')}
         timePicker={timePicker}
         value={reminderTime}
-        onSelect={time => updateSettings({ reminderTime: time }, saveOptions)}
+        onSelect={time => saveSettings({ reminderTime: time })}
         onClose={() => setIsTimeSheetOpen(false)}
       />
     </Section>

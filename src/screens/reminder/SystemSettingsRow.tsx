@@ -1,24 +1,17 @@
-import { useTranslation } from 'react-i18next';
-
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { useSnackbar } from '../../components/Snackbar';
+import { useExternalApps, type SystemSettingsPage } from '../shared/useExternalApps';
 
 export interface SystemSettingsRowProps {
   title: string;
   /** The consequence of the missing permission. */
   reason: string;
-  openSettings: () => Promise<void>;
+  page: SystemSettingsPage;
 }
 
 /** Warns of a missing permission, and links to the system screen that grants it. */
-export function SystemSettingsRow({ title, reason, openSettings }: SystemSettingsRowProps) {
-  const { t } = useTranslation('reminder');
-  const { showSnackbar } = useSnackbar();
-
-  function handlePress() {
-    openSettings().catch(() => showSnackbar({ message: t('openSettingsFailed') }));
-  }
+export function SystemSettingsRow({ title, reason, page }: SystemSettingsRowProps) {
+  const { openSystemSettings } = useExternalApps();
 
   return (
     <Row
@@ -28,7 +21,7 @@ export function SystemSettingsRow({ title, reason, openSettings }: SystemSetting
       title={title}
       subtitle={reason}
       trailing={<Icon name="open-in-new" size={18} color="textTertiary" />}
-      onPress={handlePress}
+      onPress={() => openSystemSettings(page)}
     />
   );
 }

@@ -16,12 +16,12 @@ export interface DayLabelProps {
 
 /** Names the selected day, beside the legend of the calendar's markers. */
 export function DayLabel({ date }: DayLabelProps) {
-  const { t } = useTranslation(['schedule', 'common']);
+  const { t } = useTranslation();
   const { formatMonthDayYear } = useFormatter();
   const today = useToday();
   const relativeNames = {
     [addDaysToDate(today, -1)]: t('yesterday'),
-    [today]: t('common:today'),
+    [today]: t('today'),
     [addDaysToDate(today, 1)]: t('tomorrow'),
   };
 
@@ -35,7 +35,7 @@ export function DayLabel({ date }: DayLabelProps) {
             <View key={list} style={styles.legendEntry}>
               <ListDot list={list} />
               <AppText variant="sectionLabel" color="textTertiary">
-                {t(`common:list.${list}`)}
+                {t(`list.${list}`)}
               </AppText>
             </View>
           ))}

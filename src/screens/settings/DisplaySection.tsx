@@ -6,7 +6,6 @@ import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useSnackbar } from '../../components/Snackbar';
 import {
   APPEARANCES,
   LANGUAGE_SETTINGS,
@@ -14,7 +13,7 @@ import {
   type Settings,
 } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings/useSettings';
-import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
+import { useSaveSettings } from '../shared/useSaveSettings';
 import { OptionRow } from './OptionRow';
 
 const APPEARANCE_ICONS: Record<Settings['appearance'], IconName> = {
@@ -25,14 +24,9 @@ const APPEARANCE_ICONS: Record<Settings['appearance'], IconName> = {
 
 export function DisplaySection() {
   const { t } = useTranslation(['settings', 'common']);
-  const { showSnackbar } = useSnackbar();
   const settings = useSettings();
-  const { mutate } = useUpdateSettings();
+  const saveSettings = useSaveSettings();
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
-
-  function saveSettings(changes: Partial<Settings>) {
-    mutate(changes, { onError: () => showSnackbar({ message: t('common:error.save') }) });
-  }
 
   return (
     <Section label={t('display')} footnote={t('currencyHint')}>

@@ -17,7 +17,7 @@ export interface EventPlaceholderProps {
 
 /** Replaces a screen whose event is loading, failed to load or was deleted. */
 export function EventPlaceholder({ title, status, onRetry }: EventPlaceholderProps) {
-  const { t } = useTranslation('detail');
+  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <Screen>
@@ -27,9 +27,9 @@ export function EventPlaceholder({ title, status, onRetry }: EventPlaceholderPro
       {status === 'success' && (
         <EmptyState
           icon="calendar-remove-outline"
-          title={t('missing.title')}
-          message={t('missing.message')}
-          action={{ label: t('missing.action'), onPress: () => navigation.popToTop() }}
+          title={t('missingEvent.title')}
+          message={t('missingEvent.message')}
+          action={{ label: t('missingEvent.action'), onPress: () => navigation.popToTop() }}
         />
       )}
     </Screen>

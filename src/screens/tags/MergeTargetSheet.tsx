@@ -1,13 +1,8 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { Divider } from '../../components/Divider';
-import { useBottomInset } from '../../components/Screen';
-import { Sheet, SheetSearchField } from '../../components/Sheet';
+import { Sheet, SheetList, SheetSearchField } from '../../components/Sheet';
 import { filterTags, type Tag, type TagUsage } from '../../domain/tags/tag';
-import { spacing } from '../../theme';
 import { MergeConfirmationSheet } from './MergeConfirmationSheet';
 import { NoTagMatch } from './NoTagMatch';
 import { TagRow } from './TagRow';
@@ -25,22 +20,16 @@ interface TargetListProps {
 
 function TargetList({ tags, onSelect }: TargetListProps) {
   const { t } = useTranslation('tags');
-  const paddingBottom = useBottomInset();
   const [searchText, setSearchText] = useState('');
 
   return (
     <>
       <SheetSearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
-      <BottomSheetFlatList
+      <SheetList
         data={filterTags(tags, searchText)}
-        renderItem={({ item }: ListRenderItemInfo<TagUsage>) => (
-          <TagRow tag={item} onPress={onSelect} />
-        )}
+        renderItem={({ item }) => <TagRow tag={item} onPress={onSelect} />}
         initialNumToRender={14}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={NoTagMatch}
-        contentContainerStyle={[styles.list, { paddingBottom }]}
       />
     </>
   );
@@ -67,7 +56,3 @@ export function MergeTargetSheet({ tag, otherTags, onClose }: MergeTargetSheetPr
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.xs },
-});

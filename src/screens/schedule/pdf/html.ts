@@ -17,7 +17,10 @@ function toMarkup(value: HtmlValue): string {
   return Array.isArray(value) ? value.map(toMarkup).join('') : value.markup;
 }
 
-/** A template tag that escapes every interpolated string, and omits `false` and `null`. */
+/**
+ * A template tag that escapes every interpolated string, and omits `false` and `null`. Prettier and
+ * editors recognize embedded HTML by this name.
+ */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
   return { markup: String.raw({ raw: literals }, ...values.map(toMarkup)) };
 }
