@@ -57,7 +57,13 @@ const HERMES_MISSING_GLOBALS = [
   'TextDecoder',
   'structuredClone',
 ];
-const HERMES_MISSING_METHODS = ['formatRange', 'formatRangeToParts', 'throwIfAborted', 'toSorted'];
+const HERMES_MISSING_METHODS = [
+  'formatRange',
+  'formatRangeToParts',
+  'formatToParts',
+  'throwIfAborted',
+  'toSorted',
+];
 const HERMES_MISSING_STATICS = {
   AbortSignal: ['any', 'timeout'],
   Array: ['fromAsync'],
@@ -76,7 +82,6 @@ const HERMES_MISSING_SYNTAX = [
   'Literal[regex.flags=/v/]',
   'Property[key.name="signDisplay"]',
   'Property[key.name="notation"][value.value="compact"]',
-  'MemberExpression[property.name="formatToParts"][object.callee.property.name="NumberFormat"]',
 ];
 
 function createLayerConfig([layer, allowedLayers]) {

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 
 import {
   getYear,
@@ -67,10 +67,13 @@ function toUtcInstant(date: LocalDate, time: LocalTime = '12:00'): Date {
   return new Date(`${date}T${time}:00Z`);
 }
 
-/** Combines the app's `language` with the region of `languageTag`, which orders day and month. */
+/**
+ * Combines the app's `language` with the region of `languageTag`, which orders day and month. The
+ * calendar is explicit, because a region can default to another one, as Thailand does.
+ */
 function buildLocaleTag(language: Language, languageTag: string): string {
   const region = languageTag.split('-').find(subtag => /^[A-Z]{2}$/.test(subtag));
-  return region ? `${language}-${region}` : language;
+  return compact([language, region, 'u-ca-gregory']).join('-');
 }
 
 export function createDateFormatter(language: Language, deviceLocale: DeviceLocale): DateFormatter {
@@ -98,10 +101,8 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
 
   function formatRangeInMonth(pattern: RangePattern, date: LocalDate, endDate: LocalDate): string {
     const endDay = formatPattern('day', endDate);
-    return getFormat(pattern)
-      .formatToParts(toUtcInstant(date))
-      .map(part => (part.type === 'day' ? `${part.value}–${endDay}` : part.value))
-      .join('');
+    // The month is a name and the year has four digits, so only the day matches.
+    return formatPattern(pattern, date).replace(/\b\d{1,2}\b/, day => `${day}–${endDay}`);
   }
 
   // Hermes has no Intl.DateTimeFormat.formatRange.

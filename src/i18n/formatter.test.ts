@@ -16,6 +16,14 @@ const german = createFormatter(
 );
 
 describe('dates', () => {
+  test('requests the Gregorian calendar in a region that defaults to another', () => {
+    const formatConstructor = jest.spyOn(Intl, 'DateTimeFormat');
+
+    createFormatter('en', buildDeviceLocale({ languageTag: 'th-TH' })).formatYear(2026);
+
+    expect(formatConstructor).toHaveBeenLastCalledWith('en-TH-u-ca-gregory', expect.anything());
+  });
+
   test.each([
     ['formatDate', ['Sat 28 Nov', 'Sat, Nov 28', '11月28日(土)']],
     ['formatDateWithYear', ['Sat 28 Nov 2026', 'Sat, Nov 28, 2026', '2026年11月28日(土)']],

@@ -41,16 +41,10 @@ function createIanaZone(timeZone: string): TimeZone {
     second: 'numeric',
   });
   return createZone(utcMs => {
-    const parts = format.formatToParts(utcMs);
-    const getPart = (type: string) => Number(parts.find(part => part.type === type)?.value);
-    return Date.UTC(
-      getPart('year'),
-      getPart('month') - 1,
-      getPart('day'),
-      getPart('hour'),
-      getPart('minute'),
-      getPart('second'),
-    );
+    // Hermes on iOS mislabels the result of formatToParts, so the en-US field order is used.
+    const fields = format.format(utcMs).split(/\D+/).map(Number);
+    const [month = NaN, day, year = NaN, hour, minute, second] = fields;
+    return Date.UTC(year, month - 1, day, hour, minute, second);
   });
 }
 
