@@ -1,5 +1,4 @@
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
-import { systemClock } from '../../src/native/clock';
 import { getDeviceLocale } from '../../src/native/deviceLocale';
 import { FakeAddressSearch } from '../../test/fakes/FakeAddressSearch';
 import { FakeRoutePlanner } from '../../test/fakes/FakeRoutePlanner';
@@ -29,7 +28,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     sqlDriver: await IndexedDbSqlDriver.load(store.databaseStore),
     fileStorage,
     archiver: new FflateArchiver(fileStorage),
-    clock: systemClock,
+    clock: { getCurrentTime: () => new Date() },
     getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
     createAddressSearch: () => new FakeAddressSearch({ isOffline }),
     createRoutePlanner: () => new FakeRoutePlanner({ isOffline }),

@@ -1,9 +1,38 @@
-import { systemClock } from './clock';
+import { getTimeZone } from 'react-native-localize';
 
-jest.useFakeTimers();
+import { createSystemClock } from './clock';
+
+jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn() }));
+
+const getTimezoneOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+
+beforeEach(() => {
+  getTimeZone.mockReturnValue('Asia/Tokyo');
+  getTimezoneOffset.mockClear();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 it('returns the system time', () => {
-  jest.setSystemTime(new Date('2027-03-01T08:00:00Z'));
+  jest.useFakeTimers({ now: new Date('2027-03-01T08:00:00Z') });
 
-  expect(systemClock.getCurrentTime().toISOString()).toBe('2027-03-01T08:00:00.000Z');
+  expect(createSystemClock().getCurrentTime().toISOString()).toBe('2027-03-01T08:00:00.000Z');
+});
+
+it('looks up no UTC offset while the time zone is unchanged', () => {
+  createSystemClock().getCurrentTime();
+
+  expect(getTimezoneOffset).not.toHaveBeenCalled();
+});
+
+it('looks up one UTC offset after the time zone changes', () => {
+  const clock = createSystemClock();
+  getTimeZone.mockReturnValue('Europe/Lisbon');
+
+  clock.getCurrentTime();
+  clock.getCurrentTime();
+
+  expect(getTimezoneOffset).toHaveBeenCalledTimes(1);
 });

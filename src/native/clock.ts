@@ -1,5 +1,29 @@
+import { getTimeZone } from 'react-native-localize';
+
 import type { Clock } from '../interfaces/Clock';
 
-export const systemClock: Clock = {
-  getCurrentTime: () => new Date(),
-};
+/** Near the end of the range that Hermes caches, so that no earlier lookup is likely to cover it. */
+const UNCACHED_INSTANT = new Date('2037-12-01T00:00:00Z');
+
+/**
+ * Hermes caches the UTC offset, and React Native does not reset it when the device changes zone.
+ * Hermes detects the change itself on a cache miss.
+ */
+function refreshUtcOffset(): void {
+  UNCACHED_INSTANT.getTimezoneOffset();
+}
+
+export function createSystemClock(): Clock {
+  let lastTimeZone = getTimeZone();
+
+  return {
+    getCurrentTime() {
+      const timeZone = getTimeZone();
+      if (timeZone !== lastTimeZone) {
+        lastTimeZone = timeZone;
+        refreshUtcOffset();
+      }
+      return new Date();
+    },
+  };
+}

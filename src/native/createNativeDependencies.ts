@@ -6,7 +6,7 @@ import type { AdGate } from '../interfaces/AdGate';
 import type { AppDependencies } from '../interfaces/AppDependencies';
 import { createArchiver } from './archiver';
 import { camera } from './camera';
-import { systemClock } from './clock';
+import { createSystemClock } from './clock';
 import { getDeviceLocale } from './deviceLocale';
 import { fileExchange } from './fileExchange';
 import { fileStorage } from './fileStorage';
@@ -31,16 +31,18 @@ function getLanguageTag(): string {
  * adapters import Mapbox and the camera library by name only, so neither loads at launch.
  */
 export function createNativeDependencies(adGate: AdGate): AppDependencies {
+  const clock = createSystemClock();
+
   return {
     sqlDriver: createSqlDriver(),
     fileStorage,
     archiver: createArchiver(fileStorage),
-    clock: systemClock,
+    clock,
     getDeviceLocale,
     createAddressSearch: getBaseUrl => createNominatimAddressSearch({ getBaseUrl, getLanguageTag }),
     createRoutePlanner: getBaseUrl => createOsrmRoutePlanner({ getBaseUrl }),
     adGate,
-    notifier: createNotifier(systemClock),
+    notifier: createNotifier(clock),
     camera,
     photoLibrary,
     imageResizer,
