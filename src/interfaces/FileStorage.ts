@@ -11,7 +11,10 @@ export interface FileStorage {
   listDirectory(directory: string): Promise<string[]>;
   /** Resolves with the size in bytes. */
   getFileSize(path: string): Promise<number>;
-  /** Reads UTF-8. A byte order mark may remain at the start of the result. */
+  /**
+   * Reads UTF-8. A byte order mark may remain at the start of the result. Invalid bytes become
+   * U+FFFD, except on iOS, where the result is empty.
+   */
   readText(path: string): Promise<string>;
   /** Writes UTF-8, replacing an existing file. */
   writeText(path: string, text: string): Promise<void>;

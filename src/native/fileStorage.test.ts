@@ -85,6 +85,12 @@ it('reads text through a file URI', async () => {
   expect(text).toBe('夏 🎆');
 });
 
+it('reads a file that iOS cannot decode as empty text', async () => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ text: async () => undefined });
+
+  await expect(fileStorage.readText('/cache/import.ics')).resolves.toBe('');
+});
+
 it('reports a file size in bytes', async () => {
   stat.mockResolvedValue({ size: 2048 });
 

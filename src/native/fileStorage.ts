@@ -48,7 +48,9 @@ export const fileStorage: FileStorage = {
   // element for each byte, which exhausts memory on a large backup.
   async readText(path) {
     const response = await fetch(convertPathToUri(path));
-    return response.text();
+    // On iOS, text() resolves with undefined for invalid UTF-8, which its declaration omits.
+    const text = (await response.text()) as string | undefined;
+    return text ?? '';
   },
 
   async getFileSize(path) {
