@@ -16,6 +16,7 @@ const MISSING_FILE_URI = 'data:,';
 export class BrowserFileStorage implements FileStorage, BinaryFileSystem {
   readonly documentsDirectory = '/documents';
   readonly cacheDirectory = '/cache';
+  readonly temporaryDirectory = this.cacheDirectory;
   private readonly store: UseStore;
   private readonly entriesByPath: Map<string, Entry>;
   private readonly objectUrls = new WeakMap<Blob, string>();

@@ -4,6 +4,8 @@ export interface FileStorage {
   readonly documentsDirectory: string;
   /** Temporary storage that the operating system may purge. */
   readonly cacheDirectory: string;
+  /** Where the camera and the photo library write their images. It can equal `cacheDirectory`. */
+  readonly temporaryDirectory: string;
   pathExists(path: string): Promise<boolean>;
   /** Creates `directory` and its missing parents. An existing directory is not an error. */
   createDirectory(directory: string): Promise<void>;

@@ -8,6 +8,7 @@ jest.mock('react-native-fs', () => ({
   getFSInfo: jest.fn(),
   moveFile: jest.fn(),
   stat: jest.fn(),
+  TemporaryDirectoryPath: '/container/tmp/',
   unlink: jest.fn(),
 }));
 
@@ -32,6 +33,10 @@ function mockFiles(files) {
   });
   return files;
 }
+
+it('removes the trailing slash from the temporary directory', () => {
+  expect(fileStorage.temporaryDirectory).toBe('/container/tmp');
+});
 
 it('replaces an existing target when copying', async () => {
   const files = mockFiles({ '/source': 'new', '/target': 'old' });

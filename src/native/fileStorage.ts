@@ -1,3 +1,4 @@
+import { trimEnd } from 'es-toolkit';
 import {
   appendFile,
   CachesDirectoryPath,
@@ -9,6 +10,7 @@ import {
   moveFile,
   readdir,
   stat,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from 'react-native-fs';
@@ -36,6 +38,8 @@ async function deleteReplacedTarget(sourcePath: string, targetPath: string): Pro
 export const fileStorage: FileStorage = {
   documentsDirectory: DocumentDirectoryPath,
   cacheDirectory: CachesDirectoryPath,
+  // The iOS path ends with a slash.
+  temporaryDirectory: trimEnd(TemporaryDirectoryPath, '/'),
   pathExists: path => exists(path),
   createDirectory: directory => mkdir(directory),
   listDirectory: directory => readdir(directory),

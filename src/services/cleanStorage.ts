@@ -1,5 +1,6 @@
 import { cleanBackupDirectories } from './backup/backupStorage';
 import { deleteExportedFiles } from './exportFiles';
+import { deleteSourceImages } from './photos/deleteSourceImages';
 import { cleanPhotoDirectories } from './photos/photoFiles';
 import type { StorageContext } from './ServiceContext';
 
@@ -9,5 +10,6 @@ export async function cleanStorage(context: StorageContext): Promise<void> {
     cleanPhotoDirectories(context),
     cleanBackupDirectories(context),
     deleteExportedFiles(context.fileStorage),
+    deleteSourceImages(context.fileStorage),
   ]);
 }

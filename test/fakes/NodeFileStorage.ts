@@ -19,6 +19,7 @@ export function deleteTemporaryDirectories(): void {
 export class NodeFileStorage implements FileStorage {
   readonly documentsDirectory: string;
   readonly cacheDirectory: string;
+  readonly temporaryDirectory: string;
   freeSpaceBytes = 64 * 1024 ** 3;
 
   constructor() {
@@ -26,6 +27,7 @@ export class NodeFileStorage implements FileStorage {
     temporaryDirectories.push(rootDirectory);
     this.documentsDirectory = `${rootDirectory}/documents`;
     this.cacheDirectory = `${rootDirectory}/cache`;
+    this.temporaryDirectory = this.cacheDirectory;
     mkdirSync(this.documentsDirectory);
     mkdirSync(this.cacheDirectory);
   }
