@@ -1,4 +1,5 @@
 import { TimeoutError } from 'es-toolkit';
+import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 
 import { createPdfRenderer } from './pdfRenderer';
@@ -19,6 +20,8 @@ beforeEach(() => {
 });
 
 it('prints white A4 pages to the default directory', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
   await createPdfRenderer({ movePath }).renderPdf('<p>Day</p>', '/cache/day.pdf');
 
   expect(generatePDF).toHaveBeenCalledWith({
@@ -30,6 +33,16 @@ it('prints white A4 pages to the default directory', async () => {
     bgColor: '#FFFFFF',
     shouldPrintBackgrounds: true,
   });
+});
+
+it('removes the CSS page margin on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await createPdfRenderer({ movePath }).renderPdf('<p>Day</p>', '/cache/day.pdf');
+
+  expect(generatePDF).toHaveBeenCalledWith(
+    expect.objectContaining({ html: '<p>Day</p><style>@page { margin: 0; }</style>' }),
+  );
 });
 
 it('moves the randomly named file to outputPath', async () => {

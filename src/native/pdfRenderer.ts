@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { withTimeout } from 'es-toolkit';
+import { Platform } from 'react-native';
 import { generatePDF, type PDFOptions } from 'react-native-html-to-pdf';
 
 import type { FileStorage } from '../interfaces/FileStorage';
@@ -23,6 +24,17 @@ const A4_PAGE_OPTIONS: Omit<PDFOptions, 'html'> = {
 /** Only Android reads `baseURL`. iOS uses the main bundle, which has the fonts at its root. */
 const ANDROID_FONT_DIRECTORY_URL = 'file:///android_asset/fonts/';
 
+/** Recent WebKit versions apply the CSS page margin in addition to `padding`; older ones ignore it. */
+const IOS_PAGE_STYLE = '<style>@page { margin: 0; }</style>';
+
+function buildOptions(html: string): PDFOptions {
+  return {
+    ...A4_PAGE_OPTIONS,
+    html: Platform.OS === 'ios' ? html + IOS_PAGE_STYLE : html,
+    baseURL: ANDROID_FONT_DIRECTORY_URL,
+  };
+}
+
 export function createPdfRenderer(fileStorage: Pick<FileStorage, 'movePath'>): PdfRenderer {
   // The library has one web view, so concurrent conversions fail.
   const mutex = new Mutex();
@@ -31,7 +43,7 @@ export function createPdfRenderer(fileStorage: Pick<FileStorage, 'movePath'>): P
     renderPdf: (html, outputPath) =>
       mutex.runExclusive(async () => {
         const { filePath } = await withTimeout(
-          () => generatePDF({ html, baseURL: ANDROID_FONT_DIRECTORY_URL, ...A4_PAGE_OPTIONS }),
+          () => generatePDF(buildOptions(html)),
           RENDER_TIMEOUT_MS,
         );
         await fileStorage.movePath(filePath, outputPath);
