@@ -9,6 +9,7 @@ import {
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { unwrapLongitudes } from '../domain/route/coordinates';
 import type { Coordinates } from '../interfaces/RoutePlanner';
 import type { MapPadding, TileMapProps } from '../interfaces/TileMap';
 
@@ -92,7 +93,10 @@ export function MapboxMap({
   colorScheme,
   onLoad,
 }: MapboxMapProps) {
-  const points = [...markers.map(marker => marker.coordinates), ...path];
+  const markerPoints = markers.map(marker => marker.coordinates);
+  const startLng = markerPoints[0]?.lng ?? 0;
+  const unwrappedPath = useMemo(() => unwrapLongitudes(path, startLng), [path, startLng]);
+  const points = [...unwrapLongitudes(markerPoints, startLng), ...unwrappedPath];
 
   return (
     <MapView
@@ -107,7 +111,7 @@ export function MapboxMap({
       onDidFinishLoadingMap={onLoad}
     >
       <FittedCamera points={points} padding={padding} />
-      {path.length > 1 && <PathLine path={path} pathColor={pathColor} />}
+      {path.length > 1 && <PathLine path={unwrappedPath} pathColor={pathColor} />}
       {markers.map(({ id, coordinates, view }) => (
         <MarkerView key={id} coordinate={convertToPosition(coordinates)} allowOverlap>
           {view}

@@ -159,3 +159,26 @@ describe('content', () => {
     expect(getProps(MapView).attributionPosition).toEqual({ bottom: 300, right: 20 });
   });
 });
+
+describe('a route across the antimeridian', () => {
+  const path = [
+    { lat: -16.9, lng: 179.5 },
+    { lat: -16.7, lng: -179.5 },
+  ];
+  const markers = props.markers.map((marker, index) => ({ ...marker, coordinates: path[index] }));
+
+  it('has bounds that span the shorter arc', async () => {
+    await renderAsync(<TileMap {...props} markers={markers} path={path} />);
+
+    expect(getProps(Camera).bounds).toEqual({ ne: [180.5, -16.7], sw: [179.5, -16.9] });
+  });
+
+  it('has a line that does not circle the globe', async () => {
+    await renderAsync(<TileMap {...props} markers={markers} path={path} />);
+
+    expect(getProps(ShapeSource).shape.coordinates).toEqual([
+      [179.5, -16.9],
+      [180.5, -16.7],
+    ]);
+  });
+});

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import type { Coordinates } from '../../interfaces/RoutePlanner';
-import { EARTH_RADIUS_M, toRadians } from './coordinates';
+import { EARTH_RADIUS_M, toRadians, unwrapLongitudes } from './coordinates';
 
 /** `y` increases downwards. */
 export interface Point {
@@ -34,16 +34,11 @@ export function measureDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
-/**
- * Projects onto a Mercator plane of radius 1. Each longitude is shifted to within 180° of the one
- * before it, the first to that of `startLng`, so that a line can cross the antimeridian.
- */
+/** Projects onto a Mercator plane of radius 1. */
 function projectLine(line: readonly Coordinates[], startLng: number): Point[] {
-  let unwrappedLng = startLng;
-  return line.map(({ lat, lng }) => {
-    unwrappedLng = lng + 360 * Math.round((unwrappedLng - lng) / 360);
+  return unwrapLongitudes(line, startLng).map(({ lat, lng }) => {
     const latitude = toRadians(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE));
-    return { x: toRadians(unwrappedLng), y: -Math.asinh(Math.tan(latitude)) };
+    return { x: toRadians(lng), y: -Math.asinh(Math.tan(latitude)) };
   });
 }
 
