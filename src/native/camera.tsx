@@ -46,6 +46,8 @@ function CameraSession({
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
+      // Android's default surface ignores the parent's rounded corners and the screen's fade.
+      implementationMode="compatible"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
       onStarted={handleStarted}

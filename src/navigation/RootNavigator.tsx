@@ -22,6 +22,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // No screen is presented as a native modal, because sheets and snackbars would open behind it.
 const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'fade_from_bottom' };
+// From iOS 26 the back swipe starts anywhere by default, which conflicts with panning the content.
+const PANNABLE_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
   return (
@@ -32,9 +34,9 @@ export function RootNavigator() {
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}
-        options={{ animation: 'fade' }}
+        options={{ ...PANNABLE_OPTIONS, animation: 'fade' }}
       />
-      <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+      <Stack.Screen name="RouteMap" component={RouteMapScreen} options={PANNABLE_OPTIONS} />
       <Stack.Screen name="DaySchedule" component={DayScheduleScreen} />
       <Stack.Screen name="CopySchedule" component={CopyScheduleScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="Insights" component={InsightsScreen} />

@@ -96,6 +96,7 @@ export function DestinationEditorScreen({
           placeholder={t('editor.namePlaceholder')}
           autoFocus={isNewDestination}
           autoCapitalize="words"
+          autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
           onChangeText={() => handleTextChange('name')}
@@ -107,6 +108,7 @@ export function DestinationEditorScreen({
           label={t('editor.query')}
           placeholder={t('editor.queryPlaceholder')}
           autoCapitalize="words"
+          autoCorrect={false}
           returnKeyType="search"
           submitBehavior="submit"
           onChangeText={() => handleTextChange('query')}

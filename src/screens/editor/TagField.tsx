@@ -70,6 +70,7 @@ export function TagField() {
             placeholder={t('tags.placeholder')}
             value={tagText}
             autoCapitalize="none"
+            autoCorrect={false}
             returnKeyType="done"
             submitBehavior={tagText === '' ? 'blurAndSubmit' : 'submit'}
             onChangeText={handleChangeText}

@@ -62,6 +62,7 @@ export function RenameTagSheet({ tag, otherTags, onClose }: RenameTagSheetProps)
           prefix="#"
           autoFocus
           autoCapitalize="none"
+          autoCorrect={false}
           returnKeyType="done"
           onSubmitEditing={handleSave}
         />
