@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,7 +8,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { SheetProvider } from './src/components/Sheet';
 import { SnackbarProvider } from './src/components/Snackbar';
 import { LocalizationProvider } from './src/context/LocalizationProvider';
-import { ServiceProvider } from './src/context/ServiceProvider';
+import { ServiceProvider, useDependencies } from './src/context/ServiceProvider';
 import { TodayProvider } from './src/context/TodayProvider';
 import type { Settings } from './src/domain/settings/settings';
 import { useSettings } from './src/hooks/settings/useSettings';
@@ -38,6 +38,10 @@ function DisplayProviders({ appearance, language, children }: DisplayProvidersPr
 
 function StartedApp() {
   const { appearance, language } = useSettings();
+  const { setSystemAppearance } = useDependencies();
+
+  useEffect(() => setSystemAppearance(appearance), [appearance, setSystemAppearance]);
+
   return (
     <DisplayProviders appearance={appearance} language={language}>
       <TodayProvider>

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import { getDeviceLocale } from '../../src/native/deviceLocale';
 import { FakeAddressSearch } from '../../test/fakes/FakeAddressSearch';
@@ -41,6 +43,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     fileExchange: createBrowserFileExchange(fileStorage),
     linkOpener: browserLinkOpener,
     haptics: browserHaptics,
+    setSystemAppearance: noop,
     timePicker: browserTimePicker,
     TileMap: null,
   } satisfies AppDependencies;

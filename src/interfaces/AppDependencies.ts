@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Settings } from '../domain/settings/settings';
 import type { AddressSearch } from './AddressSearch';
 import type { AdGate } from './AdGate';
 import type { Archiver } from './Archiver';
@@ -40,6 +41,8 @@ export interface AppDependencies {
   fileExchange: FileExchange;
   linkOpener: LinkOpener;
   haptics: Haptics;
+  /** Sets the color scheme of what the system draws for the app: dialogs, pickers and bars. */
+  setSystemAppearance: (appearance: Settings['appearance']) => void;
   timePicker: TimePicker;
   /** Null when the build has no map token. */
   TileMap: ComponentType<TileMapProps> | null;

@@ -17,6 +17,7 @@ import { createNotifier } from './notifier';
 import { createPdfRenderer } from './pdfRenderer';
 import { photoLibrary } from './photoLibrary';
 import { createSqlDriver } from './sqlDriver';
+import { setSystemAppearance } from './systemAppearance';
 import { createTileMap } from './tileMap';
 import { createTimePicker } from './timePicker';
 
@@ -50,6 +51,7 @@ export function createNativeDependencies(adGate: AdGate): AppDependencies {
     fileExchange,
     linkOpener,
     haptics,
+    setSystemAppearance,
     timePicker: createTimePicker(),
     TileMap: createTileMap(MAPBOX_ACCESS_TOKEN),
   };

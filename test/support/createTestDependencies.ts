@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import type { DeviceLocale } from '../../src/interfaces/DeviceLocale';
 import { FakeAddressSearch } from '../fakes/FakeAddressSearch';
@@ -54,6 +56,7 @@ export function createTestDependencies<Overrides extends Partial<AppDependencies
     fileExchange: new FakeFileExchange(fileStorage),
     linkOpener: new FakeLinkOpener(),
     haptics: new FakeHaptics(),
+    setSystemAppearance: noop,
     timePicker: new FakeTimePicker(),
     TileMap: null,
   } satisfies AppDependencies;
