@@ -5,9 +5,9 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, radius, spacing, useTheme } from '../../theme';
-import { useKeyboardHeight } from '../Screen';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetHandle } from './SheetHandle';
+import { useSheetKeyboardHeight } from './useSheetKeyboardHeight';
 
 export interface SheetProps extends SheetContentProps {
   isOpen: boolean;
@@ -39,7 +39,7 @@ export function SheetPanel({
   const { onClose, hasList } = contentProps;
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardHeight = useSheetKeyboardHeight(isOpen);
   const sheetRef = useRef<BottomSheet>(null);
   const [position, setPosition] = useState<'entering' | 'raised' | 'lowered'>('entering');
   const [maxHeight, setMaxHeight] = useState<number>();
