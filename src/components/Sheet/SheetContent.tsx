@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText, useAnnouncement } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useBottomInset } from '../Screen';
 import { SheetScrollView } from './SheetScrollView';
@@ -28,6 +28,8 @@ export function SheetContent({
 }: SheetContentProps) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
+  // Screen readers announce a native modal, but not a view with the dialog role.
+  useAnnouncement(title);
 
   const header = (
     <View style={styles.header}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import type { Candidate } from '../../interfaces/AddressSearch';
@@ -17,22 +18,23 @@ const FAILURE_ICONS = {
   noMatch: { icon: 'map-marker-question-outline', tone: 'blue' },
 } as const;
 
-export function SearchResult({ candidates, ...listProps }: SearchResultProps) {
+function SearchFailure({ failure }: { failure: keyof typeof FAILURE_ICONS }) {
   const { t } = useTranslation('destinations');
+  const title = t(`search.${failure}`);
+  useAnnouncement(title);
+
+  return (
+    <Card accessible role="alert" isPadded={false} style={styles.failure}>
+      <Row {...FAILURE_ICONS[failure]} title={title} subtitle={t(`search.${failure}Hint`)} />
+    </Card>
+  );
+}
+
+export function SearchResult({ candidates, ...listProps }: SearchResultProps) {
   if (candidates && candidates.length > 0) {
     return <CandidateList candidates={candidates} {...listProps} />;
   }
-
-  const failure = candidates ? 'noMatch' : 'offline';
-  return (
-    <Card accessible role="alert" aria-live="polite" isPadded={false} style={styles.failure}>
-      <Row
-        {...FAILURE_ICONS[failure]}
-        title={t(`search.${failure}`)}
-        subtitle={t(`search.${failure}Hint`)}
-      />
-    </Card>
-  );
+  return <SearchFailure failure={candidates ? 'noMatch' : 'offline'} />;
 }
 
 const styles = StyleSheet.create({
