@@ -64,6 +64,16 @@ test('applies the dark appearance at once', async () => {
   expect(screen.getByText('Distance')).toHaveStyle({ color: '#eef2f0' });
 });
 
+test('applies the appearance to what the system draws', async () => {
+  const setSystemAppearance = jest.fn();
+  await openSettingsRow(await createTestContext({ setSystemAppearance }), /^Appearance/);
+
+  await selectOption('Dark');
+
+  await screen.findByLabelText('Appearance, Dark');
+  expect(setSystemAppearance).toHaveBeenLastCalledWith('dark');
+});
+
 test('reports a setting that could not be saved', async () => {
   const context = await createTestContext();
   await openSettingsRow(context, /^Distance/);
