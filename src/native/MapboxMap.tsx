@@ -70,7 +70,10 @@ function FittedCamera({ points, padding: { top, right, bottom, left } }: FittedC
 
 function PathLine({ path, pathColor }: Pick<TileMapProps, 'path' | 'pathColor'>) {
   const shape = useMemo(
-    () => ({ type: 'LineString' as const, coordinates: path.map(convertToPosition) }),
+    () => ({
+      type: 'LineString' as const,
+      coordinates: unwrapLongitudes(path, 0).map(convertToPosition),
+    }),
     [path],
   );
 
@@ -95,8 +98,7 @@ export function MapboxMap({
 }: MapboxMapProps) {
   const markerPoints = markers.map(marker => marker.coordinates);
   const startLng = markerPoints[0]?.lng ?? 0;
-  const unwrappedPath = useMemo(() => unwrapLongitudes(path, startLng), [path, startLng]);
-  const points = [...unwrapLongitudes(markerPoints, startLng), ...unwrappedPath];
+  const points = [markerPoints, path].flatMap(line => unwrapLongitudes(line, startLng));
 
   return (
     <MapView
@@ -111,7 +113,7 @@ export function MapboxMap({
       onDidFinishLoadingMap={onLoad}
     >
       <FittedCamera points={points} padding={padding} />
-      {path.length > 1 && <PathLine path={unwrappedPath} pathColor={pathColor} />}
+      {path.length > 1 && <PathLine path={path} pathColor={pathColor} />}
       {markers.map(({ id, coordinates, view }) => (
         <MarkerView key={id} coordinate={convertToPosition(coordinates)} allowOverlap>
           {view}
