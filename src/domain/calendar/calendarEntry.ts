@@ -3,7 +3,7 @@ import ICAL from 'ical.js';
 
 import { truncateText } from '../text';
 import { parseComponent } from './calendarText';
-import { readCalendarTimes, type CalendarTime } from './calendarTime';
+import { readCalendarTimes, UTC_ZONE_ID, type CalendarTime } from './calendarTime';
 import { readEntryContent, readText } from './entryContent';
 import type { EntryContent, IssueReason } from './importPreview';
 import { isSupportedRule } from './ruleCorrections';
@@ -30,6 +30,14 @@ export interface CalendarEntry {
   appliesToFuture: boolean;
 }
 
+/** If either time is UTC, `end` is converted to the zone in which `start` is displayed. */
+function getEndWallMs(start: CalendarTime, end: CalendarTime, convertZone: ZoneConverter): number {
+  if (start.zoneId === UTC_ZONE_ID) {
+    return convertZone(end, null);
+  }
+  return end.zoneId === UTC_ZONE_ID ? convertZone(end, start.zoneId) : end.wallMs;
+}
+
 function readDurationMs(
   component: ICAL.Component,
   start: CalendarTime,
@@ -37,7 +45,7 @@ function readDurationMs(
 ): number {
   const [end] = readCalendarTimes(component, 'dtend');
   if (end) {
-    return getDisplayedWallMs(end, convertZone) - getDisplayedWallMs(start, convertZone);
+    return getEndWallMs(start, end, convertZone) - getDisplayedWallMs(start, convertZone);
   }
   const duration = component.getFirstPropertyValue('duration');
   return duration instanceof ICAL.Duration ? duration.toSeconds() * 1000 : 0;

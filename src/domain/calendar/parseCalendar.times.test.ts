@@ -72,3 +72,12 @@ test.each([
 
   expect(candidates).toMatchObject([{ list }]);
 });
+
+test.each([
+  ['DTSTART;TZID=America/New_York:20270301T190000', 'DTEND:20270302T020000Z'],
+  ['DTSTART:20270301T110000Z', 'DTEND;TZID=Pacific/Auckland:20270302T020000'],
+])('keeps the two hours from %s to %s on one day', async (start, end) => {
+  const { candidates } = await parseParts(buildEventText(start, end));
+
+  expect(candidates).toMatchObject([{ date: '2027-03-01', endDate: null }]);
+});
