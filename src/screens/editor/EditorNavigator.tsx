@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -28,6 +29,7 @@ const Stack = createNativeStackNavigator<EditorStackParamList>();
 /** Holds the form, and the stack of screens that edit it. */
 export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNavigatorProps) {
   const navigation = useRootNavigation();
+  const route = useRoute();
   const leaveDeletedEvent = useLeaveDeletedEvent();
   const today = useToday();
   const unchangedValues = { ...initialDraft, tagText: '' };
@@ -40,11 +42,12 @@ export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNav
   useSavedDraftMerge(form, initialDraft);
 
   function handleSaved({ list }: EventDraft) {
-    const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute?.name === 'Home') {
+    const state = navigation.getState();
+    if (state.routes.at(-2)?.name === 'Home') {
       navigation.popTo('Home', { request: { kind: 'showEvent', eventId, list } });
     } else {
-      navigation.goBack();
+      // goBack would close the top screen, which can be the day that a reminder has opened.
+      navigation.dispatch({ ...StackActions.pop(), source: route.key, target: state.key });
     }
   }
 
