@@ -2,6 +2,7 @@ import {
   endSeriesBefore,
   excludeDates,
   isLaterOccurrence,
+  listLineageOccurrences,
   type SavedEvent,
   type SeriesScope,
 } from '../recurrence/series';
@@ -20,8 +21,8 @@ export function planEventDeletion(
     return createChangeSet({ recurrences: [recurrence], deletedEvents: [event] });
   }
 
-  const laterOccurrences = [...series.occurrences, ...series.relatedOccurrences].filter(
-    occurrence => isLaterOccurrence(occurrence, event),
+  const laterOccurrences = listLineageOccurrences(series).filter(occurrence =>
+    isLaterOccurrence(occurrence, event),
   );
   const deletedEvents = [event, ...laterOccurrences];
   const deletedDates = deletedEvents.map(({ occurrenceDate }) => occurrenceDate);

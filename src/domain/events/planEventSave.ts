@@ -5,9 +5,14 @@ import { isRuleChanged } from '../recurrence/classifyEdit';
 import { planLineageEdit } from '../recurrence/planLineageEdit';
 import { planSeriesStart } from '../recurrence/planSeriesStart';
 import type { RecurrenceRule } from '../recurrence/rule';
-import type { SavedEvent, SeriesScope } from '../recurrence/series';
+import { listLineageOccurrences, type SavedEvent, type SeriesScope } from '../recurrence/series';
 import { createEventRecord, type EventRecord } from './event';
-import { createChangeSet, type EventChangeSet } from './eventChangeSet';
+import {
+  createChangeSet,
+  summarizeChangeSet,
+  type ChangeSummary,
+  type EventChangeSet,
+} from './eventChangeSet';
 import { toEventContent, type EventDraft } from './eventDraft';
 
 export interface EventSaveRequest {
@@ -45,6 +50,23 @@ export function planEventSave(
   }
   const isModified = saved.event.isModified || !isEqual(editedEvent, saved.event);
   return createChangeSet({ updatedEvents: [{ ...editedEvent, isModified }] });
+}
+
+export interface SaveSummary extends ChangeSummary {
+  /** The other occurrences that lose notes which the edited event did not have. */
+  replacedNotesCount: number;
+}
+
+export function summarizeEventSave(
+  saved: SavedEvent | null,
+  changeSet: EventChangeSet,
+): SaveSummary {
+  const notesById = new Map(changeSet.updatedEvents.map(({ id, notes }) => [id, notes]));
+  const occurrences = saved?.series ? listLineageOccurrences(saved.series) : [];
+  const replacedNotesCount = occurrences
+    .filter(({ notes }) => notes !== '' && notes !== saved?.event.notes)
+    .filter(({ id, notes }) => notesById.has(id) && notesById.get(id) !== notes).length;
+  return { ...summarizeChangeSet(changeSet), replacedNotesCount };
 }
 
 /** Starts a series at an event that has none, if `rule` is set. */

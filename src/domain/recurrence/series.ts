@@ -56,6 +56,10 @@ export function isOccurrence(event: EventRecord): event is Occurrence {
   return event.recurrenceId !== null;
 }
 
+export function listLineageOccurrences(series: Series): Occurrence[] {
+  return [...series.occurrences, ...series.relatedOccurrences];
+}
+
 /** Compares the dates that the user sees, because a moved occurrence can pass others. */
 export function isLaterOccurrence(occurrence: Occurrence, reference: Occurrence): boolean {
   return occurrence.date === reference.date

@@ -24,6 +24,8 @@ export const recurrence = {
     ruleChanged: 'A change to the repeat always applies to all future events.',
     updatesLater_one: 'All future changes this one and the one after it.',
     updatesLater_other: 'All future changes this one and the {{count}} after it.',
+    replacesNotes_one: 'All future replaces the notes you wrote for {{count}} later event.',
+    replacesNotes_other: 'All future replaces the notes you wrote for {{count}} later events.',
     removesLater_one: 'All future removes {{count}} other event.',
     removesLater_other: 'All future removes {{count}} other events.',
     addsLater_one: 'All future adds {{count}} new event.',

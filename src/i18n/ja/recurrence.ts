@@ -24,6 +24,8 @@ export const recurrence: Translation<'recurrence'> = {
     title: '「{{title}}」の変更を保存しますか？',
     ruleChanged: '繰り返しの変更は、これ以降すべての予定に適用されます。',
     updatesLater_other: '「これ以降すべて」では、この予定と以降の{{count}}件を変更します。',
+    replacesNotes_other:
+      '「これ以降すべて」では、以降の予定{{count}}件に個別に書いたメモも上書きします。',
     removesLater_other: '「これ以降すべて」では、ほかの予定{{count}}件を削除します。',
     addsLater_other: '「これ以降すべて」では、新しい予定を{{count}}件追加します。',
     keepsModified: '個別に編集した予定や、写真・実費のある予定は残ります。',

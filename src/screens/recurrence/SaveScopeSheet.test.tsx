@@ -1,9 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRule } from '../../../test/builders/events';
 import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
 import { pickDate } from '../../../test/screens/datePickerActions';
-import { openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import {
+  openSavedEvent,
+  saveForm,
+  waitForEditorToClose,
+} from '../../../test/screens/editorActions';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { editEvent, readAllEvents, seedEvent } from '../../../test/support/seedData';
 import * as saveEventService from '../../services/events/saveEvent';
@@ -125,4 +129,32 @@ test('disables All future when its events cannot be counted', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/could not be counted/);
   expect(screen.getByRole('button', { name: 'All future' })).toBeDisabled();
+});
+
+test('counts the later events whose own notes All future replaces', async () => {
+  const context = await seedSeries();
+  const occurrences = await readAllEvents(context);
+  await editEvent(context, occurrences[3].id, { notes: 'Sang the solo' }, 'thisOne');
+  await openOccurrence(context, 1);
+  await typeText('Notes', 'Hall B');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('All future replaces the notes you wrote for 1 later event.'),
+  ).toBeOnTheScreen();
+});
+
+test('closes the Editor when the scope is chosen after a reminder has opened its day', async () => {
+  const context = await seedSeries();
+  await openOccurrence(context, 1);
+  await typeText('Notes', 'Hall B');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'This one' });
+  await act(async () => context.notifier.pressNotification('2027-03-01'));
+
+  await pressButton('This one');
+
+  await waitForEditorToClose();
+  expect(await screen.findByRole('button', { name: 'Copy this day' })).toBeOnTheScreen();
 });

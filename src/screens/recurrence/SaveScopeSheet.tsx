@@ -6,8 +6,8 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { RetryNotice } from '../../components/RetryNotice';
 import { useToday } from '../../context/TodayProvider';
-import type { ChangeSummary } from '../../domain/events/eventChangeSet';
 import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
+import type { SaveSummary } from '../../domain/events/planEventSave';
 import { findSeriesStartError } from '../../domain/recurrence/previewRule';
 import { TooManyOccurrencesError, type SeriesScope } from '../../domain/recurrence/series';
 import { useEventSavePreview } from '../../hooks/events/useEventSavePreview';
@@ -27,13 +27,17 @@ export interface SaveScopeSheetProps {
   onClose: () => void;
 }
 
-function listConsequences(summary: ChangeSummary, t: TFunction<'recurrence'>): Consequence[] {
-  const { createdEventCount, deletedEventCount } = summary;
+function listConsequences(summary: SaveSummary, t: TFunction<'recurrence'>): Consequence[] {
+  const { createdEventCount, deletedEventCount, replacedNotesCount } = summary;
   const laterCount = summary.updatedEventCount - 1;
   return compact<Consequence | false>([
     laterCount > 0 && {
       icon: 'pencil-outline',
       text: t('save.updatesLater', { count: laterCount }),
+    },
+    replacedNotesCount > 0 && {
+      icon: 'alert-outline',
+      text: t('save.replacesNotes', { count: replacedNotesCount }),
     },
     deletedEventCount > 0 && {
       icon: 'calendar-remove-outline',

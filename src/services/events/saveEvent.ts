@@ -3,9 +3,13 @@ import { differenceBy } from 'es-toolkit';
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
 import { findSavedEvent } from '../../database/repositories/eventReadRepository';
 import { toLocalDate } from '../../domain/dates';
-import { summarizeChangeSet, type ChangeSummary } from '../../domain/events/eventChangeSet';
 import { eventDraftSchema } from '../../domain/events/eventDraft';
-import { planEventSave, type EventSaveRequest } from '../../domain/events/planEventSave';
+import {
+  planEventSave,
+  summarizeEventSave,
+  type EventSaveRequest,
+  type SaveSummary,
+} from '../../domain/events/planEventSave';
 import type { Photo } from '../../domain/photos/photo';
 import {
   copyStagedPhotos,
@@ -47,7 +51,8 @@ export async function saveEvent(context: StorageContext, request: EventSaveReque
 export async function previewEventSave(
   { database, clock }: Pick<StorageContext, 'database' | 'clock'>,
   request: EventSaveRequest,
-): Promise<ChangeSummary> {
+): Promise<SaveSummary> {
   const saved = await findSavedEvent(database, request.eventId);
-  return summarizeChangeSet(planEventSave(saved, request, toLocalDate(clock.getCurrentTime())));
+  const changeSet = planEventSave(saved, request, toLocalDate(clock.getCurrentTime()));
+  return summarizeEventSave(saved, changeSet);
 }
