@@ -135,6 +135,18 @@ describe('currencies', () => {
     expect(await saveAndReadItems()).toMatchObject([{ currency: 'JPY' }, { currency: 'EUR' }]);
   });
 
+  test('starts an item in the currency of the item that was just added', async () => {
+    const saveAndReadItems = await openEditor({ currency: 'JPY' });
+    await pressButton('Add budget item');
+    await pressButton('Currency, JPY');
+    await selectOption(/^EUR/);
+    await pressButton('Done');
+
+    await enterBudget('45');
+
+    expect(await saveAndReadItems()).toMatchObject([{ currency: 'EUR' }, { currency: 'EUR' }]);
+  });
+
   test('reads the typed amount in the currency that is chosen afterwards', async () => {
     const saveAndReadItems = await openEditor();
     await pressButton('Add budget item');

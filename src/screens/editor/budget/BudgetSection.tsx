@@ -23,15 +23,18 @@ export function BudgetSection() {
     field: { value: items, onChange: setItems },
   } = useController({ control, name: 'budgetItems' });
   const [editedItem, setEditedItem] = useState<BudgetItem | null>(null);
+  // Costs abroad are entered one after another, so their currency is chosen only once.
+  const [lastAddedCurrency, setLastAddedCurrency] = useState<string | null>(null);
   const isNewItem = !items.some(item => item.id === editedItem?.id);
 
   function handleSubmit(submittedItem: BudgetItem) {
     setEditedItem(null);
-    setItems(
-      isNewItem
-        ? [...items, submittedItem]
-        : items.map(item => (item.id === submittedItem.id ? submittedItem : item)),
-    );
+    if (isNewItem) {
+      setLastAddedCurrency(submittedItem.currency);
+      setItems([...items, submittedItem]);
+    } else {
+      setItems(items.map(item => (item.id === submittedItem.id ? submittedItem : item)));
+    }
   }
 
   function handleRemove() {
@@ -56,7 +59,7 @@ export function BudgetSection() {
         ))}
         <AddRow
           label={t('budget.addItem')}
-          onPress={() => setEditedItem(createEmptyBudgetItem(defaultCurrency))}
+          onPress={() => setEditedItem(createEmptyBudgetItem(lastAddedCurrency ?? defaultCurrency))}
         />
       </RowGroup>
       {editedItem && (
