@@ -1,6 +1,15 @@
 import { createEvent, fillField, saveEvent } from './pages/editorPage';
 import { getCard } from './pages/homePage';
-import { doubleTap, expect, openApp, restartApp, test } from './support';
+import {
+  doubleTap,
+  expect,
+  getButton,
+  openApp,
+  restartApp,
+  selectTab,
+  tapButton,
+  test,
+} from './support';
 
 test('acceptance 2: a new Want event appears under Want and not under Went', async ({ page }) => {
   await openApp(page);
@@ -9,7 +18,7 @@ test('acceptance 2: a new Want event appears under Want and not under Went', asy
 
   await expect(page.getByRole('tab', { name: 'Want', selected: true })).toBeVisible();
   await expect(getCard(page, 'Summer Fest')).toContainText('10 Aug');
-  await page.getByRole('tab', { name: 'Went' }).tap();
+  await selectTab(page, 'Went');
   await expect(page.getByText('No events yet — tap + to add one')).toBeVisible();
   await expect(getCard(page, 'Summer Fest')).toHaveCount(0);
 });
@@ -64,25 +73,25 @@ test('an entered event keeps its fields after a restart', async ({ page }) => {
     'Remove tag trip',
     'Food, budget €45.00, actual €19.99',
   ]) {
-    await expect(page.getByRole('button', { name })).toBeVisible();
+    await expect(getButton(page, name)).toBeVisible();
   }
 });
 
 test('Save scrolls the missing title into view', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page);
-  await page.getByRole('button', { name: 'Add event' }).tap();
-  await page.getByRole('button', { name: 'Add budget item' }).scrollIntoViewIfNeeded();
+  await tapButton(page, 'Add event');
+  await getButton(page, 'Add budget item').scrollIntoViewIfNeeded();
   await expect(page.getByRole('textbox', { name: 'Title' })).not.toBeInViewport();
 
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
 
   await expect(page.getByText('Enter a title.')).toBeInViewport();
 });
 
 test('a tag that an IME converts is committed once, in its converted form', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Add event' }).tap();
+  await tapButton(page, 'Add event');
   await page.getByRole('textbox', { name: 'Tags' }).tap();
   const session = await page.context().newCDPSession(page);
 
@@ -94,5 +103,18 @@ test('a tag that an IME converts is committed once, in its converted form', asyn
   await session.send('Input.insertText', { text: '花火、' });
   await page.keyboard.press('Enter');
 
-  await expect(page.getByRole('button', { name: /^Remove tag / })).toHaveText([/^#花火/]);
+  await expect(getButton(page, /^Remove tag /)).toHaveText([/^#花火/]);
+});
+
+test('Return commits a tag and keeps the input focused for the next one', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Add event');
+  await fillField(page, 'Tags', 'live');
+
+  await page.keyboard.press('Enter');
+  // A blur is deferred by a timer.
+  await page.clock.runFor(100);
+
+  await expect(getButton(page, 'Remove tag live')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Tags' })).toBeFocused();
 });

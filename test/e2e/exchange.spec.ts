@@ -1,34 +1,25 @@
 import { readFileSync } from 'node:fs';
 
-import type { Page } from '@playwright/test';
-
-import { chooseCalendarFile } from './pages/exchangePage';
+import { chooseCalendarFile, downloadExport } from './pages/exchangePage';
 import { getCard } from './pages/homePage';
-import { expect, openApp, test } from './support';
-
-async function downloadExport(page: Page, rowName: RegExp): Promise<string> {
-  await page.getByRole('button', { name: rowName }).tap();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save to files' }).tap();
-  return readFileSync(await (await download).path(), 'utf8');
-}
+import { expect, getButton, getHeading, openApp, tapButton, test } from './support';
 
 test('imports a ticket, and finds nothing new in the export of it', async ({ page }) => {
-  const settingsButton = page.getByRole('button', { name: 'Settings' });
-  const importButton = page.getByRole('button', { name: /^Import calendar/ });
+  const settingsButton = getButton(page, 'Settings');
+  const importButton = getButton(page, /^Import calendar/);
   await openApp(page);
   await settingsButton.tap();
   await chooseCalendarFile(
     importButton,
     readFileSync('test/fixtures/calendars/ticket.ics', 'utf8'),
   );
-  await page.getByRole('button', { name: 'Add 1 event' }).tap();
+  await tapButton(page, 'Add 1 event');
   await expect(getCard(page, '隅田川花火大会 🎆')).toBeVisible();
 
   await settingsButton.tap();
-  await chooseCalendarFile(importButton, await downloadExport(page, /^Export calendar/));
+  await chooseCalendarFile(importButton, await downloadExport(page, 'Export calendar'));
 
-  await expect(page.getByRole('heading', { name: 'Nothing new to add' })).toBeVisible();
+  await expect(getHeading(page, 'Nothing new to add')).toBeVisible();
 });
 
 test('loads papaparse and ical.js only when an export needs them', async ({ page }) => {
@@ -44,12 +35,12 @@ test('loads papaparse and ical.js only when an export needs them', async ({ page
   }
 
   await openApp(page, { data: 'sample' });
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await tapButton(page, 'Settings');
   expect(await getLoadedLibraries()).toEqual({ papaparse: false, ical: false });
 
-  expect(await downloadExport(page, /^Export costs/)).toMatch(/^\uFEFFdate,title,/);
+  expect(await downloadExport(page, 'Export costs')).toMatch(/^\uFEFFdate,title,/);
   expect(await getLoadedLibraries()).toEqual({ papaparse: true, ical: false });
 
-  await downloadExport(page, /^Export calendar/);
+  await downloadExport(page, 'Export calendar');
   expect(await getLoadedLibraries()).toEqual({ papaparse: true, ical: true });
 });

@@ -1,13 +1,13 @@
 import { createEvent, pickDate, saveEvent } from './pages/editorPage';
-import { expectCardTitles, getCard } from './pages/homePage';
-import { doubleTap, expect, getCenter, openApp, test } from './support';
+import { expectCardTitles, getCard, searchEvents } from './pages/homePage';
+import { doubleTap, expect, getButton, getCenter, openApp, test } from './support';
 
 test('acceptance 1: a fresh install shows the empty Went tab and "+"', async ({ page }) => {
   await openApp(page);
 
   await expect(page.getByRole('tab', { name: 'Went', selected: true })).toBeVisible();
   await expect(page.getByText('No events yet — tap + to add one')).toBeVisible();
-  const addButton = page.getByRole('button', { name: 'Add event' });
+  const addButton = getButton(page, 'Add event');
   await expect(addButton).toBeInViewport({ ratio: 1 });
   const { x, y } = await getCenter(addButton);
   expect(x).toBeGreaterThan(320);
@@ -19,7 +19,7 @@ test('acceptance 5: "#live" lists only the event tagged "live"', async ({ page }
   await createEvent(page, { title: 'Arena show', tags: ['live'] });
   await createEvent(page, { title: 'Live jazz at the café', tags: ['cafe'] });
 
-  await page.getByRole('searchbox', { name: 'Search events' }).fill('#live');
+  await searchEvents(page, '#live');
 
   await expectCardTitles(page, ['Arena show']);
 });

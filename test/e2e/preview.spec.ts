@@ -1,3 +1,4 @@
+import { getCard } from './pages/homePage';
 import { expect, openApp, restartApp, test } from './support';
 
 test('an interrupted seed leaves no duplicate events', async ({ page }) => {
@@ -7,7 +8,7 @@ test('an interrupted seed leaves no duplicate events', async ({ page }) => {
 
   await restartApp(page);
 
-  await expect(page.getByRole('button', { name: /^Aurora Lane: Winter Tour, / })).toHaveCount(1);
+  await expect(getCard(page, 'Aurora Lane: Winter Tour')).toHaveCount(1);
 });
 
 test('each data set has its own store', async ({ page }) => {

@@ -5,7 +5,9 @@ import { expectCardTitles, getCard, getCards, readCardTitles } from './pages/hom
 import {
   dragByTouch,
   expect,
+  getButton,
   getCenter,
+  getHeading,
   longPress,
   openApp,
   restartApp,
@@ -38,7 +40,7 @@ async function expectMove(page: Page, titles: string[], sourceIndex: number, tar
 }
 
 async function waitForCustomOrder(page: Page) {
-  await page.getByRole('button', { name: 'Order: Custom' }).waitFor();
+  await getButton(page, 'Order: Custom').waitFor();
 }
 
 function scrollToCenter(card: Locator) {
@@ -103,7 +105,7 @@ test('scrolls while a card is held at the top edge', async ({ page }) => {
 
   const touch = await startLongPress(cards.nth(6));
   await touch.moveTo(page.getByRole('searchbox'));
-  await expect(page.getByRole('heading', { name: 'On this day' })).toBeInViewport();
+  await expect(getHeading(page, 'On this day')).toBeInViewport();
   await touch.release();
 
   await expectMove(page, titles, 6, 0);

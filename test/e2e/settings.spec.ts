@@ -1,11 +1,11 @@
-import { expect, openApp, restartApp, test } from './support';
+import { expect, getHeading, openApp, restartApp, selectOption, tapButton, test } from './support';
 
 test('the language setting survives a restart', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Settings' }).tap();
-  await page.getByRole('button', { name: 'Language' }).tap();
-  await page.getByRole('radio', { name: '日本語' }).tap();
-  await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Language');
+  await selectOption(page, '日本語');
+  await expect(getHeading(page, '設定')).toBeVisible();
 
   await restartApp(page);
 

@@ -1,9 +1,9 @@
-import { expect, openApp, test } from './support';
+import { expect, getButton, openApp, tapButton, test } from './support';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Add event' }).tap();
-  await page.getByRole('button', { name: /^Date, / }).tap();
+  await tapButton(page, 'Add event');
+  await tapButton(page, /^Date, /);
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
 });
 
@@ -18,5 +18,5 @@ test('a sheet rises to the top when the viewport shrinks, as it does under a key
 }) => {
   await page.setViewportSize({ width: 390, height: 300 });
 
-  await expect(page.getByRole('button', { name: 'Next month' })).toBeInViewport();
+  await expect(getButton(page, 'Next month')).toBeInViewport();
 });

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { format } from 'date-fns/format';
 
 import { toInstant, type LocalDate, type LocalTime } from '../../../src/domain/dates';
-import { expect } from '../support';
+import { expect, getButton, selectOption, tapButton } from '../support';
+import { getSamplePhotoPath, pickFromLibrary } from './photoPage';
 
 export interface BudgetItemInput {
   category?: string;
@@ -24,17 +25,21 @@ export interface EventInput {
   startTime?: LocalTime;
   endDate?: LocalDate;
   repeat?: RepeatInput;
+  genre?: string;
   tags?: string[];
+  /** Names of sample photos, which are picked from the library. */
+  photos?: string[];
   notes?: string;
   budgetItems?: BudgetItemInput[];
 }
 
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
 export function fillField(page: Page, name: string, text: string): Promise<void> {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Selects `date` in the month that the visible calendar shows. */
+export function tapDay(page: Page, date: LocalDate): Promise<void> {
+  return tapButton(page, new RegExp(`^${format(toInstant(date), 'EEEE d MMMM yyyy')}`));
 }
 
 /** Opens the calendar of the row `rowTitle` and selects `date`, which is from 2020 to 2031. */
@@ -45,18 +50,19 @@ export async function pickDate(page: Page, rowTitle: string, date: LocalDate): P
   await tapButton(page, /choose a year$/);
   await tapButton(page, format(instant, 'yyyy'));
   await tapButton(page, format(instant, 'MMMM'));
-  await tapButton(page, new RegExp(`^${format(instant, 'EEEE d MMMM yyyy')}`));
+  await tapDay(page, date);
 }
 
-export async function pickStartTime(page: Page, time: LocalTime): Promise<void> {
-  await tapButton(page, /^Start time, /);
+/** Opens the time picker of the row `rowTitle` and selects `time`. */
+export async function pickTime(page: Page, rowTitle: string, time: LocalTime): Promise<void> {
+  await tapButton(page, new RegExp(`^${rowTitle}, `));
   await page.getByTestId('time-picker').fill(time);
   await tapButton(page, 'Done');
 }
 
 export async function setRepeat(page: Page, { frequency, until }: RepeatInput): Promise<void> {
   await tapButton(page, /^Repeat, /);
-  await page.getByRole('radio', { name: frequency }).tap();
+  await selectOption(page, frequency);
   if (until) {
     await pickDate(page, 'Until', until);
   }
@@ -66,11 +72,11 @@ export async function setRepeat(page: Page, { frequency, until }: RepeatInput): 
 export async function addBudgetItem(page: Page, item: BudgetItemInput): Promise<void> {
   const { category = 'Ticket', label = '', budget = '', actual = '', currency } = item;
   await tapButton(page, 'Add budget item');
-  await page.getByRole('radio', { name: category }).tap();
+  await selectOption(page, category);
   if (currency) {
     await tapButton(page, /^Currency, /);
     await page.getByRole('searchbox', { name: 'Search currencies' }).fill(currency);
-    await page.getByRole('radio', { name: new RegExp(`^${currency}`) }).tap();
+    await selectOption(page, new RegExp(`^${currency}`));
   }
   await fillField(page, 'Label', label);
   await fillField(page, 'Budget', budget);
@@ -78,17 +84,29 @@ export async function addBudgetItem(page: Page, item: BudgetItemInput): Promise<
   await tapButton(page, 'Done');
 }
 
+/** Replaces one amount of the budget item that is listed as `itemName` in the open Editor. */
+export async function editAmount(
+  page: Page,
+  itemName: string,
+  fieldName: 'Budget' | 'Actual',
+  amount: string,
+): Promise<void> {
+  await tapButton(page, new RegExp(`^${itemName}, budget `));
+  await fillField(page, fieldName, amount);
+  await tapButton(page, 'Done');
+}
+
 /** Enters `event` in the open Editor, without saving. */
 export async function fillEvent(page: Page, event: EventInput): Promise<void> {
   await fillField(page, 'Title', event.title);
   if (event.list) {
-    await page.getByRole('radio', { name: event.list }).tap();
+    await selectOption(page, event.list);
   }
   if (event.date) {
     await pickDate(page, 'Date', event.date);
   }
   if (event.startTime) {
-    await pickStartTime(page, event.startTime);
+    await pickTime(page, 'Start time', event.startTime);
   }
   if (event.endDate) {
     await pickDate(page, 'End date', event.endDate);
@@ -96,8 +114,17 @@ export async function fillEvent(page: Page, event: EventInput): Promise<void> {
   if (event.repeat) {
     await setRepeat(page, event.repeat);
   }
+  if (event.genre) {
+    await tapButton(page, 'Choose a genre');
+    await selectOption(page, event.genre);
+  }
   if (event.tags) {
     await fillField(page, 'Tags', `${event.tags.join(',')},`);
+  }
+  if (event.photos) {
+    const photoCount = event.photos.length;
+    await pickFromLibrary(page, event.photos.map(getSamplePhotoPath));
+    await getButton(page, `Photo ${photoCount} of ${photoCount}`).waitFor();
   }
   if (event.notes) {
     await fillField(page, 'Notes', event.notes);

@@ -22,3 +22,7 @@ export function readCardTitles(page: Page): Promise<string[]> {
 export async function expectCardTitles(page: Page, expectedTitles: string[]): Promise<void> {
   await expect.poll(() => readCardTitles(page)).toEqual(expectedTitles);
 }
+
+export function searchEvents(page: Page, query: string): Promise<void> {
+  return page.getByRole('searchbox', { name: 'Search events' }).fill(query);
+}

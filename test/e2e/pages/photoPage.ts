@@ -1,16 +1,23 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import { chooseFiles, getButton, tapButton, type ChosenFiles } from '../support';
 
 export function getSamplePhotoPath(name: string): string {
   return `dev/sampleData/photos/${name}.jpg`;
 }
 
 /** Picks `files` with the open Editor's library button. */
-export async function pickFromLibrary(
+export function pickFromLibrary(
   page: Page,
-  files: Parameters<FileChooser['setFiles']>[0],
+  files: ChosenFiles,
   buttonName = 'Library',
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName, exact: true }).tap();
-  await (await fileChooser).setFiles(files);
+  return chooseFiles(getButton(page, buttonName), files);
+}
+
+/** Adds a photo from the camera to the event in the open Editor. */
+export async function takePhoto(page: Page): Promise<void> {
+  await tapButton(page, 'Camera');
+  await tapButton(page, 'Take photo');
+  await tapButton(page, 'Use photo');
 }

@@ -13,6 +13,8 @@ export interface ActiveTouch {
 
 const LONG_PRESS_DURATION_MS = 700;
 const MOVE_STEP_COUNT = 12;
+/** `clock.pauseAt` rejects a past time, so this exceeds the slowest round trip to the page. */
+const PAUSE_OFFSET_MS = 10_000;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
@@ -40,17 +42,27 @@ async function dispatchTouch(
   await session.send('Input.dispatchTouchEvent', { type, touchPoints });
 }
 
-export async function doubleTap(locator: Locator): Promise<void> {
+/**
+ * Taps with the page's timers paused, so that on a slow machine the app's long-press and
+ * double-tap timers cannot expire between two touch events.
+ */
+async function tapWithPausedClock(locator: Locator, tapCount: number): Promise<void> {
   const page = locator.page();
-  const point = await getTouchPoint(locator);
-  const session = await page.context().newCDPSession(page);
-  // Sent together, so that a slow round trip cannot exceed the double-tap interval.
-  await Promise.all([
-    dispatchTouch(session, 'touchStart', [point]),
-    dispatchTouch(session, 'touchEnd', []),
-    dispatchTouch(session, 'touchStart', [point]),
-    dispatchTouch(session, 'touchEnd', []),
-  ]);
+  const { x, y } = await getTouchPoint(locator);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
+  for (let index = 0; index < tapCount; index += 1) {
+    await page.touchscreen.tap(x, y);
+  }
+  await page.clock.resume();
+}
+
+/** Use this in place of `locator.tap()` for an element that also handles a long press. */
+export function singleTap(locator: Locator): Promise<void> {
+  return tapWithPausedClock(locator, 1);
+}
+
+export function doubleTap(locator: Locator): Promise<void> {
+  return tapWithPausedClock(locator, 2);
 }
 
 /** Holds a finger on `locator` for the duration of a long press, and leaves it there. */

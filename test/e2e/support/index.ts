@@ -1,5 +1,23 @@
 export { expect } from '@playwright/test';
 
+export {
+  getButton,
+  getGroup,
+  getHeading,
+  selectOption,
+  selectTab,
+  tapButton,
+  toggleSwitch,
+} from './controls';
+export { chooseFiles, downloadFile, extractPdfText } from './files';
+export type { ChosenFiles, DownloadedFile } from './files';
 export { test } from './fixtures';
-export { doubleTap, dragByTouch, getCenter, longPress, startLongPress } from './gestures';
-export { openApp, restartApp } from './openApp';
+export {
+  doubleTap,
+  dragByTouch,
+  getCenter,
+  longPress,
+  singleTap,
+  startLongPress,
+} from './gestures';
+export { openApp, restartApp, setCurrentTime } from './openApp';

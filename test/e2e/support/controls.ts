@@ -1,0 +1,31 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** A string `name` matches the whole accessible name. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** A figure or a table row, which a screen reader reads as one element. */
+export function getGroup(page: Page, name: string): Locator {
+  return page.getByRole('group', { name, exact: true });
+}
+
+export function getHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page, name).tap();
+}
+
+export function selectOption(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).tap();
+}
+
+export function selectTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).tap();
+}
+
+export function toggleSwitch(page: Page, name: string): Promise<void> {
+  return page.getByRole('switch', { name }).tap();
+}
