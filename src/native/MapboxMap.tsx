@@ -10,6 +10,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { unwrapLongitudes } from '../domain/route/coordinates';
+import { calculateBounds } from '../domain/route/projection';
 import type { Coordinates } from '../interfaces/RoutePlanner';
 import type { MapPadding, TileMapProps } from '../interfaces/TileMap';
 
@@ -34,20 +35,10 @@ function convertToPosition({ lat, lng }: Coordinates): [number, number] {
   return [lng, lat];
 }
 
-/** Iterates, because a long route has more points than a call can take arguments. */
-function calculateBounds(points: readonly Coordinates[]) {
-  const bounds = { north: -90, east: -180, south: 90, west: 180 };
-  for (const { lat, lng } of points) {
-    bounds.north = Math.max(bounds.north, lat);
-    bounds.east = Math.max(bounds.east, lng);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.west = Math.min(bounds.west, lng);
-  }
-  return bounds;
-}
-
 function FittedCamera({ points, padding: { top, right, bottom, left } }: FittedCameraProps) {
-  const { north, east, south, west } = calculateBounds(points);
+  const bounds = calculateBounds(points.map(({ lat, lng }) => ({ x: lng, y: lat })));
+  // `top` is the lowest y, which is the southern latitude here.
+  const { left: west, top: south, right: east, bottom: north } = bounds;
   // Memoized by value, because a new camera stop would undo the user's panning and zooming.
   const cameraStop = useMemo(
     () => ({

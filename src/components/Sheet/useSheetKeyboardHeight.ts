@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 /**
- * Returns the height that a sheet leaves free for the keyboard. It ignores the keyboard that the
+ * Returns the height that a sheet reserves for the keyboard. It ignores the keyboard that the
  * sheet dismisses when it opens or closes, which would otherwise move the sheet in mid-animation.
  */
 export function useSheetKeyboardHeight(isOpen: boolean): number {

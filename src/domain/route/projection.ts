@@ -16,7 +16,7 @@ export interface Bounds {
   bottom: number;
 }
 
-export interface ProjectedRoute {
+interface ProjectedRoute {
   stopPoints: Point[];
   pathPoints: Point[];
   /** The scale at the center of the bounds. */
@@ -42,8 +42,8 @@ function projectLine(line: readonly Coordinates[], startLng: number): Point[] {
   });
 }
 
-// A path can have more points than `Math.min` accepts as arguments.
-function calculateBounds(points: readonly Point[]): Bounds {
+/** Iterates, because a path can have more points than `Math.min` accepts as arguments. */
+export function calculateBounds(points: readonly Point[]): Bounds {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y } of points) {
     bounds.left = Math.min(bounds.left, x);

@@ -15,7 +15,7 @@ export interface MapLegendProps {
   bottom: number;
 }
 
-/** The space that markers leave free for the legend. */
+/** The height that the marker layout reserves for the legend. */
 export const LEGEND_HEIGHT = 28;
 
 /** The scale bar and the north arrow. */
