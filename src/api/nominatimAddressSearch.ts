@@ -11,7 +11,7 @@ import {
   type ServiceResponse,
 } from './createServiceClient';
 
-export interface NominatimOptions {
+interface NominatimOptions {
   getBaseUrl: BaseUrlProvider;
   /** Returns the BCP 47 tag of the language in which addresses are written. */
   getLanguageTag: () => string;

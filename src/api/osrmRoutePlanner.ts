@@ -10,7 +10,7 @@ import {
   type ServiceResponse,
 } from './createServiceClient';
 
-export interface OsrmOptions {
+interface OsrmOptions {
   /** The URL that precedes `/routed-car` and `/routed-foot`. */
   getBaseUrl: BaseUrlProvider;
   timing?: RequestTiming;

@@ -4,7 +4,7 @@ import type { ProgressListener } from '../interfaces/Archiver';
 
 const ROWS_PER_BATCH = 500;
 
-export type BatchRunner = <Row>(
+type BatchRunner = <Row>(
   rows: readonly Row[],
   processBatch: (batch: Row[]) => Promise<void> | void,
 ) => Promise<void>;

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { MAX_DATE, MIN_DATE } from './dates';
 
 /** The failures that a user can cause. A schema reports one as its issue's message. */
-export const VALIDATION_CODES = [
+const VALIDATION_CODES = [
   'titleRequired',
   'titleTooLong',
   'notesTooLong',

@@ -4,8 +4,6 @@ export interface DeviceLocale {
   languageTag: string;
   /** ISO 4217 code of the region's currency. */
   currency: string;
-  /** IANA name, such as `Asia/Tokyo`. */
-  timeZone: string;
   decimalSeparator: string;
   groupingSeparator: string;
   usesMetricSystem: boolean;

@@ -7,7 +7,6 @@ jest.mock('react-native-localize', () => ({
   getCurrencies: jest.fn(() => ['EUR', 'JPY']),
   getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'ja-JP' }],
   getNumberFormatSettings: () => ({ decimalSeparator: ',', groupingSeparator: '.' }),
-  getTimeZone: () => 'Europe/Berlin',
   uses24HourClock: () => true,
   usesMetricSystem: () => true,
 }));
@@ -16,7 +15,6 @@ it('reads the preferred language and the regional settings', () => {
   expect(getDeviceLocale()).toEqual({
     languageTag: 'de-DE',
     currency: 'EUR',
-    timeZone: 'Europe/Berlin',
     decimalSeparator: ',',
     groupingSeparator: '.',
     usesMetricSystem: true,

@@ -3,11 +3,11 @@ import {
   getCurrencies,
   getLocales,
   getNumberFormatSettings,
-  getTimeZone,
   uses24HourClock,
   usesMetricSystem,
 } from 'react-native-localize';
 
+import { FALLBACK_CURRENCY } from '../domain/budget/currencies';
 import type { DeviceLocale } from '../interfaces/DeviceLocale';
 
 /** From CLDR's week data. Neither Hermes nor react-native-localize reports the first weekday. */
@@ -19,8 +19,7 @@ const SUNDAY_FIRST_REGIONS = [
 export function getDeviceLocale(): DeviceLocale {
   return {
     languageTag: getLocales()[0]?.languageTag ?? 'en-US',
-    currency: getCurrencies()[0] ?? 'USD',
-    timeZone: getTimeZone(),
+    currency: getCurrencies()[0] ?? FALLBACK_CURRENCY,
     ...getNumberFormatSettings(),
     usesMetricSystem: usesMetricSystem(),
     uses24HourClock: uses24HourClock(),

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 import type { DiscardSheetProps } from '../components/DiscardSheet';
 
-export interface DiscardGuard {
+interface DiscardGuard {
   discardSheetProps: DiscardSheetProps;
   /** Disables the guard. Call it before navigating away from changes that were saved. */
   allowRemoval: () => void;

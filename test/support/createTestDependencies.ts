@@ -22,7 +22,6 @@ export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): Device
   return {
     languageTag: 'en-GB',
     currency: 'JPY',
-    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     decimalSeparator: '.',
     groupingSeparator: ',',
     usesMetricSystem: true,

@@ -35,7 +35,7 @@ export interface EventPage {
   nextPrecedingEventId: string | null;
 }
 
-export interface EventLocation {
+interface EventLocation {
   /** Selects a page that contains the event. */
   precedingEventId: string | null;
 }

@@ -78,10 +78,7 @@ export async function listEventRecords(
   }));
 }
 
-export async function findEventRecord(
-  database: Database,
-  eventId: string,
-): Promise<EventRecord | null> {
+async function findEventRecord(database: Database, eventId: string): Promise<EventRecord | null> {
   const [event] = await listEventRecords(database, [eventId]);
   return event ?? null;
 }

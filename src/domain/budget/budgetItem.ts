@@ -12,7 +12,7 @@ export const BUDGET_CATEGORIES = [
   'other',
 ] as const;
 export const MAX_AMOUNT_MINOR = 99_999_999;
-export const MAX_LABEL_LENGTH = 100;
+const MAX_LABEL_LENGTH = 100;
 
 const amountSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
 

@@ -7,7 +7,7 @@ import { CURRENCY_SYMBOLS, getCurrencyExponent } from './currencies';
 export type AmountErrorCode =
   'notANumber' | 'negative' | 'otherCurrency' | 'tooManyDecimals' | 'tooLarge';
 
-export type ParsedAmount =
+type ParsedAmount =
   { isValid: true; amountMinor: number | null } | { isValid: false; errorCode: AmountErrorCode };
 
 type Separators = Pick<DeviceLocale, 'decimalSeparator' | 'groupingSeparator'>;

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../search';
 
-export interface AddressParts {
+interface AddressParts {
   /** `Yoyogi Park`, or `10, Downing Street` for a building without a name. */
   placeName: string;
   /** `Shibuya, Tokyo, Japan`. Empty for an address of one part. */

@@ -4,7 +4,7 @@ import { latitudeSchema, longitudeSchema } from '../route/coordinates';
 import { idSchema, reportCode, textSchema } from '../validation';
 
 export const MAX_DESTINATION_NAME_LENGTH = 200;
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 
 const storedQuerySchema = textSchema.max(MAX_QUERY_LENGTH, reportCode('queryTooLong'));

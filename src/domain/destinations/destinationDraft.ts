@@ -19,7 +19,7 @@ export interface DestinationDraft extends DestinationFields {
 }
 
 /** An `outdated` location was chosen for another query, and is not saved. */
-export type LocationStatus = 'none' | 'current' | 'outdated';
+type LocationStatus = 'none' | 'current' | 'outdated';
 
 const NO_LOCATION: DestinationLocation = { address: null, lat: null, lng: null };
 const EMPTY_FIELDS: DestinationFields = { name: '', query: '', ...NO_LOCATION };

@@ -4,10 +4,10 @@ import { normalizeSearchText } from '../search';
 import { idSchema, reportCode, textSchema } from '../validation';
 import { BUILT_IN_GENRES, type BuiltInGenre, type GenreGroup } from './builtInGenres';
 
-export const MAX_GENRE_NAME_LENGTH = 30;
+const MAX_GENRE_NAME_LENGTH = 30;
 
 /** A user genre takes its icon from the built-in genres. */
-export type GenreIconKey = BuiltInGenre['iconKey'];
+type GenreIconKey = BuiltInGenre['iconKey'];
 
 export const DEFAULT_GENRE_ICON_KEY: GenreIconKey = 'star-outline';
 

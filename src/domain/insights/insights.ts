@@ -69,7 +69,7 @@ export interface Insights {
   destinations: DestinationRanking;
 }
 
-export type BudgetStatus = 'over' | 'under' | 'equal';
+type BudgetStatus = 'over' | 'under' | 'equal';
 
 export function getPeriodRange(period: InsightsPeriod): DateRange {
   return period === 'allTime'

@@ -7,7 +7,7 @@ export const PHOTO_MAX_EDGE_PX = 2048;
 export const THUMBNAIL_MAX_EDGE_PX = 480;
 
 /** A name directly inside the photo directory, whose own path changes when iOS updates the app. */
-export const photoFileNameSchema = z.string().regex(/^[\w-][\w.-]*$/);
+const photoFileNameSchema = z.string().regex(/^[\w-][\w.-]*$/);
 
 export const photoSchema = z.object({
   id: idSchema,

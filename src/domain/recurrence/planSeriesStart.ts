@@ -5,7 +5,7 @@ import { MAX_GENERATED_COUNT, type RecurrenceRule } from './rule';
 import { extendSeries, type GenerationContext, type Occurrence, type Recurrence } from './series';
 import { createTemplate, getTemplateItemId } from './template';
 
-export interface SeriesStart {
+interface SeriesStart {
   recurrence: Recurrence;
   firstOccurrence: Occurrence;
   generatedOccurrences: Occurrence[];

@@ -5,7 +5,7 @@ import { planFutureEdit } from './planFutureEdit';
 import { previewOccurrenceDates, type RecurrenceRule } from './rule';
 import { TooManyOccurrencesError, type SavedEvent } from './series';
 
-export type RuleErrorCode = 'untilBeforeDate' | 'tooManyOccurrences';
+type RuleErrorCode = 'untilBeforeDate' | 'tooManyOccurrences';
 
 /** Returns the reason why a series with `rule` cannot start on `date`, or null. */
 export function findSeriesStartError(

@@ -16,7 +16,7 @@ import {
 } from './template';
 
 /** One occurrence's repeating fields, before and after an "All future" edit. */
-export type TemplateEdit = Edit<EventTemplate>;
+type TemplateEdit = Edit<EventTemplate>;
 
 function getDestinationKey({ name, query, address, lat, lng }: DestinationFields): string {
   return JSON.stringify([name, query, address, lat, lng]);

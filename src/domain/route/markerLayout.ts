@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { measureDistance, type Bounds, type Point } from './projection';
 
-export interface MarkerPosition {
+interface MarkerPosition {
   /** The location of the stop. */
   anchor: Point;
   /** Differs from `anchor` where the marker would cover an earlier one. */

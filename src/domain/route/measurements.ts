@@ -2,7 +2,7 @@ import { round } from 'es-toolkit';
 
 import type { RouteUnits } from '../settings/settings';
 
-export type DistanceUnit = RouteUnits | 'm' | 'ft';
+type DistanceUnit = RouteUnits | 'm' | 'ft';
 
 export interface Distance {
   /** Has at most one decimal place. */

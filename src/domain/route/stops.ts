@@ -12,7 +12,7 @@ export interface Stop {
   coordinates: Coordinates;
 }
 
-export type RouteBlocker = 'mapDisplayOff' | 'tooFewStops' | 'tooManyStops';
+type RouteBlocker = 'mapDisplayOff' | 'tooFewStops' | 'tooManyStops';
 
 export function getCoordinates({
   lat,

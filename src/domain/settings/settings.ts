@@ -5,7 +5,7 @@ import { currencySchema, FALLBACK_CURRENCY, isCurrencyCode } from '../budget/cur
 import { localDateSchema, localTimeSchema, timestampSchema } from '../validation';
 
 export const ROUTE_UNITS = ['km', 'mi'] as const;
-export const SORT_MODES = ['date', 'custom'] as const;
+const SORT_MODES = ['date', 'custom'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_SETTINGS = ['system', 'en', 'ja'] as const;
 

@@ -14,7 +14,7 @@ import {
 } from '../../domain/destinations/destinationDraft';
 import { useAddressSearch } from '../../hooks/destinations/useAddressSearch';
 
-export type DestinationTextField = 'name' | 'query';
+type DestinationTextField = 'name' | 'query';
 
 /** The Destination Editor's form, with the search and the suggestions that depend on its text. */
 export function useDestinationForm(destination: DestinationFields | undefined) {

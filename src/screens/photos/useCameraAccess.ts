@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useDependencies } from '../../context/ServiceProvider';
 
-export type CameraAccess = 'requesting' | 'granted' | 'denied' | 'unavailable';
+type CameraAccess = 'requesting' | 'granted' | 'denied' | 'unavailable';
 
 /** Requests the camera permission on mount, and again after `retryAccess`. */
 export function useCameraAccess() {

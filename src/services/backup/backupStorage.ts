@@ -9,7 +9,7 @@ type StagingContext = Pick<ServiceContext, 'fileStorage' | 'storageMutex'>;
 /** Each has its own directory, because "Back up first" runs while a restore is staged. */
 export type StagedOperation = 'backup' | 'restore';
 
-export function getStagingDirectory(fileStorage: FileStorage, operation: StagedOperation): string {
+function getStagingDirectory(fileStorage: FileStorage, operation: StagedOperation): string {
   return `${fileStorage.cacheDirectory}/staged-${operation}`;
 }
 

@@ -5,7 +5,7 @@ import { showAd } from '../ads/showAd';
 import { prepareExportPath } from '../exportFiles';
 import type { ServiceContext } from '../ServiceContext';
 
-export interface SchedulePdfRequest {
+interface SchedulePdfRequest {
   date: LocalDate;
   buildHtml: (events: readonly DayEvent[]) => string;
 }

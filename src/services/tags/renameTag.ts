@@ -10,7 +10,7 @@ import type { Database } from '../../database/schema';
 import { replaceTagName, tagNameSchema } from '../../domain/tags/tag';
 import type { ServiceContext } from '../ServiceContext';
 
-export interface TagRenameRequest {
+interface TagRenameRequest {
   tagId: string;
   name: string;
 }
