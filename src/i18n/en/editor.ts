@@ -40,7 +40,7 @@ export const editor = {
   amountError: {
     notANumber: 'Enter a number, such as {{example}}.',
     negative: 'An amount cannot be negative.',
-    otherCurrency: 'This item is in {{currency}}. Remove the symbol, or change the currency.',
+    otherCurrency: 'That is not the {{currency}} symbol.',
     noDecimals: '{{currency}} has no decimal places.',
     tooManyDecimals: '{{currency}} has up to {{digitCount}} decimal places.',
     tooLarge: 'The largest amount is {{maximum}}.',

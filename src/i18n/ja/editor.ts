@@ -42,7 +42,7 @@ export const editor: Translation<'editor'> = {
   amountError: {
     notANumber: '{{example}} のように数字で入力してください。',
     negative: 'マイナスの金額は入力できません。',
-    otherCurrency: 'この項目の通貨は {{currency}} です。記号を消すか、通貨を変更してください。',
+    otherCurrency: '{{currency}}の通貨記号ではありません。',
     noDecimals: '{{currency}} では小数を使えません。',
     tooManyDecimals: '{{currency}} の小数は{{digitCount}}桁までです。',
     tooLarge: '金額の上限は {{maximum}} です。',
