@@ -81,11 +81,11 @@ export const exchange: Translation<'exchange'> = {
       message: 'ファイルにイベントがありません。タスクやリマインダーは取り込まれません。',
     },
     nothingNew: {
-      title: '新しいイベントはありません',
+      title: 'すべて登録済みです',
       message: 'このファイルから取り込めるイベントは、すべてWendにあります。',
     },
     allSkipped: {
-      title: '追加できるものがありません',
+      title: '追加できません',
       message: 'すべてのイベントをスキップしました。上の行をタップすると理由を確認できます。',
     },
     notCalendar: {
@@ -104,7 +104,7 @@ export const exchange: Translation<'exchange'> = {
         '一度に取り込めるのは、繰り返しを含めて20,000件までです。カレンダーの数や期間を減らして書き出してください。',
     },
     readFailed: {
-      title: 'ファイルを読み込めません',
+      title: '読み込めませんでした',
       message: '何も追加されていません。端末にダウンロードしてから、もう一度選んでください。',
     },
   },
@@ -114,7 +114,7 @@ export const exchange: Translation<'exchange'> = {
       message: '以前に取り込んだか、Wendから書き出したイベントです。',
     },
     duplicate: { title: '重複', message: 'ファイル内の最初の1件だけを使います。' },
-    cancelled: { title: 'キャンセル済み', message: 'カレンダーでキャンセルされています。' },
+    cancelled: { title: 'キャンセル', message: 'キャンセル済みの予定です。' },
     unreadable: {
       title: '読み取り不可',
       message: 'データや日付が正しくないか、対応していない繰り返しです。',
