@@ -1,3 +1,5 @@
+import { zip } from 'es-toolkit';
+
 import { writeEvents } from '../../database/repositories/eventWriteRepository';
 import type { ImportCandidate } from '../../domain/calendar/importPreview';
 import { createEventRecord, type EventRecord } from '../../domain/events/event';
@@ -8,9 +10,9 @@ import type { ProgressListener } from '../../interfaces/Archiver';
 import type { ServiceContext } from '../ServiceContext';
 import { partitionCandidates } from './partitionCandidates';
 
-function toEventRecord(candidate: ImportCandidate): EventRecord {
+function toEventRecord([id, candidate]: [string, ImportCandidate]): EventRecord {
   const { title, destination, importKey, exportedEventId, isRecurring, ...fields } = candidate;
-  const event = createEventRecord(createId(), {
+  const event = createEventRecord(id, {
     ...fields,
     title: title || i18n.t('exchange:untitled'),
     genreId: null,
@@ -30,9 +32,11 @@ export function importEvents(
 ): Promise<EventRecord[]> {
   return database.transaction().execute(async transaction => {
     const { newCandidates } = await partitionCandidates(transaction, candidates);
+    // Ascending ids append to each index, instead of rewriting its pages in every batch.
+    const eventIds = newCandidates.map(createId).sort();
     const runInBatches = createBatchRunner(newCandidates.length, onProgress);
     const addedEvents: EventRecord[] = [];
-    await runInBatches(newCandidates, async batch => {
+    await runInBatches(zip(eventIds, newCandidates), async batch => {
       const events = batch.map(toEventRecord);
       await writeEvents(transaction, events, clock.getCurrentTime());
       addedEvents.push(...events);
