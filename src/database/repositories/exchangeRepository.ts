@@ -1,23 +1,46 @@
+import { groupBy } from 'es-toolkit';
+
 import { toValueList } from '../batching';
 import type { Database } from '../schema';
 
+function selectEventsByDate(database: Database) {
+  return database.selectFrom('event').orderBy('date').orderBy('timeKey').orderBy('creationIndex');
+}
+
 /** Lists ids in ascending date order. */
-export async function listEventIds(
-  database: Database,
-  scope: 'all' | 'withBudgetItems',
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('event')
-    .select('id')
-    .$if(scope === 'withBudgetItems', query =>
-      query.where('id', 'in', database.selectFrom('budgetItem').select('eventId')),
-    )
-    .orderBy('date')
-    .orderBy('timeKey')
-    .orderBy('creationIndex')
-    .execute();
+export async function listEventIds(database: Database): Promise<string[]> {
+  const rows = await selectEventsByDate(database).select('id').execute();
   return rows.map(row => row.id);
 }
+
+/** Lists the events that have budget items in ascending date order, with one scan of each table. */
+export async function listCostEvents(database: Database) {
+  const [events, budgetItems, tags] = await Promise.all([
+    selectEventsByDate(database).select(['id', 'date', 'title', 'list', 'genreId']).execute(),
+    database
+      .selectFrom('budgetItem')
+      .select(['eventId', 'category', 'label', 'currency', 'budgetMinor', 'actualMinor'])
+      .orderBy('eventId')
+      .orderBy('order')
+      .execute(),
+    database
+      .selectFrom('eventTag')
+      .innerJoin('tag', 'tag.id', 'eventTag.tagId')
+      .select(['eventId', 'name'])
+      .orderBy('eventId')
+      .orderBy('order')
+      .execute(),
+  ]);
+  const itemsByEventId = groupBy(budgetItems, item => item.eventId);
+  const tagsByEventId = groupBy(tags, tag => tag.eventId);
+  return events.flatMap(event => {
+    const items = itemsByEventId[event.id];
+    const tagNames = (tagsByEventId[event.id] ?? []).map(tag => tag.name);
+    return items ? [{ ...event, tagNames, budgetItems: items }] : [];
+  });
+}
+
+export type CostEvent = Awaited<ReturnType<typeof listCostEvents>>[number];
 
 /** Returns those of `values` that an event has in `column`. */
 export async function findStoredValues(

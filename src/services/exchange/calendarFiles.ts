@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 
+import { listEventRecords } from '../../database/repositories/eventReadRepository';
 import { listEventIds } from '../../database/repositories/exchangeRepository';
 import {
   CALENDAR_FOOTER,
@@ -16,12 +17,19 @@ import {
   type ExportFormat,
 } from './writeExportFile';
 
-function createCalendarFormat(name: string, currentTime: Date): ExportFormat {
+function createCalendarFormat(
+  { database, clock }: ExportContext,
+  name: string,
+): ExportFormat<string> {
+  const currentTime = clock.getCurrentTime();
   return {
     name,
     mimeType: 'text/calendar',
     header: CALENDAR_HEADER,
-    formatEvents: events => events.map(event => formatCalendarEvent(event, currentTime)).join(''),
+    formatEvents: async eventIds => {
+      const events = await listEventRecords(database, eventIds);
+      return events.map(event => formatCalendarEvent(event, currentTime)).join('');
+    },
     footer: CALENDAR_FOOTER,
   };
 }
@@ -31,15 +39,15 @@ export async function writeCalendarFile(
   context: ExportContext,
   onProgress: ProgressListener,
 ): Promise<ExportFile> {
-  const currentTime = context.clock.getCurrentTime();
-  const format = createCalendarFormat(`wend-events-${toLocalDate(currentTime)}.ics`, currentTime);
-  return writeExportFile(context, await listEventIds(context.database, 'all'), format, onProgress);
+  const today = toLocalDate(context.clock.getCurrentTime());
+  const format = createCalendarFormat(context, `wend-events-${today}.ics`);
+  return writeExportFile(context, await listEventIds(context.database), format, onProgress);
 }
 
 export function writeEventFile(
   context: ExportContext,
   { id, date }: Pick<EventRecord, 'id' | 'date'>,
 ): Promise<ExportFile> {
-  const format = createCalendarFormat(`wend-event-${date}.ics`, context.clock.getCurrentTime());
+  const format = createCalendarFormat(context, `wend-event-${date}.ics`);
   return writeExportFile(context, [id], format, noop);
 }

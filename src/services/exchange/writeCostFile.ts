@@ -1,10 +1,8 @@
-import { listEventIds } from '../../database/repositories/exchangeRepository';
+import { listCostEvents, type CostEvent } from '../../database/repositories/exchangeRepository';
 import { listGenres } from '../../database/repositories/genreRepository';
-import type { BudgetItem } from '../../domain/budget/budgetItem';
 import { getCurrencyExponent } from '../../domain/budget/currencies';
 import { BYTE_ORDER_MARK, formatCsvRows } from '../../domain/csv';
 import { toLocalDate } from '../../domain/dates';
-import type { EventRecord } from '../../domain/events/event';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 import type { ProgressListener } from '../../interfaces/Archiver';
@@ -49,7 +47,7 @@ export async function writeCostFile(
     genres.map(genre => [genre.id, formatGenreName(genre)]),
   );
 
-  function createRow(event: EventRecord, item: BudgetItem): string[] {
+  function createRow(event: CostEvent, item: CostEvent['budgetItems'][number]): string[] {
     const cells = {
       date: event.date,
       title: event.title,
@@ -66,13 +64,12 @@ export async function writeCostFile(
   }
 
   const headerRow = COLUMNS.map(column => t(`exchange:column.${column}`));
-  const format: ExportFormat = {
+  const format: ExportFormat<CostEvent> = {
     name: `wend-costs-${toLocalDate(clock.getCurrentTime())}.csv`,
     mimeType: 'text/csv',
     header: BYTE_ORDER_MARK + formatCsvRows([headerRow]),
     formatEvents: events =>
       formatCsvRows(events.flatMap(event => event.budgetItems.map(item => createRow(event, item)))),
   };
-  const eventIds = await listEventIds(database, 'withBudgetItems');
-  return writeExportFile(context, eventIds, format, onProgress);
+  return writeExportFile(context, await listCostEvents(database), format, onProgress);
 }

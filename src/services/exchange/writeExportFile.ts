@@ -1,5 +1,3 @@
-import { listEventRecords } from '../../database/repositories/eventReadRepository';
-import type { EventRecord } from '../../domain/events/event';
 import { createBatchRunner } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { prepareExportPath } from '../exportFiles';
@@ -14,27 +12,27 @@ export interface ExportFile {
   eventCount: number;
 }
 
-export interface ExportFormat extends Pick<ExportFile, 'name' | 'mimeType'> {
+export interface ExportFormat<Event> extends Pick<ExportFile, 'name' | 'mimeType'> {
   header: string;
-  formatEvents: (events: EventRecord[]) => string;
+  formatEvents: (events: Event[]) => Promise<string> | string;
   footer?: string;
 }
 
 /** Writes the events in batches, so that the whole text is never in memory. */
-export async function writeExportFile(
-  { database, fileStorage }: ExportContext,
-  eventIds: readonly string[],
-  { name, mimeType, header, formatEvents, footer }: ExportFormat,
+export async function writeExportFile<Event>(
+  { fileStorage }: ExportContext,
+  events: readonly Event[],
+  { name, mimeType, header, formatEvents, footer }: ExportFormat<Event>,
   onProgress: ProgressListener,
 ): Promise<ExportFile> {
   const path = await prepareExportPath(fileStorage, name);
-  const runInBatches = createBatchRunner(eventIds.length, onProgress);
+  const runInBatches = createBatchRunner(events.length, onProgress);
   await fileStorage.writeText(path, header);
-  await runInBatches(eventIds, async batch => {
-    await fileStorage.appendText(path, formatEvents(await listEventRecords(database, batch)));
+  await runInBatches(events, async batch => {
+    await fileStorage.appendText(path, await formatEvents(batch));
   });
   if (footer) {
     await fileStorage.appendText(path, footer);
   }
-  return { name, path, mimeType, eventCount: eventIds.length };
+  return { name, path, mimeType, eventCount: events.length };
 }
