@@ -1,9 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useServiceContext } from '../../context/ServiceProvider';
+import { useServiceMutation } from '../useServiceMutation';
 
 /** Opens the file picker. The data is null after a cancellation. */
 export function usePickCalendarFile() {
-  const { fileExchange } = useServiceContext();
-  return useMutation({ mutationFn: () => fileExchange.pickFile('calendar') });
+  return useServiceMutation(({ fileExchange }) => fileExchange.pickFile('calendar'));
 }
