@@ -17,8 +17,8 @@ export const insights = {
     hint: 'Tap a bar to see its figures',
     overBudget: 'Over budget',
     amounts: '{{actual}} spent of {{budget}}',
-    blankActuals_one: 'Not compared: {{itemCount}} item without an actual',
-    blankActuals_other: 'Not compared: {{itemCount}} items without an actual',
+    blankActuals_one: 'Not compared: {{formattedCount}} item without an actual',
+    blankActuals_other: 'Not compared: {{formattedCount}} items without an actual',
   },
   budgetStatus: {
     over: '{{amount}} over budget',

@@ -14,7 +14,7 @@ export const insights: Translation<'insights'> = {
     hint: 'グラフをタップすると内訳が見られます',
     overBudget: '予算オーバー',
     amounts: '予算{{budget}}、実費{{actual}}',
-    blankActuals_other: '実費未入力の{{itemCount}}件は比較の対象外',
+    blankActuals_other: '実費未入力の{{formattedCount}}件は比較の対象外',
   },
   budgetStatus: {
     over: '予算を{{amount}}超過',

@@ -7,7 +7,7 @@ import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles'
 import { useRestoreBackup } from '../../hooks/backup/useRestoreBackup';
 import { useStageRestore } from '../../hooks/backup/useStageRestore';
 import { useProgress } from '../../hooks/useProgress';
-import { useFormatter } from '../../i18n';
+import { useCountValues } from '../../i18n/useCountValues';
 import type { StagedRestore } from '../../services/backup/stageRestore';
 
 export type RestoreState =
@@ -26,16 +26,14 @@ export interface RestoreFlow {
 
 export function useRestoreFlow(): RestoreFlow {
   const { t } = useTranslation('backup');
-  const { formatNumber } = useFormatter();
+  const getCountValues = useCountValues();
   const { showSnackbar } = useSnackbar();
   const [progress, reportProgress] = useProgress();
   const isConfirmedRef = useRef(false);
   const stageMutation = useStageRestore(reportProgress);
   const discardMutation = useDiscardStagedFiles('restore');
   const restoreMutation = useRestoreBackup(reportProgress, ({ counts }) => {
-    showSnackbar({
-      message: t('restored', { count: counts.events, formattedCount: formatNumber(counts.events) }),
-    });
+    showSnackbar({ message: t('restored', getCountValues(counts.events)) });
   });
 
   function getState(): RestoreState {

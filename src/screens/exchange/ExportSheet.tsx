@@ -10,9 +10,9 @@ import { ProgressMeter } from '../../components/ProgressMeter';
 import { Row } from '../../components/Row';
 import { Sheet, SheetRowGroup } from '../../components/Sheet';
 import type { ExportKind } from '../../hooks/exchange/useWriteExportFile';
+import { useCountValues } from '../../i18n/useCountValues';
 import { spacing } from '../../theme';
 import { EXCHANGE_ICONS } from './exchangeIcons';
-import { useCountValues } from './useCountValues';
 import type { ExportFlow } from './useExportFlow';
 
 export interface ExportSheetProps {

@@ -7,13 +7,13 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ImportPreview } from '../../domain/calendar/importPreview';
+import { useCountValues } from '../../i18n/useCountValues';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
 import { CandidateList } from './CandidateList';
 import { ImportProgress } from './ImportProgress';
 import { ImportSource } from './ImportSource';
 import { useCandidateSelection } from './useCandidateSelection';
-import { useCountValues } from './useCountValues';
 import { useImportSubmission } from './useImportSubmission';
 
 export interface ImportFormProps {

@@ -5,9 +5,9 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { ImportPreview } from '../../domain/calendar/importPreview';
 import { summarizeIssues } from '../../domain/calendar/summarizeIssues';
+import { useCountValues } from '../../i18n/useCountValues';
 import { EXCHANGE_ICONS } from './exchangeIcons';
 import { IssueRow } from './IssueRow';
-import { useCountValues } from './useCountValues';
 
 export interface ImportSourceProps {
   fileName: string;

@@ -8,8 +8,8 @@ import { Row } from '../../components/Row';
 import { Sheet, SheetRowGroup } from '../../components/Sheet';
 import type { IssueGroup, IssueSummary } from '../../domain/calendar/summarizeIssues';
 import { useFormatter } from '../../i18n';
+import { useCountValues } from '../../i18n/useCountValues';
 import { spacing } from '../../theme';
-import { useCountValues } from './useCountValues';
 
 const MAX_LISTED_TITLE_COUNT = 10;
 

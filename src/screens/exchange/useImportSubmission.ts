@@ -4,8 +4,8 @@ import { useSnackbar } from '../../components/Snackbar';
 import { useImportEvents } from '../../hooks/exchange/useImportEvents';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { useProgress } from '../../hooks/useProgress';
+import { useCountValues } from '../../i18n/useCountValues';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
-import { useCountValues } from './useCountValues';
 
 /**
  * Adds the events once, then shows the next upcoming or the latest past one on Home. A user who

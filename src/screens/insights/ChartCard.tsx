@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { hasAmounts } from '../../domain/insights/insights';
-import { useFormatter } from '../../i18n';
+import { useCountValues } from '../../i18n/useCountValues';
 import { spacing } from '../../theme';
 import { BarChart } from './BarChart';
 import { BudgetStatusBadge } from './BudgetStatusBadge';
@@ -15,7 +15,7 @@ import { IntervalFigures } from './IntervalFigures';
 
 export function ChartCard({ insights }: InsightsProps) {
   const { t } = useTranslation('insights');
-  const { formatNumber } = useFormatter();
+  const getCountValues = useCountValues();
   const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
   const { period, intervals, wentTotals } = insights;
   const selectedInterval = intervals.find(interval => interval.intervalNumber === selectedNumber);
@@ -39,10 +39,7 @@ export function ChartCard({ insights }: InsightsProps) {
       )}
       {blankActualCount > 0 && (
         <AppText variant="caption" color="textTertiary" align="center">
-          {t('chart.blankActuals', {
-            count: blankActualCount,
-            itemCount: formatNumber(blankActualCount),
-          })}
+          {t('chart.blankActuals', getCountValues(blankActualCount))}
         </AppText>
       )}
     </Card>

@@ -1,4 +1,4 @@
-import { useFormatter } from '../../i18n';
+import { useFormatter } from './FormatterProvider';
 
 /** Returns a function that builds the values of a plural message whose count can exceed 999. */
 export function useCountValues() {
