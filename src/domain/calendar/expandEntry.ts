@@ -10,7 +10,7 @@ export interface OverrideEntry extends CalendarEntry {
   recurrenceId: CalendarTime;
 }
 
-export interface Occurrence {
+export interface EntryOccurrence {
   /** The source of the content, the duration and the status. */
   entry: CalendarEntry;
   start: CalendarTime;
@@ -18,8 +18,8 @@ export interface Occurrence {
   originalStart: CalendarTime;
 }
 
-export interface EntryExpansion {
-  occurrences: Occurrence[];
+interface EntryExpansion {
+  occurrences: EntryOccurrence[];
   /** Whether a rule continues after the last date of the expansion. */
   isLimited: boolean;
 }
@@ -34,7 +34,7 @@ function applyFutureOverrides(
   starts: readonly CalendarTime[],
   overrides: readonly OverrideEntry[],
   convertZone: ZoneConverter,
-): Occurrence[] {
+): EntryOccurrence[] {
   const toWallMs = (time: CalendarTime) => convertZone(time, entry.start.zoneId);
   const futureOverrides = sortBy(
     overrides.filter(override => override.appliesToFuture),

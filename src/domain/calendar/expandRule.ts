@@ -13,31 +13,32 @@ export interface ExpansionContext {
   /** The last date on which a rule generates an occurrence. */
   lastDate: LocalDate;
   convertZone: ZoneConverter;
-  /** Awaited after each occurrence, so that the caller can let the screen render. */
+  /** Awaited after each occurrence, so that the caller can yield to the event loop. */
   yieldControl: () => Promise<void>;
 }
 
-export interface RuleExpansion {
+interface RuleExpansion {
   starts: CalendarTime[];
   /** Whether the rule continues after `lastDate`. */
   isLimited: boolean;
 }
 
 export class IterationLimitError extends Error {
+  override name = 'IterationLimitError';
+
   constructor(rule: ICAL.Recur) {
     super(`rule ${rule.toString()} needs more than ${MAX_ITERATION_COUNT} iterations`);
-    this.name = 'IterationLimitError';
   }
 }
 
-/** The base class searches without end for a date that never occurs, such as February 30. */
+/** The base class loops infinitely on a date that never occurs, such as February 30. */
 class BoundedRuleIterator extends ICAL.RecurIterator {
   private iterationCount = 0;
-  private readonly isOccurrence: (time: ICAL.Time) => boolean;
+  private readonly matchesRule: (time: ICAL.Time) => boolean;
 
-  constructor(rule: ICAL.Recur, dtstart: ICAL.Time, isOccurrence: (time: ICAL.Time) => boolean) {
+  constructor(rule: ICAL.Recur, dtstart: ICAL.Time, matchesRule: (time: ICAL.Time) => boolean) {
     super({ rule, dtstart });
-    this.isOccurrence = isOccurrence;
+    this.matchesRule = matchesRule;
   }
 
   /** Called for each candidate. Accepting one after UNTIL makes `next` end the iteration. */
@@ -47,7 +48,7 @@ class BoundedRuleIterator extends ICAL.RecurIterator {
       throw new IterationLimitError(this.rule);
     }
     const isAfterUntil = this.rule.until !== null && this.last.compare(this.rule.until) > 0;
-    return isAfterUntil || (super.check_contracting_rules() && this.isOccurrence(this.last));
+    return isAfterUntil || (super.check_contracting_rules() && this.matchesRule(this.last));
   }
 
   /** Bounds the constructor's search for a fifth weekday that the interval never reaches. */
@@ -90,13 +91,13 @@ export async function expandRule(
     delete boundedRule.parts.BYMONTH;
   }
   const dtstart = toFloatingTime(start.wallMs);
-  const isOccurrence = (time: ICAL.Time) => isRuleDate(rule, dtstart, time);
-  const iterator = new BoundedRuleIterator(boundedRule, dtstart, isOccurrence);
+  const matchesRule = (time: ICAL.Time) => isRuleDate(rule, dtstart, time);
+  const iterator = new BoundedRuleIterator(boundedRule, dtstart, matchesRule);
 
   const starts: CalendarTime[] = [];
   for (let time = iterator.next(); !iterator.completed; time = iterator.next()) {
     // The iterator returns its first candidate without checking it.
-    if (isOccurrence(time)) {
+    if (matchesRule(time)) {
       starts.push({ ...start, wallMs: Date.parse(`${time.toString()}Z`) });
     }
     await yieldControl();

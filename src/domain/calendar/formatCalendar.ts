@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import ICAL from 'ical.js';
 
 import { addDaysToDate } from '../dates';
@@ -34,7 +35,7 @@ function createDateProperties({ date, startTime, endDate }: EventRecord): JcalPr
 
 function createLocationProperties({ name, address, lat, lng }: Destination): JcalProperty[] {
   const parts = address?.startsWith(name) ? [address] : [name, address];
-  const property = createTextProperty('location', parts.filter(Boolean).join(', '));
+  const property = createTextProperty('location', compact(parts).join(', '));
   return lat === null || lng === null
     ? [property]
     : [property, ['geo', {}, 'float', [lat.toFixed(6), lng.toFixed(6)]]];

@@ -4,14 +4,14 @@ import { MAX_DATE, MIN_DATE, type LocalDate } from '../dates';
 import { isPastEvent } from '../events/eventDates';
 import { formatWallDateTime, getWallDate, getWallTime } from './calendarTime';
 import { parseEventUid } from './eventUid';
-import type { Occurrence } from './expandEntry';
+import type { EntryOccurrence } from './expandEntry';
 import type { ImportCandidate } from './importPreview';
 import { getDisplayedWallMs, type ZoneConverter } from './timeZones';
 
 const MIN_WALL_MS = Date.parse(MIN_DATE);
 const MAX_WALL_MS = Date.parse(MAX_DATE) + millisecondsInDay - 1;
 
-export interface CandidateOptions {
+interface CandidateOptions {
   today: LocalDate;
   convertZone: ZoneConverter;
   /** False when the UID is missing, or when unrelated events of the file share it. */
@@ -22,7 +22,7 @@ export interface CandidateOptions {
  * Uses only values as the file has them, so the key does not depend on the device's zone or
  * language. Keys are stored, so a change to their format would import events a second time.
  */
-function createImportKey({ entry, originalStart }: Occurrence, hasUniqueUid: boolean): string {
+function createImportKey({ entry, originalStart }: EntryOccurrence, hasUniqueUid: boolean): string {
   const { title, destination } = entry.content;
   const contentParts = hasUniqueUid ? [] : [title, destination?.name ?? ''];
   return JSON.stringify([entry.uid, formatWallDateTime(originalStart.wallMs), ...contentParts]);
@@ -30,7 +30,7 @@ function createImportKey({ entry, originalStart }: Occurrence, hasUniqueUid: boo
 
 /** Returns null when the occurrence is outside the range `MIN_DATE` to `MAX_DATE`. */
 export function createImportCandidate(
-  occurrence: Occurrence,
+  occurrence: EntryOccurrence,
   { today, convertZone, hasUniqueUid }: CandidateOptions,
 ): ImportCandidate | null {
   const { entry, start, originalStart } = occurrence;

@@ -2,7 +2,7 @@ import type { DestinationFields } from '../destinations/destination';
 import type { EventContent, EventFields } from '../events/event';
 
 export const MAX_FILE_SIZE_BYTES = 20_000_000;
-export const MAX_EVENT_COUNT = 20_000;
+const MAX_EVENT_COUNT = 20_000;
 
 /** Why an event was left out of an import, or why a part of it was. */
 export const ISSUE_REASONS = {
@@ -45,15 +45,15 @@ export interface ImportPreview {
   issues: ImportIssue[];
 }
 
-export type CalendarFileErrorCode = 'notCalendar' | 'fileTooLarge' | 'tooManyEvents';
+type CalendarFileErrorCode = 'notCalendar' | 'fileTooLarge' | 'tooManyEvents';
 
 /** The whole file was refused. */
 export class CalendarFileError extends Error {
+  override name = 'CalendarFileError';
   readonly code: CalendarFileErrorCode;
 
   constructor(code: CalendarFileErrorCode) {
     super(`calendar file refused with code ${code}`);
-    this.name = 'CalendarFileError';
     this.code = code;
   }
 }

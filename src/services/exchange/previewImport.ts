@@ -55,7 +55,7 @@ export async function previewImport(
   );
   const { storedCandidates, newCandidates } = await partitionCandidates(database, candidates);
 
-  // That an event was shortened matters only if it can be added.
+  // A `shortened` issue is reported only for a new candidate.
   const newTitles = new Set(newCandidates.map(candidate => candidate.title));
   const skipReasons = new Set<string>(ISSUE_REASONS.skipped);
   return {
