@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { sql, type InsertObject, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type Insertable, type RawBuilder } from 'kysely';
 
 import type { Database, DatabaseSchema } from './schema';
 
@@ -10,13 +10,23 @@ export function splitIntoBatches<Row>(rows: readonly Row[]): Row[][] {
   return chunk(rows, ROWS_PER_STATEMENT);
 }
 
+/**
+ * Every row must have the columns of the first. The statement is written directly, because the
+ * query builder spends as long on each value as SQLite does.
+ */
 export async function insertRows<Table extends keyof DatabaseSchema>(
   database: Database,
   table: Table,
-  rows: readonly InsertObject<DatabaseSchema, Table>[],
+  rows: readonly Insertable<DatabaseSchema[Table]>[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    await database.insertInto(table).values(batch).execute();
+  const columns = Object.keys(rows[0] ?? {});
+  const columnList = columns.map(column => `"${column}"`).join(', ');
+  const rowPlaceholder = `(${columns.map(() => '?').join(', ')})`;
+  for (const batch of splitIntoBatches<Record<string, unknown>>(rows)) {
+    const placeholders = batch.map(() => rowPlaceholder).join(', ');
+    const statement = `insert into "${table}" (${columnList}) values ${placeholders}`;
+    const parameters = batch.flatMap(row => columns.map(column => row[column]));
+    await database.executeQuery(CompiledQuery.raw(statement, parameters));
   }
 }
 

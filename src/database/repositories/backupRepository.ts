@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import type { InsertObject } from 'kysely';
+import type { Insertable } from 'kysely';
 
 import {
   countRows,
@@ -103,7 +103,7 @@ async function insertTables(
   function insertTable<Table extends keyof DatabaseSchema, Row>(
     table: Table,
     rows: readonly Row[],
-    toTableRow: (row: Row) => InsertObject<DatabaseSchema, Table>,
+    toTableRow: (row: Row) => Insertable<DatabaseSchema[Table]>,
   ): Promise<void> {
     return runInBatches(rows, batch => insertRows(transaction, table, batch.map(toTableRow)));
   }
