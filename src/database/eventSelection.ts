@@ -30,9 +30,11 @@ function buildSearchCondition({ target, term }: SearchQuery) {
   if (target === 'text') {
     return sql<SqlBool>`instr(event.searchText, ${term}) > 0`;
   }
-  return sql<SqlBool>`EXISTS (
-    SELECT 1 FROM eventTag JOIN tag ON tag.id = eventTag.tagId
-    WHERE eventTag.eventId = event.id AND instr(tag.searchText, ${term}) > 0
+  // The first condition skips the lookup for each event when no tag matches. The unary plus keeps
+  // that lookup to one for each event, instead of one for each event and matching tag.
+  const matchingTagIds = sql`(SELECT id FROM tag WHERE instr(tag.searchText, ${term}) > 0)`;
+  return sql<SqlBool>`${matchingTagIds} IS NOT NULL AND EXISTS (
+    SELECT 1 FROM eventTag WHERE eventTag.eventId = event.id AND +tagId IN ${matchingTagIds}
   )`;
 }
 

@@ -1,3 +1,5 @@
+import { sql, type SqlBool } from 'kysely';
+
 import { getYearMonth } from '../../domain/dates';
 import {
   getEventOrder,
@@ -18,6 +20,7 @@ import {
 } from '../eventSelection';
 import type { Database } from '../schema';
 import { listEventSummaries } from './eventSummaryRepository';
+import { GENRE_EVENT_COUNT } from './genreRepository';
 import { listMonthSummaries } from './monthSummaryRepository';
 import { getSettings } from './settingsRepository';
 
@@ -99,10 +102,9 @@ export async function findEventLocation(
 export function listGenresInUse(database: Database): Promise<Omit<Genre, 'builtIn'>[]> {
   return database
     .selectFrom('genre')
-    .innerJoin('event', 'event.genreId', 'genre.id')
-    .select(['genre.id', 'name', 'iconKey'])
-    .groupBy('genre.id')
-    .orderBy(({ fn }) => fn.countAll(), 'desc')
-    .orderBy('genre.id')
+    .select(['id', 'name', 'iconKey'])
+    .where(sql<SqlBool>`EXISTS (SELECT 1 FROM event WHERE genreId = genre.id)`)
+    .orderBy(GENRE_EVENT_COUNT, 'desc')
+    .orderBy('id')
     .execute();
 }

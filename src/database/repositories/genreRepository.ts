@@ -1,5 +1,9 @@
+import { sql } from 'kysely';
+
 import type { Genre, GenreDraft, GenreUsage } from '../../domain/genres/genre';
 import type { Database, DatabaseSchema } from '../schema';
+
+export const GENRE_EVENT_COUNT = sql<number>`(SELECT count(*) FROM event WHERE genreId = genre.id)`;
 
 export function toGenre(row: DatabaseSchema['genre']): Genre {
   return { ...row, builtIn: Boolean(row.builtIn) };
@@ -14,24 +18,23 @@ export async function findGenre(database: Database, genreId: string): Promise<Ge
   return row ? toGenre(row) : null;
 }
 
-export async function listGenres(database: Database): Promise<Genre[]> {
-  const rows = await database
+function selectGenresByName(database: Database) {
+  return database
     .selectFrom('genre')
     .selectAll()
-    .orderBy('name', order => order.collate('nocase'))
-    .execute();
+    .orderBy('name', order => order.collate('nocase'));
+}
+
+export async function listGenres(database: Database): Promise<Genre[]> {
+  const rows = await selectGenresByName(database).execute();
   return rows.map(toGenre);
 }
 
 export async function listGenreUsage(database: Database): Promise<GenreUsage[]> {
-  const genres = await listGenres(database);
-  const countRows = await database
-    .selectFrom('event')
-    .select(({ fn }) => ['genreId', fn.countAll<number>().as('eventCount')])
-    .groupBy('genreId')
+  const rows = await selectGenresByName(database)
+    .select(GENRE_EVENT_COUNT.as('eventCount'))
     .execute();
-  const eventCounts = new Map(countRows.map(row => [row.genreId, row.eventCount]));
-  return genres.map(genre => ({ ...genre, eventCount: eventCounts.get(genre.id) ?? 0 }));
+  return rows.map(({ eventCount, ...row }) => ({ ...toGenre(row), eventCount }));
 }
 
 export async function writeUserGenre(

@@ -100,6 +100,16 @@ test('summarizes only the months on the page', async () => {
   expect(await readFirstPageMonths()).toEqual([buildMaySummary(30, 255000)]);
 });
 
+test('summarizes matches that are years apart', async () => {
+  await seedEvent(context, { title: 'Jazz night', date: '2020-03-01' });
+  await seedEvent(context, { title: 'Print show', date: '2023-08-15' });
+  await seedEvent(context, { title: 'Jazz cruise', date: '2026-05-31' });
+
+  const months = await readFirstPageMonths({ search: parseSearchQuery('jazz') });
+
+  expect(months.map(summary => summary.month)).toEqual(['2020-03', '2026-05']);
+});
+
 test('summarizes no month in custom order', async () => {
   await seedEvent(context, buildMayEvent());
   await updateSettings(context.database, { wentSortMode: 'custom' });

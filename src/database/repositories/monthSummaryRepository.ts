@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { getMonthRange, type YearMonth } from '../../domain/dates';
 import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
+import { toValueList } from '../batching';
 import { selectEvents } from '../eventSelection';
 import type { Database } from '../schema';
 
@@ -11,7 +12,7 @@ const AMOUNT = sql<number>`sum(iif(list = 'went', coalesce(actualMinor, 0), budg
   'amountMinor',
 );
 
-/** Summarizes the whole months from the earliest to the latest of `months`, with two queries. */
+/** Summarizes each of `months` whole, with two queries. */
 export async function listMonthSummaries(
   database: Database,
   filter: EventFilter,
@@ -22,9 +23,11 @@ export async function listMonthSummaries(
   if (firstMonth === undefined || lastMonth === undefined) {
     return [];
   }
+  // The matches of a search can be years apart. The index alone excludes the months between them.
   const selection = selectEvents(database, filter)
     .where('date', '>=', getMonthRange(firstMonth).firstDate)
-    .where('date', '<=', getMonthRange(lastMonth).lastDate);
+    .where('date', '<=', getMonthRange(lastMonth).lastDate)
+    .where(MONTH.expression, 'in', toValueList(months));
 
   const counts = await selection.select([MONTH, EVENT_COUNT]).groupBy('month').execute();
   const amounts = await selection

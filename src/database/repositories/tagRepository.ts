@@ -1,8 +1,12 @@
+import { sql } from 'kysely';
+
 import { createId } from '../../domain/ids';
 import { normalizeSearchText } from '../../domain/search';
 import { deduplicateTagNames, getTagKey, type Tag, type TagUsage } from '../../domain/tags/tag';
 import { insertRows, toValueList } from '../batching';
 import type { Database, TagTable } from '../schema';
+
+const TAG_EVENT_COUNT = sql<number>`(SELECT count(*) FROM eventTag WHERE tagId = tag.id)`;
 
 export function toTagRow({ id, name }: Tag): TagTable {
   return { id, name, nameKey: getTagKey(name), searchText: normalizeSearchText(name) };
@@ -39,11 +43,9 @@ export async function ensureTags(
 export function listTags(database: Database): Promise<TagUsage[]> {
   return database
     .selectFrom('tag')
-    .leftJoin('eventTag', 'eventTag.tagId', 'tag.id')
-    .select(({ fn }) => ['tag.id', 'tag.name', fn.count<number>('eventTag.tagId').as('eventCount')])
-    .groupBy('tag.id')
+    .select(['id', 'name', TAG_EVENT_COUNT.as('eventCount')])
     .orderBy('eventCount', 'desc')
-    .orderBy('tag.nameKey')
+    .orderBy('nameKey')
     .execute();
 }
 
