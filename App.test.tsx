@@ -1,10 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
+import { getEventPage } from './src/database/repositories/eventListRepository';
+import { openStorage } from './src/services/openStorage';
+import { createServiceContext } from './src/services/ServiceContext';
 import { buildRule } from './test/builders/events';
 import { pressButton } from './test/screens/controls';
 import { renderApp } from './test/screens/renderApp';
 import { enterForeground } from './test/screens/systemEvents';
 import { createTestContext } from './test/support/createTestContext';
+import { buildFilter } from './test/support/eventListing';
+import { recordStatements } from './test/support/queryInspection';
 import { readAllEvents, seedEvent } from './test/support/seedData';
 
 let context;
@@ -30,6 +36,28 @@ it('asks for an update when the database has a newer schema', async () => {
   await renderApp(context);
 
   expect(screen.getByText('Wend needs an update')).toBeOnTheScreen();
+});
+
+it('opens the database and reads the first page before any other query', async () => {
+  await seedEvent(context);
+  const expectedStatements = await recordStatements(context.sqlDriver, async () => {
+    const serviceContext = createServiceContext(context);
+    await openStorage(serviceContext);
+    await getEventPage(serviceContext.database, buildFilter());
+  });
+
+  const statements = await recordStatements(context.sqlDriver, () => renderApp(context));
+
+  expect(statements.slice(0, expectedStatements.length)).toEqual(expectedStatements);
+});
+
+it('shows the first page without waiting for the file cleanup', async () => {
+  await seedEvent(context);
+  jest.spyOn(context.fileStorage, 'deletePath').mockReturnValue(new Promise(noop));
+
+  await renderApp(context);
+
+  expect(screen.getByText('Summer Fest')).toBeOnTheScreen();
 });
 
 it('advances today at midnight', async () => {

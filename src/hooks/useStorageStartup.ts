@@ -1,17 +1,36 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { NewerSchemaError } from '../database/migrateDatabase';
+import { EMPTY_FILTER, INITIAL_LIST } from '../domain/eventList/eventListing';
 import { openStorage } from '../services/openStorage';
+import type { ServiceContext } from '../services/ServiceContext';
+import { createEventPagesOptions } from './eventList/useEventPages';
 import { SETTINGS_QUERY_KEY } from './settings/useSettings';
 
-/** Opens the database once, and caches the settings so that `useSettings` never waits. */
+/** Keeps the first page cached until Home has mounted and observes it. */
+const FIRST_PAGE_GC_TIME_MS = 2000;
+
+async function loadLaunchData(context: ServiceContext, queryClient: QueryClient): Promise<null> {
+  queryClient.setQueryData(SETTINGS_QUERY_KEY, await openStorage(context));
+  await queryClient.prefetchInfiniteQuery({
+    ...createEventPagesOptions(context.database, { ...EMPTY_FILTER, list: INITIAL_LIST }, null),
+    gcTime: FIRST_PAGE_GC_TIME_MS,
+  });
+  // A query must not resolve with undefined.
+  return null;
+}
+
+/**
+ * Opens the database once, and caches the settings and Home's first page. Every other query and
+ * task starts after this one, so that none delays the first cards on the only connection.
+ */
 export function useStorageStartup() {
   const context = useServiceContext();
   const queryClient = useQueryClient();
   const { status, error, refetch } = useQuery({
     queryKey: ['storageStartup'],
-    queryFn: async () => queryClient.setQueryData(SETTINGS_QUERY_KEY, await openStorage(context)),
+    queryFn: () => loadLaunchData(context, queryClient),
   });
   return {
     status,

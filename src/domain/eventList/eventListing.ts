@@ -44,6 +44,9 @@ export type Countdown =
 
 const MAX_SUGGESTED_TAG_COUNT = 3;
 
+/** The list that Home shows at launch. */
+export const INITIAL_LIST: EventList = 'went';
+
 export const EMPTY_FILTER: EventFilter = { list: null, search: null, genreId: null, tagIds: [] };
 
 export const SORT_MODE_SETTINGS = { went: 'wentSortMode', want: 'wantSortMode' } as const;

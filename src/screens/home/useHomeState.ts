@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { EventFilter } from '../../domain/eventList/eventListing';
+import { INITIAL_LIST, type EventFilter } from '../../domain/eventList/eventListing';
 import type { EventList } from '../../domain/events/event';
 import { parseSearchQuery } from '../../domain/search';
 import { useGenresInUse } from '../../hooks/eventList/useGenresInUse';
@@ -25,7 +25,7 @@ export const NO_CONDITIONS = { searchText: '', genreId: null, tagIds: [] };
 const TOP_OF_LIST = { precedingEventId: null, highlightedEventId: null };
 
 const INITIAL_STATE: HomeState = {
-  list: 'went',
+  list: INITIAL_LIST,
   isAllLists: false,
   ...NO_CONDITIONS,
   ...TOP_OF_LIST,
