@@ -22,7 +22,7 @@ export const about = {
     files: {
       title: 'When you share',
       message:
-        'A photo, PDF, export, backup or place goes to the app you pick. Backups are not encrypted.',
+        'A photo, PDF, export, backup or place goes to the app you choose. Backups are not encrypted.',
     },
   },
   credits: {

@@ -14,6 +14,7 @@ export const common = {
   actual: 'Actual',
   difference: 'Difference',
   ofBudget: 'of {{budget}}',
+  noBudget: 'no\u00a0budget',
   otherCurrencyCount_one: '+{{count}}\u00a0currency',
   otherCurrencyCount_other: '+{{count}}\u00a0currencies',
   save: 'Save',

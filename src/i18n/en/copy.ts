@@ -11,8 +11,7 @@ export const copy = {
   chooseDay: 'Day to copy',
   chooseTargetDate: 'Copy to',
   emptyDay: 'This day has no events. Choose another day.',
-  explanation:
-    'Notes, tags, budgets and destinations are copied. Photos and actual spending are not.',
+  explanation: 'Notes, tags, budgets and destinations are copied. Photos and actual costs are not.',
   sameDate: 'The date is the same, so “(copy)” is added to the title.',
   submitEmpty: 'Nothing to copy',
   submit_one: 'Copy {{count}} event',
@@ -21,7 +20,7 @@ export const copy = {
   copied_other: '{{count}} events copied to {{list}}',
   picker: {
     search: 'Search events',
-    noMatch: 'No events found',
+    noMatch: 'No events match',
     noMatchHint: 'Try another word, or a #tag.',
   },
 } as const;

@@ -5,7 +5,7 @@ export const destinations = {
   moveDown: 'Move {{name}} down',
   noAddress: 'No address',
   mapDisplay: 'Map display',
-  mapDisplayHint: 'Offers a route between addresses',
+  mapDisplayHint: 'Shows the route between addresses',
   openInMaps: 'Open {{name}} in the maps app',
   editor: {
     title: 'Destination',

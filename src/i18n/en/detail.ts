@@ -15,8 +15,8 @@ export const detail = {
     columns: { budget: 'budget', actual: 'actual', difference: 'diff.' },
     total: 'Total',
     rowLabel: '{{label}}, budget {{budget}}, actual {{actual}}, difference {{difference}}',
-    blankActuals_one: '{{count}} item has no actual yet.',
-    blankActuals_other: '{{count}} items have no actual yet.',
+    blankActuals_one: '{{count}} item has no actual cost yet.',
+    blankActuals_other: '{{count}} items have no actual cost yet.',
   },
   occurrences: {
     title: 'Other dates',

@@ -51,7 +51,7 @@ export const editor = {
     irreversible: 'This cannot be undone.',
     photos_one: 'Its photo is deleted with it.',
     photos_other: 'Its {{count}} photos are deleted with it.',
-    failed: 'This could not be deleted. Nothing was changed. Please try again.',
+    failed: 'This could not be deleted. Nothing was changed. Try again.',
     done_one: 'Event deleted',
     done_other: '{{count}} events deleted',
   },

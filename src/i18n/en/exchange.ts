@@ -28,8 +28,8 @@ export const exchange = {
     eventCount_other: 'The costs of {{formattedCount}} events',
     emptyTitle: 'No costs yet',
     emptyMessage: 'Add a budget item to an event, then export it to a spreadsheet.',
-    saveFile: 'Costs saved',
-    shareFile: 'Costs shared',
+    saveFile: 'CSV file saved',
+    shareFile: 'CSV file shared',
   },
   export: {
     writing: 'Creating the file',

@@ -8,7 +8,7 @@ export const genres = {
   builtInHint: 'Built-in genres cannot be changed or deleted. Tap New to add your own.',
   noMatch: {
     title: 'No genre matches',
-    message: 'Pick an icon and make it your own.',
+    message: 'Create your own, with an icon of your choice.',
     create: 'Create “{{name}}”',
   },
   form: {

@@ -17,8 +17,8 @@ export const insights = {
     hint: 'Tap a bar to see its figures',
     overBudget: 'Over budget',
     amounts: '{{actual}} spent of {{budget}}',
-    blankActuals_one: 'Not compared: {{formattedCount}} item without an actual',
-    blankActuals_other: 'Not compared: {{formattedCount}} items without an actual',
+    blankActuals_one: 'Not compared: {{formattedCount}} item without an actual cost',
+    blankActuals_other: 'Not compared: {{formattedCount}} items without an actual cost',
   },
   budgetStatus: {
     over: '{{amount}} over budget',
@@ -45,7 +45,7 @@ export const insights = {
     title: 'Still in Want',
     budgeted: 'Budgeted',
     paid: 'Already paid',
-    footnote: 'Kept apart until you move them to Went.',
+    footnote: 'Not counted as spending until you move them to Went.',
   },
   empty: {
     title: 'Nothing to add up yet',

@@ -1,7 +1,7 @@
 export const pdf = {
   action: 'PDF',
   shared: 'PDF shared',
-  failed: 'The PDF could not be made.',
+  failed: 'The PDF could not be created.',
   heading: 'Day schedule',
   documentTitle: 'Schedule for {{date}}',
   wholeEventBudget: 'Budget for the whole event',

@@ -10,7 +10,7 @@ export const photos = {
   notReadable_other: '{{count}} photos could not be read or stored, and were not added.',
   overLimit_one: '{{count}} photo was not added: an event holds up to {{limit}}.',
   overLimit_other: '{{count}} photos were not added: an event holds up to {{limit}}.',
-  libraryFailed: 'Your photo library could not be opened. Please try again.',
+  libraryFailed: 'Your photo library could not be opened. Try again.',
   viewer: {
     share: 'Share photo',
     shareFailed: 'This photo could not be shared. Its file may be missing.',
@@ -25,9 +25,9 @@ export const photos = {
     capturedPhoto: 'The photo you just took',
     retake: 'Retake',
     accept: 'Use photo',
-    captureFailed: 'The photo could not be taken. Please try again.',
+    captureFailed: 'The photo could not be taken. Try again.',
     openLibrary: 'Choose from library',
-    openSettings: 'Open settings',
+    openSettings: 'Open system settings',
     denied: {
       title: 'Camera access is off',
       message: 'Allow the camera in your phone’s settings, or choose photos from your library.',

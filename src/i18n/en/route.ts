@@ -3,8 +3,9 @@ export const route = {
   blocker: {
     tooFewStops: 'A route needs two destinations with an address.',
     tooManyStops: 'A route can have at most 10 addresses.',
-    mapDisplayOff: 'Edit this event to turn on Map display.',
+    mapDisplayOff: 'Map display is off for this event.',
   },
+  turnOnMapDisplay: 'Turn on Map display',
   title: 'Route',
   modeLabel: 'Travel mode',
   mode: { driving: 'Driving', walking: 'Walking' },

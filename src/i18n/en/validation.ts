@@ -6,7 +6,7 @@ export const validation = {
   titleTooLong: 'A title can have up to 100 characters.',
   notesTooLong: 'Notes can have up to 5,000 characters.',
   dateOutOfRange: 'Choose a date from 1900 to 2199.',
-  endDateBeforeDate: 'The end date cannot be before the date.',
+  endDateBeforeDate: 'The end date cannot be before the start date.',
   untilBeforeDate: 'The repeat cannot end before the event’s date.',
   tooManyOccurrences:
     'This would create over 1,000 events. Choose a longer interval or a shorter period.',

@@ -74,7 +74,7 @@ export const backup: Translation<'backup'> = {
     newerVersion: {
       title: 'アップデートが必要です',
       message:
-        'このバックアップは新しいバージョンのWendで作成されました。アプリを更新してから、もう一度お試しください。',
+        'このバックアップは新しいバージョンのWendで作成されました。アプリをアップデートしてから、もう一度お試しください。',
     },
     invalidJson: {
       title: 'バックアップを読み取れません',

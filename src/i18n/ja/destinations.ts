@@ -19,7 +19,7 @@ export const destinations: Translation<'destinations'> = {
     remove: '目的地を削除',
     suggestions: 'これまでの目的地',
     address: '住所',
-    clearAddress: '住所を消去',
+    clearAddress: '住所をクリア',
     outdatedAddress: '場所を変更したため、この住所は削除されます：{{address}}',
     keepAddress: '残す',
   },

@@ -13,7 +13,7 @@ export const home: Translation<'home'> = {
   sort: {
     title: '並び順',
     chip: { date: '日付順', custom: 'カスタム' },
-    chipLabel: '並び順: {{mode}}',
+    chipLabel: '並び順：{{mode}}',
     date: '日付順にする',
     dateDescription: { went: '新しい順', want: '近い順' },
     custom: 'カスタム順',
@@ -36,7 +36,7 @@ export const home: Translation<'home'> = {
     overBudget: '予算オーバー',
   },
   past: {
-    message: '終了 —「行った」に移す？',
+    message: '終了済み。「行った」に移しますか？',
     move: '移す',
     moveLabel: '{{title}}を「行った」に移す',
     moved: '「行った」に移しました',
@@ -59,13 +59,14 @@ export const home: Translation<'home'> = {
     showMore: 'ほか{{hiddenCount}}件を表示',
     yearsAgo_other: '{{count}}年前',
   },
-  position: { showPrevious: '前を表示', backToTop: '先頭に戻る' },
+  position: { showPrevious: '前のイベントを表示', backToTop: '先頭に戻る' },
   empty: {
     title: 'イベントはまだありません\n＋をタップして追加',
     message: {
       went: 'ライブ、旅行、カフェ。写真と使ったお金をまとめて残せます。',
       want: '観たい公演や行きたい場所。予定と予算を立てておけます。',
     },
+    showOtherList: '「{{list}}」のイベントを見る',
   },
   noMatch: {
     title: '見つかりませんでした',

@@ -17,7 +17,7 @@ export const insights: Translation<'insights'> = {
     blankActuals_other: '実費未入力の{{formattedCount}}件は比較の対象外',
   },
   budgetStatus: {
-    over: '予算を{{amount}}超過',
+    over: '予算を{{amount}}オーバー',
     under: '予算より{{amount}}節約',
     equal: '予算どおり',
   },

@@ -27,7 +27,7 @@ export const photos: Translation<'photos'> = {
     accept: '写真を使う',
     captureFailed: '撮影できませんでした。もう一度お試しください。',
     openLibrary: 'ライブラリから選ぶ',
-    openSettings: '設定を開く',
+    openSettings: '端末の設定を開く',
     denied: {
       title: 'カメラへのアクセスがオフです',
       message: '端末の設定でカメラを許可するか、ライブラリから写真を選んでください。',

@@ -9,7 +9,7 @@ export const recurrence: Translation<'recurrence'> = {
   decreaseInterval: '間隔を短くする',
   increaseInterval: '間隔を長くする',
   until: '繰り返しの終了',
-  noUntil: '期限なし',
+  noUntil: '終了日なし',
   remove: '繰り返さない',
   preview: {
     label: '次回以降',

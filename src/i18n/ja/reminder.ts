@@ -9,7 +9,7 @@ export const reminder: Translation<'reminder'> = {
   timeTitle: '通知する時刻',
   explanation: 'その日のイベント数をお知らせします。イベントのない日は通知しません。',
   permissionGranted: '通知は許可されています',
-  permissionMissing: '通知は未許可です',
+  permissionMissing: '通知はまだ許可されていません',
   permissionDenied: 'Wendの通知が許可されていないため、リマインダーをオフにしました。',
   openSystemSettings: '端末の設定を開く',
   mayBeLate: '通知が最大1時間遅れることがあります。',

@@ -5,8 +5,9 @@ export const route: Translation<'route'> = {
   blocker: {
     tooFewStops: 'ルートには住所のある目的地が2つ必要です。',
     tooManyStops: 'ルートに使える住所は10件までです。',
-    mapDisplayOff: 'イベントを編集して「地図表示」をオンにしてください。',
+    mapDisplayOff: 'このイベントは地図表示がオフです。',
   },
+  turnOnMapDisplay: '地図表示をオンにする',
   title: 'ルート',
   modeLabel: '移動手段',
   mode: { driving: '車', walking: '徒歩' },

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { buildDestination } from '../../../test/builders/events';
 import { pressButton } from '../../../test/screens/controls';
 import { openRouteDetail, PARK, UNLOCATED_BAR } from '../../../test/screens/destinationActions';
 import { createTestContext } from '../../../test/support/createTestContext';
+import { failStatement } from '../../../test/support/queryInspection';
 
 test.each([
   ['A route needs two destinations with an address.', { destinations: [PARK, UNLOCATED_BAR] }],
@@ -12,12 +13,30 @@ test.each([
     'A route can have at most 10 addresses.',
     { destinations: range(11).map(() => buildDestination()) },
   ],
-  ['Edit this event to turn on Map display.', { mapDisplay: false }],
+  ['Map display is off for this event.', { mapDisplay: false }],
 ])('a disabled Show Route Map explains "%s"', async (expectedMessage, overrides) => {
   await openRouteDetail(await createTestContext(), overrides);
 
   expect(screen.getByRole('button', { name: 'Show Route Map' })).toBeDisabled();
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('"Turn on Map display" enables Show Route Map without the Editor', async () => {
+  await openRouteDetail(await createTestContext(), { mapDisplay: false });
+
+  await pressButton('Turn on Map display');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Show Route Map' })).toBeEnabled());
+});
+
+test('reports that Map display could not be saved', async () => {
+  const context = await createTestContext();
+  await openRouteDetail(context, { mapDisplay: false });
+  failStatement(context.sqlDriver, 'COMMIT');
+
+  await pressButton('Turn on Map display');
+
+  expect(await screen.findByText(/^This could not be saved/)).toBeOnTheScreen();
 });
 
 test('opens a destination in the maps app at its coordinates', async () => {

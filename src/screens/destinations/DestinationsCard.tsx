@@ -10,6 +10,7 @@ import { listRouteBlockers } from '../../domain/route/stops';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
 import { DestinationRow } from './DestinationRow';
+import { MapDisplayButton } from './MapDisplayButton';
 import { OpenInMapsButton } from './OpenInMapsButton';
 
 export interface DestinationsCardProps {
@@ -51,6 +52,7 @@ export function DestinationsCard({ event }: DestinationsCardProps) {
                   {t(`route:blocker.${blocker}`)}
                 </AppText>
               ))}
+              {blockers.includes('mapDisplayOff') && <MapDisplayButton event={event} />}
             </View>
           )}
         </View>

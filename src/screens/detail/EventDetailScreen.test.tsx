@@ -107,7 +107,7 @@ describe('the cost table', () => {
   it('says how many items have no actual', async () => {
     await openDetail({ budgetItems: buildTicketAndTrain() });
 
-    expect(screen.getByText('1 item has no actual yet.')).toBeOnTheScreen();
+    expect(screen.getByText('1 item has no actual cost yet.')).toBeOnTheScreen();
   });
 
   it('shows only a positive difference in red', async () => {

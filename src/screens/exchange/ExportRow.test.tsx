@@ -37,7 +37,7 @@ test.each(['Settings', 'Insights'])('shares the costs from %s', async screenName
 
   await pressButton('Share');
 
-  expect(await screen.findByText('Costs shared')).toBeOnTheScreen();
+  expect(await screen.findByText('CSV file shared')).toBeOnTheScreen();
   expect(context.fileExchange.sharedFiles).toEqual([
     { path: expect.stringMatching(/wend-costs-2027-01-09\.csv$/), mimeType: 'text/csv' },
   ]);

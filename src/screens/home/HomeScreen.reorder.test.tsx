@@ -94,7 +94,7 @@ test.each([
 test.each([
   ['Clear the search to reorder events', () => typeSearch('first')],
   ['Clear the filters to reorder events', () => pressControl('checkbox', 'Art')],
-  ['Turn off All to reorder events', () => pressControl('checkbox', 'All')],
+  ['Turn off “All” to reorder events', () => pressControl('checkbox', 'All')],
 ])('a long press lifts nothing and says "%s"', async (expectedMessage, restrictList) => {
   await restrictList();
 

@@ -70,7 +70,7 @@ describe('Insights with events', () => {
   });
 
   it('says how many items have no actual', () => {
-    expect(screen.getByText('Not compared: 1 item without an actual')).toBeOnTheScreen();
+    expect(screen.getByText('Not compared: 1 item without an actual cost')).toBeOnTheScreen();
   });
 
   it('shows the change from the year before', () => {

@@ -41,7 +41,7 @@ it('reports a failed capture and keeps the shutter available', async () => {
 
   await pressButton('Take photo');
 
-  expect(screen.getByText('The photo could not be taken. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByText('The photo could not be taken. Try again.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Take photo')).toBeEnabled();
 });
 
@@ -61,7 +61,7 @@ it.each([
 it('starts the camera after access is granted in the system settings', async () => {
   const { camera } = await openCamera({ isPermissionGranted: false });
 
-  await pressButton('Open settings');
+  await pressButton('Open system settings');
   camera.isPermissionGranted = true;
   await enterForeground();
 

@@ -83,7 +83,7 @@ describe('the second of four occurrences', () => {
     await openConfirmation();
 
     expect(await screen.findByText(/deletes this one and the 2 after it/)).toBeOnTheScreen();
-    expect(screen.getByText('All future deletes 1 photo in total.')).toBeOnTheScreen();
+    expect(screen.getByText('“All future” deletes 1 photo in total.')).toBeOnTheScreen();
   });
 
   test.each([

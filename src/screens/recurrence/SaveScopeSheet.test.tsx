@@ -95,7 +95,7 @@ test('counts the events that a rule change removes, without the modified one', a
 
   await pressButton('Save');
 
-  expect(await screen.findByText('All future removes 3 other events.')).toBeOnTheScreen();
+  expect(await screen.findByText('“All future” removes 3 other events.')).toBeOnTheScreen();
 });
 
 test('saves an occurrence that lies past the end of its series', async () => {

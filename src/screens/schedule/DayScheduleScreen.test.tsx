@@ -113,7 +113,7 @@ describe('PDF', () => {
     const { pdfRenderer } = await openToday([{}]);
     jest.spyOn(pdfRenderer, 'renderPdf').mockRejectedValueOnce(new Error('timeout'));
     await pressButton('PDF');
-    await screen.findByText('The PDF could not be made.');
+    await screen.findByText('The PDF could not be created.');
 
     await pressButton('Try again');
 

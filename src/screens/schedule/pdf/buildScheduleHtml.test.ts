@@ -89,5 +89,5 @@ it('is written in the language of the formatter', () => {
   const markup = buildHtml([buildDayEvent()], 'ja');
 
   expect(markup).toContain('<html lang="ja">');
-  expect(markup).toContain('<title>2027年1月9日(土)のスケジュール</title>');
+  expect(markup).toContain('<title>2027年1月9日(土)の予定</title>');
 });
