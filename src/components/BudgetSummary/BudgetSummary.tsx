@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isOverBudget } from '../../domain/budget/costs';
+import { hasBudget, isOverBudget } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
 import { AppText } from '../AppText';
 
@@ -11,18 +11,25 @@ export interface BudgetSummaryProps {
   otherCurrencyCount?: number;
 }
 
-/** "¥16,900 of ¥15,000", with the actual amount in the error color when it exceeds the budget. */
+/**
+ * "¥16,900 of ¥15,000", with the actual amount in the error color when it exceeds the budget.
+ * A cost that was logged without a budget is not marked as overspending.
+ */
 export function BudgetSummary({ total, otherCurrencyCount = 0 }: BudgetSummaryProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { currency, budgetMinor, actualMinor } = total;
+  const isExceeded = hasBudget(total) && isOverBudget(total);
+  const budgetText = hasBudget(total)
+    ? t('ofBudget', { budget: formatMoney(budgetMinor, currency) })
+    : `· ${t('noBudget')}`;
 
   return (
     <AppText variant="mono" color="textTertiary">
-      <AppText variant="monoMedium" color={isOverBudget(total) ? 'error' : 'textPrimary'}>
+      <AppText variant="monoMedium" color={isExceeded ? 'error' : 'textPrimary'}>
         {actualMinor === null ? '—' : formatMoney(actualMinor, currency)}
       </AppText>
-      {` ${t('ofBudget', { budget: formatMoney(budgetMinor, currency) })}`}
+      {` ${budgetText}`}
       {otherCurrencyCount > 0 && ` ${t('otherCurrencyCount', { count: otherCurrencyCount })}`}
     </AppText>
   );

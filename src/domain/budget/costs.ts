@@ -30,6 +30,11 @@ export function isOverBudget(cost: Cost): boolean {
   return calculateDifference(cost) > 0;
 }
 
+/** A blank budget is stored as 0. */
+export function hasBudget(cost: Cost): boolean {
+  return cost.budgetMinor > 0;
+}
+
 export function hasActual(cost: Cost): boolean {
   return cost.actualMinor !== null;
 }

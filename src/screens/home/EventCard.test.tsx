@@ -48,6 +48,15 @@ describe('content', () => {
     );
   });
 
+  test('does not call a cost without a budget over budget', async () => {
+    const { card } = await renderCard({
+      budgetItems: [buildBudgetItem({ budgetMinor: 0, actualMinor: 6500 })],
+    });
+
+    expect(card).toHaveTextContent(/¥6,500 · no\sbudget$/);
+    expect(card).toHaveAccessibleName(/¥6,500, no\sbudget$/);
+  });
+
   test('shows the first currency and marks the others', async () => {
     await renderCard({
       budgetItems: [

@@ -7,7 +7,7 @@ import { GenreIcon } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
 import { PhotoImage } from '../../components/PhotoImage';
 import { ProgressBar } from '../../components/ProgressBar';
-import { isOverBudget } from '../../domain/budget/costs';
+import { hasBudget, isOverBudget } from '../../domain/budget/costs';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { radius, spacing } from '../../theme';
@@ -52,10 +52,12 @@ export function EventCardContent({ event, text }: EventCardContentProps) {
         {firstTotal && (
           <View style={styles.cost}>
             <BudgetSummary total={firstTotal} otherCurrencyCount={otherTotals.length} />
-            <ProgressBar
-              progress={firstTotal.actualMinor / firstTotal.budgetMinor}
-              color={isOverBudget(firstTotal) ? 'error' : 'accent'}
-            />
+            {hasBudget(firstTotal) && (
+              <ProgressBar
+                progress={firstTotal.actualMinor / firstTotal.budgetMinor}
+                color={isOverBudget(firstTotal) ? 'error' : 'accent'}
+              />
+            )}
           </View>
         )}
       </View>

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../context/TodayProvider';
-import { isOverBudget, type CostTotal } from '../../domain/budget/costs';
+import { hasBudget, isOverBudget, type CostTotal } from '../../domain/budget/costs';
 import {
   calculateCountdown,
   type Countdown,
@@ -41,8 +41,12 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
   }
 
   function describeCost(total: CostTotal): string {
+    const actualText = formatter.formatMoney(total.actualMinor, total.currency);
+    if (!hasBudget(total)) {
+      return `${actualText}, ${t('common:noBudget')}`;
+    }
     return compact([
-      formatter.formatMoney(total.actualMinor, total.currency),
+      actualText,
       t('common:ofBudget', { budget: formatter.formatMoney(total.budgetMinor, total.currency) }),
       isOverBudget(total) && t('card.overBudget'),
     ]).join(' ');
