@@ -23,6 +23,15 @@ test('a fresh install shows the empty Went tab and "+"', async () => {
   expect(screen.getByRole('button', { name: 'Add event' })).toBeOnTheScreen();
 });
 
+test('an empty list leads to the events of the other list', async () => {
+  await seedEvent(context, { title: 'Summer Fest', list: 'want' });
+  await renderApp(context);
+
+  await pressControl('button', 'See your Want events');
+
+  await expectCardTitles(['Summer Fest']);
+});
+
 test('each tab lists only its own events', async () => {
   await seedEvent(context, { title: 'Recital', list: 'went' });
   await seedEvent(context, { title: 'Summer Fest', list: 'want' });

@@ -5,22 +5,27 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
-import { hasFilterConditions, type EventFilter } from '../../domain/eventList/eventListing';
+import {
+  EMPTY_FILTER,
+  hasFilterConditions,
+  type EventFilter,
+} from '../../domain/eventList/eventListing';
+import { useEventPages } from '../../hooks/eventList/useEventPages';
 import { spacing } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
 import { EmptyIllustration } from './EmptyIllustration';
 import type { EventRowSource } from './useEventRows';
 import { NO_CONDITIONS, type UpdateHomeState } from './useHomeState';
 
-interface NoMatchStateProps {
+interface FilterProps {
   filter: EventFilter;
   updateState: UpdateHomeState;
 }
 
-export type ListPlaceholderProps = NoMatchStateProps & Pick<EventRowSource, 'query'>;
+export type ListPlaceholderProps = FilterProps & Pick<EventRowSource, 'query'>;
 
 /** Stays at the top of the list, where the keyboard does not cover it. */
-function NoMatchState({ filter: { list }, updateState }: NoMatchStateProps) {
+function NoMatchState({ filter: { list }, updateState }: FilterProps) {
   const { t } = useTranslation(['home', 'common']);
   const message = list
     ? t('noMatch.inList', { list: t(`common:list.${list}`) })
@@ -45,6 +50,25 @@ function NoMatchState({ filter: { list }, updateState }: NoMatchStateProps) {
         />
       </View>
     </View>
+  );
+}
+
+/** Offers a restore only when both lists are empty, so that one empty list suggests no data loss. */
+function EmptyListAction({ filter, updateState }: FilterProps) {
+  const { t } = useTranslation(['home', 'common']);
+  const { data, isPending } = useEventPages(EMPTY_FILTER);
+  const otherList = data?.pages[0]?.events.find(event => event.list !== filter.list)?.list;
+  if (isPending) {
+    return null;
+  }
+  return otherList ? (
+    <Button
+      variant="outline"
+      label={t('empty.showOtherList', { list: t(`common:list.${otherList}`) })}
+      onPress={() => updateState({ list: otherList })}
+    />
+  ) : (
+    <RestoreButton />
   );
 }
 
@@ -73,7 +97,7 @@ export function ListPlaceholder({ filter, query, updateState }: ListPlaceholderP
         />
       </View>
       <View style={styles.actions}>
-        <RestoreButton />
+        <EmptyListAction filter={filter} updateState={updateState} />
       </View>
     </View>
   );
