@@ -14,12 +14,7 @@ const MAX_BYTECODE_BYTES = 6 * BYTES_PER_MEGABYTE;
 
 const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
 const CODEGEN_SCRIPT = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
-const HERMES_COMPILER = path.join(
-  PROJECT_DIRECTORY,
-  'node_modules/hermes-compiler/hermesc',
-  { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }[process.platform],
-  'hermesc',
-);
+const HERMES_COMPILER = 'scripts/hermesc.sh';
 
 async function runCommand(executable, commandArguments, environment = {}) {
   const env = { ...process.env, ...environment };
@@ -83,7 +78,7 @@ function isDevelopmentModule(modulePath) {
   return DEVELOPMENT_DIRECTORIES.includes(topLevelDirectory);
 }
 
-/** Uses the flags of a Gradle release build, and resolves with the bytecode's size in bytes. */
+/** Uses the flags of a release build, and resolves with the bytecode's size in bytes. */
 async function compileBytecode(bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
   const flags = ['-w', '-emit-binary', '-O', '-output-source-map'];
