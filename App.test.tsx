@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { getEventPage } from './src/database/repositories/eventListRepository';
@@ -64,7 +64,7 @@ it('advances today at midnight', async () => {
   context.clock.setCurrentTime('2027-01-09T23:59:59.900');
   await renderApp(context);
 
-  act(() => context.clock.setCurrentTime('2027-01-10T00:00'));
+  context.clock.setCurrentTime('2027-01-10T00:00');
 
   expect(await screen.findByText(/^Sun 10 Jan/)).toBeOnTheScreen();
 });

@@ -14,13 +14,16 @@ const UNTRANSPILED_PACKAGES = [
 
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/(android|ios|bench)/'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts', '<rootDir>/test/setup/failOnConsole.ts'],
   testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
 };
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 60_000,
+  // The default leaves one core unused, which is half of a 2-core machine.
+  maxWorkers: '100%',
+  // With an empty cache, the first test of a file also transforms React Native's lazy modules.
+  testTimeout: 120_000,
   projects: [
     // The data layer does not import React Native, so its tests skip that slow setup.
     {
@@ -32,6 +35,12 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'react-native',
+      // Timers advance only inside `act` and `waitFor`, so no test depends on the machine's speed.
+      fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+      moduleNameMapper: {
+        // Metro loads the package's patched source; its `main` is an unpatched build.
+        '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      },
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

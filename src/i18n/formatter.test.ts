@@ -4,13 +4,13 @@ import { CURRENCY_CODES } from '../domain/budget/currencies';
 import { BUILT_IN_GENRES } from '../domain/genres/builtInGenres';
 import { createFormatter } from './formatter';
 
-const british = createFormatter('en', buildDeviceLocale());
-const american = createFormatter(
+const britishFormatter = createFormatter('en', buildDeviceLocale());
+const americanFormatter = createFormatter(
   'en',
   buildDeviceLocale({ languageTag: 'en-US', uses24HourClock: false }),
 );
-const japanese = createFormatter('ja', buildDeviceLocale({ languageTag: 'ja-JP' }));
-const german = createFormatter(
+const japaneseFormatter = createFormatter('ja', buildDeviceLocale({ languageTag: 'ja-JP' }));
+const germanFormatter = createFormatter(
   'en',
   buildDeviceLocale({ languageTag: 'de-DE', decimalSeparator: ',', groupingSeparator: '.' }),
 );
@@ -33,7 +33,9 @@ describe('dates', () => {
     ],
     ['formatWeekdayInitial', ['S', 'S', '土']],
   ])('%s follows the locale', (method, expectedTexts) => {
-    const texts = [british, american, japanese].map(formatter => formatter[method]('2026-11-28'));
+    const texts = [britishFormatter, americanFormatter, japaneseFormatter].map(formatter =>
+      formatter[method]('2026-11-28'),
+    );
 
     expect(texts).toEqual(expectedTexts);
   });
@@ -44,7 +46,7 @@ describe('dates', () => {
     ['2026-11-15', ['14–15 Nov', 'Nov 14–15', '11月14日〜15日']],
     ['2026-12-02', ['14 Nov – 2 Dec', 'Nov 14 – Dec 2', '11月14日〜12月2日']],
   ])('formats the range from 2026-11-14 to %s', (endDate, expectedTexts) => {
-    const texts = [british, american, japanese].map(formatter =>
+    const texts = [britishFormatter, americanFormatter, japaneseFormatter].map(formatter =>
       formatter.formatDateRange('2026-11-14', endDate),
     );
 
@@ -52,37 +54,41 @@ describe('dates', () => {
   });
 
   test('shows both years of a range that spans a new year', () => {
-    expect(british.formatDateRange('2026-12-30', '2027-01-02')).toBe('30 Dec 2026 – 2 Jan 2027');
+    expect(britishFormatter.formatDateRange('2026-12-30', '2027-01-02')).toBe(
+      '30 Dec 2026 – 2 Jan 2027',
+    );
   });
 
   test('shows the year of a range once', () => {
-    expect(american.formatDateRangeWithYear('2026-11-14', '2026-11-15')).toBe('Nov 14–15, 2026');
+    expect(americanFormatter.formatDateRangeWithYear('2026-11-14', '2026-11-15')).toBe(
+      'Nov 14–15, 2026',
+    );
   });
 
   test('names months in the language of the app, not of the device', () => {
-    expect(german.formatMonthYear('2026-10')).toBe('October 2026');
+    expect(germanFormatter.formatMonthYear('2026-10')).toBe('October 2026');
   });
 
   test('numbers months from 1', () => {
-    expect(british.formatMonthName(1, 'long')).toBe('January');
+    expect(britishFormatter.formatMonthName(1, 'long')).toBe('January');
   });
 
   test('uses the number as the narrow name of a Japanese month', () => {
-    expect(japanese.formatMonthName(11, 'narrow')).toBe('11');
+    expect(japaneseFormatter.formatMonthName(11, 'narrow')).toBe('11');
   });
 
   test.each(TEST_TIME_ZONES)('keeps the calendar date in %s', timeZone => {
     setTimeZone(timeZone);
 
-    expect(british.formatDate('2027-06-01')).toBe('Tue 1 Jun');
+    expect(britishFormatter.formatDate('2027-06-01')).toBe('Tue 1 Jun');
   });
 
   test('formats a time on a 24-hour clock', () => {
-    expect(british.formatTime('00:05')).toBe('00:05');
+    expect(britishFormatter.formatTime('00:05')).toBe('00:05');
   });
 
   test('formats a time on a 12-hour clock', () => {
-    expect(american.formatTime('19:30')).toMatch(/^7:30\sPM$/);
+    expect(americanFormatter.formatTime('19:30')).toMatch(/^7:30\sPM$/);
   });
 
   test('shows noon as 12 in a region whose default clock has 24 hours', () => {
@@ -99,11 +105,11 @@ describe('money', () => {
     [5, 'USD', '$0.05'],
     [99_999_999, 'KWD', 'KWD\u00a099,999.999'],
   ])('formats %i %s as %s', (minor, currency, expectedText) => {
-    expect(british.formatMoney(minor, currency)).toBe(expectedText);
+    expect(britishFormatter.formatMoney(minor, currency)).toBe(expectedText);
   });
 
   test('gives no two currencies the same symbol', () => {
-    const symbols = new Set(CURRENCY_CODES.map(british.getCurrencySymbol));
+    const symbols = new Set(CURRENCY_CODES.map(britishFormatter.getCurrencySymbol));
 
     expect(symbols.size).toBe(CURRENCY_CODES.length);
   });
@@ -113,31 +119,33 @@ describe('money', () => {
     [-1500, '−¥1,500'],
     [0, '¥0'],
   ])('signs the difference %i as %s', (minor, expectedText) => {
-    expect(british.formatSignedMoney(minor, 'JPY')).toBe(expectedText);
+    expect(britishFormatter.formatSignedMoney(minor, 'JPY')).toBe(expectedText);
   });
 
   test('uses the separators of the device', () => {
-    expect(german.formatAmount(123450, 'EUR')).toBe('1.234,50');
+    expect(germanFormatter.formatAmount(123450, 'EUR')).toBe('1.234,50');
   });
 
   test('omits grouping from an editable amount', () => {
-    expect(german.formatEditableAmount(123450, 'EUR')).toBe('1234,50');
+    expect(germanFormatter.formatEditableAmount(123450, 'EUR')).toBe('1234,50');
   });
 });
 
 describe('names', () => {
   test('translates a built-in genre', () => {
-    expect(japanese.formatGenreName(BUILT_IN_GENRES[0])).toBe('コンサート');
+    expect(japaneseFormatter.formatGenreName(BUILT_IN_GENRES[0])).toBe('コンサート');
   });
 
   test('does not translate a user genre', () => {
-    expect(japanese.formatGenreName({ id: 'user-genre', name: 'Concert' })).toBe('Concert');
+    expect(japaneseFormatter.formatGenreName({ id: 'user-genre', name: 'Concert' })).toBe(
+      'Concert',
+    );
   });
 
   test.each([
     ['yearly', 1, 'Every year'],
     ['weekly', 2, 'Every 2 weeks'],
   ])('describes a %s rule with interval %i', (freq, interval, expectedText) => {
-    expect(british.formatRecurrenceRule({ freq, interval })).toBe(expectedText);
+    expect(britishFormatter.formatRecurrenceRule({ freq, interval })).toBe(expectedText);
   });
 });

@@ -11,12 +11,8 @@ beforeEach(() => {
   getTimezoneOffset.mockClear();
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 it('returns the system time', () => {
-  jest.useFakeTimers({ now: new Date('2027-03-01T08:00:00Z') });
+  jest.setSystemTime(new Date('2027-03-01T08:00:00Z'));
 
   expect(createSystemClock().getCurrentTime().toISOString()).toBe('2027-03-01T08:00:00.000Z');
 });

@@ -5,7 +5,6 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import { createPdfRenderer } from './pdfRenderer';
 
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
-jest.useFakeTimers();
 
 const movePath = jest.fn();
 

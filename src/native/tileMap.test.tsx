@@ -20,7 +20,6 @@ jest.mock('@rnmapbox/maps', () => ({
   setAccessToken: jest.fn(),
   setTelemetryEnabled: jest.fn(),
 }));
-jest.useFakeTimers();
 
 const START = { lat: 35.67, lng: 139.69 };
 const END = { lat: 35.68, lng: 139.76 };

@@ -1,5 +1,4 @@
-import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import * as fs from 'node:fs/promises';
+import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -11,11 +10,14 @@ const temporaryDirectories: string[] = [];
 /** Deletes the files of every `NodeFileStorage`. Jest calls this after each test. */
 export function deleteTemporaryDirectories(): void {
   for (const directory of temporaryDirectories.splice(0)) {
-    rmSync(directory, { recursive: true, force: true, maxRetries: 3 });
+    fs.rmSync(directory, { recursive: true, force: true });
   }
 }
 
-/** Real files in a new temporary directory. */
+/**
+ * Real files in a new temporary directory. The I/O is synchronous, because fake timers do not wait
+ * for Node's thread pool: each promise settles in a microtask.
+ */
 export class NodeFileStorage implements FileStorage {
   readonly documentsDirectory: string;
   readonly cacheDirectory: string;
@@ -23,55 +25,55 @@ export class NodeFileStorage implements FileStorage {
   freeSpaceBytes = 64 * 1024 ** 3;
 
   constructor() {
-    const rootDirectory = mkdtempSync(join(tmpdir(), 'wend-test-'));
+    const rootDirectory = fs.mkdtempSync(join(tmpdir(), 'wend-test-'));
     temporaryDirectories.push(rootDirectory);
     this.documentsDirectory = `${rootDirectory}/documents`;
     this.cacheDirectory = `${rootDirectory}/cache`;
     this.temporaryDirectory = this.cacheDirectory;
-    mkdirSync(this.documentsDirectory);
-    mkdirSync(this.cacheDirectory);
+    fs.mkdirSync(this.documentsDirectory);
+    fs.mkdirSync(this.cacheDirectory);
   }
 
   async pathExists(path: string): Promise<boolean> {
-    return existsSync(path);
+    return fs.existsSync(path);
   }
 
   async createDirectory(directory: string): Promise<void> {
-    await fs.mkdir(directory, { recursive: true });
+    fs.mkdirSync(directory, { recursive: true });
   }
 
-  listDirectory(directory: string): Promise<string[]> {
-    return fs.readdir(directory);
+  async listDirectory(directory: string): Promise<string[]> {
+    return fs.readdirSync(directory);
   }
 
   async getFileSize(path: string): Promise<number> {
-    return (await fs.stat(path)).size;
+    return fs.statSync(path).size;
   }
 
-  readText(path: string): Promise<string> {
-    return fs.readFile(path, 'utf8');
+  async readText(path: string): Promise<string> {
+    return fs.readFileSync(path, 'utf8');
   }
 
-  writeText(path: string, text: string): Promise<void> {
-    return fs.writeFile(path, text);
+  async writeText(path: string, text: string): Promise<void> {
+    fs.writeFileSync(path, text);
   }
 
-  appendText(path: string, text: string): Promise<void> {
-    return fs.appendFile(path, text);
+  async appendText(path: string, text: string): Promise<void> {
+    fs.appendFileSync(path, text);
   }
 
-  copyFile(sourcePath: string, targetPath: string): Promise<void> {
-    return fs.copyFile(sourcePath, targetPath);
+  async copyFile(sourcePath: string, targetPath: string): Promise<void> {
+    fs.copyFileSync(sourcePath, targetPath);
   }
 
   async movePath(sourcePath: string, targetPath: string): Promise<void> {
-    await fs.access(sourcePath);
-    await fs.rm(targetPath, { recursive: true, force: true });
-    await fs.rename(sourcePath, targetPath);
+    fs.accessSync(sourcePath);
+    fs.rmSync(targetPath, { recursive: true, force: true });
+    fs.renameSync(sourcePath, targetPath);
   }
 
-  deletePath(path: string): Promise<void> {
-    return fs.rm(path, { recursive: true, force: true });
+  async deletePath(path: string): Promise<void> {
+    fs.rmSync(path, { recursive: true, force: true });
   }
 
   async getFreeSpace(): Promise<number> {

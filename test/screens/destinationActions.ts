@@ -6,9 +6,8 @@ import type { ServiceContext } from '../../src/services/ServiceContext';
 import { buildDestination } from '../builders/events';
 import { createTestContext } from '../support/createTestContext';
 import { readEvent, seedEvent } from '../support/seedData';
-import { pressButton } from './controls';
+import { openFirstDetail } from './detailActions';
 import { openSavedEvent, saveForm } from './editorActions';
-import { renderApp } from './renderApp';
 
 export const PARK = buildDestination();
 export const STATION = buildDestination({
@@ -46,7 +45,6 @@ export async function openRouteDetail(
   overrides: Partial<EventDraft> = {},
 ) {
   await seedEvent(context, { mapDisplay: true, destinations: [PARK, STATION], ...overrides });
-  await renderApp(context);
-  await pressButton(/^Summer Fest, /);
+  await openFirstDetail(context);
   await screen.findByText('Show Route Map');
 }

@@ -1,14 +1,13 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
-import { pressButton } from './controls';
+import { advanceFrame, pressButton, pressControl } from './controls';
 import { renderApp } from './renderApp';
 
 /** Also lets the queries that the form starts on mount deliver their results. */
 async function waitForForm(): Promise<void> {
   await screen.findByLabelText('Title');
-  await act(() => new Promise(resolve => notifyManager.schedule(() => resolve(undefined))));
+  await advanceFrame();
 }
 
 /** Launches the app and opens the Editor for a new event. */
@@ -24,7 +23,7 @@ export async function openSavedEvent(
   { list = 'Went', cardIndex = 0 } = {},
 ): Promise<void> {
   await renderApp(dependencies);
-  fireEvent.press(screen.getByRole('tab', { name: new RegExp(`^${list}`) }));
+  await pressControl('tab', list);
   const card = (await screen.findAllByLabelText(/^Summer Fest, /))[cardIndex];
   fireEvent.press(card);
   fireEvent.press(card);

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
 
+import { typeText } from './controls';
+
 export function findCard(title: string) {
   return screen.findByLabelText(new RegExp(`^${escapeRegExp(title)}, `));
 }
@@ -16,8 +18,8 @@ export async function expectCardTitles(expectedTitles: string[]): Promise<void> 
   await waitFor(() => expect(getCardTitles()).toEqual(expectedTitles));
 }
 
-export function typeSearch(searchText: string): void {
-  fireEvent.changeText(screen.getByRole('searchbox', { name: 'Search events' }), searchText);
+export function typeSearch(searchText: string): Promise<void> {
+  return typeText('Search events', searchText);
 }
 
 /** Reports a drop as DraggableFlatList does. Playwright covers the gesture itself. */

@@ -1,5 +1,6 @@
-import { act } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
+
+import { performAction } from './controls';
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
@@ -22,7 +23,7 @@ beforeEach(() => {
 
 /** Calls the back listeners until one of them handles the press. */
 export async function pressHardwareBack(): Promise<void> {
-  await act(async () => backListeners.some(listener => listener()));
+  await performAction(() => backListeners.some(listener => listener()));
 }
 
 /** Notifies the app's listeners that it has returned from the background. */
@@ -30,5 +31,5 @@ export async function enterForeground(): Promise<void> {
   const listeners = jest
     .mocked(AppState.addEventListener)
     .mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach(listener => listener('active')));
+  await performAction(() => listeners.forEach(listener => listener('active')));
 }

@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+// The import registers the hook that unmounts each test's tree, ahead of the other setup files.
+import '@testing-library/react-native';
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -8,6 +9,3 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-
-// The first render of a test file loads React Native's lazy modules, which can take seconds.
-configure({ asyncUtilTimeout: 15_000 });

@@ -17,10 +17,6 @@ function renderSheet() {
   return onSelect;
 }
 
-// A FlatList renders its later rows on a timer, which would otherwise fire outside act().
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('lists the selected and the suggested currencies first', () => {
   renderSheet();
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/screens/controls';
 import { renderComponent } from '../../../test/screens/renderComponent';
 import { DatePickerSheet } from './DatePickerSheet';
 
@@ -19,36 +20,32 @@ function renderPicker(props = {}) {
   return onSelect;
 }
 
-function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-}
-
-test('selects a day of the next month', () => {
+test('selects a day of the next month', async () => {
   const onSelect = renderPicker();
 
-  pressControl('Next month');
-  pressControl('Thursday 1 April 2027');
+  await pressButton('Next month');
+  await pressButton('Thursday 1 April 2027');
 
   expect(onSelect).toHaveBeenCalledWith('2027-04-01');
 });
 
-test('jumps to a year and a month', () => {
+test('jumps to a year and a month', async () => {
   const onSelect = renderPicker();
 
-  pressControl('March 2027, choose a month');
-  pressControl('2027, choose a year');
-  pressControl('Earlier years');
-  pressControl('2016');
-  pressControl('February');
-  pressControl('Monday 29 February 2016');
+  await pressButton('March 2027, choose a month');
+  await pressButton('2027, choose a year');
+  await pressButton('Earlier years');
+  await pressButton('2016');
+  await pressButton('February');
+  await pressButton('Monday 29 February 2016');
 
   expect(onSelect).toHaveBeenCalledWith('2016-02-29');
 });
 
-test('selects today from another month', () => {
+test('selects today from another month', async () => {
   const onSelect = renderPicker();
 
-  pressControl('Go to today');
+  await pressButton('Go to today');
 
   expect(onSelect).toHaveBeenCalledWith('2027-01-09');
 });
@@ -66,11 +63,11 @@ test('does not page past the last supported month', () => {
   expect(screen.getByLabelText('Next month')).toBeDisabled();
 });
 
-test('runs the clear action', () => {
+test('runs the clear action', async () => {
   const onPress = jest.fn();
   renderPicker({ clearAction: { label: 'No end date', onPress } });
 
-  pressControl('No end date');
+  await pressButton('No end date');
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform, ScrollView, TextInput } from 'react-native';
+import { Platform, ScrollView, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { pressButton } from '../../../test/screens/controls';
 import { renderComponent } from '../../../test/screens/renderComponent';
+import { pressHardwareBack } from '../../../test/screens/systemEvents';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { Sheet } from './Sheet';
@@ -25,76 +27,70 @@ function LabelField() {
   return <TextField label="Label" value={text} onChangeText={setText} />;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function openItemSheet() {
+async function openItemSheet() {
   renderComponent(
     <SheetOpener title="Item">
       <LabelField />
       <SheetOpener title="Currency" />
     </SheetOpener>,
   );
-  pressButton('Open Item');
+  await pressButton('Open Item');
 }
 
 afterEach(() => jest.restoreAllMocks());
 
-test('hides the screen behind it from screen readers', () => {
-  openItemSheet();
+test('hides the screen behind it from screen readers', async () => {
+  await openItemSheet();
 
   expect(screen.queryByRole('button', { name: 'Open Item' })).toBeNull();
 });
 
-test('unmounts its content when closed', () => {
-  openItemSheet();
+test('unmounts its content when closed', async () => {
+  await openItemSheet();
 
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(screen.queryByLabelText('Label', { includeHiddenElements: true })).toBeNull();
 });
 
-test('resets the state of its content when reopened', () => {
-  openItemSheet();
+test('resets the state of its content when reopened', async () => {
+  await openItemSheet();
   fireEvent.changeText(screen.getByLabelText('Label'), 'Train');
-  pressButton('Close');
+  await pressButton('Close');
 
-  pressButton('Open Item');
+  await pressButton('Open Item');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('');
 });
 
-test('keeps typed text while another sheet covers it', () => {
-  openItemSheet();
+test('keeps typed text while another sheet covers it', async () => {
+  await openItemSheet();
   fireEvent.changeText(screen.getByLabelText('Label'), 'Train');
 
-  pressButton('Open Currency');
-  pressButton('Close');
+  await pressButton('Open Currency');
+  await pressButton('Close');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Train');
 });
 
-test('closes only the top sheet on Android back', () => {
+test('closes only the top sheet on Android back', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  openItemSheet();
-  pressButton('Open Currency');
-  const [, handleBackPress] = addEventListener.mock.lastCall;
+  await openItemSheet();
+  await pressButton('Open Currency');
 
-  act(() => void handleBackPress());
+  await pressHardwareBack();
 
   expect(screen.getByRole('heading')).toHaveTextContent('Item');
 });
 
-test('scrolls to the focused input when the keyboard shrinks it', () => {
+test('scrolls to the focused input when the keyboard shrinks it', async () => {
   jest
     .mocked(useKeyboardState)
     .mockImplementation(select => select({ isVisible: true, height: 300 }));
   jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValue({ measureLayout: (_parent, onSuccess) => onSuccess(0, 400, 320, 44) });
-  openItemSheet();
+  await openItemSheet();
 
   fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
     nativeEvent: { layout: { height: 300 } },
@@ -103,8 +99,8 @@ test('scrolls to the focused input when the keyboard shrinks it', () => {
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 176, animated: false });
 });
 
-test('closes when its owner unmounts', () => {
-  openItemSheet();
+test('closes when its owner unmounts', async () => {
+  await openItemSheet();
 
   screen.rerender(<></>);
 

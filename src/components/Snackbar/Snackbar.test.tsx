@@ -15,9 +15,6 @@ function renderSnackbar(action?) {
   fireEvent.press(screen.getByRole('button', { name: 'Move' }));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('announces its message', () => {
   renderSnackbar();
 

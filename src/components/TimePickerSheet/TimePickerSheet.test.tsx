@@ -20,15 +20,15 @@ function renderPicker(presentation, props = {}) {
   return onSelect;
 }
 
-function pickTime(time) {
+function changePickerTime(time) {
   fireEvent.changeText(screen.getByLabelText('Time'), time);
 }
 
 test('selects only the last time of an inline picker, on Done', () => {
   const onSelect = renderPicker('inline');
 
-  pickTime('18:00');
-  pickTime('18:30');
+  changePickerTime('18:00');
+  changePickerTime('18:30');
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onSelect.mock.calls).toEqual([['18:30']]);
@@ -37,7 +37,7 @@ test('selects only the last time of an inline picker, on Done', () => {
 test('selects the time of a dialog at once', () => {
   const onSelect = renderPicker('dialog');
 
-  pickTime('18:30');
+  changePickerTime('18:30');
 
   expect(onSelect).toHaveBeenCalledWith('18:30');
 });
@@ -48,7 +48,7 @@ test('opens the dialog from a row when the time can also be cleared', () => {
   });
 
   fireEvent.press(screen.getByRole('button', { name: 'Change time, 17:00' }));
-  pickTime('18:30');
+  changePickerTime('18:30');
 
   expect(onSelect).toHaveBeenCalledWith('18:30');
 });

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
-import { expectText } from '../../../test/screens/controls';
+import { expectText, pressControl } from '../../../test/screens/controls';
 import { openSettingsRow } from '../../../test/screens/settingsActions';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { updateSettings } from '../../database/repositories/settingsRepository';
@@ -52,7 +52,7 @@ test('reports a link that no app can open', async () => {
   jest.spyOn(context.linkOpener, 'openUrl').mockRejectedValue(new Error('no browser'));
   await openAbout(context);
 
-  await act(async () => fireEvent.press(screen.getByRole('link', { name: /^Nominatim/ })));
+  await pressControl('link', /^Nominatim/);
 
   await expectText('The link could not be opened.');
 });

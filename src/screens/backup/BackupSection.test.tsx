@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/screens/controls';
-import { renderApp } from '../../../test/screens/renderApp';
+import { openSettings } from '../../../test/screens/settingsActions';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { readFileTree } from '../../../test/support/storageSnapshot';
@@ -15,13 +15,8 @@ beforeEach(async () => {
   await seedEvent(context, { photos: [await stagePhoto(context)] });
 });
 
-async function openSettings() {
-  await renderApp(context);
-  await pressButton('Settings');
-}
-
 async function startBackup() {
-  await openSettings();
+  await openSettings(context);
   await pressButton('Back up, No backup yet');
 }
 
@@ -32,7 +27,7 @@ test.each([
 ])('shows lastBackupAt %s as "%s" in Tokyo', async (lastBackupAt, expectedText) => {
   await updateSettings(context.database, { lastBackupAt });
 
-  await openSettings();
+  await openSettings(context);
 
   expect(await screen.findByRole('button', { name: `Back up, ${expectedText}` })).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import { truncateSync } from 'node:fs';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { omitBy } from 'es-toolkit';
 
-import { pressButton } from '../../../test/screens/controls';
+import { performAction, pressButton, pressButtonTwice } from '../../../test/screens/controls';
+import { runWithRealTimers } from '../../../test/screens/realTimers';
 import { renderApp } from '../../../test/screens/renderApp';
+import { openSettings } from '../../../test/screens/settingsActions';
 import {
   createSampleArchiveFiles,
   editDataFile,
@@ -21,7 +23,7 @@ let files: ArchiveFiles;
 let context: TestContext;
 
 beforeAll(async () => {
-  files = await createSampleArchiveFiles();
+  files = await runWithRealTimers(createSampleArchiveFiles);
 });
 
 beforeEach(async () => {
@@ -87,8 +89,7 @@ describe('on the empty Home', () => {
 describe('in Settings', () => {
   async function chooseFile() {
     await seedEvent(context, { title: 'Current' });
-    await renderApp(context);
-    await pressButton('Settings');
+    await openSettings(context);
     await pressButton('Restore, Replaces everything on this phone');
   }
 
@@ -136,27 +137,22 @@ describe('in Settings', () => {
   test('a running restore cannot be dismissed', async () => {
     await chooseFile();
     await screen.findByRole('heading', { name: 'Restore this backup?' });
-    await context.storageMutex.acquire();
-    await pressButton('Replace everything');
-    const progressBar = await screen.findByRole('progressbar', { name: 'Restoring your backup' });
     // Suspends the last step, which deletes the old photo files.
     jest.spyOn(context.fileStorage, 'listDirectory').mockReturnValue(new Promise(() => undefined));
+    await pressButton('Replace everything');
+    const expectedBar = { name: 'Restoring your backup', value: { now: 90 } };
+    const progressBar = await screen.findByRole('progressbar', expectedBar);
 
-    fireEvent(progressBar, 'accessibilityEscape');
-    context.storageMutex.release();
+    await performAction(() => fireEvent(progressBar, 'accessibilityEscape'));
 
-    expect(await screen.findByRole('progressbar', { value: { now: 90 } })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', expectedBar)).toBeOnTheScreen();
   });
 
   test('a double press restores once', async () => {
     await chooseFile();
-    const button = await screen.findByRole('button', { name: 'Replace everything' });
     const moveSpy = jest.spyOn(context.fileStorage, 'movePath');
 
-    act(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressButtonTwice('Replace everything');
     await waitForSheetExit();
 
     expect(moveSpy).toHaveBeenCalledTimes(4);

@@ -1,7 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, selectOption } from '../../../test/screens/controls';
+import {
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  selectOption,
+} from '../../../test/screens/controls';
 import { typeSearch } from '../../../test/screens/homeActions';
+import { pickDate } from '../../../test/screens/pickerActions';
 import { expectDayEvents, openToday } from '../../../test/screens/scheduleActions';
 import { readAllEvents } from '../../../test/support/seedData';
 
@@ -16,14 +22,9 @@ async function openDayCopy(drafts = EVENTS) {
   return context;
 }
 
-async function selectDate(rowTitle, dayLabel) {
-  await pressButton(new RegExp(`^${rowTitle}, `));
-  await pressButton(dayLabel);
-}
-
 it('copies a day and shows the copies on the target date', async () => {
   await openDayCopy();
-  await selectDate('Date', 'Wednesday 20 January 2027');
+  await pickDate('Date', '2027-01-20');
 
   await pressButton('Copy 2 events');
 
@@ -34,7 +35,7 @@ it('copies a day and shows the copies on the target date', async () => {
 it('omits a deselected event', async () => {
   await openDayCopy();
   await pressControl('checkbox', 'Brunch, 11:00');
-  await selectDate('Date', 'Wednesday 20 January 2027');
+  await pickDate('Date', '2027-01-20');
 
   await pressButton('Copy 1 event');
 
@@ -53,10 +54,10 @@ it('opens from Detail with that event selected', async () => {
 
 it('copies an event that was found in the picker', async () => {
   await openDayCopy([...EVENTS, { title: 'Lisbon', date: '2026-05-01', endDate: '2026-05-05' }]);
-  await selectDate('Date', 'Wednesday 20 January 2027');
+  await pickDate('Date', '2027-01-20');
   await pressControl('tab', 'One event');
   await pressButton(/^Brunch, /);
-  typeSearch('lis');
+  await typeSearch('lis');
   await selectOption(/^Lisbon, /);
 
   await pressButton('Copy 1 event');
@@ -67,7 +68,7 @@ it('copies an event that was found in the picker', async () => {
 it('preselects Went for a past date', async () => {
   await openDayCopy();
 
-  await selectDate('Date', 'Monday 4 January 2027');
+  await pickDate('Date', '2027-01-04');
 
   expect(await screen.findByRole('radio', { name: 'Went' })).toBeChecked();
 });
@@ -76,7 +77,7 @@ it('keeps the chosen list when the date changes', async () => {
   await openDayCopy();
   await selectOption('Went');
 
-  await selectDate('Date', 'Wednesday 20 January 2027');
+  await pickDate('Date', '2027-01-20');
 
   expect(await screen.findByRole('radio', { name: 'Went' })).toBeChecked();
 });
@@ -84,7 +85,7 @@ it('keeps the chosen list when the date changes', async () => {
 it('disables copying for a day without events', async () => {
   await openDayCopy();
 
-  await selectDate('Day', 'Monday 4 January 2027');
+  await pickDate('Day', '2027-01-04');
 
   expect(await screen.findByText(/^This day has no events/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Nothing to copy')).toBeDisabled();
@@ -92,12 +93,8 @@ it('disables copying for a day without events', async () => {
 
 it('copies once when the button is pressed twice', async () => {
   const context = await openDayCopy();
-  const button = await screen.findByLabelText('Copy 2 events');
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await pressButtonTwice('Copy 2 events');
 
   await screen.findByText('2 events copied to Want');
   expect(await readAllEvents(context)).toHaveLength(4);

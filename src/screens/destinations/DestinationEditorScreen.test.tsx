@@ -1,8 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { NO_MATCH_QUERY } from '../../../test/fakes/FakeAddressSearch';
 import { KNOWN_PLACES } from '../../../test/fakes/knownPlaces';
-import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import {
+  performAction,
+  pressButton,
+  pressButtonTwice,
+  selectOption,
+  typeText,
+} from '../../../test/screens/controls';
 import { editDestinations, PARK } from '../../../test/screens/destinationActions';
 import type { Destination } from '../../domain/destinations/destination';
 import type { Candidate } from '../../interfaces/AddressSearch';
@@ -110,7 +116,7 @@ describe('searching', () => {
     jest.mocked(addressSearch.search).mockRestore();
     await pressButton('Search Address');
     await screen.findByText('Ueno Park');
-    await act(async () => resolveSearch(KNOWN_PLACES.slice(0, 1)));
+    await performAction(() => resolveSearch(KNOWN_PLACES.slice(0, 1)));
 
     await selectOption(/^Ueno Park/);
     expect(screen.queryByText('Yoyogi Park')).not.toBeOnTheScreen();
@@ -170,12 +176,8 @@ describe('leaving', () => {
   test('two presses of Save add one destination', async () => {
     const { saveAndReadEvent } = await openEditor();
     await typeText('Name', 'Home');
-    const saveButton = screen.getByLabelText('Save destination');
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressButtonTwice('Save destination');
 
     expect((await saveAndReadEvent()).destinations).toMatchObject([{ name: 'Home' }]);
   });

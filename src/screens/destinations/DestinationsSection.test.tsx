@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../../../test/screens/controls';
+import { pressButton, pressControl, typeText } from '../../../test/screens/controls';
 import {
   editDestinations,
   PARK,
@@ -61,7 +61,7 @@ test('removes the only destination', async () => {
 test('stores the map-display switch', async () => {
   const { saveAndReadEvent } = await editDestinations();
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Map display' }));
+  await pressControl('switch', 'Map display');
 
   expect((await saveAndReadEvent()).mapDisplay).toBe(true);
 });

@@ -2,18 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBudgetItem, buildRule, getBuiltInGenreId } from '../../../test/builders/events';
 import { pressButton, typeText } from '../../../test/screens/controls';
-import { openFirstDetail } from '../../../test/screens/detailActions';
+import { openSeededDetail } from '../../../test/screens/detailActions';
 import { saveForm } from '../../../test/screens/editorActions';
-import { createTestContext } from '../../../test/support/createTestContext';
-import { seedEvent } from '../../../test/support/seedData';
 import { setTimeZone } from '../../../test/support/timeZones';
 import { COLORS } from '../../theme/colors';
-
-async function openDetail(overrides) {
-  const context = await createTestContext();
-  await seedEvent(context, overrides);
-  await openFirstDetail(context);
-}
 
 function buildTicketAndTrain() {
   return [
@@ -23,7 +15,7 @@ function buildTicketAndTrain() {
 }
 
 it('shows the genre, tags, time and notes', async () => {
-  await openDetail({
+  await openSeededDetail({
     genreId: getBuiltInGenreId('Jazz'),
     tagNames: ['live', 'front row'],
     startTime: '18:00',
@@ -36,7 +28,7 @@ it('shows the genre, tags, time and notes', async () => {
 });
 
 it('omits empty sections', async () => {
-  await openDetail();
+  await openSeededDetail();
 
   expect(screen.queryByText(/^(Notes|Costs|Photos|Destinations|Other dates)/)).toBeNull();
 });
@@ -44,19 +36,19 @@ it('omits empty sections', async () => {
 it('shows the stored date in a zone behind UTC', async () => {
   setTimeZone('America/Los_Angeles');
 
-  await openDetail({ date: '2027-06-01' });
+  await openSeededDetail({ date: '2027-06-01' });
 
   expect(screen.getByText('Tuesday 1 June 2027')).toBeOnTheScreen();
 });
 
 it('counts both ends of a multi-day event', async () => {
-  await openDetail({ date: '2026-05-01', endDate: '2026-05-05' });
+  await openSeededDetail({ date: '2026-05-01', endDate: '2026-05-05' });
 
   expect(screen.getByText('5 days · see the first day')).toBeOnTheScreen();
 });
 
 it('shows an edit after returning from the Editor', async () => {
-  await openDetail();
+  await openSeededDetail();
 
   await pressButton('Edit');
   await typeText('Title', 'Winter Fest');
@@ -66,7 +58,7 @@ it('shows an edit after returning from the Editor', async () => {
 });
 
 it('returns to the empty Home after the event is deleted', async () => {
-  await openDetail();
+  await openSeededDetail();
 
   await pressButton('More actions');
   await pressButton('Delete event');
@@ -76,7 +68,7 @@ it('returns to the empty Home after the event is deleted', async () => {
 });
 
 it("links to last year's occurrence with its cost", async () => {
-  await openDetail({
+  await openSeededDetail({
     date: '2026-01-09',
     budgetItems: [buildBudgetItem({ actualMinor: 7200 })],
     recurrence: buildRule({ freq: 'yearly' }),
@@ -89,7 +81,7 @@ it("links to last year's occurrence with its cost", async () => {
 
 describe('the cost table', () => {
   it('totals the budget, actual and difference', async () => {
-    await openDetail({ budgetItems: buildTicketAndTrain() });
+    await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(
       screen.getByLabelText('Total, budget 10,000, actual 8,500, difference −1,500'),
@@ -97,7 +89,7 @@ describe('the cost table', () => {
   });
 
   it('shows a dash for a blank actual', async () => {
-    await openDetail({ budgetItems: buildTicketAndTrain() });
+    await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(
       screen.getByLabelText('Train, budget 2,000, actual —, difference −2,000'),
@@ -105,20 +97,20 @@ describe('the cost table', () => {
   });
 
   it('says how many items have no actual', async () => {
-    await openDetail({ budgetItems: buildTicketAndTrain() });
+    await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(screen.getByText('1 item has no actual cost yet.')).toBeOnTheScreen();
   });
 
   it('shows only a positive difference in red', async () => {
-    await openDetail({ budgetItems: buildTicketAndTrain() });
+    await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(screen.getByText('+500')).toHaveStyle({ color: COLORS.light.error });
     expect(screen.getByText('−2,000')).not.toHaveStyle({ color: COLORS.light.error });
   });
 
   it('has a separate total for each currency', async () => {
-    await openDetail({
+    await openSeededDetail({
       budgetItems: [
         buildBudgetItem({ budgetMinor: 3000 }),
         buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' }),

@@ -1,8 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
-import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import {
+  pressButton,
+  pressButtonTwice,
+  selectOption,
+  typeText,
+} from '../../../test/screens/controls';
 import {
   openNewEvent,
   openSavedEvent,
@@ -74,12 +79,8 @@ describe('saving', () => {
     await openNewEvent(await createTestContext());
     await typeText('Title', 'Summer Fest');
     const applyChangeSet = jest.spyOn(changeSetRepository, 'applyChangeSet');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressButtonTwice('Save');
     await waitForEditorToClose();
 
     expect(applyChangeSet).toHaveBeenCalledTimes(1);
@@ -157,9 +158,7 @@ describe('loading', () => {
     const context = await createTestContext();
     await seedEvent(context);
     await renderApp(context);
-    const card = await screen.findByRole('button', { name: /^Summer Fest, / });
-    fireEvent.press(card);
-    fireEvent.press(card);
+    await pressButtonTwice(/^Summer Fest, /);
   }
 
   test('shows the genre of the saved event', async () => {

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeClock } from '../../../test/fakes/FakeClock';
-import { pressButton, typeText } from '../../../test/screens/controls';
-import { pickDate } from '../../../test/screens/datePickerActions';
+import { pressButton, pressControl, typeText } from '../../../test/screens/controls';
 import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { pickDate, pickTime } from '../../../test/screens/pickerActions';
 import { renderApp } from '../../../test/screens/renderApp';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
@@ -20,7 +20,7 @@ test('a new event starts on the local date at 00:30 in Asia/Tokyo', async () => 
 
 test('a new event starts in the active tab', async () => {
   await renderApp(await createTestContext());
-  fireEvent.press(screen.getByRole('tab', { name: /^Want/ }));
+  await pressControl('tab', /^Want/);
 
   await pressButton('Add event');
 
@@ -45,9 +45,7 @@ test('saves the picked start time', async () => {
   await seedEvent(context);
   await openSavedEvent(context);
 
-  await pressButton('Start time, None');
-  fireEvent.changeText(screen.getByTestId('time-picker'), '18:30');
-  await pressButton('Done');
+  await pickTime('Start time', '18:30');
   await saveForm();
 
   expect(await readAllEvents(context)).toMatchObject([{ startTime: '18:30' }]);

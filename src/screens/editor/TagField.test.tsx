@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../../../test/screens/controls';
+import { performAction, pressButton, typeText } from '../../../test/screens/controls';
 import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { readAllEvents, seedEvent } from '../../../test/support/seedData';
@@ -12,7 +12,7 @@ function listChipNames(): string[] {
 }
 
 async function pressReturn() {
-  await act(async () => fireEvent(screen.getByLabelText('Tags'), 'submitEditing'));
+  await performAction(() => fireEvent(screen.getByLabelText('Tags'), 'submitEditing'));
 }
 
 test('return turns the text into a chip', async () => {

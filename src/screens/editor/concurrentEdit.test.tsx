@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../../../test/screens/controls';
+import { performAction, pressButton, typeText } from '../../../test/screens/controls';
 import {
   openSavedEvent,
   saveForm,
@@ -21,7 +21,7 @@ beforeEach(async () => {
 /** Opens the event again from a reminder, saves a photo, and returns to the first Editor. */
 async function addPhotoInSecondEditor() {
   context.photoLibrary.selectedUris = ['file:///library/stage.jpg'];
-  await act(async () => context.notifier.pressNotification('2027-01-09'));
+  await performAction(() => context.notifier.pressNotification('2027-01-09'));
   await pressButton('Summer Fest, All day, Went');
   await pressButton('Edit');
   await pressButton('Library');

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
+import { performAction, pressButton, selectOption, typeText } from '../../../test/screens/controls';
 import { openNewEvent, openSavedEvent } from '../../../test/screens/editorActions';
 import { pressHardwareBack } from '../../../test/screens/systemEvents';
 import { createTestContext } from '../../../test/support/createTestContext';
@@ -47,7 +47,7 @@ test('the iOS back swipe asks before discarding a change', async () => {
   await typeText('Title', 'Summer Fest');
   const [editorScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
 
-  await act(async () =>
+  await performAction(() =>
     fireEvent(editorScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } }),
   );
 

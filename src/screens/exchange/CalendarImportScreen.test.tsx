@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { buildCalendarText, buildEventText } from '../../../test/builders/calendars';
 import { pressButton, pressControl } from '../../../test/screens/controls';
 import { findCard } from '../../../test/screens/homeActions';
+import { runWithRealTimers } from '../../../test/screens/realTimers';
 import { renderApp } from '../../../test/screens/renderApp';
 import { importCalendarText, writeCalendarText } from '../../../test/support/calendarFiles';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
@@ -45,7 +46,7 @@ test('adds the events and shows the upcoming one on Home', async () => {
 test.each([
   ['checkbox', 'Concert, Mon 1 Mar 2027 · 19:00'],
   ['button', 'Select none for Want'],
-])('leaves out what the %s "%s" deselects', async (role, name) => {
+])('omits the event that the %s "%s" deselects', async (role, name) => {
   await openImport();
 
   await pressControl(role, name);
@@ -94,7 +95,7 @@ test('keeps the preview after a failed write, so that a retry succeeds', async (
 });
 
 test('says that an imported file has nothing new', async () => {
-  await importCalendarText(context, calendarText);
+  await runWithRealTimers(() => importCalendarText(context, calendarText));
 
   await openImport();
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/screens/controls';
-import { renderApp } from '../../../test/screens/renderApp';
+import { openSettings } from '../../../test/screens/settingsActions';
 import { createTestContext } from '../../../test/support/createTestContext';
 
 jest.mock('ical.js', () => {
@@ -12,9 +11,7 @@ jest.mock('papaparse', () => {
 });
 
 test('launches and opens Settings without evaluating ical.js or papaparse', async () => {
-  await renderApp(await createTestContext());
-
-  await pressButton('Settings');
+  await openSettings(await createTestContext());
 
   expect(await screen.findByRole('button', { name: /^Import calendar/ })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getBuiltInGenreId } from '../../../test/builders/events';
-import { pressControl } from '../../../test/screens/controls';
+import { performAction, pressControl } from '../../../test/screens/controls';
 import { expectCardTitles, findCard, typeSearch } from '../../../test/screens/homeActions';
 import { renderApp } from '../../../test/screens/renderApp';
 import { createTestContext } from '../../../test/support/createTestContext';
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 function sendRequest(request) {
   const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
-  act(() => navigation.popTo('Home', { request }));
+  return performAction(() => navigation.popTo('Home', { request }));
 }
 
 /** Changes stored data and invalidates the queries, as a mutation on another screen does. */
@@ -47,43 +47,45 @@ describe('in a short list', () => {
     const eventId = await seedEvent(context, { title: 'Cruise', list: 'want' });
     await renderApp(context);
 
-    sendRequest({ kind: 'showEvent', eventId, list: 'want' });
+    await sendRequest({ kind: 'showEvent', eventId, list: 'want' });
 
     await expectCardTitles(['Cruise']);
   });
 
   test('showEvent clears a search that hides the event', async () => {
     await renderApp(context);
-    typeSearch('jazz');
+    await typeSearch('jazz');
     await expectCardTitles(['Jazz night']);
 
-    sendRequest({ kind: 'showEvent', eventId: printsId, list: 'went' });
+    await sendRequest({ kind: 'showEvent', eventId: printsId, list: 'went' });
 
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
     await expectCardTitles(['Jazz night', 'Prints']);
   });
 
   test('showEvent keeps a search that matches the event', async () => {
     await renderApp(context);
-    typeSearch('prints');
+    await typeSearch('prints');
 
-    sendRequest({ kind: 'showEvent', eventId: printsId, list: 'went' });
+    await sendRequest({ kind: 'showEvent', eventId: printsId, list: 'went' });
 
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('prints');
     await expectCardTitles(['Prints']);
   });
 
   test('filterByGenre replaces the tab and the search', async () => {
     await renderApp(context);
     await pressControl('tab', 'Want');
-    typeSearch('jazz');
+    await typeSearch('jazz');
 
-    sendRequest({ kind: 'filterByGenre', genreId: ART_GENRE_ID });
+    await sendRequest({ kind: 'filterByGenre', genreId: ART_GENRE_ID });
 
     await expectCardTitles(['Prints']);
   });
 
   test('a genre filter ends when the genre is no longer in use', async () => {
     await renderApp(context);
-    sendRequest({ kind: 'filterByGenre', genreId: ART_GENRE_ID });
+    await sendRequest({ kind: 'filterByGenre', genreId: ART_GENRE_ID });
     await expectCardTitles(['Prints']);
 
     await publishChange(() => editEvent(context, printsId, { genreId: null }));
@@ -94,7 +96,7 @@ describe('in a short list', () => {
   test('a tag filter ends when the tag is deleted', async () => {
     const tagId = await readTagId(context, 'live');
     await renderApp(context);
-    sendRequest({ kind: 'filterByTag', tagId });
+    await sendRequest({ kind: 'filterByTag', tagId });
     await expectCardTitles(['Jazz night']);
 
     await publishChange(() => context.database.deleteFrom('tag').execute());
@@ -116,7 +118,7 @@ describe('after showEvent for the 81st of 100 events', () => {
   beforeEach(async () => {
     eventIds = await seedNumberedEvents(context, 100, () => ({ list: 'want' }));
     await renderApp(context);
-    sendRequest({ kind: 'showEvent', eventId: eventIds[80], list: 'want' });
+    await sendRequest({ kind: 'showEvent', eventId: eventIds[80], list: 'want' });
     await findCard('Event 60');
   });
 

@@ -33,13 +33,13 @@ beforeEach(async () => {
 });
 
 test('"#live" lists only the event with that tag', async () => {
-  typeSearch('#live');
+  await typeSearch('#live');
 
   await expectCardTitles(['Jazz night']);
 });
 
 test('the month header follows the search', async () => {
-  typeSearch('kissa');
+  await typeSearch('kissa');
 
   expect(await screen.findByText('1 event · ¥900')).toBeOnTheScreen();
 });
@@ -47,9 +47,9 @@ test('the month header follows the search', async () => {
 test('typing renders only the cards that enter the list', async () => {
   const renderSpy = jest.spyOn(eventCardText, 'useEventCardText');
 
-  typeSearch('jazz k');
+  await typeSearch('jazz k');
   await expectCardTitles(['Jazz kissa']);
-  typeSearch('jazz');
+  await typeSearch('jazz');
   await expectCardTitles(['Jazz night', 'Jazz kissa']);
 
   expect(renderSpy.mock.calls.map(([{ event }]) => event.title)).toEqual(['Jazz night']);
@@ -59,7 +59,7 @@ describe('All', () => {
   beforeEach(() => pressControl('checkbox', 'All'));
 
   test('searches both lists', async () => {
-    typeSearch('jazz');
+    await typeSearch('jazz');
 
     await expectCardTitles(['Jazz cruise', 'Jazz night', 'Jazz kissa']);
   });
@@ -110,7 +110,7 @@ describe('filters', () => {
   });
 
   test('a suggested tag replaces the plain text that matched it', async () => {
-    typeSearch('LIV');
+    await typeSearch('LIV');
 
     await pressControl('button', 'Filter by #live');
 
@@ -119,7 +119,7 @@ describe('filters', () => {
   });
 
   test('the chip of a selected tag removes it', async () => {
-    typeSearch('live');
+    await typeSearch('live');
     await pressControl('button', 'Filter by #live');
     await expectCardTitles(['Jazz night']);
 

@@ -38,14 +38,20 @@ it('saves the photos picked from the library', async () => {
   expect(event.photos).toHaveLength(2);
 });
 
-it('shows progress and disables Save during an import', async () => {
-  jest.spyOn(context.imageResizer, 'resizeImage').mockReturnValue(new Promise(jest.fn()));
-  await openNewEvent(context);
+describe('during an import', () => {
+  beforeEach(async () => {
+    jest.spyOn(context.imageResizer, 'resizeImage').mockReturnValue(new Promise(jest.fn()));
+    await openNewEvent(context);
+    await pickImages('a', 'b');
+  });
 
-  await pickImages('a', 'b');
+  it('shows the progress', async () => {
+    expect(await screen.findByText('Adding photo 1 of 2…')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Adding photo 1 of 2…')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Save')).toBeDisabled();
+  it('disables Save', () => {
+    expect(screen.getByLabelText('Save')).toBeDisabled();
+  });
 });
 
 it('says how many photos were unreadable', async () => {

@@ -2,12 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRule } from '../../../test/builders/events';
 import { pressButton, selectOption } from '../../../test/screens/controls';
-import {
-  openYearPage,
-  pickDate,
-  selectDateOnYearPage,
-} from '../../../test/screens/datePickerActions';
 import { openSavedEvent, saveForm } from '../../../test/screens/editorActions';
+import { openYearPage, pickDate, selectDateOnYearPage } from '../../../test/screens/pickerActions';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { readAllEvents, seedEvent } from '../../../test/support/seedData';
 

@@ -1,13 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildRule } from '../../../test/builders/events';
-import { pressButton, selectOption, typeText } from '../../../test/screens/controls';
-import { pickDate } from '../../../test/screens/datePickerActions';
+import { performAction, pressButton, selectOption, typeText } from '../../../test/screens/controls';
 import {
   openSavedEvent,
   saveForm,
   waitForEditorToClose,
 } from '../../../test/screens/editorActions';
+import { pickDate } from '../../../test/screens/pickerActions';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { editEvent, readAllEvents, seedEvent } from '../../../test/support/seedData';
 import * as saveEventService from '../../services/events/saveEvent';
@@ -151,7 +151,7 @@ test('closes the Editor when the scope is chosen after a reminder has opened its
   await typeText('Notes', 'Hall B');
   await pressButton('Save');
   await screen.findByRole('button', { name: 'This one' });
-  await act(async () => context.notifier.pressNotification('2027-03-01'));
+  await performAction(() => context.notifier.pressNotification('2027-03-01'));
 
   await pressButton('This one');
 

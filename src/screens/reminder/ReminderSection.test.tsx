@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../../test/screens/controls';
-import { renderApp } from '../../../test/screens/renderApp';
+import { pickTime } from '../../../test/screens/pickerActions';
+import { openSettings } from '../../../test/screens/settingsActions';
 import { enterForeground } from '../../../test/screens/systemEvents';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { seedEvent } from '../../../test/support/seedData';
@@ -14,10 +15,9 @@ beforeEach(async () => {
   await seedEvent(context, { date: '2027-01-10' });
 });
 
-async function openSettings({ reminderEnabled }) {
+async function openReminderSettings({ reminderEnabled }) {
   await updateSettings(context.database, { reminderEnabled });
-  await renderApp(context);
-  await pressButton('Settings');
+  await openSettings(context);
 }
 
 function expectPendingTimes(expectedTimes) {
@@ -34,7 +34,7 @@ async function expectDeniedState() {
 it('requests the permission and schedules when the switch is turned on', async () => {
   context.notifier.permissionStatus.isGranted = false;
   context.notifier.grantsPermissionOnRequest = true;
-  await openSettings({ reminderEnabled: false });
+  await openReminderSettings({ reminderEnabled: false });
 
   await pressControl('switch', 'Daily reminder');
 
@@ -43,7 +43,7 @@ it('requests the permission and schedules when the switch is turned on', async (
 });
 
 it('cancels the notifications when the switch is turned off', async () => {
-  await openSettings({ reminderEnabled: true });
+  await openReminderSettings({ reminderEnabled: true });
   await expectPendingTimes(['08:00']);
 
   await pressControl('switch', 'Daily reminder');
@@ -52,11 +52,9 @@ it('cancels the notifications when the switch is turned off', async () => {
 });
 
 it('reschedules at a new time', async () => {
-  await openSettings({ reminderEnabled: true });
+  await openReminderSettings({ reminderEnabled: true });
 
-  await pressButton('Time, 08:00');
-  fireEvent.changeText(screen.getByTestId('time-picker'), '18:30');
-  await pressButton('Done');
+  await pickTime('Time', '18:30');
 
   await expectPendingTimes(['18:30']);
 });
@@ -64,7 +62,7 @@ it('reschedules at a new time', async () => {
 it('shows no link to system settings before the permission was requested', async () => {
   context.notifier.permissionStatus.isGranted = false;
 
-  await openSettings({ reminderEnabled: false });
+  await openReminderSettings({ reminderEnabled: false });
 
   await screen.findByText(/^Notifications are not allowed/);
   expect(screen.queryByText('Open system settings')).toBeNull();
@@ -72,7 +70,7 @@ it('shows no link to system settings before the permission was requested', async
 
 it('turns the switch off and links to system settings when the permission is denied', async () => {
   context.notifier.permissionStatus.isGranted = false;
-  await openSettings({ reminderEnabled: false });
+  await openReminderSettings({ reminderEnabled: false });
 
   await pressControl('switch', 'Daily reminder');
 
@@ -82,7 +80,7 @@ it('turns the switch off and links to system settings when the permission is den
 });
 
 it('detects a revoked permission on foreground', async () => {
-  await openSettings({ reminderEnabled: true });
+  await openReminderSettings({ reminderEnabled: true });
   await screen.findByText('Notifications are allowed');
 
   context.notifier.permissionStatus.isGranted = false;
@@ -94,14 +92,14 @@ it('detects a revoked permission on foreground', async () => {
 it('explains a permission that was revoked before the launch', async () => {
   context.notifier.permissionStatus.isGranted = false;
 
-  await openSettings({ reminderEnabled: true });
+  await openReminderSettings({ reminderEnabled: true });
 
   await expectDeniedState();
 });
 
 it('links to the exact-alarm permission when the reminder may be late', async () => {
   context.notifier.permissionStatus.canScheduleExactly = false;
-  await openSettings({ reminderEnabled: true });
+  await openReminderSettings({ reminderEnabled: true });
 
   await pressControl('link', /may be up to an hour late/);
 
@@ -110,7 +108,7 @@ it('links to the exact-alarm permission when the reminder may be late', async ()
 
 it('offers a retry when scheduling fails', async () => {
   jest.spyOn(context.notifier, 'schedule').mockRejectedValueOnce(new Error('alarm limit'));
-  await openSettings({ reminderEnabled: true });
+  await openReminderSettings({ reminderEnabled: true });
   await screen.findByText('The reminder could not be set.');
 
   await pressButton('Try again');

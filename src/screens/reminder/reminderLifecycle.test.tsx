@@ -1,11 +1,11 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../../App';
-import { pressButton, typeText } from '../../../test/screens/controls';
-import { pickDate } from '../../../test/screens/datePickerActions';
+import { performAction, pressButton, typeText } from '../../../test/screens/controls';
 import { openFirstDetail } from '../../../test/screens/detailActions';
 import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
 import { findCard } from '../../../test/screens/homeActions';
+import { pickDate } from '../../../test/screens/pickerActions';
 import { renderApp } from '../../../test/screens/renderApp';
 import { expectDayEvents } from '../../../test/screens/scheduleActions';
 import { enterForeground } from '../../../test/screens/systemEvents';
@@ -23,7 +23,7 @@ beforeEach(async () => {
   await seedEvent(context, { date: '2027-01-20' });
 });
 
-function expectPending(expectedNotifications) {
+function expectPendingNotifications(expectedNotifications) {
   return waitFor(() =>
     expect(context.notifier.pendingNotifications).toMatchObject(expectedNotifications),
   );
@@ -33,17 +33,17 @@ describe('rescheduling', () => {
   it('runs at launch', async () => {
     await renderApp(context);
 
-    await expectPending([{ date: '2027-01-20', time: '20:00', count: 1 }]);
+    await expectPendingNotifications([{ date: '2027-01-20', time: '20:00', count: 1 }]);
   });
 
   it('runs on foreground', async () => {
     await renderApp(context);
-    await expectPending([{ date: '2027-01-20' }]);
+    await expectPendingNotifications([{ date: '2027-01-20' }]);
     await context.notifier.cancelAll();
 
     await enterForeground();
 
-    await expectPending([{ date: '2027-01-20' }]);
+    await expectPendingNotifications([{ date: '2027-01-20' }]);
   });
 
   it('runs after an event is created', async () => {
@@ -52,7 +52,7 @@ describe('rescheduling', () => {
 
     await saveForm();
 
-    await expectPending([{ date: '2027-01-09' }, { date: '2027-01-20' }]);
+    await expectPendingNotifications([{ date: '2027-01-09' }, { date: '2027-01-20' }]);
   });
 
   it('runs after an event is moved', async () => {
@@ -61,17 +61,17 @@ describe('rescheduling', () => {
 
     await saveForm();
 
-    await expectPending([{ date: '2027-02-01' }]);
+    await expectPendingNotifications([{ date: '2027-02-01' }]);
   });
 
   it('runs after an event is deleted', async () => {
     await openSavedEvent(context);
-    await expectPending([{ date: '2027-01-20' }]);
+    await expectPendingNotifications([{ date: '2027-01-20' }]);
 
     await pressButton('Delete event');
     await pressButton('Delete');
 
-    await expectPending([]);
+    await expectPendingNotifications([]);
   });
 
   it('runs after an event is copied', async () => {
@@ -80,7 +80,7 @@ describe('rescheduling', () => {
 
     await pressButton('Copy 1 event');
 
-    await expectPending([{ date: '2027-01-20', count: 2 }]);
+    await expectPendingNotifications([{ date: '2027-01-20', count: 2 }]);
   });
 
   it('runs in the new language after a language change', async () => {
@@ -123,7 +123,7 @@ describe('a pressed notification', () => {
     await openNewEvent(context);
     await typeText('Title', 'Picnic');
 
-    await act(async () => context.notifier.pressNotification('2027-01-20'));
+    await performAction(() => context.notifier.pressNotification('2027-01-20'));
 
     await expectDayEvents(['Summer Fest, All day, Went']);
     await pressButton('Back');
@@ -135,7 +135,7 @@ describe('a pressed notification', () => {
     await pressButton('Calendar');
     await pressButton('Next month');
 
-    await act(async () => context.notifier.pressNotification('2027-01-20'));
+    await performAction(() => context.notifier.pressNotification('2027-01-20'));
 
     expect(await screen.findByLabelText('Wednesday 20 January 2027, Went')).toBeSelected();
   });

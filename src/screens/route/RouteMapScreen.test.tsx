@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { buildDestination } from '../../../test/builders/events';
-import { pressButton } from '../../../test/screens/controls';
+import { performAction, pressButton, pressControl } from '../../../test/screens/controls';
 import {
   openRouteDetail,
   PARK,
@@ -26,10 +26,6 @@ async function openRouteMap(context: ServiceContext, overrides?: Partial<EventDr
   await pressButton('Show Route Map');
 }
 
-async function selectWalking() {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Walking' }));
-}
-
 function getMarkerLabels() {
   return screen.queryAllByLabelText(/^Stop \d/).map(marker => marker.props['aria-label']);
 }
@@ -50,7 +46,7 @@ test('shows the map only after the ad has ended', async () => {
   await screen.findByRole('progressbar', { name: 'Loading' });
   expect(getMarkerLabels()).toEqual([]);
 
-  await act(async () => endAd());
+  await performAction(() => endAd());
 
   expect(await screen.findByLabelText(DRIVING_DURATION)).toBeOnTheScreen();
 });
@@ -60,7 +56,7 @@ test('walking changes the duration without a second ad', async () => {
   await openRouteMap(context);
   await screen.findByLabelText(DRIVING_DURATION);
 
-  await selectWalking();
+  await pressControl('tab', 'Walking');
 
   expect(await screen.findByLabelText(WALKING_DURATION)).toBeOnTheScreen();
   expect(context.adGate.showIfDue).toHaveBeenCalledTimes(1);
@@ -73,10 +69,10 @@ test('discards a late response for the other mode', async () => {
     .spyOn(context.routePlanner, 'plan')
     .mockImplementation(() => new Promise(resolve => resolvers.push(resolve)));
   await openRouteMap(context);
-  await selectWalking();
+  await pressControl('tab', 'Walking');
   const [resolveDriving, resolveWalking] = resolvers;
 
-  await act(async () => {
+  await performAction(() => {
     resolveWalking({ distanceM: 2000, durationS: 1560, path: [] });
     resolveDriving({ distanceM: 2000, durationS: 240, path: [] });
   });
@@ -149,7 +145,7 @@ test('links to the page for map corrections', async () => {
   await openRouteMap(context);
   await screen.findByLabelText(DRIVING_DURATION);
 
-  fireEvent.press(screen.getByRole('link', { name: 'Fix the map' }));
+  await pressControl('link', 'Fix the map');
 
   expect(context.linkOpener.openedUrls).toEqual(['https://www.openstreetmap.org/fixthemap']);
 });

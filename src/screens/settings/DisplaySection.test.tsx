@@ -4,7 +4,7 @@ import { buildBudgetItem } from '../../../test/builders/events';
 import { expectText, pressButton, selectOption, typeText } from '../../../test/screens/controls';
 import { saveForm } from '../../../test/screens/editorActions';
 import { renderApp } from '../../../test/screens/renderApp';
-import { openSettingsRow } from '../../../test/screens/settingsActions';
+import { openSettings, openSettingsRow } from '../../../test/screens/settingsActions';
 import { enterForeground } from '../../../test/screens/systemEvents';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
@@ -17,9 +17,7 @@ function createContextWithLocale(overrides) {
 }
 
 test('the currency and the distance unit start from the region of the device', async () => {
-  await renderApp(await createContextWithLocale({ currency: 'USD', usesMetricSystem: false }));
-
-  await pressButton('Settings');
+  await openSettings(await createContextWithLocale({ currency: 'USD', usesMetricSystem: false }));
 
   expect(screen.getByLabelText('Currency, USD')).toBeOnTheScreen();
   expect(screen.getByLabelText('Distance, Miles')).toBeOnTheScreen();

@@ -67,7 +67,7 @@ test('Home finds a renamed tag by its new name', async () => {
   await expectText('Renamed to #Fête');
   await pressButton('Back');
   await pressButton('Back');
-  typeSearch('#fete');
+  await typeSearch('#fete');
 
   await expectCardTitles(['Club night']);
 });

@@ -20,42 +20,42 @@ jest.setTimeout(180_000);
 const RUN_PARAMETERS = { seed: 20270109, numRuns: 20 };
 const SPECIAL_CHARACTERS = ['"', "'", '\\', '\n', '\r', '\0', '\u2028', '\uFEFF', '%', '夏', '🎆'];
 
-const text = fc.string({
+const textArbitrary = fc.string({
   unit: fc.oneof(
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
     fc.constantFrom(...SPECIAL_CHARACTERS),
   ),
 });
-const name = text.filter(value => tagNameSchema.safeParse(value).success);
-const amount = fc.nat(MAX_AMOUNT_MINOR);
+const nameArbitrary = textArbitrary.filter(value => tagNameSchema.safeParse(value).success);
+const amountArbitrary = fc.nat(MAX_AMOUNT_MINOR);
 
-const eventInputs = fc.array(
+const eventInputsArbitrary = fc.array(
   fc.record({
-    title: name,
-    notes: text,
+    title: nameArbitrary,
+    notes: textArbitrary,
     list: fc.constantFrom(...EVENT_LISTS),
     date: fc.nat(60).map(dayCount => addDaysToDate('2026-12-01', dayCount)),
     endDate: fc.constantFrom(null, '2027-02-01'),
     startTime: fc.constantFrom(null, '00:00', '23:59'),
     genreId: fc.option(fc.constantFrom(...BUILT_IN_GENRES.map(genre => genre.id))),
     mapDisplay: fc.boolean(),
-    tagNames: fc.array(name, { maxLength: 3 }),
-    photoTexts: fc.array(text, { maxLength: 3 }),
+    tagNames: fc.array(nameArbitrary, { maxLength: 3 }),
+    photoTexts: fc.array(textArbitrary, { maxLength: 3 }),
     budgetItems: fc.array(
       fc.record({
         category: fc.constantFrom(...BUDGET_CATEGORIES),
-        label: text,
-        budgetMinor: amount,
-        actualMinor: fc.option(amount),
+        label: textArbitrary,
+        budgetMinor: amountArbitrary,
+        actualMinor: fc.option(amountArbitrary),
         currency: fc.constantFrom(...CURRENCY_CODES),
       }),
       { maxLength: 3 },
     ),
     destinations: fc.array(
       fc.record({
-        name,
-        query: text,
-        address: fc.option(text),
+        name: nameArbitrary,
+        query: textArbitrary,
+        address: fc.option(textArbitrary),
         lat: fc.double({ min: -90, max: 90, noNaN: true }),
         lng: fc.double({ min: -180, max: 180, noNaN: true }),
       }),
@@ -73,7 +73,7 @@ const eventInputs = fc.array(
   { maxLength: 5 },
 );
 
-type EventInputs = typeof eventInputs extends fc.Arbitrary<infer Inputs> ? Inputs : never;
+type EventInputs = typeof eventInputsArbitrary extends fc.Arbitrary<infer Inputs> ? Inputs : never;
 
 async function createSeededContext(inputs: EventInputs) {
   const context = await createTestContext();
@@ -89,7 +89,7 @@ async function createSeededContext(inputs: EventInputs) {
 }
 
 test('a restore over the same data preserves every row and photo', async () => {
-  const property = fc.asyncProperty(eventInputs, async inputs => {
+  const property = fc.asyncProperty(eventInputsArbitrary, async inputs => {
     const context = await createSeededContext(inputs);
     const expectedData = await readRestorableData(context);
 
@@ -102,7 +102,7 @@ test('a restore over the same data preserves every row and photo', async () => {
 });
 
 test('a restore into a different documents directory preserves every row and photo', async () => {
-  const property = fc.asyncProperty(eventInputs, async inputs => {
+  const property = fc.asyncProperty(eventInputsArbitrary, async inputs => {
     const sourceContext = await createSeededContext(inputs);
     await seedEveryTable(sourceContext);
     const targetContext = await createTestContext();

@@ -126,16 +126,16 @@ async function runHistory({ pattern, actions }) {
     recurrence: { ...pattern, until: null },
   });
   const steps = [];
-  let before = await readState(context);
+  let oldState = await readState(context);
   let deletedEvents = [];
   for (const action of actions) {
-    const target = before.events[action.eventIndex % before.events.length];
-    deletedEvents = [...deletedEvents, ...listConfirmedDeletions(before.events, action, target)];
+    const target = oldState.events[action.eventIndex % oldState.events.length];
+    deletedEvents = [...deletedEvents, ...listConfirmedDeletions(oldState.events, action, target)];
     await runAction(context, action, target);
-    const after = await readState(context);
-    const generatedEvents = differenceBy(after.events, before.events, event => event.id);
-    steps.push({ before, after, generatedEvents, deletedEvents });
-    before = after;
+    const newState = await readState(context);
+    const generatedEvents = differenceBy(newState.events, oldState.events, event => event.id);
+    steps.push({ oldState, newState, generatedEvents, deletedEvents });
+    oldState = newState;
   }
   return steps;
 }
@@ -163,10 +163,10 @@ describe('in random histories of edits, deletions, clock advances and relaunches
   }
 
   it('no photo or actual is lost except by a confirmed deletion', () => {
-    const failingHistory = findFailingHistory(({ before, after, deletedEvents }) =>
+    const failingHistory = findFailingHistory(({ oldState, newState, deletedEvents }) =>
       differenceWith(
-        [...before.photos, ...before.actuals],
-        [...after.photos, ...after.actuals],
+        [...oldState.photos, ...oldState.actuals],
+        [...newState.photos, ...newState.actuals],
         isEqual,
       ).every(lostRow => deletedEvents.some(event => event.id === lostRow.eventId)),
     );
@@ -176,16 +176,17 @@ describe('in random histories of edits, deletions, clock advances and relaunches
 
   it('the photo directory holds exactly the files that rows refer to', () => {
     const failingHistory = findFailingHistory(
-      ({ after }) => xor(after.fileNames, after.photos.flatMap(getPhotoFileNames)).length === 0,
+      ({ newState }) =>
+        xor(newState.fileNames, newState.photos.flatMap(getPhotoFileNames)).length === 0,
     );
 
     expect(failingHistory).toBeUndefined();
   });
 
   it('no occurrence is generated twice', () => {
-    const failingHistory = findFailingHistory(({ after, generatedEvents }) =>
+    const failingHistory = findFailingHistory(({ newState, generatedEvents }) =>
       generatedEvents.every(
-        event => after.events.filter(other => isSameOccurrence(event, other)).length === 1,
+        event => newState.events.filter(other => isSameOccurrence(event, other)).length === 1,
       ),
     );
 
