@@ -75,11 +75,14 @@ export function parseCalendarEntry(eventText: string, convertZone: ZoneConverter
     throw new RangeError('VEVENT has neither DTSTART nor RECURRENCE-ID');
   }
   const range = component.getFirstProperty('recurrence-id')?.getFirstParameter('range');
+  // Outlook writes an all-day event with midnight times and this property.
+  const isMarkedAllDay =
+    readText(component, 'x-microsoft-cdo-alldayevent').toUpperCase() === 'TRUE';
   return {
     ...readEntryContent(component),
     uid: truncateText(readText(component, 'uid'), MAX_UID_LENGTH),
     isCancelled: readText(component, 'status').toUpperCase() === 'CANCELLED',
-    start,
+    start: { ...start, isAllDay: start.isAllDay || isMarkedAllDay },
     durationMs: readDurationMs(component, start, convertZone),
     rules: readRules(component),
     additionalStarts: readCalendarTimes(component, 'rdate'),

@@ -81,3 +81,15 @@ test.each([
 
   expect(candidates).toMatchObject([{ date: '2027-03-01', endDate: null }]);
 });
+
+test('gives no start time to an event that Outlook marks as all-day', async () => {
+  const { candidates } = await parseParts(
+    buildEventText(
+      'DTSTART;TZID=Tokyo Standard Time:20270601T000000',
+      'DTEND;TZID=Tokyo Standard Time:20270602T000000',
+      'X-MICROSOFT-CDO-ALLDAYEVENT:TRUE',
+    ),
+  );
+
+  expect(candidates).toMatchObject([{ date: '2027-06-01', startTime: null, endDate: null }]);
+});
