@@ -56,7 +56,8 @@ export async function pickDate(page: Page, rowTitle: string, date: LocalDate): P
 /** Opens the time picker of the row `rowTitle` and selects `time`. */
 export async function pickTime(page: Page, rowTitle: string, time: LocalTime): Promise<void> {
   await tapButton(page, new RegExp(`^${rowTitle}, `));
-  await page.getByTestId('time-picker').fill(time);
+  await page.getByRole('combobox', { name: 'Hour' }).selectOption({ label: time.slice(0, 2) });
+  await page.getByRole('combobox', { name: 'Minute' }).selectOption({ label: time.slice(3) });
   await tapButton(page, 'Done');
 }
 
