@@ -1,6 +1,7 @@
 import { useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useSnackbar } from '../Snackbar';
 import type { SheetProps } from './SheetPanel';
 import { useSheetHost } from './SheetProvider';
 
@@ -8,7 +9,10 @@ import { useSheetHost } from './SheetProvider';
 function OpenSheet(props: SheetProps) {
   const id = useId();
   const { showSheet, closeSheet } = useSheetHost();
+  const { dismissSnackbar } = useSnackbar();
 
+  // An earlier snackbar would cover the sheet's buttons.
+  useLayoutEffect(() => dismissSnackbar(), [dismissSnackbar]);
   useLayoutEffect(() => showSheet(id, props), [id, props, showSheet]);
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { renderComponent } from '../../../test/screens/renderComponent';
 import { Button } from '../Button';
+import { Sheet } from '../Sheet';
 import { useSnackbar } from './SnackbarProvider';
 
 function MoveButton({ action }) {
@@ -37,6 +38,14 @@ test('restarts the timeout when the same message is shown again', () => {
   act(() => jest.advanceTimersByTime(3000));
 
   expect(screen.getByRole('status')).toHaveTextContent('Moved');
+});
+
+test('disappears when a sheet opens', () => {
+  renderSnackbar();
+
+  screen.rerender(<Sheet isOpen title="Delete?" onClose={jest.fn()} />);
+
+  expect(screen.queryByText('Moved', { includeHiddenElements: true })).toBeNull();
 });
 
 test('runs its action and disappears', () => {

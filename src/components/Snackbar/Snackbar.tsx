@@ -51,6 +51,11 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
   );
 }
 
+/** Returns the bottom padding with which a list's last row can scroll above a snackbar. */
+export function useSnackbarClearance(): number {
+  return useAddButtonClearance() + sizes.control + spacing.md;
+}
+
 const styles = StyleSheet.create({
   snackbar: {
     position: 'absolute',

@@ -13,6 +13,7 @@ import { Snackbar, type SnackbarContent } from './Snackbar';
 export interface SnackbarController {
   /** Replaces the snackbar that is showing, if any. */
   showSnackbar: (content: SnackbarContent) => void;
+  dismissSnackbar: () => void;
 }
 
 export interface SnackbarProviderProps {
@@ -26,8 +27,11 @@ export function SnackbarProvider({ children }: SnackbarProviderProps) {
   const nextIdRef = useRef(0);
   const dismissSnackbar = useCallback(() => setSnackbar(null), []);
   const controller = useMemo<SnackbarController>(
-    () => ({ showSnackbar: content => setSnackbar({ id: nextIdRef.current++, content }) }),
-    [],
+    () => ({
+      showSnackbar: content => setSnackbar({ id: nextIdRef.current++, content }),
+      dismissSnackbar,
+    }),
+    [dismissSnackbar],
   );
 
   return (

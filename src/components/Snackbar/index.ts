@@ -1,2 +1,2 @@
-export type { SnackbarContent } from './Snackbar';
+export { useSnackbarClearance, type SnackbarContent } from './Snackbar';
 export { SnackbarProvider, useSnackbar, type SnackbarController } from './SnackbarProvider';
