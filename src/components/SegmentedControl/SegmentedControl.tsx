@@ -14,7 +14,8 @@ export interface SegmentOption<Value extends string> {
 
 export interface SegmentedControlProps<Value extends string> {
   options: readonly SegmentOption<Value>[];
-  value: Value;
+  /** Null selects no segment. */
+  value: Value | null;
   onChange: (value: Value) => void;
   /** The segments of a `tablist` (the default) are tabs; those of a `radiogroup` are radios. */
   role?: 'tablist' | 'radiogroup';
@@ -65,19 +66,21 @@ export function SegmentedControl<Value extends string>({
       aria-label={ariaLabel}
       style={[styles.track, { backgroundColor: colors.controlTrack }, style]}
     >
-      <View style={styles.thumbBounds}>
-        <Animated.View
-          style={[
-            styles.thumb,
-            transition,
-            {
-              left: `${selectedIndex * widthPercent}%`,
-              width: `${widthPercent}%`,
-              backgroundColor: colors.surface,
-            },
-          ]}
-        />
-      </View>
+      {value !== null && (
+        <View style={styles.thumbBounds}>
+          <Animated.View
+            style={[
+              styles.thumb,
+              transition,
+              {
+                left: `${selectedIndex * widthPercent}%`,
+                width: `${widthPercent}%`,
+                backgroundColor: colors.surface,
+              },
+            ]}
+          />
+        </View>
+      )}
       {options.map(renderSegment)}
     </View>
   );

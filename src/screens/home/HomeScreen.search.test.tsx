@@ -64,6 +64,10 @@ describe('All', () => {
     await expectCardTitles(['Jazz cruise', 'Jazz night', 'Jazz kissa']);
   });
 
+  test('selects neither list tab', () => {
+    expect(screen.queryByRole('tab', { selected: true })).not.toBeOnTheScreen();
+  });
+
   test('marks the list of each card', async () => {
     expect(await findCard('Jazz cruise')).toHaveTextContent(/Want/);
     expect(await findCard('Prints')).toHaveTextContent(/Went/);

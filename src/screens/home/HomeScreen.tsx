@@ -30,7 +30,7 @@ export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
       <HomeHeader />
       <View style={styles.controls}>
         <ListSelector
-          value={state.list}
+          value={filter.list}
           onChange={list => updateState({ list, isAllLists: false })}
         />
         <SearchField
