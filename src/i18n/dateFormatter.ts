@@ -30,6 +30,8 @@ export interface DateFormatter {
   formatDateRangeWithYear: (date: LocalDate, endDate: LocalDate | null) => string;
   /** `November 2026` */
   formatMonthYear: (month: YearMonth) => string;
+  /** `Nov 2026` */
+  formatShortMonthYear: (month: YearMonth) => string;
   /** `November`, `Nov` or `N`. `monthNumber` is 1 to 12. */
   formatMonthName: (monthNumber: number, width: MonthNameWidth) => string;
   /** `2026` */
@@ -48,6 +50,7 @@ const PATTERNS = {
   monthDayYear: { year: 'numeric', month: 'short', day: 'numeric' },
   longDate: { year: 'numeric', month: 'long', day: 'numeric' },
   monthYear: { year: 'numeric', month: 'long' },
+  shortMonthYear: { year: 'numeric', month: 'short' },
   year: { year: 'numeric' },
   longMonth: { month: 'long' },
   shortMonth: { month: 'short' },
@@ -143,6 +146,7 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
     formatDateRange: (date, endDate) => formatRange('monthDay', date, endDate),
     formatDateRangeWithYear: (date, endDate) => formatRange('monthDayYear', date, endDate),
     formatMonthYear: month => formatPattern('monthYear', `${month}-01`),
+    formatShortMonthYear: month => formatPattern('shortMonthYear', `${month}-01`),
     formatMonthName,
     formatYear: year => formatPattern('year', `${year}-01-01`),
     formatWeekday: date => formatPattern('longWeekday', date),

@@ -69,6 +69,10 @@ describe('dates', () => {
     expect(germanFormatter.formatMonthYear('2026-10')).toBe('October 2026');
   });
 
+  test('abbreviates the month beside its year', () => {
+    expect(british.formatShortMonthYear('2026-11')).toBe('Nov 2026');
+  });
+
   test('numbers months from 1', () => {
     expect(britishFormatter.formatMonthName(1, 'long')).toBe('January');
   });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme, type ColorName } from '../../theme';
+import { spacing, useIsCompactLayout, useTheme, type ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 
@@ -17,6 +17,7 @@ export interface FigureRowProps {
 /** A card of figures, each labelled "label, value". A figure too wide for its line wraps whole. */
 export function FigureRow({ figures }: FigureRowProps) {
   const { colors } = useTheme();
+  const valueVariant = useIsCompactLayout() ? 'cardTitle' : 'heading';
 
   return (
     <Card isPadded={false}>
@@ -29,7 +30,7 @@ export function FigureRow({ figures }: FigureRowProps) {
             aria-label={`${label}, ${value}`}
             style={[styles.figure, { borderColor: colors.border }]}
           >
-            <AppText variant="heading" color={color} align="center">
+            <AppText variant={valueVariant} color={color} align="center">
               {value}
             </AppText>
             <AppText variant="mono" color="textTertiary" style={styles.label}>

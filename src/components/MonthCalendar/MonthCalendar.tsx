@@ -13,7 +13,7 @@ import {
   type YearMonth,
 } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsCompactLayout } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -69,13 +69,14 @@ function listPageYears(year: number): number[] {
 export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProps) {
   const { month, selectedDate, today, minDate = MIN_DATE, onSelectDate } = gridProps;
   const { t } = useTranslation();
-  const { formatMonthYear, formatMonthName, formatYear } = useFormatter();
+  const { formatMonthYear, formatShortMonthYear, formatMonthName, formatYear } = useFormatter();
   const [view, setView] = useState<CalendarView>('days');
   const { monthStep, nextView, titleKey, previousKey, nextKey } = VIEWS[view];
   const year = getYear(month);
   const monthNumber = Number(month.slice(5));
   const minMonth = getYearMonth(minDate);
   const title = view === 'days' ? formatMonthYear(month) : formatYear(year);
+  const isTitleShortened = useIsCompactLayout() && view === 'days';
   const isAtToday = selectedDate === today && month === getYearMonth(today);
 
   function showMonth(targetMonth: YearMonth, targetView: CalendarView) {
@@ -102,7 +103,7 @@ export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProp
           style={styles.titleButton}
         >
           <AppText variant="cardTitle" style={styles.title}>
-            {title}
+            {isTitleShortened ? formatShortMonthYear(month) : title}
           </AppText>
           <Icon name={view === 'years' ? 'menu-up' : 'menu-down'} />
         </PressableSurface>

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 export interface PhotoImageProps {
@@ -10,12 +11,20 @@ export interface PhotoImageProps {
   /** Without a label the photo is decorative and hidden from screen readers. */
   label?: string;
   resizeMode?: 'cover' | 'contain';
+  /** Explains the placeholder in words. A thumbnail has no room for them. */
+  hasPlaceholderText?: boolean;
   /** Sets the size and the corner radius. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A photo, or a placeholder when the file at `uri` is missing or unreadable. */
-export function PhotoImage({ uri, label, resizeMode = 'cover', style }: PhotoImageProps) {
+export function PhotoImage({
+  uri,
+  label,
+  resizeMode = 'cover',
+  hasPlaceholderText = false,
+  style,
+}: PhotoImageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // Storing the URI, not a flag, resets the failure when a list recycles the view.
@@ -36,7 +45,14 @@ export function PhotoImage({ uri, label, resizeMode = 'cover', style }: PhotoIma
       ]}
     >
       {hasFailed ? (
-        <Icon name="image-off-outline" size={26} color="textTertiary" />
+        <>
+          <Icon name="image-off-outline" size={26} color="textTertiary" />
+          {hasPlaceholderText && (
+            <AppText variant="caption" color="textSecondary">
+              {t('photoUnavailable')}
+            </AppText>
+          )}
+        </>
       ) : (
         <Image
           accessibilityIgnoresInvertColors
@@ -51,5 +67,5 @@ export function PhotoImage({ uri, label, resizeMode = 'cover', style }: PhotoIma
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, overflow: 'hidden' },
 });

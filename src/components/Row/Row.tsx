@@ -10,6 +10,8 @@ import { IconTile } from '../IconTile';
 export interface RowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Truncates `title` and `subtitle`. Use it only where `onPress` shows their full text. */
+  maxLineCount?: number;
   /** Shown after the title, or below it when both do not fit on one line. */
   value?: ReactNode;
   icon?: IconName;
@@ -32,6 +34,7 @@ export interface RowProps extends AccessibilityProps {
 export function Row({
   title,
   subtitle,
+  maxLineCount,
   value,
   icon,
   tone,
@@ -63,11 +66,11 @@ export function Row({
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText variant="bodyStrong" color={color}>
+          <AppText variant="bodyStrong" color={color} numberOfLines={maxLineCount}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textTertiary">
+            <AppText variant="caption" color="textTertiary" numberOfLines={maxLineCount}>
               {subtitle}
             </AppText>
           ) : null}

@@ -2,14 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useFontScale, useIsCompactLayout } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { ScreenTitle } from '../ScreenTitle';
+import { ScreenTitle, type ScreenTitleProps } from '../ScreenTitle';
 
 export interface ScreenHeaderProps {
   title: string;
-  /** A string is set in the monospace font; an element is rendered as it is. */
+  /** Defaults to a size that suits the available width. */
+  titleVariant?: ScreenTitleProps['variant'];
+  /** A string is set in the monospace font. In a compact layout it has its own full-width line. */
   subtitle?: ReactNode;
   /** Shows a back arrow. */
   onBack?: () => void;
@@ -25,6 +27,7 @@ const MIN_FULL_TITLE_WIDTH = 150;
 
 export function ScreenHeader({
   title,
+  titleVariant,
   subtitle,
   onBack,
   onClose,
@@ -32,39 +35,50 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
-  const [isNarrow, setIsNarrow] = useState(false);
+  const isCompact = useIsCompactLayout();
+  const [titleWidth, setTitleWidth] = useState(Infinity);
+  const isNarrow = titleWidth / useFontScale() < MIN_FULL_TITLE_WIDTH;
+  const subtitleElement =
+    typeof subtitle === 'string' ? (
+      <AppText variant="mono" color="textTertiary">
+        {subtitle}
+      </AppText>
+    ) : (
+      subtitle
+    );
 
   return (
     <View style={styles.header}>
-      {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
-      {onClose && <IconButton icon="close" label={closeLabel ?? t('close')} onPress={onClose} />}
-      <View
-        style={styles.titles}
-        onLayout={event => setIsNarrow(event.nativeEvent.layout.width < MIN_FULL_TITLE_WIDTH)}
-      >
-        <ScreenTitle title={title} variant={isNarrow ? 'sheetTitle' : 'title'} />
-        {typeof subtitle === 'string' ? (
-          <AppText variant="mono" color="textTertiary">
-            {subtitle}
-          </AppText>
-        ) : (
-          subtitle
-        )}
+      <View style={styles.row}>
+        {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
+        {onClose && <IconButton icon="close" label={closeLabel ?? t('close')} onPress={onClose} />}
+        <View
+          style={styles.titles}
+          onLayout={event => setTitleWidth(event.nativeEvent.layout.width)}
+        >
+          <ScreenTitle
+            title={title}
+            variant={titleVariant ?? (isNarrow ? 'sheetTitle' : 'title')}
+          />
+          {!isCompact && subtitleElement}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {isCompact && (
+        <View style={Boolean(onBack ?? onClose) && styles.indented}>{subtitleElement}</View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing.cardGap,
     paddingBottom: spacing.cardPadding,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, justifyContent: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  indented: { marginLeft: sizes.touchTarget + spacing.md },
 });

@@ -2,7 +2,7 @@ import { AppText } from '../AppText';
 
 export interface ScreenTitleProps {
   title: string;
-  variant?: 'display' | 'title' | 'sheetTitle';
+  variant?: 'display' | 'title' | 'sheetTitle' | 'heading';
 }
 
 const ENDS_WITH_PUNCTUATION = /[.!?…。！？]$/;

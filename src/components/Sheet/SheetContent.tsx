@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.screenMargin,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.xs },
+  title: { flex: 1, paddingRight: spacing.cardGap, paddingVertical: spacing.xs },
   body: { gap: spacing.cardGap, paddingHorizontal: spacing.screenMargin },
 });

@@ -8,8 +8,8 @@ export const detail = {
   dayCount_other: '{{count}} days',
   seeDay: 'see this day',
   seeFirstDay: 'see the first day',
-  repeatsUntil: 'until {{date}}',
-  repeatsWithoutEnd: 'no end date',
+  repeatsUntil: 'Until {{date}}',
+  repeatsWithoutEnd: 'No end date',
   costs: {
     title: 'Costs · {{currency}}',
     columns: { budget: 'budget', actual: 'actual', difference: 'diff.' },

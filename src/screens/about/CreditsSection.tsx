@@ -29,7 +29,7 @@ export function CreditsSection() {
             role="link"
             title={name}
             subtitle={t(`credits.${key}`)}
-            trailing={<Icon name="arrow-top-right" color="textTertiary" />}
+            trailing={<Icon name="open-in-new" size={18} color="textTertiary" />}
             onPress={() => openLink(url)}
           />
         ))}

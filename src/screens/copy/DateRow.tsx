@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Row, type RowProps } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { getYearMonth, type LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
+import { spacing } from '../../theme';
 import { ScheduleCalendar } from '../schedule/ScheduleCalendar';
 
 interface SheetCalendarProps {
@@ -18,12 +20,14 @@ export interface DateRowProps extends SheetCalendarProps, Pick<RowProps, 'icon' 
 function SheetCalendar({ date, onChange }: SheetCalendarProps) {
   const [month, setMonth] = useState(getYearMonth(date));
   return (
-    <ScheduleCalendar
-      month={month}
-      selectedDate={date}
-      onMonthChange={setMonth}
-      onSelectDate={onChange}
-    />
+    <View style={styles.calendar}>
+      <ScheduleCalendar
+        month={month}
+        selectedDate={date}
+        onMonthChange={setMonth}
+        onSelectDate={onChange}
+      />
+    </View>
   );
 }
 
@@ -46,3 +50,7 @@ export function DateRow({ sheetTitle, date, onChange, ...rowProps }: DateRowProp
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  calendar: { marginHorizontal: -spacing.sm },
+});

@@ -4,7 +4,10 @@ import type { Destination } from '../../domain/destinations/destination';
 import { getCoordinates } from '../../domain/route/stops';
 import { useLocationText } from './useLocationText';
 
-export interface DestinationRowProps extends Pick<RowProps, 'subtitle' | 'actions' | 'onPress'> {
+export interface DestinationRowProps extends Pick<
+  RowProps,
+  'subtitle' | 'maxLineCount' | 'actions' | 'onPress'
+> {
   destination: Destination;
   /** Zero-based, among all the event's destinations. */
   index: number;

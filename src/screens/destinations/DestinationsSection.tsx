@@ -53,6 +53,7 @@ export function DestinationsSection() {
             key={destination.id}
             destination={destination}
             index={index}
+            maxLineCount={2}
             actions={destinations.length > 1 && renderMoveButtons(destination, index)}
             onPress={() => openEditor(destination.id)}
           />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
@@ -7,9 +7,9 @@ import type { BudgetItem } from '../../domain/budget/budgetItem';
 import { calculateDifference, type CostTotal } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
 import {
-  MAX_FONT_SCALE,
   spacing,
   typography,
+  useFontScale,
   useTheme,
   type ColorName,
   type TextVariant,
@@ -33,7 +33,7 @@ export function CostTable({ items, total }: CostTableProps) {
   const { t } = useTranslation(['detail', 'common']);
   const { colors } = useTheme();
   const { formatAmount, formatSignedAmount } = useFormatter();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
 
   function formatRow(key: string, label: string, cost: BudgetItem | CostTotal) {
     const { budgetMinor, actualMinor, currency } = cost;
@@ -54,19 +54,19 @@ export function CostTable({ items, total }: CostTableProps) {
   ];
   const columns = COLUMNS.map(name => {
     const length = Math.max(MIN_COLUMN_LENGTH, ...rows.map(row => row.cells[name].length));
-    return { name, minWidth: Math.ceil(length * CHARACTER_WIDTH * fontScale) };
+    return { name, width: Math.ceil(length * CHARACTER_WIDTH * fontScale) };
   });
 
   function renderCells(cells: Cells, variant: TextVariant, color: ColorName, isOverBudget = false) {
     return (
       <View style={styles.cells}>
-        {columns.map(({ name, minWidth }) => (
+        {columns.map(({ name, width }) => (
           <AppText
             key={name}
             variant={variant}
             color={name === 'difference' && isOverBudget ? 'error' : color}
             align="right"
-            style={{ minWidth }}
+            style={[styles.cell, { width }]}
           >
             {cells[name]}
           </AppText>
@@ -78,6 +78,7 @@ export function CostTable({ items, total }: CostTableProps) {
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
+        <View style={styles.label} />
         {renderCells(t('costs.columns', { returnObjects: true }), 'mono', 'textTertiary')}
       </View>
       {rows.map(({ key, label, cells, isTotal, isOverBudget }) => (
@@ -103,17 +104,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.xs,
     paddingHorizontal: spacing.cardPadding,
     paddingVertical: spacing.cardGap,
   },
   label: { flexGrow: 1, flexBasis: 72 },
   cells: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     columnGap: spacing.md,
     maxWidth: '100%',
   },
+  cell: { flexGrow: 1 },
 });

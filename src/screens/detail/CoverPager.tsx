@@ -52,7 +52,11 @@ export function CoverPager({ event: { id: eventId, photos } }: CoverPagerProps) 
           >
             {/* A decoded photo takes up to 16 MB, so only the adjacent pages hold one. */}
             {Math.abs(photoIndex - pageIndex) <= 1 && (
-              <PhotoImage uri={getPhotoUri(photo.fileUri)} style={StyleSheet.absoluteFill} />
+              <PhotoImage
+                hasPlaceholderText
+                uri={getPhotoUri(photo.fileUri)}
+                style={StyleSheet.absoluteFill}
+              />
             )}
           </Pressable>
         ))}

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Row';
@@ -35,7 +35,7 @@ export function DateCard({ event }: DateCardProps) {
             ? formatter.formatDateRangeWithYear(date, endDate)
             : formatter.formatFullDate(date)
         }
-        subtitle={compact(subtitleParts).join(' · ')}
+        subtitle={upperFirst(compact(subtitleParts).join(' · '))}
         onPress={() => navigation.navigate('DaySchedule', { date })}
       />
       {recurrence && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import type { Genre } from '../../domain/genres/genre';
 import type { GenreSection } from '../../domain/genres/genreSections';
 import { useFormatter } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import { SelectableGenreIcon } from './SelectableGenreIcon';
 
 export interface GenreGridProps {
@@ -23,8 +23,7 @@ const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 export function GenreGrid({ section, selectedGenreId, onSelect }: GenreGridProps) {
   const { t } = useTranslation('genres');
   const { formatGenreName } = useFormatter();
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
+  const width = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
 
   return (
     <Section label={t(`groups.${section.key}`)} style={styles.section}>

@@ -33,5 +33,9 @@ export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingTop: spacing.sm },
+  header: {
+    minHeight: sizes.touchTarget,
+    paddingTop: spacing.screenMargin,
+    paddingBottom: spacing.cardGap,
+  },
 });

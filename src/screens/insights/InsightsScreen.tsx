@@ -41,7 +41,9 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
             <InsightsEmptyState insights={insights} onShowAllTime={() => setPeriod('allTime')} />
           )}
           <WantSection insights={insights} />
-          <CostExportSection />
+          {insights.wentTotals.eventCount + insights.wantTotals.eventCount > 0 && (
+            <CostExportSection />
+          )}
         </ScreenScrollView>
       )}
     </Screen>

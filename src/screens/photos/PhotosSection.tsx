@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
+import { useIsCompactLayout } from '../../theme';
 import { useEventForm } from '../editor/useEventForm';
 import { ImportStatus } from './ImportStatus';
 import { usePhotoImport } from './PhotoImportProvider';
@@ -21,6 +22,7 @@ export function PhotosSection() {
   const navigation = useEditorNavigation();
   const { addFromLibrary, progress } = usePhotoImport();
   const getPhotoUri = usePhotoUri();
+  const columnCount = useIsCompactLayout() ? 3 : 4;
   const { control, setValue } = useEventForm();
   const photos = useWatch({ control, name: 'photos' });
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -38,7 +40,8 @@ export function PhotosSection() {
       label={t('title')}
       trailing={t('countOfLimit', { photoCount: photos.length, limit: MAX_PHOTO_COUNT })}
     >
-      <TileGrid columnCount={4}>
+      <ImportStatus />
+      <TileGrid columnCount={columnCount}>
         <PhotoSourceTile
           icon="camera-outline"
           label={t('camera.title')}
@@ -61,7 +64,6 @@ export function PhotosSection() {
           />
         ))}
       </TileGrid>
-      <ImportStatus />
       {selectedIndex !== null && (
         <MenuSheet
           isOpen

@@ -55,7 +55,11 @@ export function ZoomGallery({ photos, caption, photoIndex, onIndexChange }: Zoom
             keyExtractor={photo => photo.id}
             onIndexChange={onIndexChange}
             renderItem={({ fileUri, width, height }) => (
-              <PhotoImage uri={getPhotoUri(fileUri)} style={fitContainer(width / height, bounds)} />
+              <PhotoImage
+                hasPlaceholderText
+                uri={getPhotoUri(fileUri)}
+                style={fitContainer(width / height, bounds)}
+              />
             )}
           />
         )}

@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { getYear, type LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
-import { radius, spacing, useTheme } from '../../theme';
+import { radius, spacing, useIsCompactLayout, useTheme } from '../../theme';
 
 export interface OccurrencePreviewProps {
   /** The dates that follow the edited event, in ascending order. */
@@ -20,6 +20,7 @@ export function OccurrencePreview({ dates, isOpenEnded }: OccurrencePreviewProps
   const { t } = useTranslation('recurrence');
   const { colors } = useTheme();
   const { formatDateWithYear, formatFullDate, formatMonthDay, formatYear } = useFormatter();
+  const flexBasis = useIsCompactLayout() ? '45%' : '22%';
 
   const lastDate = dates.at(-1);
   if (lastDate === undefined) {
@@ -42,9 +43,9 @@ export function OccurrencePreview({ dates, isOpenEnded }: OccurrencePreviewProps
             key={index}
             accessible
             aria-label={formatFullDate(date)}
-            style={[styles.date, { backgroundColor: colors.accentContainer }]}
+            style={[styles.date, { flexBasis, backgroundColor: colors.accentContainer }]}
           >
-            <AppText variant="bodyStrong" color="accentText" align="center">
+            <AppText variant="label" color="accentText" align="center">
               {formatMonthDay(date)}
             </AppText>
             <AppText variant="mono" color="accentText" align="center">
@@ -62,7 +63,6 @@ const styles = StyleSheet.create({
   date: {
     flexGrow: 1,
     gap: spacing.xxs,
-    minWidth: '22%',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.cardGap,
     borderRadius: radius.tile,

@@ -7,7 +7,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { roundDistance } from '../../domain/route/measurements';
 import { useSettings } from '../../hooks/settings/useSettings';
 import type { Route } from '../../interfaces/RoutePlanner';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useIsCompactLayout, useTheme } from '../../theme';
 import { useMeasurementText } from './useMeasurementText';
 
 export type RouteFailure = 'connection' | 'noRoute' | 'tiles';
@@ -24,6 +24,7 @@ export interface RouteSummaryProps {
 export function RouteSummary({ route, stopCount, failure, onRetry }: RouteSummaryProps) {
   const { t } = useTranslation(['route', 'common']);
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { routeUnits } = useSettings();
   const { formatDistance, formatDuration } = useMeasurementText();
 
@@ -32,7 +33,7 @@ export function RouteSummary({ route, stopCount, failure, onRetry }: RouteSummar
       {failure && (
         <View style={styles.status}>
           <View style={styles.failureText}>
-            <AppText role="heading" variant="heading">
+            <AppText role="heading" variant={isCompact ? 'cardTitle' : 'heading'}>
               {t('unavailable')}
             </AppText>
             <AppText variant="caption" color="textTertiary">

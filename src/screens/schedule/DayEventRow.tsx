@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -10,7 +9,7 @@ import { ListDot } from '../../components/MonthCalendar';
 import { Row } from '../../components/Row';
 import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactLayout } from '../../theme';
 import { createScheduleText } from './scheduleText';
 
 export interface DayEventRowProps {
@@ -20,8 +19,6 @@ export interface DayEventRowProps {
 
 /** Fits `12:30 pm`, so that the cards align. */
 const TIME_COLUMN_WIDTH = 59;
-/** On a narrower screen, the time moves from its column into the card. */
-const MIN_TWO_COLUMN_WIDTH = 350;
 
 /** Names the first destination, or the genre of an event without destinations. */
 function useEventDescription({ destinations, genre }: DayEvent): string | null {
@@ -39,7 +36,7 @@ export function DayEventRow({ event, onPress }: DayEventRowProps) {
   const { t } = useTranslation();
   const { formatTimeOnDay, formatDayNumber } = createScheduleText(useFormatter());
   const description = useEventDescription(event);
-  const hasTimeColumn = useSafeAreaFrame().width >= MIN_TWO_COLUMN_WIDTH;
+  const hasTimeColumn = !useIsCompactLayout();
   const time = formatTimeOnDay(event);
   const details = compact([formatDayNumber(event), description]);
 
@@ -55,6 +52,7 @@ export function DayEventRow({ event, onPress }: DayEventRowProps) {
           aria-label={[event.title, time, ...details, t(`list.${event.list}`)].join(', ')}
           title={event.title}
           subtitle={(hasTimeColumn ? details : [time, ...details]).join(' · ')}
+          maxLineCount={2}
           leading={<GenreIcon iconKey={event.genre?.iconKey ?? null} />}
           trailing={<ListDot list={event.list} />}
           onPress={onPress}

@@ -6,6 +6,7 @@ import type { LocalDate } from '../../domain/dates';
 import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { useIsCompactLayout } from '../../theme';
 import { createScheduleText } from './scheduleText';
 import { usePdfExport } from './usePdfExport';
 
@@ -18,6 +19,7 @@ export interface DayHeaderProps {
 export function DayHeader({ date, events }: DayHeaderProps) {
   const { t } = useTranslation(['schedule', 'pdf']);
   const formatter = useFormatter();
+  const isCompact = useIsCompactLayout();
   const navigation = useRootNavigation();
   const { exportPdf, isExporting } = usePdfExport(date);
   const { formatDaySummary } = createScheduleText(formatter);
@@ -26,6 +28,7 @@ export function DayHeader({ date, events }: DayHeaderProps) {
   return (
     <ScreenHeader
       title={formatter.formatDate(date)}
+      titleVariant={isCompact ? 'heading' : undefined}
       subtitle={events && (hasEvents ? formatDaySummary(events) : t('noEvents'))}
       onBack={() => navigation.goBack()}
       trailing={

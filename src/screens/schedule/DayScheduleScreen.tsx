@@ -12,7 +12,7 @@ import { getYearMonth } from '../../domain/dates';
 import { getDefaultList } from '../../domain/schedule/daySchedule';
 import { useDayEvents } from '../../hooks/schedule/useDayEvents';
 import type { RootScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactLayout } from '../../theme';
 import { DayEventRow } from './DayEventRow';
 import { DayHeader } from './DayHeader';
 import { DayLabel } from './DayLabel';
@@ -22,6 +22,7 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
   const { date, month = getYearMonth(date) } = route.params;
   const { t } = useTranslation('schedule');
   const paddingBottom = useAddButtonClearance();
+  const isCompact = useIsCompactLayout();
   const list = getDefaultList(date, useToday());
   const { data, status, refetch } = useDayEvents(date);
   const events = status === 'success' ? data : undefined;
@@ -29,7 +30,13 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
   const placeholders = {
     pending: <LoadingState />,
     error: <ErrorState onRetry={refetch} />,
-    success: <EmptyState title={t(`empty.${list}.title`)} message={t(`empty.${list}.message`)} />,
+    success: (
+      <EmptyState
+        icon={isCompact ? undefined : 'calendar-plus-outline'}
+        title={t(`empty.${list}.title`)}
+        message={t(`empty.${list}.message`)}
+      />
+    ),
   };
 
   return (
