@@ -10,8 +10,6 @@ import { parsePreviewOptions } from './preview/previewOptions';
 import { openPreviewStore } from './preview/previewStore';
 import { seedPreviewData } from './sampleData/seedPreviewData';
 
-const SEED_STATUS_TEXTS = { sample: 'Adding sample events…', large: 'Adding 10,000 events…' };
-
 function getElement(id: string): HTMLElement {
   const element = document.getElementById(id);
   if (!element) {
@@ -35,11 +33,13 @@ async function startPreview(): Promise<void> {
   const [store] = await Promise.all([openPreviewStore(options.data), loadFonts()]);
   const dependencies = await createPreviewDependencies(options, store);
   if (!store.isSeeded && options.data !== 'empty') {
-    showLaunchStatus(SEED_STATUS_TEXTS[options.data]);
+    showLaunchStatus('Adding sample events…');
     await seedPreviewData(dependencies, options.data);
   }
   await store.markSeeded();
 
+  // The screenshot specs reach loading and error states by replacing methods of these adapters.
+  Object.assign(window, { previewDependencies: dependencies });
   enableTouchDrag();
   // The document's language selects the Japanese forms of the fallback font's glyphs.
   i18n.on('languageChanged', language => {

@@ -25,6 +25,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
   // react-native-localize reads the browser's settings when it runs in one.
   const locale = getDeviceLocale();
   const isOffline = options.network === 'offline';
+  const routePlanner = new FakeRoutePlanner({ isOffline });
 
   return {
     sqlDriver: await IndexedDbSqlDriver.load(store.databaseStore),
@@ -33,7 +34,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     clock: { getCurrentTime: () => new Date() },
     getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
     createAddressSearch: () => new FakeAddressSearch({ isOffline }),
-    createRoutePlanner: () => new FakeRoutePlanner({ isOffline }),
+    createRoutePlanner: () => routePlanner,
     adGate: new FakeAdGate(),
     notifier: new BrowserNotifier(options.notifications === 'granted'),
     camera: createBrowserCamera(options.camera === 'granted'),

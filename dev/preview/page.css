@@ -1,4 +1,5 @@
 :root {
+  --frame-color: #0b0e0f;
   --page-color: #cfd6d2;
   --background-color: #eef2f0;
   --text-color: #17201c;
@@ -37,10 +38,25 @@ body {
   body {
     width: 390px;
     height: min(844px, 100% - 40px);
-    border-radius: 28px;
+    border-radius: 40px;
     box-shadow:
-      0 0 0 8px #0b0e0f,
+      0 0 0 8px var(--frame-color),
       0 24px 64px rgb(0 0 0 / 30%);
+  }
+
+  /* The camera cutout. */
+  body::after {
+    content: '';
+    position: fixed;
+    inset: 8px calc(50% - 40px) auto;
+    height: 20px;
+    border-radius: 10px;
+    background: var(--frame-color);
+  }
+
+  /* A desktop has no safe area, so the element that measures it gets the frame's insets. */
+  body > div[style*='safe-area-inset'] {
+    padding: 32px 0 20px !important;
   }
 }
 
@@ -52,6 +68,11 @@ body {
 input,
 textarea {
   outline: none;
+}
+
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
 }
 
 /* Chromium scrolls even `overflow: hidden` to a focused input, which displaces a rising sheet. */

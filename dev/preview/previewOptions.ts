@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const previewOptionsSchema = z.object({
-  data: z.enum(['sample', 'empty', 'large']).default('sample'),
+  data: z.enum(['sample', 'empty', 'large', 'extreme']).default('sample'),
   network: z.enum(['online', 'offline']).default('online'),
   camera: z.enum(['granted', 'denied']).default('granted'),
   notifications: z.enum(['granted', 'denied']).default('granted'),

@@ -1,5 +1,7 @@
 import type { BudgetCategory } from '../../src/domain/budget/budgetItem';
 import type { LocalTime } from '../../src/domain/dates';
+import type { DestinationFields } from '../../src/domain/destinations/destination';
+import type { EventList } from '../../src/domain/events/event';
 import type { BuiltInGenre } from '../../src/domain/genres/builtInGenres';
 import type { Frequency } from '../../src/domain/recurrence/rule';
 import type { DestinationKey } from './sampleDestinations';
@@ -33,6 +35,8 @@ export interface SampleEvent {
   tagNames: string[];
   notes?: string;
   costs?: SampleCost[];
-  destinations?: DestinationKey[];
+  destinations?: (DestinationKey | DestinationFields)[];
   photos?: SamplePhotoName[];
 }
+
+export type SampleEventsByList = Record<EventList, SampleEvent[]>;

@@ -40,11 +40,11 @@ async function seedGeneratedEvents(context: ServiceContext): Promise<void> {
 /** Fills an empty store. Call it before the app mounts, because it opens its own connection. */
 export async function seedPreviewData(
   dependencies: AppDependencies,
-  dataSet: 'sample' | 'large',
+  dataSet: 'sample' | 'large' | 'extreme',
 ): Promise<void> {
   const context = createServiceContext(dependencies);
   await openStorage(context);
   await updateSettings(context.database, { currency: 'JPY', routeUnits: 'km' });
-  await (dataSet === 'sample' ? seedSampleEvents(context) : seedGeneratedEvents(context));
+  await (dataSet === 'large' ? seedGeneratedEvents(context) : seedSampleEvents(context, dataSet));
   await context.database.destroy();
 }

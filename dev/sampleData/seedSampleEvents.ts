@@ -18,13 +18,13 @@ import {
   buildRule,
   getBuiltInGenreId,
 } from '../../test/builders/events';
+import type { PreviewOptions } from '../preview/previewOptions';
+import { EXTREME_EVENTS } from './extremeEvents';
 import { getSampleDestination } from './sampleDestinations';
 import { USER_GENRE, type SampleCost, type SampleEvent } from './SampleEvent';
 import { createPhotoWriter } from './samplePhotos';
 import { WANT_EVENTS } from './wantEvents';
-import { WENT_EVENTS } from './wentEvents';
-
-const EVENTS_BY_LIST = { went: WENT_EVENTS, want: WANT_EVENTS };
+import { listWentEvents } from './wentEvents';
 
 function toBudgetItem(cost: SampleCost): BudgetItem {
   const [category, label, budgetMinor, actualMinor, currency = 'JPY'] = cost;
@@ -44,19 +44,28 @@ function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, '
     mapDisplay: destinations.length > 1,
     tagNames: event.tagNames,
     budgetItems: costs.map(toBudgetItem),
-    destinations: destinations.map(key => buildDestination(getSampleDestination(key))),
+    destinations: destinations.map(destination =>
+      buildDestination(
+        typeof destination === 'string' ? getSampleDestination(destination) : destination,
+      ),
+    ),
     recurrence: frequency ? buildRule({ freq: frequency }) : null,
   };
 }
 
 /** Saves each sample event as the Event Editor does. */
-export async function seedSampleEvents(context: ServiceContext): Promise<void> {
+export async function seedSampleEvents(
+  context: ServiceContext,
+  dataSet: PreviewOptions['data'],
+): Promise<void> {
   const today = toLocalDate(context.clock.getCurrentTime());
+  const eventsByList =
+    dataSet === 'extreme' ? EXTREME_EVENTS : { went: listWentEvents(today), want: WANT_EVENTS };
   const writePhoto = await createPhotoWriter(context, getStagedPhotoDirectory(context.fileStorage));
   await writeUserGenre(context.database, USER_GENRE);
 
   for (const list of EVENT_LISTS) {
-    for (const event of EVENTS_BY_LIST[list]) {
+    for (const event of eventsByList[list]) {
       const stagedPhotos = await Promise.all((event.photos ?? []).map(writePhoto));
       const photos = stagedPhotos.map(photo => ({ ...photo, isStaged: true }));
       const draft = { ...toDraftFields(event, today), list, photos };

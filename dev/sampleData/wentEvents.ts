@@ -1,4 +1,5 @@
 import type { BudgetCategory } from '../../src/domain/budget/budgetItem';
+import { addMonthsToDate, countDaysBetween, getYear, type LocalDate } from '../../src/domain/dates';
 import type { DestinationKey } from './sampleDestinations';
 import type { SampleEvent } from './SampleEvent';
 
@@ -93,6 +94,10 @@ const DETAILED_EVENTS: SampleEvent[] = [
     destinations: ['alfama', 'belem'],
     photos: ['seaside'],
   },
+];
+
+/** These are relative to today, so that Home always has a countdown and "On this day". */
+const ANNIVERSARY_EVENTS: SampleEvent[] = [
   // Its occurrences after today start in Want.
   {
     title: 'Snow Festival',
@@ -153,7 +158,7 @@ const BRIEF_EVENT_ROWS: BriefEventRow[] = [
   [-518, 'Harbour jazz night', 'Jazz', 'live', 'redBrick', 'ticket', 8000, 7500],
   [-574, 'The Lighthouse Keeper', 'Theatre', 'matinee', 'theatre', 'ticket', 11000, 11000],
   [-637, 'Kyoto by bullet train', 'Trip', 'family', 'fushimi', 'transport', 60000, 56800],
-  [-686, 'Bookshop café', 'Café', 'cafe', 'jimbocho', 'food', 2000, 1750],
+  [-686, 'Bookshop café', 'Books', 'cafe', 'jimbocho', 'food', 2000, 1750],
 ];
 
 function expandRow(row: BriefEventRow): SampleEvent {
@@ -168,4 +173,16 @@ function expandRow(row: BriefEventRow): SampleEvent {
   };
 }
 
-export const WENT_EVENTS = [...DETAILED_EVENTS, ...BRIEF_EVENT_ROWS.map(expandRow)];
+/**
+ * The offsets of the detailed and brief events count back from a 9 January: the latest one that
+ * leaves them all in the past. Titles then match their seasons, and Insights opens on a full year.
+ */
+export function listWentEvents(today: LocalDate): SampleEvent[] {
+  const referenceDate = `${getYear(addMonthsToDate(today, 1))}-01-09`;
+  const referenceOffset = countDaysBetween(today, referenceDate);
+  const seasonalEvents = [...DETAILED_EVENTS, ...BRIEF_EVENT_ROWS.map(expandRow)].map(event => ({
+    ...event,
+    dayOffset: referenceOffset + event.dayOffset,
+  }));
+  return [...seasonalEvents, ...ANNIVERSARY_EVENTS];
+}

@@ -4,6 +4,7 @@ const DESCRIPTIONS_BY_QUERY = {
   '': 'Sample events',
   '?data=empty': 'A fresh install',
   '?data=large': '10,000 events',
+  '?data=extreme': 'Long texts and the largest amounts',
   '?network=offline': 'Address search and routing fail',
   '?camera=denied': 'Camera permission is denied',
   '?notifications=denied': 'Notification permission is denied',

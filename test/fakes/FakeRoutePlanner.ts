@@ -1,6 +1,7 @@
 import { sumBy, windowed } from 'es-toolkit';
 
 import { EARTH_RADIUS_M, toRadians } from '../../src/domain/route/coordinates';
+import { NoRouteError } from '../../src/domain/route/NoRouteError';
 import type {
   Coordinates,
   Route,
@@ -24,6 +25,7 @@ function calculateDistanceM(start: Coordinates, end: Coordinates): number {
 export class FakeRoutePlanner implements RoutePlanner {
   readonly requests: { points: readonly Coordinates[]; mode: TravelMode }[] = [];
   isOffline: boolean;
+  hasRoads = true;
 
   constructor({ isOffline = false } = {}) {
     this.isOffline = isOffline;
@@ -33,6 +35,9 @@ export class FakeRoutePlanner implements RoutePlanner {
     this.requests.push({ points, mode });
     if (this.isOffline) {
       throw new Error('route planning failed because isOffline is true');
+    }
+    if (!this.hasRoads) {
+      throw new NoRouteError('no route exists because hasRoads is false');
     }
     const legs = windowed(points, 2) as [Coordinates, Coordinates][];
     const distanceM = sumBy(legs, ([start, end]) => calculateDistanceM(start, end));
