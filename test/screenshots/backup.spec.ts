@@ -4,7 +4,19 @@ import type { Page } from '@playwright/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { chooseBackupFile } from '../e2e/pages/backupPage';
-import { captureScreen, expect, openApp, restartApp, test, translate } from './support';
+import {
+  captureWhenVisible,
+  getButton,
+  getRow,
+  getSheet,
+  openApp,
+  openSettings,
+  restartApp,
+  tapButton,
+  tapRow,
+  test,
+  translate,
+} from './support';
 
 const { 'data.json': dataBytes, ...photoFiles } = unzipSync(
   readFileSync('test/fixtures/version1/backup.zip'),
@@ -16,20 +28,6 @@ function buildArchive(text: string, otherFiles = photoFiles): Buffer {
   return Buffer.from(zipSync({ ...otherFiles, 'data.json': strToU8(text) }));
 }
 
-function getButton(page: Page, label: string) {
-  return page.getByRole('button', { name: new RegExp(`^${label}(,|$)`) });
-}
-
-async function openSettings(page: Page) {
-  await openApp(page, { data: 'sample' });
-  await getButton(page, translate('home:header.settings')).tap();
-}
-
-async function captureSheet(page: Page, title: string, name: string) {
-  await expect(page.getByRole('dialog', { name: title })).toBeVisible();
-  await captureScreen(page, name);
-}
-
 /** Makes the free-space check wait forever, which keeps the progress sheet open. */
 function suspendFreeSpaceCheck(page: Page) {
   return page.evaluate(() => {
@@ -38,44 +36,56 @@ function suspendFreeSpaceCheck(page: Page) {
 }
 
 test('backup: ready, saved and out of space', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
   await openSettings(page);
-  await getButton(page, translate('backup:backUp')).tap();
-  await captureSheet(page, translate('backup:ready.title'), 'backup-ready');
+  await tapRow(page, translate('backup:backUp'));
+  await captureWhenVisible(getSheet(page, translate('backup:ready.title')), 'backup-ready');
 
-  await getButton(page, translate('common:saveFile')).tap();
-  await expect(page.getByText(translate('backup:exported.saveFile'))).toBeVisible();
-  await captureScreen(page, 'backup-saved');
+  await tapButton(page, translate('common:saveFile'));
+  await captureWhenVisible(page.getByText(translate('backup:exported.saveFile')), 'backup-saved');
 
   await page.evaluate(() => {
     navigator.storage.estimate = () => Promise.resolve({ quota: 0, usage: 0 });
   });
-  await getButton(page, translate('backup:backUp')).tap();
-  await captureSheet(page, translate('backup:backupFailed.title'), 'backup-failed');
+  await tapRow(page, translate('backup:backUp'));
+  await captureWhenVisible(getSheet(page, translate('backup:backupFailed.title')), 'backup-failed');
 
   await suspendFreeSpaceCheck(page);
-  await getButton(page, translate('common:tryAgain')).tap();
-  await expect(page.getByText('30%')).toBeVisible();
-  await captureScreen(page, 'backup-progress');
+  await tapButton(page, translate('common:tryAgain'));
+  await captureWhenVisible(page.getByText('30%'), 'backup-progress');
 });
 
 test('restore: refused files and confirmation', async ({ page }) => {
   const chooseButton = getButton(page, translate('backup:chooseFile'));
+  await openApp(page, { data: 'sample' });
   await openSettings(page);
   await chooseBackupFile(
-    getButton(page, translate('backup:restore')),
+    getRow(page, translate('backup:restore')),
     buildArchive(dataText).subarray(0, 500),
   );
-  await captureSheet(page, translate('backup:failure.damaged.title'), 'restore-damaged');
+  await captureWhenVisible(
+    getSheet(page, translate('backup:failure.damaged.title')),
+    'restore-damaged',
+  );
 
   await chooseBackupFile(chooseButton, buildArchive(dataText.replace('2026-11-28', '2026-11-31')));
-  await captureSheet(page, translate('backup:failure.invalidRow.title'), 'restore-invalid-row');
+  await captureWhenVisible(
+    getSheet(page, translate('backup:failure.invalidRow.title')),
+    'restore-invalid-row',
+  );
 
   await chooseBackupFile(chooseButton, buildArchive(dataText, {}));
-  await captureSheet(page, translate('backup:confirming.title'), 'restore-confirmation');
+  await captureWhenVisible(
+    getSheet(page, translate('backup:confirming.title')),
+    'restore-confirmation',
+  );
 
-  await getButton(page, translate('backup:confirming.backUpFirst')).tap();
-  await getButton(page, translate('common:saveFile')).tap();
-  await captureSheet(page, translate('backup:confirming.title'), 'restore-backed-up');
+  await tapButton(page, translate('backup:confirming.backUpFirst'));
+  await tapButton(page, translate('common:saveFile'));
+  await captureWhenVisible(
+    getSheet(page, translate('backup:confirming.title')),
+    'restore-backed-up',
+  );
 });
 
 test('restore: on a new phone', async ({ page }) => {
@@ -84,11 +94,13 @@ test('restore: on a new phone', async ({ page }) => {
     getButton(page, translate('backup:restoreFromBackup')),
     buildArchive(dataText),
   );
-  await captureSheet(page, translate('backup:confirming.title'), 'restore-confirmation-empty');
+  await captureWhenVisible(
+    getSheet(page, translate('backup:confirming.title')),
+    'restore-confirmation-empty',
+  );
 
-  await getButton(page, translate('backup:restore')).tap();
-  await expect(getButton(page, 'Summer Fest')).toBeVisible();
-  await captureScreen(page, 'restore-success');
+  await tapButton(page, translate('backup:restore'));
+  await captureWhenVisible(getRow(page, 'Summer Fest'), 'restore-success');
 });
 
 test('restore: progress', async ({ page }) => {
@@ -96,7 +108,7 @@ test('restore: progress', async ({ page }) => {
   await openApp(page);
   await suspendFreeSpaceCheck(page);
   await chooseBackupFile(restoreButton, buildArchive(dataText));
-  await captureSheet(page, translate('backup:checking.title'), 'restore-checking');
+  await captureWhenVisible(getSheet(page, translate('backup:checking.title')), 'restore-checking');
 
   await restartApp(page);
   await chooseBackupFile(restoreButton, buildArchive(dataText));
@@ -104,6 +116,6 @@ test('restore: progress', async ({ page }) => {
   await page.evaluate(() => {
     Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set: () => undefined });
   });
-  await getButton(page, translate('backup:restore')).tap();
-  await captureSheet(page, translate('backup:restoring.title'), 'restore-progress');
+  await tapButton(page, translate('backup:restore'));
+  await captureWhenVisible(getSheet(page, translate('backup:restoring.title')), 'restore-progress');
 });

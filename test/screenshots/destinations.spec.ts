@@ -3,19 +3,30 @@ import type { Page } from '@playwright/test';
 import { getAd } from '../e2e/pages/destinationPage';
 import { fillField } from '../e2e/pages/editorPage';
 import { NO_MATCH_QUERY } from '../fakes/FakeAddressSearch';
-import { captureScreen, expect, openApp, test, translate } from './support';
+import {
+  captureScreen,
+  captureWhenVisible,
+  expect,
+  getButton,
+  injectFault,
+  openApp,
+  openDetail,
+  openNewEvent,
+  selectTab,
+  tapButton,
+  tapRow,
+  test,
+  translate,
+  waitForSnackbarTimeout,
+} from './support';
 import { SCREENSHOT_DIRECTORY } from './support/settings';
 
 const NAME_LABEL = translate('destinations:editor.name');
 const QUERY_LABEL = translate('destinations:editor.query');
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function openDestinationEditor(page: Page) {
-  await getButton(page, translate('home:addEvent')).tap();
-  await getButton(page, translate('destinations:add')).tap();
+  await openNewEvent(page);
+  await tapButton(page, translate('destinations:add'));
 }
 
 async function completeSearch(page: Page, query: string) {
@@ -26,7 +37,7 @@ async function completeSearch(page: Page, query: string) {
 }
 
 async function openRouteMap(page: Page) {
-  await getButton(page, translate('route:show')).tap();
+  await tapButton(page, translate('route:show'));
   await page.getByRole('tab', { name: translate('route:mode.walking') }).waitFor();
 }
 
@@ -40,8 +51,10 @@ test('Destination Editor', async ({ page }) => {
 
   await fillField(page, NAME_LABEL, 'Picnic spot');
   await fillField(page, QUERY_LABEL, 'park');
-  await page.getByRole('heading', { name: translate('destinations:editor.suggestions') }).waitFor();
-  await captureScreen(page, 'destination-suggestions');
+  await captureWhenVisible(
+    page.getByRole('heading', { name: translate('destinations:editor.suggestions') }),
+    'destination-suggestions',
+  );
 
   await completeSearch(page, NO_MATCH_QUERY);
   await captureScreen(page, 'destination-no-match');
@@ -64,7 +77,7 @@ test('Destination Editor offline, and an ad during a search', async ({ page }) =
 
   // A paused clock keeps the ad open. It also stops the frames for which `captureScreen` waits.
   await page.clock.pauseAt('2027-01-09T10:00+09:00');
-  await getButton(page, translate('destinations:search.action')).tap();
+  await tapButton(page, translate('destinations:search.action'));
   await expect(getAd(page)).toBeVisible();
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -75,25 +88,43 @@ test('Destination Editor offline, and an ad during a search', async ({ page }) =
 
 test('Route Map', async ({ page }) => {
   await openApp(page, { data: 'sample' });
-  await getButton(page, /^Aurora Lane: Winter Tour/).tap();
+  await openDetail(page, 'Aurora Lane: Winter Tour');
   await openRouteMap(page);
   await captureScreen(page, 'route-driving');
 
-  await page.getByRole('tab', { name: translate('route:mode.walking') }).tap();
+  await selectTab(page, translate('route:mode.walking'));
   await captureScreen(page, 'route-walking');
 });
 
 test('Route Map offline', async ({ page }) => {
   await openApp(page, { data: 'sample', network: 'offline' });
-  await getButton(page, /^Aurora Lane: Winter Tour/).tap();
+  await openDetail(page, 'Aurora Lane: Winter Tour');
   await openRouteMap(page);
   await captureScreen(page, 'route-unavailable');
+});
+
+test('Route Map without a road', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  await page.evaluate(() => {
+    window.previewDependencies.createRoutePlanner().hasRoads = false;
+  });
+  await openDetail(page, 'Five days in Lisbon');
+  await openRouteMap(page);
+  await captureWhenVisible(page.getByText(translate('route:failure.noRoute')), 'route-no-road');
+});
+
+test('Route Map while planning', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  await injectFault(page, 'routePlanner', 'stall');
+  await openDetail(page, 'Aurora Lane: Winter Tour');
+  await openRouteMap(page);
+  await captureWhenVisible(page.getByText(translate('route:planning')), 'route-loading');
 });
 
 test('a round trip with overlapping stops and a skipped destination', async ({ page }) => {
   const mapSwitch = page.getByRole('switch', { name: translate('destinations:mapDisplay') });
   await openApp(page);
-  await getButton(page, translate('home:addEvent')).tap();
+  await openNewEvent(page);
   await fillField(page, translate('editor:title'), 'Tokyo in a day');
   for (const query of [
     'Tokyo Station',
@@ -103,32 +134,32 @@ test('a round trip with overlapping stops and a skipped destination', async ({ p
     'Yoyogi Park',
     'Tokyo Station',
   ]) {
-    await getButton(page, translate('destinations:add')).tap();
+    await tapButton(page, translate('destinations:add'));
     if (query) {
       await completeSearch(page, query);
       await page.getByRole('radio').first().tap();
     } else {
       await fillField(page, NAME_LABEL, 'The little standing soba bar under the railway arches');
     }
-    await getButton(page, translate('destinations:editor.save')).tap();
+    await tapButton(page, translate('destinations:editor.save'));
   }
   await mapSwitch.scrollIntoViewIfNeeded();
   await captureScreen(page, 'destinations-section');
 
-  await getButton(page, /^Meiji Jingu, /).tap();
+  await tapRow(page, 'Meiji Jingu');
   await captureScreen(page, 'destination-saved');
-  await getButton(page, translate('back')).tap();
+  await tapButton(page, translate('common:back'));
 
-  await getButton(page, translate('save')).tap();
-  await getButton(page, /^Tokyo in a day/).tap();
+  await tapButton(page, translate('common:save'));
+  await openDetail(page, 'Tokyo in a day');
   await page.getByText(translate('route:blocker.mapDisplayOff')).scrollIntoViewIfNeeded();
-  await expect(page.getByRole('status')).toBeHidden();
+  await waitForSnackbarTimeout(page);
   await captureScreen(page, 'destinations-card-disabled');
 
-  await getButton(page, translate('edit')).tap();
+  await tapButton(page, translate('common:edit'));
   await mapSwitch.tap();
-  await getButton(page, translate('save')).tap();
+  await tapButton(page, translate('common:save'));
   await openRouteMap(page);
-  await expect(page.getByRole('status')).toBeHidden();
+  await waitForSnackbarTimeout(page);
   await captureScreen(page, 'route-overlapping-stops');
 });

@@ -1,54 +1,42 @@
-import { getCard } from '../e2e/pages/homePage';
-import { captureScreen, expect, openApp, test, translate } from './support';
+import {
+  captureAllPages,
+  captureScreen,
+  openApp,
+  openDetail,
+  selectList,
+  tapButton,
+  test,
+  translate,
+} from './support';
 
-function getButton(page, key, options) {
-  return page.getByRole('button', { name: translate(key, options), exact: true });
-}
-
-async function openDetail(page, title, list = 'went') {
-  await openApp(page, { data: 'sample' });
-  await page.getByRole('tab', { name: translate(`common:list.${list}`) }).tap();
-  await page.getByRole('searchbox').fill(title);
-  await getCard(page, title).first().tap();
-  await expect(getButton(page, 'detail:moreActions')).toBeVisible();
-}
-
-async function scrollDown(page, distance) {
-  await page.mouse.move(160, 420);
-  await page.mouse.wheel(0, distance);
-}
+test.beforeEach(({ page }) => openApp(page, { data: 'sample' }));
 
 test('Detail with photos, and the viewer', async ({ page }) => {
   await openDetail(page, 'Aurora Lane: Winter Tour');
-  await captureScreen(page, 'detail');
-  await scrollDown(page, 2000);
-  await captureScreen(page, 'detail-scrolled');
-  await getButton(page, 'photos:position', { number: 2, total: 4 }).tap();
+  await captureAllPages(page, 'detail');
+
+  await tapButton(page, translate('photos:position', { number: 2, total: 4 }));
   await captureScreen(page, 'photo-viewer');
-  await getButton(page, 'common:close').tap();
-  await getButton(page, 'detail:moreActions').tap();
+
+  await tapButton(page, translate('common:close'));
+  await tapButton(page, translate('detail:moreActions'));
   await captureScreen(page, 'detail-menu');
 });
 
 test('Detail with two currencies', async ({ page }) => {
   await openDetail(page, 'Five days in Lisbon');
-  await scrollDown(page, 420);
-  await captureScreen(page, 'detail-currencies');
+  await captureAllPages(page, 'detail-currencies');
 });
 
 test('Detail of a yearly event without photos', async ({ page }) => {
-  await openDetail(page, 'Snow Festival', 'want');
-  await captureScreen(page, 'detail-series');
-  await scrollDown(page, 2000);
-  await captureScreen(page, 'detail-series-scrolled');
+  await selectList(page, 'want');
+  await openDetail(page, 'Snow Festival');
+  await captureAllPages(page, 'detail-series');
 });
 
 test('every date of a series', async ({ page }) => {
-  await openDetail(page, 'Book club', 'want');
-  await page
-    .getByRole('button', {
-      name: new RegExp(translate('detail:occurrences.showAll', { total: '\\d+' })),
-    })
-    .tap();
+  await selectList(page, 'want');
+  await openDetail(page, 'Book club');
+  await tapButton(page, new RegExp(translate('detail:occurrences.showAll', { total: '\\d+' })));
   await captureScreen(page, 'detail-all-dates');
 });

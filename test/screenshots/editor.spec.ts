@@ -1,73 +1,58 @@
-import type { Page } from '@playwright/test';
-
-import { captureScreen, doubleTap, openApp, test, translate } from './support';
-
-function getButton(page: Page, namePrefix: string) {
-  return page.getByRole('button', { name: new RegExp(`^${namePrefix}($|, )`) }).first();
-}
-
-function getInput(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-async function captureSheet(page: Page, name: string) {
-  await page.getByRole('dialog').waitFor();
-  await captureScreen(page, name);
-}
-
-async function openNewEvent(page: Page) {
-  await openApp(page);
-  await getButton(page, translate('home:addEvent')).tap();
-}
-
-async function openSampleEvent(page: Page, list: 'went' | 'want', title: string) {
-  await openApp(page, { data: 'sample' });
-  await page.getByRole('tab', { name: translate(`common:list.${list}`) }).tap();
-  await page.getByRole('searchbox').fill(title);
-  await page.getByTestId('event-card').first().getByText(title).waitFor();
-  await doubleTap(getButton(page, title));
-  await getInput(page, translate('editor:title')).waitFor();
-}
+import { fillField } from '../e2e/pages/editorPage';
+import {
+  captureScreen,
+  captureWhenVisible,
+  getButton,
+  getSheet,
+  injectFault,
+  openApp,
+  openEditor,
+  openNewEvent,
+  selectDay,
+  selectList,
+  selectOption,
+  tapButton,
+  tapRow,
+  test,
+  translate,
+} from './support';
 
 test('new event', async ({ page }) => {
+  await openApp(page);
   await openNewEvent(page);
   await captureScreen(page, 'editor-new');
 
-  await getInput(page, translate('editor:tags.label')).fill(
-    'a tag name that is far too long to keep',
-  );
-  await getButton(page, translate('common:save')).tap();
+  await fillField(page, translate('editor:tags.label'), 'a tag name that is far too long to keep');
+  await tapButton(page, translate('common:save'));
   await captureScreen(page, 'editor-errors');
 
-  await getButton(page, translate('common:cancel')).tap();
-  await captureSheet(page, 'editor-discard');
+  await tapButton(page, translate('common:cancel'));
+  await captureWhenVisible(getSheet(page), 'editor-discard');
 });
 
 test('failed save', async ({ page }) => {
+  await openApp(page);
   await openNewEvent(page);
-  await getInput(page, translate('editor:title')).fill('Summer Fest');
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('storage is full', 'QuotaExceededError');
-    };
-  });
-  await getButton(page, translate('common:save')).tap();
-  await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'editor-save-failed');
+  await fillField(page, translate('editor:title'), 'Summer Fest');
+  await injectFault(page, 'sqlDriver', 'fail');
+  await tapButton(page, translate('common:save'));
+  await captureWhenVisible(page.getByRole('alert'), 'editor-save-failed');
 });
 
 test('date and time sheets', async ({ page }) => {
+  await openApp(page);
   await openNewEvent(page);
-  await getButton(page, translate('editor:endDate')).tap();
-  await captureSheet(page, 'editor-end-date');
+  await tapRow(page, translate('editor:endDate'));
+  await captureWhenVisible(getSheet(page), 'editor-end-date');
 
-  await getButton(page, translate('common:close')).tap();
-  await getButton(page, translate('editor:startTime')).tap();
-  await captureSheet(page, 'editor-start-time');
+  await tapButton(page, translate('common:close'));
+  await tapRow(page, translate('editor:startTime'));
+  await captureWhenVisible(getSheet(page), 'editor-start-time');
 });
 
 test('saved event', async ({ page }) => {
-  await openSampleEvent(page, 'went', 'Aurora Lane: Winter Tour');
+  await openApp(page, { data: 'sample' });
+  await openEditor(page, 'Aurora Lane: Winter Tour');
   await captureScreen(page, 'editor-saved');
 
   const deleteButton = getButton(page, translate('editor:deletion.action'));
@@ -75,67 +60,84 @@ test('saved event', async ({ page }) => {
   await captureScreen(page, 'editor-saved-scrolled');
 
   await page.getByRole('button', { name: '¥' }).first().tap();
-  await captureSheet(page, 'editor-budget-item');
+  await captureWhenVisible(getSheet(page), 'editor-budget-item');
 
-  await getButton(page, translate('common:close')).tap();
+  await tapButton(page, translate('common:close'));
   await deleteButton.tap();
-  await captureSheet(page, 'editor-delete');
+  await captureWhenVisible(getSheet(page), 'editor-delete');
 });
 
-test('budget item errors and long content', async ({ page }) => {
+test('budget item errors', async ({ page }) => {
+  await openApp(page);
   await openNewEvent(page);
-  const tagNames = Array.from({ length: 14 }, (_, index) => `tour ${2013 + index}`);
-  await getInput(page, translate('editor:title')).fill('Midsummer '.repeat(10));
-  await getInput(page, translate('editor:tags.label')).fill(
-    `${'W'.repeat(30)},${tagNames.join()},`,
-  );
-  await getButton(page, translate('editor:budget.addItem')).tap();
-  await captureSheet(page, 'editor-budget-item-new');
+  await tapButton(page, translate('editor:budget.addItem'));
+  await captureWhenVisible(getSheet(page), 'editor-budget-item-new');
 
-  await getInput(page, translate('editor:budget.label')).fill(
+  await fillField(
+    page,
+    translate('editor:budget.label'),
     'Three-day pass with camping and a shuttle',
   );
-  await getInput(page, translate('common:budget')).fill('12.5');
-  await getInput(page, translate('common:actual')).fill('100000000');
-  await getButton(page, translate('common:done')).tap();
-  await captureSheet(page, 'editor-budget-item-errors');
-
-  await getInput(page, translate('common:budget')).fill('99999998');
-  await getInput(page, translate('common:actual')).fill('99999999');
-  await getButton(page, translate('common:done')).tap();
-  await getButton(page, translate('editor:budget.addItem')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'editor-long-content');
+  await fillField(page, translate('common:budget'), '12.5');
+  await fillField(page, translate('common:actual'), '100000000');
+  await tapButton(page, translate('common:done'));
+  await captureWhenVisible(getSheet(page), 'editor-budget-item-errors');
 });
 
 test('series', async ({ page }) => {
-  await openSampleEvent(page, 'want', 'Book club');
-  await getInput(page, translate('editor:notes')).fill('Upstairs room');
-  await getButton(page, translate('common:save')).tap();
-  await captureSheet(page, 'editor-scope');
+  await openApp(page, { data: 'sample' });
+  await selectList(page, 'want');
+  await openEditor(page, 'Book club');
+  await fillField(page, translate('editor:notes'), 'Upstairs room');
+  await tapButton(page, translate('common:save'));
+  await captureWhenVisible(getSheet(page), 'editor-scope');
 
-  await getButton(page, translate('common:cancel')).tap();
-  await getButton(page, translate('recurrence:title')).tap();
-  await getButton(page, translate('recurrence:increaseInterval')).tap();
-  await captureSheet(page, 'editor-repeat');
+  await tapButton(page, translate('common:cancel'));
+  await tapRow(page, translate('recurrence:title'));
+  await tapButton(page, translate('recurrence:increaseInterval'));
+  await captureWhenVisible(getSheet(page), 'editor-repeat');
 
-  await getButton(page, translate('common:done')).tap();
-  await getButton(page, translate('common:save')).tap();
-  await captureSheet(page, 'editor-scope-rule-change');
+  await tapButton(page, translate('common:done'));
+  await tapButton(page, translate('common:save'));
+  await captureWhenVisible(getSheet(page), 'editor-scope-rule-change');
 
-  await getButton(page, translate('common:cancel')).tap();
-  await getButton(page, translate('editor:deletion.action')).tap();
-  await captureSheet(page, 'editor-delete-series');
+  await tapButton(page, translate('common:cancel'));
+  await tapButton(page, translate('editor:deletion.action'));
+  await captureWhenVisible(getSheet(page), 'editor-delete-series');
 });
 
 test('repeat that ends before the date', async ({ page }) => {
+  await openApp(page);
   await openNewEvent(page);
-  await getButton(page, translate('recurrence:title')).tap();
-  await getButton(page, translate('recurrence:until')).tap();
-  await page.getByRole('dialog').getByText('15', { exact: true }).tap();
-  await captureSheet(page, 'editor-repeat-no-dates');
+  await tapRow(page, translate('recurrence:title'));
+  await tapRow(page, translate('recurrence:until'));
+  await selectDay(page, 15);
+  await captureWhenVisible(getSheet(page), 'editor-repeat-no-dates');
 
-  await getButton(page, translate('common:done')).tap();
-  await getButton(page, translate('editor:date')).tap();
-  await page.getByRole('dialog').getByText('20', { exact: true }).tap();
+  await tapButton(page, translate('common:done'));
+  await tapRow(page, translate('editor:date'));
+  await selectDay(page, 20);
   await captureScreen(page, 'editor-repeat-error');
+});
+
+test('repeat with over 1,000 occurrences', async ({ page }) => {
+  await openApp(page);
+  await openNewEvent(page);
+  await tapRow(page, translate('recurrence:title'));
+  await selectOption(page, translate('recurrence:frequency.weekly'));
+  await tapRow(page, translate('recurrence:until'));
+  await tapButton(page, new RegExp(translate('common:calendar.chooseMonth', { title: '' })));
+  await captureScreen(page, 'calendar-months');
+
+  await tapButton(page, new RegExp(translate('common:calendar.chooseYear', { title: '' })));
+  await tapButton(page, translate('common:calendar.laterYears'));
+  await tapButton(page, translate('common:calendar.laterYears'));
+  await captureScreen(page, 'calendar-years');
+
+  await tapButton(page, /^2050年?$/);
+  await tapButton(page, /^(September|9月)$/);
+  await captureScreen(page, 'calendar-long-month');
+
+  await selectDay(page, 15);
+  await captureWhenVisible(page.getByRole('alert'), 'editor-repeat-too-many');
 });

@@ -1,40 +1,42 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
+import { kebabCase } from 'es-toolkit';
 
 import { buildCalendarText, buildEventText } from '../builders/calendars';
 import { chooseCalendarFile } from '../e2e/pages/exchangePage';
 import { getCard } from '../e2e/pages/homePage';
-import { captureScreen, expect, openApp, test, translate } from './support';
+import {
+  captureScreen,
+  captureWhenVisible,
+  chooseFiles,
+  closeSheet,
+  getButton,
+  getHeading,
+  getRow,
+  openApp,
+  openInsights,
+  openSettings,
+  tapButton,
+  tapRow,
+  test,
+  translate,
+  type Fault,
+} from './support';
 
 const seasonText = readFileSync('test/fixtures/calendars/season.ics', 'utf8');
-
-function getButton(page: Page, label: string) {
-  return page.getByRole('button', { name: new RegExp(`^${label}(,|$)`) });
-}
 
 function getSubmitButton(page: Page, count: number) {
   return getButton(page, translate('exchange:import.submit', { count, formattedCount: count }));
 }
 
-async function captureText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `exchange-${name}`);
-}
-
 async function openImport(page: Page, text: string) {
-  await getButton(page, translate('home:header.settings')).tap();
-  await chooseCalendarFile(getButton(page, translate('exchange:import.action')), text);
-}
-
-async function closeSheet(page: Page) {
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('button', { name: translate('common:close') }).tap();
-  await expect(sheet).toBeHidden();
+  await openSettings(page);
+  await chooseCalendarFile(getRow(page, translate('exchange:import.action')), text);
 }
 
 /** Long work yields through `delay`, so its timer decides whether the work stalls or fails. */
-function interceptYield(page: Page, behavior: 'stall' | 'fail') {
+function interceptYield(page: Page, fault: Fault) {
   return page.evaluate(shouldFail => {
     window.setTimeout = new Proxy(window.setTimeout, {
       apply(target, receiver, parameters) {
@@ -47,30 +49,36 @@ function interceptYield(page: Page, behavior: 'stall' | 'fail') {
         return 0;
       },
     });
-  }, behavior === 'fail');
+  }, fault === 'fail');
 }
 
 test('import: preview, reasons, success and nothing new', async ({ page }) => {
   await openApp(page);
   await openImport(page, seasonText);
-  await captureText(page, 'The Nutcracker', 'preview');
+  await captureWhenVisible(page.getByText('The Nutcracker'), 'exchange-preview');
 
   for (const kind of ['skipped', 'shortened'] as const) {
-    await getButton(page, translate(`exchange:import.${kind}`, { formattedCount: 2 })).tap();
+    await tapRow(page, translate(`exchange:import.${kind}`, { formattedCount: 2 }));
     await captureScreen(page, `exchange-${kind}`);
     await closeSheet(page);
   }
 
-  await getButton(page, translate('exchange:import.selectNone')).tap();
-  await captureText(page, translate('exchange:import.submitEmpty'), 'none-selected');
+  await tapButton(page, translate('exchange:import.selectNone'));
+  await captureWhenVisible(
+    page.getByText(translate('exchange:import.submitEmpty')),
+    'exchange-none-selected',
+  );
 
-  await getButton(page, translate('exchange:import.selectAll')).tap();
+  await tapButton(page, translate('exchange:import.selectAll'));
   await getSubmitButton(page, 6).tap();
-  await expect(getCard(page, 'Cherry blossoms in Kyoto')).toBeVisible();
-  await captureScreen(page, 'exchange-added');
+  await captureWhenVisible(getCard(page, 'Cherry blossoms in Kyoto'), 'exchange-added');
 
+  await waitForSnackbarTimeout(page);
   await openImport(page, seasonText);
-  await captureText(page, translate('exchange:outcome.nothingNew.title'), 'nothingNew');
+  await captureWhenVisible(
+    page.getByText(translate('exchange:outcome.nothingNew.title')),
+    'exchange-nothing-new',
+  );
 });
 
 test('import: refused files and reading', async ({ page }) => {
@@ -79,20 +87,37 @@ test('import: refused files and reading', async ({ page }) => {
     ['notCalendar', 'date,title'],
     ['allSkipped', buildCalendarText(buildEventText('SUMMARY:No date'))],
     ['tooManyEvents', buildCalendarText(`${buildEventText()}\n`.repeat(20_001))],
-    ['fileTooLarge', ' '.repeat(20_000_001)],
   ] as const;
   await openApp(page);
   await openImport(page, buildCalendarText());
-  await captureText(page, translate('exchange:outcome.noEvents.title'), 'noEvents');
+  await captureWhenVisible(
+    page.getByText(translate('exchange:outcome.noEvents.title')),
+    'exchange-no-events',
+  );
 
   for (const [outcome, text] of textsByOutcome) {
     await chooseCalendarFile(chooseButton, text);
-    await captureText(page, translate(`exchange:outcome.${outcome}.title`), outcome);
+    await captureWhenVisible(
+      page.getByText(translate(`exchange:outcome.${outcome}.title`)),
+      `exchange-${kebabCase(outcome)}`,
+    );
   }
+
+  // Playwright would take seconds to send a buffer of this size to the page.
+  const largeFilePath = test.info().outputPath('season.ics');
+  writeFileSync(largeFilePath, ' '.repeat(20_000_001));
+  await chooseFiles(chooseButton, largeFilePath);
+  await captureWhenVisible(
+    getHeading(page, translate('exchange:outcome.fileTooLarge.title')),
+    'exchange-file-too-large',
+  );
 
   await interceptYield(page, 'stall');
   await chooseCalendarFile(chooseButton, seasonText);
-  await captureText(page, translate('exchange:import.reading'), 'reading');
+  await captureWhenVisible(
+    page.getByText(translate('exchange:import.reading')),
+    'exchange-reading',
+  );
 });
 
 test('import: failure and progress', async ({ page }) => {
@@ -102,47 +127,53 @@ test('import: failure and progress', async ({ page }) => {
 
   await interceptYield(page, 'fail');
   await getSubmitButton(page, 5).tap();
-  await captureText(page, translate('exchange:import.addFailed'), 'add-failed');
+  await captureWhenVisible(
+    page.getByText(translate('exchange:import.addFailed')),
+    'exchange-add-failed',
+  );
 
   await interceptYield(page, 'stall');
   await getSubmitButton(page, 5).tap();
-  await captureText(page, translate('exchange:import.adding'), 'adding');
+  await captureWhenVisible(page.getByText(translate('exchange:import.adding')), 'exchange-adding');
 });
 
-test('export: from Detail, Insights and Settings', async ({ page }) => {
+test('export: from Insights and Settings', async ({ page }) => {
   await openApp(page, { data: 'sample' });
-  await getCard(page, 'Aurora Lane: Winter Tour').tap();
-  await getButton(page, translate('detail:moreActions')).tap();
-  await captureText(page, translate('exchange:event.action'), 'detail-menu');
-  await closeSheet(page);
-  await getButton(page, translate('common:back')).tap();
-
-  await getButton(page, translate('home:header.insights')).tap();
-  await getButton(page, translate('exchange:costs.action')).tap();
-  await captureText(page, translate('common:saveFile'), 'costs-ready');
+  await openInsights(page);
+  await tapRow(page, translate('exchange:costs.action'));
+  await captureWhenVisible(page.getByText(translate('common:saveFile')), 'exchange-costs-ready');
   await closeSheet(page);
   await captureScreen(page, 'exchange-insights');
-  await getButton(page, translate('common:back')).tap();
+  await tapButton(page, translate('common:back'));
 
-  const exportButton = getButton(page, translate('exchange:calendar.action'));
-  await getButton(page, translate('home:header.settings')).tap();
-  await captureText(page, translate('exchange:import.action'), 'settings');
+  const exportButton = getRow(page, translate('exchange:calendar.action'));
+  await openSettings(page);
+  await captureWhenVisible(
+    page.getByText(translate('exchange:import.action')),
+    'exchange-settings',
+  );
   await exportButton.tap();
-  await captureText(page, translate('common:saveFile'), 'calendar-ready');
+  await captureWhenVisible(page.getByText(translate('common:saveFile')), 'exchange-calendar-ready');
   await closeSheet(page);
 
   await interceptYield(page, 'fail');
   await exportButton.tap();
-  await captureText(page, translate('exchange:export.writeFailed'), 'write-failed');
+  await captureWhenVisible(
+    page.getByText(translate('exchange:export.writeFailed')),
+    'exchange-write-failed',
+  );
 
   await interceptYield(page, 'stall');
-  await getButton(page, translate('common:tryAgain')).tap();
-  await captureText(page, translate('common:keepOpen'), 'writing');
+  await tapButton(page, translate('common:tryAgain'));
+  await captureWhenVisible(page.getByText(translate('common:keepOpen')), 'exchange-writing');
 });
 
 test('export: without costs', async ({ page }) => {
   await openApp(page);
-  await getButton(page, translate('home:header.settings')).tap();
-  await getButton(page, translate('exchange:costs.action')).tap();
-  await captureText(page, translate('exchange:costs.emptyTitle'), 'costs-empty');
+  await openSettings(page);
+  await tapRow(page, translate('exchange:costs.action'));
+  await captureWhenVisible(
+    page.getByText(translate('exchange:costs.emptyTitle')),
+    'exchange-costs-empty',
+  );
 });

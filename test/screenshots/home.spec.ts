@@ -2,59 +2,59 @@ import type { Page } from '@playwright/test';
 
 import {
   captureScreen,
+  captureWhenVisible,
+  closeSheet,
   expect,
+  getButton,
   getCenter,
   longPress,
   openApp,
+  selectList,
   startLongPress,
+  tapButton,
   test,
   translate,
+  waitForSnackbarTimeout,
 } from './support';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openSampleList(page: Page) {
   await openApp(page, { data: 'sample' });
-  await getButton(page, translate('home:onThisDay.dismiss')).tap();
+  await tapButton(page, translate('home:onThisDay.dismiss'));
   await expect(page.getByText(translate('home:onThisDay.title'))).toBeHidden();
-  await getButton(page, translate('close')).tap();
+  await tapButton(page, translate('common:close'));
   await expect(page.getByText(translate('home:gestureHint'))).toBeHidden();
 }
 
 test('empty lists', async ({ page }) => {
   await openApp(page);
-  await page.getByText(translate('home:empty.message.went')).waitFor();
-  await captureScreen(page, 'home-empty');
+  await captureWhenVisible(page.getByText(translate('home:empty.message.went')), 'home-empty');
 });
 
 test('On this day and the gesture hint', async ({ page }) => {
   await openApp(page, { data: 'sample' });
-  await getButton(page, translate('home:onThisDay.dismiss')).waitFor();
-  await captureScreen(page, 'home-on-this-day');
+  await captureWhenVisible(
+    getButton(page, translate('home:onThisDay.dismiss')),
+    'home-on-this-day',
+  );
 });
 
 test('Went and Want', async ({ page }) => {
   await openSampleList(page);
   await captureScreen(page, 'home-went');
 
-  await page.getByRole('tab', { name: translate('list.want') }).tap();
-  await page.getByText(translate('home:past.message')).waitFor();
-  await captureScreen(page, 'home-want');
+  await selectList(page, 'want');
+  await captureWhenVisible(page.getByText(translate('home:past.message')), 'home-want');
 
   await page.getByText(translate('home:past.move'), { exact: true }).tap();
-  await page.getByRole('status').waitFor();
-  await captureScreen(page, 'home-moved-to-went');
+  await captureWhenVisible(page.getByRole('status'), 'home-moved-to-went');
 });
 
 test('search', async ({ page }) => {
   await openSampleList(page);
   await page.getByRole('searchbox').fill('zebra');
-  await page.getByText(translate('home:noMatch.title')).waitFor();
-  await captureScreen(page, 'home-no-match');
+  await captureWhenVisible(page.getByText(translate('home:noMatch.title')), 'home-no-match');
 
-  await getButton(page, translate('home:noMatch.searchAllLists')).tap();
+  await tapButton(page, translate('home:noMatch.searchAllLists'));
   await page.getByRole('searchbox').fill('li');
   await longPress(page.getByTestId('event-card').first());
   await captureScreen(page, 'home-search-all');
@@ -62,15 +62,11 @@ test('search', async ({ page }) => {
 
 test('tag filter', async ({ page }) => {
   await openSampleList(page);
-  await getButton(page, translate('home:tags.chip')).tap();
+  await tapButton(page, translate('home:tags.chip'));
   await page.getByRole('checkbox', { name: /^#live/ }).tap();
   await captureScreen(page, 'home-tag-sheet');
 
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: translate('close') })
-    .tap();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await closeSheet(page);
   await captureScreen(page, 'home-tag-filter');
 });
 
@@ -84,7 +80,7 @@ test('custom order', async ({ page }) => {
 
   await touch.release();
   const mode = translate('home:sort.chip.custom');
-  await getButton(page, translate('home:sort.chipLabel', { mode })).tap();
-  await expect(page.getByRole('status')).toBeHidden();
+  await tapButton(page, translate('home:sort.chipLabel', { mode }));
+  await waitForSnackbarTimeout(page);
   await captureScreen(page, 'home-sort-sheet');
 });

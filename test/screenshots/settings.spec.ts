@@ -1,19 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, openApp, test, translate } from './support';
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).tap();
-}
-
-async function openSettings(page: Page, data: 'empty' | 'sample' = 'sample'): Promise<void> {
-  await openApp(page, { data });
-  await tapButton(page, translate('settings:title'));
-}
-
-async function scrollToSection(page: Page, name: string): Promise<void> {
-  await page.getByRole('heading', { name }).evaluate(heading => heading.scrollIntoView());
-}
+import {
+  captureScreen,
+  captureWhenVisible,
+  closeSheet,
+  openApp,
+  openNewEvent,
+  openSettings,
+  scrollToSection,
+  tapButton,
+  tapRow,
+  test,
+  translate,
+} from './support';
 
 async function saveText(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox').fill(text);
@@ -21,14 +20,19 @@ async function saveText(page: Page, text: string): Promise<void> {
 }
 
 test('Settings and its sheets', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
   await openSettings(page);
   await captureScreen(page, 'settings');
 
-  await tapButton(page, translate('settings:appearance.title'));
+  await tapRow(page, translate('settings:appearance.title'));
   await captureScreen(page, 'settings-appearance');
-  await tapButton(page, translate('common:close'));
+  await closeSheet(page);
 
-  await tapButton(page, translate('settings:servers.routeServerUrl.row'));
+  await tapRow(page, translate('common:currency.title'));
+  await captureScreen(page, 'settings-currency');
+  await closeSheet(page);
+
+  await tapRow(page, translate('settings:servers.routeServerUrl.row'));
   await saveText(page, 'http://osrm.example.org');
   await captureScreen(page, 'settings-server-error');
 
@@ -38,8 +42,9 @@ test('Settings and its sheets', async ({ page }) => {
 });
 
 test('About', async ({ page }) => {
-  await openSettings(page, 'empty');
-  await tapButton(page, translate('settings:about.title'));
+  await openApp(page);
+  await openSettings(page);
+  await tapRow(page, translate('settings:about.title'));
   await captureScreen(page, 'about');
 
   await scrollToSection(page, translate('about:credits.section'));
@@ -48,10 +53,10 @@ test('About', async ({ page }) => {
 
 test('Genre Picker', async ({ page }) => {
   await openApp(page, { data: 'sample' });
-  await tapButton(page, translate('home:addEvent'));
-  await tapButton(page, translate('editor:chooseGenre'));
+  await openNewEvent(page);
+  await tapRow(page, translate('editor:chooseGenre'));
   await page.getByRole('radio', { name: translate('genres:builtIn.Jazz') }).tap();
-  await tapButton(page, translate('genres:builtIn.Jazz') + ',');
+  await tapRow(page, translate('genres:builtIn.Jazz'));
   await captureScreen(page, 'genre-picker');
 
   await page.getByRole('searchbox').fill('Sumo');
@@ -61,18 +66,18 @@ test('Genre Picker', async ({ page }) => {
   await captureScreen(page, 'genre-new');
 
   await saveText(page, 'Contemporary ceramics workshop');
-  await tapButton(page, 'Contemporary ceramics workshop');
+  await tapRow(page, 'Contemporary ceramics workshop');
   await page.getByRole('searchbox').fill('on');
   await captureScreen(page, 'genre-picker-search');
 });
 
 test('Manage genres', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
   await openSettings(page);
-  await tapButton(page, translate('genres:manageTitle'));
-  await page.getByText('Pottery', { exact: true }).last().waitFor();
-  await captureScreen(page, 'genres');
+  await tapRow(page, translate('genres:manageTitle'));
+  await captureWhenVisible(page.getByText('Pottery', { exact: true }).last(), 'genres');
 
-  await tapButton(page, 'Pottery');
+  await tapRow(page, 'Pottery');
   await saveText(page, translate('genres:builtIn.Jazz'));
   await captureScreen(page, 'genres-edit-error');
 
@@ -81,18 +86,19 @@ test('Manage genres', async ({ page }) => {
 });
 
 test('Manage tags', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
   await openSettings(page);
-  await tapButton(page, translate('tags:title'));
+  await tapRow(page, translate('tags:title'));
   await captureScreen(page, 'tags');
 
-  await tapButton(page, /^cafe, /);
+  await tapRow(page, 'cafe');
   await captureScreen(page, 'tags-menu');
 
   await tapButton(page, translate('tags:merge.action'));
   await captureScreen(page, 'tags-merge-target');
-  await tapButton(page, translate('common:close'));
+  await closeSheet(page);
 
-  await tapButton(page, /^cafe, /);
+  await tapRow(page, 'cafe');
   await tapButton(page, translate('tags:rename.action'));
   await captureScreen(page, 'tags-rename');
 
@@ -100,7 +106,7 @@ test('Manage tags', async ({ page }) => {
   await captureScreen(page, 'tags-merge');
   await tapButton(page, translate('tags:merge.confirm'));
 
-  await tapButton(page, /^live, /);
+  await tapRow(page, 'live');
   await tapButton(page, translate('tags:deletion.action'));
   await captureScreen(page, 'tags-delete');
   await tapButton(page, translate('common:cancel'));
@@ -110,7 +116,8 @@ test('Manage tags', async ({ page }) => {
 });
 
 test('Manage tags without tags', async ({ page }) => {
-  await openSettings(page, 'empty');
-  await tapButton(page, translate('tags:title'));
+  await openApp(page);
+  await openSettings(page);
+  await tapRow(page, translate('tags:title'));
   await captureScreen(page, 'tags-empty');
 });

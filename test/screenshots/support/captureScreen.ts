@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { SCREENSHOT_DIRECTORY } from './settings';
 
@@ -35,4 +35,28 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.evaluate(waitUntilStable, STABLE_FRAME_COUNT);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.${colorScheme}.png` });
   }
+}
+
+export async function captureWhenVisible(locator: Locator, name: string): Promise<void> {
+  await locator.last().waitFor();
+  await captureScreen(locator.page(), name);
+}
+
+/** Runs in the page. Returns false when the view at the screen's center cannot scroll further. */
+function scrollToNextPage(): boolean {
+  const scrollView = document
+    .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+    .find(element => getComputedStyle(element).overflowY === 'auto');
+  const initialOffset = scrollView?.scrollTop;
+  scrollView?.scrollBy(0, scrollView.clientHeight * 0.85);
+  return scrollView?.scrollTop !== initialOffset;
+}
+
+/** Captures a scrolling screen from its current offset to its end, as `<name>-1` and so on. */
+export async function captureAllPages(page: Page, name: string): Promise<void> {
+  let pageNumber = 1;
+  do {
+    await captureScreen(page, `${name}-${pageNumber}`);
+    pageNumber += 1;
+  } while (await page.evaluate(scrollToNextPage));
 }

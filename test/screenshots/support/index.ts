@@ -1,4 +1,6 @@
 export * from '../../e2e/support';
-export { captureScreen } from './captureScreen';
-export { SCREENSHOT_LANGUAGE } from './settings';
+export * from './captureScreen';
+export * from './controls';
+export * from './faults';
+export * from './navigation';
 export { translate } from './translate';
