@@ -36,7 +36,7 @@ export const home: Translation<'home'> = {
     overBudget: '予算オーバー',
   },
   past: {
-    message: '終了済み。「行った」に移しますか？',
+    message: '終了済み。「行った」へ？',
     move: '移す',
     moveLabel: '{{title}}を「行った」に移す',
     moved: '「行った」に移しました',

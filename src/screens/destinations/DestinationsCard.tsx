@@ -25,6 +25,7 @@ export function DestinationsCard({ event }: DestinationsCardProps) {
     return null;
   }
   const blockers = listRouteBlockers(event);
+  const needsOnlyMapDisplay = blockers.length === 1 && !event.mapDisplay;
 
   return (
     <Section label={t('title')}>
@@ -52,7 +53,7 @@ export function DestinationsCard({ event }: DestinationsCardProps) {
                   {t(`route:blocker.${blocker}`)}
                 </AppText>
               ))}
-              {blockers.includes('mapDisplayOff') && <MapDisplayButton event={event} />}
+              {needsOnlyMapDisplay && <MapDisplayButton event={event} />}
             </View>
           )}
         </View>
