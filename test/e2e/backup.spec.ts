@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import type { BackupData } from '../../src/domain/backup/backupData';

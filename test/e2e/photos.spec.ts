@@ -63,7 +63,8 @@ test('a double tap zooms the viewer', async ({ page }) => {
   await pickFromLibrary(page, getSamplePhotoPath('seaside'));
   const image = await saveAndOpenViewer(page);
 
-  await doubleTap(image);
+  // A gesture layer covers the image, which is at the center of the screen.
+  await doubleTap(page.locator('body'));
 
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(780);
 });

@@ -1,7 +1,7 @@
 import { startAdCounter } from './pages/destinationPage';
 import { createEvent, pickDate, pickTime } from './pages/editorPage';
 import { expectCardTitles } from './pages/homePage';
-import { getNotification } from './pages/schedulePage';
+import { getDayEvents, getNotification } from './pages/schedulePage';
 import {
   downloadFile,
   expect,
@@ -57,7 +57,7 @@ test('copies a day to another date and list', async ({ page }) => {
   await tapButton(page, 'Copy 2 events');
 
   await expect(getHeading(page, 'Sat 13 Mar')).toBeVisible();
-  await expect(page.getByTestId('day-event')).toHaveText([/上海音乐节/, /19:30.*Blue Hour Trio/]);
+  await expect(getDayEvents(page)).toHaveText([/上海音乐节/, /19:30.*Blue Hour Trio/]);
   await restartApp(page);
   await selectTab(page, 'Want');
   await expectCardTitles(page, ['上海音乐节', 'Blue Hour Trio']);

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { tapControl } from './gestures';
+
 /** A string `name` matches the whole accessible name. */
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -15,17 +17,17 @@ export function getHeading(page: Page, name: string): Locator {
 }
 
 export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return getButton(page, name).tap();
+  return tapControl(getButton(page, name));
 }
 
 export function selectOption(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).tap();
+  return tapControl(page.getByRole('radio', { name, exact: true }));
 }
 
 export function selectTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).tap();
+  return tapControl(page.getByRole('tab', { name }));
 }
 
 export function toggleSwitch(page: Page, name: string): Promise<void> {
-  return page.getByRole('switch', { name }).tap();
+  return tapControl(page.getByRole('switch', { name }));
 }

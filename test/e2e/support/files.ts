@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { FileChooser, Locator } from '@playwright/test';
 
+import { tapControl } from './gestures';
+
 export type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
 export interface DownloadedFile {
@@ -14,14 +16,17 @@ export interface DownloadedFile {
 export async function chooseFiles(button: Locator, files: ChosenFiles): Promise<void> {
   const [fileChooser] = await Promise.all([
     button.page().waitForEvent('filechooser'),
-    button.tap(),
+    tapControl(button),
   ]);
   await fileChooser.setFiles(files);
 }
 
 /** Taps `button` and resolves with the file that the app then saves or shares. */
 export async function downloadFile(button: Locator): Promise<DownloadedFile> {
-  const [download] = await Promise.all([button.page().waitForEvent('download'), button.tap()]);
+  const [download] = await Promise.all([
+    button.page().waitForEvent('download'),
+    tapControl(button),
+  ]);
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 

@@ -13,6 +13,7 @@ export interface ActiveTouch {
 
 const LONG_PRESS_DURATION_MS = 700;
 const MOVE_STEP_COUNT = 12;
+const STABLE_FRAME_COUNT = 3;
 /** `clock.pauseAt` rejects a past time, so this exceeds the slowest round trip to the page. */
 const PAUSE_OFFSET_MS = 10_000;
 
@@ -24,10 +25,31 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Waits until `locator` is in view, at rest and not covered, and returns its center. */
-async function getTouchPoint(locator: Locator): Promise<Point> {
+/**
+ * Waits until `locator` is in view, not covered and at rest. Playwright's own check counts real
+ * frames, so it can miss a sheet that moves on the frames of the installed clock.
+ */
+async function waitUntilTouchable(locator: Locator): Promise<void> {
   await locator.hover({ trial: true });
+  await locator.evaluate(async (element, requiredFrameCount) => {
+    let stableFrameCount = 0;
+    while (stableFrameCount < requiredFrameCount) {
+      const previousTop = element.getBoundingClientRect().top;
+      await new Promise(requestAnimationFrame);
+      const hasMoved = element.getBoundingClientRect().top !== previousTop;
+      stableFrameCount = hasMoved ? 0 : stableFrameCount + 1;
+    }
+  }, STABLE_FRAME_COUNT);
+}
+
+async function getTouchPoint(locator: Locator): Promise<Point> {
+  await waitUntilTouchable(locator);
   return getCenter(locator);
+}
+
+export async function tapControl(locator: Locator): Promise<void> {
+  await waitUntilTouchable(locator);
+  await locator.tap();
 }
 
 async function waitForFrame(page: Page): Promise<void> {
@@ -56,7 +78,7 @@ async function tapWithPausedClock(locator: Locator, tapCount: number): Promise<v
   await page.clock.resume();
 }
 
-/** Use this in place of `locator.tap()` for an element that also handles a long press. */
+/** Use this in place of `tapControl` for an element that also handles a long press. */
 export function singleTap(locator: Locator): Promise<void> {
   return tapWithPausedClock(locator, 1);
 }
