@@ -75,9 +75,9 @@ test('Destination Editor offline, and an ad during a search', async ({ page }) =
   await completeSearch(page, 'Yoyogi Park');
   await captureScreen(page, 'destination-offline');
 
-  // A paused clock keeps the ad open. It also stops the frames for which `captureScreen` waits.
+  // A paused clock keeps the ad open. It also stops the frames for which the helpers wait.
   await page.clock.pauseAt('2027-01-09T10:00+09:00');
-  await tapButton(page, translate('destinations:search.action'));
+  await getButton(page, translate('destinations:search.action')).tap();
   await expect(getAd(page)).toBeVisible();
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
