@@ -21,6 +21,7 @@ import {
   tapRow,
   test,
   translate,
+  waitForSnackbarTimeout,
   type Fault,
 } from './support';
 

@@ -24,6 +24,8 @@ export interface ScreenHeaderProps {
 
 /** Below this available width, as between the buttons on a small phone, the title is smaller. */
 const MIN_FULL_TITLE_WIDTH = 150;
+/** `trailing` moves to the next line when it would leave the title less than this width. */
+const MIN_TITLE_WIDTH = 65;
 
 export function ScreenHeader({
   title,
@@ -37,7 +39,8 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const [titleWidth, setTitleWidth] = useState(Infinity);
-  const isNarrow = titleWidth / useFontScale() < MIN_FULL_TITLE_WIDTH;
+  const fontScale = useFontScale();
+  const isNarrow = titleWidth / fontScale < MIN_FULL_TITLE_WIDTH;
   const subtitleElement =
     typeof subtitle === 'string' ? (
       <AppText variant="mono" color="textTertiary">
@@ -53,7 +56,7 @@ export function ScreenHeader({
         {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
         {onClose && <IconButton icon="close" label={closeLabel ?? t('close')} onPress={onClose} />}
         <View
-          style={styles.titles}
+          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
           onLayout={event => setTitleWidth(event.nativeEvent.layout.width)}
         >
           <ScreenTitle
@@ -77,8 +80,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.cardGap,
     paddingBottom: spacing.cardPadding,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, justifyContent: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  titles: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 'auto' },
   indented: { marginLeft: sizes.touchTarget + spacing.md },
 });

@@ -6,7 +6,7 @@ export const startup: Translation<'startup'> = {
     message: 'データは削除されていません。端末の空き容量を確認して、もう一度お試しください。',
   },
   newerSchema: {
-    title: 'Wendのアップデートが必要です',
+    title: 'アップデートが必要です',
     message:
       'このデータは新しいバージョンのWendで保存されたもので、そのまま残っています。アプリをアップデートしてから、もう一度お試しください。',
   },

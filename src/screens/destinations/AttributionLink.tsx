@@ -12,6 +12,9 @@ const LINK_URLS = {
   fixMap: 'https://www.openstreetmap.org/fixthemap',
 };
 
+/** The links do not scroll with the route's stops, so larger text would leave those no room. */
+const LINK_MAX_FONT_SCALE = 1.3;
+
 export interface AttributionLinkProps {
   kind: keyof typeof LINK_URLS;
 }
@@ -29,7 +32,11 @@ export function AttributionLink({ kind }: AttributionLinkProps) {
       onPress={() => openLink(LINK_URLS[kind])}
       style={styles.link}
     >
-      <AppText variant="caption" color={kind === 'fixMap' ? 'accentText' : 'textTertiary'}>
+      <AppText
+        maxFontSizeMultiplier={LINK_MAX_FONT_SCALE}
+        variant="caption"
+        color={kind === 'fixMap' ? 'accentText' : 'textTertiary'}
+      >
         {label}
       </AppText>
     </PressableSurface>

@@ -42,7 +42,7 @@ export function GenreIconField({ control }: GenreIconFieldProps) {
             aria-label={formatGenreName(genre)}
             aria-checked={genre.iconKey === field.value}
             onPress={() => field.onChange(genre.iconKey)}
-            style={styles.cell}
+            style={[styles.cell, { width: hasEightColumns ? '12.5%' : '16.66%' }]}
           >
             <SelectableGenreIcon
               iconKey={genre.iconKey}
@@ -58,8 +58,8 @@ export function GenreIconField({ control }: GenreIconFieldProps) {
 
 const styles = StyleSheet.create({
   label: { padding: spacing.xs },
-  grid: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  grid: { width: '100%', flexDirection: 'row', flexWrap: 'wrap' },
   // The grid extends into the sheet's margins where it needs them.
   eightColumns: { minWidth: EIGHT_COLUMN_WIDTH, alignSelf: 'center' },
-  cell: { width: '12.5%', minWidth: sizes.touchTarget, alignItems: 'center' },
+  cell: { alignItems: 'center' },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { IconTile, type IconTileProps } from '../../components/IconTile';
-import { radius, shadows, spacing, useTheme } from '../../theme';
+import { radius, shadows, spacing, useIsCompactLayout, useTheme } from '../../theme';
 
 interface MiniatureCardProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   style: StyleProp<ViewStyle>;
@@ -10,10 +10,11 @@ interface MiniatureCardProps extends Pick<IconTileProps, 'icon' | 'tone'> {
 
 function MiniatureCard({ style, ...tileProps }: MiniatureCardProps) {
   const { colors } = useTheme();
+  const tileSize = useIsCompactLayout() ? 48 : 68;
   const lineColor = { backgroundColor: colors.controlTrack };
   return (
     <Card style={[styles.card, style]}>
-      <IconTile {...tileProps} size={68} />
+      <IconTile {...tileProps} size={tileSize} />
       <View style={[styles.line, styles.titleLine, lineColor]} />
       <View style={[styles.line, styles.dateLine, lineColor]} />
     </Card>

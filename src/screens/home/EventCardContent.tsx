@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -10,7 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { hasBudget, isOverBudget } from '../../domain/budget/costs';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
-import { radius, spacing } from '../../theme';
+import { radius, spacing, useIsCompactLayout } from '../../theme';
 import type { EventCardText } from './useEventCardText';
 
 export interface EventCardContentProps {
@@ -18,58 +19,86 @@ export interface EventCardContentProps {
   text: EventCardText;
 }
 
-export function EventCardContent({ event, text }: EventCardContentProps) {
-  const getPhotoUri = usePhotoUri();
-  const [firstTotal, ...otherTotals] = event.costTotals;
-  const hasThumbnail = event.thumbnailUri !== null;
-  const countdownBadge = text.countdown !== null && <Badge label={text.countdown} />;
+interface EventFactsProps extends EventCardContentProps {
+  /** Follows the date. */
+  badge: ReactNode;
+}
 
+const ICON_SIZE = 44;
+
+function EventFacts({ event, text, badge }: EventFactsProps) {
+  const [firstTotal, ...otherTotals] = event.costTotals;
   return (
-    <View style={styles.content}>
-      <GenreIcon iconKey={event.genreIconKey} size={44} />
-      <View style={styles.details}>
-        <View style={styles.titleRow}>
-          <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
-            {event.title}
-          </AppText>
-          {!hasThumbnail && countdownBadge}
-        </View>
-        <View style={styles.metadata}>
-          <AppText variant="mono" color="textTertiary">
-            {text.date}
-          </AppText>
-          {event.recurrenceId !== null && <Icon name="repeat" size={14} color="textTertiary" />}
-          {hasThumbnail && countdownBadge}
-          {text.listName !== null && (
-            <Badge
-              variant="neutral"
-              icon={event.list === 'went' ? 'check' : 'star-outline'}
-              label={text.listName}
+    <View>
+      <View style={styles.metadata}>
+        <AppText variant="mono" color="textTertiary">
+          {text.date}
+        </AppText>
+        {event.recurrenceId !== null && <Icon name="repeat" size={14} color="textTertiary" />}
+        {badge}
+        {text.listName !== null && (
+          <Badge
+            variant="neutral"
+            icon={event.list === 'went' ? 'check' : 'star-outline'}
+            label={text.listName}
+          />
+        )}
+        {text.tag !== null && <Badge variant="neutral" label={text.tag} />}
+      </View>
+      {firstTotal && (
+        <View style={styles.cost}>
+          <BudgetSummary total={firstTotal} otherCurrencyCount={otherTotals.length} />
+          {hasBudget(firstTotal) && (
+            <ProgressBar
+              progress={firstTotal.actualMinor / firstTotal.budgetMinor}
+              color={isOverBudget(firstTotal) ? 'error' : 'accent'}
             />
           )}
-          {text.tag !== null && <Badge variant="neutral" label={text.tag} />}
         </View>
-        {firstTotal && (
-          <View style={styles.cost}>
-            <BudgetSummary total={firstTotal} otherCurrencyCount={otherTotals.length} />
-            {hasBudget(firstTotal) && (
-              <ProgressBar
-                progress={firstTotal.actualMinor / firstTotal.budgetMinor}
-                color={isOverBudget(firstTotal) ? 'error' : 'accent'}
-              />
-            )}
-          </View>
-        )}
-      </View>
-      {event.thumbnailUri !== null && (
-        <PhotoImage uri={getPhotoUri(event.thumbnailUri)} style={styles.thumbnail} />
       )}
     </View>
   );
 }
 
+/** In a compact layout, the date and the cost take the card's full width, below the title. */
+export function EventCardContent({ event, text }: EventCardContentProps) {
+  const getPhotoUri = usePhotoUri();
+  const isCompact = useIsCompactLayout();
+  const isCountdownBesideTitle = !isCompact && event.thumbnailUri === null;
+  const countdownBadge = text.countdown !== null && <Badge label={text.countdown} />;
+  const facts = (
+    <EventFacts event={event} text={text} badge={!isCountdownBesideTitle && countdownBadge} />
+  );
+
+  return (
+    <View style={styles.content}>
+      <View style={[styles.columns, isCompact && styles.compactColumns]}>
+        <GenreIcon iconKey={event.genreIconKey} size={ICON_SIZE} />
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+              {event.title}
+            </AppText>
+            {isCountdownBesideTitle && countdownBadge}
+          </View>
+          {!isCompact && facts}
+        </View>
+        {event.thumbnailUri !== null && (
+          <PhotoImage
+            uri={getPhotoUri(event.thumbnailUri)}
+            style={[styles.thumbnail, isCompact && styles.compactThumbnail]}
+          />
+        )}
+      </View>
+      {isCompact && facts}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  compactColumns: { alignItems: 'center' },
   details: { flex: 1, gap: spacing.xxs },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1, paddingVertical: 1 },
@@ -81,6 +110,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     minHeight: 22,
   },
-  cost: { gap: spacing.xs, marginTop: spacing.xxs },
+  cost: { gap: spacing.xs, marginTop: spacing.xs },
   thumbnail: { width: '23%', maxWidth: 96, aspectRatio: 1, borderRadius: radius.tile },
+  compactThumbnail: { width: ICON_SIZE },
 });

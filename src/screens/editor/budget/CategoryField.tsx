@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { BUDGET_CATEGORIES, type BudgetCategory } from '../../../domain/budget/budgetItem';
 import type { BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
-import { radius, sizes, spacing, useTheme } from '../../../theme';
+import { radius, sizes, spacing, useFontScale, useTheme } from '../../../theme';
 
 interface CategoryOptionProps {
   category: BudgetCategory;
@@ -16,9 +16,12 @@ interface CategoryOptionProps {
   onPress: () => void;
 }
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+
 function CategoryOption({ category, isSelected, onPress }: CategoryOptionProps) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const flexBasis = useFontScale() > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   const { icon, tone } = BUDGET_CATEGORY_APPEARANCES[category];
   const label = t(`budgetCategory.${category}`);
   const optionColors = isSelected
@@ -31,7 +34,7 @@ function CategoryOption({ category, isSelected, onPress }: CategoryOptionProps) 
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, optionColors]}
+      style={[styles.option, optionColors, { flexBasis }]}
     >
       <Icon name={icon} size={18} tone={tone} />
       <AppText variant="captionStrong" color={isSelected ? 'textPrimary' : 'textSecondary'}>
@@ -63,7 +66,6 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    flexBasis: '30%',
     flexGrow: 1,
     alignContent: 'center',
     alignItems: 'center',
