@@ -19,7 +19,7 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-it('opens the events on a retry after the database failed to open', async () => {
+test('opens the events on a retry after the database failed to open', async () => {
   await seedEvent(context);
   jest.spyOn(context.sqlDriver, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
   await renderApp(context);
@@ -30,7 +30,7 @@ it('opens the events on a retry after the database failed to open', async () => 
   expect(await screen.findByText('Summer Fest')).toBeOnTheScreen();
 });
 
-it('asks for an update when the database has a newer schema', async () => {
+test('asks for an update when the database has a newer schema', async () => {
   await context.sqlDriver.execute('PRAGMA user_version = 99');
 
   await renderApp(context);
@@ -38,7 +38,7 @@ it('asks for an update when the database has a newer schema', async () => {
   expect(screen.getByText('Wend needs an update')).toBeOnTheScreen();
 });
 
-it('opens the database and reads the first page before any other query', async () => {
+test('opens the database and reads the first page before any other query', async () => {
   await seedEvent(context);
   const expectedStatements = await recordStatements(context.sqlDriver, async () => {
     const serviceContext = createServiceContext(context);
@@ -51,7 +51,7 @@ it('opens the database and reads the first page before any other query', async (
   expect(statements.slice(0, expectedStatements.length)).toEqual(expectedStatements);
 });
 
-it('shows the first page without waiting for the file cleanup', async () => {
+test('shows the first page without waiting for the file cleanup', async () => {
   await seedEvent(context);
   jest.spyOn(context.fileStorage, 'deletePath').mockReturnValue(new Promise(noop));
 
@@ -60,7 +60,7 @@ it('shows the first page without waiting for the file cleanup', async () => {
   expect(screen.getByText('Summer Fest')).toBeOnTheScreen();
 });
 
-it('advances today at midnight', async () => {
+test('advances today at midnight', async () => {
   context.clock.setCurrentTime('2027-01-09T23:59:59.900');
   await renderApp(context);
 
@@ -69,7 +69,7 @@ it('advances today at midnight', async () => {
   expect(await screen.findByText(/^Sun 10 Jan/)).toBeOnTheScreen();
 });
 
-it('advances today on foreground', async () => {
+test('advances today on foreground', async () => {
   await renderApp(context);
 
   context.clock.setCurrentTime('2027-01-12T08:00');
@@ -81,7 +81,7 @@ it('advances today on foreground', async () => {
 describe('an open-ended series', () => {
   beforeEach(() => seedEvent(context, { recurrence: buildRule({ freq: 'yearly' }) }));
 
-  it('is extended at launch', async () => {
+  test('is extended at launch', async () => {
     context.clock.setCurrentTime('2028-01-09T09:00');
 
     await renderApp(context);
@@ -89,7 +89,7 @@ describe('an open-ended series', () => {
     await waitFor(async () => expect(await readAllEvents(context)).toHaveLength(3));
   });
 
-  it('is extended on foreground', async () => {
+  test('is extended on foreground', async () => {
     await renderApp(context);
 
     context.clock.setCurrentTime('2028-01-09T09:00');

@@ -8,15 +8,15 @@ const OPTIONS = { eventCount: 1000, seed: 1, today: '2027-01-09' };
 const events = generateEvents(OPTIONS);
 
 describe('generateEvents', () => {
-  it('generates a prefix of a larger log from the same seed', () => {
+  test('generates a prefix of a larger log from the same seed', () => {
     expect(generateEvents({ ...OPTIONS, eventCount: 50 })).toEqual(events.slice(0, 50));
   });
 
-  it('generates different events from a different seed', () => {
+  test('generates different events from a different seed', () => {
     expect(generateEvents({ ...OPTIONS, eventCount: 1, seed: 2 })).not.toEqual(events.slice(0, 1));
   });
 
-  it('generates only events that pass validation', () => {
+  test('generates only events that pass validation', () => {
     const invalidEvents = events.filter(
       event => !eventDraftSchema.safeParse({ ...event, photos: [], recurrence: null }).success,
     );
@@ -24,7 +24,7 @@ describe('generateEvents', () => {
     expect(invalidEvents).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['tagNames', 2],
     ['budgetItems', 3],
     ['destinations', 2],
@@ -33,7 +33,7 @@ describe('generateEvents', () => {
     expect(meanBy(events, event => event[field].length)).toBeCloseTo(expectedLength, 0);
   });
 
-  it('shares no file name between photos', () => {
+  test('shares no file name between photos', () => {
     const fileNames = events.flatMap(event => event.photos).flatMap(getPhotoFileNames);
 
     expect(new Set(fileNames).size).toBe(fileNames.length);

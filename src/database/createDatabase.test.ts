@@ -9,7 +9,7 @@ function failAfterUpdate(database) {
   });
 }
 
-it('enforces foreign keys', async () => {
+test('enforces foreign keys', async () => {
   const { database } = await createTestContext();
 
   const insertion = database.insertInto('eventTag').values({ eventId: 'a', tagId: 'b', order: 0 });
@@ -17,7 +17,7 @@ it('enforces foreign keys', async () => {
   await expect(insertion.execute()).rejects.toThrow('FOREIGN KEY');
 });
 
-it('hides the writes of a failing transaction from a concurrent query', async () => {
+test('hides the writes of a failing transaction from a concurrent query', async () => {
   const { database } = await createTestContext();
 
   const [, settings] = await Promise.allSettled([failAfterUpdate(database), getSettings(database)]);
@@ -25,7 +25,7 @@ it('hides the writes of a failing transaction from a concurrent query', async ()
   expect(settings.value.currency).toBe('JPY');
 });
 
-it('rolls back when COMMIT fails', async () => {
+test('rolls back when COMMIT fails', async () => {
   const { database, sqlDriver } = await createTestContext();
   failStatement(sqlDriver, 'COMMIT');
 
@@ -37,7 +37,7 @@ it('rolls back when COMMIT fails', async () => {
   expect((await getSettings(database)).currency).toBe('JPY');
 });
 
-it('ends the transaction and reports the original error when ROLLBACK fails', async () => {
+test('ends the transaction and reports the original error when ROLLBACK fails', async () => {
   const { database, sqlDriver } = await createTestContext();
   failStatement(sqlDriver, 'ROLLBACK');
 

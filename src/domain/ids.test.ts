@@ -2,11 +2,11 @@ import { createId } from './ids';
 import { idSchema } from './validation';
 
 describe('createId', () => {
-  it('returns a valid id', () => {
+  test('returns a valid id', () => {
     expect(idSchema.safeParse(createId()).success).toBe(true);
   });
 
-  it('returns distinct ids with a common prefix', () => {
+  test('returns distinct ids with a common prefix', () => {
     const ids = Array.from({ length: 1000 }, createId);
 
     expect(new Set(ids).size).toBe(1000);

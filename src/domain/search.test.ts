@@ -1,7 +1,7 @@
 import { normalizeSearchText, parseSearchQuery } from './search';
 
 describe('normalizeSearchText', () => {
-  it.each([
+  test.each([
     ['Fête du café', 'fete du cafe'],
     ['Cafe\u0301', 'cafe'],
     ['ＬＩＶＥ　２０２７', 'live 2027'],
@@ -14,21 +14,21 @@ describe('normalizeSearchText', () => {
     expect(normalizeSearchText(text)).toBe(expected);
   });
 
-  it.each(['バスツアー', 'ぱん', '한글', 'йод', '100%_"'])('keeps %s', text => {
+  test.each(['バスツアー', 'ぱん', '한글', 'йод', '100%_"'])('keeps %s', text => {
     expect(normalizeSearchText(text)).toBe(text);
   });
 });
 
 describe('parseSearchQuery', () => {
-  it('returns null for blank input', () => {
+  test('returns null for blank input', () => {
     expect(parseSearchQuery(' 　')).toBeNull();
   });
 
-  it('targets text without a prefix', () => {
+  test('targets text without a prefix', () => {
     expect(parseSearchQuery(' FETE ')).toEqual({ target: 'text', term: 'fete' });
   });
 
-  it.each(['#live', '＃ＬＩＶＥ'])('targets tags for %s', input => {
+  test.each(['#live', '＃ＬＩＶＥ'])('targets tags for %s', input => {
     expect(parseSearchQuery(input)).toEqual({ target: 'tag', term: 'live' });
   });
 });

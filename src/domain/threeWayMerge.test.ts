@@ -4,7 +4,7 @@ function mergeLetters({ target, before, after }) {
   return mergeLists([...target], { before: [...before], after: [...after] }, String).join('');
 }
 
-it.each([
+test.each([
   ['repeats an addition', { target: 'a', before: 'a', after: 'ab' }, 'ab'],
   ['repeats a removal', { target: 'ab', before: 'ab', after: 'b' }, 'b'],
   ['repeats a reordering', { target: 'ab', before: 'ab', after: 'ba' }, 'ba'],

@@ -1,5 +1,5 @@
 import { unavailableAdGate } from './adGate';
 
-it('resolves without waiting for a timer', async () => {
+test('resolves without waiting for a timer', async () => {
   await expect(unavailableAdGate.showIfDue()).resolves.toBeUndefined();
 });

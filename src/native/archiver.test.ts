@@ -13,7 +13,7 @@ beforeEach(() => {
   subscribe.mockReturnValue({ remove: removeSubscription });
 });
 
-it('deletes an existing archive before writing', async () => {
+test('deletes an existing archive before writing', async () => {
   const operations = [];
   deletePath.mockImplementation(path => operations.push(`delete ${path}`));
   zip.mockImplementation((source, target) => operations.push(`zip ${source} ${target}`));
@@ -23,7 +23,7 @@ it('deletes an existing archive before writing', async () => {
   expect(operations).toEqual(['delete /backup.zip', 'zip /staging /backup.zip']);
 });
 
-it('forwards progress as a fraction', async () => {
+test('forwards progress as a fraction', async () => {
   const onProgress = jest.fn();
   zip.mockImplementation(() => subscribe.mock.lastCall[0]({ progress: 0.25, filePath: '' }));
 
@@ -32,7 +32,7 @@ it('forwards progress as a fraction', async () => {
   expect(onProgress.mock.calls).toEqual([[0.25]]);
 });
 
-it('removes the progress subscription after a failure', async () => {
+test('removes the progress subscription after a failure', async () => {
   zip.mockRejectedValue(new Error('ERR_ZIP'));
 
   await expect(archiver.createArchive('/staging', '/backup.zip', jest.fn())).rejects.toThrow(
@@ -42,7 +42,7 @@ it('removes the progress subscription after a failure', async () => {
   expect(removeSubscription).toHaveBeenCalledTimes(1);
 });
 
-it('extracts only the selected entries', async () => {
+test('extracts only the selected entries', async () => {
   await archiver.extractEntries('/backup.zip', ['data.json', 'photos'], '/staging', jest.fn());
 
   expect(unzip).toHaveBeenCalledWith('/backup.zip', '/staging', {

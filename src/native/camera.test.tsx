@@ -36,7 +36,7 @@ beforeEach(() => {
 });
 
 describe('requestPermission', () => {
-  it('does not prompt when already authorized', async () => {
+  test('does not prompt when already authorized', async () => {
     VisionCamera.cameraPermissionStatus = 'authorized';
 
     await expect(camera.requestPermission()).resolves.toBe(true);
@@ -44,7 +44,7 @@ describe('requestPermission', () => {
     expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
   });
 
-  it.each([true, false])('resolves with the prompt result %s', async isGranted => {
+  test.each([true, false])('resolves with the prompt result %s', async isGranted => {
     VisionCamera.cameraPermissionStatus = 'not-determined';
     VisionCamera.requestCameraPermission.mockResolvedValue(isGranted);
 
@@ -53,7 +53,7 @@ describe('requestPermission', () => {
 });
 
 describe('Viewfinder', () => {
-  it('reports its capabilities when the session starts', async () => {
+  test('reports its capabilities when the session starts', async () => {
     const { onReady } = await renderViewfinder();
 
     fireEvent(screen.UNSAFE_getByType(Camera), 'started');
@@ -61,7 +61,7 @@ describe('Viewfinder', () => {
     expect(onReady.mock.calls).toEqual([[{ hasFlash: true, canFlip: true }]]);
   });
 
-  it('reports the capabilities of the other device after a flip', async () => {
+  test('reports the capabilities of the other device after a flip', async () => {
     const props = await renderViewfinder();
 
     await screen.rerenderAsync(<camera.Viewfinder {...props} facing="front" />);
@@ -70,7 +70,7 @@ describe('Viewfinder', () => {
     expect(props.onReady.mock.calls).toEqual([[{ hasFlash: false, canFlip: true }]]);
   });
 
-  it('uses the front camera when it is the only one', async () => {
+  test('uses the front camera when it is the only one', async () => {
     const { onReady } = await renderViewfinder({ devices: [FRONT_DEVICE] });
 
     fireEvent(screen.UNSAFE_getByType(Camera), 'started');
@@ -78,13 +78,13 @@ describe('Viewfinder', () => {
     expect(onReady.mock.calls).toEqual([[{ hasFlash: false, canFlip: false }]]);
   });
 
-  it('is unavailable without a camera', async () => {
+  test('is unavailable without a camera', async () => {
     const { onUnavailable } = await renderViewfinder({ devices: [] });
 
     expect(onUnavailable).toHaveBeenCalledTimes(1);
   });
 
-  it('is unavailable after a session error', async () => {
+  test('is unavailable after a session error', async () => {
     const { onUnavailable } = await renderViewfinder();
 
     fireEvent(screen.UNSAFE_getByType(Camera), 'error', new Error('Camera is in use'));
@@ -92,13 +92,13 @@ describe('Viewfinder', () => {
     expect(onUnavailable).toHaveBeenCalledTimes(1);
   });
 
-  it('resolves a capture with a file URI', async () => {
+  test('resolves a capture with a file URI', async () => {
     const { ref } = await renderViewfinder();
 
     await expect(ref.current.capturePhoto('auto')).resolves.toBe('file:///cache/photo.jpg');
   });
 
-  it.each([
+  test.each([
     ['back', 'on'],
     ['front', 'off'],
   ])('requests the flash only if the %s camera has one', async (facing, flashMode) => {

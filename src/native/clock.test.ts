@@ -11,19 +11,19 @@ beforeEach(() => {
   getTimezoneOffset.mockClear();
 });
 
-it('returns the system time', () => {
+test('returns the system time', () => {
   jest.setSystemTime(new Date('2027-03-01T08:00:00Z'));
 
   expect(createSystemClock().getCurrentTime().toISOString()).toBe('2027-03-01T08:00:00.000Z');
 });
 
-it('looks up no UTC offset while the time zone is unchanged', () => {
+test('looks up no UTC offset while the time zone is unchanged', () => {
   createSystemClock().getCurrentTime();
 
   expect(getTimezoneOffset).not.toHaveBeenCalled();
 });
 
-it('looks up one UTC offset after the time zone changes', () => {
+test('looks up one UTC offset after the time zone changes', () => {
   const clock = createSystemClock();
   getTimeZone.mockReturnValue('Europe/Lisbon');
 

@@ -24,23 +24,23 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-it('uses the ad gate of the entry file', () => {
+test('uses the ad gate of the entry file', () => {
   expect(createNativeDependencies(unavailableAdGate).adGate).toBe(unavailableAdGate);
 });
 
-it('registers the background notification handler before the app mounts', () => {
+test('registers the background notification handler before the app mounts', () => {
   createNativeDependencies(unavailableAdGate);
 
   expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
 });
 
-it('leaves the database closed, so that the app can show a failure to open it', () => {
+test('leaves the database closed, so that the app can show a failure to open it', () => {
   createNativeDependencies(unavailableAdGate);
 
   expect(open).not.toHaveBeenCalled();
 });
 
-it('does not start Mapbox at launch', () => {
+test('does not start Mapbox at launch', () => {
   createNativeDependencies(unavailableAdGate);
 
   expect(setAccessToken).not.toHaveBeenCalled();

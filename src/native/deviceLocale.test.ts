@@ -11,7 +11,7 @@ jest.mock('react-native-localize', () => ({
   usesMetricSystem: () => true,
 }));
 
-it('reads the preferred language and the regional settings', () => {
+test('reads the preferred language and the regional settings', () => {
   expect(getDeviceLocale()).toEqual({
     languageTag: 'de-DE',
     currency: 'EUR',
@@ -23,7 +23,7 @@ it('reads the preferred language and the regional settings', () => {
   });
 });
 
-it.each([
+test.each([
   ['US', 'sunday'],
   ['JP', 'sunday'],
   ['GB', 'monday'],
@@ -33,7 +33,7 @@ it.each([
   expect(getDeviceLocale().firstWeekday).toBe(expectedWeekday);
 });
 
-it('defaults to USD in a region without a currency', () => {
+test('defaults to USD in a region without a currency', () => {
   getCurrencies.mockReturnValueOnce([]);
 
   expect(getDeviceLocale().currency).toBe('USD');

@@ -18,7 +18,7 @@ function buildPickerError(code) {
 }
 
 describe('shareFile', () => {
-  it('shares a file URI without failing on cancellation', async () => {
+  test('shares a file URI without failing on cancellation', async () => {
     Share.open.mockResolvedValue({ success: true });
 
     await expect(fileExchange.shareFile('/cache/a.pdf', 'application/pdf')).resolves.toBe(true);
@@ -30,7 +30,7 @@ describe('shareFile', () => {
     });
   });
 
-  it('resolves with false when cancelled', async () => {
+  test('resolves with false when cancelled', async () => {
     Share.open.mockResolvedValue({ success: false, dismissedAction: true });
 
     await expect(fileExchange.shareFile('/cache/a.pdf', 'application/pdf')).resolves.toBe(false);
@@ -38,7 +38,7 @@ describe('shareFile', () => {
 });
 
 describe('saveFile', () => {
-  it('saves a copy under the name of the source file', async () => {
+  test('saves a copy under the name of the source file', async () => {
     saveDocuments.mockResolvedValue([{ uri: 'content://1', error: null }]);
 
     await expect(fileExchange.saveFile('/cache/a.zip', 'application/zip')).resolves.toBe(true);
@@ -51,13 +51,13 @@ describe('saveFile', () => {
     });
   });
 
-  it('resolves with false when cancelled', async () => {
+  test('resolves with false when cancelled', async () => {
     saveDocuments.mockRejectedValue(buildPickerError('OPERATION_CANCELED'));
 
     await expect(fileExchange.saveFile('/cache/a.zip', 'application/zip')).resolves.toBe(false);
   });
 
-  it('rejects when the result reports a write error', async () => {
+  test('rejects when the result reports a write error', async () => {
     saveDocuments.mockResolvedValue([{ uri: 'content://1', error: 'ENOSPC' }]);
 
     await expect(fileExchange.saveFile('/cache/a.zip', 'application/zip')).rejects.toThrow(
@@ -71,7 +71,7 @@ describe('pickFile', () => {
     pick.mockResolvedValue([{ uri: 'content://1', name: 'My backup.zip' }]);
   });
 
-  it('resolves with the decoded path of a local copy and the original name', async () => {
+  test('resolves with the decoded path of a local copy and the original name', async () => {
     keepLocalCopy.mockResolvedValue([
       { status: 'success', localUri: 'file:///My%20Cache/restore.zip' },
     ]);
@@ -82,19 +82,19 @@ describe('pickFile', () => {
     });
   });
 
-  it('rejects when the result reports a copy error', async () => {
+  test('rejects when the result reports a copy error', async () => {
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
 
     await expect(fileExchange.pickFile('backup')).rejects.toThrow('ENOSPC');
   });
 
-  it('resolves with null when cancelled', async () => {
+  test('resolves with null when cancelled', async () => {
     pick.mockRejectedValue(buildPickerError('OPERATION_CANCELED'));
 
     await expect(fileExchange.pickFile('backup')).resolves.toBeNull();
   });
 
-  it('rejects for an error other than cancellation', async () => {
+  test('rejects for an error other than cancellation', async () => {
     pick.mockRejectedValue(buildPickerError('NULL_PRESENTER'));
 
     await expect(fileExchange.pickFile('calendar')).rejects.toThrow('NULL_PRESENTER');

@@ -34,11 +34,11 @@ function mockFiles(files) {
   return files;
 }
 
-it('removes the trailing slash from the temporary directory', () => {
+test('removes the trailing slash from the temporary directory', () => {
   expect(fileStorage.temporaryDirectory).toBe('/container/tmp');
 });
 
-it('replaces an existing target when copying', async () => {
+test('replaces an existing target when copying', async () => {
   const files = mockFiles({ '/source': 'new', '/target': 'old' });
 
   await fileStorage.copyFile('/source', '/target');
@@ -46,7 +46,7 @@ it('replaces an existing target when copying', async () => {
   expect(files).toEqual({ '/source': 'new', '/target': 'new' });
 });
 
-it('replaces an existing target when moving', async () => {
+test('replaces an existing target when moving', async () => {
   const files = mockFiles({ '/source': 'new', '/target': 'old' });
 
   await fileStorage.movePath('/source', '/target');
@@ -54,7 +54,7 @@ it('replaces an existing target when moving', async () => {
   expect(files).toEqual({ '/target': 'new' });
 });
 
-it.each(['copyFile', 'movePath'])(
+test.each(['copyFile', 'movePath'])(
   '%s keeps the target when the source is missing',
   async method => {
     const files = mockFiles({ '/target': 'old' });
@@ -67,7 +67,7 @@ it.each(['copyFile', 'movePath'])(
   },
 );
 
-it('deletes an existing path', async () => {
+test('deletes an existing path', async () => {
   const files = mockFiles({ '/photo.jpg': 'bytes' });
 
   await fileStorage.deletePath('/photo.jpg');
@@ -75,13 +75,13 @@ it('deletes an existing path', async () => {
   expect(files).toEqual({});
 });
 
-it('ignores the deletion of a missing path', async () => {
+test('ignores the deletion of a missing path', async () => {
   mockFiles({});
 
   await expect(fileStorage.deletePath('/missing')).resolves.toBeUndefined();
 });
 
-it('reads text through a file URI', async () => {
+test('reads text through a file URI', async () => {
   jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('夏 🎆'));
 
   const text = await fileStorage.readText('/cache/my backup/data.json');
@@ -90,19 +90,19 @@ it('reads text through a file URI', async () => {
   expect(text).toBe('夏 🎆');
 });
 
-it('reads a file that iOS cannot decode as empty text', async () => {
+test('reads a file that iOS cannot decode as empty text', async () => {
   jest.spyOn(globalThis, 'fetch').mockResolvedValue({ text: async () => undefined });
 
   await expect(fileStorage.readText('/cache/import.ics')).resolves.toBe('');
 });
 
-it('reports a file size in bytes', async () => {
+test('reports a file size in bytes', async () => {
   stat.mockResolvedValue({ size: 2048 });
 
   await expect(fileStorage.getFileSize('/photo.jpg')).resolves.toBe(2048);
 });
 
-it('reports the free space of internal storage', async () => {
+test('reports the free space of internal storage', async () => {
   getFSInfo.mockResolvedValue({ totalSpace: 9000, freeSpace: 500, freeSpaceEx: 7000 });
 
   await expect(fileStorage.getFreeSpace()).resolves.toBe(500);

@@ -4,7 +4,7 @@ import { haptics } from './haptics';
 
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 
-it('triggers a medium impact without overriding the system settings', () => {
+test('triggers a medium impact without overriding the system settings', () => {
   haptics.triggerImpact();
 
   expect(trigger).toHaveBeenCalledWith('impactMedium');

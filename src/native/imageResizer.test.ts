@@ -11,7 +11,7 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
   }),
 }));
 
-it('requests a cached JPEG without metadata or upscaling', async () => {
+test('requests a cached JPEG without metadata or upscaling', async () => {
   await imageResizer.resizeImage('file:///a.heic', 2048);
 
   expect(NativeImageResizer.createResizedImage).toHaveBeenLastCalledWith(
@@ -27,7 +27,7 @@ it('requests a cached JPEG without metadata or upscaling', async () => {
   );
 });
 
-it('resolves with the path and dimensions of the output', async () => {
+test('resolves with the path and dimensions of the output', async () => {
   const image = await imageResizer.resizeImage('file:///a.heic', 2048);
 
   expect(image).toEqual({ path: '/cache/a.JPEG', width: 1536, height: 2048 });

@@ -4,7 +4,7 @@ import { linkOpener } from './linkOpener';
 
 const COORDINATES = { lat: 51.5, lng: -0.000001 };
 
-it.each([
+test.each([
   ['ios', COORDINATES, 'https://maps.apple.com/?q=A%26B%20%28Hall%29&ll=51.500000,-0.000001'],
   ['ios', null, 'https://maps.apple.com/?q=A%26B%20%28Hall%29'],
   ['android', COORDINATES, 'geo:51.500000,-0.000001?q=51.500000,-0.000001(A%26B%20%28Hall%29)'],
@@ -17,7 +17,7 @@ it.each([
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
-it('rejects when no app handles the URL', async () => {
+test('rejects when no app handles the URL', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
 
   await expect(linkOpener.openUrl('https://example.org')).rejects.toThrow('No Activity found');

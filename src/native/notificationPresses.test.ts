@@ -19,7 +19,7 @@ beforeEach(() => {
   notifee.getInitialNotification.mockResolvedValue(null);
 });
 
-it.each(['onForegroundEvent', 'onBackgroundEvent'])(
+test.each(['onForegroundEvent', 'onBackgroundEvent'])(
   'delivers a press from %s',
   async registrationName => {
     const subscribeToPress = createPressSubscriber();
@@ -31,7 +31,7 @@ it.each(['onForegroundEvent', 'onBackgroundEvent'])(
   },
 );
 
-it('ignores an event that is not a press', async () => {
+test('ignores an event that is not a press', async () => {
   const subscribeToPress = createPressSubscriber();
   subscribeToPress(listener);
 
@@ -40,7 +40,7 @@ it('ignores an event that is not a press', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('delivers an earlier press to the first subscription only', async () => {
+test('delivers an earlier press to the first subscription only', async () => {
   const subscribeToPress = createPressSubscriber();
   await emitEvent('onBackgroundEvent');
 
@@ -51,7 +51,7 @@ it('delivers an earlier press to the first subscription only', async () => {
   expect(listener.mock.calls).toEqual([['2027-03-28']]);
 });
 
-it('delivers the press that launched the app on Android', async () => {
+test('delivers the press that launched the app on Android', async () => {
   notifee.getInitialNotification.mockResolvedValue({ notification });
   const subscribeToPress = createPressSubscriber();
 
@@ -60,7 +60,7 @@ it('delivers the press that launched the app on Android', async () => {
   expect(date).toBe('2027-03-28');
 });
 
-it('queries the initial notification only once', () => {
+test('queries the initial notification only once', () => {
   const subscribeToPress = createPressSubscriber();
 
   subscribeToPress(listener);
@@ -69,7 +69,7 @@ it('queries the initial notification only once', () => {
   expect(notifee.getInitialNotification).toHaveBeenCalledTimes(1);
 });
 
-it('does not query the initial notification on iOS', () => {
+test('does not query the initial notification on iOS', () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   const subscribeToPress = createPressSubscriber();
 
@@ -78,7 +78,7 @@ it('does not query the initial notification on iOS', () => {
   expect(notifee.getInitialNotification).not.toHaveBeenCalled();
 });
 
-it('stops delivering after unsubscribing', async () => {
+test('stops delivering after unsubscribing', async () => {
   const subscribeToPress = createPressSubscriber();
   const unsubscribe = subscribeToPress(listener);
 

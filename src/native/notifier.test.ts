@@ -35,7 +35,7 @@ beforeEach(async () => {
 });
 
 describe('schedule', () => {
-  it.each([
+  test.each([
     ['en', 'You have 2 event(s) today'],
     ['ja', '今日は2件のイベントがあります'],
   ])('reports the event count in language %s', async (language, expectedBody) => {
@@ -46,13 +46,13 @@ describe('schedule', () => {
     expect(notification.body).toBe(expectedBody);
   });
 
-  it('identifies the notification by its date', async () => {
+  test('identifies the notification by its date', async () => {
     const { notification } = await scheduleReminder();
 
     expect(notification).toMatchObject({ id: 'reminder-2027-03-28', data: { date: '2027-03-28' } });
   });
 
-  it('creates the channel that the notification uses', async () => {
+  test('creates the channel that the notification uses', async () => {
     const { notification } = await scheduleReminder();
 
     expect(notifee.createChannel.mock.lastCall).toMatchObject([
@@ -61,13 +61,13 @@ describe('schedule', () => {
     expect(notification.android.channelId).toBe('daily-reminder');
   });
 
-  it('opens the app when pressed on Android', async () => {
+  test('opens the app when pressed on Android', async () => {
     const { notification } = await scheduleReminder();
 
     expect(notification.android.pressAction).toEqual({ id: 'default' });
   });
 
-  it('sets one exact trigger at the local time on a daylight-saving day', async () => {
+  test('sets one exact trigger at the local time on a daylight-saving day', async () => {
     setTimeZone('Europe/Berlin');
 
     const { trigger } = await scheduleReminder();
@@ -79,7 +79,7 @@ describe('schedule', () => {
     });
   });
 
-  it('falls back to an inexact alarm without the exact-alarm permission', async () => {
+  test('falls back to an inexact alarm without the exact-alarm permission', async () => {
     mockSettings({ alarm: AndroidNotificationSetting.DISABLED });
 
     const { trigger } = await scheduleReminder();
@@ -87,14 +87,14 @@ describe('schedule', () => {
     expect(trigger.alarmManager).toEqual({ type: AlarmType.SET_AND_ALLOW_WHILE_IDLE });
   });
 
-  it('skips a time that is not in the future', async () => {
+  test('skips a time that is not in the future', async () => {
     await notifier.schedule({ date: '2027-03-01', time: '08:00' }, 2);
 
     expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
   });
 });
 
-it('cancels pending notifications but not delivered ones', async () => {
+test('cancels pending notifications but not delivered ones', async () => {
   await notifier.cancelAll();
 
   expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith();
@@ -102,7 +102,7 @@ it('cancels pending notifications but not delivered ones', async () => {
 });
 
 describe('permission', () => {
-  it.each([
+  test.each([
     ['AUTHORIZED', true],
     ['PROVISIONAL', true],
     ['DENIED', false],
@@ -113,13 +113,13 @@ describe('permission', () => {
     await expect(notifier.getPermissionStatus()).resolves.toMatchObject({ isGranted });
   });
 
-  it('is not granted while the channel is blocked', async () => {
+  test('is not granted while the channel is blocked', async () => {
     notifee.isChannelBlocked.mockResolvedValueOnce(true);
 
     await expect(notifier.getPermissionStatus()).resolves.toMatchObject({ isGranted: false });
   });
 
-  it('reports a missing exact-alarm permission', async () => {
+  test('reports a missing exact-alarm permission', async () => {
     mockSettings({ alarm: AndroidNotificationSetting.DISABLED });
 
     await expect(notifier.getPermissionStatus()).resolves.toMatchObject({
@@ -127,7 +127,7 @@ describe('permission', () => {
     });
   });
 
-  it('reports the status that follows the prompt', async () => {
+  test('reports the status that follows the prompt', async () => {
     mockSettings({ authorizationStatus: AuthorizationStatus.DENIED });
     notifee.requestPermission.mockImplementationOnce(() => {
       mockSettings({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
@@ -136,7 +136,7 @@ describe('permission', () => {
     await expect(notifier.requestPermission()).resolves.toMatchObject({ isGranted: true });
   });
 
-  it.each([
+  test.each([
     ['ios', Linking.openSettings],
     ['android', notifee.openNotificationSettings],
   ])('opens the system settings on %s', async (platform, expectedFunction) => {

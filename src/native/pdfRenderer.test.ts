@@ -18,7 +18,7 @@ beforeEach(() => {
   generatePDF.mockResolvedValue({ filePath: '/cache/PDF_8271.pdf' });
 });
 
-it('prints white A4 pages to the default directory', async () => {
+test('prints white A4 pages to the default directory', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
   await createPdfRenderer({ movePath }).renderPdf('<p>Day</p>', '/cache/day.pdf');
@@ -34,7 +34,7 @@ it('prints white A4 pages to the default directory', async () => {
   });
 });
 
-it('removes the CSS page margin on iOS', async () => {
+test('removes the CSS page margin on iOS', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
   await createPdfRenderer({ movePath }).renderPdf('<p>Day</p>', '/cache/day.pdf');
@@ -44,13 +44,13 @@ it('removes the CSS page margin on iOS', async () => {
   );
 });
 
-it('moves the randomly named file to outputPath', async () => {
+test('moves the randomly named file to outputPath', async () => {
   await createPdfRenderer({ movePath }).renderPdf('<p>Day</p>', '/cache/day.pdf');
 
   expect(movePath).toHaveBeenCalledWith('/cache/PDF_8271.pdf', '/cache/day.pdf');
 });
 
-it('does not start a conversion while another is pending', async () => {
+test('does not start a conversion while another is pending', async () => {
   const renderer = createPdfRenderer({ movePath });
   stallNextConversion();
 
@@ -61,7 +61,7 @@ it('does not start a conversion while another is pending', async () => {
   expect(generatePDF).toHaveBeenCalledTimes(1);
 });
 
-it('times out a stalled conversion after 30 s, which unblocks the next', async () => {
+test('times out a stalled conversion after 30 s, which unblocks the next', async () => {
   const renderer = createPdfRenderer({ movePath });
   stallNextConversion();
 

@@ -8,7 +8,7 @@ beforeEach(() => {
   jest.resetAllMocks();
 });
 
-it('resolves with the URIs of the selected photos', async () => {
+test('resolves with the URIs of the selected photos', async () => {
   launchImageLibrary.mockResolvedValue({
     assets: [{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }],
   });
@@ -18,19 +18,19 @@ it('resolves with the URIs of the selected photos', async () => {
   expect(launchImageLibrary).toHaveBeenCalledWith({ mediaType: 'photo', selectionLimit: 5 });
 });
 
-it('does not open the picker when selectionLimit is 0', async () => {
+test('does not open the picker when selectionLimit is 0', async () => {
   await expect(photoLibrary.pickPhotos(0)).resolves.toEqual([]);
 
   expect(launchImageLibrary).not.toHaveBeenCalled();
 });
 
-it('resolves with no URIs when cancelled', async () => {
+test('resolves with no URIs when cancelled', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
 
   await expect(photoLibrary.pickPhotos(5)).resolves.toEqual([]);
 });
 
-it('rejects when the result has an errorCode', async () => {
+test('rejects when the result has an errorCode', async () => {
   launchImageLibrary.mockResolvedValue({ errorCode: 'permission' });
 
   await expect(photoLibrary.pickPhotos(5)).rejects.toThrow('errorCode permission');

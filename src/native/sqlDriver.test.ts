@@ -17,7 +17,7 @@ beforeEach(() => {
   open.mockReturnValue(connection);
 });
 
-it('keeps one connection when opened twice', async () => {
+test('keeps one connection when opened twice', async () => {
   const driver = await openDriver();
 
   await driver.open();
@@ -25,7 +25,7 @@ it('keeps one connection when opened twice', async () => {
   expect(open.mock.calls).toEqual([[{ name: 'wend.sqlite' }]]);
 });
 
-it('converts a synchronous open failure to a rejection', async () => {
+test('converts a synchronous open failure to a rejection', async () => {
   open.mockImplementation(() => {
     throw new Error('SQLITE_CANTOPEN');
   });
@@ -33,7 +33,7 @@ it('converts a synchronous open failure to a rejection', async () => {
   await expect(createSqlDriver().open()).rejects.toThrow('SQLITE_CANTOPEN');
 });
 
-it('resolves with the rows of a parameterized statement', async () => {
+test('resolves with the rows of a parameterized statement', async () => {
   connection.executeAsync.mockResolvedValue({ rows: { _array: [{ total: 7 }] } });
   const driver = await openDriver();
 
@@ -43,7 +43,7 @@ it('resolves with the rows of a parameterized statement', async () => {
   expect(rows).toEqual([{ total: 7 }]);
 });
 
-it('rejects a statement after close', async () => {
+test('rejects a statement after close', async () => {
   const driver = await openDriver();
 
   await driver.close();
@@ -51,7 +51,7 @@ it('rejects a statement after close', async () => {
   await expect(driver.execute('SELECT 1', [])).rejects.toThrow('wend.sqlite is not open');
 });
 
-it('closes the connection once when closed twice', async () => {
+test('closes the connection once when closed twice', async () => {
   const driver = await openDriver();
 
   await driver.close();

@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 
 import { setSystemAppearance } from './systemAppearance';
 
-it.each([
+test.each([
   ['light', 'light'],
   ['dark', 'dark'],
   ['system', 'unspecified'],

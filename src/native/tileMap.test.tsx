@@ -45,13 +45,16 @@ beforeEach(() => {
 });
 
 describe('access token', () => {
-  it.each([undefined, '', '  '])('calls nothing from Mapbox when the token is %j', accessToken => {
-    expect(createTileMap(accessToken)).toBeNull();
-    expect(setAccessToken).not.toHaveBeenCalled();
-    expect(setTelemetryEnabled).not.toHaveBeenCalled();
-  });
+  test.each([undefined, '', '  '])(
+    'calls nothing from Mapbox when the token is %j',
+    accessToken => {
+      expect(createTileMap(accessToken)).toBeNull();
+      expect(setAccessToken).not.toHaveBeenCalled();
+      expect(setTelemetryEnabled).not.toHaveBeenCalled();
+    },
+  );
 
-  it('constructs no map view until the token is set', async () => {
+  test('constructs no map view until the token is set', async () => {
     setAccessToken.mockReturnValueOnce(new Promise(jest.fn()));
 
     await renderAsync(<TileMap {...props} />);
@@ -60,7 +63,7 @@ describe('access token', () => {
     expect(screen.toJSON()).toBeNull();
   });
 
-  it('disables telemetry once the token is set', async () => {
+  test('disables telemetry once the token is set', async () => {
     await renderAsync(<TileMap {...props} />);
 
     expect(setAccessToken).toHaveBeenCalledWith('pk.test');
@@ -69,7 +72,7 @@ describe('access token', () => {
 });
 
 describe('load failure', () => {
-  it('is reported when setting the token fails', async () => {
+  test('is reported when setting the token fails', async () => {
     setAccessToken.mockRejectedValueOnce(new Error('Native module failure'));
 
     await renderAsync(<TileMap {...props} />);
@@ -77,7 +80,7 @@ describe('load failure', () => {
     expect(props.onLoadFailure).toHaveBeenCalledTimes(1);
   });
 
-  it('is reported when the map has not loaded after 10 s', async () => {
+  test('is reported when the map has not loaded after 10 s', async () => {
     await renderAsync(<TileMap {...props} />);
 
     jest.advanceTimersByTime(10_000);
@@ -85,7 +88,7 @@ describe('load failure', () => {
     expect(props.onLoadFailure).toHaveBeenCalledTimes(1);
   });
 
-  it('is not reported after the map has loaded', async () => {
+  test('is not reported after the map has loaded', async () => {
     await renderAsync(<TileMap {...props} />);
 
     fireEvent(screen.UNSAFE_getByType(MapView), 'didFinishLoadingMap');
@@ -94,7 +97,7 @@ describe('load failure', () => {
     expect(props.onLoadFailure).not.toHaveBeenCalled();
   });
 
-  it('is not reported after unmount', async () => {
+  test('is not reported after unmount', async () => {
     await renderAsync(<TileMap {...props} />);
 
     await screen.unmountAsync();
@@ -105,7 +108,7 @@ describe('load failure', () => {
 });
 
 describe('content', () => {
-  it('keeps overlapping markers visible', async () => {
+  test('keeps overlapping markers visible', async () => {
     await renderAsync(<TileMap {...props} />);
 
     expect(screen.UNSAFE_getAllByType(MarkerView).map(marker => marker.props)).toMatchObject([
@@ -114,7 +117,7 @@ describe('content', () => {
     ]);
   });
 
-  it('draws the path with longitude before latitude', async () => {
+  test('draws the path with longitude before latitude', async () => {
     await renderAsync(<TileMap {...props} />);
 
     expect(getProps(ShapeSource).shape.coordinates).toEqual([
@@ -124,19 +127,19 @@ describe('content', () => {
     ]);
   });
 
-  it('draws no line for an empty path', async () => {
+  test('draws no line for an empty path', async () => {
     await renderAsync(<TileMap {...props} path={[]} />);
 
     expect(screen.UNSAFE_queryByType(ShapeSource)).toBeNull();
   });
 
-  it('fits the camera to the markers and the path', async () => {
+  test('fits the camera to the markers and the path', async () => {
     await renderAsync(<TileMap {...props} />);
 
     expect(getProps(Camera).bounds).toEqual({ ne: [139.76, 35.7], sw: [139.69, 35.67] });
   });
 
-  it('keeps the camera stop when rendered with equal values', async () => {
+  test('keeps the camera stop when rendered with equal values', async () => {
     await renderAsync(<TileMap {...props} />);
     const initialBounds = getProps(Camera).bounds;
 
@@ -145,13 +148,13 @@ describe('content', () => {
     expect(getProps(Camera).bounds).toBe(initialBounds);
   });
 
-  it('uses the dark style in the dark color scheme', async () => {
+  test('uses the dark style in the dark color scheme', async () => {
     await renderAsync(<TileMap {...props} colorScheme="dark" />);
 
     expect(getProps(MapView).styleURL).toBe('mapbox://styles/mapbox/dark-v11');
   });
 
-  it('positions the logo and attribution outside the covered area', async () => {
+  test('positions the logo and attribution outside the covered area', async () => {
     await renderAsync(<TileMap {...props} />);
 
     expect(getProps(MapView).logoPosition).toEqual({ bottom: 300, left: 10 });
@@ -166,13 +169,13 @@ describe('a route across the antimeridian', () => {
   ];
   const markers = props.markers.map((marker, index) => ({ ...marker, coordinates: path[index] }));
 
-  it('has bounds that span the shorter arc', async () => {
+  test('has bounds that span the shorter arc', async () => {
     await renderAsync(<TileMap {...props} markers={markers} path={path} />);
 
     expect(getProps(Camera).bounds).toEqual({ ne: [180.5, -16.7], sw: [179.5, -16.9] });
   });
 
-  it('has a line that does not circle the globe', async () => {
+  test('has a line that does not circle the globe', async () => {
     await renderAsync(<TileMap {...props} markers={markers} path={path} />);
 
     expect(getProps(ShapeSource).shape.coordinates).toEqual([

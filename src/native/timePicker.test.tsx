@@ -34,14 +34,14 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-it.each([
+test.each([
   ['ios', 'inline'],
   ['android', 'dialog'],
 ])('on %s has presentation %s', (platform, expectedPresentation) => {
   expect(renderTimePicker(platform).presentation).toBe(expectedPresentation);
 });
 
-it('reports a spinner change as a local time', () => {
+test('reports a spinner change as a local time', () => {
   renderTimePicker('ios');
 
   fireEvent(
@@ -54,13 +54,13 @@ it('reports a spinner change as a local time', () => {
   expect(props.onChange).toHaveBeenCalledWith('07:05');
 });
 
-it('opens the dialog at the current value', () => {
+test('opens the dialog at the current value', () => {
   renderTimePicker('android');
 
   expect(getDialogOptions()).toMatchObject({ value: new Date('2026-01-15T18:30'), is24Hour: true });
 });
 
-it('reports a confirmed dialog as a local time', () => {
+test('reports a confirmed dialog as a local time', () => {
   renderTimePicker('android');
 
   getDialogOptions().onValueChange({}, new Date('2026-01-15T00:00'));
@@ -68,7 +68,7 @@ it('reports a confirmed dialog as a local time', () => {
   expect(props.onChange).toHaveBeenCalledWith('00:00');
 });
 
-it('reports a cancelled dialog', () => {
+test('reports a cancelled dialog', () => {
   renderTimePicker('android');
 
   getDialogOptions().onDismiss();
@@ -76,7 +76,7 @@ it('reports a cancelled dialog', () => {
   expect(props.onDismiss).toHaveBeenCalledTimes(1);
 });
 
-it('does not reopen the dialog when a callback changes', () => {
+test('does not reopen the dialog when a callback changes', () => {
   const { View } = renderTimePicker('android');
 
   screen.rerender(<View {...props} onChange={jest.fn()} />);
@@ -84,7 +84,7 @@ it('does not reopen the dialog when a callback changes', () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
-it('closes the dialog on unmount', () => {
+test('closes the dialog on unmount', () => {
   renderTimePicker('android');
 
   screen.unmount();

@@ -11,13 +11,13 @@ function getAmericanLocale() {
   return buildDeviceLocale({ currency: 'USD', usesMetricSystem: false });
 }
 
-it("takes the default currency and distance unit from the device's region", async () => {
+test("takes the default currency and distance unit from the device's region", async () => {
   const { database } = await createTestContext({ getDeviceLocale: getAmericanLocale });
 
   expect(await getSettings(database)).toMatchObject({ currency: 'USD', routeUnits: 'mi' });
 });
 
-it("keeps the settings when the device's region changes", async () => {
+test("keeps the settings when the device's region changes", async () => {
   const context = await createTestContext();
 
   const { database } = await launchContext({ ...context, getDeviceLocale: getAmericanLocale });
@@ -25,7 +25,7 @@ it("keeps the settings when the device's region changes", async () => {
   expect(await getSettings(database)).toMatchObject({ currency: 'JPY', routeUnits: 'km' });
 });
 
-it('creates 64 built-in genres, each with its own icon from the icon font', async () => {
+test('creates 64 built-in genres, each with its own icon from the icon font', async () => {
   const { database } = await createTestContext();
 
   const genres = await database.selectFrom('genre').select('iconKey').distinct().execute();
@@ -33,7 +33,7 @@ it('creates 64 built-in genres, each with its own icon from the icon font', asyn
   expect(genres.filter(genre => genre.iconKey in glyphMap)).toHaveLength(64);
 });
 
-it('refuses a newer schema without changing the data', async () => {
+test('refuses a newer schema without changing the data', async () => {
   const context = await createTestContext();
   await seedEvent(context);
   await context.sqlDriver.execute('PRAGMA user_version = 99');
@@ -43,7 +43,7 @@ it('refuses a newer schema without changing the data', async () => {
   expect(await readAllEvents(context)).toHaveLength(1);
 });
 
-it('keeps the photo files in a renamed directory when the database is new', async () => {
+test('keeps the photo files in a renamed directory when the database is new', async () => {
   const context = await createTestContext();
   const { fileStorage } = context;
   const photo = await stagePhoto(context, 'stage');

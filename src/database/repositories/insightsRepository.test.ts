@@ -50,7 +50,7 @@ describe('breakdowns', () => {
     }
   });
 
-  it('counts an event with several tags and items once in its genre', async () => {
+  test('counts an event with several tags and items once in its genre', async () => {
     expect(await listGenreTotals(context.database, SCOPE)).toEqual([
       {
         genre: { id: CONCERT_ID, name: 'Concert', iconKey: 'music' },
@@ -61,27 +61,27 @@ describe('breakdowns', () => {
     ]);
   });
 
-  it('counts an event with several items once in each of its tags', async () => {
+  test('counts an event with several items once in each of its tags', async () => {
     expect(await listTagTotals(context.database, SCOPE)).toMatchObject([
       { name: 'live', eventCount: 3, actualMinor: 11500 },
       { name: 'friends', eventCount: 1, actualMinor: 10000 },
     ]);
   });
 
-  it('counts an event with several items once in its month', async () => {
+  test('counts an event with several items once in its month', async () => {
     expect(await listIntervalTotals(context.database, SCOPE)).toMatchObject([
       { intervalNumber: 1, eventCount: 3, actualMinor: 11500 },
     ]);
   });
 
-  it('lists only the categories with spending in the currency', async () => {
+  test('lists only the categories with spending in the currency', async () => {
     expect(await listCategoryTotals(context.database, SCOPE)).toEqual([
       { category: 'ticket', actualMinor: 8500 },
       { category: 'food', actualMinor: 3000 },
     ]);
   });
 
-  it.each([listIntervalTotals, listGenreTotals, listTagTotals, listCategoryTotals])(
+  test.each([listIntervalTotals, listGenreTotals, listTagTotals, listCategoryTotals])(
     '%p reads no rows outside the period',
     async listTotals => {
       const steps = await explainQueries(context.sqlDriver, () =>
@@ -101,7 +101,7 @@ describe('rankDestinations', () => {
     });
   }
 
-  it('merges names that differ in case, width or accents', async () => {
+  test('merges names that differ in case, width or accents', async () => {
     await seedVisit(['Cafe Luna']);
     await seedVisit(['café luna']);
     await seedVisit(['ＣＡＦＥ ＬＵＮＡ']);
@@ -112,7 +112,7 @@ describe('rankDestinations', () => {
     });
   });
 
-  it('counts a destination once in an event that lists it twice', async () => {
+  test('counts a destination once in an event that lists it twice', async () => {
     await seedVisit(['Hotel', 'Museum', 'Hotel']);
     await seedVisit(['Museum']);
 
@@ -122,7 +122,7 @@ describe('rankDestinations', () => {
     ]);
   });
 
-  it('counts the destinations past the five that it ranks', async () => {
+  test('counts the destinations past the five that it ranks', async () => {
     await seedVisit(['A', 'B', 'C', 'D', 'E', 'F', 'G']);
 
     const { distinctCount, mostVisited } = await rankDestinations(context.database, 2027);
@@ -131,7 +131,7 @@ describe('rankDestinations', () => {
     expect(mostVisited).toHaveLength(5);
   });
 
-  it('ignores the destinations of Want events', async () => {
+  test('ignores the destinations of Want events', async () => {
     await seedVisit(['Museum'], { list: 'want' });
 
     expect((await rankDestinations(context.database, 2027)).distinctCount).toBe(0);

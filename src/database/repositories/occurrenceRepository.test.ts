@@ -1,7 +1,7 @@
 import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { getNearbyOccurrences, listOccurrences } from './occurrenceRepository';
 
-it('reads at most two occurrences on each side, and counts all the others', async () => {
+test('reads at most two occurrences on each side, and counts all the others', async () => {
   const series = await createSeriesFixture();
   const occurrence = await series.readOccurrence('2027-03-22');
 
@@ -11,7 +11,7 @@ it('reads at most two occurrences on each side, and counts all the others', asyn
   });
 });
 
-it('includes the occurrences from before a rule change', async () => {
+test('includes the occurrences from before a rule change', async () => {
   const series = await createSeriesFixture();
   await series.editOccurrence('2027-03-08', 'allFuture', { date: '2027-03-21' });
   const { recurrenceId } = await series.readOccurrence('2027-03-21');

@@ -18,7 +18,7 @@ async function listTitles(date) {
 }
 
 describe('listDayEvents', () => {
-  it('lists events without a time first, then both lists by time', async () => {
+  test('lists events without a time first, then both lists by time', async () => {
     await seedEvent(context, { title: 'Dinner', startTime: '19:30', list: 'went' });
     await seedEvent(context, { title: 'Brunch', startTime: '09:00', list: 'want' });
     await seedEvent(context, { title: 'Fair' });
@@ -26,7 +26,7 @@ describe('listDayEvents', () => {
     expect(await listTitles('2027-01-09')).toEqual(['Fair', 'Brunch', 'Dinner']);
   });
 
-  it.each([
+  test.each([
     ['2027-04-30', []],
     ['2027-05-01', ['Trip']],
     ['2027-05-03', ['Trip']],
@@ -38,7 +38,7 @@ describe('listDayEvents', () => {
     expect(await listTitles(date)).toEqual(expectedTitles);
   });
 
-  it('applies the start time of a multi-day event to its first day only', async () => {
+  test('applies the start time of a multi-day event to its first day only', async () => {
     await seedEvent(context, { title: 'Lunch', date: '2027-05-01', startTime: '12:00' });
     await seedEvent(context, { title: 'Museum', date: '2027-05-02', startTime: '12:00' });
     await seedEvent(context, TRIP);
@@ -47,7 +47,7 @@ describe('listDayEvents', () => {
     expect(await listTitles('2027-05-02')).toEqual(['Trip', 'Museum']);
   });
 
-  it.each(TEST_TIME_ZONES)('numbers the days across a clock change in %s', async timeZone => {
+  test.each(TEST_TIME_ZONES)('numbers the days across a clock change in %s', async timeZone => {
     setTimeZone(timeZone);
     await seedEvent(context, { date: '2027-03-01', endDate: '2027-04-30' });
 
@@ -56,7 +56,7 @@ describe('listDayEvents', () => {
     ]);
   });
 
-  it('includes the genre', async () => {
+  test('includes the genre', async () => {
     await seedEvent(context, { genreId: getBuiltInGenreId('Jazz') });
 
     const [event] = await listDayEvents(context.database, '2027-01-09');
@@ -66,7 +66,7 @@ describe('listDayEvents', () => {
 });
 
 describe('listMonthDays', () => {
-  it('reports the lists of each day with events', async () => {
+  test('reports the lists of each day with events', async () => {
     await seedEvent(context, { date: '2027-01-01', list: 'went' });
     await seedEvent(context, { date: '2027-01-31', list: 'went' });
     await seedEvent(context, { date: '2027-01-31', list: 'want' });
@@ -78,7 +78,7 @@ describe('listMonthDays', () => {
     ]);
   });
 
-  it('includes only the days of multi-day events that are in the month', async () => {
+  test('includes only the days of multi-day events that are in the month', async () => {
     await seedEvent(context, { date: '2026-12-30', endDate: '2027-01-02' });
     await seedEvent(context, { date: '2027-01-31', endDate: '2027-02-02' });
 
@@ -89,7 +89,7 @@ describe('listMonthDays', () => {
 });
 
 describe('listUpcomingDays', () => {
-  it('reaches an event that is years ahead', async () => {
+  test('reaches an event that is years ahead', async () => {
     await seedEvent(context, { date: '2035-06-01' });
 
     expect(await listUpcomingDays(context.database, '2027-01-09', 3)).toMatchObject([
@@ -97,7 +97,7 @@ describe('listUpcomingDays', () => {
     ]);
   });
 
-  it('counts every event of the last listed day', async () => {
+  test('counts every event of the last listed day', async () => {
     await seedEvent(context, { date: '2027-01-09', recurrence: buildRule() });
     await seedEvent(context, { date: '2027-01-16', startTime: '23:00' });
 
@@ -107,7 +107,7 @@ describe('listUpcomingDays', () => {
     ]);
   });
 
-  it('stops at dayCount within an event that lasts for centuries', async () => {
+  test('stops at dayCount within an event that lasts for centuries', async () => {
     await seedEvent(context, { date: '1900-01-01', endDate: '2199-12-31' });
 
     const days = await listUpcomingDays(context.database, '2027-01-09', 2);
@@ -116,7 +116,7 @@ describe('listUpcomingDays', () => {
   });
 });
 
-it.each([
+test.each([
   ['a day', database => listDayEvents(database, '2027-05-03')],
   ['a month', database => listMonthDays(database, '2027-05')],
   ['the reminder days', database => listUpcomingDays(database, '2027-05-03', 48)],

@@ -1,7 +1,7 @@
 import { buildBudgetItem } from '../../../test/builders/events';
 import { calculateCostTotals, calculateDifference } from './costs';
 
-it('sums a blank actual as 0', () => {
+test('sums a blank actual as 0', () => {
   const totals = calculateCostTotals([
     buildBudgetItem({ budgetMinor: 8000, actualMinor: 8500 }),
     buildBudgetItem({ budgetMinor: 2000, actualMinor: null }),
@@ -10,7 +10,7 @@ it('sums a blank actual as 0', () => {
   expect(totals).toEqual([{ currency: 'JPY', budgetMinor: 10000, actualMinor: 8500 }]);
 });
 
-it('keeps a separate total for each currency', () => {
+test('keeps a separate total for each currency', () => {
   const totals = calculateCostTotals([
     buildBudgetItem({ budgetMinor: 3000, currency: 'JPY' }),
     buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' }),
@@ -22,6 +22,6 @@ it('keeps a separate total for each currency', () => {
   ]);
 });
 
-it('subtracts the budget from the actual', () => {
+test('subtracts the budget from the actual', () => {
   expect(calculateDifference({ budgetMinor: 10000, actualMinor: 8500 })).toBe(-1500);
 });

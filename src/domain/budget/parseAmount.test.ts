@@ -16,7 +16,7 @@ const SEPARATORS = {
 };
 
 describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
-  it.each([
+  test.each([
     ['8,500', 'JPY', 8500],
     ['８５００', 'JPY', 8500],
     ['¥8500', 'JPY', 8500],
@@ -46,7 +46,7 @@ describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
     });
   });
 
-  it.each([
+  test.each([
     ['12.5', 'JPY', 'tooManyDecimals'],
     ['0.125', 'USD', 'tooManyDecimals'],
     ['-5', 'JPY', 'negative'],
@@ -69,7 +69,7 @@ describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
 });
 
 describe('one separator before three digits', () => {
-  it.each([
+  test.each([
     ['USD', 'en-US', 123400],
     ['KWD', 'en-US', 1234000],
     ['KWD', 'de-DE', 1234],
@@ -80,7 +80,7 @@ describe('one separator before three digits', () => {
     });
   });
 
-  it.each(['1,234', '1,000'])('refuses "%s" in USD where the comma does not group', input => {
+  test.each(['1,234', '1,000'])('refuses "%s" in USD where the comma does not group', input => {
     expect(parseAmount(input, 'USD', SEPARATORS['de-DE'])).toEqual({
       isValid: false,
       errorCode: 'tooManyDecimals',
@@ -88,7 +88,7 @@ describe('one separator before three digits', () => {
   });
 });
 
-it('reads every amount as its locale formats it', () => {
+test('reads every amount as its locale formats it', () => {
   const property = fc.property(
     fc.integer({ min: 0, max: 99_999_999 }),
     fc.constantFrom(['JPY', 0], ['EUR', 2], ['KWD', 3]),

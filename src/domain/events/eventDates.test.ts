@@ -1,7 +1,7 @@
 import { calculateEndDate, isPastEvent } from './eventDates';
 
 describe('isPastEvent', () => {
-  it.each([
+  test.each([
     ['2027-05-03', false],
     ['2027-05-05', false],
     ['2027-05-06', true],
@@ -9,13 +9,13 @@ describe('isPastEvent', () => {
     expect(isPastEvent({ date: '2027-05-01', endDate: '2027-05-05' }, today)).toBe(expected);
   });
 
-  it('uses the date of an event without an end date', () => {
+  test('uses the date of an event without an end date', () => {
     expect(isPastEvent({ date: '2027-05-01', endDate: null }, '2027-05-02')).toBe(true);
   });
 });
 
 describe('calculateEndDate', () => {
-  it('stops at the last supported date', () => {
+  test('stops at the last supported date', () => {
     expect(calculateEndDate('2199-12-30', 4)).toBe('2199-12-31');
   });
 });

@@ -5,7 +5,7 @@ function parseDraft(overrides) {
   return eventDraftSchema.safeParse(buildEventDraft(overrides));
 }
 
-it.each([
+test.each([
   ['titleRequired', { title: '  ' }],
   ['titleTooLong', { title: 'a'.repeat(101) }],
   ['notesTooLong', { notes: 'a'.repeat(5001) }],
@@ -16,22 +16,22 @@ it.each([
   expect(parseDraft(overrides).error.issues.map(issue => issue.message)).toEqual([code]);
 });
 
-it('counts an emoji as one character', () => {
+test('counts an emoji as one character', () => {
   expect(parseDraft({ title: '🎆'.repeat(100) }).success).toBe(true);
 });
 
-it('accepts an end date that equals the date', () => {
+test('accepts an end date that equals the date', () => {
   expect(parseDraft({ date: '2027-05-01', endDate: '2027-05-01' }).success).toBe(true);
 });
 
-it('drops a leading # from a tag', () => {
+test('drops a leading # from a tag', () => {
   expect(parseDraft({ tagNames: ['#live', '＃cafe'] }).data.tagNames).toEqual(['live', 'cafe']);
 });
 
-it('merges tags that differ only in case or width', () => {
+test('merges tags that differ only in case or width', () => {
   expect(parseDraft({ tagNames: ['Live', 'ＬＩＶＥ'] }).data.tagNames).toEqual(['Live']);
 });
 
-it('removes U+0000 from text', () => {
+test('removes U+0000 from text', () => {
   expect(parseDraft({ notes: 'row\0 3' }).data.notes).toBe('row 3');
 });

@@ -12,11 +12,11 @@ function mergeChanges(savedChanges, formChanges) {
   );
 }
 
-it('prefers the form where both changed a field', () => {
+test('prefers the form where both changed a field', () => {
   expect(mergeChanges({ title: 'Saved' }, { title: 'Typed' }).title).toBe('Typed');
 });
 
-it('keeps the changes to different budget items', () => {
+test('keeps the changes to different budget items', () => {
   const draft = mergeChanges(
     { budgetItems: [{ ...ticket, actualMinor: 8500 }, train] },
     { budgetItems: [ticket, { ...train, actualMinor: 600 }] },
@@ -25,7 +25,7 @@ it('keeps the changes to different budget items', () => {
   expect(draft.budgetItems.map(item => item.actualMinor)).toEqual([8500, 600]);
 });
 
-it('does not combine an edited date with a saved end date', () => {
+test('does not combine an edited date with a saved end date', () => {
   const draft = mergeChanges({ endDate: '2027-01-10' }, { date: '2027-02-01' });
 
   expect(draft).toMatchObject({ date: '2027-02-01', endDate: null });

@@ -3,7 +3,7 @@ import { getBudgetStatus, sumTotals } from './insights';
 describe('getBudgetStatus', () => {
   const totals = { ...sumTotals([]), itemCount: 2, budgetMinor: 5000 };
 
-  it.each([
+  test.each([
     [1, 'over'],
     [0, 'equal'],
     [-1, 'under'],
@@ -11,11 +11,11 @@ describe('getBudgetStatus', () => {
     expect(getBudgetStatus({ ...totals, differenceMinor })).toBe(expectedStatus);
   });
 
-  it('returns null when every actual is blank', () => {
+  test('returns null when every actual is blank', () => {
     expect(getBudgetStatus({ ...totals, blankActualCount: 2 })).toBeNull();
   });
 
-  it('returns null when no item has a budget', () => {
+  test('returns null when no item has a budget', () => {
     expect(getBudgetStatus({ ...totals, budgetMinor: 0, differenceMinor: 800 })).toBeNull();
   });
 });

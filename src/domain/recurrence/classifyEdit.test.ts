@@ -5,7 +5,7 @@ const rule = buildRule();
 const item = buildBudgetItem();
 const occurrence = buildEventDraft({ recurrence: rule, budgetItems: [item] });
 
-it.each([
+test.each([
   ['title', { title: 'Book club' }, ['thisOne', 'allFuture']],
   ['date', { date: '2027-01-10' }, ['thisOne', 'allFuture']],
   ['frequency', { recurrence: buildRule({ freq: 'monthly' }) }, ['allFuture']],

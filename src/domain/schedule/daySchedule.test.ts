@@ -3,7 +3,7 @@ import { buildDayEvent } from '../../../test/builders/schedule';
 import { calculateDayBudget, getDefaultList } from './daySchedule';
 
 describe('calculateDayBudget', () => {
-  it('totals each currency separately', () => {
+  test('totals each currency separately', () => {
     const events = [
       buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 1000 })] }),
       buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' })] }),
@@ -16,21 +16,21 @@ describe('calculateDayBudget', () => {
     ]);
   });
 
-  it('counts a multi-day event on its first day only', () => {
+  test('counts a multi-day event on its first day only', () => {
     const trip = { date: '2027-05-01', endDate: '2027-05-05', budgetItems: [buildBudgetItem()] };
 
     expect(calculateDayBudget([buildDayEvent(trip, '2027-05-01')])).toHaveLength(1);
     expect(calculateDayBudget([buildDayEvent(trip, '2027-05-02')])).toEqual([]);
   });
 
-  it('omits a currency that has only actuals', () => {
+  test('omits a currency that has only actuals', () => {
     const budgetItems = [buildBudgetItem({ budgetMinor: 0, actualMinor: 500 })];
 
     expect(calculateDayBudget([buildDayEvent({ budgetItems })])).toEqual([]);
   });
 });
 
-it.each([
+test.each([
   ['2027-01-08', 'went'],
   ['2027-01-09', 'want'],
   ['2027-01-10', 'want'],

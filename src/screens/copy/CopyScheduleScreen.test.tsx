@@ -22,7 +22,7 @@ async function openDayCopy(drafts = EVENTS) {
   return context;
 }
 
-it('copies a day and shows the copies on the target date', async () => {
+test('copies a day and shows the copies on the target date', async () => {
   await openDayCopy();
   await pickDate('Date', '2027-01-20');
 
@@ -32,7 +32,7 @@ it('copies a day and shows the copies on the target date', async () => {
   await expectDayEvents(['Brunch, 11:00, Want', 'Trio, 19:30, Want']);
 });
 
-it('omits a deselected event', async () => {
+test('omits a deselected event', async () => {
   await openDayCopy();
   await pressControl('checkbox', 'Brunch, 11:00');
   await pickDate('Date', '2027-01-20');
@@ -42,7 +42,7 @@ it('omits a deselected event', async () => {
   await expectDayEvents(['Trio, 19:30, Want']);
 });
 
-it('opens from Detail with that event selected', async () => {
+test('opens from Detail with that event selected', async () => {
   await openToday(EVENTS);
   await pressButton(/^Trio, /);
   await pressButton('Copy');
@@ -52,7 +52,7 @@ it('opens from Detail with that event selected', async () => {
   await expectDayEvents(['Brunch, 11:00, Went', 'Trio, 19:30, Went', 'Trio (copy), 19:30, Want']);
 });
 
-it('copies an event that was found in the picker', async () => {
+test('copies an event that was found in the picker', async () => {
   await openDayCopy([...EVENTS, { title: 'Lisbon', date: '2026-05-01', endDate: '2026-05-05' }]);
   await pickDate('Date', '2027-01-20');
   await pressControl('tab', 'One event');
@@ -65,7 +65,7 @@ it('copies an event that was found in the picker', async () => {
   await expectDayEvents(['Lisbon, All day, Day 1 of 5, Want']);
 });
 
-it('preselects Went for a past date', async () => {
+test('preselects Went for a past date', async () => {
   await openDayCopy();
 
   await pickDate('Date', '2027-01-04');
@@ -73,7 +73,7 @@ it('preselects Went for a past date', async () => {
   expect(await screen.findByRole('radio', { name: 'Went' })).toBeChecked();
 });
 
-it('keeps the chosen list when the date changes', async () => {
+test('keeps the chosen list when the date changes', async () => {
   await openDayCopy();
   await selectOption('Went');
 
@@ -82,7 +82,7 @@ it('keeps the chosen list when the date changes', async () => {
   expect(await screen.findByRole('radio', { name: 'Went' })).toBeChecked();
 });
 
-it('disables copying for a day without events', async () => {
+test('disables copying for a day without events', async () => {
   await openDayCopy();
 
   await pickDate('Day', '2027-01-04');
@@ -91,7 +91,7 @@ it('disables copying for a day without events', async () => {
   expect(screen.getByLabelText('Nothing to copy')).toBeDisabled();
 });
 
-it('copies once when the button is pressed twice', async () => {
+test('copies once when the button is pressed twice', async () => {
   const context = await openDayCopy();
 
   await pressButtonTwice('Copy 2 events');
@@ -100,7 +100,7 @@ it('copies once when the button is pressed twice', async () => {
   expect(await readAllEvents(context)).toHaveLength(4);
 });
 
-it('keeps the form for a retry after a failure', async () => {
+test('keeps the form for a retry after a failure', async () => {
   const { sqlDriver } = await openDayCopy();
   jest.spyOn(sqlDriver, 'execute').mockRejectedValueOnce(new Error('disk full'));
   await pressButton('Copy 2 events');

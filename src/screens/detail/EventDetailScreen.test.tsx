@@ -14,7 +14,7 @@ function buildTicketAndTrain() {
   ];
 }
 
-it('shows the genre, tags, time and notes', async () => {
+test('shows the genre, tags, time and notes', async () => {
   await openSeededDetail({
     genreId: getBuiltInGenreId('Jazz'),
     tagNames: ['live', 'front row'],
@@ -27,13 +27,13 @@ it('shows the genre, tags, time and notes', async () => {
   }
 });
 
-it('omits empty sections', async () => {
+test('omits empty sections', async () => {
   await openSeededDetail();
 
   expect(screen.queryByText(/^(Notes|Costs|Photos|Destinations|Other dates)/)).toBeNull();
 });
 
-it('shows the stored date in a zone behind UTC', async () => {
+test('shows the stored date in a zone behind UTC', async () => {
   setTimeZone('America/Los_Angeles');
 
   await openSeededDetail({ date: '2027-06-01' });
@@ -41,13 +41,13 @@ it('shows the stored date in a zone behind UTC', async () => {
   expect(screen.getByText('Tuesday 1 June 2027')).toBeOnTheScreen();
 });
 
-it('counts both ends of a multi-day event', async () => {
+test('counts both ends of a multi-day event', async () => {
   await openSeededDetail({ date: '2026-05-01', endDate: '2026-05-05' });
 
   expect(screen.getByText('5 days · see the first day')).toBeOnTheScreen();
 });
 
-it('shows an edit after returning from the Editor', async () => {
+test('shows an edit after returning from the Editor', async () => {
   await openSeededDetail();
 
   await pressButton('Edit');
@@ -57,7 +57,7 @@ it('shows an edit after returning from the Editor', async () => {
   expect(await screen.findByRole('heading', { name: 'Winter Fest' })).toBeOnTheScreen();
 });
 
-it('returns to the empty Home after the event is deleted', async () => {
+test('returns to the empty Home after the event is deleted', async () => {
   await openSeededDetail();
 
   await pressButton('More actions');
@@ -67,7 +67,7 @@ it('returns to the empty Home after the event is deleted', async () => {
   expect(await screen.findByText('No events yet — tap + to add one')).toBeOnTheScreen();
 });
 
-it("links to last year's occurrence with its cost", async () => {
+test("links to last year's occurrence with its cost", async () => {
   await openSeededDetail({
     date: '2026-01-09',
     budgetItems: [buildBudgetItem({ actualMinor: 7200 })],
@@ -80,7 +80,7 @@ it("links to last year's occurrence with its cost", async () => {
 });
 
 describe('the cost table', () => {
-  it('totals the budget, actual and difference', async () => {
+  test('totals the budget, actual and difference', async () => {
     await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(
@@ -88,7 +88,7 @@ describe('the cost table', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows a dash for a blank actual', async () => {
+  test('shows a dash for a blank actual', async () => {
     await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(
@@ -96,20 +96,20 @@ describe('the cost table', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says how many items have no actual', async () => {
+  test('says how many items have no actual', async () => {
     await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(screen.getByText('1 item has no actual cost yet.')).toBeOnTheScreen();
   });
 
-  it('shows only a positive difference in red', async () => {
+  test('shows only a positive difference in red', async () => {
     await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
     expect(screen.getByText('+500')).toHaveStyle({ color: COLORS.light.error });
     expect(screen.getByText('−2,000')).not.toHaveStyle({ color: COLORS.light.error });
   });
 
-  it('has a separate total for each currency', async () => {
+  test('has a separate total for each currency', async () => {
     await openSeededDetail({
       budgetItems: [
         buildBudgetItem({ budgetMinor: 3000 }),

@@ -50,49 +50,49 @@ describe('Insights with events', () => {
     await openInsights();
   });
 
-  it('shows the figures of the latest year with Went events', () => {
+  test('shows the figures of the latest year with Went events', () => {
     expect(screen.getByLabelText('Events, 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Place, 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('Spent, ¥8,500')).toBeOnTheScreen();
   });
 
-  it('states the figures of a bar in its label', () => {
+  test('states the figures of a bar in its label', () => {
     const name = 'November, 1 event, ¥8,500 spent of ¥10,000, ¥500 over budget';
 
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('shows the figures of a pressed bar', async () => {
+  test('shows the figures of a pressed bar', async () => {
     await pressButton(/^November, /);
 
     expect(screen.getByText('November · 1 event')).toBeOnTheScreen();
     expect(screen.getByText('¥8,500 of ¥10,000')).toBeOnTheScreen();
   });
 
-  it('says how many items have no actual', () => {
+  test('says how many items have no actual', () => {
     expect(screen.getByText('Not compared: 1 item without an actual cost')).toBeOnTheScreen();
   });
 
-  it('shows the change from the year before', () => {
+  test('shows the change from the year before', () => {
     expect(screen.getByLabelText('Events, +1, 1 in 2025')).toBeOnTheScreen();
     expect(screen.getByLabelText('Spent, −¥1,500, ¥10,000 in 2025')).toBeOnTheScreen();
   });
 
-  it('switches the amounts to the selected currency', async () => {
+  test('switches the amounts to the selected currency', async () => {
     await selectOption('EUR');
 
     expect(await screen.findByLabelText('Spent, €45.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ticket, €45.00')).toBeOnTheScreen();
   });
 
-  it('charts years for all time', async () => {
+  test('charts years for all time', async () => {
     await selectPeriod('All time');
 
     const name = '2025, 1 event, ¥10,000 spent of ¥12,000, ¥2,000 under budget';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('offers all time in an empty year', async () => {
+  test('offers all time in an empty year', async () => {
     await selectPeriod('2027');
     expect(screen.getByText('No Went events in 2027')).toBeOnTheScreen();
 
@@ -101,7 +101,7 @@ describe('Insights with events', () => {
     expect(await screen.findByLabelText('Spent, ¥18,500')).toBeOnTheScreen();
   });
 
-  it.each(['Concert', 'live'])('opens Home filtered by %s', async name => {
+  test.each(['Concert', 'live'])('opens Home filtered by %s', async name => {
     await pressButton(`${name}, 1 event, ¥8,500`);
 
     await screen.findByRole('heading', { name: /^Wend/ });
@@ -111,7 +111,7 @@ describe('Insights with events', () => {
 });
 
 describe('Insights', () => {
-  it('opens the Event Editor from the empty state', async () => {
+  test('opens the Event Editor from the empty state', async () => {
     await openInsights();
 
     await pressButton('Add an event');
@@ -119,7 +119,7 @@ describe('Insights', () => {
     expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
   });
 
-  it('shows Want events as budgeted and already paid', async () => {
+  test('shows Want events as budgeted and already paid', async () => {
     const budgetItems = [buildBudgetItem({ budgetMinor: 9000, actualMinor: 6500 })];
     await seedEvent(context, { list: 'want', budgetItems });
 
@@ -129,7 +129,7 @@ describe('Insights', () => {
     expect(screen.getByLabelText('Already paid, ¥6,500')).toBeOnTheScreen();
   });
 
-  it('charts event counts when no event has costs', async () => {
+  test('charts event counts when no event has costs', async () => {
     await seedEvent(context);
 
     await openInsights();
@@ -138,7 +138,7 @@ describe('Insights', () => {
     expect(screen.getByRole('button', { name: 'January, 1 event' })).toBeOnTheScreen();
   });
 
-  it('shows the rest of a long breakdown on request', async () => {
+  test('shows the rest of a long breakdown on request', async () => {
     await seedEvent(context, {
       tagNames: ['art', 'cafe', 'family', 'friends', 'jazz', 'live', 'solo'],
     });
@@ -150,7 +150,7 @@ describe('Insights', () => {
     expect(screen.getByRole('button', { name: 'solo, 1 event' })).toBeOnTheScreen();
   });
 
-  it('loads the figures on retry after a database error', async () => {
+  test('loads the figures on retry after a database error', async () => {
     await seedEvent(context);
     await renderApp(context);
     await screen.findByText('Summer Fest');

@@ -13,7 +13,7 @@ async function openCamera(cameraState = {}) {
   return context;
 }
 
-it('adds only the accepted capture after a retake', async () => {
+test('adds only the accepted capture after a retake', async () => {
   const { imageResizer } = await openCamera();
 
   await pressButton('Take photo');
@@ -25,7 +25,7 @@ it('adds only the accepted capture after a retake', async () => {
   expect(imageResizer.requests[0].sourceUri).toBe('fake://camera/2.jpg');
 });
 
-it('captures with the selected camera and flash mode', async () => {
+test('captures with the selected camera and flash mode', async () => {
   const { camera } = await openCamera();
 
   await pressButton('Switch camera');
@@ -35,7 +35,7 @@ it('captures with the selected camera and flash mode', async () => {
   expect(camera.captures).toEqual([{ facing: 'front', flashMode: 'auto' }]);
 });
 
-it('reports a failed capture and keeps the shutter available', async () => {
+test('reports a failed capture and keeps the shutter available', async () => {
   const { camera } = await openCamera();
   jest.spyOn(camera, 'capturePhoto').mockRejectedValue(new Error('session interrupted'));
 
@@ -45,7 +45,7 @@ it('reports a failed capture and keeps the shutter available', async () => {
   expect(screen.getByLabelText('Take photo')).toBeEnabled();
 });
 
-it.each([
+test.each([
   ['Camera access is off', { isPermissionGranted: false }],
   ['No camera is available', { isAvailable: false }],
 ])('offers the library under "%s"', async (title, cameraState) => {
@@ -58,7 +58,7 @@ it.each([
   expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
 });
 
-it('starts the camera after access is granted in the system settings', async () => {
+test('starts the camera after access is granted in the system settings', async () => {
   const { camera } = await openCamera({ isPermissionGranted: false });
 
   await pressButton('Open system settings');

@@ -15,7 +15,7 @@ async function openSecondPhoto() {
   return context;
 }
 
-it('shares the photo that was pressed', async () => {
+test('shares the photo that was pressed', async () => {
   const { fileExchange, fileStorage } = await openSecondPhoto();
 
   await pressButton('Share photo');
@@ -24,7 +24,7 @@ it('shares the photo that was pressed', async () => {
   expect(await fileStorage.readText(fileExchange.sharedFiles[0].path)).toBe('second');
 });
 
-it('says so when the file to share is missing', async () => {
+test('says so when the file to share is missing', async () => {
   const { fileStorage } = await openSecondPhoto();
   await fileStorage.deletePath(getPhotoDirectory(fileStorage));
 

@@ -25,7 +25,7 @@ async function pickImages(...uris) {
   await pressButton('Library');
 }
 
-it('saves the photos picked from the library', async () => {
+test('saves the photos picked from the library', async () => {
   await openNewEvent(context);
   await typeText('Title', 'Picnic');
 
@@ -45,16 +45,16 @@ describe('during an import', () => {
     await pickImages('a', 'b');
   });
 
-  it('shows the progress', async () => {
+  test('shows the progress', async () => {
     expect(await screen.findByText('Adding photo 1 of 2…')).toBeOnTheScreen();
   });
 
-  it('disables Save', () => {
+  test('disables Save', () => {
     expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 });
 
-it('says how many photos were unreadable', async () => {
+test('says how many photos were unreadable', async () => {
   context.imageResizer.unreadableUris.add('b');
   await openNewEvent(context);
 
@@ -65,7 +65,7 @@ it('says how many photos were unreadable', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says how many photos exceeded the limit of 20', async () => {
+test('says how many photos exceeded the limit of 20', async () => {
   await openEventWithPhotos(19);
 
   await pickImages('a', 'b', 'c');
@@ -75,14 +75,14 @@ it('says how many photos exceeded the limit of 20', async () => {
   ).toBeOnTheScreen();
 });
 
-it('disables both sources at 20 photos', async () => {
+test('disables both sources at 20 photos', async () => {
   await openEventWithPhotos(20);
 
   expect(screen.getByLabelText('Library')).toBeDisabled();
   expect(screen.getByLabelText('Camera')).toBeDisabled();
 });
 
-it('moves a photo to the front for "Set as cover"', async () => {
+test('moves a photo to the front for "Set as cover"', async () => {
   const { eventId, photos } = await openEventWithPhotos(3);
 
   await pressButton('Photo 3 of 3');
@@ -93,7 +93,7 @@ it('moves a photo to the front for "Set as cover"', async () => {
   expect(savedIds).toEqual([photos[2].id, photos[0].id, photos[1].id]);
 });
 
-it('deletes the files of a removed photo on Save', async () => {
+test('deletes the files of a removed photo on Save', async () => {
   await openEventWithPhotos(1);
 
   await pressButton('Photo 1 of 1');
@@ -103,7 +103,7 @@ it('deletes the files of a removed photo on Save', async () => {
   expect(await listPhotoFiles(context.fileStorage)).toEqual([]);
 });
 
-it('keeps the saved files and leaves no new file after Cancel', async () => {
+test('keeps the saved files and leaves no new file after Cancel', async () => {
   const { fileStorage } = context;
   const { photos } = await openEventWithPhotos(1);
   await pickImages('a');

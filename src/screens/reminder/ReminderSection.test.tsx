@@ -31,7 +31,7 @@ async function expectDeniedState() {
   await waitFor(() => expect(screen.getByLabelText('Daily reminder')).not.toBeChecked());
 }
 
-it('requests the permission and schedules when the switch is turned on', async () => {
+test('requests the permission and schedules when the switch is turned on', async () => {
   context.notifier.permissionStatus.isGranted = false;
   context.notifier.grantsPermissionOnRequest = true;
   await openReminderSettings({ reminderEnabled: false });
@@ -42,7 +42,7 @@ it('requests the permission and schedules when the switch is turned on', async (
   await expectPendingTimes(['08:00']);
 });
 
-it('cancels the notifications when the switch is turned off', async () => {
+test('cancels the notifications when the switch is turned off', async () => {
   await openReminderSettings({ reminderEnabled: true });
   await expectPendingTimes(['08:00']);
 
@@ -51,7 +51,7 @@ it('cancels the notifications when the switch is turned off', async () => {
   await expectPendingTimes([]);
 });
 
-it('reschedules at a new time', async () => {
+test('reschedules at a new time', async () => {
   await openReminderSettings({ reminderEnabled: true });
 
   await pickTime('Time', '18:30');
@@ -59,7 +59,7 @@ it('reschedules at a new time', async () => {
   await expectPendingTimes(['18:30']);
 });
 
-it('shows no link to system settings before the permission was requested', async () => {
+test('shows no link to system settings before the permission was requested', async () => {
   context.notifier.permissionStatus.isGranted = false;
 
   await openReminderSettings({ reminderEnabled: false });
@@ -68,7 +68,7 @@ it('shows no link to system settings before the permission was requested', async
   expect(screen.queryByText('Open system settings')).toBeNull();
 });
 
-it('turns the switch off and links to system settings when the permission is denied', async () => {
+test('turns the switch off and links to system settings when the permission is denied', async () => {
   context.notifier.permissionStatus.isGranted = false;
   await openReminderSettings({ reminderEnabled: false });
 
@@ -79,7 +79,7 @@ it('turns the switch off and links to system settings when the permission is den
   expect(context.notifier.openedSettings).toEqual(['notifications']);
 });
 
-it('detects a revoked permission on foreground', async () => {
+test('detects a revoked permission on foreground', async () => {
   await openReminderSettings({ reminderEnabled: true });
   await screen.findByText('Notifications are allowed');
 
@@ -89,7 +89,7 @@ it('detects a revoked permission on foreground', async () => {
   await expectDeniedState();
 });
 
-it('explains a permission that was revoked before the launch', async () => {
+test('explains a permission that was revoked before the launch', async () => {
   context.notifier.permissionStatus.isGranted = false;
 
   await openReminderSettings({ reminderEnabled: true });
@@ -97,7 +97,7 @@ it('explains a permission that was revoked before the launch', async () => {
   await expectDeniedState();
 });
 
-it('links to the exact-alarm permission when the reminder may be late', async () => {
+test('links to the exact-alarm permission when the reminder may be late', async () => {
   context.notifier.permissionStatus.canScheduleExactly = false;
   await openReminderSettings({ reminderEnabled: true });
 
@@ -106,7 +106,7 @@ it('links to the exact-alarm permission when the reminder may be late', async ()
   expect(context.notifier.openedSettings).toEqual(['exactAlarms']);
 });
 
-it('offers a retry when scheduling fails', async () => {
+test('offers a retry when scheduling fails', async () => {
   jest.spyOn(context.notifier, 'schedule').mockRejectedValueOnce(new Error('alarm limit'));
   await openReminderSettings({ reminderEnabled: true });
   await screen.findByText('The reminder could not be set.');

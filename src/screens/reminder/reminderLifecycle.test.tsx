@@ -30,13 +30,13 @@ function expectPendingNotifications(expectedNotifications) {
 }
 
 describe('rescheduling', () => {
-  it('runs at launch', async () => {
+  test('runs at launch', async () => {
     await renderApp(context);
 
     await expectPendingNotifications([{ date: '2027-01-20', time: '20:00', count: 1 }]);
   });
 
-  it('runs on foreground', async () => {
+  test('runs on foreground', async () => {
     await renderApp(context);
     await expectPendingNotifications([{ date: '2027-01-20' }]);
     await context.notifier.cancelAll();
@@ -46,7 +46,7 @@ describe('rescheduling', () => {
     await expectPendingNotifications([{ date: '2027-01-20' }]);
   });
 
-  it('runs after an event is created', async () => {
+  test('runs after an event is created', async () => {
     await openNewEvent(context);
     await typeText('Title', 'Picnic');
 
@@ -55,7 +55,7 @@ describe('rescheduling', () => {
     await expectPendingNotifications([{ date: '2027-01-09' }, { date: '2027-01-20' }]);
   });
 
-  it('runs after an event is moved', async () => {
+  test('runs after an event is moved', async () => {
     await openSavedEvent(context);
     await pickDate('Date', '2027-02-01');
 
@@ -64,7 +64,7 @@ describe('rescheduling', () => {
     await expectPendingNotifications([{ date: '2027-02-01' }]);
   });
 
-  it('runs after an event is deleted', async () => {
+  test('runs after an event is deleted', async () => {
     await openSavedEvent(context);
     await expectPendingNotifications([{ date: '2027-01-20' }]);
 
@@ -74,7 +74,7 @@ describe('rescheduling', () => {
     await expectPendingNotifications([]);
   });
 
-  it('runs after an event is copied', async () => {
+  test('runs after an event is copied', async () => {
     await openFirstDetail(context);
     await pressButton('Copy');
 
@@ -83,7 +83,7 @@ describe('rescheduling', () => {
     await expectPendingNotifications([{ date: '2027-01-20', count: 2 }]);
   });
 
-  it('runs in the new language after a language change', async () => {
+  test('runs in the new language after a language change', async () => {
     let scheduledLanguage;
     jest.spyOn(context.notifier, 'schedule').mockImplementation(async () => {
       scheduledLanguage = i18n.language;
@@ -96,7 +96,7 @@ describe('rescheduling', () => {
     await waitFor(() => expect(scheduledLanguage).toBe('ja'));
   });
 
-  it('does not fail the save when it fails', async () => {
+  test('does not fail the save when it fails', async () => {
     jest.spyOn(context.notifier, 'cancelAll').mockRejectedValue(new Error('service unavailable'));
     await openNewEvent(context);
     await typeText('Title', 'Picnic');
@@ -108,7 +108,7 @@ describe('rescheduling', () => {
 });
 
 describe('a pressed notification', () => {
-  it('opens its day when it launched the app', async () => {
+  test('opens its day when it launched the app', async () => {
     jest.spyOn(context.notifier, 'subscribeToPress').mockImplementationOnce(listener => {
       listener('2027-01-20');
       return jest.fn();
@@ -119,7 +119,7 @@ describe('a pressed notification', () => {
     await expectDayEvents(['Summer Fest, All day, Went']);
   });
 
-  it('opens its day above an Editor, which keeps its text', async () => {
+  test('opens its day above an Editor, which keeps its text', async () => {
     await openNewEvent(context);
     await typeText('Title', 'Picnic');
 
@@ -130,7 +130,7 @@ describe('a pressed notification', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Picnic');
   });
 
-  it('moves an open Day Schedule to its month and day', async () => {
+  test('moves an open Day Schedule to its month and day', async () => {
     await renderApp(context);
     await pressButton('Calendar');
     await pressButton('Next month');

@@ -5,7 +5,7 @@ import { pressButton, typeText } from '../../../test/screens/controls';
 import { saveForm } from '../../../test/screens/editorActions';
 import { expectDayEvents, openToday } from '../../../test/screens/scheduleActions';
 
-it('lists the events of today by time', async () => {
+test('lists the events of today by time', async () => {
   await openToday([
     { title: 'Trio', startTime: '19:30', destinations: [buildDestination({ name: 'Hall' })] },
     { title: 'Trip', list: 'want', date: '2027-01-08', endDate: '2027-01-12', startTime: '22:00' },
@@ -14,13 +14,13 @@ it('lists the events of today by time', async () => {
   await expectDayEvents(['Trip, All day, Day 2 of 5, Want', 'Trio, 19:30, Hall, Went']);
 });
 
-it('shows the count and the budget of the day', async () => {
+test('shows the count and the budget of the day', async () => {
   await openToday([{ budgetItems: [buildBudgetItem()] }, { budgetItems: [buildBudgetItem()] }]);
 
   expect(await screen.findByText('2 events · ¥16,000')).toBeOnTheScreen();
 });
 
-it('shows the events of a marked day in another month', async () => {
+test('shows the events of a marked day in another month', async () => {
   await openToday([{ date: '2027-02-14', list: 'want' }]);
 
   await pressButton('Next month');
@@ -29,7 +29,7 @@ it('shows the events of a marked day in another month', async () => {
   await expectDayEvents(['Summer Fest, All day, Want']);
 });
 
-it('returns to today from another month', async () => {
+test('returns to today from another month', async () => {
   await openToday([{}]);
   await pressButton('Next month');
   await pressButton('Sunday 14 February 2027');
@@ -39,7 +39,7 @@ it('returns to today from another month', async () => {
   expect(await screen.findByLabelText('Saturday 9 January 2027, Today, Went')).toBeSelected();
 });
 
-it('adds an event on the selected day', async () => {
+test('adds an event on the selected day', async () => {
   await openToday();
   await pressButton('Wednesday 20 January 2027');
 
@@ -50,7 +50,7 @@ it('adds an event on the selected day', async () => {
   await expectDayEvents(['Picnic, All day, Want']);
 });
 
-it('offers a retry when the day cannot be read', async () => {
+test('offers a retry when the day cannot be read', async () => {
   const { sqlDriver } = await openToday([{ date: '2027-01-20' }]);
   await screen.findByLabelText('Wednesday 20 January 2027, Went');
   jest.spyOn(sqlDriver, 'execute').mockRejectedValueOnce(new Error('I/O error'));
@@ -62,7 +62,7 @@ it('offers a retry when the day cannot be read', async () => {
 });
 
 describe('from Home', () => {
-  it('opens from the date line, which counts the events of today', async () => {
+  test('opens from the date line, which counts the events of today', async () => {
     await openToday([{ date: '2027-01-08', endDate: '2027-01-09' }]);
     await pressButton('Back');
 
@@ -71,7 +71,7 @@ describe('from Home', () => {
     await expectDayEvents(['Summer Fest, All day, Day 2 of 2, Went']);
   });
 
-  it('opens from a month header at a day with events', async () => {
+  test('opens from a month header at a day with events', async () => {
     await openToday([{ date: '2026-11-28' }]);
     await pressButton('Back');
 
@@ -82,14 +82,14 @@ describe('from Home', () => {
 });
 
 describe('PDF', () => {
-  it('is disabled on an empty day', async () => {
+  test('is disabled on an empty day', async () => {
     await openToday();
 
     expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
     expect(screen.getByLabelText('PDF')).toBeDisabled();
   });
 
-  it('lists both events of the day', async () => {
+  test('lists both events of the day', async () => {
     const { pdfRenderer } = await openToday([{ title: 'Brunch' }, { title: 'Trio' }]);
 
     await pressButton('PDF');
@@ -98,7 +98,7 @@ describe('PDF', () => {
     expect(pdfRenderer.renderedDocuments[0].html).toMatch(/Brunch.*Trio/s);
   });
 
-  it('covers the whole day when it is exported from Detail', async () => {
+  test('covers the whole day when it is exported from Detail', async () => {
     const { pdfRenderer } = await openToday([{ title: 'Brunch' }, { title: 'Trio' }]);
     await pressButton(/^Trio, /);
     await screen.findByLabelText('More actions');
@@ -109,7 +109,7 @@ describe('PDF', () => {
     expect(pdfRenderer.renderedDocuments[0].html).toMatch(/Brunch.*Trio/s);
   });
 
-  it('can be retried after a failure', async () => {
+  test('can be retried after a failure', async () => {
     const { pdfRenderer } = await openToday([{}]);
     jest.spyOn(pdfRenderer, 'renderPdf').mockRejectedValueOnce(new Error('timeout'));
     await pressButton('PDF');

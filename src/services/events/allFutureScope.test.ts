@@ -9,31 +9,31 @@ describe('after an occurrence was moved past others', () => {
     await series.editOccurrence('2027-03-08', 'thisOne', { date: '2027-03-25' });
   });
 
-  it('deleting it for All future keeps the occurrences before its new date', async () => {
+  test('deleting it for All future keeps the occurrences before its new date', async () => {
     await series.deleteOccurrence('2027-03-25', 'allFuture');
 
     expect(await series.readMonthDays()).toEqual(['03-01', '03-15', '03-22']);
   });
 
-  it('deleting an earlier occurrence for All future deletes it', async () => {
+  test('deleting an earlier occurrence for All future deletes it', async () => {
     await series.deleteOccurrence('2027-03-15', 'allFuture');
 
     expect(await series.readMonthDays()).toEqual(['03-01']);
   });
 
-  it('editing it for All future changes no occurrence before its new date', async () => {
+  test('editing it for All future changes no occurrence before its new date', async () => {
     await series.editOccurrence('2027-03-25', 'allFuture', { title: 'Band' });
 
     expect(await series.readField('title')).toEqual(['Choir', 'Choir', 'Choir', 'Band', 'Band']);
   });
 
-  it('removing its rule keeps the occurrences before its new date', async () => {
+  test('removing its rule keeps the occurrences before its new date', async () => {
     await series.editOccurrence('2027-03-25', 'allFuture', { recurrence: null });
 
     expect(await series.readMonthDays()).toEqual(['03-01', '03-15', '03-22', '03-25']);
   });
 
-  it('changing its rule ends the earlier series before its new date', async () => {
+  test('changing its rule ends the earlier series before its new date', async () => {
     const recurrence = buildRule({ freq: 'monthly' });
 
     await series.editOccurrence('2027-03-25', 'allFuture', { recurrence });
@@ -42,7 +42,7 @@ describe('after an occurrence was moved past others', () => {
   });
 });
 
-it('an occurrence that was moved before others trims them with an earlier until', async () => {
+test('an occurrence that was moved before others trims them with an earlier until', async () => {
   series = await createSeriesFixture();
   await series.editOccurrence('2027-03-29', 'thisOne', { date: '2027-03-02' });
   const recurrence = buildRule({ until: '2027-03-09' });
@@ -59,27 +59,27 @@ describe('on an occurrence from before a rule change', () => {
     await series.editOccurrence('2027-03-15', 'allFuture', { recurrence });
   });
 
-  it('an All future deletion also ends the later series', async () => {
+  test('an All future deletion also ends the later series', async () => {
     await series.deleteOccurrence('2027-03-08', 'allFuture');
     await series.relaunchApp('2029-01-01');
 
     expect(await series.readField('date')).toEqual(['2027-03-01']);
   });
 
-  it('an All future edit also changes the occurrences of the later series', async () => {
+  test('an All future edit also changes the occurrences of the later series', async () => {
     await series.editOccurrence('2027-03-08', 'allFuture', { title: 'Band' });
 
     expect(await series.readField('title')).toEqual(['Choir', 'Band', 'Band', 'Band']);
   });
 
-  it('an All future edit also changes the template of the later series', async () => {
+  test('an All future edit also changes the template of the later series', async () => {
     await series.editOccurrence('2027-03-08', 'allFuture', { title: 'Band' });
     await series.relaunchApp('2029-01-01');
 
     expect((await series.readOccurrence('2029-03-15')).title).toBe('Band');
   });
 
-  it('a change of date keeps the dates of the later series', async () => {
+  test('a change of date keeps the dates of the later series', async () => {
     await series.editOccurrence('2027-03-01', 'allFuture', { date: '2027-03-02' });
 
     expect(await series.readMonthDays()).toEqual(['03-02', '03-09', '03-15', '03-15']);

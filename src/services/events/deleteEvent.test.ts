@@ -3,7 +3,7 @@ import { stagePhoto } from '../../../test/support/seedData';
 import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { previewEventDeletion } from './deleteEvent';
 
-it('deletes only one occurrence for This one', async () => {
+test('deletes only one occurrence for This one', async () => {
   const series = await createSeriesFixture();
 
   await series.deleteOccurrence('2027-03-15', 'thisOne');
@@ -11,7 +11,7 @@ it('deletes only one occurrence for This one', async () => {
   expect(await series.readMonthDays()).toEqual(['03-01', '03-08', '03-22', '03-29']);
 });
 
-it('makes the earliest remaining occurrence the parent', async () => {
+test('makes the earliest remaining occurrence the parent', async () => {
   const series = await createSeriesFixture();
 
   await series.deleteOccurrence('2027-03-01', 'thisOne');
@@ -20,7 +20,7 @@ it('makes the earliest remaining occurrence the parent', async () => {
   expect(await series.readParentIds()).toEqual([null, id, id, id]);
 });
 
-it('ends an open-ended series for All future', async () => {
+test('ends an open-ended series for All future', async () => {
   const series = await createSeriesFixture({ recurrence: buildRule() });
 
   await series.deleteOccurrence('2027-03-15', 'allFuture');
@@ -29,7 +29,7 @@ it('ends an open-ended series for All future', async () => {
   expect(await series.readMonthDays()).toEqual(['03-01', '03-08']);
 });
 
-it('deletes the series with its last occurrences', async () => {
+test('deletes the series with its last occurrences', async () => {
   const series = await createSeriesFixture({ recurrence: buildRule() });
 
   await series.deleteOccurrence('2027-03-01', 'allFuture');
@@ -37,7 +37,7 @@ it('deletes the series with its last occurrences', async () => {
   expect(await series.context.database.selectFrom('recurrence').selectAll().execute()).toEqual([]);
 });
 
-it('previews how many events and photos All future deletes', async () => {
+test('previews how many events and photos All future deletes', async () => {
   const series = await createSeriesFixture();
   const photos = [await stagePhoto(series.context), await stagePhoto(series.context)];
   await series.editOccurrence('2027-03-22', 'thisOne', { photos });

@@ -12,26 +12,26 @@ beforeEach(async () => {
   });
 });
 
-it('reaches 12 months ahead again after 14 months', async () => {
+test('reaches 12 months ahead again after 14 months', async () => {
   await series.relaunchApp('2028-03-09');
 
   const dates = await series.readField('date');
   expect([dates.length, dates.at(-1)]).toEqual([27, '2029-03-09']);
 });
 
-it('puts an occurrence in Want although its date has passed', async () => {
+test('puts an occurrence in Want although its date has passed', async () => {
   await series.relaunchApp('2028-03-09');
 
   expect((await series.readOccurrence('2028-02-09')).list).toBe('want');
 });
 
-it('generates nothing on a second run', async () => {
+test('generates nothing on a second run', async () => {
   await series.relaunchApp('2028-03-09');
 
   expect(await extendOpenEndedSeries(series.context)).toBe(0);
 });
 
-it('does not regenerate a deleted last occurrence', async () => {
+test('does not regenerate a deleted last occurrence', async () => {
   await series.deleteOccurrence('2028-01-09', 'thisOne');
 
   await series.relaunchApp('2027-02-09');
@@ -39,7 +39,7 @@ it('does not regenerate a deleted last occurrence', async () => {
   expect((await series.readField('date')).slice(-2)).toEqual(['2027-12-09', '2028-02-09']);
 });
 
-it('continues after the first occurrence is deleted', async () => {
+test('continues after the first occurrence is deleted', async () => {
   await series.deleteOccurrence('2027-01-09', 'thisOne');
 
   await series.relaunchApp('2027-02-09');
@@ -47,7 +47,7 @@ it('continues after the first occurrence is deleted', async () => {
   expect((await series.readOccurrence('2028-02-09')).title).toBe('Choir');
 });
 
-it.each([
+test.each([
   ['allFuture', 'Concert'],
   ['thisOne', 'Choir'],
 ])('after a %s retitling, generates the title %s', async (scope, expectedTitle) => {

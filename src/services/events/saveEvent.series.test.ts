@@ -6,14 +6,14 @@ import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { TooManyOccurrencesError } from '../../domain/recurrence/series';
 
 describe('saving a new series', () => {
-  it('links each generated occurrence to the first one', async () => {
+  test('links each generated occurrence to the first one', async () => {
     const series = await createSeriesFixture({ recurrence: buildRule({ until: '2027-03-15' }) });
     const { id } = await series.readOccurrence('2027-03-01');
 
     expect(await series.readParentIds()).toEqual([null, id, id]);
   });
 
-  it('repeats the duration, tags, budget and destinations', async () => {
+  test('repeats the duration, tags, budget and destinations', async () => {
     const series = await createSeriesFixture({
       endDate: '2027-03-03',
       tagNames: ['music'],
@@ -29,7 +29,7 @@ describe('saving a new series', () => {
     });
   });
 
-  it('repeats neither photos nor actuals', async () => {
+  test('repeats neither photos nor actuals', async () => {
     const context = await createTestContext();
 
     await seedEvent(context, {
@@ -42,7 +42,7 @@ describe('saving a new series', () => {
     expect(generatedEvent).toMatchObject({ photos: [], budgetItems: [{ actualMinor: null }] });
   });
 
-  it("gives the saved event's list to occurrences up to today, and Want to later ones", async () => {
+  test("gives the saved event's list to occurrences up to today, and Want to later ones", async () => {
     const series = await createSeriesFixture({
       list: 'went',
       date: '2026-12-26',
@@ -52,7 +52,7 @@ describe('saving a new series', () => {
     expect(await series.readField('list')).toEqual(['went', 'went', 'went', 'want']);
   });
 
-  it('generates one future occurrence in Want for every 2 years from today', async () => {
+  test('generates one future occurrence in Want for every 2 years from today', async () => {
     const context = await createTestContext();
 
     await seedEvent(context, { recurrence: buildRule({ freq: 'yearly', interval: 2 }) });
@@ -63,7 +63,7 @@ describe('saving a new series', () => {
     ]);
   });
 
-  it('starts a series at an event that had none', async () => {
+  test('starts a series at an event that had none', async () => {
     const series = await createSeriesFixture({ recurrence: null });
 
     await series.editOccurrence('2027-03-01', 'thisOne', {
@@ -73,7 +73,7 @@ describe('saving a new series', () => {
     expect(await series.readField('date')).toEqual(['2027-03-01', '2027-03-08']);
   });
 
-  it('refuses over 1,000 occurrences and saves nothing', async () => {
+  test('refuses over 1,000 occurrences and saves nothing', async () => {
     const context = await createTestContext();
 
     const result = seedEvent(context, { recurrence: buildRule({ until: '2199-12-31' }) });
@@ -82,7 +82,7 @@ describe('saving a new series', () => {
     expect(await readAllEvents(context)).toEqual([]);
   });
 
-  it('writes 52 weeks in one transaction', async () => {
+  test('writes 52 weeks in one transaction', async () => {
     const context = await createTestContext();
 
     const transactionCount = await countTransactions(context.sqlDriver, () =>
@@ -94,7 +94,7 @@ describe('saving a new series', () => {
 });
 
 describe('a This one edit', () => {
-  it('changes no other occurrence', async () => {
+  test('changes no other occurrence', async () => {
     const series = await createSeriesFixture();
 
     await series.editOccurrence('2027-03-08', 'thisOne', { title: 'Concert' });
@@ -108,7 +108,7 @@ describe('a This one edit', () => {
     ]);
   });
 
-  it('marks the occurrence as modified', async () => {
+  test('marks the occurrence as modified', async () => {
     const series = await createSeriesFixture();
 
     await series.editOccurrence('2027-03-08', 'thisOne', { title: 'Concert' });
@@ -116,7 +116,7 @@ describe('a This one edit', () => {
     expect(await series.readField('isModified')).toEqual([false, true, false, false, false]);
   });
 
-  it('does not regenerate a moved occurrence after a relaunch', async () => {
+  test('does not regenerate a moved occurrence after a relaunch', async () => {
     const series = await createSeriesFixture();
 
     await series.editOccurrence('2027-03-08', 'thisOne', { date: '2027-03-09' });
@@ -125,7 +125,7 @@ describe('a This one edit', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-09', '03-15', '03-22', '03-29']);
   });
 
-  it('refuses a rule change', async () => {
+  test('refuses a rule change', async () => {
     const series = await createSeriesFixture();
 
     const result = series.editOccurrence('2027-03-08', 'thisOne', { recurrence: null });
@@ -135,7 +135,7 @@ describe('a This one edit', () => {
 });
 
 describe('an All future edit', () => {
-  it('changes this and the later occurrences', async () => {
+  test('changes this and the later occurrences', async () => {
     const series = await createSeriesFixture();
 
     await series.editOccurrence('2027-03-15', 'allFuture', { startTime: '20:00' });
@@ -149,7 +149,7 @@ describe('an All future edit', () => {
     ]);
   });
 
-  it('updates the occurrences in place', async () => {
+  test('updates the occurrences in place', async () => {
     const series = await createSeriesFixture();
     const initialIds = await series.readField('id');
 
@@ -158,7 +158,7 @@ describe('an All future edit', () => {
     expect(await series.readField('id')).toEqual(initialIds);
   });
 
-  it('keeps the photo, actual and unrelated edits of a later occurrence', async () => {
+  test('keeps the photo, actual and unrelated edits of a later occurrence', async () => {
     const series = await createSeriesFixture();
     const photo = await stagePhoto(series.context);
     await series.editOccurrence('2027-03-22', 'thisOne', {
@@ -177,7 +177,7 @@ describe('an All future edit', () => {
     });
   });
 
-  it('propagates neither the list, nor photos, nor actuals', async () => {
+  test('propagates neither the list, nor photos, nor actuals', async () => {
     const series = await createSeriesFixture();
 
     await series.editOccurrence('2027-03-15', 'allFuture', {
@@ -193,7 +193,7 @@ describe('an All future edit', () => {
     });
   });
 
-  it.each([
+  test.each([
     [{ list: 'went' }, true],
     [{ budgetItems: [buildBudgetItem({ actualMinor: 0 })] }, true],
     [{ title: 'Concert' }, false],
@@ -208,7 +208,7 @@ describe('an All future edit', () => {
     },
   );
 
-  it('keeps March on day 31 when the clamped February occurrence is retitled', async () => {
+  test('keeps March on day 31 when the clamped February occurrence is retitled', async () => {
     const series = await createSeriesFixture({
       date: '2027-01-31',
       recurrence: buildRule({ freq: 'monthly', until: '2027-03-31' }),
@@ -219,7 +219,7 @@ describe('an All future edit', () => {
     expect(await series.readMonthDays()).toEqual(['01-31', '02-28', '03-31']);
   });
 
-  it('keeps a tag that only a later occurrence has', async () => {
+  test('keeps a tag that only a later occurrence has', async () => {
     const series = await createSeriesFixture({ tagNames: ['music'] });
     await series.editOccurrence('2027-03-22', 'thisOne', { tagNames: ['music', 'solo'] });
 
@@ -228,7 +228,7 @@ describe('an All future edit', () => {
     expect((await series.readOccurrence('2027-03-22')).tagNames).toEqual(['choir', 'solo']);
   });
 
-  it('replaces a destination in later occurrences', async () => {
+  test('replaces a destination in later occurrences', async () => {
     const series = await createSeriesFixture({
       destinations: [buildDestination({ name: 'Hall' })],
     });
@@ -242,7 +242,7 @@ describe('an All future edit', () => {
     ]);
   });
 
-  it('runs in one transaction', async () => {
+  test('runs in one transaction', async () => {
     const series = await createSeriesFixture();
 
     const transactionCount = await countTransactions(series.context.sqlDriver, () =>

@@ -24,7 +24,7 @@ function replaceFutureItems(budgetItems) {
 }
 
 describe('an All future edit of a budget item', () => {
-  it('changes only the edited fields of a later item', async () => {
+  test('changes only the edited fields of a later item', async () => {
     await editItem(LATER_DATE, 'thisOne', { label: 'Concert fee', actualMinor: 700 });
 
     await editItem(EDITED_DATE, 'allFuture', { budgetMinor: 9000 });
@@ -34,13 +34,13 @@ describe('an All future edit of a budget item', () => {
     ]);
   });
 
-  it('removes a later item that has no actual', async () => {
+  test('removes a later item that has no actual', async () => {
     await replaceFutureItems([]);
 
     expect(await readItems(LATER_DATE)).toEqual([]);
   });
 
-  it('keeps a later item that has an actual', async () => {
+  test('keeps a later item that has an actual', async () => {
     await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
 
     await replaceFutureItems([]);
@@ -48,7 +48,7 @@ describe('an All future edit of a budget item', () => {
     expect(await readItems(LATER_DATE)).toMatchObject([{ label: 'Fee', actualMinor: 700 }]);
   });
 
-  it('does not duplicate a kept item when it is added again', async () => {
+  test('does not duplicate a kept item when it is added again', async () => {
     await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
     await replaceFutureItems([]);
 
@@ -57,13 +57,13 @@ describe('an All future edit of a budget item', () => {
     expect(await readItems(LATER_DATE)).toMatchObject([{ budgetMinor: 900, actualMinor: 700 }]);
   });
 
-  it('changes the currency of a later item that has no actual', async () => {
+  test('changes the currency of a later item that has no actual', async () => {
     await editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
 
     expect(await readItems(LATER_DATE)).toMatchObject([{ currency: 'EUR', budgetMinor: 4500 }]);
   });
 
-  it('keeps the currency and budget of a later item that has an actual', async () => {
+  test('keeps the currency and budget of a later item that has an actual', async () => {
     await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
 
     await editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
@@ -73,7 +73,7 @@ describe('an All future edit of a budget item', () => {
     ]);
   });
 
-  it('does not propagate an item that an earlier This one edit added', async () => {
+  test('does not propagate an item that an earlier This one edit added', async () => {
     const budgetItems = [...(await readItems(EDITED_DATE)), buildBudgetItem({ label: 'Taxi' })];
     await series.editOccurrence(EDITED_DATE, 'thisOne', { budgetItems });
 
@@ -82,7 +82,7 @@ describe('an All future edit of a budget item', () => {
     expect(await readItems(LATER_DATE)).toMatchObject([{ label: 'Fee' }, { label: 'Score' }]);
   });
 
-  it('propagates a change to an item that an earlier All future edit added', async () => {
+  test('propagates a change to an item that an earlier All future edit added', async () => {
     await replaceFutureItems([buildBudgetItem({ label: 'Score' })]);
 
     await editItem(EDITED_DATE, 'allFuture', { budgetMinor: 1200 });

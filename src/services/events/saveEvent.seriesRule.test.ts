@@ -19,13 +19,13 @@ function modifyOccurrence(date) {
 }
 
 describe('a change of until', () => {
-  it('appends occurrences', async () => {
+  test('appends occurrences', async () => {
     await changeRule('2027-03-08', { until: '2027-04-05' });
 
     expect((await series.readMonthDays()).slice(-3)).toEqual(['03-22', '03-29', '04-05']);
   });
 
-  it('trims occurrences but keeps a modified one', async () => {
+  test('trims occurrences but keeps a modified one', async () => {
     await modifyOccurrence('2027-03-22');
 
     await changeRule('2027-03-01', { until: '2027-03-08' });
@@ -33,7 +33,7 @@ describe('a change of until', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-08', '03-22']);
   });
 
-  it('regenerates trimmed dates, but not that of a kept occurrence', async () => {
+  test('regenerates trimmed dates, but not that of a kept occurrence', async () => {
     await modifyOccurrence('2027-03-22');
     await changeRule('2027-03-01', { until: '2027-03-08' });
 
@@ -42,7 +42,7 @@ describe('a change of until', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-08', '03-15', '03-22', '03-29']);
   });
 
-  it('does not regenerate a deleted occurrence', async () => {
+  test('does not regenerate a deleted occurrence', async () => {
     await series.deleteOccurrence('2027-03-22', 'thisOne');
     await changeRule('2027-03-01', { until: '2027-03-08' });
 
@@ -53,26 +53,26 @@ describe('a change of until', () => {
 });
 
 describe('a change of date, frequency or interval', () => {
-  it('moves this and the later occurrences to the new weekday', async () => {
+  test('moves this and the later occurrences to the new weekday', async () => {
     await series.editOccurrence('2027-03-15', 'allFuture', { date: '2027-03-14' });
 
     expect(await series.readMonthDays()).toEqual(['03-01', '03-08', '03-14', '03-21', '03-28']);
   });
 
-  it('ends the earlier series before this occurrence', async () => {
+  test('ends the earlier series before this occurrence', async () => {
     await changeRule('2027-03-15', { interval: 2 });
 
     expect((await series.readOccurrence('2027-03-08')).recurrence.until).toBe('2027-03-14');
   });
 
-  it('makes this occurrence the parent of the new series', async () => {
+  test('makes this occurrence the parent of the new series', async () => {
     await changeRule('2027-03-15', { interval: 2 });
 
     const [firstId, , thirdId] = await series.readField('id');
     expect(await series.readParentIds()).toEqual([null, firstId, null, thirdId]);
   });
 
-  it('keeps a modified occurrence that the new rule would not generate', async () => {
+  test('keeps a modified occurrence that the new rule would not generate', async () => {
     await modifyOccurrence('2027-03-22');
 
     await changeRule('2027-03-01', { interval: 2 });
@@ -80,7 +80,7 @@ describe('a change of date, frequency or interval', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-15', '03-22', '03-29']);
   });
 
-  it('generates no occurrence on the date of a modified one', async () => {
+  test('generates no occurrence on the date of a modified one', async () => {
     await modifyOccurrence('2027-03-15');
 
     await changeRule('2027-03-01', { interval: 2 });
@@ -88,7 +88,7 @@ describe('a change of date, frequency or interval', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-15', '03-29']);
   });
 
-  it('moves onto the date of a modified occurrence without removing it', async () => {
+  test('moves onto the date of a modified occurrence without removing it', async () => {
     await modifyOccurrence('2027-03-22');
 
     await series.editOccurrence('2027-03-08', 'allFuture', { date: '2027-03-22' });
@@ -96,14 +96,14 @@ describe('a change of date, frequency or interval', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-22', '03-22', '03-29']);
   });
 
-  it('leaves no series without occurrences', async () => {
+  test('leaves no series without occurrences', async () => {
     await changeRule('2027-03-01', { freq: 'monthly' });
 
     const rows = await series.context.database.selectFrom('recurrence').select('freq').execute();
     expect(rows).toEqual([{ freq: 'monthly' }]);
   });
 
-  it('is previewed with the number of removed and created occurrences', async () => {
+  test('is previewed with the number of removed and created occurrences', async () => {
     await modifyOccurrence('2027-03-22');
     const occurrence = await series.readOccurrence('2027-03-01');
     const recurrence = buildRule({ interval: 2, until: '2027-03-29' });
@@ -119,7 +119,7 @@ describe('a change of date, frequency or interval', () => {
 });
 
 describe('removing the rule', () => {
-  it('deletes the later occurrences but keeps a modified one', async () => {
+  test('deletes the later occurrences but keeps a modified one', async () => {
     await modifyOccurrence('2027-03-29');
 
     await series.editOccurrence('2027-03-08', 'allFuture', { recurrence: null });
@@ -127,7 +127,7 @@ describe('removing the rule', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-08', '03-29']);
   });
 
-  it('detaches this occurrence from the series', async () => {
+  test('detaches this occurrence from the series', async () => {
     await series.editOccurrence('2027-03-08', 'allFuture', { recurrence: null });
 
     expect((await series.readOccurrence('2027-03-08')).recurrence).toBeNull();

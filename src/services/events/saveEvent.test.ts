@@ -26,7 +26,7 @@ function readRow(eventId) {
     .executeTakeFirst();
 }
 
-it('stores every field of the draft', async () => {
+test('stores every field of the draft', async () => {
   const draft = buildEventDraft({
     title: "Robert'); DROP TABLE event;-- 🎆",
     startTime: '17:00',
@@ -44,7 +44,7 @@ it('stores every field of the draft', async () => {
   expect(toEventDraft(await readEvent(context, eventId))).toEqual(draft);
 });
 
-it('creates one event when the same request is saved twice at once', async () => {
+test('creates one event when the same request is saved twice at once', async () => {
   const request = { eventId: createId(), draft: buildEventDraft() };
 
   await Promise.all([saveEvent(context, request), saveEvent(context, request)]);
@@ -52,11 +52,11 @@ it('creates one event when the same request is saved twice at once', async () =>
   expect(await readAllEvents(context)).toHaveLength(1);
 });
 
-it('rejects an invalid draft', async () => {
+test('rejects an invalid draft', async () => {
   await expect(seedEvent(context, { title: ' ' })).rejects.toThrow('titleRequired');
 });
 
-it('reuses a tag that differs only in case or width', async () => {
+test('reuses a tag that differs only in case or width', async () => {
   await seedEvent(context, { tagNames: ['Live'] });
 
   await seedEvent(context, { tagNames: ['ｌｉｖｅ'] });
@@ -64,7 +64,7 @@ it('reuses a tag that differs only in case or width', async () => {
   expect(await listTags(context.database)).toMatchObject([{ name: 'Live', eventCount: 2 }]);
 });
 
-it('advances updatedAt but not createdAt on an edit', async () => {
+test('advances updatedAt but not createdAt on an edit', async () => {
   const eventId = await seedEvent(context);
   context.clock.setCurrentTime('2027-01-10T09:00');
 
@@ -76,7 +76,7 @@ it('advances updatedAt but not createdAt on an edit', async () => {
   });
 });
 
-it('scans no table', async () => {
+test('scans no table', async () => {
   const eventId = await seedEvent(context);
 
   const steps = await explainQueries(context.sqlDriver, () =>
@@ -87,7 +87,7 @@ it('scans no table', async () => {
 });
 
 describe('sortOrder', () => {
-  it('is the maximum of the list plus 1 for a new event', async () => {
+  test('is the maximum of the list plus 1 for a new event', async () => {
     await seedEvent(context, { list: 'went' });
     await seedEvent(context, { list: 'want' });
 
@@ -96,7 +96,7 @@ describe('sortOrder', () => {
     expect((await readRow(eventId)).sortOrder).toBe(2);
   });
 
-  it('is unchanged by an edit', async () => {
+  test('is unchanged by an edit', async () => {
     const eventId = await seedEvent(context);
     await seedEvent(context);
 
@@ -105,7 +105,7 @@ describe('sortOrder', () => {
     expect((await readRow(eventId)).sortOrder).toBe(1);
   });
 
-  it('is the maximum of the other list plus 1 after a change of list', async () => {
+  test('is the maximum of the other list plus 1 after a change of list', async () => {
     const eventId = await seedEvent(context, { list: 'want' });
     await seedEvent(context, { list: 'went' });
     await seedEvent(context, { list: 'went' });

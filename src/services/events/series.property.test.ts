@@ -162,7 +162,7 @@ describe('in random histories of edits, deletions, clock advances and relaunches
     return runs.find(({ steps }) => !steps.every(isStepValid))?.history;
   }
 
-  it('no photo or actual is lost except by a confirmed deletion', () => {
+  test('no photo or actual is lost except by a confirmed deletion', () => {
     const failingHistory = findFailingHistory(({ oldState, newState, deletedEvents }) =>
       differenceWith(
         [...oldState.photos, ...oldState.actuals],
@@ -174,7 +174,7 @@ describe('in random histories of edits, deletions, clock advances and relaunches
     expect(failingHistory).toBeUndefined();
   });
 
-  it('the photo directory holds exactly the files that rows refer to', () => {
+  test('the photo directory holds exactly the files that rows refer to', () => {
     const failingHistory = findFailingHistory(
       ({ newState }) =>
         xor(newState.fileNames, newState.photos.flatMap(getPhotoFileNames)).length === 0,
@@ -183,7 +183,7 @@ describe('in random histories of edits, deletions, clock advances and relaunches
     expect(failingHistory).toBeUndefined();
   });
 
-  it('no occurrence is generated twice', () => {
+  test('no occurrence is generated twice', () => {
     const failingHistory = findFailingHistory(({ newState, generatedEvents }) =>
       generatedEvents.every(
         event => newState.events.filter(other => isSameOccurrence(event, other)).length === 1,
@@ -193,7 +193,7 @@ describe('in random histories of edits, deletions, clock advances and relaunches
     expect(failingHistory).toBeUndefined();
   });
 
-  it('no deleted occurrence returns', () => {
+  test('no deleted occurrence returns', () => {
     const failingHistory = findFailingHistory(
       ({ generatedEvents, deletedEvents }) =>
         intersectionWith(generatedEvents, deletedEvents, isSameOccurrence).length === 0,

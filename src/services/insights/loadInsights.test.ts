@@ -19,14 +19,14 @@ function seedCost(date: string, actualMinor: number, currency = 'JPY') {
 }
 
 describe('period', () => {
-  it('defaults to the current year when it has a Went event', async () => {
+  test('defaults to the current year when it has a Went event', async () => {
     await seedEvent(context, { date: '2027-01-02' });
     await seedEvent(context, { date: '2028-01-02' });
 
     expect((await readInsights()).period).toBe(2027);
   });
 
-  it('defaults to the latest year with a Went event when the current year has none', async () => {
+  test('defaults to the latest year with a Went event when the current year has none', async () => {
     await seedEvent(context, { date: '2023-05-01' });
     await seedEvent(context, { date: '2025-05-01' });
     await seedEvent(context, { date: '2027-05-01', list: 'want' });
@@ -34,18 +34,18 @@ describe('period', () => {
     expect((await readInsights()).period).toBe(2025);
   });
 
-  it('defaults to the current year in an empty log', async () => {
+  test('defaults to the current year in an empty log', async () => {
     expect(await readInsights()).toMatchObject({ period: 2027, isWentListEmpty: true });
   });
 
-  it('offers the current year and each year with an event', async () => {
+  test('offers the current year and each year with an event', async () => {
     await seedEvent(context, { date: '2024-05-01' });
     await seedEvent(context, { date: '2029-05-01', list: 'want' });
 
     expect((await readInsights()).years).toEqual([2029, 2027, 2024]);
   });
 
-  it('has zero figures for an empty year', async () => {
+  test('has zero figures for an empty year', async () => {
     await seedCost('2025-12-31', 4000);
     await seedCost('2027-01-01', 4000);
 
@@ -59,7 +59,7 @@ describe('period', () => {
     });
   });
 
-  it.each([
+  test.each([
     [2026, 1, 60000],
     [2027, 0, 0],
     ['allTime', 1, 60000],
@@ -78,7 +78,7 @@ describe('period', () => {
 });
 
 describe('totals', () => {
-  it('leaves an item with a blank actual out of the difference', async () => {
+  test('leaves an item with a blank actual out of the difference', async () => {
     await seedEvent(context, {
       budgetItems: [
         buildBudgetItem({ budgetMinor: 8000, actualMinor: 8500 }),
@@ -96,13 +96,13 @@ describe('totals', () => {
     });
   });
 
-  it('includes an actual of 0 in the difference', async () => {
+  test('includes an actual of 0 in the difference', async () => {
     await seedCost('2027-01-02', 0);
 
     expect((await readInsights()).wentTotals.differenceMinor).toBe(-5000);
   });
 
-  it('keeps Want events apart from Went events', async () => {
+  test('keeps Want events apart from Went events', async () => {
     await seedCost('2027-01-02', 4000);
     await seedEvent(context, {
       list: 'want',
@@ -118,7 +118,7 @@ describe('totals', () => {
     });
   });
 
-  it('totals the year before in the same currency', async () => {
+  test('totals the year before in the same currency', async () => {
     await seedCost('2027-01-02', 4000);
     await seedCost('2026-03-01', 7000);
     await seedCost('2026-04-01', 4500, 'EUR');
@@ -130,7 +130,7 @@ describe('totals', () => {
     });
   });
 
-  it('has no comparison when the year before has no Went event', async () => {
+  test('has no comparison when the year before has no Went event', async () => {
     await seedCost('2027-01-02', 4000);
 
     expect((await readInsights()).previousYear).toBeNull();
@@ -138,7 +138,7 @@ describe('totals', () => {
 });
 
 describe('intervals', () => {
-  it('lists all twelve months of a year', async () => {
+  test('lists all twelve months of a year', async () => {
     await seedCost('2026-01-01', 1000);
     await seedCost('2026-01-31', 200);
     await seedCost('2026-12-31', 3000);
@@ -150,7 +150,7 @@ describe('intervals', () => {
     ]);
   });
 
-  it('lists consecutive years for all time', async () => {
+  test('lists consecutive years for all time', async () => {
     await seedCost('2026-06-01', 6000);
     await seedCost('2024-06-01', 1000);
 
@@ -168,7 +168,7 @@ describe('currencies', () => {
     await seedCost('2027-01-03', 4500, 'EUR');
   });
 
-  it.each([
+  test.each([
     ['JPY', 3000],
     ['EUR', 4500],
   ])('sums only the %s items, and counts every event', async (currency, actualMinor) => {
@@ -178,11 +178,11 @@ describe('currencies', () => {
     });
   });
 
-  it('defaults to the currency in Settings', async () => {
+  test('defaults to the currency in Settings', async () => {
     expect(await readInsights()).toMatchObject({ currency: 'JPY', currencies: ['EUR', 'JPY'] });
   });
 
-  it('falls back to the most used currency of a period without the selected one', async () => {
+  test('falls back to the most used currency of a period without the selected one', async () => {
     await seedCost('2026-01-01', 100, 'GBP');
     await seedCost('2026-01-02', 100, 'USD');
     await seedCost('2026-01-03', 100, 'USD');

@@ -26,26 +26,26 @@ function listStagedFiles() {
   return context.fileStorage.listDirectory(getStagedPhotoDirectory(context.fileStorage));
 }
 
-it('stages an image with a long edge of 2048 px', async () => {
+test('stages an image with a long edge of 2048 px', async () => {
   const { photos } = await runImport(['a']);
 
   expect(photos).toMatchObject([{ width: 2048, height: 1536, isStaged: true }]);
 });
 
-it('stages a thumbnail with a long edge of 480 px', async () => {
+test('stages a thumbnail with a long edge of 480 px', async () => {
   const { photos } = await runImport(['a']);
 
   const path = getStagedPhotoPath(context.fileStorage, photos[0].thumbnailUri);
   expect(await context.fileStorage.readText(path)).toMatch(/ 480x360$/);
 });
 
-it('names the files relative to their directory', async () => {
+test('names the files relative to their directory', async () => {
   const { photos } = await runImport(['a']);
 
   expect((await listStagedFiles()).sort()).toEqual([photos[0].thumbnailUri, photos[0].fileUri]);
 });
 
-it('imports the other images when one is unreadable', async () => {
+test('imports the other images when one is unreadable', async () => {
   context.imageResizer.unreadableUris.add('b');
 
   const { photos, report } = await runImport(['a', 'b', 'c']);
@@ -53,13 +53,13 @@ it('imports the other images when one is unreadable', async () => {
   expect([photos.length, report]).toEqual([2, { failedCount: 1, excessCount: 0 }]);
 });
 
-it('counts the images beyond the capacity', async () => {
+test('counts the images beyond the capacity', async () => {
   const { photos, report } = await runImport(['a', 'b', 'c'], { capacity: 1 });
 
   expect([photos.length, report]).toEqual([1, { failedCount: 0, excessCount: 2 }]);
 });
 
-it('leaves no file when the thumbnail fails', async () => {
+test('leaves no file when the thumbnail fails', async () => {
   jest.spyOn(context.fileStorage, 'getFileUri').mockReturnValue('unreadable');
   context.imageResizer.unreadableUris.add('unreadable');
 
@@ -68,7 +68,7 @@ it('leaves no file when the thumbnail fails', async () => {
   expect(await listStagedFiles()).toEqual([]);
 });
 
-it('leaves no file when it is aborted during an image', async () => {
+test('leaves no file when it is aborted during an image', async () => {
   const abortController = new AbortController();
 
   const result = runImport(['a', 'b'], { signal: abortController.signal });

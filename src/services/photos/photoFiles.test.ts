@@ -31,20 +31,20 @@ function saveWithUnknownGenre(eventId, photos) {
   return saveEvent(context, { eventId, draft: buildEventDraft({ photos, genreId: createId() }) });
 }
 
-it('puts the files of a saved photo in the photo directory', async () => {
+test('puts the files of a saved photo in the photo directory', async () => {
   await seedEvent(context, { photos: [photo] });
 
   await expectFilesOf([photo]);
 });
 
-it('empties the staging directory after a save', async () => {
+test('empties the staging directory after a save', async () => {
   await seedEvent(context, { photos: [photo] });
 
   const { fileStorage } = context;
   expect(await fileStorage.listDirectory(getStagedPhotoDirectory(fileStorage))).toEqual([]);
 });
 
-it('deletes the files of a photo that an edit removes', async () => {
+test('deletes the files of a photo that an edit removes', async () => {
   const eventId = await seedEvent(context, { photos: [await stagePhoto(context), photo] });
 
   await editEvent(context, eventId, { photos: [{ ...photo, isStaged: false }] });
@@ -52,7 +52,7 @@ it('deletes the files of a photo that an edit removes', async () => {
   await expectFilesOf([photo]);
 });
 
-it('deletes only the files of a deleted event', async () => {
+test('deletes only the files of a deleted event', async () => {
   await seedEvent(context, { photos: [photo] });
   const eventId = await seedEvent(context, { photos: [await stagePhoto(context)] });
 
@@ -61,7 +61,7 @@ it('deletes only the files of a deleted event', async () => {
   await expectFilesOf([photo]);
 });
 
-it('leaves exactly the saved files after a failed edit', async () => {
+test('leaves exactly the saved files after a failed edit', async () => {
   const eventId = await seedEvent(context, { photos: [photo] });
 
   await expect(saveWithUnknownGenre(eventId, [await stagePhoto(context)])).rejects.toThrow();
@@ -69,7 +69,7 @@ it('leaves exactly the saved files after a failed edit', async () => {
   await expectFilesOf([photo]);
 });
 
-it('saves a staged photo on the retry after a failed save', async () => {
+test('saves a staged photo on the retry after a failed save', async () => {
   await expect(saveWithUnknownGenre(createId(), [photo])).rejects.toThrow();
 
   await seedEvent(context, { photos: [photo] });
@@ -77,7 +77,7 @@ it('saves a staged photo on the retry after a failed save', async () => {
   await expectFilesOf([photo]);
 });
 
-it('commits no row when a file cannot be written', async () => {
+test('commits no row when a file cannot be written', async () => {
   jest.spyOn(context.fileStorage, 'copyFile').mockRejectedValue(new Error('ENOSPC'));
 
   await expect(seedEvent(context, { photos: [photo] })).rejects.toThrow('ENOSPC');
@@ -85,7 +85,7 @@ it('commits no row when a file cannot be written', async () => {
   expect(await readAllEvents(context)).toEqual([]);
 });
 
-it('completes a save although a removed file cannot be deleted', async () => {
+test('completes a save although a removed file cannot be deleted', async () => {
   const eventId = await seedEvent(context, { photos: [photo] });
   jest.spyOn(context.fileStorage, 'deletePath').mockRejectedValue(new Error('EIO'));
 
@@ -94,7 +94,7 @@ it('completes a save although a removed file cannot be deleted', async () => {
   expect((await readEvent(context, eventId)).photos).toEqual([]);
 });
 
-it('deletes an unreferenced file at launch', async () => {
+test('deletes an unreferenced file at launch', async () => {
   await seedEvent(context, { photos: [photo] });
   await context.fileStorage.writeText(getPhotoPath(context.fileStorage, 'orphan.jpg'), 'image');
 
@@ -103,7 +103,7 @@ it('deletes an unreferenced file at launch', async () => {
   await expectFilesOf([photo]);
 });
 
-it('keeps the files of a save that is in progress when the directories are cleaned', async () => {
+test('keeps the files of a save that is in progress when the directories are cleaned', async () => {
   await Promise.all([seedEvent(context, { photos: [photo] }), cleanPhotoDirectories(context)]);
 
   await expectFilesOf([photo]);

@@ -13,7 +13,7 @@ beforeEach(async () => {
   await updateSettings(context.database, { reminderEnabled: true, reminderTime: '08:00' });
 });
 
-it('schedules each day with its own count from both lists, and skips empty days', async () => {
+test('schedules each day with its own count from both lists, and skips empty days', async () => {
   await seedEvent(context, { date: '2027-01-09', list: 'went' });
   await seedEvent(context, { date: '2027-01-09', list: 'want' });
   await seedEvent(context, { date: '2027-01-10' });
@@ -28,7 +28,7 @@ it('schedules each day with its own count from both lists, and skips empty days'
   ]);
 });
 
-it('counts a multi-day event on each of its remaining days', async () => {
+test('counts a multi-day event on each of its remaining days', async () => {
   context.clock.setCurrentTime('2027-05-03T07:00');
   await seedEvent(context, { date: '2027-05-01', endDate: '2027-05-05', list: 'want' });
   await seedEvent(context, { date: '2027-05-04' });
@@ -42,7 +42,7 @@ it('counts a multi-day event on each of its remaining days', async () => {
   ]);
 });
 
-it('skips today from the reminder time on', async () => {
+test('skips today from the reminder time on', async () => {
   context.clock.setCurrentTime('2027-01-09T08:00');
   await seedEvent(context, { date: '2027-01-09', endDate: '2027-01-10' });
 
@@ -51,7 +51,7 @@ it('skips today from the reminder time on', async () => {
   expect(context.notifier.pendingNotifications).toMatchObject([{ date: '2027-01-10' }]);
 });
 
-it('schedules at most 48 dates', async () => {
+test('schedules at most 48 dates', async () => {
   await seedEvent(context, { recurrence: buildRule({ freq: 'weekly' }) });
 
   await rescheduleReminders(context);
@@ -59,7 +59,7 @@ it('schedules at most 48 dates', async () => {
   expect(context.notifier.pendingNotifications).toHaveLength(48);
 });
 
-it('keeps the wall time across the daylight-saving change in Berlin', async () => {
+test('keeps the wall time across the daylight-saving change in Berlin', async () => {
   setTimeZone('Europe/Berlin');
   await seedEvent(context, { date: '2027-03-27', endDate: '2027-03-29' });
 
@@ -80,7 +80,7 @@ describe('with a pending notification', () => {
     await rescheduleReminders(context);
   });
 
-  it('replaces it after its event has moved', async () => {
+  test('replaces it after its event has moved', async () => {
     await editEvent(context, eventId, { date: '2027-01-20' });
 
     await rescheduleReminders(context);
@@ -88,7 +88,7 @@ describe('with a pending notification', () => {
     expect(context.notifier.pendingNotifications).toMatchObject([{ date: '2027-01-20' }]);
   });
 
-  it('cancels it when the reminder is off', async () => {
+  test('cancels it when the reminder is off', async () => {
     await updateSettings(context.database, { reminderEnabled: false });
 
     await rescheduleReminders(context);
@@ -96,7 +96,7 @@ describe('with a pending notification', () => {
     expect(context.notifier.pendingNotifications).toEqual([]);
   });
 
-  it('turns the reminder off when the permission is revoked', async () => {
+  test('turns the reminder off when the permission is revoked', async () => {
     context.notifier.permissionStatus.isGranted = false;
 
     expect(await rescheduleReminders(context)).toBe('permissionDenied');
@@ -104,21 +104,21 @@ describe('with a pending notification', () => {
     expect(context.notifier.pendingNotifications).toEqual([]);
   });
 
-  it('keeps it when the database cannot be read', async () => {
+  test('keeps it when the database cannot be read', async () => {
     jest.spyOn(context.sqlDriver, 'execute').mockRejectedValueOnce(new Error('I/O error'));
 
     expect(await rescheduleReminders(context)).toBe('failed');
     expect(context.notifier.pendingNotifications).toHaveLength(1);
   });
 
-  it('does not duplicate it under concurrent calls', async () => {
+  test('does not duplicate it under concurrent calls', async () => {
     await Promise.all([rescheduleReminders(context), rescheduleReminders(context)]);
 
     expect(context.notifier.pendingNotifications).toHaveLength(1);
   });
 });
 
-it('coalesces the calls that queue behind a run', async () => {
+test('coalesces the calls that queue behind a run', async () => {
   const outcomes = await Promise.all(Array.from({ length: 4 }, () => rescheduleReminders(context)));
 
   expect(outcomes).toEqual(['scheduled', 'skipped', 'skipped', 'scheduled']);

@@ -26,11 +26,11 @@ async function createCopy(eventOverrides, requestOverrides = {}) {
   return (await readAllEvents(context)).find(event => !savedIds.includes(event.id));
 }
 
-it('creates the copy on the target date in the target list', async () => {
+test('creates the copy on the target date in the target list', async () => {
   expect(await createCopy({ list: 'went' })).toMatchObject({ date: '2027-03-13', list: 'want' });
 });
 
-it('keeps the title, notes, tags, genre, start time and map switch', async () => {
+test('keeps the title, notes, tags, genre, start time and map switch', async () => {
   const fields = {
     title: 'Blue Hour Trio',
     notes: 'Row F',
@@ -43,7 +43,7 @@ it('keeps the title, notes, tags, genre, start time and map switch', async () =>
   expect(await createCopy(fields)).toMatchObject(fields);
 });
 
-it('keeps the destinations in order', async () => {
+test('keeps the destinations in order', async () => {
   const destinations = [buildDestination({ name: 'Station' }), buildDestination({ name: 'Hall' })];
 
   expect((await createCopy({ destinations })).destinations).toMatchObject([
@@ -52,17 +52,17 @@ it('keeps the destinations in order', async () => {
   ]);
 });
 
-it('keeps budgets and clears actuals', async () => {
+test('keeps budgets and clears actuals', async () => {
   const copy = await createCopy({ budgetItems: [buildBudgetItem({ actualMinor: 8500 })] });
 
   expect(copy.budgetItems).toMatchObject([{ budgetMinor: 8000, actualMinor: null }]);
 });
 
-it('copies no photos', async () => {
+test('copies no photos', async () => {
   expect((await createCopy({ photos: [await stagePhoto(context)] })).photos).toEqual([]);
 });
 
-it('detaches the copy of an occurrence from its series', async () => {
+test('detaches the copy of an occurrence from its series', async () => {
   const recurrence = buildRule({ until: '2027-01-16' });
 
   expect(await createCopy({ recurrence, budgetItems: [buildBudgetItem()] })).toMatchObject({
@@ -72,7 +72,7 @@ it('detaches the copy of an occurrence from its series', async () => {
   });
 });
 
-it('leaves the source event unchanged', async () => {
+test('leaves the source event unchanged', async () => {
   const eventId = await seedEvent(context, { budgetItems: [buildBudgetItem({ actualMinor: 1 })] });
   const expectedEvent = await readEvent(context, eventId);
 
@@ -81,14 +81,14 @@ it('leaves the source event unchanged', async () => {
   expect(await readEvent(context, eventId)).toEqual(expectedEvent);
 });
 
-it('shifts a multi-day event whole when a later day of it is copied', async () => {
+test('shifts a multi-day event whole when a later day of it is copied', async () => {
   expect(await createCopy({ date: '2027-01-07', endDate: '2027-01-11' })).toMatchObject({
     date: '2027-03-11',
     endDate: '2027-03-15',
   });
 });
 
-it.each([
+test.each([
   ['1900-01-01', { date: '1900-01-01', endDate: '1900-01-05' }],
   ['2199-12-31', { date: '2199-12-29', endDate: '2199-12-31' }],
 ])('keeps a copy to %s within the supported dates', async (targetDate, expectedDates) => {
@@ -102,22 +102,22 @@ describe('on the same date', () => {
     return (await createCopy({ title }, { targetDate: '2027-01-09' })).title;
   }
 
-  it('appends "(copy)" to the title', async () => {
+  test('appends "(copy)" to the title', async () => {
     expect(await createCopyTitle('Summer Fest')).toBe('Summer Fest (copy)');
   });
 
-  it('shortens a title that would exceed 100 characters', async () => {
+  test('shortens a title that would exceed 100 characters', async () => {
     expect(await createCopyTitle('a'.repeat(100))).toBe(`${'a'.repeat(93)} (copy)`);
   });
 
-  it('splits no surrogate pair', async () => {
+  test('splits no surrogate pair', async () => {
     const title = await createCopyTitle(`${'a'.repeat(92)}🎆🎆🎆`);
 
     expect(eventFieldSchemas.title.parse(title)).toBe(`${'a'.repeat(92)}🎆 (copy)`);
   });
 });
 
-it('copies several events in one transaction', async () => {
+test('copies several events in one transaction', async () => {
   const eventIds = [await seedEvent(context), await seedEvent(context)];
 
   expect(
@@ -125,7 +125,7 @@ it('copies several events in one transaction', async () => {
   ).toBe(1);
 });
 
-it('creates no copy when the last row cannot be written', async () => {
+test('creates no copy when the last row cannot be written', async () => {
   const eventIds = [await seedEvent(context, { destinations: [buildDestination()] })];
   await context.sqlDriver.execute(
     "CREATE TRIGGER failInsert BEFORE INSERT ON destination BEGIN SELECT RAISE(ABORT, 'full'); END",

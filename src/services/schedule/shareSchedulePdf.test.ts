@@ -4,7 +4,7 @@ import { shareSchedulePdf } from './shareSchedulePdf';
 
 const REQUEST = { date: '2027-06-01', buildHtml: () => '<p>Day</p>' };
 
-it.each(TEST_TIME_ZONES)('names the file by its date in %s', async timeZone => {
+test.each(TEST_TIME_ZONES)('names the file by its date in %s', async timeZone => {
   setTimeZone(timeZone);
   const context = await createTestContext();
 
@@ -15,7 +15,7 @@ it.each(TEST_TIME_ZONES)('names the file by its date in %s', async timeZone => {
   ]);
 });
 
-it('renders only after the ad has ended', async () => {
+test('renders only after the ad has ended', async () => {
   const steps = [];
   const context = await createTestContext();
   jest.spyOn(context.adGate, 'showIfDue').mockImplementation(async () => {
@@ -34,7 +34,7 @@ it('renders only after the ad has ended', async () => {
   expect(steps).toEqual(['ad', 'document']);
 });
 
-it('shares the PDF when the ad fails', async () => {
+test('shares the PDF when the ad fails', async () => {
   const context = await createTestContext();
   jest.spyOn(context.adGate, 'showIfDue').mockRejectedValue(new Error('no fill'));
 

@@ -20,7 +20,7 @@ function buildText(events, language) {
   return unescape(body.replace(/\s*(<[^>]+>\s*)+/g, ' '));
 }
 
-it('lists the time, title, genre, budget, destinations and notes', () => {
+test('lists the time, title, genre, budget, destinations and notes', () => {
   const event = buildDayEvent({
     startTime: '19:30',
     genreId: getBuiltInGenreId('Jazz'),
@@ -34,7 +34,7 @@ it('lists the time, title, genre, budget, destinations and notes', () => {
   );
 });
 
-it('prints user text literally, followed by the next event', () => {
+test('prints user text literally, followed by the next event', () => {
   const events = [
     buildDayEvent({ title: '上海音乐节', notes: 'A → B 🎆 <VIP> & more' }),
     buildDayEvent({ title: 'Dinner' }),
@@ -43,7 +43,7 @@ it('prints user text literally, followed by the next event', () => {
   expect(buildText(events)).toContain('上海音乐节 A → B 🎆 <VIP> & more All day Dinner');
 });
 
-it('escapes every field that holds user text', () => {
+test('escapes every field that holds user text', () => {
   const text = '<script>';
   const event = {
     ...buildDayEvent({
@@ -60,11 +60,11 @@ it('escapes every field that holds user text', () => {
   expect(markup.match(/&lt;script&gt;/g)).toHaveLength(5);
 });
 
-it('keeps the line breaks of notes, and adds none', () => {
+test('keeps the line breaks of notes, and adds none', () => {
   expect(buildHtml([buildDayEvent({ notes: 'One\n\nTwo' })])).toContain('>One\n\nTwo</p>');
 });
 
-it('labels the budget of a multi-day event as the whole event’s', () => {
+test('labels the budget of a multi-day event as the whole event’s', () => {
   const trip = { date: '2027-01-08', endDate: '2027-01-12', budgetItems: [buildBudgetItem()] };
 
   expect(buildText([buildDayEvent(trip)])).toContain(
@@ -72,7 +72,7 @@ it('labels the budget of a multi-day event as the whole event’s', () => {
   );
 });
 
-it('totals the day in each currency', () => {
+test('totals the day in each currency', () => {
   const events = [
     buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 3000 })] }),
     buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' })] }),
@@ -81,11 +81,11 @@ it('totals the day in each currency', () => {
   expect(buildText(events)).toContain('Budget for the day ¥3,000 €45.00');
 });
 
-it('mentions no budget when the day has none', () => {
+test('mentions no budget when the day has none', () => {
   expect(buildText([buildDayEvent()])).not.toContain('Budget');
 });
 
-it('is written in the language of the formatter', () => {
+test('is written in the language of the formatter', () => {
   const markup = buildHtml([buildDayEvent()], 'ja');
 
   expect(markup).toContain('<html lang="ja">');
