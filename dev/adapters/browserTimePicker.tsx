@@ -22,7 +22,7 @@ function formatTwelveHour(hour: number): string {
 }
 
 function formatDayPeriod(hour: number): string {
-  return hour < 12 ? 'am' : 'pm';
+  return hour < 12 ? 'AM' : 'PM';
 }
 
 function NumberSelect({ label, value, options, formatOption, onChange }: NumberSelectProps) {

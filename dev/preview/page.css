@@ -36,8 +36,9 @@ body {
 
 @media (min-width: 600px) and (hover: hover) {
   body {
+    --frame-margin: max(20px, (100vh - 844px) / 2);
     width: 390px;
-    height: min(844px, 100% - 40px);
+    height: calc(100% - 2 * var(--frame-margin));
     border-radius: 40px;
     box-shadow:
       0 0 0 8px var(--frame-color),
@@ -54,9 +55,9 @@ body {
     background: var(--frame-color);
   }
 
-  /* A desktop has no safe area, so the element that measures it gets the frame's insets. */
+  /* A desktop has no safe area. These insets of the frame count from the window's edges. */
   body > div[style*='safe-area-inset'] {
-    padding: 32px 0 20px !important;
+    padding: calc(var(--frame-margin) + 30px) 0 calc(var(--frame-margin) + 20px) !important;
   }
 }
 

@@ -77,5 +77,5 @@ export function BudgetSection() {
 }
 
 const styles = StyleSheet.create({
-  totals: { alignItems: 'flex-end', flexShrink: 1 },
+  totals: { alignItems: 'flex-end', flexShrink: 1, marginLeft: 'auto' },
 });
