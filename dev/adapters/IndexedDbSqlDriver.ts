@@ -1,70 +1,71 @@
-import { range } from 'es-toolkit';
-import { promisifyRequest, values, type UseStore } from 'idb-keyval';
+import { sumBy } from 'es-toolkit';
+import { get, set, setMany, type UseStore } from 'idb-keyval';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import type { SqlRow, SqlValue } from '../../src/interfaces/SqlDriver';
 import { SqlJsDriver } from '../../test/fakes/SqlJsDriver';
 
-const CHUNK_SIZE_BYTES = 64 * 1024;
+const FILE_KEY = 'file';
+const LOG_KEY = 'log';
+/** Limits the replay at launch to about 30 saves. */
+const MAX_LOGGED_PARAMETER_COUNT = 2000;
 
 /** The result differs after every statement that changes rows, the schema or its version. */
 const REVISION_QUERY =
   'SELECT total_changes(), schema_version, user_version FROM pragma_schema_version, pragma_user_version';
 
-function getChunk(fileBytes: Uint8Array, index: number): Uint8Array {
-  return fileBytes.subarray(index * CHUNK_SIZE_BYTES, (index + 1) * CHUNK_SIZE_BYTES);
-}
-
-/** Compares 32-bit words in a plain loop, because each commit compares the whole file. */
-function areChunksEqual(first: Uint8Array, second: Uint8Array): boolean {
-  const firstWords = new Int32Array(first.buffer, first.byteOffset, first.length / 4);
-  const secondWords = new Int32Array(second.buffer, second.byteOffset, second.length / 4);
-  if (firstWords.length !== secondWords.length) {
-    return false;
-  }
-  for (let index = 0; index < firstWords.length; index += 1) {
-    if (firstWords[index] !== secondWords[index]) {
-      return false;
-    }
-  }
-  return true;
+interface Statement {
+  sql: string;
+  parameters: readonly SqlValue[];
 }
 
 /**
- * sql.js with its file in IndexedDB. A commit resolves only when it is stored, so it survives an
- * immediate reload. The file is stored in chunks, and a commit writes only those that changed.
+ * sql.js with its data in IndexedDB. A commit resolves only when it is stored, so it survives an
+ * immediate reload. sql.js can export only the whole file, so most commits are stored in a log of
+ * statements instead, which the next launch replays on the stored file.
  */
 export class IndexedDbSqlDriver extends SqlJsDriver {
   private readonly store: UseStore;
-  private storedBytes: Uint8Array;
-  private storedRevision = '';
+  private log: Statement[];
+  private isLogReplayed = false;
+  private uncommittedStatements: Statement[] = [];
+  private revision = '';
 
-  private constructor(store: UseStore, storedBytes: Uint8Array) {
-    // sql.js writes to the array that it receives, so it gets a copy.
-    super(storedBytes.slice(), { locateFile: () => wasmUrl });
+  private constructor(store: UseStore, fileBytes?: Uint8Array, log: Statement[] = []) {
+    super(fileBytes, { locateFile: () => wasmUrl });
     this.store = store;
-    this.storedBytes = storedBytes;
+    this.log = log;
   }
 
   static async load(store: UseStore): Promise<IndexedDbSqlDriver> {
-    const chunks = await values<Uint8Array<ArrayBuffer>>(store);
-    return new IndexedDbSqlDriver(store, new Uint8Array(await new Blob(chunks).arrayBuffer()));
+    return new IndexedDbSqlDriver(store, await get(FILE_KEY, store), await get(LOG_KEY, store));
   }
 
   override async open(): Promise<void> {
     await super.open();
-    this.storedRevision = await this.readRevision();
+    if (!this.isLogReplayed) {
+      await this.replayLog();
+      this.isLogReplayed = true;
+    }
+    this.uncommittedStatements = [];
+    this.revision = await this.readRevision();
   }
 
   override async execute(sql: string, parameters: readonly SqlValue[] = []): Promise<SqlRow[]> {
+    const start = performance.now();
+    const previousRevision = this.revision;
     const rows = await super.execute(sql, parameters);
-    if (!this.isInTransaction()) {
-      const revision = await this.readRevision();
-      if (revision !== this.storedRevision) {
-        await this.storeFile(this.exportFile());
-        this.storedRevision = revision;
-      }
+    this.revision = await this.readRevision();
+    if (sql === 'ROLLBACK') {
+      this.uncommittedStatements = [];
+    } else if (this.revision !== previousRevision) {
+      this.uncommittedStatements.push({ sql, parameters });
     }
+    if (this.uncommittedStatements.length > 0 && !this.isInTransaction()) {
+      await this.storeCommit();
+    }
+    // The benchmark and Chromium's profiler read these entries.
+    performance.measure('SQLite', { start, detail: sql });
     return rows;
   }
 
@@ -72,20 +73,23 @@ export class IndexedDbSqlDriver extends SqlJsDriver {
     return JSON.stringify(await super.execute(REVISION_QUERY));
   }
 
-  private async storeFile(fileBytes: Uint8Array): Promise<void> {
-    const chunkCount = Math.ceil(fileBytes.length / CHUNK_SIZE_BYTES);
-    const changedIndexes = range(chunkCount).filter(
-      index => !areChunksEqual(getChunk(fileBytes, index), getChunk(this.storedBytes, index)),
-    );
-    await this.store('readwrite', objectStore => {
-      for (const index of changedIndexes) {
-        // Without `slice`, IndexedDB would clone the whole underlying buffer.
-        objectStore.put(getChunk(fileBytes, index).slice(), index);
-      }
-      objectStore.delete(IDBKeyRange.lowerBound(chunkCount));
-      objectStore.transaction.commit();
-      return promisifyRequest(objectStore.transaction);
-    });
-    this.storedBytes = fileBytes;
+  private async replayLog(): Promise<void> {
+    // A logged deletion must cascade, as it did on the app's connection.
+    await super.execute('PRAGMA foreign_keys = ON');
+    await super.execute('BEGIN');
+    for (const { sql, parameters } of this.log) {
+      await super.execute(sql, parameters);
+    }
+    await super.execute('COMMIT');
+  }
+
+  private async storeCommit(): Promise<void> {
+    this.log.push(...this.uncommittedStatements.splice(0));
+    if (sumBy(this.log, ({ parameters }) => parameters.length) <= MAX_LOGGED_PARAMETER_COUNT) {
+      await set(LOG_KEY, this.log, this.store);
+      return;
+    }
+    await setMany(Object.entries({ [FILE_KEY]: this.exportFile(), [LOG_KEY]: [] }), this.store);
+    this.log = [];
   }
 }
