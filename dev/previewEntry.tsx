@@ -30,11 +30,11 @@ async function loadFonts(): Promise<void> {
 
 async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
-  const [store] = await Promise.all([openPreviewStore(options.data), loadFonts()]);
+  const [store] = await Promise.all([openPreviewStore(options), loadFonts()]);
   const dependencies = await createPreviewDependencies(options, store);
   if (!store.isSeeded && options.data !== 'empty') {
     showLaunchStatus('Adding sample events…');
-    await seedPreviewData(dependencies, options.data);
+    await seedPreviewData(dependencies, options.data, options);
   }
   await store.markSeeded();
 

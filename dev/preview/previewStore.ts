@@ -11,8 +11,13 @@ export interface PreviewStore {
 }
 
 /** Empties a store that is not marked as seeded, which discards an interrupted seed. */
-export async function openPreviewStore(dataSet: PreviewOptions['data']): Promise<PreviewStore> {
-  const databaseStore = createStore(`wend-${dataSet}-database`, 'chunks');
+export async function openPreviewStore({
+  data,
+  eventCount,
+  seed,
+}: PreviewOptions): Promise<PreviewStore> {
+  const dataSet = data === 'large' ? `large-${eventCount}-${seed}` : data;
+  const databaseStore = createStore(`wend-${dataSet}-database`, 'entries');
   const fileStore = createStore(`wend-${dataSet}-files`, 'entries');
   const statusStore = createStore(`wend-${dataSet}-status`, 'flags');
   const isSeeded = (await get<boolean>('isSeeded', statusStore)) ?? false;
