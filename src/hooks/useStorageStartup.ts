@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { NewerSchemaError } from '../database/migrateDatabase';
@@ -13,10 +14,12 @@ const FIRST_PAGE_GC_TIME_MS = 2000;
 
 async function loadLaunchData(context: ServiceContext, queryClient: QueryClient): Promise<null> {
   queryClient.setQueryData(SETTINGS_QUERY_KEY, await openStorage(context));
-  await queryClient.prefetchInfiniteQuery({
+  const firstPageOptions = {
     ...createEventPagesOptions(context.database, { ...EMPTY_FILTER, list: INITIAL_LIST }, null),
     gcTime: FIRST_PAGE_GC_TIME_MS,
-  });
+  };
+  // After a failure, Home reads the page again and has its own error state.
+  await queryClient.infiniteQuery(firstPageOptions).catch(noop);
   // A query must not resolve with undefined.
   return null;
 }
