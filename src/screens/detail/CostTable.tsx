@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardPadding,
     paddingVertical: spacing.cardGap,
   },
-  label: { flexGrow: 1, flexBasis: 72 },
+  label: { flexGrow: 1, flexBasis: '28%' },
   cells: {
     flexGrow: 1,
     flexDirection: 'row',

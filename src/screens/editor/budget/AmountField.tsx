@@ -7,6 +7,7 @@ import { MAX_AMOUNT_MINOR } from '../../../domain/budget/budgetItem';
 import type { AmountFieldName, BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
 import { getCurrencyExponent } from '../../../domain/budget/currencies';
 import { useFormatter } from '../../../i18n';
+import { useFontScale } from '../../../theme';
 
 export interface AmountFieldProps extends TextFieldProps {
   name: AmountFieldName;
@@ -15,6 +16,9 @@ export interface AmountFieldProps extends TextFieldProps {
 
 const EXAMPLE_AMOUNT_MINOR = 1250;
 
+/** At the default font scale. Under large text, each amount therefore gets its own line. */
+const MIN_FIELD_WIDTH = 120;
+
 export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps) {
   const { t } = useTranslation('editor');
   const { formatEditableAmount, formatMoney, getCurrencySymbol } = useFormatter();
@@ -22,6 +26,7 @@ export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps)
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController<BudgetItemFormValues, AmountFieldName>({ name });
+  const fontScale = useFontScale();
   const digitCount = getCurrencyExponent(currency);
 
   function getErrorMessage(errorCode: string | undefined): string {
@@ -52,11 +57,11 @@ export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps)
       value={value}
       error={error && getErrorMessage(error.message)}
       onChangeText={onChange}
-      style={styles.field}
+      style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
+  field: { flexGrow: 1 },
 });

@@ -69,6 +69,6 @@ export function BudgetItemFields({ currency, onCurrencyPress, onSubmit }: Budget
 }
 
 const styles = StyleSheet.create({
-  amounts: { flexDirection: 'row', gap: spacing.cardGap },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap },
   currency: { marginBottom: spacing.xs, borderRadius: radius.input },
 });
