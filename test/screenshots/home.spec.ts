@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { fillField } from '../e2e/pages/editorPage';
 import {
   captureScreen,
   captureWhenVisible,
@@ -7,8 +8,10 @@ import {
   expect,
   getButton,
   getCenter,
+  getRow,
   longPress,
   openApp,
+  openNewEvent,
   selectList,
   startLongPress,
   tapButton,
@@ -47,6 +50,17 @@ test('Went and Want', async ({ page }) => {
 
   await page.getByText(translate('home:past.move'), { exact: true }).tap();
   await captureWhenVisible(page.getByRole('status'), 'home-moved-to-went');
+});
+
+test('a saved event at the end of the list', async ({ page }) => {
+  await openApp(page);
+  await selectList(page, 'want');
+  for (const title of ['Market', 'Lunch', 'Museum', 'Tea', 'Dinner', 'Concert']) {
+    await openNewEvent(page);
+    await fillField(page, translate('editor:title'), title);
+    await tapButton(page, translate('common:save'));
+  }
+  await captureWhenVisible(getRow(page, 'Concert'), 'home-saved');
 });
 
 test('search', async ({ page }) => {

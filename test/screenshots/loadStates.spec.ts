@@ -9,7 +9,6 @@ import {
   injectFault,
   openApp,
   openInsights,
-  openSchedule,
   restartApp,
   selectList,
   singleTap,
@@ -54,19 +53,17 @@ for (const [screenName, openScreen] of Object.entries(OPEN_FUNCTIONS_BY_SCREEN))
   });
 }
 
-test('home while loading', async ({ page }) => {
-  // Home keeps its rows during every load but the first, so the fault starts at launch.
+test('the launch while the first page loads', async ({ page }) => {
+  // `injectFault` would be too late for the first query.
   await page.addInitScript(() => {
     Object.defineProperty(window, 'previewDependencies', {
       set({ sqlDriver }) {
-        const execute = sqlDriver.execute.bind(sqlDriver);
-        sqlDriver.execute = (sql, parameters) =>
-          sql.includes('from "event"') ? new Promise(() => undefined) : execute(sql, parameters);
+        sqlDriver.execute = () => new Promise(() => undefined);
       },
     });
   });
-  await restartApp(page);
-  await captureWhenVisible(getLoadingIndicator(page), 'home-loading');
+  await page.reload();
+  await captureWhenVisible(getLoadingIndicator(page), 'startup-loading');
 });
 
 test('home after a load error', async ({ page }) => {
@@ -106,7 +103,8 @@ test('the error boundary', async ({ page, pageErrors }) => {
   await page.evaluate(() => {
     Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined });
   });
-  await openSchedule(page);
+  // The next day renders Home again, which formats a date.
+  await page.clock.fastForward('24:00:00');
   await captureWhenVisible(
     getHeading(page, translate('common:error.unexpectedTitle')),
     'error-boundary',
