@@ -13,6 +13,8 @@ async function startClient(handleRequest = respondWithJson(['result'])) {
   return { ...server, fetchResult: createServiceClient(({ data }) => data, UNLIMITED_TIMING) };
 }
 
+afterEach(() => jest.useRealTimers());
+
 test('identifies the app in the User-Agent header', async () => {
   const { baseUrl, requests, fetchResult } = await startClient();
 
@@ -22,14 +24,15 @@ test('identifies the app in the User-Agent header', async () => {
 });
 
 test('starts at most one request a second by default', async () => {
+  // A real timer for the interval after the last request would outlive the test.
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick'] });
   const { baseUrl } = await startLoopbackServer(respondWithJson([]));
   const fetchResult = createServiceClient(({ data }) => data);
   const startTimeMs = performance.now();
 
   await Promise.all(range(3).map(index => fetchResult(`${baseUrl}/${index}`)));
 
-  // Timers have a resolution of 1 ms, so each of the two intervals can measure slightly short.
-  expect(performance.now() - startTimeMs).toBeGreaterThan(1990);
+  expect(performance.now() - startTimeMs).toBeGreaterThanOrEqual(2000);
 });
 
 test('answers a repeated request from the cache', async () => {

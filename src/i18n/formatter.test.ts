@@ -70,7 +70,7 @@ describe('dates', () => {
   });
 
   test('abbreviates the month beside its year', () => {
-    expect(british.formatShortMonthYear('2026-11')).toBe('Nov 2026');
+    expect(britishFormatter.formatShortMonthYear('2026-11')).toBe('Nov 2026');
   });
 
   test('numbers months from 1', () => {

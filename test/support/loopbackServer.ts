@@ -56,8 +56,9 @@ export async function startLoopbackServer(handleRequest: RequestHandler) {
 // Under Node, axios would otherwise send loopback requests to the proxy in HTTP_PROXY.
 process.env.no_proxy = '127.0.0.1';
 
-afterEach(() => {
+afterEach(async () => {
   for (const server of runningServers.splice(0)) {
     server.close().closeAllConnections();
+    await once(server, 'close');
   }
 });
