@@ -22,6 +22,8 @@ const sharedConfig = {
 module.exports = {
   // The default leaves one core unused, which is half of a 2-core machine.
   maxWorkers: '100%',
+  // A worker with a larger heap can miss the 500 ms that Jest gives it to exit.
+  workerIdleMemoryLimit: '512MB',
   // With an empty cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 120_000,
   projects: [
