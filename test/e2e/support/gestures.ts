@@ -43,6 +43,10 @@ async function waitUntilTouchable(locator: Locator): Promise<void> {
 }
 
 async function getTouchPoint(locator: Locator): Promise<Point> {
+  // During an earlier press's transition, Playwright would retry and scroll the element to an edge.
+  await locator.evaluate(element =>
+    Promise.allSettled(element.getAnimations().map(animation => animation.finished)),
+  );
   await waitUntilTouchable(locator);
   return getCenter(locator);
 }
