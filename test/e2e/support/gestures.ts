@@ -29,8 +29,11 @@ export async function getCenter(locator: Locator): Promise<Point> {
  * Waits until `locator` is in view, not covered and at rest. Playwright's own check counts real
  * frames, so it can miss a sheet that moves on the frames of the installed clock.
  */
-async function waitUntilTouchable(locator: Locator): Promise<void> {
-  await locator.hover({ trial: true });
+async function waitUntilTouchable(
+  locator: Locator,
+  scroll: 'auto' | 'none' = 'auto',
+): Promise<void> {
+  await locator.hover({ trial: true, scroll });
   await locator.evaluate(async (element, requiredFrameCount) => {
     let stableFrameCount = 0;
     while (stableFrameCount < requiredFrameCount) {
@@ -40,15 +43,6 @@ async function waitUntilTouchable(locator: Locator): Promise<void> {
       stableFrameCount = hasMoved ? 0 : stableFrameCount + 1;
     }
   }, STABLE_FRAME_COUNT);
-}
-
-async function getTouchPoint(locator: Locator): Promise<Point> {
-  // During an earlier press's transition, Playwright would retry and scroll the element to an edge.
-  await locator.evaluate(element =>
-    Promise.allSettled(element.getAnimations().map(animation => animation.finished)),
-  );
-  await waitUntilTouchable(locator);
-  return getCenter(locator);
 }
 
 export async function tapControl(locator: Locator): Promise<void> {
@@ -74,7 +68,8 @@ async function dispatchTouch(
  */
 async function tapWithPausedClock(locator: Locator, tapCount: number): Promise<void> {
   const page = locator.page();
-  const { x, y } = await getTouchPoint(locator);
+  await waitUntilTouchable(locator);
+  const { x, y } = await getCenter(locator);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
   for (let index = 0; index < tapCount; index += 1) {
     await page.touchscreen.tap(x, y);
@@ -94,7 +89,9 @@ export function doubleTap(locator: Locator): Promise<void> {
 /** Holds a finger on `locator` for the duration of a long press, and leaves it there. */
 export async function startLongPress(locator: Locator): Promise<ActiveTouch> {
   const page = locator.page();
-  let position = await getTouchPoint(locator);
+  // Playwright can scroll a moving element to an edge, where a drag would scroll the list.
+  await waitUntilTouchable(locator, 'none');
+  let position = await getCenter(locator);
   const session = await page.context().newCDPSession(page);
   await dispatchTouch(session, 'touchStart', [position]);
   // A timer in the page fires after the app's shorter long-press timer, however slow the machine is.
