@@ -12,6 +12,9 @@ import {
 import type { SqlDriver, SqlValue } from '../interfaces/SqlDriver';
 import type { Database, DatabaseSchema } from './schema';
 
+/** With 10,000 events, a search or Insights reads more pages than the default of 2,000 KiB holds. */
+const MAX_PAGE_CACHE_KIB = 24_000;
+
 /** Serializes queries and transactions on the only connection. */
 class SingleConnectionDriver implements Driver, DatabaseConnection {
   private readonly mutex = new Mutex();
@@ -76,6 +79,7 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
     await this.sqlDriver.close();
     await this.sqlDriver.open();
     await this.sqlDriver.execute('PRAGMA foreign_keys = ON', []);
+    await this.sqlDriver.execute(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`, []);
     this.isOpen = true;
   }
 }
