@@ -11,7 +11,7 @@ import { LocalizationProvider } from './src/context/LocalizationProvider';
 import { ServiceProvider, useDependencies } from './src/context/ServiceProvider';
 import { TodayProvider } from './src/context/TodayProvider';
 import type { Settings } from './src/domain/settings/settings';
-import { useSettings } from './src/hooks/settings/useSettings';
+import { useSettings } from './src/hooks/settings';
 import { useStorageStartup } from './src/hooks/useStorageStartup';
 import type { AppDependencies } from './src/interfaces/AppDependencies';
 import { AppNavigation } from './src/navigation/AppNavigation';

@@ -10,6 +10,8 @@ export function createDatabaseQueryKey(key: QueryKey = []): QueryKey {
   return ['database', ...key];
 }
 
+export const SETTINGS_QUERY_KEY = createDatabaseQueryKey(['settings']);
+
 /** Reads stored data, again after each change. `key` holds every value that `readData` uses. */
 export function useDatabaseQuery<Data>(
   key: QueryKey,

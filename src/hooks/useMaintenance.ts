@@ -7,7 +7,7 @@ import { useForegroundEffect } from '../context/useForegroundEffect';
 import { useFormatter } from '../i18n';
 import { cleanStorage } from '../services/cleanStorage';
 import { extendOpenEndedSeries } from '../services/events/extendOpenEndedSeries';
-import { useRescheduleReminders } from './reminder/useRescheduleReminders';
+import { useRescheduleReminders } from './reminders';
 import { usePublishDataChange } from './usePublishDataChange';
 
 /**

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useRescheduleReminders } from './reminder/useRescheduleReminders';
+import { useRescheduleReminders } from './reminders';
 import { createDatabaseQueryKey } from './useDatabaseQuery';
 
 /** Returns the one function that updates everything that is derived from stored data. */

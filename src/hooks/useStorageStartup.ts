@@ -6,8 +6,8 @@ import { NewerSchemaError } from '../database/migrateDatabase';
 import { EMPTY_FILTER, INITIAL_LIST } from '../domain/eventList/eventListing';
 import { openStorage } from '../services/openStorage';
 import type { ServiceContext } from '../services/ServiceContext';
-import { createEventPagesOptions } from './eventList/useEventPages';
-import { SETTINGS_QUERY_KEY } from './settings/useSettings';
+import { createEventPagesOptions } from './eventList';
+import { SETTINGS_QUERY_KEY } from './useDatabaseQuery';
 
 /** Keeps the first page cached until Home has mounted and observes it. */
 const FIRST_PAGE_GC_TIME_MS = 2000;

@@ -6,7 +6,7 @@ import { Section } from '../../components/Section';
 import { useDependencies } from '../../context/ServiceProvider';
 import { removeUrlScheme } from '../../domain/settings/serverUrl';
 import { getServerUrl } from '../../domain/settings/settings';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 
 /** Names the servers that are in use. A build without a tile map never contacts Mapbox. */
 export function PrivacySection() {

@@ -6,7 +6,7 @@ import { Section } from '../../components/Section';
 import { useSnackbar } from '../../components/Snackbar';
 import { useToday } from '../../context/TodayProvider';
 import { countDaysBetween, toLocalDate } from '../../domain/dates';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 import { BackupSheet } from './BackupSheet';
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupFlow } from './useBackupFlow';

@@ -1,7 +1,5 @@
 import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
-import { useCreateBackup } from '../../hooks/backup/useCreateBackup';
-import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles';
-import { useExportBackup } from '../../hooks/backup/useExportBackup';
+import { useCreateBackup, useDiscardStagedFiles, useExportBackup } from '../../hooks/backup';
 import { useProgress } from '../../hooks/useProgress';
 import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { BackupFile } from '../../services/backup/createBackup';

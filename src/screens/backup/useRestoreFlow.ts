@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
 import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
-import { useDiscardStagedFiles } from '../../hooks/backup/useDiscardStagedFiles';
-import { useRestoreBackup } from '../../hooks/backup/useRestoreBackup';
-import { useStageRestore } from '../../hooks/backup/useStageRestore';
+import { useDiscardStagedFiles, useRestoreBackup, useStageRestore } from '../../hooks/backup';
 import { useProgress } from '../../hooks/useProgress';
 import { useCountValues } from '../../i18n/useCountValues';
 import type { StagedRestore } from '../../services/backup/stageRestore';

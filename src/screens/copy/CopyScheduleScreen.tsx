@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useEventDetails } from '../../hooks/events/useEventDetails';
+import { useEventDetails } from '../../hooks/events';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { CopyForm } from './CopyForm';

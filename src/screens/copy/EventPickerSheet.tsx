@@ -10,7 +10,7 @@ import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet, SheetList, SheetSearchField, type SheetProps } from '../../components/Sheet';
 import { EMPTY_FILTER, type EventSummary } from '../../domain/eventList/eventListing';
 import { parseSearchQuery } from '../../domain/search';
-import { useEventPages } from '../../hooks/eventList/useEventPages';
+import { useEventPages } from '../../hooks/eventList';
 import { useEventSubtitle } from './useEventSubtitle';
 
 interface EventPickerProps {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
-import { useDayEvents } from '../../hooks/schedule/useDayEvents';
+import { useDayEvents } from '../../hooks/schedule';
 
 export const COPY_MODES = ['event', 'day'] as const;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { useCopyEvents } from '../../hooks/schedule/useCopyEvents';
+import { useCopyEvents } from '../../hooks/schedule';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 

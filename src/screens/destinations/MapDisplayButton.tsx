@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useSnackbar } from '../../components/Snackbar';
 import { toEventDraft, type EventDetails } from '../../domain/events/eventDraft';
-import { useSaveEvent } from '../../hooks/events/useSaveEvent';
+import { useSaveEvent } from '../../hooks/events';
 
 export interface MapDisplayButtonProps {
   event: EventDetails;

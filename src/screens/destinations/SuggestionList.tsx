@@ -5,7 +5,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { DestinationFields } from '../../domain/destinations/destination';
-import { useDestinationSuggestions } from '../../hooks/destinations/useDestinationSuggestions';
+import { useDestinationSuggestions } from '../../hooks/destinations';
 import { useLocationText } from './useLocationText';
 
 export interface SuggestionListProps {

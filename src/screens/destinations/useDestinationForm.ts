@@ -12,7 +12,7 @@ import {
   getLocationStatus,
   type DestinationDraft,
 } from '../../domain/destinations/destinationDraft';
-import { useAddressSearch } from '../../hooks/destinations/useAddressSearch';
+import { useAddressSearch } from '../../hooks/destinations';
 
 type DestinationTextField = 'name' | 'query';
 

@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Badge } from '../../components/Badge';
 import { PhotoImage } from '../../components/PhotoImage';
 import type { EventDetails } from '../../domain/events/eventDraft';
-import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { opacity, spacing } from '../../theme';
 

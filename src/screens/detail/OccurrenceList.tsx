@@ -2,7 +2,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { SheetList } from '../../components/Sheet';
 import type { Occurrence } from '../../domain/recurrence/series';
-import { useOccurrences } from '../../hooks/events/useOccurrences';
+import { useOccurrences } from '../../hooks/series';
 import { OccurrenceRow } from './OccurrenceRow';
 
 export interface OccurrenceListProps {

@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import type { Occurrence } from '../../domain/recurrence/series';
-import { useNearbyOccurrences } from '../../hooks/events/useNearbyOccurrences';
+import { useNearbyOccurrences } from '../../hooks/series';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { OccurrenceList } from './OccurrenceList';
 import { OccurrenceRow } from './OccurrenceRow';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/Section';
 import type { EventDetails } from '../../domain/events/eventDraft';
-import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { PhotoTile } from '../photos/PhotoTile';
 import { TileGrid } from '../photos/TileGrid';

@@ -5,7 +5,7 @@ import type { LocalDate } from '../../domain/dates';
 import type { EventList } from '../../domain/events/event';
 import { createEmptyDraft, toEventDraft } from '../../domain/events/eventDraft';
 import { createId } from '../../domain/ids';
-import { useEventDetails } from '../../hooks/events/useEventDetails';
+import { useEventDetails } from '../../hooks/events';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { EditorNavigator } from './EditorNavigator';

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { GenreIcon } from '../../components/GenreIcon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { useGenres } from '../../hooks/genres/useGenres';
+import { useGenres } from '../../hooks/genres';
 import { useFormatter } from '../../i18n';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
 import { useEventForm } from './useEventForm';

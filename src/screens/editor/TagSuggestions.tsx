@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { suggestTags } from '../../domain/tags/suggestTags';
-import { useTags } from '../../hooks/tags/useTags';
+import { useTags } from '../../hooks/tags';
 import { spacing } from '../../theme';
 
 export interface TagSuggestionsProps {

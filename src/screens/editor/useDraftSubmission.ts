@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
 import { getAvailableScopes } from '../../domain/recurrence/classifyEdit';
 import type { SeriesScope } from '../../domain/recurrence/series';
-import { useSaveEvent } from '../../hooks/events/useSaveEvent';
+import { useSaveEvent } from '../../hooks/events';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import type { SaveScopeSheetProps, SeriesEdit } from '../recurrence/SaveScopeSheet';
 

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { useImportPreview } from '../../hooks/exchange/useImportPreview';
+import { useImportPreview } from '../../hooks/imports';
 import { useProgress } from '../../hooks/useProgress';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ImportForm } from './ImportForm';

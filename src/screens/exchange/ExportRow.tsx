@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/Row';
-import type { ExportKind } from '../../hooks/exchange/useWriteExportFile';
+import type { ExportKind } from '../../hooks/exports';
 import { EXCHANGE_ICONS } from './exchangeIcons';
 import { ExportSheet } from './ExportSheet';
 import { useExportFlow } from './useExportFlow';

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressMeter } from '../../components/ProgressMeter';
 import { Row } from '../../components/Row';
 import { Sheet, SheetRowGroup } from '../../components/Sheet';
-import type { ExportKind } from '../../hooks/exchange/useWriteExportFile';
+import type { ExportKind } from '../../hooks/exports';
 import { useCountValues } from '../../i18n/useCountValues';
 import { spacing } from '../../theme';
 import { EXCHANGE_ICONS } from './exchangeIcons';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '../../components/MenuSheet';
 import type { EventRecord } from '../../domain/events/event';
-import { useShareEventFile } from '../../hooks/exchange/useShareEventFile';
+import { useShareEventFile } from '../../hooks/exports';
 import { useShareAction } from '../shared/useShareAction';
 
 /** Returns the menu action that shares `event` as a calendar file. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { usePickCalendarFile } from '../../hooks/exchange/usePickCalendarFile';
+import { usePickCalendarFile } from '../../hooks/imports';
 import type { PickedFile } from '../../interfaces/FileExchange';
 
 export function useCalendarPicker(onPicked: (file: PickedFile) => void) {

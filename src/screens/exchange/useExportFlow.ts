@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { useSendExportFile } from '../../hooks/exchange/useSendExportFile';
-import { useWriteExportFile, type ExportKind } from '../../hooks/exchange/useWriteExportFile';
+import { useSendExportFile, useWriteExportFile, type ExportKind } from '../../hooks/exports';
 import { useProgress } from '../../hooks/useProgress';
 import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { ExportFile } from '../../services/exchange/writeExportFile';

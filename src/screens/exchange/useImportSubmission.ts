@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { useImportEvents } from '../../hooks/exchange/useImportEvents';
+import { useImportEvents } from '../../hooks/imports';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { useProgress } from '../../hooks/useProgress';
 import { useCountValues } from '../../i18n/useCountValues';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GenreUsage } from '../../domain/genres/genre';
-import { useDeleteGenre } from '../../hooks/genres/useDeleteGenre';
+import { useDeleteGenre } from '../../hooks/genres';
 import { DeleteGenreOrTagSheet } from '../shared/DeleteGenreOrTagSheet';
 import { GenreFormSheet } from './GenreFormSheet';
 

@@ -6,8 +6,7 @@ import { FormSheet, type FormSheetProps } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSnackbar } from '../../components/Snackbar';
 import { createGenreFormSchema, type GenreDraft } from '../../domain/genres/genre';
-import { useGenres } from '../../hooks/genres/useGenres';
-import { useSaveGenre } from '../../hooks/genres/useSaveGenre';
+import { useGenres, useSaveGenre } from '../../hooks/genres';
 import { useFormatter } from '../../i18n';
 import { GenreIconField } from './GenreIconField';
 

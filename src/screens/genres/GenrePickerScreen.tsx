@@ -4,7 +4,7 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { RowGroup } from '../../components/RowGroup';
 import { SelectionRow } from '../../components/SelectionRow';
-import { useGenres } from '../../hooks/genres/useGenres';
+import { useGenres } from '../../hooks/genres';
 import type { EditorScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { useEventForm } from '../editor/useEventForm';

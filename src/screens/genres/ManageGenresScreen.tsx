@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { RowGroupItem } from '../../components/RowGroupItem';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { GenreUsage } from '../../domain/genres/genre';
-import { useGenreUsage } from '../../hooks/genres/useGenreUsage';
+import { useGenreUsage } from '../../hooks/genres';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { EditGenreSheet } from './EditGenreSheet';

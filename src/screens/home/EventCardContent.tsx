@@ -10,7 +10,7 @@ import { PhotoImage } from '../../components/PhotoImage';
 import { ProgressBar } from '../../components/ProgressBar';
 import { hasBudget, isOverBudget } from '../../domain/budget/costs';
 import type { EventSummary } from '../../domain/eventList/eventListing';
-import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos';
 import { radius, spacing, useIsCompactLayout } from '../../theme';
 import type { EventCardText } from './useEventCardText';
 

@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { PressableSurface } from '../../components/PressableSurface';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useToday } from '../../context/TodayProvider';
-import { useDayEvents } from '../../hooks/schedule/useDayEvents';
+import { useDayEvents } from '../../hooks/schedule';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { sizes, typography } from '../../theme';

@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { useToday } from '../../context/TodayProvider';
 import { findReorderRestriction, type EventFilter } from '../../domain/eventList/eventListing';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 import { spacing } from '../../theme';
 import { useSaveSettings } from '../shared/useSaveSettings';
 import { OnThisDayCard } from './OnThisDayCard';

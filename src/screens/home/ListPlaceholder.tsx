@@ -10,7 +10,7 @@ import {
   hasFilterConditions,
   type EventFilter,
 } from '../../domain/eventList/eventListing';
-import { useEventPages } from '../../hooks/eventList/useEventPages';
+import { useEventPages } from '../../hooks/eventList';
 import { spacing } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
 import { EmptyIllustration } from './EmptyIllustration';

@@ -13,8 +13,8 @@ import { Row } from '../../components/Row';
 import { useToday } from '../../context/TodayProvider';
 import { getYear } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
-import { useAnniversaryEvents } from '../../hooks/eventList/useAnniversaryEvents';
-import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { useAnniversaryEvents } from '../../hooks/eventList';
+import { usePhotoUri } from '../../hooks/photos';
 import { radius, spacing } from '../../theme';
 
 export interface OnThisDayCardProps {

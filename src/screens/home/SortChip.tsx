@@ -6,7 +6,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { SORT_MODE_SETTINGS } from '../../domain/eventList/eventListing';
 import type { EventList } from '../../domain/events/event';
 import type { SortMode } from '../../domain/settings/settings';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 import { useSaveSettings } from '../shared/useSaveSettings';
 
 export interface SortChipProps {

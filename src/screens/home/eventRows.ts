@@ -1,6 +1,6 @@
 import { getYearMonth } from '../../domain/dates';
 import type { EventSummary, MonthSummary } from '../../domain/eventList/eventListing';
-import type { EventPage } from '../../hooks/eventList/useEventPages';
+import type { EventPage } from '../../hooks/eventList';
 
 /** A month header belongs to the row of its first event, so a row index is an event index. */
 export interface EventRowData {

@@ -8,8 +8,7 @@ import { useDependencies } from '../../context/ServiceProvider';
 import { useToday } from '../../context/TodayProvider';
 import { getYearMonth, type LocalDate } from '../../domain/dates';
 import { findReorderRestriction, type EventFilter } from '../../domain/eventList/eventListing';
-import { useMoveToWent } from '../../hooks/eventList/useMoveToWent';
-import { useUndoMoveToWent } from '../../hooks/eventList/useUndoMoveToWent';
+import { useMoveToWent, useUndoMoveToWent } from '../../hooks/events';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import type { EventRowSource } from './useEventRows';
 

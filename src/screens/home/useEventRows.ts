@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
 import type { EventFilter } from '../../domain/eventList/eventListing';
-import { useEventPages } from '../../hooks/eventList/useEventPages';
-import { useReorderEvent } from '../../hooks/eventList/useReorderEvent';
+import { useEventPages, useReorderEvent } from '../../hooks/eventList';
 import { buildEventRows } from './eventRows';
 
 export type EventRowSource = ReturnType<typeof useEventRows>;

@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { INITIAL_LIST, type EventFilter } from '../../domain/eventList/eventListing';
 import type { EventList } from '../../domain/events/event';
 import { parseSearchQuery } from '../../domain/search';
-import { useGenresInUse } from '../../hooks/eventList/useGenresInUse';
-import { useTags } from '../../hooks/tags/useTags';
+import { useGenresInUse } from '../../hooks/genres';
+import { useTags } from '../../hooks/tags';
 import type { HomeRequest } from '../../navigation/routes';
 
 export interface HomeState extends Pick<EventFilter, 'genreId' | 'tagIds'> {

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { hasFilterConditions, type EventFilter } from '../../domain/eventList/eventListing';
-import { useEventLocation } from '../../hooks/eventList/useEventLocation';
+import { useEventLocation } from '../../hooks/eventList';
 import type { EventRowData } from './eventRows';
 import type { EventRowSource } from './useEventRows';
 import { NO_CONDITIONS, type HomeState, type UpdateHomeState } from './useHomeState';

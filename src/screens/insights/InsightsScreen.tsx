@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { InsightsPeriod } from '../../domain/insights/insights';
-import { useInsights } from '../../hooks/insights/useInsights';
+import { useInsights } from '../../hooks/insights';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CostExportSection } from '../exchange/CostExportSection';
 import { CurrencySelector } from './CurrencySelector';

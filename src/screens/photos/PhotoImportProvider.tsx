@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components/Snackbar';
 import { useDependencies } from '../../context/ServiceProvider';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
-import { usePhotoStaging } from '../../hooks/photos/usePhotoStaging';
+import { usePhotoStaging } from '../../hooks/photos';
 import { useEventForm } from '../editor/useEventForm';
 
 export interface PhotoImportProviderProps {

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Section } from '../../components/Section';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
-import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
 import { useIsCompactLayout } from '../../theme';
 import { useEventForm } from '../editor/useEventForm';

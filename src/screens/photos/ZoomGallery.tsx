@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { PhotoImage } from '../../components/PhotoImage';
 import { useBottomInset } from '../../components/Screen';
 import type { Photo } from '../../domain/photos/photo';
-import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { usePhotoUri } from '../../hooks/photos';
 import { spacing } from '../../theme';
 
 export interface ZoomGalleryProps {

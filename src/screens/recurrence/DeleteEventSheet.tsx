@@ -10,8 +10,7 @@ import { useSnackbar } from '../../components/Snackbar';
 import type { ChangeSummary } from '../../domain/events/eventChangeSet';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import type { SeriesScope } from '../../domain/recurrence/series';
-import { useDeleteEvent } from '../../hooks/events/useDeleteEvent';
-import { useEventDeletionPreview } from '../../hooks/events/useEventDeletionPreview';
+import { useDeleteEvent, useEventDeletionPreview } from '../../hooks/events';
 import { ConsequenceList, type Consequence } from './ConsequenceList';
 import { useRuleSentence } from './useRuleSentence';
 

@@ -12,7 +12,7 @@ import { useToday } from '../../context/TodayProvider';
 import type { LocalDate } from '../../domain/dates';
 import { findRuleEditError, previewLaterDates } from '../../domain/recurrence/previewRule';
 import { FREQUENCIES, type RecurrenceRule } from '../../domain/recurrence/rule';
-import { useSavedEvent } from '../../hooks/events/useSavedEvent';
+import { useSavedEvent } from '../../hooks/events';
 import { useFormatter } from '../../i18n';
 import { IntervalRow } from './IntervalRow';
 import { OccurrencePreview } from './OccurrencePreview';

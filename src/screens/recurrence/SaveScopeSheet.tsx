@@ -10,7 +10,7 @@ import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
 import type { SaveSummary } from '../../domain/events/planEventSave';
 import { findSeriesStartError } from '../../domain/recurrence/previewRule';
 import { TooManyOccurrencesError, type SeriesScope } from '../../domain/recurrence/series';
-import { useEventSavePreview } from '../../hooks/events/useEventSavePreview';
+import { useEventSavePreview } from '../../hooks/events';
 import { ConsequenceList, type Consequence } from './ConsequenceList';
 import { useRuleSentence } from './useRuleSentence';
 

@@ -5,7 +5,7 @@ import { useDependencies } from '../../context/ServiceProvider';
 import type { Destination } from '../../domain/destinations/destination';
 import { NoRouteError } from '../../domain/route/NoRouteError';
 import { listStops } from '../../domain/route/stops';
-import { usePlannedRoute } from '../../hooks/route/usePlannedRoute';
+import { usePlannedRoute } from '../../hooks/route';
 import type { Coordinates, TravelMode } from '../../interfaces/RoutePlanner';
 import { spacing } from '../../theme';
 import { MapControls } from './MapControls';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useEventDetails } from '../../hooks/events/useEventDetails';
-import { useEntryAd } from '../../hooks/route/useEntryAd';
+import { useEntryAd } from '../../hooks/ads';
+import { useEventDetails } from '../../hooks/events';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { RouteMap } from './RouteMap';

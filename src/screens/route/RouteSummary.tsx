@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { roundDistance } from '../../domain/route/measurements';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 import type { Route } from '../../interfaces/RoutePlanner';
 import { spacing, useIsCompactLayout, useTheme } from '../../theme';
 import { useMeasurementText } from './useMeasurementText';

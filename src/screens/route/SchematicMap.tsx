@@ -7,7 +7,7 @@ import { layOutMarkers } from '../../domain/route/markerLayout';
 import { chooseScaleDistance, toMeters } from '../../domain/route/measurements';
 import { projectRoute, type Bounds } from '../../domain/route/projection';
 import type { Stop } from '../../domain/route/stops';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 import type { TravelMode } from '../../interfaces/RoutePlanner';
 import type { TileMapProps } from '../../interfaces/TileMap';
 import { spacing, useTheme } from '../../theme';

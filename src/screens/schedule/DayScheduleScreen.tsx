@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useToday } from '../../context/TodayProvider';
 import { getYearMonth } from '../../domain/dates';
 import { getDefaultList } from '../../domain/schedule/daySchedule';
-import { useDayEvents } from '../../hooks/schedule/useDayEvents';
+import { useDayEvents } from '../../hooks/schedule';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useIsCompactLayout } from '../../theme';
 import { DayEventRow } from './DayEventRow';

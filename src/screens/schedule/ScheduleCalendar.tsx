@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MonthCalendar, type MonthCalendarProps } from '../../components/MonthCalendar';
 import { RetryNotice } from '../../components/RetryNotice';
 import { useToday } from '../../context/TodayProvider';
-import { useMonthDays } from '../../hooks/schedule/useMonthDays';
+import { useMonthDays } from '../../hooks/schedule';
 
 export type ScheduleCalendarProps = Omit<MonthCalendarProps, 'today' | 'markers'>;
 

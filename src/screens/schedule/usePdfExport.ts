@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '../../domain/dates';
-import { useShareSchedulePdf } from '../../hooks/schedule/useShareSchedulePdf';
+import { useShareSchedulePdf } from '../../hooks/schedule';
 import { useFormatter } from '../../i18n';
 import { useShareAction } from '../shared/useShareAction';
 import { buildScheduleHtml } from './pdf/buildScheduleHtml';

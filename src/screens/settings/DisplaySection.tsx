@@ -12,7 +12,7 @@ import {
   ROUTE_UNITS,
   type Settings,
 } from '../../domain/settings/settings';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 import { useSaveSettings } from '../shared/useSaveSettings';
 import { OptionRow } from './OptionRow';
 

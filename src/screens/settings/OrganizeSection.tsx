@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useGenres } from '../../hooks/genres/useGenres';
-import { useTags } from '../../hooks/tags/useTags';
+import { useGenres } from '../../hooks/genres';
+import { useTags } from '../../hooks/tags';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 
 export function OrganizeSection() {

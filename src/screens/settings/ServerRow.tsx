@@ -6,7 +6,7 @@ import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { removeUrlScheme } from '../../domain/settings/serverUrl';
 import { getServerUrl } from '../../domain/settings/settings';
-import { useSettings } from '../../hooks/settings/useSettings';
+import { useSettings } from '../../hooks/settings';
 import { ServerSheet, type ServerSheetProps } from './ServerSheet';
 
 export interface ServerRowProps extends Pick<ServerSheetProps, 'settingName'> {

@@ -9,7 +9,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { useSnackbar } from '../../components/Snackbar';
 import { serverUrlSchema } from '../../domain/settings/serverUrl';
 import { DEFAULT_SERVER_URLS, type ServerSettingName } from '../../domain/settings/settings';
-import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
+import { useUpdateSettings } from '../../hooks/settings';
 
 export interface ServerSheetProps {
   settingName: ServerSettingName;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
 import type { Settings } from '../../domain/settings/settings';
-import { useUpdateSettings } from '../../hooks/settings/useUpdateSettings';
+import { useUpdateSettings } from '../../hooks/settings';
 
 /** Returns a function that stores `changes`, and reports a failure in a snackbar. */
 export function useSaveSettings(): (changes: Partial<Settings>, onSuccess?: () => void) => void {

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { RowGroupItem } from '../../components/RowGroupItem';
 import { SearchScreen, useSearchListProps } from '../../components/SearchScreen';
 import { filterTags } from '../../domain/tags/tag';
-import { useTags } from '../../hooks/tags/useTags';
+import { useTags } from '../../hooks/tags';
 import type { RootScreenProps } from '../../navigation/routes';
 import { NoTagMatch } from './NoTagMatch';
 import { TagActionSheet, type TagAction } from './TagActionSheet';

@@ -5,7 +5,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
 import type { Tag, TagUsage } from '../../domain/tags/tag';
-import { useRenameTag } from '../../hooks/tags/useRenameTag';
+import { useRenameTag } from '../../hooks/tags';
 
 export interface MergeConfirmationSheetProps {
   /** The tag that the merge removes. */

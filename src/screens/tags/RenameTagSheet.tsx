@@ -7,7 +7,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSnackbar } from '../../components/Snackbar';
 import { isSameTagName, tagSchema, type Tag, type TagUsage } from '../../domain/tags/tag';
-import { useRenameTag } from '../../hooks/tags/useRenameTag';
+import { useRenameTag } from '../../hooks/tags';
 import { MergeConfirmationSheet } from './MergeConfirmationSheet';
 
 export interface RenameTagSheetProps {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
 import type { TagUsage } from '../../domain/tags/tag';
-import { useDeleteTag } from '../../hooks/tags/useDeleteTag';
+import { useDeleteTag } from '../../hooks/tags';
 import { DeleteGenreOrTagSheet } from '../shared/DeleteGenreOrTagSheet';
 import { MergeTargetSheet } from './MergeTargetSheet';
 import { RenameTagSheet } from './RenameTagSheet';

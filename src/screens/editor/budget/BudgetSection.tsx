@@ -10,7 +10,7 @@ import { Section } from '../../../components/Section';
 import type { BudgetItem } from '../../../domain/budget/budgetItem';
 import { createEmptyBudgetItem } from '../../../domain/budget/budgetItemForm';
 import { calculateCostTotals } from '../../../domain/budget/costs';
-import { useSettings } from '../../../hooks/settings/useSettings';
+import { useSettings } from '../../../hooks/settings';
 import { useEventForm } from '../useEventForm';
 import { BudgetItemRow } from './BudgetItemRow';
 import { BudgetItemSheet } from './BudgetItemSheet';

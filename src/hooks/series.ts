@@ -1,0 +1,18 @@
+import {
+  getNearbyOccurrences,
+  listOccurrences,
+} from '../database/repositories/occurrenceRepository';
+import type { Occurrence } from '../domain/recurrence/series';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useOccurrences(recurrenceId: string) {
+  return useDatabaseQuery(['occurrences', recurrenceId], database =>
+    listOccurrences(database, recurrenceId),
+  );
+}
+
+export function useNearbyOccurrences({ id, date, recurrenceId }: Occurrence) {
+  return useDatabaseQuery(['nearbyOccurrences', id, date, recurrenceId], database =>
+    getNearbyOccurrences(database, { id, date, recurrenceId }),
+  );
+}
