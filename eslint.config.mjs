@@ -1,4 +1,7 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
+import { takeWhile, without } from 'es-toolkit';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -14,7 +17,7 @@ const ALLOWED_LAYERS = {
   components: ['i18n', 'theme'],
   hooks: ['context', 'database', 'i18n', 'services'],
   context: ['i18n', 'services'],
-  services: ['database', 'i18n'],
+  services: ['database', 'i18n', 'theme'],
   native: ['api', 'i18n', 'theme'],
   api: [],
   database: [],
@@ -23,6 +26,29 @@ const ALLOWED_LAYERS = {
   interfaces: [],
   theme: [],
 };
+
+/**
+ * The directories of `src/screens` that other screens may import. Each of these may import only
+ * the ones before it, so no cycle can form.
+ */
+const IMPORTABLE_SCREEN_DIRECTORIES = [
+  'shared',
+  'backup',
+  'destinations',
+  'genres',
+  'tags',
+  'photos',
+  'recurrence',
+  'reminder',
+  'exchange',
+  'schedule',
+];
+
+const SCREEN_DIRECTORIES = readdirSync(`${import.meta.dirname}/src/screens`, {
+  withFileTypes: true,
+})
+  .filter(entry => entry.isDirectory())
+  .map(entry => entry.name);
 
 /** Packages that only the listed layers may import. */
 const RESTRICTED_PACKAGES = [
@@ -84,7 +110,8 @@ const HERMES_MISSING_SYNTAX = [
   'Property[key.name="notation"][value.value="compact"]',
 ];
 
-function createLayerConfig([layer, allowedLayers]) {
+function getLayerPatterns(layer) {
+  const allowedLayers = ALLOWED_LAYERS[layer];
   const importableLayers = [layer, 'domain', 'interfaces', ...allowedLayers];
   const layerPatterns = Object.keys(ALLOWED_LAYERS)
     .filter(otherLayer => !importableLayers.includes(otherLayer))
@@ -101,10 +128,26 @@ function createLayerConfig([layer, allowedLayers]) {
       message: `Import it only in: ${layers.join(', ')}.`,
     }),
   );
-  const patterns = [DEVELOPMENT_IMPORTS, ...layerPatterns, ...packagePatterns];
+  return [DEVELOPMENT_IMPORTS, ...layerPatterns, ...packagePatterns];
+}
 
+function getScreenPatterns(directory) {
+  const importableDirectories = takeWhile(
+    IMPORTABLE_SCREEN_DIRECTORIES,
+    name => name !== directory,
+  );
+  const screenPatterns = without(SCREEN_DIRECTORIES, directory, ...importableDirectories).map(
+    name => ({
+      regex: `^(\\.\\./)+${name}/`,
+      message: `screens/${directory} must not import screens/${name}; see IMPORTABLE_SCREEN_DIRECTORIES.`,
+    }),
+  );
+  return [...getLayerPatterns('screens'), ...screenPatterns];
+}
+
+function createImportConfig(directory, patterns) {
   return {
-    files: [`src/${layer}/**/*.{ts,tsx}`],
+    files: [`src/${directory}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns }] },
   };
@@ -166,5 +209,6 @@ export default defineConfig(
   },
   // Kysely documents destructuring its expression builder, whose methods do not use `this`.
   { files: ['src/database/**/*.ts'], rules: { '@typescript-eslint/unbound-method': 'off' } },
-  Object.entries(ALLOWED_LAYERS).map(createLayerConfig),
+  Object.keys(ALLOWED_LAYERS).map(layer => createImportConfig(layer, getLayerPatterns(layer))),
+  SCREEN_DIRECTORIES.map(name => createImportConfig(`screens/${name}`, getScreenPatterns(name))),
 );

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
-import type { ImportCandidate } from '../domain/calendar/importPreview';
 import type { EventRecord } from '../domain/events/event';
+import type { ImportCandidate } from '../domain/ics/importPreview';
 import type { ProgressListener } from '../interfaces/Archiver';
 import type { PickedFile } from '../interfaces/FileExchange';
 import { importEvents } from '../services/exchange/importEvents';

@@ -3,8 +3,8 @@ import { keyBy } from 'es-toolkit';
 
 import { listDayEvents, listMonthDays } from '../database/repositories/scheduleRepository';
 import type { LocalDate, YearMonth } from '../domain/dates';
+import { shareSchedulePdf } from '../services/pdf/shareSchedulePdf';
 import { copyEvents } from '../services/schedule/copyEvents';
-import { shareSchedulePdf } from '../services/schedule/shareSchedulePdf';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServiceMutation } from './useServiceMutation';

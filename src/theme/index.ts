@@ -1,4 +1,5 @@
 export type { ColorName, Colors, ColorScheme, Tone } from './colors';
+export { getGenreAppearance } from './genreAppearance';
 export { motion, opacity, radius, shadows, sizes, spacing } from './metrics';
 export { ThemeProvider, useTheme, type Theme, type ThemeProviderProps } from './ThemeProvider';
 export { fonts, MAX_FONT_SCALE, typography, type TextVariant } from './typography';

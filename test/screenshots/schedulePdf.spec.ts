@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 
 import { BUILT_IN_GENRES } from '../../src/domain/genres/builtInGenres';
 import { createFormatter } from '../../src/i18n/formatter';
-import { buildScheduleHtml } from '../../src/screens/schedule/pdf/buildScheduleHtml';
+import { buildScheduleHtml } from '../../src/services/pdf/buildScheduleHtml';
 import { buildBudgetItem, buildDestination, getBuiltInGenreId } from '../builders/events';
 import { buildDayEvent } from '../builders/schedule';
 import { buildDeviceLocale } from '../support/createTestDependencies';

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 
-import { parseCalendar } from '../../src/domain/calendar/parseCalendar';
+import { parseCalendar } from '../../src/domain/ics/parseCalendar';
 import { importEvents } from '../../src/services/exchange/importEvents';
 import { previewImport } from '../../src/services/exchange/previewImport';
 import { buildCalendarText } from '../builders/calendars';

@@ -1,5 +1,5 @@
+import { getGenreAppearance } from '../../theme';
 import { IconTile, type IconTileProps } from '../IconTile';
-import { getGenreAppearance } from './genreAppearance';
 
 export interface GenreIconProps extends Pick<IconTileProps, 'size'> {
   /** Null for an event without a genre. */

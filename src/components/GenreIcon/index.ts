@@ -1,2 +1,1 @@
 export { GenreIcon, type GenreIconProps } from './GenreIcon';
-export { getGenreAppearance } from './genreAppearance';

@@ -11,7 +11,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SelectionRow } from '../../components/SelectionRow';
 import { useFormatter } from '../../i18n';
-import { createScheduleText } from '../schedule/scheduleText';
+import { createScheduleText } from '../../i18n/scheduleText';
 import { DateRow } from './DateRow';
 import { EventPickerSheet } from './EventPickerSheet';
 import type { CopySource } from './useCopySource';

@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { Destination } from '../../domain/destinations/destination';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
-import { useEventForm } from '../editor/useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 import { DestinationRow } from './DestinationRow';
 import { useDraftDestinations } from './useDraftDestinations';
 

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import type { Destination } from '../../domain/destinations/destination';
-import { useEventForm } from '../editor/useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 
 /** The destinations in the Event Editor's form. Two screens edit them, so `useFieldArray` cannot. */
 export function useDraftDestinations() {

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { getGenreAppearance } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
 import type { EventDetails } from '../../domain/events/eventDraft';
-import { radius, shadows, spacing, useTheme } from '../../theme';
+import { getGenreAppearance, radius, shadows, spacing, useTheme } from '../../theme';
 import { CoverPager } from './CoverPager';
 
 export interface DetailCoverProps {

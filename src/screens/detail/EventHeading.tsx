@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { getGenreAppearance } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { useFormatter } from '../../i18n';
-import { spacing, useTheme } from '../../theme';
+import { getGenreAppearance, spacing, useTheme } from '../../theme';
 
 export interface EventHeadingProps {
   event: EventDetails;

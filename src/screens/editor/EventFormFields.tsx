@@ -9,13 +9,13 @@ import type { EventFormValues } from '../../domain/events/eventForm';
 import { spacing } from '../../theme';
 import { DestinationsSection } from '../destinations/DestinationsSection';
 import { PhotosSection } from '../photos/PhotosSection';
+import { useEventForm } from '../shared/useEventForm';
 import { BudgetSection } from './budget/BudgetSection';
 import { EventTextField } from './EventTextField';
 import { GenreField } from './GenreField';
 import { ListField } from './ListField';
 import { ScheduleSection } from './ScheduleSection';
 import { TagField } from './TagField';
-import { useEventForm } from './useEventForm';
 
 export interface EventFormFieldsHandle {
   /** Scrolls to the topmost field in `errors`, and focuses it if it is a text input. */

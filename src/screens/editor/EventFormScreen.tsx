@@ -18,9 +18,9 @@ import { spacing } from '../../theme';
 import { usePhotoImport } from '../photos/PhotoImportProvider';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
 import { SaveScopeSheet } from '../recurrence/SaveScopeSheet';
+import { useEventForm } from '../shared/useEventForm';
 import { EventFormFields, type EventFormFieldsHandle } from './EventFormFields';
 import { useDraftSubmission } from './useDraftSubmission';
-import { useEventForm } from './useEventForm';
 
 export interface EventFormScreenProps {
   eventId: string;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/FormTextField';
 import type { TextFieldProps } from '../../components/TextField';
-import { useEventForm } from './useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 
 export interface EventTextFieldProps extends Omit<TextFieldProps, 'label'> {
   name: 'title' | 'notes';

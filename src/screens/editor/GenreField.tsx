@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useGenres } from '../../hooks/genres';
 import { useFormatter } from '../../i18n';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
-import { useEventForm } from './useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 
 export function GenreField() {
   const { t } = useTranslation('editor');

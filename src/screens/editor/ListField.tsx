@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { ListSelector } from '../../components/ListSelector';
-import { useEventForm } from './useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 
 export function ListField() {
   const { control } = useEventForm();

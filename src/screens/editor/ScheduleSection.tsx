@@ -17,7 +17,7 @@ import { useFormatter } from '../../i18n';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import { spacing } from '../../theme';
 import { RepeatSheet } from '../recurrence/RepeatSheet';
-import { useEventForm } from './useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 
 export interface ScheduleSectionProps {
   eventId: string;

@@ -9,8 +9,8 @@ import { Field } from '../../components/Field';
 import { appendTagText, tagTextSchema } from '../../domain/events/eventForm';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import { sizes } from '../../theme';
+import { useEventForm } from '../shared/useEventForm';
 import { TagSuggestions } from './TagSuggestions';
-import { useEventForm } from './useEventForm';
 
 export function TagField() {
   const { t } = useTranslation('editor');

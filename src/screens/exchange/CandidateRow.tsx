@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectionRow } from '../../components/SelectionRow';
-import type { ImportCandidate } from '../../domain/calendar/importPreview';
+import type { ImportCandidate } from '../../domain/ics/importPreview';
 import { useFormatter } from '../../i18n';
 import type { CandidateSelection } from './useCandidateSelection';
 

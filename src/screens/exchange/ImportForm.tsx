@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import type { ImportPreview } from '../../domain/calendar/importPreview';
+import type { ImportPreview } from '../../domain/ics/importPreview';
 import { useCountValues } from '../../i18n/useCountValues';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Sheet, SheetRowGroup } from '../../components/Sheet';
-import type { IssueGroup, IssueSummary } from '../../domain/calendar/summarizeIssues';
+import type { IssueGroup, IssueSummary } from '../../domain/ics/summarizeIssues';
 import { useFormatter } from '../../i18n';
 import { useCountValues } from '../../i18n/useCountValues';
 import { spacing } from '../../theme';

@@ -1,5 +1,5 @@
 import type { IconTileProps } from '../../components/IconTile';
-import { CalendarFileError, type ImportPreview } from '../../domain/calendar/importPreview';
+import { CalendarFileError, type ImportPreview } from '../../domain/ics/importPreview';
 
 /** Has a key for each reason why a file offers no event to add. */
 export const OUTCOME_ICONS = {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { ImportCandidate } from '../../domain/calendar/importPreview';
+import type { ImportCandidate } from '../../domain/ics/importPreview';
 
 export interface CandidateSelection {
   selectedCount: number;

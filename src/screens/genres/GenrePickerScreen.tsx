@@ -7,7 +7,7 @@ import { SelectionRow } from '../../components/SelectionRow';
 import { useGenres } from '../../hooks/genres';
 import type { EditorScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { useEventForm } from '../editor/useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 import { GenreGrid } from './GenreGrid';
 import { GenreSearchScreen } from './GenreSearchScreen';
 import { UserGenreList } from './UserGenreList';

@@ -5,12 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Chip } from '../../components/Chip';
-import { getGenreAppearance } from '../../components/GenreIcon';
 import { suggestFilterTags, type EventFilter } from '../../domain/eventList/eventListing';
 import { useGenresInUse } from '../../hooks/genres';
 import { useTags } from '../../hooks/tags';
 import { useFormatter } from '../../i18n';
-import { spacing } from '../../theme';
+import { getGenreAppearance, spacing } from '../../theme';
 import { SortChip } from './SortChip';
 import { TagFilterSheet } from './TagFilterSheet';
 import type { UpdateHomeState } from './useHomeState';

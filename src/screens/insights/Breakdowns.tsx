@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { BUDGET_CATEGORY_APPEARANCES } from '../../components/BudgetCategoryIcon';
-import { getGenreAppearance } from '../../components/GenreIcon';
 import type { CategoryTotals, GenreTotals, TagTotals } from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
 import type { HomeRequest } from '../../navigation/routes';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { getGenreAppearance } from '../../theme';
 import type { BreakdownEntry } from './BreakdownRow';
 import { BreakdownSection } from './BreakdownSection';
 import type { InsightsProps } from './InsightsProps';

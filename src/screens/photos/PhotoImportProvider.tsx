@@ -5,7 +5,7 @@ import { useSnackbar } from '../../components/Snackbar';
 import { useDependencies } from '../../context/ServiceProvider';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoStaging } from '../../hooks/photos';
-import { useEventForm } from '../editor/useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 
 export interface PhotoImportProviderProps {
   children: ReactNode;

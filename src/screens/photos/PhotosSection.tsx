@@ -9,7 +9,7 @@ import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoUri } from '../../hooks/photos';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
 import { useIsCompactLayout } from '../../theme';
-import { useEventForm } from '../editor/useEventForm';
+import { useEventForm } from '../shared/useEventForm';
 import { ImportStatus } from './ImportStatus';
 import { usePhotoImport } from './PhotoImportProvider';
 import { PhotoSourceTile } from './PhotoSourceTile';

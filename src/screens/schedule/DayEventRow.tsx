@@ -9,8 +9,8 @@ import { ListDot } from '../../components/MonthCalendar';
 import { Row } from '../../components/Row';
 import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
+import { createScheduleText } from '../../i18n/scheduleText';
 import { spacing, useIsCompactLayout } from '../../theme';
-import { createScheduleText } from './scheduleText';
 
 export interface DayEventRowProps {
   event: DayEvent;

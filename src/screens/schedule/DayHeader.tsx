@@ -5,9 +5,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { LocalDate } from '../../domain/dates';
 import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
+import { createScheduleText } from '../../i18n/scheduleText';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { useIsCompactLayout } from '../../theme';
-import { createScheduleText } from './scheduleText';
 import { usePdfExport } from './usePdfExport';
 
 export interface DayHeaderProps {

@@ -4,7 +4,6 @@ import type { LocalDate } from '../../domain/dates';
 import { useShareSchedulePdf } from '../../hooks/schedule';
 import { useFormatter } from '../../i18n';
 import { useShareAction } from '../shared/useShareAction';
-import { buildScheduleHtml } from './pdf/buildScheduleHtml';
 
 /** Shares the PDF of `date`, and reports the result in a snackbar. */
 export function usePdfExport(date: LocalDate) {
@@ -15,9 +14,5 @@ export function usePdfExport(date: LocalDate) {
     failure: t('failed'),
   });
 
-  function exportPdf() {
-    shareFile({ date, buildHtml: events => buildScheduleHtml(date, events, formatter) });
-  }
-
-  return { exportPdf, isExporting: isSharing };
+  return { exportPdf: () => shareFile({ date, formatter }), isExporting: isSharing };
 }

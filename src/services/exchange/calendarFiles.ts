@@ -2,13 +2,13 @@ import { noop } from 'es-toolkit';
 
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
 import { listEventIds } from '../../database/repositories/exchangeRepository';
+import { toLocalDate } from '../../domain/dates';
+import type { EventRecord } from '../../domain/events/event';
 import {
   CALENDAR_FOOTER,
   CALENDAR_HEADER,
   formatCalendarEvent,
-} from '../../domain/calendar/formatCalendar';
-import { toLocalDate } from '../../domain/dates';
-import type { EventRecord } from '../../domain/events/event';
+} from '../../domain/ics/formatCalendar';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import {
   writeExportFile,

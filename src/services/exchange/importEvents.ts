@@ -1,8 +1,8 @@
 import { zip } from 'es-toolkit';
 
 import { writeEvents } from '../../database/repositories/eventWriteRepository';
-import type { ImportCandidate } from '../../domain/calendar/importPreview';
 import { createEventRecord, type EventRecord } from '../../domain/events/event';
+import type { ImportCandidate } from '../../domain/ics/importPreview';
 import { createId } from '../../domain/ids';
 import { createBatchRunner } from '../../domain/progress';
 import { i18n } from '../../i18n/instance';

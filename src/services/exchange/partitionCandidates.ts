@@ -2,7 +2,7 @@ import { compact, partition } from 'es-toolkit';
 
 import { findStoredValues } from '../../database/repositories/exchangeRepository';
 import type { Database } from '../../database/schema';
-import type { ImportCandidate } from '../../domain/calendar/importPreview';
+import type { ImportCandidate } from '../../domain/ics/importPreview';
 
 /** A candidate is stored if it was imported earlier, or exported from an event that still exists. */
 export async function partitionCandidates(

@@ -1,14 +1,14 @@
 import { delay } from 'es-toolkit';
 
+import { toLocalDate } from '../../domain/dates';
 import {
   CalendarFileError,
   ISSUE_REASONS,
   MAX_FILE_SIZE_BYTES,
   type ImportIssue,
   type ImportPreview,
-} from '../../domain/calendar/importPreview';
-import { parseCalendar } from '../../domain/calendar/parseCalendar';
-import { toLocalDate } from '../../domain/dates';
+} from '../../domain/ics/importPreview';
+import { parseCalendar } from '../../domain/ics/parseCalendar';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { Clock } from '../../interfaces/Clock';
 import type { PickedFile } from '../../interfaces/FileExchange';

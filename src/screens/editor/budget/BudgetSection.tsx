@@ -11,7 +11,7 @@ import type { BudgetItem } from '../../../domain/budget/budgetItem';
 import { createEmptyBudgetItem } from '../../../domain/budget/budgetItemForm';
 import { calculateCostTotals } from '../../../domain/budget/costs';
 import { useSettings } from '../../../hooks/settings';
-import { useEventForm } from '../useEventForm';
+import { useEventForm } from '../../shared/useEventForm';
 import { BudgetItemRow } from './BudgetItemRow';
 import { BudgetItemSheet } from './BudgetItemSheet';
 

@@ -1,8 +1,8 @@
-import type { LocalDate } from '../../../domain/dates';
-import { calculateDayBudget, type DayEvent } from '../../../domain/schedule/daySchedule';
-import type { Formatter } from '../../../i18n/formatter';
-import { i18n } from '../../../i18n/instance';
-import { createScheduleText } from '../scheduleText';
+import type { LocalDate } from '../../domain/dates';
+import { calculateDayBudget, type DayEvent } from '../../domain/schedule/daySchedule';
+import type { Formatter } from '../../i18n/formatter';
+import { i18n } from '../../i18n/instance';
+import { createScheduleText } from '../../i18n/scheduleText';
 import { buildEventHtml } from './buildEventHtml';
 import { html, type Html } from './html';
 import { STYLE_ELEMENT } from './styleElement';

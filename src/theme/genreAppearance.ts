@@ -1,7 +1,8 @@
-import type { GenreGroup } from '../../domain/genres/builtInGenres';
-import { getGenreGroup, isGenreIconKey } from '../../domain/genres/genre';
-import type { Tone } from '../../theme';
-import type { IconName } from '../Icon';
+import type { MaterialDesignIconsIconName as IconName } from '@react-native-vector-icons/material-design-icons/static';
+
+import type { GenreGroup } from '../domain/genres/builtInGenres';
+import { getGenreGroup, isGenreIconKey } from '../domain/genres/genre';
+import type { Tone } from './colors';
 
 const GROUP_TONES: Record<GenreGroup, Tone> = {
   music: 'violet',

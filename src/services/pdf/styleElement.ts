@@ -1,5 +1,5 @@
-import { COLORS, TONES } from '../../../theme/colors';
-import { fonts } from '../../../theme/typography';
+import { COLORS, TONES } from '../../theme/colors';
+import { fonts } from '../../theme/typography';
 import type { Html } from './html';
 
 const colors = COLORS.light;

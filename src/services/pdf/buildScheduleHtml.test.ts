@@ -4,10 +4,10 @@ import {
   buildBudgetItem,
   buildDestination,
   getBuiltInGenreId,
-} from '../../../../test/builders/events';
-import { buildDayEvent } from '../../../../test/builders/schedule';
-import { buildDeviceLocale } from '../../../../test/support/createTestDependencies';
-import { createFormatter } from '../../../i18n/formatter';
+} from '../../../test/builders/events';
+import { buildDayEvent } from '../../../test/builders/schedule';
+import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
+import { createFormatter } from '../../i18n/formatter';
 import { buildScheduleHtml } from './buildScheduleHtml';
 
 function buildHtml(events, language = 'en') {

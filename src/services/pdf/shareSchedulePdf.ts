@@ -1,13 +1,14 @@
 import { listDayEvents } from '../../database/repositories/scheduleRepository';
 import type { LocalDate } from '../../domain/dates';
-import type { DayEvent } from '../../domain/schedule/daySchedule';
+import type { Formatter } from '../../i18n/formatter';
 import { showAd } from '../ads/showAd';
 import { prepareExportPath } from '../exportFiles';
 import type { ServiceContext } from '../ServiceContext';
+import { buildScheduleHtml } from './buildScheduleHtml';
 
 interface SchedulePdfRequest {
   date: LocalDate;
-  buildHtml: (events: readonly DayEvent[]) => string;
+  formatter: Formatter;
 }
 
 type PdfContext = Pick<
@@ -18,12 +19,12 @@ type PdfContext = Pick<
 /** Shows the ad, then shares the day's PDF. Resolves with false when sharing is cancelled. */
 export async function shareSchedulePdf(
   context: PdfContext,
-  { date, buildHtml }: SchedulePdfRequest,
+  { date, formatter }: SchedulePdfRequest,
 ): Promise<boolean> {
   const { database, pdfRenderer, fileStorage, fileExchange } = context;
   await showAd(context);
   const events = await listDayEvents(database, date);
   const outputPath = await prepareExportPath(fileStorage, `schedule-${date}.pdf`);
-  await pdfRenderer.renderPdf(buildHtml(events), outputPath);
+  await pdfRenderer.renderPdf(buildScheduleHtml(date, events, formatter), outputPath);
   return fileExchange.shareFile(outputPath, 'application/pdf');
 }

@@ -1,7 +1,7 @@
-import type { CostTotal } from '../../domain/budget/costs';
-import { calculateDayBudget, type DayEvent } from '../../domain/schedule/daySchedule';
-import type { Formatter } from '../../i18n/formatter';
-import { i18n } from '../../i18n/instance';
+import type { CostTotal } from '../domain/budget/costs';
+import { calculateDayBudget, type DayEvent } from '../domain/schedule/daySchedule';
+import type { Formatter } from './formatter';
+import { i18n } from './instance';
 
 /** The texts that the Day Schedule, its PDF and Copy Schedule share. */
 export function createScheduleText({ language, formatMoney, formatTime }: Formatter) {

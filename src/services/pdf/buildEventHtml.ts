@@ -1,11 +1,11 @@
 import { compact, sumBy } from 'es-toolkit';
 
-import { getGenreAppearance } from '../../../components/GenreIcon/genreAppearance';
-import type { Destination } from '../../../domain/destinations/destination';
-import { calculateBudgetTotals, type DayEvent } from '../../../domain/schedule/daySchedule';
-import type { Formatter } from '../../../i18n/formatter';
-import { i18n } from '../../../i18n/instance';
-import { createScheduleText } from '../scheduleText';
+import type { Destination } from '../../domain/destinations/destination';
+import { calculateBudgetTotals, type DayEvent } from '../../domain/schedule/daySchedule';
+import type { Formatter } from '../../i18n/formatter';
+import { i18n } from '../../i18n/instance';
+import { createScheduleText } from '../../i18n/scheduleText';
+import { getGenreAppearance } from '../../theme/genreAppearance';
 import { html, type Html } from './html';
 
 /** The capacity of a line in full-width characters, so the estimate is high for Latin text. */
