@@ -31,7 +31,7 @@ export function isValidationCode(message: string): message is ValidationCode {
 }
 
 /** Returns the zod check parameters that report `code`. */
-export function reportCode(code: ValidationCode): { error: ValidationCode } {
+export function createErrorParams(code: ValidationCode): { error: ValidationCode } {
   return { error: code };
 }
 
@@ -41,7 +41,7 @@ export const timestampSchema = z.iso.datetime();
 
 export const localDateSchema = z.iso
   .date()
-  .refine(date => date >= MIN_DATE && date <= MAX_DATE, reportCode('dateOutOfRange'));
+  .refine(date => date >= MIN_DATE && date <= MAX_DATE, createErrorParams('dateOutOfRange'));
 
 export const localTimeSchema = z.iso.time({ precision: -1 });
 

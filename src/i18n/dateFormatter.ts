@@ -36,8 +36,6 @@ export interface DateFormatter {
   formatMonthName: (monthNumber: number, width: MonthNameWidth) => string;
   /** `2026` */
   formatYear: (year: number) => string;
-  /** `Saturday` */
-  formatWeekday: (date: LocalDate) => string;
   /** `S` */
   formatWeekdayInitial: (date: LocalDate) => string;
   /** `19:30` or `7:30 pm`, by the device's clock setting. */
@@ -149,7 +147,6 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
     formatShortMonthYear: month => formatPattern('shortMonthYear', `${month}-01`),
     formatMonthName,
     formatYear: year => formatPattern('year', `${year}-01-01`),
-    formatWeekday: date => formatPattern('longWeekday', date),
     formatWeekdayInitial: date => formatPattern('narrowWeekday', date),
     formatTime: time =>
       deviceLocale.uses24HourClock ? time : formatPattern('twelveHourTime', '2000-01-01', time),

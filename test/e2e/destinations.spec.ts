@@ -13,7 +13,7 @@ import {
   getHeading,
   openApp,
   selectTab,
-  singleTap,
+  tapElement,
   tapButton,
   test,
   toggleSwitch,
@@ -48,7 +48,7 @@ test('acceptance 8: a second address enables the route map, where walking change
   await toggleSwitch(page, 'Map display');
   await saveEvent(page);
 
-  await singleTap(getCard(page, 'Tokyo walk'));
+  await tapElement(getCard(page, 'Tokyo walk'));
   await expect(routeButton).toBeDisabled();
 
   await tapButton(page, 'Edit');

@@ -1,6 +1,6 @@
 import { createEvent } from './pages/editorPage';
 import { getCard } from './pages/homePage';
-import { expect, getGroup, openApp, singleTap, test } from './support';
+import { expect, getGroup, openApp, tapElement, test } from './support';
 
 test('acceptance 6: Detail totals the budget, the actual and their difference', async ({
   page,
@@ -14,7 +14,7 @@ test('acceptance 6: Detail totals the budget, the actual and their difference', 
     ],
   });
 
-  await singleTap(getCard(page, 'Summer Fest'));
+  await tapElement(getCard(page, 'Summer Fest'));
 
   await expect(getGroup(page, 'Total, budget 10,000, actual 8,500, difference −1,500')).toHaveText(
     /10,000.*8,500.*−1,500/,

@@ -1,7 +1,7 @@
 import { createEvent, fillField, saveEvent } from './pages/editorPage';
 import { getCard } from './pages/homePage';
 import {
-  doubleTap,
+  doubleTapElement,
   expect,
   getButton,
   openApp,
@@ -29,7 +29,7 @@ test('acceptance 3: a double tap opens the Editor, and the new title is shown', 
   await openApp(page);
   await createEvent(page, { title: 'Summer Fest' });
 
-  await doubleTap(getCard(page, 'Summer Fest'));
+  await doubleTapElement(getCard(page, 'Summer Fest'));
   await fillField(page, 'Title', 'Winter Fest');
   await saveEvent(page);
 
@@ -64,7 +64,7 @@ test('an entered event keeps its fields after a restart', async ({ page }) => {
   });
 
   await restartApp(page);
-  await doubleTap(getCard(page, 'Lisbon'));
+  await doubleTapElement(getCard(page, 'Lisbon'));
 
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Window seat');
   for (const name of [

@@ -1,6 +1,6 @@
 import { createEvent, pickDate, saveEvent } from './pages/editorPage';
 import { expectCardTitles, getCard, searchEvents } from './pages/homePage';
-import { doubleTap, expect, getButton, getCenter, openApp, test } from './support';
+import { doubleTapElement, expect, getButton, getCenter, openApp, test } from './support';
 
 test('acceptance 1: a fresh install shows the empty Went tab and "+"', async ({ page }) => {
   await openApp(page);
@@ -42,7 +42,7 @@ test('scrolls to a saved event that is thousands of rows down', async ({ page })
 
 test('scrolls to an event whose new date moves it down the list', async ({ page }) => {
   await openApp(page, { data: 'sample' });
-  await doubleTap(getCard(page, 'Autumn leaves in Nikko'));
+  await doubleTapElement(getCard(page, 'Autumn leaves in Nikko'));
 
   await pickDate(page, 'Date', '2026-03-01');
   await saveEvent(page);

@@ -2,14 +2,14 @@ import { fillEvent, saveEvent } from './pages/editorPage';
 import { getCard } from './pages/homePage';
 import { getSamplePhotoPath, pickFromLibrary, takePhoto } from './pages/photoPage';
 import {
-  doubleTap,
+  doubleTapElement,
   downloadFile,
   expect,
   getButton,
   getHeading,
   openApp,
   restartApp,
-  singleTap,
+  tapElement,
   tapButton,
   test,
 } from './support';
@@ -17,7 +17,7 @@ import {
 async function saveAndOpenViewer(page) {
   await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
   await saveEvent(page);
-  await singleTap(getCard(page, 'Picnic'));
+  await tapElement(getCard(page, 'Picnic'));
   await tapButton(page, 'Open photo 1 of 1');
   await expect(getHeading(page, 'Photo 1 of 1')).toBeVisible();
   return page.locator('img:visible');
@@ -37,7 +37,7 @@ test('photos from the camera and the library survive a restart', async ({ page }
 
   await restartApp(page);
 
-  await singleTap(getCard(page, 'Picnic'));
+  await tapElement(getCard(page, 'Picnic'));
   await expect(getButton(page, /^Photo \d of 2$/).locator('img')).toHaveCount(2);
 });
 
@@ -64,7 +64,7 @@ test('a double tap zooms the viewer', async ({ page }) => {
   const image = await saveAndOpenViewer(page);
 
   // A gesture layer covers the image, which is at the center of the screen.
-  await doubleTap(page.locator('body'));
+  await doubleTapElement(page.locator('body'));
 
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(780);
 });

@@ -8,7 +8,7 @@ import {
   getButton,
   getCenter,
   getHeading,
-  longPress,
+  longPressElement,
   openApp,
   restartApp,
   startLongPress,
@@ -90,7 +90,7 @@ test('drags a card that was released in place before the list scrolled', async (
   const titles = await openSampleList(page);
   const cards = getCards(page);
   await scrollToCenter(cards.nth(5));
-  await longPress(cards.nth(6));
+  await longPressElement(cards.nth(6));
   await scrollToCenter(cards.nth(7));
 
   await dragByTouch(cards.nth(6), cards.nth(7));
@@ -112,10 +112,10 @@ test('scrolls while a card is held at the top edge', async ({ page }) => {
 });
 
 test.describe('with a mouse', () => {
-  async function liftCard(page: Page, title: string) {
+  async function startCardDrag(page: Page, title: string) {
     await getCard(page, title).hover();
     await page.mouse.down();
-    await page.getByTestId('lifted-card').waitFor();
+    await page.getByTestId('dragged-card').waitFor();
   }
 
   async function moveMouseTo(card: Locator) {
@@ -126,7 +126,7 @@ test.describe('with a mouse', () => {
   test('drags a card', async ({ page }) => {
     await openThreeEvents(page);
 
-    await liftCard(page, 'First');
+    await startCardDrag(page, 'First');
     await moveMouseTo(getCard(page, 'Third'));
     await page.mouse.up();
 
@@ -137,10 +137,10 @@ test.describe('with a mouse', () => {
     await openThreeEvents(page);
     await page.getByText(/^Double-tap an event/).dragTo(getCard(page, 'Third'), { steps: 3 });
 
-    await liftCard(page, 'First');
+    await startCardDrag(page, 'First');
     await page.mouse.up();
 
-    await expect(page.getByTestId('lifted-card')).toBeHidden();
+    await expect(page.getByTestId('dragged-card')).toBeHidden();
     await expectCardTitles(page, ['First', 'Second', 'Third']);
   });
 });

@@ -16,7 +16,7 @@ function findKnownPlaces(term: string): Candidate[] {
   return partition(matches, ({ address }) => normalizeSearchText(address).startsWith(term)).flat();
 }
 
-function buildCannedCandidates(query: string): Candidate[] {
+function generateCandidates(query: string): Candidate[] {
   return [
     { address: `${query}, Shibuya, Tokyo, Japan`, lat: 35.6618, lng: 139.7041 },
     { address: `${query}, Shinjuku, Tokyo, Japan`, lat: 35.6938, lng: 139.7034 },
@@ -42,6 +42,6 @@ export class FakeAddressSearch implements AddressSearch {
       return [];
     }
     const knownPlaces = findKnownPlaces(term);
-    return knownPlaces.length > 0 ? knownPlaces.slice(0, 5) : buildCannedCandidates(query);
+    return knownPlaces.length > 0 ? knownPlaces.slice(0, 5) : generateCandidates(query);
   }
 }

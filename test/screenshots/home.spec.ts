@@ -9,7 +9,7 @@ import {
   getButton,
   getCenter,
   getRow,
-  longPress,
+  longPressElement,
   openApp,
   openNewEvent,
   selectList,
@@ -70,7 +70,7 @@ test('search', async ({ page }) => {
 
   await tapButton(page, translate('home:noMatch.searchAllLists'));
   await page.getByRole('searchbox').fill('li');
-  await longPress(page.getByTestId('event-card').first());
+  await longPressElement(page.getByTestId('event-card').first());
   await captureScreen(page, 'home-search-all');
 });
 

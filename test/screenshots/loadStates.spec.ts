@@ -11,7 +11,7 @@ import {
   openInsights,
   restartApp,
   selectList,
-  singleTap,
+  tapElement,
   tapButton,
   test,
   translate,
@@ -20,7 +20,7 @@ import {
 const EVENT_TITLE = 'Aurora Lane: Winter Tour';
 
 const OPEN_FUNCTIONS_BY_SCREEN = {
-  detail: (page: Page) => singleTap(getRow(page, EVENT_TITLE)),
+  detail: (page: Page) => tapElement(getRow(page, EVENT_TITLE)),
   insights: openInsights,
   // Home has already loaded today's events, so this opens another day through a month header.
   schedule: (page: Page) => tapButton(page, /^(November 2026|2026年11月), /),
@@ -74,7 +74,7 @@ test('home after a load error', async ({ page }) => {
 
 test('a deleted event', async ({ page }) => {
   await executeSql(page, `DELETE FROM event WHERE title = '${EVENT_TITLE}'`);
-  await singleTap(getRow(page, EVENT_TITLE));
+  await tapElement(getRow(page, EVENT_TITLE));
   await captureWhenVisible(
     getHeading(page, translate('common:missingEvent.title')),
     'detail-deleted',

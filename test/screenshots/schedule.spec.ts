@@ -91,7 +91,10 @@ test('the reminder without exact alarms', async ({ page }) => {
     window.previewDependencies.notifier.permissionStatus.canScheduleExactly = false;
   });
   await turnReminderOn(page);
-  await captureWhenVisible(page.getByText(translate('reminder:mayBeLate')), 'reminder-inexact');
+  await captureWhenVisible(
+    page.getByText(translate('reminder:inexactAlarmWarning')),
+    'reminder-inexact',
+  );
 });
 
 test('the reminder that cannot be scheduled', async ({ page }) => {

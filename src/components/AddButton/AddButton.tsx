@@ -28,7 +28,7 @@ export function AddButton({ label, onPress }: AddButtonProps) {
 }
 
 /** Returns the distance from the screen's bottom edge at which content clears an `AddButton`. */
-export function useAddButtonClearance(): number {
+export function useAddButtonInset(): number {
   return useBottomInset() + sizes.addButton + spacing.md;
 }
 

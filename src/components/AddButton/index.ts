@@ -1,1 +1,1 @@
-export { AddButton, useAddButtonClearance, type AddButtonProps } from './AddButton';
+export { AddButton, useAddButtonInset, type AddButtonProps } from './AddButton';

@@ -41,7 +41,7 @@ export function SheetPanel({
   const { top } = useSafeAreaInsets();
   const keyboardHeight = useSheetKeyboardHeight(isOpen);
   const sheetRef = useRef<BottomSheet>(null);
-  const [position, setPosition] = useState<'entering' | 'raised' | 'lowered'>('entering');
+  const [position, setPosition] = useState<'entering' | 'open' | 'closed'>('entering');
   const [maxHeight, setMaxHeight] = useState<number>();
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -60,11 +60,11 @@ export function SheetPanel({
   }, [isTop]);
 
   useEffect(() => {
-    if (!isOpen && position === 'raised') {
+    if (!isOpen && position === 'open') {
       sheetRef.current?.forceClose();
     } else if (!isOpen) {
       onExited(id);
-    } else if (position === 'lowered') {
+    } else if (position === 'closed') {
       // The user dragged the sheet down, but onClose left isOpen true.
       sheetRef.current?.snapToIndex(0);
     }
@@ -72,12 +72,12 @@ export function SheetPanel({
 
   function handleChange(index: number) {
     if (index === 0) {
-      setPosition('raised');
+      setPosition('open');
     }
   }
 
-  function handleLowered() {
-    setPosition('lowered');
+  function handleClosed() {
+    setPosition('closed');
     if (isOpen) {
       onClose();
     }
@@ -112,7 +112,7 @@ export function SheetPanel({
           maxDynamicContentSize={maxHeight}
           snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
           onChange={handleChange}
-          onClose={handleLowered}
+          onClose={handleClosed}
           style={[styles.sheet, { backgroundColor: colors.surface }]}
         >
           <SheetContent {...contentProps} />

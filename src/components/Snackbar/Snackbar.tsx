@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { motion, radius, shadows, sizes, spacing, useTheme } from '../../theme';
-import { useAddButtonClearance } from '../AddButton';
+import { useAddButtonInset } from '../AddButton';
 import { AppText, useAnnouncement } from '../AppText';
 import { InlineAction } from '../InlineAction';
 import { useKeyboardHeight } from '../Screen';
@@ -22,7 +22,7 @@ const ACTION_TIMEOUT_MS = 8000;
 
 export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
   const { colors } = useTheme();
-  const bottom = Math.max(useAddButtonClearance(), useKeyboardHeight() + spacing.md);
+  const bottom = Math.max(useAddButtonInset(), useKeyboardHeight() + spacing.md);
   const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
 
   useAnnouncement(message);
@@ -52,8 +52,8 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
 }
 
 /** Returns the bottom padding with which a list's last row can scroll above a snackbar. */
-export function useSnackbarClearance(): number {
-  return useAddButtonClearance() + sizes.control + spacing.md;
+export function useSnackbarInset(): number {
+  return useAddButtonInset() + sizes.control + spacing.md;
 }
 
 const styles = StyleSheet.create({

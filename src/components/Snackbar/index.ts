@@ -1,2 +1,2 @@
-export { useSnackbarClearance, type SnackbarContent } from './Snackbar';
+export { useSnackbarInset, type SnackbarContent } from './Snackbar';
 export { SnackbarProvider, useSnackbar, type SnackbarController } from './SnackbarProvider';

@@ -38,18 +38,24 @@ export async function getNearbyOccurrences(
   database: Database,
   occurrence: Pick<Occurrence, 'id' | 'date' | 'recurrenceId'>,
 ): Promise<{ events: EventSummary[]; otherCount: number }> {
-  const others = selectLineageEvents(database, occurrence.recurrenceId).where(
+  const siblingQuery = selectLineageEvents(database, occurrence.recurrenceId).where(
     'id',
     '!=',
     occurrence.id,
   );
-  const earlier = sortEvents(others.where('date', '<', occurrence.date), SORT_KEYS.dateDescending);
-  const later = sortEvents(others.where('date', '>=', occurrence.date), SORT_KEYS.dateAscending);
+  const precedingQuery = sortEvents(
+    siblingQuery.where('date', '<', occurrence.date),
+    SORT_KEYS.dateDescending,
+  );
+  const followingQuery = sortEvents(
+    siblingQuery.where('date', '>=', occurrence.date),
+    SORT_KEYS.dateAscending,
+  );
 
-  const earlierEvents = await listEventSummaries(database, earlier.limit(NEIGHBOR_COUNT));
-  const laterEvents = await listEventSummaries(database, later.limit(NEIGHBOR_COUNT));
-  const { otherCount } = await others
+  const precedingEvents = await listEventSummaries(database, precedingQuery.limit(NEIGHBOR_COUNT));
+  const followingEvents = await listEventSummaries(database, followingQuery.limit(NEIGHBOR_COUNT));
+  const { otherCount } = await siblingQuery
     .select(({ fn }) => fn.countAll<number>().as('otherCount'))
     .executeTakeFirstOrThrow();
-  return { events: [...earlierEvents.reverse(), ...laterEvents], otherCount };
+  return { events: [...precedingEvents.reverse(), ...followingEvents], otherCount };
 }

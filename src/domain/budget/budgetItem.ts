@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, reportCode, textSchema } from '../validation';
+import { idSchema, createErrorParams, textSchema } from '../validation';
 import { currencySchema } from './currencies';
 
 export const BUDGET_CATEGORIES = [
@@ -20,7 +20,7 @@ export const budgetItemSchema = z.object({
   id: idSchema,
   category: z.enum(BUDGET_CATEGORIES),
   /** When empty, screens show the category's name. */
-  label: textSchema.max(MAX_LABEL_LENGTH, reportCode('labelTooLong')),
+  label: textSchema.max(MAX_LABEL_LENGTH, createErrorParams('labelTooLong')),
   budgetMinor: amountSchema,
   actualMinor: amountSchema.nullable(),
   currency: currencySchema,

@@ -1,26 +1,26 @@
 import * as z from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '../route/coordinates';
-import { idSchema, reportCode, textSchema } from '../validation';
+import { idSchema, createErrorParams, textSchema } from '../validation';
 
 export const MAX_DESTINATION_NAME_LENGTH = 200;
 const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 
-const storedQuerySchema = textSchema.max(MAX_QUERY_LENGTH, reportCode('queryTooLong'));
+const storedQuerySchema = textSchema.max(MAX_QUERY_LENGTH, createErrorParams('queryTooLong'));
 
 /** A query that may be sent to the address search. */
 export const addressQuerySchema = storedQuerySchema.min(
   MIN_QUERY_LENGTH,
-  reportCode('queryTooShort'),
+  createErrorParams('queryTooShort'),
 );
 
 /** A destination apart from its row, as a series' template stores it. */
 export const destinationFieldsSchema = z
   .object({
     name: textSchema
-      .min(1, reportCode('nameRequired'))
-      .max(MAX_DESTINATION_NAME_LENGTH, reportCode('destinationNameTooLong')),
+      .min(1, createErrorParams('nameRequired'))
+      .max(MAX_DESTINATION_NAME_LENGTH, createErrorParams('destinationNameTooLong')),
     query: storedQuerySchema,
     address: textSchema.nullable(),
     lat: latitudeSchema.nullable(),

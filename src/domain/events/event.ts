@@ -3,7 +3,13 @@ import * as z from 'zod';
 import type { BudgetItem } from '../budget/budgetItem';
 import type { Destination } from '../destinations/destination';
 import type { Photo } from '../photos/photo';
-import { idSchema, localDateSchema, localTimeSchema, reportCode, textSchema } from '../validation';
+import {
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+  createErrorParams,
+  textSchema,
+} from '../validation';
 
 export const EVENT_LISTS = ['went', 'want'] as const;
 export const MAX_TITLE_LENGTH = 100;
@@ -12,14 +18,14 @@ export const MAX_NOTES_LENGTH = 5000;
 /** The rule for each single-valued field that the user edits. */
 export const eventFieldSchemas = {
   title: textSchema
-    .min(1, reportCode('titleRequired'))
-    .max(MAX_TITLE_LENGTH, reportCode('titleTooLong')),
+    .min(1, createErrorParams('titleRequired'))
+    .max(MAX_TITLE_LENGTH, createErrorParams('titleTooLong')),
   list: z.enum(EVENT_LISTS),
   date: localDateSchema,
   startTime: localTimeSchema.nullable(),
   /** Inclusive. */
   endDate: localDateSchema.nullable(),
-  notes: textSchema.max(MAX_NOTES_LENGTH, reportCode('notesTooLong')),
+  notes: textSchema.max(MAX_NOTES_LENGTH, createErrorParams('notesTooLong')),
   genreId: idSchema.nullable(),
   mapDisplay: z.boolean(),
 };
@@ -27,7 +33,7 @@ export const eventFieldSchemas = {
 export const eventFieldsSchema = z
   .object(eventFieldSchemas)
   .refine(({ date, endDate }) => endDate === null || endDate >= date, {
-    ...reportCode('endDateBeforeDate'),
+    ...createErrorParams('endDateBeforeDate'),
     path: ['endDate'],
   });
 

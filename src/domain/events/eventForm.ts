@@ -4,7 +4,7 @@ import type { LocalDate } from '../dates';
 import { findRuleEditError } from '../recurrence/previewRule';
 import type { RecurrenceRule } from '../recurrence/rule';
 import { cleanTagName, deduplicateTagNames, tagNameSchema } from '../tags/tag';
-import { reportCode } from '../validation';
+import { createErrorParams } from '../validation';
 import { eventDraftSchema, type EventDraft } from './eventDraft';
 
 export interface EventFormValues extends EventDraft {
@@ -29,7 +29,7 @@ export const tagTextSchema = z
   .string()
   .refine(
     tagText => splitTagText(tagText).every(name => tagNameSchema.safeParse(name).success),
-    reportCode('tagNameTooLong'),
+    createErrorParams('tagNameTooLong'),
   );
 
 /** Converts the form's values to a draft. `savedRule` is the rule of the event's series, if any. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { normalizeSearchText } from '../search';
-import { idSchema, reportCode, textSchema } from '../validation';
+import { idSchema, createErrorParams, textSchema } from '../validation';
 import { BUILT_IN_GENRES, type BuiltInGenre, type GenreGroup } from './builtInGenres';
 
 const MAX_GENRE_NAME_LENGTH = 30;
@@ -32,8 +32,8 @@ export function getGenreGroup(iconKey: string): GenreGroup | undefined {
 export const genreSchema = z.object({
   id: idSchema,
   name: textSchema
-    .min(1, reportCode('nameRequired'))
-    .max(MAX_GENRE_NAME_LENGTH, reportCode('genreNameTooLong')),
+    .min(1, createErrorParams('nameRequired'))
+    .max(MAX_GENRE_NAME_LENGTH, createErrorParams('genreNameTooLong')),
   iconKey: z.string().refine((iconKey): boolean => isGenreIconKey(iconKey)),
   builtIn: z.boolean(),
 });
@@ -57,7 +57,7 @@ export function createGenreFormSchema(displayedNames: readonly string[], savedNa
   const existingKeys = new Set(displayedNames.map(normalizeSearchText));
   existingKeys.delete(normalizeSearchText(savedName));
   return genreDraftSchema.refine(({ name }) => !existingKeys.has(normalizeSearchText(name)), {
-    ...reportCode('genreNameTaken'),
+    ...createErrorParams('genreNameTaken'),
     path: ['name'],
   });
 }

@@ -1,6 +1,6 @@
 import { trimEnd } from 'es-toolkit';
 
-import { reportCode, textSchema } from '../validation';
+import { createErrorParams, textSchema } from '../validation';
 
 const MAX_URL_LENGTH = 200;
 const MAX_PORT = 65535;
@@ -39,11 +39,11 @@ function isBaseUrl(url: string): boolean {
  * because release builds refuse cleartext traffic.
  */
 export const serverUrlSchema = textSchema
-  .max(MAX_URL_LENGTH, { ...reportCode('serverUrlTooLong'), abort: true })
+  .max(MAX_URL_LENGTH, { ...createErrorParams('serverUrlTooLong'), abort: true })
   .overwrite(normalizeServerUrl)
-  .startsWith(HTTPS_PREFIX, { ...reportCode('serverUrlNotHttps'), abort: true })
+  .startsWith(HTTPS_PREFIX, { ...createErrorParams('serverUrlNotHttps'), abort: true })
   .overwrite(url => trimEnd(url, '/'))
-  .refine(isBaseUrl, reportCode('serverUrlInvalid'));
+  .refine(isBaseUrl, createErrorParams('serverUrlInvalid'));
 
 export function removeUrlScheme(serverUrl: string): string {
   return serverUrl.replace(HTTPS_PREFIX, '');

@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { normalizeSearchText } from '../search';
-import { idSchema, reportCode, textSchema } from '../validation';
+import { idSchema, createErrorParams, textSchema } from '../validation';
 
 export const MAX_TAG_NAME_LENGTH = 30;
 
@@ -23,8 +23,8 @@ export function deduplicateTagNames(names: readonly string[]): string[] {
 
 export const tagNameSchema = textSchema
   .overwrite(cleanTagName)
-  .min(1, reportCode('nameRequired'))
-  .max(MAX_TAG_NAME_LENGTH, reportCode('tagNameTooLong'));
+  .min(1, createErrorParams('nameRequired'))
+  .max(MAX_TAG_NAME_LENGTH, createErrorParams('tagNameTooLong'));
 
 export const tagNamesSchema = z.array(tagNameSchema).overwrite(deduplicateTagNames);
 

@@ -10,7 +10,7 @@ export const reminder = {
   permissionMissing: 'Notifications are not allowed yet',
   permissionDenied: 'The reminder is off because notifications are blocked for Wend.',
   openSystemSettings: 'Open system settings',
-  mayBeLate: 'The reminder may be up to an hour late.',
+  inexactAlarmWarning: 'The reminder may be up to an hour late.',
   allowExactAlarms: 'Allow alarms and reminders',
   scheduleFailed: 'The reminder could not be set.',
 } as const;

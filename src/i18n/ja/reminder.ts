@@ -12,7 +12,7 @@ export const reminder: Translation<'reminder'> = {
   permissionMissing: '通知はまだ許可されていません',
   permissionDenied: 'Wendの通知が許可されていないため、リマインダーをオフにしました。',
   openSystemSettings: '端末の設定を開く',
-  mayBeLate: '通知が最大1時間遅れることがあります。',
+  inexactAlarmWarning: '通知が最大1時間遅れることがあります。',
   allowExactAlarms: 'アラームとリマインダーを許可',
   scheduleFailed: 'リマインダーを設定できませんでした。',
 };

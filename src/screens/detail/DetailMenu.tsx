@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import type { EventDetails } from '../../domain/events/eventDraft';
-import { useLeaveDeletedEvent } from '../../navigation/useLeaveDeletedEvent';
+import { useRemoveEventRoutes } from '../../navigation/useRemoveEventRoutes';
 import { useAddToCalendarAction } from '../exchange/useAddToCalendarAction';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
 
@@ -14,7 +14,7 @@ export interface DetailMenuProps {
 
 export function DetailMenu({ event }: DetailMenuProps) {
   const { t } = useTranslation(['detail', 'editor']);
-  const leaveDeletedEvent = useLeaveDeletedEvent();
+  const removeEventRoutes = useRemoveEventRoutes();
   const addToCalendarAction = useAddToCalendarAction(event);
   const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
 
@@ -43,7 +43,7 @@ export function DetailMenu({ event }: DetailMenuProps) {
         event={event}
         isOpen={openSheet === 'deletion'}
         onClose={() => setOpenSheet(null)}
-        onDeleted={() => leaveDeletedEvent(event.id)}
+        onDeleted={() => removeEventRoutes(event.id)}
       />
     </>
   );

@@ -7,7 +7,7 @@ import { useToday } from '../../context/TodayProvider';
 import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
 import { createEventFormSchema, type EventFormValues } from '../../domain/events/eventForm';
 import type { EditorStackParamList } from '../../navigation/routes';
-import { useLeaveDeletedEvent } from '../../navigation/useLeaveDeletedEvent';
+import { useRemoveEventRoutes } from '../../navigation/useRemoveEventRoutes';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { DestinationEditorScreen } from '../destinations/DestinationEditorScreen';
 import { GenrePickerScreen } from '../genres/GenrePickerScreen';
@@ -30,7 +30,7 @@ const Stack = createNativeStackNavigator<EditorStackParamList>();
 export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNavigatorProps) {
   const navigation = useRootNavigation();
   const route = useRoute();
-  const leaveDeletedEvent = useLeaveDeletedEvent();
+  const removeEventRoutes = useRemoveEventRoutes();
   const today = useToday();
   const unchangedValues = { ...initialDraft, tagText: '' };
   const form = useForm<EventFormValues, unknown, EventDraft>({
@@ -62,7 +62,7 @@ export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNav
                 savedEvent={savedEvent}
                 unchangedValues={unchangedValues}
                 onSaved={handleSaved}
-                onDeleted={() => leaveDeletedEvent(eventId)}
+                onDeleted={() => removeEventRoutes(eventId)}
               />
             )}
           </Stack.Screen>

@@ -45,7 +45,7 @@ export function EventCard(props: EventCardProps) {
 
   return (
     <Animated.View
-      testID={isDragged ? 'lifted-card' : undefined}
+      testID={isDragged ? 'dragged-card' : undefined}
       style={[
         styles.container,
         transition,

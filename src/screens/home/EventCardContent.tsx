@@ -19,14 +19,14 @@ export interface EventCardContentProps {
   text: EventCardText;
 }
 
-interface EventFactsProps extends EventCardContentProps {
+interface EventMetadataProps extends EventCardContentProps {
   /** Follows the date. */
   badge: ReactNode;
 }
 
 const ICON_SIZE = 44;
 
-function EventFacts({ event, text, badge }: EventFactsProps) {
+function EventMetadata({ event, text, badge }: EventMetadataProps) {
   const [firstTotal, ...otherTotals] = event.costTotals;
   return (
     <View>
@@ -66,8 +66,8 @@ export function EventCardContent({ event, text }: EventCardContentProps) {
   const isCompact = useIsCompactLayout();
   const isCountdownBesideTitle = !isCompact && event.thumbnailUri === null;
   const countdownBadge = text.countdown !== null && <Badge label={text.countdown} />;
-  const facts = (
-    <EventFacts event={event} text={text} badge={!isCountdownBesideTitle && countdownBadge} />
+  const metadata = (
+    <EventMetadata event={event} text={text} badge={!isCountdownBesideTitle && countdownBadge} />
   );
 
   return (
@@ -81,7 +81,7 @@ export function EventCardContent({ event, text }: EventCardContentProps) {
             </AppText>
             {isCountdownBesideTitle && countdownBadge}
           </View>
-          {!isCompact && facts}
+          {!isCompact && metadata}
         </View>
         {event.thumbnailUri !== null && (
           <PhotoImage
@@ -90,7 +90,7 @@ export function EventCardContent({ event, text }: EventCardContentProps) {
           />
         )}
       </View>
-      {isCompact && facts}
+      {isCompact && metadata}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
-import { useSnackbarClearance } from '../../components/Snackbar';
+import { useSnackbarInset } from '../../components/Snackbar';
 import { spacing } from '../../theme';
 import { EventRow } from './EventRow';
 import type { EventRowData } from './eventRows';
@@ -27,7 +27,7 @@ export function EventCardList(props: EventCardListProps) {
   const { state, filter, source, updateState } = props;
   const { listRef, handleScrollToIndexFailed } = useListPosition(props);
   const actions = useEventActions(filter, source);
-  const paddingBottom = useSnackbarClearance();
+  const paddingBottom = useSnackbarInset();
   const { highlightedEventId, isAllLists, precedingEventId } = state;
   const hasRows = source.rows.length > 0;
 

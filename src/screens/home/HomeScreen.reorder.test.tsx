@@ -33,10 +33,10 @@ function waitForCustomOrder() {
   return screen.findByRole('button', { name: 'Order: Custom' });
 }
 
-test('a long press lifts the card with a haptic', async () => {
+test('a long press starts a drag with a haptic', async () => {
   fireEvent(await findCard('Second'), 'longPress');
 
-  expect(await screen.findByTestId('lifted-card')).toHaveTextContent(/Second/);
+  expect(await screen.findByTestId('dragged-card')).toHaveTextContent(/Second/);
   expect(context.haptics.impactCount).toBe(1);
 });
 
@@ -95,11 +95,11 @@ test.each([
   ['Clear the search to reorder events', () => typeSearch('first')],
   ['Clear the filters to reorder events', () => pressControl('checkbox', 'Art')],
   ['Turn off “All” to reorder events', () => pressControl('checkbox', 'All')],
-])('a long press lifts nothing and says "%s"', async (expectedMessage, restrictList) => {
+])('a long press starts no drag and says "%s"', async (expectedMessage, restrictList) => {
   await restrictList();
 
   fireEvent(await findCard('First'), 'longPress');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.queryByTestId('lifted-card')).not.toBeOnTheScreen();
+  expect(screen.queryByTestId('dragged-card')).not.toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ export function ReminderSection() {
 
   // Android reports a permission that was never requested as missing, which is not yet a denial.
   const isDenied = permission?.isGranted === false && lastOutcome === 'permissionDenied';
-  const mayBeLate = reminderEnabled && permission?.isGranted && !permission.canScheduleExactly;
+  const isAlarmInexact = reminderEnabled && permission?.isGranted && !permission.canScheduleExactly;
 
   function handleToggle(isOn: boolean) {
     setReminderEnabled(isOn, { onError: () => showSnackbar({ message: t('common:error.save') }) });
@@ -62,10 +62,10 @@ export function ReminderSection() {
           value={formatTime(reminderTime)}
           onPress={() => setIsTimeSheetOpen(true)}
         />
-        {mayBeLate && (
+        {isAlarmInexact && (
           <SystemSettingsRow
             title={t('allowExactAlarms')}
-            reason={t('mayBeLate')}
+            reason={t('inexactAlarmWarning')}
             page="exactAlarms"
           />
         )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { AddButton, useAddButtonClearance } from '../../components/AddButton';
+import { AddButton, useAddButtonInset } from '../../components/AddButton';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -21,7 +21,7 @@ import { ScheduleCalendar } from './ScheduleCalendar';
 export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySchedule'>) {
   const { date, month = getYearMonth(date) } = route.params;
   const { t } = useTranslation('schedule');
-  const paddingBottom = useAddButtonClearance();
+  const paddingBottom = useAddButtonInset();
   const isCompact = useIsCompactLayout();
   const list = getDefaultList(date, useToday());
   const { data, status, refetch } = useDayEvents(date);

@@ -24,8 +24,9 @@ test('renders only after the ad has ended', async () => {
     await new Promise(setImmediate);
     steps.push('ad');
   });
-  jest.spyOn(context.pdfRenderer, 'renderPdf').mockImplementation(async () => {
+  jest.spyOn(context.pdfRenderer, 'renderPdf').mockImplementation(async (html, outputPath) => {
     steps.push('document');
+    await context.fileStorage.writeTextFile(outputPath, html);
   });
 
   await shareSchedulePdf(context, REQUEST);

@@ -8,7 +8,7 @@ import {
   getGroup,
   getHeading,
   openApp,
-  singleTap,
+  tapElement,
   tapButton,
   test,
 } from '../support';
@@ -34,7 +34,7 @@ test('a concert fan logs a year of shows in yen', async ({ page }) => {
   });
 
   await test.step('sees in Detail that it went over budget', async () => {
-    await singleTap(getCard(page, 'Aurora Lane: Spring Tour'));
+    await tapElement(getCard(page, 'Aurora Lane: Spring Tour'));
 
     await expect(getButton(page, 'Open photo 1 of 2')).toBeVisible();
     await expect(

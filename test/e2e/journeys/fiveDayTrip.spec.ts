@@ -14,7 +14,7 @@ import {
   getHeading,
   openApp,
   selectTab,
-  singleTap,
+  tapElement,
   tapButton,
   test,
 } from '../support';
@@ -104,7 +104,7 @@ test('a traveller plans five days with two currencies and eight destinations', a
   });
 
   await test.step('sees a total for each currency', async () => {
-    await singleTap(getCard(page, 'Five days in Tokyo'));
+    await tapElement(getCard(page, 'Five days in Tokyo'));
 
     await expectTripDetail(page);
   });
@@ -166,7 +166,7 @@ test('a traveller plans five days with two currencies and eight destinations', a
     await expect(otherPhone.getByText('Restored 2 events')).toBeVisible();
     await tapButton(otherPhone, 'See your Want events');
     await expect(getCard(otherPhone, 'Five days in Tokyo')).toContainText('Day 3 of 5');
-    await singleTap(getCard(otherPhone, 'Five days in Tokyo'));
+    await tapElement(getCard(otherPhone, 'Five days in Tokyo'));
     await expectTripDetail(otherPhone);
     await otherPhone.close();
   });

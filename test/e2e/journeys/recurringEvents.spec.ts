@@ -2,7 +2,7 @@ import { createEvent, editAmount, pickDate, pickTime, saveEvent } from '../pages
 import { getCard } from '../pages/homePage';
 import { getDayEvents, getNotification } from '../pages/schedulePage';
 import {
-  doubleTap,
+  doubleTapElement,
   expect,
   getButton,
   getGroup,
@@ -72,7 +72,7 @@ test('a regular keeps up with a yearly festival and a monthly meet-up', async ({
 
   await test.step('enters what it cost', async () => {
     await selectTab(page, 'Went');
-    await doubleTap(getCard(page, 'Book club').filter({ hasText: '20 Jan' }));
+    await doubleTapElement(getCard(page, 'Book club').filter({ hasText: '20 Jan' }));
     await editAmount(page, 'Food', 'Actual', '1800');
     await saveEvent(page);
 
@@ -81,7 +81,7 @@ test('a regular keeps up with a yearly festival and a monthly meet-up', async ({
 
   await test.step('postpones only February’s meet-up', async () => {
     await selectTab(page, 'Want');
-    await doubleTap(getCard(page, 'Book club').filter({ hasText: '20 Feb' }));
+    await doubleTapElement(getCard(page, 'Book club').filter({ hasText: '20 Feb' }));
     await pickDate(page, 'Date', '2027-02-27');
     await saveEvent(page, 'This one');
 
@@ -89,7 +89,7 @@ test('a regular keeps up with a yearly festival and a monthly meet-up', async ({
   });
 
   await test.step('changes the time and the budget from March on', async () => {
-    await doubleTap(getCard(page, 'Book club').filter({ hasText: '20 Mar' }));
+    await doubleTapElement(getCard(page, 'Book club').filter({ hasText: '20 Mar' }));
     await pickTime(page, 'Start time', '20:00');
     await editAmount(page, 'Food', 'Budget', '2000');
     await saveEvent(page, 'All future');

@@ -78,11 +78,11 @@ async function tapWithPausedClock(locator: Locator, tapCount: number): Promise<v
 }
 
 /** Use this in place of `tapControl` for an element that also handles a long press. */
-export function singleTap(locator: Locator): Promise<void> {
+export function tapElement(locator: Locator): Promise<void> {
   return tapWithPausedClock(locator, 1);
 }
 
-export function doubleTap(locator: Locator): Promise<void> {
+export function doubleTapElement(locator: Locator): Promise<void> {
   return tapWithPausedClock(locator, 2);
 }
 
@@ -118,7 +118,7 @@ export async function startLongPress(locator: Locator): Promise<ActiveTouch> {
   return { moveTo, release: () => dispatchTouch(session, 'touchEnd', []) };
 }
 
-export async function longPress(locator: Locator): Promise<void> {
+export async function longPressElement(locator: Locator): Promise<void> {
   const touch = await startLongPress(locator);
   await touch.release();
 }

@@ -13,11 +13,11 @@ export { chooseFiles, downloadFile, extractPdfText } from './files';
 export type { ChosenFiles, DownloadedFile } from './files';
 export { test } from './fixtures';
 export {
-  doubleTap,
+  doubleTapElement,
   dragByTouch,
   getCenter,
-  longPress,
-  singleTap,
+  longPressElement,
+  tapElement,
   startLongPress,
 } from './gestures';
 export { openApp, restartApp, setCurrentTime } from './openApp';

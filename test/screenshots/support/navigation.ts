@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { EventList } from '../../../src/domain/events/event';
 import { getCards } from '../../e2e/pages/homePage';
-import { getButton, selectTab, singleTap, tapButton } from '../../e2e/support';
+import { getButton, selectTab, tapElement, tapButton } from '../../e2e/support';
 import { translate } from './translate';
 
 // Each function starts on Home.
@@ -31,7 +31,7 @@ export function openSettings(page: Page): Promise<void> {
 export async function openDetail(page: Page, title: string): Promise<void> {
   await page.getByRole('searchbox').fill(title);
   await getCards(page).first().getByText(title).waitFor();
-  await singleTap(getCards(page).first());
+  await tapElement(getCards(page).first());
   await getButton(page, translate('detail:moreActions')).waitFor();
 }
 

@@ -4,7 +4,7 @@ import { dropRightWhile } from 'es-toolkit';
 import { useRootNavigation } from './useTypedNavigation';
 
 /** Returns a function that removes every screen of a deleted event from the root stack. */
-export function useLeaveDeletedEvent(): (eventId: string) => void {
+export function useRemoveEventRoutes(): (eventId: string) => void {
   const navigation = useRootNavigation();
 
   return eventId => {
