@@ -26,7 +26,7 @@ test('renders only after the ad has ended', async () => {
   });
   jest.spyOn(context.pdfRenderer, 'renderPdf').mockImplementation(async (html, outputPath) => {
     steps.push('document');
-    await context.fileStorage.writeTextFile(outputPath, html);
+    await context.fileStorage.writeText(outputPath, html);
   });
 
   await shareSchedulePdf(context, REQUEST);
