@@ -12,8 +12,10 @@ import {
 } from './backupData';
 import { BackupError } from './BackupError';
 import { assertIntegrity } from './integrity';
+import { BACKUP_FORMAT_VERSION, upgradeDocument } from './upgradeDocument';
 
 const versionSchema = z.object({ schemaVersion: z.coerce.number() });
+const versionedDocumentSchema = backupHeaderSchema.pick({ schemaVersion: true }).loose();
 const documentSchema = backupHeaderSchema.extend(
   mapValues(backupRowSchemas, () => z.array(z.unknown())),
 );
@@ -40,28 +42,31 @@ function parseValue<Value>(
 }
 
 /** Runs before any other check, because a newer version can have a different structure. */
-function assertSupportedVersion(document: unknown, supportedVersion: number): void {
+function assertSupportedVersion(document: unknown): void {
   const { data } = versionSchema.safeParse(document);
   if (!data) {
     throw new BackupError({ code: 'dataFileMissing' });
   }
-  if (data.schemaVersion > supportedVersion) {
+  if (data.schemaVersion > BACKUP_FORMAT_VERSION) {
     throw new BackupError({ code: 'newerVersion' });
   }
 }
 
 /**
- * Validates every row and reference of a `data.json` document, so that inserting the result cannot
- * violate a constraint.
+ * Upgrades a `data.json` document and validates every row and reference, so that inserting the
+ * result cannot violate a constraint.
  * @throws BackupError for the first violation.
  */
 export async function parseBackupData(
   document: unknown,
-  supportedVersion: number,
   onProgress: ProgressListener,
 ): Promise<BackupData> {
-  assertSupportedVersion(document, supportedVersion);
-  const { schemaVersion, exportedAt, settings, ...tables } = parseValue(documentSchema, document);
+  assertSupportedVersion(document);
+  const versionedDocument = parseValue(versionedDocumentSchema, document);
+  const { schemaVersion, exportedAt, settings, ...tables } = parseValue(
+    documentSchema,
+    upgradeDocument(versionedDocument, versionedDocument.schemaVersion),
+  );
   const runInBatches = createBatchRunner(countRows(tables), onProgress);
 
   async function parseTable<Row>(table: BackupTableName, rowSchema: z.ZodType<Row>) {

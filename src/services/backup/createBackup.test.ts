@@ -40,7 +40,7 @@ test('data.json has the version, the export time and every table', async () => {
   const data = parseDataFile(await createArchiveFiles());
 
   expect(data).toMatchObject({
-    schemaVersion: 1,
+    schemaVersion: 2,
     exportedAt: '2027-01-09T00:00:00.000Z',
     settings: { currency: 'EUR', reminderEnabled: false },
     genres: { length: 65 },

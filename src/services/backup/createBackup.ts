@@ -1,6 +1,5 @@
 import { intersection, sum } from 'es-toolkit';
 
-import { SCHEMA_VERSION } from '../../database/migrateDatabase';
 import { readAllTables } from '../../database/repositories/backupRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import {
@@ -12,6 +11,7 @@ import {
 import type { BackupData } from '../../domain/backup/backupData';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
+import { BACKUP_FORMAT_VERSION } from '../../domain/backup/upgradeDocument';
 import { toLocalDate } from '../../domain/dates';
 import { getPhotoFileNames } from '../../domain/photos/photo';
 import { mapWithProgress, scaleProgress } from '../../domain/progress';
@@ -35,12 +35,12 @@ async function readSnapshot(
   onProgress: ProgressListener,
 ): Promise<BackupData> {
   const snapshot = await database.transaction().execute(async transaction => ({
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: BACKUP_FORMAT_VERSION,
     exportedAt: clock.getCurrentTime().toISOString(),
     settings: await getSettings(transaction),
     ...(await readAllTables(transaction)),
   }));
-  return parseBackupData(snapshot, SCHEMA_VERSION, onProgress);
+  return parseBackupData(snapshot, onProgress);
 }
 
 async function writeArchiveContents(

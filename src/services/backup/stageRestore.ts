@@ -1,6 +1,5 @@
 import { noop, sumBy } from 'es-toolkit';
 
-import { SCHEMA_VERSION } from '../../database/migrateDatabase';
 import { countStoredData } from '../../database/repositories/backupRepository';
 import { resolveArchiveLayout, type ArchiveLayout } from '../../domain/backup/archiveLayout';
 import type { BackupData } from '../../domain/backup/backupData';
@@ -76,7 +75,6 @@ export async function stageRestore(
 
       const data = await parseBackupData(
         await readDataFile(fileStorage, `${contentDirectory}/${layout.dataEntry.path}`),
-        SCHEMA_VERSION,
         scaleProgress(onProgress, 0.6, 1),
       );
       const photoPathsByName = new Map(

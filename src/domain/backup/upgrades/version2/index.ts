@@ -1,0 +1,4 @@
+import type { DocumentUpgrade } from '../DocumentUpgrade';
+
+/** One step for each table or concern that version 2 changes, in the order in which they run. */
+export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [];
