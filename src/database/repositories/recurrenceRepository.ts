@@ -3,15 +3,16 @@ import { sql } from 'kysely';
 
 import type { LocalDate } from '../../domain/dates';
 import type { RecurrenceRule } from '../../domain/recurrence/rule';
-import type { Recurrence } from '../../domain/recurrence/series';
+import { recurrenceSchema, type Recurrence } from '../../domain/recurrence/series';
 import type { EventTemplate } from '../../domain/recurrence/template';
 import type { Database, RecurrenceTable } from '../schema';
 
 export function toRecurrence(row: RecurrenceTable): Recurrence {
+  const { excludedDates, template } = recurrenceSchema.shape;
   return {
     ...row,
-    excludedDates: JSON.parse(row.excludedDates) as LocalDate[],
-    template: JSON.parse(row.template) as EventTemplate,
+    excludedDates: excludedDates.parse(JSON.parse(row.excludedDates)),
+    template: template.parse(JSON.parse(row.template)),
   };
 }
 
