@@ -85,7 +85,10 @@ export class IndexedDbSqlDriver extends SqlJsDriver {
 
   private async storeCommit(): Promise<void> {
     this.log.push(...this.uncommittedStatements.splice(0));
-    if (sumBy(this.log, ({ parameters }) => parameters.length) <= MAX_LOGGED_PARAMETER_COUNT) {
+    // The log is replayed with foreign keys on, and a migration needs them off.
+    const hasMigration = this.log.some(({ sql }) => sql.startsWith('PRAGMA user_version'));
+    const parameterCount = sumBy(this.log, ({ parameters }) => parameters.length);
+    if (!hasMigration && parameterCount <= MAX_LOGGED_PARAMETER_COUNT) {
       await set(LOG_KEY, this.log, this.store);
       return;
     }

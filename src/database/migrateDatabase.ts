@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 
+import type { Migration } from './migrations/Migration';
 import { migrateToVersion1 } from './migrations/version1';
+import { migrateToVersion2 } from './migrations/version2';
 import type { Database } from './schema';
 
 /** The migration at index n upgrades version n to n + 1. A released migration never changes. */
-const MIGRATIONS = [migrateToVersion1];
+const MIGRATIONS: readonly Migration[] = [migrateToVersion1, migrateToVersion2];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -26,16 +28,47 @@ export async function getSchemaVersion(database: Database): Promise<number> {
   return row.user_version;
 }
 
-/** Runs each pending migration and its version update in one transaction. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const initialVersion = await getSchemaVersion(database);
-  if (initialVersion > SCHEMA_VERSION) {
-    throw new NewerSchemaError(initialVersion);
+async function checkForeignKeys(transaction: Database): Promise<void> {
+  const query = sql<{ table: string; parent: string }>`PRAGMA foreign_key_check`;
+  const [violation] = (await query.execute(transaction)).rows;
+  if (violation) {
+    throw new Error(
+      `Migration failed: table ${violation.table} refers to a missing row of table ${violation.parent}`,
+    );
   }
-  for (const [offset, runMigration] of MIGRATIONS.slice(initialVersion).entries()) {
-    await database.transaction().execute(async transaction => {
+}
+
+/** Runs the pending migrations and the version update in one transaction. */
+export async function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {
+  await database.connection().execute(async connection => {
+    const initialVersion = await getSchemaVersion(connection);
+    if (initialVersion > migrations.length) {
+      throw new NewerSchemaError(initialVersion);
+    }
+    try {
+      if (initialVersion < migrations.length) {
+        // With foreign keys on, DROP TABLE deletes the rows of each child table. The pragma has no
+        // effect inside a transaction.
+        await sql`PRAGMA foreign_keys = OFF`.execute(connection);
+        await runMigrations(connection, migrations, initialVersion);
+      }
+    } finally {
+      // Unconditional, so that a retry repeats it when only this statement failed.
+      await sql`PRAGMA foreign_keys = ON`.execute(connection);
+    }
+  });
+}
+
+function runMigrations(
+  connection: Database,
+  migrations: readonly Migration[],
+  initialVersion: number,
+): Promise<void> {
+  return connection.transaction().execute(async transaction => {
+    for (const runMigration of migrations.slice(initialVersion)) {
       await runMigration(transaction);
-      await sql`PRAGMA user_version = ${sql.lit(initialVersion + offset + 1)}`.execute(transaction);
-    });
-  }
+    }
+    await checkForeignKeys(transaction);
+    await sql`PRAGMA user_version = ${sql.lit(migrations.length)}`.execute(transaction);
+  });
 }

@@ -1,9 +1,7 @@
-import { sql } from 'kysely';
-
-import { BUILT_IN_GENRES } from '../../domain/genres/builtInGenres';
 import type { Database } from '../schema';
+import { executeStatements } from './executeStatements';
+import { VERSION_1_GENRES } from './version1Genres';
 
-// One statement for each string: the SQLite binding ignores everything after the first.
 const STATEMENTS = [
   `CREATE TABLE genre (
     id TEXT PRIMARY KEY,
@@ -139,12 +137,10 @@ const STATEMENTS = [
 ];
 
 /** Creates every table and inserts the built-in genres. */
-export async function migrateToVersion1(database: Database): Promise<void> {
-  for (const statement of STATEMENTS) {
-    await sql.raw(statement).execute(database);
-  }
-  await database
+export async function migrateToVersion1(transaction: Database): Promise<void> {
+  await executeStatements(transaction, STATEMENTS);
+  await transaction
     .insertInto('genre')
-    .values(BUILT_IN_GENRES.map(({ id, name, iconKey }) => ({ id, name, iconKey, builtIn: 1 })))
+    .values(VERSION_1_GENRES.map(([id, name, iconKey]) => ({ id, name, iconKey, builtIn: 1 })))
     .execute();
 }

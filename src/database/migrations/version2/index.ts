@@ -1,0 +1,11 @@
+import type { Database } from '../../schema';
+import type { Migration } from '../Migration';
+
+/** In execution order. Each step has its own file, and no two steps rebuild the same table. */
+const STEPS: readonly Migration[] = [];
+
+export async function migrateToVersion2(transaction: Database): Promise<void> {
+  for (const runStep of STEPS) {
+    await runStep(transaction);
+  }
+}
