@@ -25,6 +25,22 @@ test.each([
   ['＃ＬＩＶＥ', { tagNames: ['live'] }],
   ['#iv', { tagNames: ['cafe', 'live'] }],
   ['#', { tagNames: ['live'] }],
+  ['blue tokyo', { title: 'Blue Note Tokyo' }],
+  ['tokyo blue', { title: 'Blue Note Tokyo' }],
+  ['東京　公演', { title: '夏の東京ドーム公演' }],
+  ['encore jazz', { title: 'Jazz night', notes: 'Two encores' }],
+  ['らいぶ', { title: 'ライブ' }],
+  ['#ライブ', { tagNames: ['らいぶ'] }],
+  ['ΣΥΝΑΥΛΙΑ', { title: 'Συναυλία' }],
+  ['елка', { title: 'Ёлка' }],
+  ['#live #rock', { tagNames: ['rock', 'live'] }],
+  ['#ライブ#推し活', { tagNames: ['推し活', 'ライブ'] }],
+  ['encore #live', { notes: 'Two encores', tagNames: ['live'] }],
+  ['#aurora lane', { tagNames: ['Aurora Lane'] }],
+  ['Gig #3', { title: 'Gig #3' }],
+  ['Gig #3 #live', { title: 'Gig #3', tagNames: ['live'] }],
+  ['meetup C#', { title: 'C# meetup' }],
+  ['#no#1', { tagNames: ['no#1'] }],
 ])('the search %s matches', async (searchText, overrides) => {
   await seedEvent(context, { title: 'Match', ...overrides });
   await seedEvent(context, { title: 'Other' });
@@ -38,10 +54,27 @@ test.each([
   ['s_mmer', { title: 'Summer Fest' }],
   ['#live', { title: 'Live', notes: '#live' }],
   ['live', { tagNames: ['live'] }],
+  ['はす', { title: 'バスツアー' }],
+  ['blue osaka', { title: 'Blue Note Tokyo' }],
+  ['#live #rock', { tagNames: ['live'] }],
+  ['encore #live', { notes: 'A live encore' }],
+  ['encore #live', { tagNames: ['live'] }],
+  ['#aurora lane', { title: 'Lane', tagNames: ['aurora'] }],
+  ['Gig #3', { title: 'Gig 3' }],
+  ['C#', { title: 'Concert', tagNames: ['live'] }],
 ])('the search %s does not match %j', async (searchText, overrides) => {
   await seedEvent(context, overrides);
 
   expect(await searchTitles(searchText)).toEqual([]);
+});
+
+test('a query of 2,000 words stays within the expression depth of SQLite', async () => {
+  const notes = Array.from({ length: 2000 }, (_value, index) =>
+    String.fromCharCode(0x4e00 + index),
+  ).join(' ');
+  await seedEvent(context, { notes });
+
+  expect(await searchTitles(notes)).toEqual(['Summer Fest']);
 });
 
 test('lists an event once when several of its tags match', async () => {

@@ -1,7 +1,7 @@
-import { sql, type OrderByDirection, type Selectable, type SqlBool } from 'kysely';
+import { sql, type Expression, type OrderByDirection, type Selectable, type SqlBool } from 'kysely';
 
 import type { EventFilter, EventOrder } from '../domain/eventList/eventListing';
-import type { SearchQuery } from '../domain/search';
+import type { SearchQuery, TagTerm } from '../domain/search';
 import type { Database, EventTable } from './schema';
 
 const DATE_COLUMNS = ['date', 'timeKey', 'creationIndex'] as const;
@@ -25,17 +25,29 @@ export const SORT_KEYS: Record<EventOrder, SortKey> = {
 
 export type EventSelection = ReturnType<typeof selectEvents>;
 
-/** `instr` has no wildcards, so `%` and `_` in `term` are literal. */
-function buildSearchCondition({ target, term }: SearchQuery) {
-  if (target === 'text') {
-    return sql<SqlBool>`instr(event.searchText, ${term}) > 0`;
-  }
+function joinConditions(conditions: readonly Expression<SqlBool>[]) {
+  return sql<SqlBool>`(${sql.join(conditions, sql` AND `)})`;
+}
+
+/** `instr` has no wildcards, so `%` and `_` in `word` are literal. */
+function buildWordCondition(word: string) {
+  return sql<SqlBool>`instr(event.searchText, ${word}) > 0`;
+}
+
+function buildTagTermCondition({ name, literalWords }: TagTerm) {
   // The first condition skips the lookup for each event when no tag matches. The unary plus keeps
   // that lookup to one for each event, instead of one for each event and matching tag.
-  const matchingTagIds = sql`(SELECT id FROM tag WHERE instr(tag.searchText, ${term}) > 0)`;
-  return sql<SqlBool>`${matchingTagIds} IS NOT NULL AND EXISTS (
+  const matchingTagIds = sql`(SELECT id FROM tag WHERE instr(tag.searchText, ${name}) > 0)`;
+  const hasMatchingTag = sql<SqlBool>`${matchingTagIds} IS NOT NULL AND EXISTS (
     SELECT 1 FROM eventTag WHERE eventTag.eventId = event.id AND +tagId IN ${matchingTagIds}
   )`;
+  return literalWords === null
+    ? hasMatchingTag
+    : sql<SqlBool>`(${hasMatchingTag} OR ${joinConditions(literalWords.map(buildWordCondition))})`;
+}
+
+function buildSearchCondition({ words, tagTerms }: SearchQuery) {
+  return joinConditions([...words.map(buildWordCondition), ...tagTerms.map(buildTagTermCondition)]);
 }
 
 function buildTagCondition(tagId: string) {

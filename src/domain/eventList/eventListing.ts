@@ -77,10 +77,10 @@ export function findReorderRestriction(filter: EventFilter) {
 /** Returns the unselected tags in use whose names contain the plain text of the search. */
 export function suggestFilterTags(tags: readonly TagUsage[], filter: EventFilter): TagUsage[] {
   const { search, tagIds } = filter;
-  if (search?.target !== 'text') {
+  if (search === null || search.tagTerms.length > 0) {
     return [];
   }
-  const matches = filterTags(tags, search.term).filter(
+  const matches = filterTags(tags, search.words.join(' ')).filter(
     tag => tag.eventCount > 0 && !tagIds.includes(tag.id),
   );
   // The shortest name is the closest match.

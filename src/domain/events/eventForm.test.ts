@@ -6,6 +6,9 @@ describe('appendTagText', () => {
     ['live, cafe', ['live', 'cafe']],
     ['ライブ、遠征，夏', ['ライブ', '遠征', '夏']],
     ['#live #front row', ['live', 'front row']],
+    ['#ライブ#推し活', ['ライブ', '推し活']],
+    ['＃ライブ＃推し活', ['ライブ', '推し活']],
+    ['C#,F#', ['C#', 'F#']],
     ['C# meetup', ['C# meetup']],
     [' , # ,', []],
   ])('splits "%s" into %j', (tagText, expectedNames) => {

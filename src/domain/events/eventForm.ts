@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { LocalDate } from '../dates';
 import { findRuleEditError } from '../recurrence/previewRule';
 import type { RecurrenceRule } from '../recurrence/rule';
+import { TAG_PREFIX_PATTERN } from '../search';
 import { cleanTagName, deduplicateTagNames, tagNameSchema } from '../tags/tag';
 import { createErrorParams } from '../validation';
 import { eventDraftSchema, type EventDraft } from './eventDraft';
@@ -12,10 +13,11 @@ export interface EventFormValues extends EventDraft {
   tagText: string;
 }
 
-/** Splits at a comma of any width, and at a `#` that follows a space. */
+/** Splits at a comma of any width, and at each `#` that starts a tag. */
 function splitTagText(tagText: string): string[] {
   return tagText
-    .split(/[,，、]|\s[#＃]/)
+    .split(/[,，、]/)
+    .flatMap(text => text.split(TAG_PREFIX_PATTERN))
     .map(cleanTagName)
     .filter(name => name !== '');
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../search';
+import { createTextMatcher } from '../search';
 import { BUILT_IN_GENRES, GENRE_GROUPS, type GenreGroup } from './builtInGenres';
 import type { Genre } from './genre';
 
@@ -8,7 +8,7 @@ export interface GenreSection<Item extends Genre> {
 }
 
 /**
- * Groups the genres whose stored or displayed name contains `searchText`: user genres first, then
+ * Groups the genres whose stored or displayed name matches `searchText`: user genres first, then
  * the built-in groups in display order. Empty sections are omitted.
  */
 export function buildGenreSections<Item extends Genre>(
@@ -16,10 +16,8 @@ export function buildGenreSections<Item extends Genre>(
   searchText: string,
   formatGenreName: (genre: Genre) => string,
 ): GenreSection<Item>[] {
-  const term = normalizeSearchText(searchText).trim();
-  const matches = genres.filter(genre =>
-    [genre.name, formatGenreName(genre)].some(name => normalizeSearchText(name).includes(term)),
-  );
+  const matchesSearch = createTextMatcher(searchText);
+  const matches = genres.filter(genre => [genre.name, formatGenreName(genre)].some(matchesSearch));
   const matchesById = new Map(matches.map(genre => [genre.id, genre]));
   const sections: GenreSection<Item>[] = [
     { key: 'user', data: matches.filter(genre => !genre.builtIn) },

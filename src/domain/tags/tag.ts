@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 
-import { normalizeSearchText } from '../search';
+import { createTextMatcher } from '../search';
 import { idSchema, createErrorParams, textSchema } from '../validation';
 
 export const MAX_TAG_NAME_LENGTH = 30;
@@ -36,10 +36,10 @@ export interface TagUsage extends Tag {
   eventCount: number;
 }
 
-/** Returns the tags whose name contains `searchText`, which may start with `#`. */
+/** Returns the tags whose name contains every word of `searchText`, which may start with `#`. */
 export function filterTags(tags: readonly TagUsage[], searchText: string): TagUsage[] {
-  const term = normalizeSearchText(cleanTagName(searchText));
-  return tags.filter(tag => normalizeSearchText(tag.name).includes(term));
+  const matchesSearch = createTextMatcher(cleanTagName(searchText));
+  return tags.filter(tag => matchesSearch(tag.name));
 }
 
 export function isSameTagName(firstName: string, secondName: string): boolean {
