@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 
+import { describeError } from '../../src/domain/describeError';
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import { getDeviceLocale } from '../../src/native/deviceLocale';
 import { FakeAddressSearch } from '../../test/fakes/FakeAddressSearch';
@@ -32,6 +33,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     fileStorage,
     archiver: new FflateArchiver(fileStorage),
     clock: { getCurrentTime: () => new Date() },
+    reportError: error => console.warn(describeError(error)),
     getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
     createAddressSearch: () => new FakeAddressSearch({ isOffline }),
     createRoutePlanner: () => routePlanner,

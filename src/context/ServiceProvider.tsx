@@ -1,8 +1,9 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 
 import type { AppDependencies } from '../interfaces/AppDependencies';
 import { createServiceContext, type ServiceContext } from '../services/ServiceContext';
+import { createQueryClient } from './createQueryClient';
 
 export interface ServiceProviderProps {
   /** Read once, on mount. */
@@ -12,20 +13,10 @@ export interface ServiceProviderProps {
 
 const Context = createContext<ServiceContext | null>(null);
 
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // The database is local and changes only through this app, which invalidates the queries.
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
-}
-
 /** Supplies the service context and the query cache to hooks. */
 export function ServiceProvider({ dependencies, children }: ServiceProviderProps) {
   const [serviceContext] = useState(() => createServiceContext(dependencies));
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(dependencies.reportError));
 
   useEffect(() => () => queryClient.clear(), [queryClient]);
 

@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import type { ProgressListener } from '../interfaces/Archiver';
 import { discardStagedFiles, type StagedOperation } from '../services/backup/backupStorage';
 import { createBackup } from '../services/backup/createBackup';
@@ -35,7 +33,7 @@ export function useRestoreBackup(
       await restoreBackup(context, staged, onProgress);
       // A new phone lacks the permission, without which the reschedule turns the reminder off.
       if (staged.data.settings.reminderEnabled) {
-        await context.notifier.requestPermission().catch(noop);
+        await context.notifier.requestPermission().catch(context.reportError);
       }
     },
     { onSuccess: (_result, staged) => onRestored(staged) },

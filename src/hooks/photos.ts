@@ -29,9 +29,7 @@ export function usePhotoStaging(onImported: (photo: PhotoDraft) => void) {
     () => () => {
       abortControllerRef.current?.abort();
       // A save that is in progress still needs the files.
-      void context.storageMutex.runExclusive(() =>
-        discardStagedPhotos(context.fileStorage, [...stagedPhotos]),
-      );
+      void context.storageMutex.runExclusive(() => discardStagedPhotos(context, [...stagedPhotos]));
     },
     [context, stagedPhotos],
   );

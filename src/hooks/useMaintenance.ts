@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import { useCallback, useEffect } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
@@ -28,11 +27,11 @@ export function useMaintenance(): void {
           publishDataChange();
         }
       })
-      .catch(noop);
+      .catch(context.reportError);
   }, [context, publishDataChange]);
 
   useEffect(() => {
-    cleanStorage(context).catch(noop);
+    cleanStorage(context).catch(context.reportError);
   }, [context]);
   useEffect(() => extendSeries(), [extendSeries, today]);
   useForegroundEffect(extendSeries);

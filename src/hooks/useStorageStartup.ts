@@ -1,5 +1,4 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { NewerSchemaError } from '../database/migrateDatabase';
@@ -19,7 +18,7 @@ async function loadLaunchData(context: ServiceContext, queryClient: QueryClient)
     gcTime: FIRST_PAGE_GC_TIME_MS,
   };
   // After a failure, Home reads the page again and has its own error state.
-  await queryClient.infiniteQuery(firstPageOptions).catch(noop);
+  await queryClient.infiniteQuery(firstPageOptions).catch(context.reportError);
   // A query must not resolve with undefined.
   return null;
 }

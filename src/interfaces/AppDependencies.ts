@@ -7,6 +7,7 @@ import type { Archiver } from './Archiver';
 import type { Camera } from './Camera';
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
+import type { ErrorReporter } from './ErrorReporter';
 import type { FileExchange } from './FileExchange';
 import type { FileStorage } from './FileStorage';
 import type { Haptics } from './Haptics';
@@ -29,6 +30,7 @@ export interface AppDependencies {
   fileStorage: FileStorage;
   archiver: Archiver;
   clock: Clock;
+  reportError: ErrorReporter;
   getDeviceLocale: () => DeviceLocale;
   createAddressSearch: (getBaseUrl: BaseUrlProvider) => AddressSearch;
   createRoutePlanner: (getBaseUrl: BaseUrlProvider) => RoutePlanner;

@@ -20,7 +20,7 @@ export interface ViewfinderProps {
   isActive: boolean;
   onReady: (capabilities: CameraCapabilities) => void;
   /** Called when the device has no camera or the camera fails to start. */
-  onUnavailable: () => void;
+  onUnavailable: (error: unknown) => void;
 }
 
 export interface Camera {

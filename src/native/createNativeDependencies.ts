@@ -16,6 +16,7 @@ import { linkOpener } from './linkOpener';
 import { createNotifier } from './notifier';
 import { createPdfRenderer } from './pdfRenderer';
 import { photoLibrary } from './photoLibrary';
+import { reportError } from './reportError';
 import { createSqlDriver } from './sqlDriver';
 import { setSystemAppearance } from './systemAppearance';
 import { createTileMap } from './tileMap';
@@ -39,6 +40,7 @@ export function createNativeDependencies(adGate: AdGate): AppDependencies {
     fileStorage,
     archiver: createArchiver(fileStorage),
     clock,
+    reportError,
     getDeviceLocale,
     createAddressSearch: getBaseUrl => createNominatimAddressSearch({ getBaseUrl, getLanguageTag }),
     createRoutePlanner: getBaseUrl => createOsrmRoutePlanner({ getBaseUrl }),

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { LocalDate } from '../domain/dates';
 import type { Notifier } from '../interfaces/Notifier';
+import { reportError } from './reportError';
 
 /**
  * Registers Notifee's event handlers, so it must run while the entry file is evaluated. A press
@@ -49,7 +50,7 @@ export function createPressSubscriber(): Notifier['subscribeToPress'] {
       pendingDate = null;
     } else if (isFirstSubscription && Platform.OS === 'android') {
       // iOS reports the press that launched the app as an event, so only Android needs the query.
-      dispatchInitialPress().catch(console.error);
+      dispatchInitialPress().catch(reportError);
     }
     isFirstSubscription = false;
     return () => {

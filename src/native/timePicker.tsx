@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { toInstant, toLocalTime, type LocalDate } from '../domain/dates';
 import type { TimePicker, TimePickerViewProps } from '../interfaces/TimePicker';
+import { reportError } from './reportError';
 
 /** The library needs a full date. No zone changes its offset on this one, so every time exists. */
 const REFERENCE_DATE: LocalDate = '2026-01-15';
@@ -39,10 +40,13 @@ function TimeDialog({ value, uses24HourClock, onChange, onDismiss }: TimePickerV
         reportChange(toLocalTime(instant));
       },
       onDismiss: reportDismissal,
-      onError: reportDismissal,
+      onError: error => {
+        reportError(error);
+        reportDismissal();
+      },
     });
     return () => {
-      DateTimePickerAndroid.dismiss('time').catch(console.error);
+      DateTimePickerAndroid.dismiss('time').catch(reportError);
     };
   }, [uses24HourClock]);
 

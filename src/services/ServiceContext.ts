@@ -25,7 +25,7 @@ export interface ServiceContext extends AppDependencies {
 /** The part of the context that an operation on rows and photo files needs. */
 export type StorageContext = Pick<
   ServiceContext,
-  'database' | 'fileStorage' | 'storageMutex' | 'clock'
+  'database' | 'fileStorage' | 'storageMutex' | 'clock' | 'reportError'
 >;
 
 export function createServiceContext(dependencies: AppDependencies): ServiceContext {

@@ -29,7 +29,9 @@ export class FakeCamera implements Camera {
 function createViewfinder(camera: FakeCamera) {
   return function FakeViewfinder({ ref, facing, onReady, onUnavailable }: ViewfinderProps): null {
     const reportStatus = useEffectEvent(() =>
-      camera.isAvailable ? onReady(camera.capabilities) : onUnavailable(),
+      camera.isAvailable
+        ? onReady(camera.capabilities)
+        : onUnavailable(new Error('isAvailable is false')),
     );
 
     useEffect(() => {

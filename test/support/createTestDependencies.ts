@@ -38,11 +38,15 @@ export function createTestDependencies<Overrides extends Partial<AppDependencies
   const fileStorage = overrides?.fileStorage ?? new NodeFileStorage();
   const addressSearch = new FakeAddressSearch();
   const routePlanner = new FakeRoutePlanner();
+  const reportedErrors: unknown[] = [];
   const dependencies = {
     sqlDriver: new SqlJsDriver(),
     fileStorage,
     archiver: new NodeArchiver(),
     clock: new FakeClock('2027-01-09T09:00'),
+    reportError: error => {
+      reportedErrors.push(error);
+    },
     getDeviceLocale: () => buildDeviceLocale(),
     createAddressSearch: () => addressSearch,
     createRoutePlanner: () => routePlanner,
@@ -59,7 +63,7 @@ export function createTestDependencies<Overrides extends Partial<AppDependencies
     timePicker: new FakeTimePicker(),
     TileMap: null,
   } satisfies AppDependencies;
-  const fakes = { ...dependencies, addressSearch, routePlanner };
+  const fakes = { ...dependencies, addressSearch, routePlanner, reportedErrors };
   const defaults: Omit<typeof fakes, keyof Overrides> = fakes;
   return Object.assign(defaults, overrides);
 }

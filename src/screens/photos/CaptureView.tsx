@@ -25,7 +25,7 @@ export interface CaptureViewProps {
   options: CaptureOptions;
   onOptionsChange: (options: CaptureOptions) => void;
   onCaptured: (uri: string) => void;
-  onUnavailable: () => void;
+  onUnavailable: (error: unknown) => void;
 }
 
 const FLASH_MODES = {
@@ -42,7 +42,7 @@ export function CaptureView({
   onUnavailable,
 }: CaptureViewProps) {
   const { t } = useTranslation('photos');
-  const { Viewfinder } = useDependencies().camera;
+  const { camera, reportError } = useDependencies();
   const { showSnackbar } = useSnackbar();
   const isFocused = useIsFocused();
   const paddingBottom = useBottomInset();
@@ -59,7 +59,8 @@ export function CaptureView({
 
   function capturePhoto() {
     setIsCapturing(true);
-    viewfinderRef.current?.capturePhoto(flashMode).then(onCaptured, () => {
+    viewfinderRef.current?.capturePhoto(flashMode).then(onCaptured, (error: unknown) => {
+      reportError(error);
       setIsCapturing(false);
       showSnackbar({ message: t('camera.captureFailed') });
     });
@@ -68,7 +69,7 @@ export function CaptureView({
   return (
     <>
       <View style={styles.viewfinder}>
-        <Viewfinder
+        <camera.Viewfinder
           ref={viewfinderRef}
           facing={facing}
           isActive={isFocused}

@@ -21,7 +21,7 @@ const PhotoImportContext = createContext<PhotoImport | null>(null);
 /** Appends imported images to the Event Editor's form, from any screen of the Editor. */
 export function PhotoImportProvider({ children }: PhotoImportProviderProps) {
   const { t } = useTranslation('photos');
-  const { photoLibrary } = useDependencies();
+  const { photoLibrary, reportError } = useDependencies();
   const { showSnackbar } = useSnackbar();
   const { getValues, setValue } = useEventForm();
   const { startImport, ...importState } = usePhotoStaging(photo =>
@@ -37,9 +37,10 @@ export function PhotoImportProvider({ children }: PhotoImportProviderProps) {
   }
 
   function addFromLibrary() {
-    photoLibrary
-      .pickPhotos(getCapacity())
-      .then(addImages, () => showSnackbar({ message: t('libraryFailed') }));
+    photoLibrary.pickPhotos(getCapacity()).then(addImages, (error: unknown) => {
+      reportError(error);
+      showSnackbar({ message: t('libraryFailed') });
+    });
   }
 
   return (

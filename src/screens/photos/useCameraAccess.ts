@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useDependencies } from '../../context/ServiceProvider';
 
@@ -6,21 +6,28 @@ type CameraAccess = 'requesting' | 'granted' | 'denied' | 'unavailable';
 
 /** Requests the camera permission on mount, and again after `retryAccess`. */
 export function useCameraAccess() {
-  const { camera } = useDependencies();
+  const { camera, reportError } = useDependencies();
   const [access, setAccess] = useState<CameraAccess>('requesting');
+
+  const reportUnavailable = useCallback(
+    (error: unknown) => {
+      reportError(error);
+      setAccess('unavailable');
+    },
+    [reportError],
+  );
 
   useEffect(() => {
     if (access === 'requesting') {
-      camera.requestPermission().then(
-        isGranted => setAccess(isGranted ? 'granted' : 'denied'),
-        () => setAccess('unavailable'),
-      );
+      camera
+        .requestPermission()
+        .then(isGranted => setAccess(isGranted ? 'granted' : 'denied'), reportUnavailable);
     }
-  }, [access, camera]);
+  }, [access, camera, reportUnavailable]);
 
   return {
     access,
     retryAccess: () => setAccess('requesting'),
-    reportUnavailable: () => setAccess('unavailable'),
+    reportUnavailable,
   };
 }

@@ -9,19 +9,20 @@ export type SystemSettingsPage = 'app' | 'notifications' | 'exactAlarms';
 /** Returns functions that open other apps, and report a failure in a snackbar. */
 export function useExternalApps() {
   const { t } = useTranslation();
-  const { linkOpener, notifier } = useDependencies();
+  const { linkOpener, notifier, reportError } = useDependencies();
   const { showSnackbar } = useSnackbar();
 
-  function showFailure(target: 'link' | 'mapsApp' | 'settings') {
+  function showFailure(target: 'link' | 'mapsApp' | 'settings', error: unknown) {
+    reportError(error);
     showSnackbar({ message: t(`openFailure.${target}`) });
   }
 
   function openLink(url: string) {
-    linkOpener.openUrl(url).catch(() => showFailure('link'));
+    linkOpener.openUrl(url).catch((error: unknown) => showFailure('link', error));
   }
 
   function openMapsApp(location: MapsLocation) {
-    linkOpener.openMapsApp(location).catch(() => showFailure('mapsApp'));
+    linkOpener.openMapsApp(location).catch((error: unknown) => showFailure('mapsApp', error));
   }
 
   function openSystemSettings(page: SystemSettingsPage) {
@@ -30,7 +31,7 @@ export function useExternalApps() {
       notifications: () => notifier.openNotificationSettings(),
       exactAlarms: () => notifier.openExactAlarmSettings(),
     };
-    openersByPage[page]().catch(() => showFailure('settings'));
+    openersByPage[page]().catch((error: unknown) => showFailure('settings', error));
   }
 
   return { openLink, openMapsApp, openSystemSettings };

@@ -3,7 +3,7 @@ import { showAd } from './showAd';
 /** Starts an ad, and returns a mock that is called when `showAd` resolves. */
 function startAd(showIfDue: () => Promise<void>) {
   const handleEnd = jest.fn();
-  void showAd({ adGate: { showIfDue } }).then(handleEnd);
+  void showAd({ adGate: { showIfDue }, reportError: jest.fn() }).then(handleEnd);
   return handleEnd;
 }
 
@@ -33,7 +33,7 @@ test('resolves when the ad ends', async () => {
 test('resolves when the ad rejects', async () => {
   const adGate = { showIfDue: () => Promise.reject(new Error('no fill')) };
 
-  await expect(showAd({ adGate })).resolves.toBeUndefined();
+  await expect(showAd({ adGate, reportError: jest.fn() })).resolves.toBeUndefined();
 });
 
 test('resolves when the ad gate throws synchronously', async () => {
@@ -41,7 +41,7 @@ test('resolves when the ad gate throws synchronously', async () => {
     throw new Error('not initialized');
   };
 
-  await expect(showAd({ adGate: { showIfDue } })).resolves.toBeUndefined();
+  await expect(showAd({ adGate: { showIfDue }, reportError: jest.fn() })).resolves.toBeUndefined();
 });
 
 test('resolves after 15 seconds when the ad never ends', async () => {

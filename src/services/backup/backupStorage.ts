@@ -1,10 +1,8 @@
-import { noop } from 'es-toolkit';
-
 import { BackupError } from '../../domain/backup/BackupError';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import type { ServiceContext } from '../ServiceContext';
 
-type StagingContext = Pick<ServiceContext, 'fileStorage' | 'storageMutex'>;
+type StagingContext = Pick<ServiceContext, 'fileStorage' | 'storageMutex' | 'reportError'>;
 
 /** Each has its own directory, because "Back up first" runs while a restore is staged. */
 export type StagedOperation = 'backup' | 'restore';
@@ -15,11 +13,11 @@ function getStagingDirectory(fileStorage: FileStorage, operation: StagedOperatio
 
 /** Never rejects, because the next launch deletes any file that remains. */
 export async function discardStagedFiles(
-  { fileStorage, storageMutex }: StagingContext,
+  { fileStorage, storageMutex, reportError }: StagingContext,
   operation: StagedOperation,
 ): Promise<void> {
   const directory = getStagingDirectory(fileStorage, operation);
-  await storageMutex.runExclusive(() => fileStorage.deletePath(directory)).catch(noop);
+  await storageMutex.runExclusive(() => fileStorage.deletePath(directory)).catch(reportError);
 }
 
 /** Deletes the last shared archive and the files of an interrupted operation. Runs at launch. */

@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import { replaceAllTables } from '../../database/repositories/backupRepository';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import type { BackupRow } from '../../domain/backup/backupData';
@@ -78,10 +76,12 @@ export async function restoreBackup(
     await replaceData(context, staged, scaleProgress(onProgress, 0, 0.9));
   } finally {
     // The transaction has already ended. The next launch repeats each later step that fails.
-    await deleteUnreferencedFiles(context, scaleProgress(onProgress, 0.9, 1)).catch(noop);
+    await deleteUnreferencedFiles(context, scaleProgress(onProgress, 0.9, 1)).catch(
+      context.reportError,
+    );
     releaseMutex();
     await discardStagedFiles(context, 'restore');
   }
-  await extendOpenEndedSeries(context).catch(noop);
+  await extendOpenEndedSeries(context).catch(context.reportError);
   onProgress(1);
 }

@@ -1,4 +1,4 @@
-import { noop, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { countStoredData } from '../../database/repositories/backupRepository';
 import { resolveArchiveLayout, type ArchiveLayout } from '../../domain/backup/archiveLayout';
@@ -15,7 +15,7 @@ import { readDataFile } from './dataFile';
 
 type RestoreContext = Pick<
   ServiceContext,
-  'database' | 'fileStorage' | 'storageMutex' | 'archiver'
+  'database' | 'fileStorage' | 'storageMutex' | 'archiver' | 'reportError'
 >;
 
 /** A validated backup that awaits the user's confirmation. */
@@ -28,12 +28,13 @@ export interface StagedRestore extends BackupSummary {
 }
 
 async function extractArchive(
-  { archiver, fileStorage }: RestoreContext,
+  { archiver, fileStorage, reportError }: RestoreContext,
   file: PickedFile,
   targetDirectory: string,
   onProgress: ProgressListener,
 ): Promise<ArchiveLayout> {
-  const archiveEntries = await archiver.listEntries(file.path).catch(() => {
+  const archiveEntries = await archiver.listEntries(file.path).catch((error: unknown) => {
+    reportError(error);
     // A zip's index is at its end, so only the name tells a truncated zip from another file type.
     throw new BackupError({ code: /\.zip$/i.test(file.name) ? 'damaged' : 'notZip' });
   });
@@ -43,9 +44,12 @@ async function extractArchive(
   await assertFreeSpace(fileStorage, contentBytes);
 
   const entryPaths = [layout.dataEntry.path, layout.photoDirectory];
-  await archiver.extractEntries(file.path, entryPaths, targetDirectory, onProgress).catch(() => {
-    throw new BackupError({ code: 'damaged' });
-  });
+  await archiver
+    .extractEntries(file.path, entryPaths, targetDirectory, onProgress)
+    .catch((error: unknown) => {
+      reportError(error);
+      throw new BackupError({ code: 'damaged' });
+    });
   return layout;
 }
 
@@ -92,7 +96,7 @@ export async function stageRestore(
       };
     });
   } catch (error) {
-    await fileStorage.deletePath(file.path).catch(noop);
+    await fileStorage.deletePath(file.path).catch(context.reportError);
     throw error;
   }
 }

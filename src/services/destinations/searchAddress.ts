@@ -11,12 +11,15 @@ const SEARCHES_PER_AD = 2;
  * is null when the service is unreachable. An invalid `query` rejects and is not counted.
  */
 export async function searchAddress(
-  context: Pick<ServiceContext, 'database' | 'addressSearch' | 'adGate'>,
+  context: Pick<ServiceContext, 'database' | 'addressSearch' | 'adGate' | 'reportError'>,
   query: string,
 ): Promise<Candidate[] | null> {
   const validQuery = addressQuerySchema.parse(query);
   const searchCount = await incrementAddressSearchCount(context.database);
-  const pendingCandidates = context.addressSearch.search(validQuery).catch(() => null);
+  const pendingCandidates = context.addressSearch.search(validQuery).catch((error: unknown) => {
+    context.reportError(error);
+    return null;
+  });
   if (searchCount % SEARCHES_PER_AD === 0) {
     await showAd(context);
   }

@@ -43,7 +43,7 @@ export async function saveEvent(context: StorageContext, request: EventSaveReque
     } finally {
       await deleteUnreferencedPhotos(context, affectedPhotos);
     }
-    await discardStagedPhotos(fileStorage, draft.photos);
+    await discardStagedPhotos(context, draft.photos);
   });
 }
 

@@ -13,7 +13,7 @@ interface SchedulePdfRequest {
 
 type PdfContext = Pick<
   ServiceContext,
-  'database' | 'adGate' | 'pdfRenderer' | 'fileStorage' | 'fileExchange'
+  'database' | 'adGate' | 'pdfRenderer' | 'fileStorage' | 'fileExchange' | 'reportError'
 >;
 
 /** Shows the ad, then shares the day's PDF. Resolves with false when sharing is cancelled. */

@@ -1,3 +1,5 @@
+import { AbortError } from 'es-toolkit';
+
 import { createId } from '../../domain/ids';
 import {
   createPhotoFileNames,
@@ -10,7 +12,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { discardStagedPhotos } from './photoFiles';
 import { getStagedPhotoDirectory, getStagedPhotoPath } from './photoPaths';
 
-type ImportContext = Pick<ServiceContext, 'fileStorage' | 'imageResizer'>;
+type ImportContext = Pick<ServiceContext, 'fileStorage' | 'imageResizer' | 'reportError'>;
 
 export interface PhotoImportRequest {
   sourceUris: readonly string[];
@@ -35,7 +37,8 @@ export async function importPhotos(
     try {
       onImported(await stageImage(context, sourceUri, signal));
       importedCount += 1;
-    } catch {
+    } catch (error) {
+      context.reportError(error);
       failedCount += 1;
     }
   }
@@ -58,11 +61,11 @@ async function stageImage(
     const resizedUri = fileStorage.getFileUri(getStagedPhotoPath(fileStorage, fileUri));
     await stageResizedImage(context, resizedUri, THUMBNAIL_MAX_EDGE_PX, thumbnailUri);
     if (signal.aborted) {
-      throw new Error(`the import of sourceUri ${sourceUri} was aborted`);
+      throw new AbortError(`the import of sourceUri ${sourceUri} was aborted`);
     }
     return photo;
   } catch (error) {
-    await discardStagedPhotos(fileStorage, [photo]);
+    await discardStagedPhotos(context, [photo]);
     throw error;
   }
 }

@@ -34,12 +34,12 @@ export async function copyStagedPhotos(
 
 /** Never rejects, because the next launch deletes any file that remains. */
 export async function discardStagedPhotos(
-  fileStorage: FileStorage,
+  { fileStorage, reportError }: Pick<ServiceContext, 'fileStorage' | 'reportError'>,
   photos: readonly PhotoDraft[],
 ): Promise<void> {
-  await Promise.allSettled(
+  await Promise.all(
     listStagedFileNames(photos).map(fileName =>
-      fileStorage.deletePath(getStagedPhotoPath(fileStorage, fileName)),
+      fileStorage.deletePath(getStagedPhotoPath(fileStorage, fileName)).catch(reportError),
     ),
   );
 }
@@ -61,7 +61,7 @@ async function deletePhotoFiles(
  * a rollback. The caller holds `storageMutex`.
  */
 export async function deleteUnreferencedPhotos(
-  { database, fileStorage }: Pick<ServiceContext, 'database' | 'fileStorage'>,
+  { database, fileStorage, reportError }: StorageContext,
   photos: readonly Photo[],
 ): Promise<void> {
   try {
@@ -71,8 +71,9 @@ export async function deleteUnreferencedPhotos(
       fileStorage,
       difference(photos.flatMap(getPhotoFileNames), referencedNames),
     );
-  } catch {
+  } catch (error) {
     // The transaction has already ended, and the next launch deletes any file that remains.
+    reportError(error);
   }
 }
 

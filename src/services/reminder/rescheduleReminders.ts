@@ -14,7 +14,10 @@ import type { ServiceContext } from '../ServiceContext';
 /** `skipped` means that the reminder is off, or that a later call replaced this one. */
 export type RescheduleOutcome = 'scheduled' | 'skipped' | 'permissionDenied' | 'failed';
 
-type ReminderContext = Pick<ServiceContext, 'database' | 'clock' | 'notifier' | 'reminderMutex'>;
+type ReminderContext = Pick<
+  ServiceContext,
+  'database' | 'clock' | 'notifier' | 'reminderMutex' | 'reportError'
+>;
 
 /** Android keeps at most 50 pending notifications, and iOS 64. */
 const MAX_REMINDER_COUNT = 48;
@@ -58,6 +61,10 @@ export async function rescheduleReminders(context: ReminderContext): Promise<Res
   try {
     return await context.reminderMutex.runExclusive(() => replaceReminders(context));
   } catch (error) {
-    return error === E_CANCELED ? 'skipped' : 'failed';
+    if (error === E_CANCELED) {
+      return 'skipped';
+    }
+    context.reportError(error);
+    return 'failed';
   }
 }
