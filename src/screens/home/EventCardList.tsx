@@ -24,12 +24,12 @@ function getRowKey(row: EventRowData): string {
 }
 
 export function EventCardList(props: EventCardListProps) {
-  const { state, filter, source, updateState } = props;
+  const { state, filter, eventRows, dispatch } = props;
   const { listRef, handleScrollToIndexFailed } = useListPosition(props);
-  const actions = useEventActions(filter, source);
+  const actions = useEventActions(filter, eventRows);
   const paddingBottom = useSnackbarInset();
   const { highlightedEventId, isAllLists, precedingEventId } = state;
-  const hasRows = source.rows.length > 0;
+  const hasRows = eventRows.rows.length > 0;
 
   const renderRow = useCallback(
     ({ item: row, drag, isActive }: RenderItemParams<EventRowData>) => (
@@ -47,22 +47,22 @@ export function EventCardList(props: EventCardListProps) {
 
   function handleDragBegin() {
     // A highlighted event would scroll the list again when the drop changes its index.
-    updateState({ precedingEventId, highlightedEventId: null });
-    source.handleDragBegin();
+    dispatch({ kind: 'clearHighlight' });
+    eventRows.handleDragBegin();
   }
 
   return (
     <DraggableFlatList
       ref={listRef}
       testID="event-list"
-      data={source.rows}
+      data={eventRows.rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      activationDistance={source.isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
+      activationDistance={eventRows.isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       onDragBegin={handleDragBegin}
-      onDragEnd={source.handleDragEnd}
-      onEndReached={source.handleEndReached}
+      onDragEnd={eventRows.handleDragEnd}
+      onEndReached={eventRows.handleEndReached}
       onEndReachedThreshold={3}
       onScrollToIndexFailed={handleScrollToIndexFailed}
       windowSize={9}
@@ -74,14 +74,14 @@ export function EventCardList(props: EventCardListProps) {
             filter={filter}
             precedingEventId={precedingEventId}
             actions={actions}
-            updateState={updateState}
+            dispatch={dispatch}
           />
         ) : null
       }
       ListEmptyComponent={
-        <ListPlaceholder filter={filter} query={source.query} updateState={updateState} />
+        <ListPlaceholder filter={filter} query={eventRows.query} dispatch={dispatch} />
       }
-      ListFooterComponent={hasRows ? <ListFooter query={source.query} /> : null}
+      ListFooterComponent={hasRows ? <ListFooter query={eventRows.query} /> : null}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={[styles.content, { paddingBottom }]}

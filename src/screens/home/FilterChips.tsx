@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -12,14 +11,14 @@ import { useFormatter } from '../../i18n';
 import { getGenreAppearance, spacing } from '../../theme';
 import { SortChip } from './SortChip';
 import { TagFilterSheet } from './TagFilterSheet';
-import type { UpdateHomeState } from './useHomeState';
+import type { HomeDispatch } from './homeReducer';
 
 export interface FilterChipsProps {
   filter: EventFilter;
-  updateState: UpdateHomeState;
+  dispatch: HomeDispatch;
 }
 
-export function FilterChips({ filter, updateState }: FilterChipsProps) {
+export function FilterChips({ filter, dispatch }: FilterChipsProps) {
   const { t } = useTranslation('home');
   const { formatGenreName } = useFormatter();
   const { width: screenWidth } = useSafeAreaFrame();
@@ -56,11 +55,11 @@ export function FilterChips({ filter, updateState }: FilterChipsProps) {
             label={`#${name}`}
             aria-label={t('tags.add', { name })}
             isHighlighted
-            onPress={() => updateState({ searchText: '', tagIds: [...tagIds, id] })}
+            onPress={() => dispatch({ kind: 'replaceSearchWithTag', tagId: id })}
           />
         ))}
         {list && (
-          <SortChip list={list} onSortModeSaved={() => updateState({ precedingEventId: null })} />
+          <SortChip list={list} onSortModeSaved={() => dispatch({ kind: 'showFirstPage' })} />
         )}
         <Chip icon="pound" label={t('tags.chip')} onPress={() => setIsTagSheetOpen(true)} />
         {selectedTags.map(({ id, name }) => (
@@ -70,7 +69,7 @@ export function FilterChips({ filter, updateState }: FilterChipsProps) {
             aria-label={t('tags.remove', { name })}
             trailingIcon="close"
             isHighlighted
-            onPress={() => updateState({ tagIds: xor(tagIds, [id]) })}
+            onPress={() => dispatch({ kind: 'toggleTag', tagId: id })}
           />
         ))}
         {genres.map(genre => (
@@ -82,7 +81,7 @@ export function FilterChips({ filter, updateState }: FilterChipsProps) {
               icon={getGenreAppearance(genre.iconKey).icon}
               label={formatGenreName(genre)}
               isSelected={genre.id === genreId}
-              onPress={() => updateState({ genreId: genre.id === genreId ? null : genre.id })}
+              onPress={() => dispatch({ kind: 'toggleGenre', genreId: genre.id })}
             />
           </View>
         ))}
@@ -92,7 +91,7 @@ export function FilterChips({ filter, updateState }: FilterChipsProps) {
         onClose={() => setIsTagSheetOpen(false)}
         tags={tags.filter(tag => tag.eventCount > 0 || tagIds.includes(tag.id))}
         selectedTagIds={tagIds}
-        onChange={selectedTagIds => updateState({ tagIds: selectedTagIds })}
+        onChange={selectedTagIds => dispatch({ kind: 'setTags', tagIds: selectedTagIds })}
       />
     </View>
   );

@@ -19,11 +19,10 @@ import { useHomeState } from './useHomeState';
 export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
   const { t } = useTranslation('home');
   const today = useToday();
-  const home = useHomeState(route.params?.request);
-  const { state, filter, updateState } = home;
-  const source = useEventRows(filter, state.precedingEventId);
+  const { state, filter, dispatch } = useHomeState(route.params?.request);
+  const eventRows = useEventRows(filter, state.precedingEventId);
   const hasChips =
-    source.rows.length > 0 || source.query.isPlaceholderData || hasFilterConditions(filter);
+    eventRows.rows.length > 0 || eventRows.query.isPlaceholderData || hasFilterConditions(filter);
 
   return (
     <Screen>
@@ -31,25 +30,25 @@ export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
       <View style={styles.controls}>
         <ListSelector
           value={filter.list}
-          onChange={list => updateState({ list, isAllLists: false })}
+          onChange={list => dispatch({ kind: 'selectList', list })}
         />
         <SearchField
           label={t('search.label')}
           placeholder={t('search.placeholder')}
           value={state.searchText}
-          onChangeText={searchText => updateState({ searchText })}
+          onChangeText={searchText => dispatch({ kind: 'setSearchText', searchText })}
           trailing={
             <Chip
               size="compact"
               label={t('search.allLists')}
               isSelected={state.isAllLists}
-              onPress={() => updateState({ isAllLists: !state.isAllLists })}
+              onPress={() => dispatch({ kind: 'setAllLists', isAllLists: !state.isAllLists })}
             />
           }
         />
       </View>
-      {hasChips && <FilterChips filter={filter} updateState={updateState} />}
-      <EventCardList {...home} source={source} />
+      {hasChips && <FilterChips filter={filter} dispatch={dispatch} />}
+      <EventCardList state={state} filter={filter} dispatch={dispatch} eventRows={eventRows} />
       <AddButton
         label={t('addEvent')}
         onPress={() => navigation.navigate('EventEditor', { list: state.list, date: today })}

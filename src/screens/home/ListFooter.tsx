@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { RetryNotice } from '../../components/RetryNotice';
 import { spacing } from '../../theme';
-import type { EventRowSource } from './useEventRows';
+import type { EventRows } from './useEventRows';
 
-export type ListFooterProps = Pick<EventRowSource, 'query'>;
+export type ListFooterProps = Pick<EventRows, 'query'>;
 
 export function ListFooter({ query }: ListFooterProps) {
   const { t } = useTranslation('home');

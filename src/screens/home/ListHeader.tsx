@@ -10,16 +10,16 @@ import { spacing } from '../../theme';
 import { useSaveSettings } from '../shared/useSaveSettings';
 import { OnThisDayCard } from './OnThisDayCard';
 import type { EventActions } from './useEventActions';
-import type { UpdateHomeState } from './useHomeState';
+import type { HomeDispatch } from './homeReducer';
 
 export interface ListHeaderProps {
   filter: EventFilter;
   precedingEventId: string | null;
   actions: EventActions;
-  updateState: UpdateHomeState;
+  dispatch: HomeDispatch;
 }
 
-export function ListHeader({ filter, precedingEventId, actions, updateState }: ListHeaderProps) {
+export function ListHeader({ filter, precedingEventId, actions, dispatch }: ListHeaderProps) {
   const { t } = useTranslation('home');
   const { isGestureHintDismissed, onThisDayDismissedDate } = useSettings();
   const saveSettings = useSaveSettings();
@@ -31,12 +31,12 @@ export function ListHeader({ filter, precedingEventId, actions, updateState }: L
         <Chip
           icon="chevron-up"
           label={t('position.showPrevious')}
-          onPress={() => updateState({ precedingEventId, highlightedEventId: precedingEventId })}
+          onPress={() => dispatch({ kind: 'showPreviousPage' })}
         />
         <Chip
           icon="arrow-collapse-up"
           label={t('position.backToTop')}
-          onPress={() => updateState({ precedingEventId: null })}
+          onPress={() => dispatch({ kind: 'showFirstPage' })}
         />
       </View>
     );

@@ -14,18 +14,18 @@ import { useEventPages } from '../../hooks/eventList';
 import { spacing } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
 import { EmptyIllustration } from './EmptyIllustration';
-import type { EventRowSource } from './useEventRows';
-import { NO_CONDITIONS, type UpdateHomeState } from './useHomeState';
+import type { EventRows } from './useEventRows';
+import type { HomeDispatch } from './homeReducer';
 
 interface FilterProps {
   filter: EventFilter;
-  updateState: UpdateHomeState;
+  dispatch: HomeDispatch;
 }
 
-export type ListPlaceholderProps = FilterProps & Pick<EventRowSource, 'query'>;
+export type ListPlaceholderProps = FilterProps & Pick<EventRows, 'query'>;
 
 /** Stays at the top of the list, where the keyboard does not cover it. */
-function NoMatchState({ filter: { list }, updateState }: FilterProps) {
+function NoMatchState({ filter: { list }, dispatch }: FilterProps) {
   const { t } = useTranslation(['home', 'common']);
   const message = list
     ? t('noMatch.inList', { list: t(`common:list.${list}`) })
@@ -39,14 +39,14 @@ function NoMatchState({ filter: { list }, updateState }: FilterProps) {
             variant="tonal"
             size="compact"
             label={t('noMatch.searchAllLists')}
-            onPress={() => updateState({ isAllLists: true })}
+            onPress={() => dispatch({ kind: 'setAllLists', isAllLists: true })}
           />
         )}
         <Button
           variant="text"
           size="compact"
           label={t('noMatch.clear')}
-          onPress={() => updateState(NO_CONDITIONS)}
+          onPress={() => dispatch({ kind: 'clearConditions' })}
         />
       </View>
     </View>
@@ -54,7 +54,7 @@ function NoMatchState({ filter: { list }, updateState }: FilterProps) {
 }
 
 /** Offers a restore only when both lists are empty, so that one empty list suggests no data loss. */
-function EmptyListAction({ filter, updateState }: FilterProps) {
+function EmptyListAction({ filter, dispatch }: FilterProps) {
   const { t } = useTranslation(['home', 'common']);
   const { data, isPending } = useEventPages(EMPTY_FILTER);
   const otherList = data?.pages[0]?.events.find(event => event.list !== filter.list)?.list;
@@ -65,7 +65,7 @@ function EmptyListAction({ filter, updateState }: FilterProps) {
     <Button
       variant="outline"
       label={t('empty.showOtherList', { list: t(`common:list.${otherList}`) })}
-      onPress={() => updateState({ list: otherList })}
+      onPress={() => dispatch({ kind: 'selectList', list: otherList })}
     />
   ) : (
     <RestoreButton />
@@ -73,7 +73,7 @@ function EmptyListAction({ filter, updateState }: FilterProps) {
 }
 
 /** What the list shows while it has no rows. */
-export function ListPlaceholder({ filter, query, updateState }: ListPlaceholderProps) {
+export function ListPlaceholder({ filter, query, dispatch }: ListPlaceholderProps) {
   const { t } = useTranslation('home');
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
@@ -82,7 +82,7 @@ export function ListPlaceholder({ filter, query, updateState }: ListPlaceholderP
     return <LoadingState />;
   }
   if (hasFilterConditions(filter)) {
-    return <NoMatchState filter={filter} updateState={updateState} />;
+    return <NoMatchState filter={filter} dispatch={dispatch} />;
   }
   if (query.isPlaceholderData) {
     return null;
@@ -97,7 +97,7 @@ export function ListPlaceholder({ filter, query, updateState }: ListPlaceholderP
         />
       </View>
       <View style={styles.actions}>
-        <EmptyListAction filter={filter} updateState={updateState} />
+        <EmptyListAction filter={filter} dispatch={dispatch} />
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import { getYearMonth, type LocalDate } from '../../domain/dates';
 import { findReorderRestriction, type EventFilter } from '../../domain/eventList/eventListing';
 import { useMoveToWent, useUndoMoveToWent } from '../../hooks/events';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
-import type { EventRowSource } from './useEventRows';
+import type { EventRows } from './useEventRows';
 
 export interface EventActions {
   openEvent: (screenName: 'EventDetail' | 'EventEditor', eventId: string) => void;
@@ -46,10 +46,7 @@ function useMoveToWentAction(): EventActions['moveToWent'] {
 }
 
 /** The result keeps its identity, so a change of `filter` or `rows` re-renders no card. */
-export function useEventActions(
-  filter: EventFilter,
-  { rows, moveRow }: EventRowSource,
-): EventActions {
+export function useEventActions(filter: EventFilter, { rows, moveRow }: EventRows): EventActions {
   const { t } = useTranslation('home');
   const { showSnackbar } = useSnackbar();
   const { haptics } = useDependencies();

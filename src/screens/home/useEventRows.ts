@@ -6,7 +6,7 @@ import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useEventPages, useReorderEvent } from '../../hooks/eventList';
 import { buildEventRows } from './eventRows';
 
-export type EventRowSource = ReturnType<typeof useEventRows>;
+export type EventRows = ReturnType<typeof useEventRows>;
 
 /** The rows of the list, with their paging and reordering. */
 export function useEventRows(filter: EventFilter, precedingEventId: string | null) {

@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FlatList } from 'react-native-gesture-handler';
 
-import { hasFilterConditions, type EventFilter } from '../../domain/eventList/eventListing';
+import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useEventLocation } from '../../hooks/eventList';
 import type { EventRowData } from './eventRows';
-import type { EventRowSource } from './useEventRows';
-import { NO_CONDITIONS, type HomeState, type UpdateHomeState } from './useHomeState';
+import type { EventRows } from './useEventRows';
+import type { HomeDispatch, HomeState } from './homeReducer';
 
 /** FlatList can scroll to a row only after the row's native layout event. */
 const LAYOUT_DELAY_MS = 150;
@@ -14,51 +14,41 @@ const HIGHLIGHT_DURATION_MS = 2500;
 export interface ListPositionOptions {
   state: HomeState;
   filter: EventFilter;
-  source: EventRowSource;
-  updateState: UpdateHomeState;
+  eventRows: EventRows;
+  dispatch: HomeDispatch;
 }
 
 /** Loads the page of a highlighted event that has no row, and clears a filter that excludes it. */
-function useHighlightedPage({ state, filter, source, updateState }: ListPositionOptions) {
+function useHighlightedPage({ state, filter, eventRows, dispatch }: ListPositionOptions) {
   const { highlightedEventId, precedingEventId } = state;
-  const isLoaded = source.query.isSuccess && !source.query.isFetching;
-  const hasRow = source.rows.some(row => row.event.id === highlightedEventId);
+  const isLoaded = eventRows.query.isSuccess && !eventRows.query.isFetching;
+  const hasRow = eventRows.rows.some(row => row.event.id === highlightedEventId);
   const { data: location } = useEventLocation(
     filter,
     isLoaded && !hasRow ? highlightedEventId : null,
   );
 
-  const applyLocation = useEffectEvent(() => {
-    if (location) {
-      updateState({ ...location, highlightedEventId });
-    } else if (hasFilterConditions(filter)) {
-      updateState({ ...NO_CONDITIONS, isAllLists: false, highlightedEventId });
-    } else {
-      updateState({ precedingEventId, highlightedEventId: null });
-    }
-  });
-  useEffect(() => {
-    if (location !== undefined) {
-      applyLocation();
-    }
-  }, [location]);
-
   // No row follows precedingEventId once that event, or every later one, has left the list.
-  const isPastEnd = isLoaded && precedingEventId !== null && source.rows.length === 0;
+  const isPastEnd = isLoaded && precedingEventId !== null && eventRows.rows.length === 0;
+
   useEffect(() => {
-    if (isPastEnd) {
-      updateState({ precedingEventId: null, highlightedEventId });
+    if (location) {
+      dispatch({ kind: 'startListAfter', precedingEventId: location.precedingEventId });
+    } else if (location === null) {
+      dispatch({ kind: 'reportHighlightNotFound' });
+    } else if (isPastEnd) {
+      dispatch({ kind: 'startListAfter', precedingEventId: null });
     }
-  }, [isPastEnd, highlightedEventId, updateState]);
+  }, [location, isPastEnd, dispatch]);
 }
 
 /** Scrolls to the top for each new filter, and brings the highlighted event into view. */
 export function useListPosition(options: ListPositionOptions) {
-  const { state, filter, source, updateState } = options;
+  const { state, filter, eventRows, dispatch } = options;
   const { highlightedEventId, precedingEventId } = state;
   const listRef = useRef<FlatList<EventRowData>>(null);
   const [failedScrollCount, setFailedScrollCount] = useState(0);
-  const highlightedIndex = source.rows.findIndex(row => row.event.id === highlightedEventId);
+  const highlightedIndex = eventRows.rows.findIndex(row => row.event.id === highlightedEventId);
   const listKey = JSON.stringify([filter, precedingEventId]);
 
   useHighlightedPage(options);
@@ -72,13 +62,10 @@ export function useListPosition(options: ListPositionOptions) {
     const scrollOptions = { index: highlightedIndex, viewPosition: 0.4, animated: false };
     const timers = [
       setTimeout(() => listRef.current?.scrollToIndex(scrollOptions), LAYOUT_DELAY_MS),
-      setTimeout(
-        () => updateState({ precedingEventId, highlightedEventId: null }),
-        HIGHLIGHT_DURATION_MS,
-      ),
+      setTimeout(() => dispatch({ kind: 'clearHighlight' }), HIGHLIGHT_DURATION_MS),
     ];
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, [highlightedIndex, failedScrollCount, precedingEventId, updateState]);
+  }, [highlightedIndex, failedScrollCount, precedingEventId, dispatch]);
 
   /** Scrolls to an estimate, which renders the row, and schedules another attempt. */
   function handleScrollToIndexFailed(failure: { index: number; averageItemLength: number }) {

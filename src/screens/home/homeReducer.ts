@@ -1,0 +1,111 @@
+import { xor } from 'es-toolkit';
+import type { Dispatch } from 'react';
+
+import {
+  hasFilterConditions,
+  INITIAL_LIST,
+  type EventFilter,
+} from '../../domain/eventList/eventListing';
+import type { EventList } from '../../domain/events/event';
+import { parseSearchQuery } from '../../domain/search';
+import type { HomeRequest } from '../../navigation/routes';
+
+/** The controls that decide which events are listed. */
+interface FilterState extends Pick<EventFilter, 'genreId' | 'tagIds'> {
+  list: EventList;
+  isAllLists: boolean;
+  searchText: string;
+}
+
+export interface HomeState extends FilterState {
+  /** The list starts after this event, so that reaching a distant event loads only one page. */
+  precedingEventId: string | null;
+  /** The event to scroll to and outline. */
+  highlightedEventId: string | null;
+}
+
+export type HomeAction =
+  | HomeRequest
+  | { kind: 'selectList'; list: EventList }
+  | { kind: 'setAllLists'; isAllLists: boolean }
+  | { kind: 'setSearchText'; searchText: string }
+  | { kind: 'toggleGenre'; genreId: string }
+  | { kind: 'toggleTag'; tagId: string }
+  | { kind: 'setTags'; tagIds: readonly string[] }
+  | { kind: 'replaceSearchWithTag'; tagId: string }
+  | { kind: 'clearConditions' }
+  | { kind: 'keepExistingConditions'; genreId: string | null; tagIds: readonly string[] }
+  | { kind: 'showFirstPage' }
+  | { kind: 'showPreviousPage' }
+  | { kind: 'startListAfter'; precedingEventId: string | null }
+  | { kind: 'reportHighlightNotFound' }
+  | { kind: 'clearHighlight' };
+
+export type HomeDispatch = Dispatch<HomeAction>;
+
+const NO_CONDITIONS = { searchText: '', genreId: null, tagIds: [] };
+
+const TOP_OF_LIST = { precedingEventId: null, highlightedEventId: null };
+
+export const INITIAL_HOME_STATE: HomeState = {
+  list: INITIAL_LIST,
+  isAllLists: false,
+  ...NO_CONDITIONS,
+  ...TOP_OF_LIST,
+};
+
+export function toEventFilter(state: FilterState): EventFilter {
+  return {
+    list: state.isAllLists ? null : state.list,
+    search: parseSearchQuery(state.searchText),
+    genreId: state.genreId,
+    tagIds: state.tagIds,
+  };
+}
+
+/** A position is valid under one filter only, so a filter control returns to the top. */
+export function reduceHomeState(state: HomeState, action: HomeAction): HomeState {
+  switch (action.kind) {
+    case 'showEvent':
+      return { ...state, list: action.list, highlightedEventId: action.eventId };
+    case 'filterByGenre':
+      return { ...INITIAL_HOME_STATE, genreId: action.genreId };
+    case 'filterByTag':
+      return { ...INITIAL_HOME_STATE, tagIds: [action.tagId] };
+
+    case 'selectList':
+      return { ...state, ...TOP_OF_LIST, list: action.list, isAllLists: false };
+    case 'setAllLists':
+      return { ...state, ...TOP_OF_LIST, isAllLists: action.isAllLists };
+    case 'setSearchText':
+      return { ...state, ...TOP_OF_LIST, searchText: action.searchText };
+    case 'toggleGenre': {
+      const genreId = action.genreId === state.genreId ? null : action.genreId;
+      return { ...state, ...TOP_OF_LIST, genreId };
+    }
+    case 'toggleTag':
+      return { ...state, ...TOP_OF_LIST, tagIds: xor(state.tagIds, [action.tagId]) };
+    case 'setTags':
+      return { ...state, ...TOP_OF_LIST, tagIds: action.tagIds };
+    case 'replaceSearchWithTag':
+      return { ...state, ...TOP_OF_LIST, searchText: '', tagIds: [...state.tagIds, action.tagId] };
+    case 'clearConditions':
+      return { ...state, ...TOP_OF_LIST, ...NO_CONDITIONS };
+    case 'keepExistingConditions':
+      return { ...state, genreId: action.genreId, tagIds: action.tagIds };
+
+    case 'showFirstPage':
+      return { ...state, ...TOP_OF_LIST };
+    case 'showPreviousPage':
+      return { ...state, highlightedEventId: state.precedingEventId };
+    case 'startListAfter':
+      return { ...state, precedingEventId: action.precedingEventId };
+    case 'reportHighlightNotFound':
+      // Either the conditions exclude the event, or it has been deleted.
+      return hasFilterConditions(toEventFilter(state))
+        ? { ...state, ...NO_CONDITIONS, isAllLists: false, precedingEventId: null }
+        : { ...state, highlightedEventId: null };
+    case 'clearHighlight':
+      return { ...state, highlightedEventId: null };
+  }
+}
