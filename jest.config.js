@@ -4,7 +4,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@bam.tech',
   '@gorhom',
-  '@marceloterreiro',
   '@notifee',
   '@rnmapbox',
   '@shopify',

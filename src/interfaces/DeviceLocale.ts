@@ -1,3 +1,5 @@
+import type { WeekdayIndex } from '../domain/weeks';
+
 /** The device's language and region settings. */
 export interface DeviceLocale {
   /** BCP 47 tag of the preferred language, such as `en-GB`. */
@@ -8,5 +10,5 @@ export interface DeviceLocale {
   groupingSeparator: string;
   usesMetricSystem: boolean;
   uses24HourClock: boolean;
-  firstWeekday: 'sunday' | 'monday';
+  firstWeekday: WeekdayIndex;
 }

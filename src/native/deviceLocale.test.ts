@@ -19,18 +19,14 @@ test('reads the preferred language and the regional settings', () => {
     groupingSeparator: '.',
     usesMetricSystem: true,
     uses24HourClock: true,
-    firstWeekday: 'monday',
+    firstWeekday: 1,
   });
 });
 
-test.each([
-  ['US', 'sunday'],
-  ['JP', 'sunday'],
-  ['GB', 'monday'],
-])('starts the week in region %s on %s', (regionCode, expectedWeekday) => {
-  getCountry.mockReturnValueOnce(regionCode);
+test('starts the week on Saturday in Egypt', () => {
+  getCountry.mockReturnValueOnce('EG');
 
-  expect(getDeviceLocale().firstWeekday).toBe(expectedWeekday);
+  expect(getDeviceLocale().firstWeekday).toBe(6);
 });
 
 test('defaults to USD in a region without a currency', () => {

@@ -26,7 +26,7 @@ export function buildDeviceLocale(overrides: Partial<DeviceLocale> = {}): Device
     groupingSeparator: ',',
     usesMetricSystem: true,
     uses24HourClock: true,
-    firstWeekday: 'monday',
+    firstWeekday: 1,
     ...overrides,
   };
 }

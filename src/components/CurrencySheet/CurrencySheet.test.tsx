@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../../test/screens/renderComponent';
 import { CurrencySheet } from './CurrencySheet';
 
-function renderSheet() {
+function renderSheet(value = 'JPY') {
   const onSelect = jest.fn();
   renderComponent(
     <CurrencySheet
       isOpen
-      value="JPY"
+      value={value}
       suggestedCurrencies={['NOK']}
       onClose={jest.fn()}
       onSelect={onSelect}
@@ -41,4 +41,18 @@ test('says when no currency matches', () => {
   fireEvent.changeText(screen.getByRole('searchbox'), 'zzz');
 
   expect(screen.getByText('No currency matches')).toBeOnTheScreen();
+});
+
+test.each(['XTS', 'XXX', 'XAU'])('does not offer %s', code => {
+  renderSheet();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), code);
+
+  expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+});
+
+test('lists a selected currency that is not in circulation', () => {
+  renderSheet('XAU');
+
+  expect(screen.getByRole('radio', { name: /^XAU.*Gold/ })).toBeChecked();
 });

@@ -3,7 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
 
-import { CURRENCY_CODES, getCurrencyName } from '../../domain/budget/currencies';
+import {
+  CIRCULATING_CURRENCY_CODES,
+  getCurrencyName,
+  listCurrencySigns,
+} from '../../domain/budget/currencies';
 import { normalizeSearchText } from '../../domain/search';
 import { useFormatter } from '../../i18n';
 import { EmptyState } from '../EmptyState';
@@ -12,7 +16,7 @@ import { Sheet, SheetList, SheetSearchField, type SheetProps } from '../Sheet';
 
 interface CurrencyListProps {
   value: string;
-  /** Listed after `value` and before the widely used currencies. */
+  /** Listed after `value` and, like it, also when they are not in circulation. */
   suggestedCurrencies?: readonly string[];
   /** Called after `onClose`. */
   onSelect: (currency: string) => void;
@@ -20,19 +24,20 @@ interface CurrencyListProps {
 
 export type CurrencySheetProps = CurrencyListProps & Pick<SheetProps, 'isOpen' | 'onClose'>;
 
+const WIDELY_USED_CURRENCIES = 'USD EUR JPY GBP KRW CNY TWD HKD AUD CAD CHF SGD THB VND'.split(' ');
+
 function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyListProps) {
   const { t } = useTranslation();
-  const { getCurrencySymbol } = useFormatter();
+  const { language, getCurrencySymbol } = useFormatter();
   const [query, setQuery] = useState('');
-  // Only widely used currencies are translated, because Hermes has no Intl.DisplayNames.
-  const translatedNames: Record<string, string> = t('currency.names', { returnObjects: true });
 
   const normalizedQuery = normalizeSearchText(query.trim());
   const currencies = union(
-    [value, ...suggestedCurrencies, ...Object.keys(translatedNames)],
-    CURRENCY_CODES,
+    [value, ...suggestedCurrencies, ...WIDELY_USED_CURRENCIES],
+    CIRCULATING_CURRENCY_CODES,
   ).filter(code => {
-    const terms = [code, getCurrencySymbol(code), getCurrencyName(code), translatedNames[code]];
+    const names = [getCurrencyName(code, language), getCurrencyName(code, 'en')];
+    const terms = [...listCurrencySigns(code), ...names];
     return normalizeSearchText(terms.join(' ')).includes(normalizedQuery);
   });
 
@@ -41,7 +46,7 @@ function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyLis
     return (
       <SelectionRow
         title={code}
-        subtitle={translatedNames[code] ?? getCurrencyName(code)}
+        subtitle={getCurrencyName(code, language)}
         value={symbol === code ? undefined : symbol}
         isSelected={code === value}
         onPress={() => onSelect(code)}

@@ -1,7 +1,7 @@
-import { useCalendar } from '@marceloterreiro/flash-calendar';
 import { StyleSheet, View } from 'react-native';
 
-import type { LocalDate, YearMonth } from '../../domain/dates';
+import { getYearMonth, toInstant, type LocalDate, type YearMonth } from '../../domain/dates';
+import { listMonthWeeks } from '../../domain/weeks';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -18,11 +18,6 @@ export interface DayGridProps {
   onSelectDate: (date: LocalDate) => void;
 }
 
-/** Replaces the library's formats, which construct an `Intl.DateTimeFormat` for every label. */
-function omitLabel(): string {
-  return '';
-}
-
 export function DayGrid({
   month,
   selectedDate,
@@ -32,42 +27,29 @@ export function DayGrid({
   onSelectDate,
 }: DayGridProps) {
   const { firstWeekday, formatWeekdayInitial } = useFormatter();
-  const { weeksList } = useCalendar({
-    calendarMonthId: `${month}-01`,
-    calendarMinDateId: minDate,
-    calendarFirstDayOfWeek: firstWeekday,
-    getCalendarDayFormat: omitLabel,
-    getCalendarWeekDayFormat: omitLabel,
-    getCalendarMonthFormat: omitLabel,
-  });
+  const weeks = listMonthWeeks(month, firstWeekday);
 
   return (
     <View>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
-        {weeksList[0]?.map(day => (
-          <AppText
-            key={day.id}
-            variant="mono"
-            color="textTertiary"
-            align="center"
-            style={styles.day}
-          >
-            {formatWeekdayInitial(day.id)}
+        {weeks[0]?.map(date => (
+          <AppText key={date} variant="mono" color="textTertiary" align="center" style={styles.day}>
+            {formatWeekdayInitial(date)}
           </AppText>
         ))}
       </View>
-      {weeksList.map((week, weekIndex) => (
+      {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
-          {week.map(day => (
-            <View key={day.id} style={styles.day}>
-              {!day.isDifferentMonth && (
+          {week.map(date => (
+            <View key={date} style={styles.day}>
+              {getYearMonth(date) === month && (
                 <DayCell
-                  date={day.id}
-                  dayNumber={day.date.getDate()}
-                  marker={markers?.[day.id]}
-                  isSelected={day.id === selectedDate}
-                  isToday={day.id === today}
-                  isDisabled={day.isDisabled}
+                  date={date}
+                  dayNumber={toInstant(date).getDate()}
+                  marker={markers?.[date]}
+                  isSelected={date === selectedDate}
+                  isToday={date === today}
+                  isDisabled={minDate !== undefined && date < minDate}
                   onSelect={onSelectDate}
                 />
               )}

@@ -30,12 +30,13 @@ test('marks the selected day', () => {
 });
 
 test.each([
-  ['monday', 'M'],
-  ['sunday', 'S'],
-])('starts the week on %s', (firstWeekday, expectedInitial) => {
+  [0, 'SMTWTFS'],
+  [1, 'MTWTFSS'],
+  [6, 'SSMTWTF'],
+])('with firstWeekday %d, orders the weekdays as %s', (firstWeekday, expectedInitials) => {
   renderJanuary({ firstWeekday });
 
-  const [firstInitial] = screen.getAllByText(/^[A-Z]$/, { includeHiddenElements: true });
+  const initials = screen.getAllByText(/^[A-Z]$/, { includeHiddenElements: true });
 
-  expect(firstInitial).toHaveTextContent(expectedInitial);
+  expect(initials.map(initial => initial.props.children).join('')).toBe(expectedInitials);
 });

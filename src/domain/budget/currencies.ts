@@ -1,10 +1,25 @@
-import { data as iso4217Entries } from 'currency-codes';
+import { compact } from 'es-toolkit';
 import * as z from 'zod';
 
-// Exponents come from this fixed table, not from Intl, whose data differs between devices.
-const ENTRIES_BY_CODE = new Map(iso4217Entries.map(entry => [entry.code, entry]));
+import currenciesJson from '../cldr/currencies.json';
 
+interface CurrencyEntry {
+  exponent: number;
+  isCirculating: boolean;
+  names: { en: string; ja?: string };
+  signs: readonly string[];
+}
+
+// Exponents come from this fixed table, not from Intl, whose data differs between devices.
+const ENTRIES_BY_CODE = new Map<string, CurrencyEntry>(Object.entries(currenciesJson));
+
+/** Every code that stored data can hold, including withdrawn currencies, funds and metals. */
 export const CURRENCY_CODES: readonly string[] = [...ENTRIES_BY_CODE.keys()];
+
+/** The codes that are legal tender in at least one region. */
+export const CIRCULATING_CURRENCY_CODES: readonly string[] = CURRENCY_CODES.filter(
+  code => getCurrencyEntry(code).isCirculating,
+);
 
 /** Used where the device's region has no ISO 4217 currency. */
 export const FALLBACK_CURRENCY = 'USD';
@@ -41,7 +56,7 @@ export function isCurrencyCode(code: string): boolean {
 
 export const currencySchema = z.string().refine(isCurrencyCode);
 
-function getCurrencyEntry(currency: string) {
+function getCurrencyEntry(currency: string): CurrencyEntry {
   const entry = ENTRIES_BY_CODE.get(currency);
   if (!entry) {
     throw new RangeError(`currency "${currency}" is not an ISO 4217 code`);
@@ -51,10 +66,15 @@ function getCurrencyEntry(currency: string) {
 
 /** Returns the number of decimal places: 0 for JPY, 2 for EUR, 3 for KWD. */
 export function getCurrencyExponent(currency: string): number {
-  return getCurrencyEntry(currency).digits;
+  return getCurrencyEntry(currency).exponent;
 }
 
-/** Returns the English ISO 4217 name. */
-export function getCurrencyName(currency: string): string {
-  return getCurrencyEntry(currency).currency;
+export function getCurrencyName(currency: string, language: keyof CurrencyEntry['names']): string {
+  const { names } = getCurrencyEntry(currency);
+  return names[language] ?? names.en;
+}
+
+/** Lists the ways to write `currency` beside an amount: its code, symbol and local signs. */
+export function listCurrencySigns(currency: string): string[] {
+  return compact([currency, CURRENCY_SYMBOLS[currency], ...getCurrencyEntry(currency).signs]);
 }
