@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { SheetProvider } from './src/components/Sheet';
 import { SnackbarProvider } from './src/components/Snackbar';
@@ -74,7 +75,9 @@ export function App({ dependencies }: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServiceProvider dependencies={dependencies}>
-            <StartupGate />
+            <DoubleTapGuard>
+              <StartupGate />
+            </DoubleTapGuard>
           </ServiceProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -73,6 +73,11 @@ const DEVELOPMENT_IMPORTS = {
   message: 'The app must not import development, Node or browser code.',
 };
 
+const UNGUARDED_CONTROL_IMPORTS = {
+  selector: 'ImportSpecifier[imported.name=/^(Pressable$|Touchable)/]',
+  message: 'Use PressableSurface or GuardedPressable, which ignore the second tap of a double tap.',
+};
+
 const DOM_GLOBALS = ['document', 'indexedDB', 'localStorage', 'location', 'navigator', 'window'];
 
 // Node and Chromium have these APIs, so no test would detect their use.
@@ -203,6 +208,7 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
+        UNGUARDED_CONTROL_IMPORTS,
         ...HERMES_MISSING_SYNTAX.map(selector => ({ selector, message: HERMES_MESSAGE })),
       ],
     },

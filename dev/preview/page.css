@@ -55,6 +55,11 @@ body {
     background: var(--frame-color);
   }
 
+  /* Touch coordinates count from the window's corner, not from the frame's. */
+  [data-testid='double-tap-overlay'] {
+    translate: calc((390px - 100vw) / 2) calc(-1 * var(--frame-margin));
+  }
+
   /* A desktop has no safe area. These insets of the frame count from the window's edges. */
   body > div[style*='safe-area-inset'] {
     padding: calc(var(--frame-margin) + 30px) 0 calc(var(--frame-margin) + 20px) !important;

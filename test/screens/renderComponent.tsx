@@ -1,6 +1,7 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { DoubleTapGuard } from '../../src/components/DoubleTapGuard';
 import { SheetProvider } from '../../src/components/Sheet';
 import { SnackbarProvider } from '../../src/components/Snackbar';
 import { createFormatter, FormatterProvider } from '../../src/i18n';
@@ -14,9 +15,11 @@ export function renderComponent(element: ReactElement, localeOverrides?: Partial
   function Providers({ children }: { children: ReactNode }) {
     return (
       <FormatterProvider formatter={formatter}>
-        <SnackbarProvider>
-          <SheetProvider>{children}</SheetProvider>
-        </SnackbarProvider>
+        <DoubleTapGuard>
+          <SnackbarProvider>
+            <SheetProvider>{children}</SheetProvider>
+          </SnackbarProvider>
+        </DoubleTapGuard>
       </FormatterProvider>
     );
   }

@@ -2,11 +2,11 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { opacity, radius, sizes, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from '../Icon';
-import { PressableSurface } from '../PressableSurface';
+import { PressableSurface, type PressableSurfaceProps } from '../PressableSurface';
 
 export type IconButtonVariant = 'surface' | 'plain' | 'viewer';
 
-export interface IconButtonProps {
+export interface IconButtonProps extends Pick<PressableSurfaceProps, 'isRepeatable'> {
   icon: IconName;
   /** The accessible label. It is not displayed. */
   label: string;
@@ -34,6 +34,7 @@ export function IconButton({
   color = VARIANT_COLORS[variant].icon,
   isLoading = false,
   isDisabled = false,
+  isRepeatable,
   style,
 }: IconButtonProps) {
   const { colors } = useTheme();
@@ -44,6 +45,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -1,11 +1,12 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
 import { opacity, radius, sizes, useTheme } from '../../theme';
 import { AppText } from '../AppText';
+import { GuardedPressable } from '../DoubleTapGuard';
 import { ListDot } from './ListDot';
 
 export interface DayMarker {
@@ -45,7 +46,7 @@ export function DayCell({
   ];
 
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={compact(labelParts).join(', ')}
       aria-selected={isSelected}
@@ -69,7 +70,7 @@ export function DayCell({
         {marker?.hasWent && <ListDot list="went" color={dotColor} />}
         {marker?.hasWant && <ListDot list="want" color={dotColor} />}
       </View>
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -115,6 +115,7 @@ export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProp
           />
         )}
         <IconButton
+          isRepeatable
           icon="chevron-left"
           variant="plain"
           label={t(`calendar.${previousKey}`)}
@@ -122,6 +123,7 @@ export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProp
           onPress={() => shiftMonth(-monthStep)}
         />
         <IconButton
+          isRepeatable
           icon="chevron-right"
           variant="plain"
           label={t(`calendar.${nextKey}`)}

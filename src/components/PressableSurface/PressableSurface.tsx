@@ -1,24 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import {
-  Pressable,
   StyleSheet,
   type GestureResponderEvent,
-  type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { motion, opacity, useTransitionStyle } from '../../theme';
+import { GuardedPressable, type GuardedPressableProps } from '../DoubleTapGuard';
 
-export interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface PressableSurfaceProps extends Omit<GuardedPressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = Animated.createAnimatedComponent(GuardedPressable);
 
-/** A `Pressable` with the button role that dims and shrinks. Under Reduce Motion it only dims. */
+/** A control with the button role that dims and shrinks. Under Reduce Motion it only dims. */
 export function PressableSurface({
   style,
   onPressIn,

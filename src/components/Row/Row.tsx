@@ -1,9 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { opacity, sizes, spacing, useTheme, type ColorName, type Tone } from '../../theme';
 import { AppText } from '../AppText';
+import { GuardedPressable } from '../DoubleTapGuard';
 import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 
@@ -91,7 +92,7 @@ export function Row({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Pressable
+        <GuardedPressable
           role="button"
           aria-label={compact([title, subtitle, valueText]).join(', ')}
           {...accessibilityProps}
@@ -103,7 +104,7 @@ export function Row({
           ]}
         >
           {content}
-        </Pressable>
+        </GuardedPressable>
       ) : (
         <View {...accessibilityProps} style={bodyStyle}>
           {content}

@@ -1,10 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, radius, spacing, useTheme } from '../../theme';
+import { GuardedPressable } from '../DoubleTapGuard';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetHandle } from './SheetHandle';
 import { useSheetKeyboardHeight } from './useSheetKeyboardHeight';
@@ -90,7 +91,12 @@ export function SheetPanel({
       style={[styles.overlay, !isOpen && styles.closing]}
     >
       <Animated.View style={[styles.overlay, { backgroundColor: colors.scrim }, backdropStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.overlay} />
+        <GuardedPressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={styles.overlay}
+        />
       </Animated.View>
       <View
         style={[styles.bounds, { marginTop: top, marginBottom: keyboardHeight }]}

@@ -1,10 +1,11 @@
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Badge } from '../../components/Badge';
+import { GuardedPressable } from '../../components/DoubleTapGuard';
 import { PhotoImage } from '../../components/PhotoImage';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { usePhotoUri } from '../../hooks/photos';
@@ -40,7 +41,7 @@ export function CoverPager({ event: { id: eventId, photos } }: CoverPagerProps) 
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       >
         {photos.map((photo, photoIndex) => (
-          <Pressable
+          <GuardedPressable
             key={photo.id}
             role="button"
             aria-label={t('openPhoto', { number: photoIndex + 1, total: photos.length })}
@@ -58,7 +59,7 @@ export function CoverPager({ event: { id: eventId, photos } }: CoverPagerProps) 
                 style={StyleSheet.absoluteFill}
               />
             )}
-          </Pressable>
+          </GuardedPressable>
         ))}
       </ScrollView>
       {photos.length > 1 && (

@@ -1,12 +1,15 @@
 import { useEffect, useRef } from 'react';
 
+import { useDoubleTapGuard } from '../../components/DoubleTapGuard';
+
 const DOUBLE_TAP_INTERVAL_MS = 250;
 
 /**
- * Returns `Pressable` handlers that call `onDoubleTap` when a second press starts within the
+ * Returns `GuardedPressable` props that call `onDoubleTap` when a second press starts within the
  * interval after the first one ends, and otherwise call `onSingleTap` when the interval expires.
  */
 export function useDoubleTap(onSingleTap: () => void, onDoubleTap: () => void) {
+  const runGuardedAction = useDoubleTapGuard();
   const singleTapTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isSecondPressRef = useRef(false);
 
@@ -29,14 +32,14 @@ export function useDoubleTap(onSingleTap: () => void, onDoubleTap: () => void) {
     const isDoubleTap = cancelSingleTap() || isSecondPressRef.current;
     isSecondPressRef.current = false;
     if (isDoubleTap) {
-      onDoubleTap();
+      runGuardedAction(onDoubleTap);
       return;
     }
     singleTapTimerRef.current = setTimeout(() => {
       singleTapTimerRef.current = undefined;
-      onSingleTap();
+      runGuardedAction(onSingleTap);
     }, DOUBLE_TAP_INTERVAL_MS);
   }
 
-  return { onPressIn: handlePressIn, onPress: handlePress };
+  return { isRepeatable: true, onPressIn: handlePressIn, onPress: handlePress };
 }

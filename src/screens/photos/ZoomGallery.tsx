@@ -33,6 +33,7 @@ export function ZoomGallery({ photos, caption, photoIndex, onIndexChange }: Zoom
     return (
       photos.length > 1 && (
         <IconButton
+          isRepeatable
           variant="viewer"
           icon={direction === 'previous' ? 'chevron-left' : 'chevron-right'}
           label={t(`viewer.${direction}`)}

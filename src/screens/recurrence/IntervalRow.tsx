@@ -22,6 +22,7 @@ export function IntervalRow({ rule, onChange }: IntervalRowProps) {
       actions={
         <>
           <IconButton
+            isRepeatable
             icon="minus-circle-outline"
             variant="plain"
             color="accentText"
@@ -30,6 +31,7 @@ export function IntervalRow({ rule, onChange }: IntervalRowProps) {
             onPress={() => onChange(rule.interval - 1)}
           />
           <IconButton
+            isRepeatable
             icon="plus-circle-outline"
             variant="plain"
             color="accentText"

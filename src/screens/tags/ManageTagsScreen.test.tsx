@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectText, pressButton, typeText } from '../../../test/screens/controls';
+import {
+  expectText,
+  pressButton,
+  pressButtonTwice,
+  typeText,
+} from '../../../test/screens/controls';
 import { expectCardTitles, typeSearch } from '../../../test/screens/homeActions';
 import { openSettingsRow } from '../../../test/screens/settingsActions';
 import { createTestContext } from '../../../test/support/createTestContext';
@@ -89,6 +94,15 @@ test('renaming to an existing name merges the tags after a confirmation', async 
 
   await expectText('Merged #gig into #live');
   expect(await readTagCounts(context)).toEqual({ live: 3, café: 1 });
+});
+
+test('a double tap on Merge reports one successful merge', async () => {
+  await openTags();
+  await renameGig('live');
+
+  await pressButtonTwice('Merge');
+
+  await expectText('Merged #gig into #live');
 });
 
 test('cancelling that merge returns to the typed name', async () => {

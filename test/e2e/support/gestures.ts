@@ -12,6 +12,7 @@ export interface ActiveTouch {
 }
 
 const LONG_PRESS_DURATION_MS = 700;
+const TAP_INTERVAL_MS = 150;
 const MOVE_STEP_COUNT = 12;
 const STABLE_FRAME_COUNT = 3;
 /** `clock.pauseAt` rejects a past time, so this exceeds the slowest round trip to the page. */
@@ -25,6 +26,21 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** Playwright waits for a covering element too, but it scrolls the page on each retry. */
+function waitForDoubleTapGuard(locator: Locator): Promise<void> {
+  return locator.evaluate(async element => {
+    function isCenterCovered(): boolean {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const topElement = document.elementFromPoint(x + width / 2, y + height / 2);
+      return topElement?.getAttribute('data-testid') === 'double-tap-overlay';
+    }
+
+    while (isCenterCovered()) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
 /**
  * Waits until `locator` is in view, not covered and at rest. Playwright's own check counts real
  * frames, so it can miss a sheet that moves on the frames of the installed clock.
@@ -33,6 +49,7 @@ async function waitUntilTouchable(
   locator: Locator,
   scroll: 'auto' | 'none' = 'auto',
 ): Promise<void> {
+  await waitForDoubleTapGuard(locator);
   await locator.hover({ trial: true, scroll });
   await locator.evaluate(async (element, requiredFrameCount) => {
     let stableFrameCount = 0;
@@ -71,7 +88,9 @@ async function tapWithPausedClock(locator: Locator, tapCount: number): Promise<v
   await waitUntilTouchable(locator);
   const { x, y } = await getCenter(locator);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
-  for (let index = 0; index < tapCount; index += 1) {
+  await page.touchscreen.tap(x, y);
+  for (let index = 1; index < tapCount; index += 1) {
+    await page.clock.runFor(TAP_INTERVAL_MS);
     await page.touchscreen.tap(x, y);
   }
   await page.clock.resume();
