@@ -1,23 +1,10 @@
 import type { DestinationFields } from '../domain/destinations/destination';
-import type { EventRecord } from '../domain/events/event';
-import { buildEventSearchText, normalizeSearchText } from '../domain/search';
+import { EVENT_FIELD_NAMES, recordFieldsSchema, type EventRecord } from '../domain/events/event';
+import { buildEventSearchText } from '../domain/search';
 import type { EventTable } from './schema';
 
 /** The columns that an `EventRecord` holds, apart from `id`. */
-export const RECORD_COLUMNS = [
-  'title',
-  'list',
-  'date',
-  'startTime',
-  'endDate',
-  'notes',
-  'genreId',
-  'mapDisplay',
-  'recurrenceId',
-  'occurrenceDate',
-  'isModified',
-  'importKey',
-] as const;
+export const RECORD_COLUMNS = [...EVENT_FIELD_NAMES, ...recordFieldsSchema.keyof().options];
 
 type BooleanColumn = 'mapDisplay' | 'isModified';
 
@@ -36,8 +23,4 @@ export function encodeEventColumns(
     isModified: Number(event.isModified),
     searchText: buildEventSearchText(event.title, event.notes, destinationNames),
   };
-}
-
-export function toDestinationRow<Fields extends DestinationFields>(destination: Fields) {
-  return { ...destination, searchText: normalizeSearchText(destination.name) };
 }

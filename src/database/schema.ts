@@ -1,36 +1,19 @@
 import type { GeneratedAlways, Kysely } from 'kysely';
 
-import type { BudgetItem } from '../domain/budget/budgetItem';
-import type { LocalDate } from '../domain/dates';
-import type { Destination } from '../domain/destinations/destination';
-import type { EventFields } from '../domain/events/event';
+import type { ChildRow } from '../domain/events/childTables';
+import type { EventFields, RecordFields } from '../domain/events/event';
 import type { Genre } from '../domain/genres/genre';
-import type { Photo } from '../domain/photos/photo';
 import type { Recurrence } from '../domain/recurrence/series';
 import type { Settings } from '../domain/settings/settings';
 import type { Tag } from '../domain/tags/tag';
+import type { WithIntegerBooleans } from './booleanColumns';
 
-/** SQLite stores a boolean as 0 or 1. */
-type WithIntegerBooleans<Entity> = {
-  [Field in keyof Entity]: Entity[Field] extends boolean ? number : Entity[Field];
-};
-
-interface EventChildColumns {
-  eventId: string;
-  /** The zero-based index among the event's rows in this table. */
-  order: number;
-}
-
-export interface EventTable extends WithIntegerBooleans<EventFields> {
+export interface EventTable extends WithIntegerBooleans<EventFields & RecordFields> {
   /** The rowid. It orders events by creation, even when their `createdAt` is equal. */
   creationIndex: GeneratedAlways<number>;
   id: string;
   sortOrder: number;
-  recurrenceId: string | null;
   parentEventId: string | null;
-  occurrenceDate: LocalDate | null;
-  isModified: number;
-  importKey: string | null;
   createdAt: string;
   updatedAt: string;
   /** `startTime`, or '' without one. Page cursors compare it, which NULL would prevent. */
@@ -63,10 +46,10 @@ export interface DatabaseSchema {
   genre: WithIntegerBooleans<Genre>;
   tag: TagTable;
   /** Deleting or merging a tag leaves gaps in `order`; the lowest value marks the first tag. */
-  eventTag: EventChildColumns & { tagId: string };
-  photo: EventChildColumns & Photo;
-  budgetItem: EventChildColumns & BudgetItem;
-  destination: EventChildColumns & Destination & { searchText: string };
+  eventTag: ChildRow<'eventTags'>;
+  photo: ChildRow<'photos'>;
+  budgetItem: ChildRow<'budgetItems'>;
+  destination: ChildRow<'destinations'> & { searchText: string };
   recurrence: RecurrenceTable;
   settings: SettingsTable;
 }

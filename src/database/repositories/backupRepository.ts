@@ -1,37 +1,27 @@
 import { groupBy } from 'es-toolkit';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 
 import {
+  backupRowSchemas,
   countRows,
   selectUserGenres,
   type BackupRow,
   type BackupTables,
 } from '../../domain/backup/backupData';
 import type { DataCounts } from '../../domain/backup/summary';
+import { CHILD_TABLE_NAMES, type ChildRow } from '../../domain/events/childTables';
 import { createBatchRunner } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
-import { insertRows, toValueList } from '../batching';
-import {
-  decodeEventColumns,
-  encodeEventColumns,
-  RECORD_COLUMNS,
-  toDestinationRow,
-} from '../eventColumns';
+import { insertRows } from '../batching';
+import { decodeEventColumns, encodeEventColumns } from '../eventColumns';
 import type { Database, DatabaseSchema } from '../schema';
+import { deleteChildRows, insertChildRows, readChildRows } from './childRepository';
 import { toGenre } from './genreRepository';
 import { toRecurrence, toRecurrenceRow } from './recurrenceRepository';
 import { toTagRow } from './tagRepository';
 
 /** A table precedes those that it refers to, so that no deletion cascades. */
-const CLEARED_TABLES = [
-  'eventTag',
-  'photo',
-  'budgetItem',
-  'destination',
-  'event',
-  'recurrence',
-  'tag',
-] as const;
+const CLEARED_TABLES = ['event', 'recurrence', 'tag'] as const;
 
 /** Reads every row without its derived columns. The transaction makes them one snapshot. */
 export async function readAllTables(transaction: Database): Promise<BackupTables> {
@@ -42,20 +32,14 @@ export async function readAllTables(transaction: Database): Promise<BackupTables
     tags: await transaction.selectFrom('tag').select(['id', 'name']).execute(),
     recurrences: recurrences.map(toRecurrence),
     events: await readEvents(transaction),
-    eventTags: await transaction.selectFrom('eventTag').selectAll().execute(),
-    photos: await transaction.selectFrom('photo').selectAll().execute(),
-    budgetItems: await transaction.selectFrom('budgetItem').selectAll().execute(),
-    destinations: await transaction
-      .selectFrom('destination')
-      .select(['id', 'eventId', 'order', 'name', 'query', 'address', 'lat', 'lng'])
-      .execute(),
+    ...(await readChildRows(transaction, CHILD_TABLE_NAMES)),
   };
 }
 
 async function readEvents(database: Database): Promise<BackupRow<'events'>[]> {
   const rows = await database
     .selectFrom('event')
-    .select(['id', ...RECORD_COLUMNS, 'sortOrder', 'parentEventId', 'createdAt', 'updatedAt'])
+    .select(backupRowSchemas.events.keyof().options)
     .orderBy('creationIndex')
     .execute();
   return rows.map(row => ({ ...row, ...decodeEventColumns(row) }));
@@ -80,16 +64,18 @@ export async function replaceAllTables(
   tables: BackupTables,
   onProgress: ProgressListener,
 ): Promise<void> {
+  await deleteChildRows(transaction);
   for (const table of CLEARED_TABLES) {
     await transaction.deleteFrom(table).execute();
   }
   await transaction.deleteFrom('genre').where('builtIn', '=', 0).execute();
+  // An event can refer to one in a later batch. The pragma resets when the transaction ends.
+  await sql`PRAGMA defer_foreign_keys = ON`.execute(transaction);
   await insertTables(
     transaction,
     { ...tables, genres: selectUserGenres(tables.genres) },
     onProgress,
   );
-  await linkParentEvents(transaction, tables.events);
 }
 
 async function insertTables(
@@ -114,28 +100,10 @@ async function insertTables(
   await insertTable('event', tables.events, event => ({
     ...event,
     ...encodeEventColumns(event, destinationsByEventId[event.id] ?? []),
-    parentEventId: null,
   }));
-  await insertTable('eventTag', tables.eventTags, row => row);
-  await insertTable('photo', tables.photos, row => row);
-  await insertTable('budgetItem', tables.budgetItems, row => row);
-  await insertTable('destination', tables.destinations, toDestinationRow);
-}
-
-/** A separate step, because the foreign key is immediate and a parent can follow its children. */
-async function linkParentEvents(
-  transaction: Database,
-  events: readonly BackupRow<'events'>[],
-): Promise<void> {
-  const links = events.flatMap(({ id, parentEventId }) =>
-    parentEventId === null ? [] : [{ id, parentEventId }],
-  );
-  const linksByParentId = groupBy(links, link => link.parentEventId);
-  for (const [parentEventId, childLinks] of Object.entries(linksByParentId)) {
-    await transaction
-      .updateTable('event')
-      .set({ parentEventId })
-      .where('id', 'in', toValueList(childLinks.map(link => link.id)))
-      .execute();
+  for (const table of CHILD_TABLE_NAMES) {
+    await runInBatches<ChildRow<typeof table>>(tables[table], batch =>
+      insertChildRows(transaction, table, batch),
+    );
   }
 }

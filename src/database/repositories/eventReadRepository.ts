@@ -1,4 +1,4 @@
-import { groupBy, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
 import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
@@ -6,6 +6,7 @@ import { isOccurrence, type SavedEvent, type Series } from '../../domain/recurre
 import { toValueList } from '../batching';
 import { decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database } from '../schema';
+import { indexByEvent, readEventItems } from './childRepository';
 import { findGenre } from './genreRepository';
 import { listLineageEventIds } from './occurrenceRepository';
 import {
@@ -15,19 +16,13 @@ import {
   listReservedDates,
 } from './recurrenceRepository';
 
-/** Returns a function from an event's id to its rows, without their `eventId`. */
-function indexByEvent<Row extends { eventId: string }>(rows: readonly Row[]) {
-  const rowsByEventId = groupBy(rows, row => row.eventId);
-  return (id: string) => (rowsByEventId[id] ?? []).map(({ eventId, ...child }) => child);
-}
-
-/** Reads whole events in ascending date order, with five queries for any number of ids. */
+/** Reads whole events in ascending date order, with one query for each table. */
 export async function listEventRecords(
   database: Database,
   eventIds: readonly string[],
 ): Promise<EventRecord[]> {
   const idList = toValueList(eventIds);
-  const [events, tags, budgetItems, destinations, photos] = await Promise.all([
+  const [events, tags, getItems] = await Promise.all([
     database
       .selectFrom('event')
       .select(['id', ...RECORD_COLUMNS])
@@ -39,42 +34,19 @@ export async function listEventRecords(
     database
       .selectFrom('eventTag')
       .innerJoin('tag', 'tag.id', 'eventTag.tagId')
-      .select(['eventId', 'name'])
+      .select(['eventId', 'order', 'name'])
       .where('eventId', 'in', idList)
       .orderBy('order')
       .execute(),
-    database
-      .selectFrom('budgetItem')
-      .select(['eventId', 'id', 'category', 'label', 'budgetMinor', 'actualMinor'])
-      .select(['currency', 'templateItemId'])
-      .where('eventId', 'in', idList)
-      .orderBy('order')
-      .execute(),
-    database
-      .selectFrom('destination')
-      .select(['eventId', 'id', 'name', 'query', 'address', 'lat', 'lng'])
-      .where('eventId', 'in', idList)
-      .orderBy('order')
-      .execute(),
-    database
-      .selectFrom('photo')
-      .select(['eventId', 'id', 'fileUri', 'thumbnailUri', 'width', 'height'])
-      .where('eventId', 'in', idList)
-      .orderBy('order')
-      .execute(),
+    readEventItems(database, eventIds),
   ]);
 
   const getTags = indexByEvent(tags);
-  const getBudgetItems = indexByEvent(budgetItems);
-  const getDestinations = indexByEvent(destinations);
-  const getPhotos = indexByEvent(photos);
   return events.map(event => ({
     ...event,
     ...decodeEventColumns(event),
     tagNames: getTags(event.id).map(tag => tag.name),
-    budgetItems: getBudgetItems(event.id),
-    destinations: getDestinations(event.id),
-    photos: getPhotos(event.id),
+    ...getItems(event.id),
   }));
 }
 

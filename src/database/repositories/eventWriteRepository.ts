@@ -1,13 +1,13 @@
 import { pick } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 
+import { ITEM_TABLE_NAMES } from '../../domain/events/childTables';
 import type { EventList, EventRecord } from '../../domain/events/event';
-import { insertRows, splitIntoBatches, toValueList } from '../batching';
-import { encodeEventColumns, RECORD_COLUMNS, toDestinationRow } from '../eventColumns';
+import { splitIntoBatches, toValueList } from '../batching';
+import { encodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database, EventTable } from '../schema';
+import { deleteChildRows, insertChildRows } from './childRepository';
 import { ensureTags } from './tagRepository';
-
-const CHILD_TABLES = ['eventTag', 'budgetItem', 'destination', 'photo'] as const;
 
 /** Everything but `id`, `createdAt` and `parentEventId`, which an update keeps. */
 const UPDATED_COLUMNS = [...RECORD_COLUMNS, 'sortOrder', 'updatedAt', 'searchText'] as const;
@@ -28,11 +28,14 @@ export async function writeEvents(
       .where('id', 'in', toValueList(batch.map(event => event.id)))
       .execute();
     await upsertEventRows(transaction, batch, savedRows, currentTime.toISOString());
-    await deleteChildRows(
-      transaction,
-      savedRows.map(row => row.id),
-    );
-    await insertChildRows(transaction, batch);
+    if (savedRows.length > 0) {
+      await deleteChildRows(
+        transaction,
+        savedRows.map(row => row.id),
+      );
+    }
+    await insertTagRows(transaction, batch);
+    await insertItemRows(transaction, batch);
   }
 }
 
@@ -99,36 +102,25 @@ function toEventRow(
   };
 }
 
-async function deleteChildRows(transaction: Database, eventIds: readonly string[]): Promise<void> {
-  if (eventIds.length === 0) {
-    return;
-  }
-  for (const table of CHILD_TABLES) {
-    await transaction.deleteFrom(table).where('eventId', 'in', toValueList(eventIds)).execute();
-  }
-}
-
-async function insertChildRows(
-  transaction: Database,
-  events: readonly EventRecord[],
-): Promise<void> {
-  function toChildRows<Child>(getChildren: (event: EventRecord) => readonly Child[]) {
-    return events.flatMap(event =>
-      getChildren(event).map((child, order) => ({ ...child, eventId: event.id, order })),
-    );
-  }
-
+async function insertTagRows(transaction: Database, events: readonly EventRecord[]): Promise<void> {
   const getTagId = await ensureTags(
     transaction,
     events.flatMap(event => event.tagNames),
   );
-  const tagRows = toChildRows(event => event.tagNames.map(name => ({ tagId: getTagId(name) })));
-  const budgetItemRows = toChildRows(event => event.budgetItems);
-  const photoRows = toChildRows(event => event.photos);
-  const destinationRows = toChildRows(event => event.destinations.map(toDestinationRow));
+  const rows = events.flatMap(event =>
+    event.tagNames.map((name, order) => ({ tagId: getTagId(name), eventId: event.id, order })),
+  );
+  await insertChildRows(transaction, 'eventTags', rows);
+}
 
-  await insertRows(transaction, 'eventTag', tagRows);
-  await insertRows(transaction, 'budgetItem', budgetItemRows);
-  await insertRows(transaction, 'photo', photoRows);
-  await insertRows(transaction, 'destination', destinationRows);
+async function insertItemRows(
+  transaction: Database,
+  events: readonly EventRecord[],
+): Promise<void> {
+  for (const table of ITEM_TABLE_NAMES) {
+    const rows = events.flatMap(event =>
+      event[table].map((item, order) => ({ ...item, eventId: event.id, order })),
+    );
+    await insertChildRows(transaction, table, rows);
+  }
 }

@@ -1,21 +1,14 @@
-import { mapValues } from 'es-toolkit';
-import type { Updateable } from 'kysely';
+import { settingsSchema, type Settings } from '../../domain/settings/settings';
+import { createBooleanDecoder, encodeBooleans } from '../booleanColumns';
+import type { Database } from '../schema';
 
-import type { Settings } from '../../domain/settings/settings';
-import type { Database, SettingsTable } from '../schema';
-
-function toColumns(settings: Partial<Settings>): Updateable<SettingsTable> {
-  const columns = mapValues(settings, value =>
-    typeof value === 'boolean' ? Number(value) : value,
-  );
-  return columns as Updateable<SettingsTable>;
-}
+const decodeSettings = createBooleanDecoder(settingsSchema);
 
 /** Inserts the settings row unless it exists. */
 export async function initializeSettings(database: Database, defaults: Settings): Promise<void> {
   await database
     .insertInto('settings')
-    .values({ ...toColumns(defaults), id: 1 } as SettingsTable)
+    .values({ ...encodeBooleans(defaults), id: 1 })
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }
@@ -25,16 +18,12 @@ export async function getSettings(database: Database): Promise<Settings> {
     .selectFrom('settings')
     .selectAll()
     .executeTakeFirstOrThrow();
-  return {
-    ...row,
-    reminderEnabled: Boolean(row.reminderEnabled),
-    isGestureHintDismissed: Boolean(row.isGestureHintDismissed),
-  };
+  return decodeSettings(row);
 }
 
 export async function updateSettings(
   database: Database,
   changes: Partial<Settings>,
 ): Promise<void> {
-  await database.updateTable('settings').set(toColumns(changes)).execute();
+  await database.updateTable('settings').set(encodeBooleans(changes)).execute();
 }

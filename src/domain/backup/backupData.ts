@@ -1,27 +1,20 @@
-import { sumBy } from 'es-toolkit';
+import { mapValues, sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
-import { budgetItemSchema } from '../budget/budgetItem';
-import { destinationSchema } from '../destinations/destination';
-import { eventFieldsSchema } from '../events/event';
+import { CHILD_TABLES, type ChildRowSchemas } from '../events/childTables';
+import { eventFieldsSchema, recordFieldsSchema } from '../events/event';
 import { findBuiltInGenre, genreSchema, type Genre } from '../genres/genre';
-import { MAX_PHOTO_COUNT, photoSchema } from '../photos/photo';
 import { recurrenceSchema } from '../recurrence/series';
 import { settingsSchema } from '../settings/settings';
 import { tagSchema } from '../tags/tag';
-import { idSchema, localDateSchema, timestampSchema } from '../validation';
-
-const childFields = { eventId: idSchema, order: z.int().min(0) };
+import { idSchema, timestampSchema } from '../validation';
 
 const backupEventSchema = eventFieldsSchema
   .safeExtend({
     id: idSchema,
+    ...recordFieldsSchema.shape,
     sortOrder: z.int(),
-    recurrenceId: idSchema.nullable(),
     parentEventId: idSchema.nullable(),
-    occurrenceDate: localDateSchema.nullable(),
-    isModified: z.boolean(),
-    importKey: z.string().nullable(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
@@ -36,10 +29,7 @@ export const backupRowSchemas = {
   tags: tagSchema,
   recurrences: recurrenceSchema,
   events: backupEventSchema,
-  eventTags: z.object({ tagId: idSchema, ...childFields }),
-  photos: photoSchema.extend({ ...childFields, order: childFields.order.lt(MAX_PHOTO_COUNT) }),
-  budgetItems: budgetItemSchema.extend(childFields),
-  destinations: destinationSchema.safeExtend(childFields),
+  ...(mapValues(CHILD_TABLES, table => table.rowSchema) as ChildRowSchemas),
 };
 
 export const backupHeaderSchema = z.object({

@@ -1,10 +1,10 @@
+import { last } from 'es-toolkit';
+
+import { CHILD_TABLE_NAMES, CHILD_TABLES } from '../events/childTables';
 import { BUILT_IN_GENRES } from '../genres/builtInGenres';
 import { getTagKey } from '../tags/tag';
 import type { BackupRow, BackupTableName, BackupTables } from './backupData';
 import { BackupError } from './BackupError';
-
-/** The child tables whose rows have an `id` and a unique `order` within their event. */
-const ORDERED_TABLES = ['photos', 'budgetItems', 'destinations'] as const;
 
 /** As in SQL, a null key is exempt from the constraint. */
 type KeySelector<Table extends BackupTableName> = (row: BackupRow<Table>) => string | null;
@@ -29,14 +29,17 @@ function assertUniqueKeys(tables: BackupTables): void {
     });
   }
 
-  for (const table of ['genres', 'tags', 'recurrences', 'events', ...ORDERED_TABLES] as const) {
+  for (const table of ['genres', 'tags', 'recurrences', 'events'] as const) {
     assertUniqueKey(table, 'id', row => row.id);
   }
-  for (const table of ORDERED_TABLES) {
-    assertUniqueKey(table, 'order', row => `${row.eventId} ${row.order}`);
+  for (const table of CHILD_TABLE_NAMES) {
+    for (const fields of CHILD_TABLES[table].uniqueKeys) {
+      assertUniqueKey(table, last(fields), (row: Record<string, unknown>) =>
+        fields.map(field => row[field]).join(' '),
+      );
+    }
   }
   assertUniqueKey('tags', 'name', tag => getTagKey(tag.name));
-  assertUniqueKey('eventTags', 'tagId', row => `${row.eventId} ${row.tagId}`);
   assertUniqueKey('events', 'occurrenceDate', ({ recurrenceId, occurrenceDate }) =>
     recurrenceId === null ? null : [recurrenceId, occurrenceDate].join(' '),
   );
@@ -64,7 +67,7 @@ function assertReferences(tables: BackupTables): void {
   assertReference('events', 'recurrenceId', recurrenceIds, event => event.recurrenceId);
   assertReference('events', 'parentEventId', eventIds, event => event.parentEventId);
   assertReference('eventTags', 'tagId', collectIds(tables.tags), row => row.tagId);
-  for (const table of ['eventTags', ...ORDERED_TABLES] as const) {
+  for (const table of CHILD_TABLE_NAMES) {
     assertReference(table, 'eventId', eventIds, row => row.eventId);
   }
 }

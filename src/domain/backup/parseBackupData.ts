@@ -4,11 +4,12 @@ import * as z from 'zod';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { createBatchRunner } from '../progress';
 import {
+  BACKUP_TABLE_NAMES,
   backupHeaderSchema,
   backupRowSchemas,
   countRows,
   type BackupData,
-  type BackupTableName,
+  type BackupTables,
 } from './backupData';
 import { BackupError } from './BackupError';
 import { assertIntegrity } from './integrity';
@@ -69,29 +70,19 @@ export async function parseBackupData(
   );
   const runInBatches = createBatchRunner(countRows(tables), onProgress);
 
-  async function parseTable<Row>(table: BackupTableName, rowSchema: z.ZodType<Row>) {
-    const rows: Row[] = [];
+  for (const table of BACKUP_TABLE_NAMES) {
+    const parsedRows: unknown[] = [];
     await runInBatches(tables[table], batch => {
       for (const row of batch) {
-        rows.push(parseValue(rowSchema, row, [table, rows.length]));
+        parsedRows.push(
+          parseValue<unknown>(backupRowSchemas[table], row, [table, parsedRows.length]),
+        );
       }
     });
-    return rows;
+    tables[table] = parsedRows;
   }
 
-  const data = {
-    schemaVersion,
-    exportedAt,
-    settings,
-    genres: await parseTable('genres', backupRowSchemas.genres),
-    tags: await parseTable('tags', backupRowSchemas.tags),
-    recurrences: await parseTable('recurrences', backupRowSchemas.recurrences),
-    events: await parseTable('events', backupRowSchemas.events),
-    eventTags: await parseTable('eventTags', backupRowSchemas.eventTags),
-    photos: await parseTable('photos', backupRowSchemas.photos),
-    budgetItems: await parseTable('budgetItems', backupRowSchemas.budgetItems),
-    destinations: await parseTable('destinations', backupRowSchemas.destinations),
-  };
+  const data = { schemaVersion, exportedAt, settings, ...(tables as BackupTables) };
   assertIntegrity(data);
   return data;
 }

@@ -10,6 +10,7 @@ import {
   createErrorParams,
   textSchema,
 } from '../validation';
+import type { EventItems } from './childTables';
 
 export const EVENT_LISTS = ['went', 'want'] as const;
 export const MAX_TITLE_LENGTH = 100;
@@ -37,10 +38,24 @@ export const eventFieldsSchema = z
     path: ['endDate'],
   });
 
+/** The rule for each single-valued field that the app maintains. The Editor's draft omits them. */
+export const recordFieldsSchema = z.object({
+  recurrenceId: idSchema.nullable(),
+  /** The date that the series assigned, which stays the same when the event is moved. */
+  occurrenceDate: localDateSchema.nullable(),
+  /** Whether the occurrence holds the user's own data, so that a rule change keeps it. */
+  isModified: z.boolean(),
+  /** Identifies the calendar entry that the event was imported from. */
+  importKey: z.string().nullable(),
+});
+
+export const EVENT_FIELD_NAMES = eventFieldsSchema.keyof().options;
+
 export type EventList = (typeof EVENT_LISTS)[number];
 export type EventFields = z.infer<typeof eventFieldsSchema>;
+export type RecordFields = z.infer<typeof recordFieldsSchema>;
 
-/** Everything that the user enters for one event. Each array is in display order. */
+/** Everything that the Editor changes in one event. Each array is in display order. */
 export interface EventContent extends EventFields {
   tagNames: string[];
   budgetItems: BudgetItem[];
@@ -49,15 +64,8 @@ export interface EventContent extends EventFields {
 }
 
 /** An event with its child rows. It is always read and written whole. */
-export interface EventRecord extends EventContent {
+export interface EventRecord extends EventContent, RecordFields, EventItems {
   id: string;
-  recurrenceId: string | null;
-  /** The date that the series assigned, which stays the same when the event is moved. */
-  occurrenceDate: string | null;
-  /** Whether the occurrence holds the user's own data, so that a rule change keeps it. */
-  isModified: boolean;
-  /** Identifies the calendar entry that the event was imported from. */
-  importKey: string | null;
 }
 
 /** Creates a record that belongs to no series. */

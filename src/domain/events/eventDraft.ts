@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import * as z from 'zod';
 
 import { budgetItemSchema } from '../budget/budgetItem';
@@ -17,6 +18,8 @@ export const eventDraftSchema = eventFieldsSchema.safeExtend({
   photos: z.array(photoDraftSchema).max(MAX_PHOTO_COUNT),
   recurrence: recurrenceRuleSchema.nullable(),
 });
+
+const DRAFT_FIELD_NAMES = eventDraftSchema.keyof().options;
 
 export type EventDraft = z.infer<typeof eventDraftSchema>;
 
@@ -46,19 +49,8 @@ export function createEmptyDraft(list: EventList, date: LocalDate): EventDraft {
 
 export function toEventDraft(event: EventDetails): EventDraft {
   return {
-    title: event.title,
-    list: event.list,
-    date: event.date,
-    startTime: event.startTime,
-    endDate: event.endDate,
-    notes: event.notes,
-    genreId: event.genreId,
-    mapDisplay: event.mapDisplay,
-    tagNames: event.tagNames,
-    budgetItems: event.budgetItems,
-    destinations: event.destinations,
+    ...pick(event, DRAFT_FIELD_NAMES),
     photos: event.photos.map(photo => ({ ...photo, isStaged: false })),
-    recurrence: event.recurrence,
   };
 }
 

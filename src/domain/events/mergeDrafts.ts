@@ -1,6 +1,12 @@
+import { pick } from 'es-toolkit';
+
 import { getTagKey } from '../tags/tag';
 import { mergeLists, mergeValue, selectField, type Edit } from '../threeWayMerge';
+import { EVENT_FIELD_NAMES, type EventFields } from './event';
 import type { EventDraft } from './eventDraft';
+
+/** The fields that a rule of `eventFieldsSchema` relates. Each group is merged as one value. */
+const DEPENDENT_FIELD_GROUPS: (keyof EventFields)[][] = [['date', 'endDate']];
 
 function mergeItems<Item extends { id: string }>(target: Item[], edit: Edit<Item[]>): Item[] {
   return mergeLists(target, edit, item => item.id).map(item => {
@@ -12,24 +18,15 @@ function mergeItems<Item extends { id: string }>(target: Item[], edit: Edit<Item
 
 /** Repeats a form's unsaved `edit` on `target`, which is a newer saved state of the same event. */
 export function mergeDrafts(target: EventDraft, edit: Edit<EventDraft>): EventDraft {
-  function mergeField<Field extends keyof EventDraft>(field: Field) {
-    return mergeValue(target[field], selectField(edit, field));
-  }
-
-  // The dates change together, so that endDate is never before date.
   const { before, after } = edit;
-  const isDateEdited = before.date !== after.date || before.endDate !== after.endDate;
-  const { date, endDate } = isDateEdited ? after : target;
+  const editedFields = EVENT_FIELD_NAMES.filter(field => before[field] !== after[field]);
+  const dependentFields = DEPENDENT_FIELD_GROUPS.filter(group =>
+    group.some(field => editedFields.includes(field)),
+  ).flat();
   return {
-    title: mergeField('title'),
-    list: mergeField('list'),
-    date,
-    startTime: mergeField('startTime'),
-    endDate,
-    notes: mergeField('notes'),
-    genreId: mergeField('genreId'),
-    mapDisplay: mergeField('mapDisplay'),
-    recurrence: mergeField('recurrence'),
+    ...pick(target, EVENT_FIELD_NAMES),
+    ...pick(after, [...editedFields, ...dependentFields]),
+    recurrence: mergeValue(target.recurrence, selectField(edit, 'recurrence')),
     tagNames: mergeLists(target.tagNames, selectField(edit, 'tagNames'), getTagKey),
     budgetItems: mergeItems(target.budgetItems, selectField(edit, 'budgetItems')),
     destinations: mergeItems(target.destinations, selectField(edit, 'destinations')),

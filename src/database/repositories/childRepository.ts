@@ -1,0 +1,89 @@
+import { groupBy, identity, mapValues } from 'es-toolkit';
+import type { Insertable } from 'kysely';
+
+import {
+  CHILD_TABLE_NAMES,
+  CHILD_TABLES,
+  ITEM_TABLE_NAMES,
+  type ChildRow,
+  type ChildRows,
+  type ChildTableName,
+  type EventItems,
+} from '../../domain/events/childTables';
+import { normalizeSearchText } from '../../domain/search';
+import { insertRows, toValueList } from '../batching';
+import { createBooleanDecoder } from '../booleanColumns';
+import type { Database, DatabaseSchema } from '../schema';
+
+type SqlName<Table extends ChildTableName> = (typeof CHILD_TABLES)[Table]['sqlName'];
+
+/** Converts a row to its columns. The type checks `CHILD_TABLES` against `DatabaseSchema`. */
+const ROW_ENCODERS: {
+  [Table in ChildTableName]: (row: ChildRow<Table>) => Insertable<DatabaseSchema[SqlName<Table>]>;
+} = {
+  eventTags: identity,
+  photos: identity,
+  budgetItems: identity,
+  destinations: row => ({ ...row, searchText: normalizeSearchText(row.name) }),
+};
+
+/** Reads the rows of `eventIds`, or of all events, without their derived columns. */
+export async function readChildRows<Table extends ChildTableName>(
+  database: Database,
+  tables: readonly Table[],
+  eventIds?: readonly string[],
+): Promise<Pick<ChildRows, Table>> {
+  async function readTableEntry(table: ChildTableName) {
+    const { sqlName, rowSchema } = CHILD_TABLES[table];
+    const allRows = database
+      .selectFrom(sqlName)
+      .select(rowSchema.keyof().options)
+      .orderBy('eventId')
+      .orderBy('order');
+    const query = eventIds ? allRows.where('eventId', 'in', toValueList(eventIds)) : allRows;
+    const rows = await query.execute();
+    return [table, rows.map(createBooleanDecoder(rowSchema))];
+  }
+
+  return Object.fromEntries(await Promise.all(tables.map(readTableEntry))) as Pick<
+    ChildRows,
+    Table
+  >;
+}
+
+/** Returns a function from an event's id to its rows, without their position fields. */
+export function indexByEvent<Row extends { eventId: string; order: number }>(rows: readonly Row[]) {
+  const rowsByEventId = groupBy(rows, row => row.eventId);
+  return (id: string) => (rowsByEventId[id] ?? []).map(({ eventId, order, ...item }) => item);
+}
+
+/** Resolves with a function from each of `eventIds` to that event's items. */
+export async function readEventItems(
+  database: Database,
+  eventIds: readonly string[],
+): Promise<(eventId: string) => EventItems> {
+  const rowsByTable = await readChildRows(database, ITEM_TABLE_NAMES, eventIds);
+  const indexesByTable = mapValues(rowsByTable, indexByEvent<ChildRow<ChildTableName>>);
+  return eventId => mapValues(indexesByTable, getItems => getItems(eventId)) as EventItems;
+}
+
+export function insertChildRows<Table extends ChildTableName>(
+  transaction: Database,
+  table: Table,
+  rows: readonly ChildRow<Table>[],
+): Promise<void> {
+  const sqlName: SqlName<Table> = CHILD_TABLES[table].sqlName;
+  return insertRows(transaction, sqlName, rows.map(ROW_ENCODERS[table]));
+}
+
+/** Deletes the rows of `eventIds`, or of all events, from every child table. */
+export async function deleteChildRows(
+  transaction: Database,
+  eventIds?: readonly string[],
+): Promise<void> {
+  for (const table of CHILD_TABLE_NAMES) {
+    const allRows = transaction.deleteFrom(CHILD_TABLES[table].sqlName);
+    const query = eventIds ? allRows.where('eventId', 'in', toValueList(eventIds)) : allRows;
+    await query.execute();
+  }
+}
