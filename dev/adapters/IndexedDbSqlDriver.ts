@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { get, set, setMany, type UseStore } from 'idb-keyval';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 
 import type { SqlRow, SqlValue } from '../../src/interfaces/SqlDriver';
 import { SqlJsDriver } from '../../test/fakes/SqlJsDriver';
@@ -94,5 +94,7 @@ export class IndexedDbSqlDriver extends SqlJsDriver {
     }
     await setMany(Object.entries({ [FILE_KEY]: this.exportFile(), [LOG_KEY]: [] }), this.store);
     this.log = [];
+    // The export has reset total_changes().
+    this.revision = await this.readRevision();
   }
 }

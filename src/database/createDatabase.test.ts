@@ -1,6 +1,15 @@
+import { sql } from 'kysely';
+
 import { createTestContext } from '../../test/support/createTestContext';
 import { failStatement } from '../../test/support/queryInspection';
 import { getSettings, updateSettings } from './repositories/settingsRepository';
+
+const TEMP_STORE_MEMORY = 2;
+
+async function readTempStore(database) {
+  const { rows } = await sql`PRAGMA temp_store`.execute(database);
+  return rows[0].temp_store;
+}
 
 function failAfterUpdate(database) {
   return database.transaction().execute(async transaction => {
@@ -15,6 +24,21 @@ test('enforces foreign keys', async () => {
   const insertion = database.insertInto('eventTag').values({ eventId: 'a', tagId: 'b', order: 0 });
 
   await expect(insertion.execute()).rejects.toThrow('FOREIGN KEY');
+});
+
+test('keeps temporary data in memory', async () => {
+  const { database } = await createTestContext();
+
+  expect(await readTempStore(database)).toBe(TEMP_STORE_MEMORY);
+});
+
+test('keeps temporary data in memory on a reopened connection', async () => {
+  const { database, sqlDriver } = await createTestContext();
+  failStatement(sqlDriver, 'ROLLBACK');
+
+  await Promise.allSettled([failAfterUpdate(database)]);
+
+  expect(await readTempStore(database)).toBe(TEMP_STORE_MEMORY);
 });
 
 test('hides the writes of a failing transaction from a concurrent query', async () => {

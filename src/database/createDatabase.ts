@@ -79,6 +79,9 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
     await this.sqlDriver.close();
     await this.sqlDriver.open();
     await this.sqlDriver.execute('PRAGMA foreign_keys = ON', []);
+    // Android 8 to 12 give SQLite no writable temporary directory, so a statement whose journal or
+    // sort spills to a file would fail with a disk I/O error.
+    await this.sqlDriver.execute('PRAGMA temp_store = MEMORY', []);
     await this.sqlDriver.execute(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`, []);
     this.isOpen = true;
   }

@@ -3,6 +3,9 @@ import type { Database, SqlJsConfig } from 'sql.js';
 
 import type { SqlDriver, SqlRow, SqlValue } from '../../src/interfaces/SqlDriver';
 
+/** sql.js reopens the connection to export its file, which resets these. */
+const CONNECTION_PRAGMAS = ['foreign_keys', 'temp_store', 'cache_size'];
+
 /** Real SQLite in memory. The database file survives `close`, so a test can relaunch the app. */
 export class SqlJsDriver implements SqlDriver {
   private database: Database | null = null;
@@ -40,7 +43,7 @@ export class SqlJsDriver implements SqlDriver {
     if (this.isInTransaction()) {
       this.database.run('ROLLBACK');
     }
-    this.fileBytes = this.exportFile();
+    this.fileBytes = this.database.export();
     this.database.close();
     this.database = null;
   }
@@ -56,9 +59,15 @@ export class SqlJsDriver implements SqlDriver {
     }
   }
 
-  /** Throws inside a write transaction. */
+  /** Must be called outside a transaction. */
   exportFile(): Uint8Array {
-    return this.getDatabase().export();
+    const database = this.getDatabase();
+    const pragmaStatements = CONNECTION_PRAGMAS.map(
+      name => `PRAGMA ${name} = ${Number(database.exec(`PRAGMA ${name}`)[0]?.values[0]?.[0])}`,
+    );
+    const fileBytes = database.export();
+    database.run(pragmaStatements.join(';'));
+    return fileBytes;
   }
 
   private getDatabase(): Database {
