@@ -18,12 +18,6 @@ export class BrowserNotifier extends FakeNotifier {
     this.permissionStatus = { isGranted, canScheduleExactly: true };
   }
 
-  override async cancelAll(): Promise<void> {
-    // A phone would already have delivered a notification that became due since the last poll.
-    this.deliverDueNotifications();
-    await super.cancelAll();
-  }
-
   override openNotificationSettings(): Promise<void> {
     return browserLinkOpener.openAppSettings();
   }

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { describeError } from '../../src/domain/describeError';
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
+import { createSystemClock } from '../../src/native/clock';
 import { getDeviceLocale } from '../../src/native/deviceLocale';
 import { FakeAddressSearch } from '../../test/fakes/FakeAddressSearch';
 import { FakeRoutePlanner } from '../../test/fakes/FakeRoutePlanner';
@@ -32,7 +33,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     sqlDriver: await IndexedDbSqlDriver.load(store.databaseStore),
     fileStorage,
     archiver: new FflateArchiver(fileStorage),
-    clock: { getCurrentTime: () => new Date() },
+    clock: createSystemClock(),
     reportError: error => console.warn(describeError(error)),
     getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
     createAddressSearch: () => new FakeAddressSearch({ isOffline }),

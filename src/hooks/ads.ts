@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { showAd } from '../services/ads/showAd';
@@ -7,10 +6,11 @@ import { showAd } from '../services/ads/showAd';
 /** Shows one ad when the calling component mounts. */
 export function useEntryAd(): { hasAdEnded: boolean } {
   const context = useServiceContext();
-  const { data: hasAdEnded = false } = useQuery({
-    queryKey: ['entryAd', useId()],
-    queryFn: () => showAd(context).then(() => true),
-    gcTime: 0,
-  });
+  const [hasAdEnded, setHasAdEnded] = useState(false);
+
+  useEffect(() => {
+    void showAd(context).then(() => setHasAdEnded(true));
+  }, [context]);
+
   return { hasAdEnded };
 }

@@ -1,41 +1,25 @@
-import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
-import {
-  rescheduleReminders,
-  type RescheduleOutcome,
-} from '../services/reminder/rescheduleReminders';
+import { rescheduleReminders } from '../services/reminder/rescheduleReminders';
 import { SETTINGS_QUERY_KEY } from './useDatabaseQuery';
 
-export const PERMISSION_QUERY_KEY = ['reminder', 'permission'];
-export const OUTCOME_QUERY_KEY = ['reminder', 'outcome'];
+const PERMISSION_QUERY_KEY = ['reminder', 'permission'];
 
-/** Both values are undefined until they are known. `useRescheduleReminders` updates them. */
+/** `permission` is undefined until it is known, and `lastOutcome` is null until a reschedule has one. */
 export function useReminderStatus() {
-  const { notifier } = useServiceContext();
+  const { notifier, reminderState } = useServiceContext();
   const { data: permission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => notifier.getPermissionStatus(),
     gcTime: 0,
   });
-  const { data: lastOutcome } = useQuery<RescheduleOutcome>({
-    queryKey: OUTCOME_QUERY_KEY,
-    queryFn: skipToken,
-  });
+  const lastOutcome = useSyncExternalStore(
+    reminderState.subscribeToOutcome,
+    reminderState.getLastOutcome,
+  );
   return { permission, lastOutcome };
-}
-
-function publishOutcome(queryClient: QueryClient, outcome: RescheduleOutcome): void {
-  void queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
-  if (outcome === 'permissionDenied') {
-    void queryClient.invalidateQueries({ queryKey: SETTINGS_QUERY_KEY });
-  }
-  if (outcome !== 'skipped') {
-    // The outcome stays cached without an observer, so that Settings can explain it later.
-    queryClient.setQueryDefaults(OUTCOME_QUERY_KEY, { gcTime: Infinity });
-    queryClient.setQueryData(OUTCOME_QUERY_KEY, outcome);
-  }
 }
 
 /** Returns a function that reschedules in the background, so that a failure affects no caller. */
@@ -43,6 +27,11 @@ export function useRescheduleReminders(): () => void {
   const context = useServiceContext();
   const queryClient = useQueryClient();
   return useCallback(() => {
-    void rescheduleReminders(context).then(outcome => publishOutcome(queryClient, outcome));
+    void rescheduleReminders(context).then(outcome => {
+      void queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
+      if (outcome === 'permissionDenied') {
+        void queryClient.invalidateQueries({ queryKey: SETTINGS_QUERY_KEY });
+      }
+    });
   }, [context, queryClient]);
 }

@@ -9,9 +9,18 @@ export interface NotificationPermissionStatus {
 
 /** Local notifications for the daily reminder. */
 export interface Notifier {
-  /** Schedules one non-repeating notification that reports `count` events. */
+  /**
+   * Schedules one non-repeating notification that reports `count` events. Its id is
+   * `getDailyReminderId(time)`, and it replaces a pending notification with that id.
+   */
   schedule(time: LocalDateTime, count: number): Promise<void>;
-  /** Cancels the pending notifications. Delivered ones stay visible. */
+  /** Includes a notification whose time has passed but that is not delivered yet. */
+  listPendingIds(): Promise<string[]>;
+  cancel(id: string): Promise<void>;
+  /**
+   * Cancels the pending notifications. Delivered ones stay visible. On Android it resolves before it
+   * has finished, and can delete a notification that is scheduled directly afterwards.
+   */
   cancelAll(): Promise<void>;
   getPermissionStatus(): Promise<NotificationPermissionStatus>;
   requestPermission(): Promise<NotificationPermissionStatus>;

@@ -17,6 +17,7 @@ export function createSystemClock(): Clock {
   let lastTimeZone = getTimeZone();
 
   return {
+    getTimeZone,
     getCurrentTime() {
       const timeZone = getTimeZone();
       if (timeZone !== lastTimeZone) {

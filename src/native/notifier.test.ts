@@ -6,14 +6,16 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { setTimeZone } from '../../test/support/timeZones';
 import { i18n } from '../i18n';
 import { createNotifier } from './notifier';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
 const REMINDER_TIME = { date: '2027-03-28', time: '08:00' };
-const notifier = createNotifier({ getCurrentTime: () => new Date('2027-03-01T08:00') });
+const notifier = createNotifier({
+  getCurrentTime: () => new Date('2027-03-01T08:00+01:00'),
+  getTimeZone: () => 'Europe/Berlin',
+});
 
 function mockSettings({
   authorizationStatus = AuthorizationStatus.AUTHORIZED,
@@ -46,10 +48,13 @@ describe('schedule', () => {
     expect(notification.body).toBe(expectedBody);
   });
 
-  test('identifies the notification by its date', async () => {
+  test('identifies the notification by its date and time', async () => {
     const { notification } = await scheduleReminder();
 
-    expect(notification).toMatchObject({ id: 'reminder-2027-03-28', data: { date: '2027-03-28' } });
+    expect(notification).toMatchObject({
+      id: 'reminder-2027-03-28T08:00',
+      data: { date: '2027-03-28' },
+    });
   });
 
   test('creates the channel that the notification uses', async () => {
@@ -68,8 +73,6 @@ describe('schedule', () => {
   });
 
   test('sets one exact trigger at the local time on a daylight-saving day', async () => {
-    setTimeZone('Europe/Berlin');
-
     const { trigger } = await scheduleReminder();
 
     expect(trigger).toEqual({
@@ -92,6 +95,18 @@ describe('schedule', () => {
 
     expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
   });
+});
+
+test('lists the ids of the pending notifications', async () => {
+  notifee.getTriggerNotificationIds.mockResolvedValueOnce(['reminder-2027-03-28T08:00']);
+
+  expect(await notifier.listPendingIds()).toEqual(['reminder-2027-03-28T08:00']);
+});
+
+test('cancels one pending notification by its id', async () => {
+  await notifier.cancel('reminder-2027-03-28T08:00');
+
+  expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('reminder-2027-03-28T08:00');
 });
 
 test('cancels pending notifications but not delivered ones', async () => {

@@ -8,7 +8,9 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { toInstant, type LocalDate } from '../domain/dates';
+import type { LocalDateTime } from '../domain/dates';
+import { getDailyReminderId } from '../domain/reminder/notifications';
+import { toZonedInstant } from '../domain/timeZone';
 import { i18n } from '../i18n';
 import type { Clock } from '../interfaces/Clock';
 import type { NotificationPermissionStatus, Notifier } from '../interfaces/Notifier';
@@ -39,12 +41,12 @@ async function selectAlarmType(): Promise<AlarmType> {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
-function buildNotification(date: LocalDate, eventCount: number): Notification {
+function buildNotification(time: LocalDateTime, eventCount: number): Notification {
   return {
-    id: `reminder-${date}`,
+    id: getDailyReminderId(time),
     title: i18n.t('reminder:notificationTitle'),
     body: i18n.t('reminder:notificationBody', { eventCount }),
-    data: { date },
+    data: { date: time.date },
     android: {
       channelId: CHANNEL_ID,
       smallIcon: 'ic_notification',
@@ -60,19 +62,21 @@ export function createNotifier(clock: Clock): Notifier {
   return {
     getPermissionStatus,
     subscribeToPress: createPressSubscriber(),
+    listPendingIds: () => notifee.getTriggerNotificationIds(),
+    cancel: id => notifee.cancelTriggerNotification(id),
     cancelAll: () => notifee.cancelTriggerNotifications(),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
-    async schedule({ date, time }, count) {
+    async schedule(time, count) {
       const name = i18n.t('reminder:channelName');
       await notifee.createChannel({ id: CHANNEL_ID, name, sound: 'default' });
       const alarmType = await selectAlarmType();
-      const timestamp = toInstant(date, time).getTime();
+      const timestamp = toZonedInstant(time, clock.getTimeZone()).getTime();
       // Notifee throws for a past timestamp, and `time` can pass during the calls above.
       if (timestamp <= clock.getCurrentTime().getTime()) {
         return;
       }
-      await notifee.createTriggerNotification(buildNotification(date, count), {
+      await notifee.createTriggerNotification(buildNotification(time, count), {
         type: TriggerType.TIMESTAMP,
         timestamp,
         alarmManager: { type: alarmType },

@@ -7,6 +7,7 @@ import { getServerUrl } from '../domain/settings/settings';
 import type { AddressSearch } from '../interfaces/AddressSearch';
 import type { AppDependencies } from '../interfaces/AppDependencies';
 import type { RoutePlanner } from '../interfaces/RoutePlanner';
+import { ReminderState } from './reminder/ReminderState';
 
 /** The injected dependencies, and the objects that the app builds from them once. */
 export interface ServiceContext extends AppDependencies {
@@ -16,8 +17,7 @@ export interface ServiceContext extends AppDependencies {
    * and the removal of unreferenced files. It is not reentrant.
    */
   storageMutex: Mutex;
-  /** Held while the pending notifications are replaced. */
-  reminderMutex: Mutex;
+  reminderState: ReminderState;
   addressSearch: AddressSearch;
   routePlanner: RoutePlanner;
 }
@@ -34,7 +34,7 @@ export function createServiceContext(dependencies: AppDependencies): ServiceCont
     ...dependencies,
     database,
     storageMutex: new Mutex(),
-    reminderMutex: new Mutex(),
+    reminderState: new ReminderState(),
     addressSearch: dependencies.createAddressSearch(async () =>
       getServerUrl(await getSettings(database), 'addressServerUrl'),
     ),

@@ -14,6 +14,10 @@ export class FakeClock implements Clock {
     return parseISO(this.localDateTime);
   }
 
+  getTimeZone(): string {
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  }
+
   setCurrentTime(localDateTime: string): void {
     this.localDateTime = localDateTime;
   }

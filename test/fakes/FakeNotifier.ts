@@ -1,4 +1,7 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
 import type { LocalDate, LocalDateTime } from '../../src/domain/dates';
+import { getDailyReminderId } from '../../src/domain/reminder/notifications';
 import type { NotificationPermissionStatus, Notifier } from '../../src/interfaces/Notifier';
 
 export interface PendingNotification extends LocalDateTime {
@@ -7,6 +10,7 @@ export interface PendingNotification extends LocalDateTime {
 
 /** Records notifications instead of delivering them. */
 export class FakeNotifier implements Notifier {
+  /** Nearest first. */
   pendingNotifications: PendingNotification[] = [];
   permissionStatus: NotificationPermissionStatus = { isGranted: true, canScheduleExactly: true };
   /** Whether the user accepts the prompt while the permission is not granted. */
@@ -16,7 +20,18 @@ export class FakeNotifier implements Notifier {
   private readonly pressListeners = new Set<(date: LocalDate) => void>();
 
   async schedule(time: LocalDateTime, count: number): Promise<void> {
-    this.pendingNotifications.push({ ...time, count });
+    const notifications = [{ ...time, count }, ...this.pendingNotifications];
+    this.pendingNotifications = sortBy(uniqBy(notifications, getDailyReminderId), ['date', 'time']);
+  }
+
+  async listPendingIds(): Promise<string[]> {
+    return this.pendingNotifications.map(getDailyReminderId);
+  }
+
+  async cancel(id: string): Promise<void> {
+    this.pendingNotifications = this.pendingNotifications.filter(
+      notification => getDailyReminderId(notification) !== id,
+    );
   }
 
   async cancelAll(): Promise<void> {

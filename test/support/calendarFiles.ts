@@ -8,7 +8,10 @@ import type { TestContext } from './createTestContext';
 
 /** Parses a calendar that consists of `parts`, on 2027-01-09. */
 export function parseParts(...parts: string[]) {
-  return parseCalendar(buildCalendarText(...parts), '2027-01-09', () => Promise.resolve());
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return parseCalendar(buildCalendarText(...parts), '2027-01-09', timeZone, () =>
+    Promise.resolve(),
+  );
 }
 
 export async function writeCalendarText({ fileStorage }: TestContext, text: string) {

@@ -13,6 +13,8 @@ export interface CalendarTime {
 }
 
 const JCAL_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
+/** 00:00:00 to 24:00:00. The `Date.parse` of Hermes checks no range. */
+const VALID_TIME_PATTERN = /^(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d|24:00:00)$/;
 
 /** Returns `YYYY-MM-DDTHH:mm:ss`. */
 export function formatWallDateTime(wallMs: number): string {
@@ -30,8 +32,13 @@ export function getWallTime(wallMs: number): LocalTime {
 /** Reads a jCal value. `ICAL.Time` is not used, because it turns February 30 into March 2. */
 export function parseCalendarTime(value: string, zoneId: string | null = null): CalendarTime {
   const [, date = '', time, seconds = '00', utcSuffix] = JCAL_TIME_PATTERN.exec(value) ?? [];
-  const wallMs = Date.parse(`${date}T${time ?? '00:00'}:${seconds}Z`);
-  if (Number.isNaN(wallMs) || getWallDate(Date.parse(date)) !== date) {
+  const timeOfDay = `${time ?? '00:00'}:${seconds}`;
+  const wallMs = Date.parse(`${date}T${timeOfDay}Z`);
+  if (
+    !VALID_TIME_PATTERN.test(timeOfDay) ||
+    Number.isNaN(wallMs) ||
+    getWallDate(Date.parse(date)) !== date
+  ) {
     throw new RangeError(`value "${value}" is not a valid date or date-time`);
   }
   if (time === undefined) {

@@ -9,7 +9,7 @@ const START = 'DTSTART:20270301T190000';
 const validEvent = buildEventText('UID:valid', START, 'SUMMARY:Valid');
 
 function parseText(text: string) {
-  return parseCalendar(text, '2027-01-09', () => Promise.resolve());
+  return parseCalendar(text, '2027-01-09', 'Asia/Tokyo', () => Promise.resolve());
 }
 
 describe('a ticket file with a byte order mark', () => {
@@ -124,7 +124,9 @@ test('refuses 20,001 events before it parses one', async () => {
   const reportProgress = jest.fn();
   const text = `BEGIN:VCALENDAR${`\n${validEvent}`.repeat(20_001)}`;
 
-  await expect(parseCalendar(text, '2027-01-09', reportProgress)).rejects.toMatchObject({
+  await expect(
+    parseCalendar(text, '2027-01-09', 'Asia/Tokyo', reportProgress),
+  ).rejects.toMatchObject({
     code: 'tooManyEvents',
   });
   expect(reportProgress).not.toHaveBeenCalled();

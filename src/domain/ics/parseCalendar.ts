@@ -77,12 +77,13 @@ async function convertEntry(
 export async function parseCalendar(
   fileText: string,
   today: LocalDate,
+  deviceZoneName: string,
   reportProgress: (fraction: number) => Promise<void>,
 ): Promise<ImportPreview> {
   const parts = splitCalendar(fileText);
   const { eventTexts, isCancellation } = parts;
   assertEventCount(eventTexts.filter(text => !/\nSTATUS:CANCELLED/i.test(text)).length);
-  const convertZone = createZoneConverter(parts);
+  const convertZone = createZoneConverter(parts, deviceZoneName);
   const lastDate = addMonthsToDate(today, EXPANSION_MONTH_COUNT);
   const issues: ImportIssue[] = [];
 

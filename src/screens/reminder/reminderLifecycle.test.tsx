@@ -97,7 +97,7 @@ describe('rescheduling', () => {
   });
 
   test('does not fail the save when it fails', async () => {
-    jest.spyOn(context.notifier, 'cancelAll').mockRejectedValue(new Error('service unavailable'));
+    jest.spyOn(context.notifier, 'schedule').mockRejectedValue(new Error('service unavailable'));
     await openNewEvent(context);
     await typeText('Title', 'Picnic');
 

@@ -40,6 +40,15 @@ test('refuses a file over 20 MB without reading it', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
+test('converts a UTC time with the offset that the device zone had on that date', async () => {
+  jest.spyOn(context.clock, 'getTimeZone').mockReturnValue('Asia/Almaty');
+  const text = buildCalendarText(buildEventText('DTSTART:20230115T183000Z'));
+
+  const { candidates } = await previewCalendarText(context, text);
+
+  expect(candidates).toMatchObject([{ date: '2023-01-16', startTime: '00:30' }]);
+});
+
 test('reports stored events only as already imported', async () => {
   await importCalendarText(context, monthlyText);
 

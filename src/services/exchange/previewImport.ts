@@ -51,6 +51,7 @@ export async function previewImport(
   const { candidates, issues } = await parseCalendar(
     await readAndDeleteFile(fileStorage, file.path),
     toLocalDate(clock.getCurrentTime()),
+    clock.getTimeZone(),
     createProgressReporter(clock, onProgress, signal),
   );
   const { storedCandidates, newCandidates } = await partitionCandidates(database, candidates);

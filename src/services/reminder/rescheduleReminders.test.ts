@@ -1,5 +1,5 @@
 import { buildRule } from '../../../test/builders/events';
-import { createTestContext } from '../../../test/support/createTestContext';
+import { createTestContext, launchContext } from '../../../test/support/createTestContext';
 import { editEvent, seedEvent } from '../../../test/support/seedData';
 import { setTimeZone } from '../../../test/support/timeZones';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
@@ -88,6 +88,71 @@ describe('with a pending notification', () => {
     expect(context.notifier.pendingNotifications).toMatchObject([{ date: '2027-01-20' }]);
   });
 
+  test('changes nothing while the data is unchanged', async () => {
+    const spies = ['schedule', 'cancel', 'cancelAll'].map(name =>
+      jest.spyOn(context.notifier, name),
+    );
+
+    await rescheduleReminders(context);
+
+    expect(spies.flatMap(spy => spy.mock.calls)).toEqual([]);
+  });
+
+  test('schedules only the day of a new event', async () => {
+    await seedEvent(context, { date: '2027-01-12' });
+    const schedule = jest.spyOn(context.notifier, 'schedule');
+
+    await rescheduleReminders(context);
+
+    expect(schedule.mock.calls).toEqual([[{ date: '2027-01-12', time: '08:00' }, 1]]);
+  });
+
+  test('updates its count without cancelling it', async () => {
+    await seedEvent(context, { date: '2027-01-10' });
+    const cancel = jest.spyOn(context.notifier, 'cancel');
+
+    await rescheduleReminders(context);
+
+    expect(context.notifier.pendingNotifications).toMatchObject([{ count: 2 }]);
+    expect(cancel).not.toHaveBeenCalled();
+  });
+
+  test('schedules it again in a new time zone', async () => {
+    setTimeZone('Europe/Berlin');
+    const schedule = jest.spyOn(context.notifier, 'schedule');
+
+    await rescheduleReminders(context);
+
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('schedules it again after the exact-alarm permission has changed', async () => {
+    context.notifier.permissionStatus.canScheduleExactly = false;
+    const schedule = jest.spyOn(context.notifier, 'schedule');
+
+    await rescheduleReminders(context);
+
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('schedules it again in a new process, which can follow a force stop', async () => {
+    const schedule = jest.spyOn(context.notifier, 'schedule');
+
+    await rescheduleReminders(await launchContext(context));
+
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('calls cancelAll only once after the reminder is switched off', async () => {
+    await updateSettings(context.database, { reminderEnabled: false });
+    const cancelAll = jest.spyOn(context.notifier, 'cancelAll');
+
+    await rescheduleReminders(context);
+    await rescheduleReminders(context);
+
+    expect(cancelAll).toHaveBeenCalledTimes(1);
+  });
+
   test('cancels it when the reminder is off', async () => {
     await updateSettings(context.database, { reminderEnabled: false });
 
@@ -116,6 +181,75 @@ describe('with a pending notification', () => {
 
     expect(context.notifier.pendingNotifications).toHaveLength(1);
   });
+});
+
+describe('at 08:05, with the 08:00 notification not delivered yet', () => {
+  let eventId;
+
+  beforeEach(async () => {
+    eventId = await seedEvent(context, { date: '2027-01-09' });
+    await rescheduleReminders(context);
+    context.clock.setCurrentTime('2027-01-09T08:05');
+  });
+
+  test('keeps it at launch', async () => {
+    await rescheduleReminders(await launchContext(context));
+
+    expect(context.notifier.pendingNotifications).toEqual([
+      { date: '2027-01-09', time: '08:00', count: 1 },
+    ]);
+  });
+
+  test('counts it among the 48', async () => {
+    await seedEvent(context, { date: '2027-01-10', recurrence: buildRule({ freq: 'weekly' }) });
+
+    await rescheduleReminders(context);
+
+    expect(context.notifier.pendingNotifications).toHaveLength(48);
+  });
+
+  test('cancels it when today has no event left', async () => {
+    await editEvent(context, eventId, { date: '2027-01-20' });
+
+    await rescheduleReminders(context);
+
+    expect(context.notifier.pendingNotifications).toMatchObject([{ date: '2027-01-20' }]);
+  });
+
+  test('replaces it when the reminder time changes', async () => {
+    await updateSettings(context.database, { reminderTime: '18:00' });
+
+    await rescheduleReminders(context);
+
+    expect(context.notifier.pendingNotifications).toMatchObject([{ time: '18:00' }]);
+  });
+
+  test('cancels it on the next day', async () => {
+    context.clock.setCurrentTime('2027-01-10T00:00');
+
+    await rescheduleReminders(context);
+
+    expect(context.notifier.pendingNotifications).toEqual([]);
+  });
+});
+
+test('cancels a notification with the id format of version 1', async () => {
+  await seedEvent(context, { date: '2027-01-10' });
+  jest.spyOn(context.notifier, 'listPendingIds').mockResolvedValue(['reminder-2027-01-10']);
+  const cancel = jest.spyOn(context.notifier, 'cancel');
+
+  await rescheduleReminders(context);
+
+  expect(cancel).toHaveBeenCalledWith('reminder-2027-01-10');
+});
+
+test('reports the error of a failed run', async () => {
+  const error = new Error('service unavailable');
+  jest.spyOn(context.notifier, 'listPendingIds').mockRejectedValue(error);
+
+  await rescheduleReminders(context);
+
+  expect(context.reportedErrors).toEqual([error]);
 });
 
 test('coalesces the calls that queue behind a run', async () => {

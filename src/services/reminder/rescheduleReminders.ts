@@ -1,53 +1,93 @@
 import { E_CANCELED } from 'async-mutex';
+import { difference, isEqual } from 'es-toolkit';
 
 import { listUpcomingDays } from '../../database/repositories/scheduleRepository';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
+import type { Database } from '../../database/schema';
+import type { LocalDate, LocalTime } from '../../domain/dates';
 import {
-  addDaysToDate,
-  toInstant,
-  toLocalDate,
-  type LocalDate,
-  type LocalTime,
-} from '../../domain/dates';
+  getDailyReminderId,
+  isUpcoming,
+  MAX_PENDING_NOTIFICATION_COUNT,
+  selectNotifications,
+  type DailyReminder,
+} from '../../domain/reminder/notifications';
+import { toZonedDateTime } from '../../domain/timeZone';
+import { i18n } from '../../i18n';
+import type { Notifier } from '../../interfaces/Notifier';
 import type { ServiceContext } from '../ServiceContext';
-
-/** `skipped` means that the reminder is off, or that a later call replaced this one. */
-export type RescheduleOutcome = 'scheduled' | 'skipped' | 'permissionDenied' | 'failed';
+import type { RescheduleOutcome } from './ReminderState';
 
 type ReminderContext = Pick<
   ServiceContext,
-  'database' | 'clock' | 'notifier' | 'reminderMutex' | 'reportError'
+  'database' | 'clock' | 'notifier' | 'reminderState' | 'reportError'
 >;
 
-/** Android keeps at most 50 pending notifications, and iOS 64. */
-const MAX_REMINDER_COUNT = 48;
-
-function getFirstReminderDate(currentTime: Date, reminderTime: LocalTime): LocalDate {
-  const today = toLocalDate(currentTime);
-  return toInstant(today, reminderTime) > currentTime ? today : addDaysToDate(today, 1);
+async function listDailyReminders(
+  database: Database,
+  today: LocalDate,
+  time: LocalTime,
+): Promise<DailyReminder[]> {
+  // The extra day replaces today once its reminder has been delivered.
+  const days = await listUpcomingDays(database, today, MAX_PENDING_NOTIFICATION_COUNT + 1);
+  return days.map(({ date, eventCount }) => ({
+    id: getDailyReminderId({ date, time }),
+    date,
+    time,
+    eventCount,
+  }));
 }
 
-async function replaceReminders(context: ReminderContext): Promise<RescheduleOutcome> {
-  const { database, clock, notifier } = context;
+/** Cancels and schedules only the notifications that differ from the pending ones. */
+async function updateNotifications(
+  { database, clock, notifier, reminderState: { scheduledInputsById } }: ReminderContext,
+  reminderTime: LocalTime,
+  canScheduleExactly: boolean,
+): Promise<void> {
+  const timeZone = clock.getTimeZone();
+  const currentTime = toZonedDateTime(clock.getCurrentTime(), timeZone);
+  const candidates = await listDailyReminders(database, currentTime.date, reminderTime);
+  const pendingIds = await notifier.listPendingIds();
+  const notifications = selectNotifications(candidates, pendingIds, currentTime);
+
+  const selectedIds = notifications.map(({ id }) => id);
+  for (const id of difference(pendingIds, selectedIds)) {
+    scheduledInputsById.delete(id);
+    await notifier.cancel(id);
+  }
+  for (const notification of notifications) {
+    const { id, date, time, eventCount } = notification;
+    // These fix the instant, the alarm type and the text when the notification is scheduled.
+    const inputs = { notification, timeZone, canScheduleExactly, language: i18n.language };
+    const isUnchanged = pendingIds.includes(id) && isEqual(scheduledInputsById.get(id), inputs);
+    if (!isUnchanged && isUpcoming(notification, currentTime)) {
+      await notifier.schedule({ date, time }, eventCount);
+      scheduledInputsById.set(id, inputs);
+    }
+  }
+}
+
+/** A needless `cancelAll` could still be running when the reminder is switched on. */
+async function cancelPendingNotifications(notifier: Notifier): Promise<void> {
+  if ((await notifier.listPendingIds()).length > 0) {
+    await notifier.cancelAll();
+  }
+}
+
+async function applyReminderSettings(context: ReminderContext): Promise<RescheduleOutcome> {
+  const { database, notifier } = context;
   const { reminderEnabled, reminderTime } = await getSettings(database);
   if (!reminderEnabled) {
-    await notifier.cancelAll();
+    await cancelPendingNotifications(notifier);
     return 'skipped';
   }
-  const { isGranted } = await notifier.getPermissionStatus();
+  const { isGranted, canScheduleExactly } = await notifier.getPermissionStatus();
   if (!isGranted) {
-    await notifier.cancelAll();
+    await cancelPendingNotifications(notifier);
     await updateSettings(database, { reminderEnabled: false });
     return 'permissionDenied';
   }
-
-  // The days are read before cancelAll, so that a failed read keeps the pending notifications.
-  const firstDate = getFirstReminderDate(clock.getCurrentTime(), reminderTime);
-  const days = await listUpcomingDays(database, firstDate, MAX_REMINDER_COUNT);
-  await notifier.cancelAll();
-  for (const { date, eventCount } of days) {
-    await notifier.schedule({ date, time: reminderTime }, eventCount);
-  }
+  await updateNotifications(context, reminderTime, canScheduleExactly);
   return 'scheduled';
 }
 
@@ -56,15 +96,20 @@ async function replaceReminders(context: ReminderContext): Promise<RescheduleOut
  * permission is missing. Runs never overlap, and the promise never rejects.
  */
 export async function rescheduleReminders(context: ReminderContext): Promise<RescheduleOutcome> {
+  const { reminderState, reportError } = context;
   // This drops a queued run, which would read the same data. A started run continues.
-  context.reminderMutex.cancel();
-  try {
-    return await context.reminderMutex.runExclusive(() => replaceReminders(context));
-  } catch (error) {
-    if (error === E_CANCELED) {
-      return 'skipped';
-    }
-    context.reportError(error);
-    return 'failed';
+  reminderState.mutex.cancel();
+  const outcome = await reminderState.mutex
+    .runExclusive(() => applyReminderSettings(context))
+    .catch((error: unknown): RescheduleOutcome => {
+      if (error === E_CANCELED) {
+        return 'skipped';
+      }
+      reportError(error);
+      return 'failed';
+    });
+  if (outcome !== 'skipped') {
+    reminderState.publishOutcome(outcome);
   }
+  return outcome;
 }

@@ -1,0 +1,21 @@
+import { toZonedDateTime, toZonedInstant } from './timeZone';
+
+test.each([
+  ['2023-01-15T18:30:00Z', { date: '2023-01-16', time: '00:30' }],
+  ['2027-01-15T18:30:00Z', { date: '2027-01-15', time: '23:30' }],
+])('converts %s with the offset that Almaty has in that year', (instant, expectedDateTime) => {
+  expect(toZonedDateTime(new Date(instant), 'Asia/Almaty')).toEqual(expectedDateTime);
+});
+
+test('converts a time on the day of a daylight-saving change', () => {
+  const instant = toZonedInstant({ date: '2027-03-28', time: '08:00' }, 'Europe/Berlin');
+
+  expect(instant.toISOString()).toBe('2027-03-28T06:00:00.000Z');
+});
+
+test.each([
+  ['Europe/Berlin', '2027-03-28', '2027-03-28T01:30:00.000Z'],
+  ['America/New_York', '2027-03-14', '2027-03-14T07:30:00.000Z'],
+])('moves the skipped 02:30 to 03:30 in %s', (zoneName, date, expectedInstant) => {
+  expect(toZonedInstant({ date, time: '02:30' }, zoneName).toISOString()).toBe(expectedInstant);
+});
