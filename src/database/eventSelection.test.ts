@@ -3,6 +3,7 @@ import { createTestContext } from '../../test/support/createTestContext';
 import { readListedTitles } from '../../test/support/eventListing';
 import { readTagId } from '../../test/support/genresAndTags';
 import { seedEvent } from '../../test/support/seedData';
+import { NO_GENRE_ID } from '../domain/eventList/eventListing';
 import { parseSearchQuery } from '../domain/search';
 
 let context;
@@ -97,6 +98,22 @@ test('the tag filter matches a tag exactly', async () => {
   const tagIds = [await readTagId(context, 'live')];
 
   expect(await readListedTitles(context, { tagIds })).toEqual(['Exact']);
+});
+
+test('the year filter lists the events that start in that year', async () => {
+  await seedEvent(context, { title: 'Countdown', date: '2024-12-31', endDate: '2025-01-01' });
+  await seedEvent(context, { title: 'First day', date: '2025-01-01' });
+  await seedEvent(context, { title: 'Last day', date: '2025-12-31', endDate: '2026-01-02' });
+  await seedEvent(context, { title: 'Next year', date: '2026-01-01' });
+
+  expect(await readListedTitles(context, { year: 2025 })).toEqual(['Last day', 'First day']);
+});
+
+test('NO_GENRE_ID lists the events without a genre', async () => {
+  await seedEvent(context, { title: 'Prints', genreId: getBuiltInGenreId('Art') });
+  await seedEvent(context, { title: 'Picnic' });
+
+  expect(await readListedTitles(context, { genreId: NO_GENRE_ID })).toEqual(['Picnic']);
 });
 
 test('combines the search, the genre and every tag with AND', async () => {

@@ -1,6 +1,7 @@
 import { sql, type Expression, type OrderByDirection, type Selectable, type SqlBool } from 'kysely';
 
-import type { EventFilter, EventOrder } from '../domain/eventList/eventListing';
+import { getYearRange } from '../domain/dates';
+import { NO_GENRE_ID, type EventFilter, type EventOrder } from '../domain/eventList/eventListing';
 import type { SearchQuery, TagTerm } from '../domain/search';
 import type { Database, EventTable } from './schema';
 
@@ -57,13 +58,21 @@ function buildTagCondition(tagId: string) {
 }
 
 /** Starts a query of the events that match `filter`. */
-export function selectEvents(database: Database, { list, search, genreId, tagIds }: EventFilter) {
+export function selectEvents(database: Database, filter: EventFilter) {
+  const { list, search, genreId, tagIds, year } = filter;
   let query = database.selectFrom('event');
   if (list !== null) {
     query = query.where('list', '=', list);
   }
   if (genreId !== null) {
-    query = query.where('genreId', '=', genreId);
+    query =
+      genreId === NO_GENRE_ID
+        ? query.where('genreId', 'is', null)
+        : query.where('genreId', '=', genreId);
+  }
+  if (year !== null) {
+    const { firstDate, lastDate } = getYearRange(year);
+    query = query.where('date', '>=', firstDate).where('date', '<=', lastDate);
   }
   if (search !== null) {
     query = query.where(buildSearchCondition(search));

@@ -77,6 +77,10 @@ export function getYearMonth(date: LocalDate): YearMonth {
   return date.slice(0, 7);
 }
 
+export function getYearRange(year: number): DateRange {
+  return { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
+}
+
 export function getMonthRange(month: YearMonth): DateRange {
   const firstDate = `${month}-01`;
   return { firstDate, lastDate: toLocalDate(lastDayOfMonth(toInstant(firstDate))) };

@@ -7,8 +7,8 @@ import type { PickedFile } from '../interfaces/FileExchange';
 /** What Home shows when another screen returns to it. */
 export type HomeRequest =
   | { kind: 'showEvent'; eventId: string; list: EventList }
-  | { kind: 'filterByGenre'; genreId: string }
-  | { kind: 'filterByTag'; tagId: string };
+  | { kind: 'filterByGenre'; genreId: string; year?: number }
+  | { kind: 'filterByTag'; tagId: string; year?: number };
 
 export type RootStackParamList = {
   Home: { request?: HomeRequest } | undefined;

@@ -68,7 +68,7 @@ test('search', async ({ page }) => {
   await page.getByRole('searchbox').fill('zebra');
   await captureWhenVisible(page.getByText(translate('home:noMatch.title')), 'home-no-match');
 
-  await tapButton(page, translate('home:noMatch.searchAllLists'));
+  await page.getByRole('checkbox', { name: translate('home:search.allLists'), exact: true }).tap();
   await page.getByRole('searchbox').fill('li');
   await longPressElement(page.getByTestId('event-card').first());
   await captureScreen(page, 'home-search-all');

@@ -8,13 +8,20 @@ import type { SearchQuery } from '../search';
 import type { Settings } from '../settings/settings';
 import { filterTags, type TagUsage } from '../tags/tag';
 
+/** The conditions that Home shows as removable chips. */
+export interface ChipConditions {
+  /** `NO_GENRE_ID` selects the events without a genre. */
+  genreId: string | null;
+  tagIds: readonly string[];
+  /** The year in which an event starts. */
+  year: number | null;
+}
+
 /** An event must meet every condition. */
-export interface EventFilter {
+export interface EventFilter extends ChipConditions {
   /** Null covers both lists. */
   list: EventList | null;
   search: SearchQuery | null;
-  genreId: string | null;
-  tagIds: readonly string[];
 }
 
 export type EventOrder = 'dateAscending' | 'dateDescending' | 'custom';
@@ -47,13 +54,21 @@ const MAX_SUGGESTED_TAG_COUNT = 3;
 /** The list that Home shows at launch. */
 export const INITIAL_LIST: EventList = 'went';
 
-export const EMPTY_FILTER: EventFilter = { list: null, search: null, genreId: null, tagIds: [] };
+export const NO_GENRE_ID = 'none';
+
+export const NO_CHIP_CONDITIONS: ChipConditions = { genreId: null, tagIds: [], year: null };
+
+export const EMPTY_FILTER: EventFilter = { list: null, search: null, ...NO_CHIP_CONDITIONS };
 
 export const SORT_MODE_SETTINGS = { went: 'wentSortMode', want: 'wantSortMode' } as const;
 
+export function hasChipConditions({ genreId, tagIds, year }: ChipConditions): boolean {
+  return genreId !== null || tagIds.length > 0 || year !== null;
+}
+
 /** Whether `filter` can hide events of its list. */
-export function hasFilterConditions({ search, genreId, tagIds }: EventFilter): boolean {
-  return search !== null || genreId !== null || tagIds.length > 0;
+export function hasFilterConditions(filter: EventFilter): boolean {
+  return filter.search !== null || hasChipConditions(filter);
 }
 
 export function getEventOrder(list: EventList | null, settings: Settings): EventOrder {

@@ -83,10 +83,27 @@ describe('All', () => {
 describe('without a match', () => {
   beforeEach(() => typeSearch('cruise'));
 
-  test('offers to search both lists', async () => {
-    await pressControl('button', 'Search both lists');
+  test('offers the matches in the other list', async () => {
+    await pressControl('button', '1 in Want');
 
     await expectCardTitles(['Jazz cruise']);
+  });
+
+  test('offers the events of a tag that the search names', async () => {
+    await typeSearch('friends');
+
+    await pressControl('button', '2 tagged #friends');
+
+    await expectCardTitles(['Jazz night', 'Jazz kissa']);
+  });
+
+  test('offers the matches that a filter excludes', async () => {
+    await pressControl('checkbox', 'Art');
+    await typeSearch('kissa');
+
+    await pressControl('button', '1 without the filters');
+
+    await expectCardTitles(['Jazz kissa']);
   });
 
   test('offers to clear the search', async () => {
@@ -101,6 +118,31 @@ describe('filters', () => {
     await pressControl('checkbox', 'Art');
 
     await expectCardTitles(['Prints']);
+  });
+
+  test('the selected genre has a chip that removes it', async () => {
+    await pressControl('checkbox', 'Art');
+    await expectCardTitles(['Prints']);
+
+    await pressControl('button', 'Remove the Art filter');
+
+    await expectCardTitles(['Jazz night', 'Jazz kissa', 'Prints']);
+  });
+
+  test('the Tags sheet counts the listed events', async () => {
+    await typeSearch('kissa');
+
+    await pressControl('button', 'Tags');
+
+    expect(await screen.findByRole('checkbox', { name: '#friends, 1 event' })).toBeOnTheScreen();
+  });
+
+  test('the Tags sheet says when no listed event has a tag', async () => {
+    await pressControl('tab', 'Want');
+
+    await pressControl('button', 'Tags');
+
+    expect(await screen.findByText('No tags in this list')).toBeOnTheScreen();
   });
 
   test('the Tags sheet lists events that have every selected tag', async () => {

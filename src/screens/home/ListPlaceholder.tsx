@@ -14,6 +14,7 @@ import { useEventPages } from '../../hooks/eventList';
 import { spacing } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
 import { EmptyIllustration } from './EmptyIllustration';
+import { NoMatchState } from './NoMatchState';
 import type { EventRows } from './useEventRows';
 import type { HomeDispatch } from './homeReducer';
 
@@ -23,35 +24,6 @@ interface FilterProps {
 }
 
 export type ListPlaceholderProps = FilterProps & Pick<EventRows, 'query'>;
-
-/** Stays at the top of the list, where the keyboard does not cover it. */
-function NoMatchState({ filter: { list }, dispatch }: FilterProps) {
-  const { t } = useTranslation(['home', 'common']);
-  const message = list
-    ? t('noMatch.inList', { list: t(`common:list.${list}`) })
-    : t('noMatch.inAllLists');
-  return (
-    <View style={styles.noMatch}>
-      <EmptyState icon="magnify" title={t('noMatch.title')} message={message} />
-      <View style={styles.actions}>
-        {list && (
-          <Button
-            variant="tonal"
-            size="compact"
-            label={t('noMatch.searchAllLists')}
-            onPress={() => dispatch({ kind: 'setAllLists', isAllLists: true })}
-          />
-        )}
-        <Button
-          variant="text"
-          size="compact"
-          label={t('noMatch.clear')}
-          onPress={() => dispatch({ kind: 'clearConditions' })}
-        />
-      </View>
-    </View>
-  );
-}
 
 /** Offers a restore only when both lists are empty, so that one empty list suggests no data loss. */
 function EmptyListAction({ filter, dispatch }: FilterProps) {
@@ -82,7 +54,7 @@ export function ListPlaceholder({ filter, query, dispatch }: ListPlaceholderProp
     return <LoadingState />;
   }
   if (hasFilterConditions(filter)) {
-    return <NoMatchState filter={filter} dispatch={dispatch} />;
+    return <NoMatchState filter={filter} isStale={query.isPlaceholderData} dispatch={dispatch} />;
   }
   if (query.isPlaceholderData) {
     return null;
@@ -105,6 +77,5 @@ export function ListPlaceholder({ filter, query, dispatch }: ListPlaceholderProp
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', marginHorizontal: -spacing.screenMargin },
-  noMatch: { paddingTop: spacing.sm },
   actions: { alignItems: 'center', gap: spacing.xs, marginTop: -spacing.md },
 });

@@ -1,3 +1,4 @@
+import { EMPTY_FILTER } from '../../domain/eventList/eventListing';
 import { INITIAL_HOME_STATE, reduceHomeState } from './homeReducer';
 
 const SCROLLED_STATE = {
@@ -14,6 +15,8 @@ test.each([
   { kind: 'toggleTag', tagId: 'live' },
   { kind: 'setTags', tagIds: ['live'] },
   { kind: 'replaceSearchWithTag', tagId: 'live' },
+  { kind: 'applyAlternative', filter: EMPTY_FILTER },
+  { kind: 'clearYear' },
   { kind: 'clearConditions' },
 ])('$kind returns to the top of the list', action => {
   expect(reduceHomeState(SCROLLED_STATE, action)).toMatchObject({

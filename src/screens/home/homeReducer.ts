@@ -4,6 +4,8 @@ import type { Dispatch } from 'react';
 import {
   hasFilterConditions,
   INITIAL_LIST,
+  NO_CHIP_CONDITIONS,
+  type ChipConditions,
   type EventFilter,
 } from '../../domain/eventList/eventListing';
 import type { EventList } from '../../domain/events/event';
@@ -11,7 +13,7 @@ import { parseSearchQuery } from '../../domain/search';
 import type { HomeRequest } from '../../navigation/routes';
 
 /** The controls that decide which events are listed. */
-interface FilterState extends Pick<EventFilter, 'genreId' | 'tagIds'> {
+interface FilterState extends ChipConditions {
   list: EventList;
   isAllLists: boolean;
   searchText: string;
@@ -33,6 +35,8 @@ export type HomeAction =
   | { kind: 'toggleTag'; tagId: string }
   | { kind: 'setTags'; tagIds: readonly string[] }
   | { kind: 'replaceSearchWithTag'; tagId: string }
+  | { kind: 'applyAlternative'; filter: EventFilter }
+  | { kind: 'clearYear' }
   | { kind: 'clearConditions' }
   | { kind: 'keepExistingConditions'; genreId: string | null; tagIds: readonly string[] }
   | { kind: 'showFirstPage' }
@@ -43,7 +47,7 @@ export type HomeAction =
 
 export type HomeDispatch = Dispatch<HomeAction>;
 
-const NO_CONDITIONS = { searchText: '', genreId: null, tagIds: [] };
+const NO_CONDITIONS = { searchText: '', ...NO_CHIP_CONDITIONS };
 
 const TOP_OF_LIST = { precedingEventId: null, highlightedEventId: null };
 
@@ -60,6 +64,7 @@ export function toEventFilter(state: FilterState): EventFilter {
     search: parseSearchQuery(state.searchText),
     genreId: state.genreId,
     tagIds: state.tagIds,
+    year: state.year,
   };
 }
 
@@ -69,9 +74,9 @@ export function reduceHomeState(state: HomeState, action: HomeAction): HomeState
     case 'showEvent':
       return { ...state, list: action.list, highlightedEventId: action.eventId };
     case 'filterByGenre':
-      return { ...INITIAL_HOME_STATE, genreId: action.genreId };
+      return { ...INITIAL_HOME_STATE, genreId: action.genreId, year: action.year ?? null };
     case 'filterByTag':
-      return { ...INITIAL_HOME_STATE, tagIds: [action.tagId] };
+      return { ...INITIAL_HOME_STATE, tagIds: [action.tagId], year: action.year ?? null };
 
     case 'selectList':
       return { ...state, ...TOP_OF_LIST, list: action.list, isAllLists: false };
@@ -89,6 +94,14 @@ export function reduceHomeState(state: HomeState, action: HomeAction): HomeState
       return { ...state, ...TOP_OF_LIST, tagIds: action.tagIds };
     case 'replaceSearchWithTag':
       return { ...state, ...TOP_OF_LIST, searchText: '', tagIds: [...state.tagIds, action.tagId] };
+    case 'applyAlternative': {
+      // An alternative keeps or drops the search, and does not change `isAllLists`.
+      const { list, search, ...conditions } = action.filter;
+      const searchText = search === null ? '' : state.searchText;
+      return { ...state, ...TOP_OF_LIST, ...conditions, list: list ?? state.list, searchText };
+    }
+    case 'clearYear':
+      return { ...state, ...TOP_OF_LIST, year: null };
     case 'clearConditions':
       return { ...state, ...TOP_OF_LIST, ...NO_CONDITIONS };
     case 'keepExistingConditions':

@@ -1,7 +1,9 @@
+import { isEqual, uniq } from 'es-toolkit';
 import { useReducer, useState } from 'react';
 
+import { NO_GENRE_ID } from '../../domain/eventList/eventListing';
 import { useGenresInUse } from '../../hooks/genres';
-import { useTags } from '../../hooks/tags';
+import { useTagMerges, useTags } from '../../hooks/tags';
 import type { HomeRequest } from '../../navigation/routes';
 import { INITIAL_HOME_STATE, reduceHomeState, toEventFilter } from './homeReducer';
 
@@ -14,15 +16,19 @@ function includesId(entities: readonly { id: string }[] | undefined, id: string 
 export function useHomeState(request: HomeRequest | undefined) {
   const { data: genres } = useGenresInUse();
   const { data: tags } = useTags();
+  const [mergeTargetIds] = useTagMerges();
   const [state, dispatch] = useReducer(reduceHomeState, INITIAL_HOME_STATE);
   const [appliedRequest, setAppliedRequest] = useState<HomeRequest>();
-  const genreId = includesId(genres, state.genreId) ? state.genreId : null;
-  const tagIds = state.tagIds.filter(tagId => includesId(tags, tagId));
+  const genreId =
+    state.genreId === NO_GENRE_ID || includesId(genres, state.genreId) ? state.genreId : null;
+  const tagIds = uniq(
+    state.tagIds.map(tagId => (includesId(tags, tagId) ? tagId : (mergeTargetIds[tagId] ?? tagId))),
+  ).filter(tagId => includesId(tags, tagId));
 
   if (request && request !== appliedRequest) {
     setAppliedRequest(request);
     dispatch(request);
-  } else if (genreId !== state.genreId || tagIds.length < state.tagIds.length) {
+  } else if (genreId !== state.genreId || !isEqual(tagIds, state.tagIds)) {
     // The user could not deselect a genre or a tag that has no chip.
     dispatch({ kind: 'keepExistingConditions', genreId, tagIds });
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BUDGET_CATEGORY_APPEARANCES } from '../../components/BudgetCategoryIcon';
+import { NO_GENRE_ID } from '../../domain/eventList/eventListing';
 import type { CategoryTotals, GenreTotals, TagTotals } from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
 import type { HomeRequest } from '../../navigation/routes';
@@ -11,25 +12,25 @@ import { BreakdownSection } from './BreakdownSection';
 import type { InsightsProps } from './InsightsProps';
 
 /** The breakdowns by genre, budget category and tag. */
-export function Breakdowns({ insights: { genres, categories, tags, currency } }: InsightsProps) {
+export function Breakdowns({ insights }: InsightsProps) {
   const { t } = useTranslation(['insights', 'common']);
   const { formatGenreName } = useFormatter();
   const navigation = useRootNavigation();
+  const { genres, categories, tags, currency, period } = insights;
+  const year = period === 'allTime' ? undefined : period;
 
   function openHome(request: HomeRequest) {
     navigation.popTo('Home', { request });
   }
 
   function toGenreEntry({ genre, ...totals }: GenreTotals): BreakdownEntry {
-    if (!genre) {
-      return { ...totals, id: 'none', name: t('noGenre'), appearance: getGenreAppearance(null) };
-    }
+    const genreId = genre?.id ?? NO_GENRE_ID;
     return {
       ...totals,
-      id: genre.id,
-      name: formatGenreName(genre),
-      appearance: getGenreAppearance(genre.iconKey),
-      onPress: () => openHome({ kind: 'filterByGenre', genreId: genre.id }),
+      id: genreId,
+      name: genre ? formatGenreName(genre) : t('noGenre'),
+      appearance: getGenreAppearance(genre?.iconKey ?? null),
+      onPress: () => openHome({ kind: 'filterByGenre', genreId, year }),
     };
   }
 
@@ -46,7 +47,7 @@ export function Breakdowns({ insights: { genres, categories, tags, currency } }:
     return {
       ...tag,
       appearance: { icon: 'pound', tone: 'green' },
-      onPress: () => openHome({ kind: 'filterByTag', tagId: tag.id }),
+      onPress: () => openHome({ kind: 'filterByTag', tagId: tag.id, year }),
     };
   }
 

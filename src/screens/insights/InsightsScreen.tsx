@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { InsightsPeriod } from '../../domain/insights/insights';
 import { useInsights } from '../../hooks/insights';
+import { useSessionState } from '../../hooks/useSessionState';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CostExportSection } from '../exchange/CostExportSection';
 import { CurrencySelector } from './CurrencySelector';
@@ -18,7 +19,7 @@ import { WentSections } from './WentSections';
 
 export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
   const { t } = useTranslation('insights');
-  const [period, setPeriod] = useState<InsightsPeriod | null>(null);
+  const [period, setPeriod] = useSessionState<InsightsPeriod | null>('insightsPeriod', null);
   const [currency, setCurrency] = useState<string | null>(null);
   const { data: insights, status, refetch } = useInsights({ period, currency });
 

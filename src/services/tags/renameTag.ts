@@ -22,22 +22,26 @@ function renameInTemplates(transaction: Database, oldName: string, newName: stri
   }));
 }
 
-/** If another tag has `name`, merges the tag into it. Series templates follow in either case. */
+/**
+ * If another tag has `name`, merges the tag into it. Series templates follow in either case.
+ * Resolves with the id of the tag that has `name`.
+ */
 export async function renameTag(
   { database }: Pick<ServiceContext, 'database'>,
   { tagId, name }: TagRenameRequest,
-): Promise<void> {
+): Promise<string> {
   const newName = tagNameSchema.parse(name);
-  await database.transaction().execute(async transaction => {
+  return database.transaction().execute(async transaction => {
     const tag = await getTag(transaction, tagId);
     const existingTag = await findTagByName(transaction, newName);
     if (existingTag && existingTag.id !== tagId) {
       await copyTagAssignments(transaction, tagId, existingTag.id);
       await deleteTagRow(transaction, tagId);
       await renameInTemplates(transaction, tag.name, existingTag.name);
-    } else {
-      await updateTag(transaction, { id: tagId, name: newName });
-      await renameInTemplates(transaction, tag.name, newName);
+      return existingTag.id;
     }
+    await updateTag(transaction, { id: tagId, name: newName });
+    await renameInTemplates(transaction, tag.name, newName);
+    return tagId;
   });
 }

@@ -1,0 +1,60 @@
+import { orderBy } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import type { EventFilter } from '../../domain/eventList/eventListing';
+import {
+  listFilterAlternatives,
+  type MatchingAlternative,
+} from '../../domain/eventList/filterAlternatives';
+import type { TagUsage } from '../../domain/tags/tag';
+import { toValueList } from '../batching';
+import { selectEvents } from '../eventSelection';
+import type { Database } from '../schema';
+import { listTags } from './tagRepository';
+
+const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
+
+async function countEvents(database: Database, filter: EventFilter): Promise<number> {
+  const row = await selectEvents(database, filter).select(EVENT_COUNT).executeTakeFirstOrThrow();
+  return row.eventCount;
+}
+
+async function countEventsByTagId(database: Database, filter: EventFilter) {
+  const rows = await selectEvents(database, filter)
+    .innerJoin('eventTag', 'eventTag.eventId', 'event.id')
+    .select(['tagId', EVENT_COUNT])
+    .groupBy('tagId')
+    .execute();
+  return new Map(rows.map(row => [row.tagId, row.eventCount]));
+}
+
+/**
+ * Counts the events of each tag among those that match `filter`. The rows and their order ignore
+ * `filter.tagIds`, so selecting a tag moves no row. A selected tag is always listed.
+ */
+export async function listFilterTags(database: Database, filter: EventFilter): Promise<TagUsage[]> {
+  const baseCounts = await countEventsByTagId(database, { ...filter, tagIds: [] });
+  const counts = filter.tagIds.length > 0 ? await countEventsByTagId(database, filter) : baseCounts;
+  const tags = await database
+    .selectFrom('tag')
+    .select(['id', 'name'])
+    .where('id', 'in', toValueList([...baseCounts.keys(), ...filter.tagIds]))
+    .orderBy('nameKey')
+    .execute();
+  const usages = tags.map(tag => ({ ...tag, eventCount: counts.get(tag.id) ?? 0 }));
+  return orderBy(usages, [tag => baseCounts.get(tag.id) ?? 0], ['desc']);
+}
+
+/** Lists the alternatives to `filter` that match at least one event. */
+export async function listMatchingAlternatives(
+  database: Database,
+  filter: EventFilter,
+): Promise<MatchingAlternative[]> {
+  const alternatives = await Promise.all(
+    listFilterAlternatives(filter, await listTags(database)).map(async alternative => ({
+      ...alternative,
+      eventCount: await countEvents(database, alternative.filter),
+    })),
+  );
+  return alternatives.filter(alternative => alternative.eventCount > 0);
+}

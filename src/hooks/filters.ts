@@ -1,0 +1,25 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import {
+  listFilterTags,
+  listMatchingAlternatives,
+} from '../database/repositories/filterRepository';
+import type { EventFilter } from '../domain/eventList/eventListing';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+/** The tags of the events that match `filter`, with their counts. */
+export function useFilterTags(filter: EventFilter, { enabled }: { enabled: boolean }) {
+  return useDatabaseQuery(['filterTags', filter], database => listFilterTags(database, filter), {
+    enabled,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useMatchingAlternatives(filter: EventFilter, { enabled }: { enabled: boolean }) {
+  return useDatabaseQuery(
+    ['matchingAlternatives', filter],
+    database => listMatchingAlternatives(database, filter),
+    { enabled, gcTime: 0 },
+  );
+}
