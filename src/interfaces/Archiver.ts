@@ -1,5 +1,8 @@
 export interface ArchiveEntry {
-  /** Relative to the archive root, exactly as stored. */
+  /**
+   * Where `extractEntries` writes the entry, relative to `targetDirectory`. It can contain the `\`
+   * separators of an archive from Windows.
+   */
   path: string;
   /** Uncompressed size in bytes. */
   size: number;

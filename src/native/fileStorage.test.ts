@@ -82,6 +82,7 @@ test('ignores the deletion of a missing path', async () => {
 });
 
 test('reads text through a file URI', async () => {
+  stat.mockResolvedValue({ size: 8 });
   jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('夏 🎆'));
 
   const text = await fileStorage.readText('/cache/my backup/data.json');
@@ -91,6 +92,7 @@ test('reads text through a file URI', async () => {
 });
 
 test('reads a file that iOS cannot decode as empty text', async () => {
+  stat.mockResolvedValue({ size: 8 });
   jest.spyOn(globalThis, 'fetch').mockResolvedValue({ text: async () => undefined });
 
   await expect(fileStorage.readText('/cache/import.ics')).resolves.toBe('');

@@ -1,4 +1,5 @@
 import { trimEnd } from 'es-toolkit';
+import { Platform } from 'react-native';
 import {
   appendFile,
   CachesDirectoryPath,
@@ -8,6 +9,7 @@ import {
   getFSInfo,
   mkdir,
   moveFile,
+  read,
   readdir,
   stat,
   TemporaryDirectoryPath,
@@ -17,6 +19,9 @@ import {
 
 import type { FileStorage } from '../interfaces/FileStorage';
 import { convertPathToUri } from './fileUri';
+
+const TEXT_PART_BYTES = 8 * 1024 ** 2;
+const MAX_CONTINUATION_BYTES = 3;
 
 async function deletePath(path: string): Promise<void> {
   if (await exists(path)) {
@@ -35,6 +40,46 @@ async function deleteReplacedTarget(sourcePath: string, targetPath: string): Pro
   await unlink(targetPath);
 }
 
+/**
+ * `fetch` decodes natively. `readFile` decodes base64 and UTF-8 in JavaScript, with an array
+ * element for each byte, which exhausts memory on a large backup.
+ */
+async function fetchText(path: string): Promise<string> {
+  const response = await fetch(convertPathToUri(path));
+  // On iOS, text() resolves with undefined for invalid UTF-8, which its declaration omits.
+  const text = (await response.text()) as string | undefined;
+  return text ?? '';
+}
+
+/** Resolves with the end offset of the part at `start`, which is never inside a UTF-8 sequence. */
+async function findPartEnd(path: string, start: number, fileSize: number): Promise<number> {
+  const end = start + TEXT_PART_BYTES;
+  if (end >= fileSize) {
+    return fileSize;
+  }
+  // The `ascii` encoding returns one character for each byte. 0x80 to 0xBF continue a sequence.
+  const nextBytes = await read(path, MAX_CONTINUATION_BYTES, end, 'ascii');
+  return end + nextBytes.search(/[^\x80-\xbf]|$/);
+}
+
+/** Android's `fetch` and `text()` need up to five times a file's size in the Java heap. */
+async function fetchTextInParts(path: string, fileSize: number): Promise<string> {
+  const partPath = `${path}.part`;
+  const parts: string[] = [];
+  try {
+    let start = 0;
+    while (start < fileSize) {
+      const end = await findPartEnd(path, start, fileSize);
+      await writeFile(partPath, await read(path, end - start, start, 'base64'), 'base64');
+      parts.push(await fetchText(partPath));
+      start = end;
+    }
+  } finally {
+    await deletePath(partPath);
+  }
+  return parts.join('');
+}
+
 export const fileStorage: FileStorage = {
   documentsDirectory: DocumentDirectoryPath,
   cacheDirectory: CachesDirectoryPath,
@@ -48,13 +93,11 @@ export const fileStorage: FileStorage = {
   deletePath,
   getFileUri: convertPathToUri,
 
-  // `fetch` decodes natively. `readFile` decodes base64 and UTF-8 in JavaScript, with an array
-  // element for each byte, which exhausts memory on a large backup.
   async readText(path) {
-    const response = await fetch(convertPathToUri(path));
-    // On iOS, text() resolves with undefined for invalid UTF-8, which its declaration omits.
-    const text = (await response.text()) as string | undefined;
-    return text ?? '';
+    const { size } = await stat(path);
+    return Platform.OS === 'android' && size > TEXT_PART_BYTES
+      ? fetchTextInParts(path, size)
+      : fetchText(path);
   },
 
   async getFileSize(path) {

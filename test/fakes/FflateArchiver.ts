@@ -11,7 +11,7 @@ export interface BinaryFileSystem {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
 }
 
-/** Reads and writes real zip files in memory. */
+/** Reads and writes real zip files in memory. As on iOS, an extracted name keeps its backslashes. */
 export class FflateArchiver implements Archiver {
   private readonly fileSystem: BinaryFileSystem;
 
@@ -38,7 +38,7 @@ export class FflateArchiver implements Archiver {
     const entries: ArchiveEntry[] = [];
     unzipSync(await this.fileSystem.readBytes(archivePath), {
       filter: ({ name, originalSize }) => {
-        entries.push({ path: name, size: originalSize, isDirectory: name.endsWith('/') });
+        entries.push({ path: name, size: originalSize, isDirectory: isDirectoryName(name) });
         return false;
       },
     });
@@ -55,7 +55,7 @@ export class FflateArchiver implements Archiver {
     const files = Object.entries(
       unzipSync(await this.fileSystem.readBytes(archivePath), {
         filter: ({ name }) =>
-          !name.endsWith('/') && entryPaths.some(path => `${name}/`.startsWith(`${path}/`)),
+          !isDirectoryName(name) && entryPaths.some(path => isSelectedBy(name, path)),
       }),
     );
     for (const [index, [entryPath, bytes]] of files.entries()) {
@@ -63,6 +63,19 @@ export class FflateArchiver implements Archiver {
       onProgress((index + 1) / files.length);
     }
   }
+}
+
+function toPosixPath(path: string): string {
+  return path.replaceAll('\\', '/');
+}
+
+function isDirectoryName(name: string): boolean {
+  return toPosixPath(name).endsWith('/');
+}
+
+/** As in react-native-zip-archive, a selection treats both separators alike. */
+function isSelectedBy(name: string, entryPath: string): boolean {
+  return `${toPosixPath(name)}/`.startsWith(`${toPosixPath(entryPath)}/`);
 }
 
 /** Rejects the same requests as react-native-zip-archive. */

@@ -11,6 +11,7 @@ const MAX_DATA_FILE_BYTES = 128 * 1024 ** 2;
 export interface ArchiveLayout {
   dataEntry: ArchiveEntry;
   photoDirectory: string;
+  /** An empty file counts as missing. */
   photoEntriesByName: Map<string, ArchiveEntry>;
 }
 
@@ -24,14 +25,20 @@ export function assertDataFileSize(sizeBytes: number): void {
   }
 }
 
-function isOutsideArchive({ path }: ArchiveEntry): boolean {
-  return path.startsWith('/') || path.split(/[/\\]/).includes('..');
+/** Windows PowerShell separates directories with a backslash. */
+function getPosixPath({ path }: ArchiveEntry): string {
+  return path.replaceAll('\\', '/');
+}
+
+function isOutsideArchive(entry: ArchiveEntry): boolean {
+  const path = getPosixPath(entry);
+  return path.startsWith('/') || path.split('/').includes('..');
 }
 
 /** Zipping an extracted backup again puts `data.json` in a directory. */
 function findDataEntry(files: readonly ArchiveEntry[]): ArchiveEntry {
   const [dataEntry, ...otherDataEntries] = files.filter(
-    ({ path }) => path === DATA_FILE_NAME || path.endsWith(`/${DATA_FILE_NAME}`),
+    entry => getPosixPath(entry).split('/').at(-1) === DATA_FILE_NAME,
   );
   if (!dataEntry) {
     throw new BackupError({ code: 'dataFileMissing' });
@@ -52,10 +59,11 @@ export function resolveArchiveLayout(entries: readonly ArchiveEntry[]): ArchiveL
   const dataEntry = findDataEntry(files);
   assertDataFileSize(dataEntry.size);
 
-  const photoDirectory = dataEntry.path.slice(0, -DATA_FILE_NAME.length) + PHOTO_DIRECTORY_NAME;
+  const photoDirectory =
+    getPosixPath(dataEntry).slice(0, -DATA_FILE_NAME.length) + PHOTO_DIRECTORY_NAME;
   const photoPrefix = `${photoDirectory}/`;
   const photoEntries = files
-    .filter(entry => entry.path.startsWith(photoPrefix))
+    .filter(entry => entry.size > 0 && getPosixPath(entry).startsWith(photoPrefix))
     .map(entry => [entry.path.slice(photoPrefix.length), entry] as const);
   return { dataEntry, photoDirectory, photoEntriesByName: new Map(photoEntries) };
 }

@@ -91,6 +91,13 @@ test('reports a photo file that is missing on the device, and archives the rest'
   expect(Object.values(readArchive(file.path))).toContain('crowd');
 });
 
+test('reports a photo file of 0 bytes as missing', async () => {
+  const [{ photos }] = await readAllEvents(context);
+  await context.fileStorage.writeText(getPhotoPath(context.fileStorage, photos[0].fileUri), '');
+
+  expect((await createBackup(context, noop)).missingPhotoCount).toBe(1);
+});
+
 test('reads all rows in one transaction', async () => {
   const statements = await recordStatements(context.sqlDriver, () => createBackup(context, noop));
 

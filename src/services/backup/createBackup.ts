@@ -59,12 +59,13 @@ async function writeArchiveContents(
   assertDataFileSize(dataBytes);
 
   const referencedNames = data.photos.flatMap(getPhotoFileNames);
-  const fileNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
+  const storedNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
   const photoSizes = await mapWithProgress(
-    fileNames,
+    storedNames,
     name => fileStorage.getFileSize(getPhotoPath(fileStorage, name)),
     scaleProgress(onProgress, 0.5, 0.6),
   );
+  const fileNames = storedNames.filter((_name, index) => photoSizes[index] !== 0);
   // Each photo is stored twice more: in photoDirectory and in the archive.
   await assertFreeSpace(fileStorage, dataBytes + 2 * sum(photoSizes));
   await mapWithProgress(
@@ -75,7 +76,7 @@ async function writeArchiveContents(
   return summarizeBackup(data, fileNames);
 }
 
-/** Writes an archive of all data. A photo file that is missing on the device is left out. */
+/** Writes an archive of all data. A photo file that is missing or empty is left out. */
 export function createBackup(
   context: StorageContext & Pick<ServiceContext, 'archiver'>,
   onProgress: ProgressListener,

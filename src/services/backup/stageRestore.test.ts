@@ -1,6 +1,6 @@
 import { statSync, truncateSync, writeFileSync } from 'node:fs';
 
-import { mapKeys, omit, omitBy } from 'es-toolkit';
+import { mapKeys, mapValues, omit, omitBy } from 'es-toolkit';
 
 import {
   type ArchiveFiles,
@@ -39,6 +39,10 @@ function nestFiles(directory: string): ArchiveFiles {
   return mapKeys(files, (_text, path) => `${directory}/${path}`);
 }
 
+function writeWindowsArchive(archiveFiles: ArchiveFiles): string {
+  return writeArchive(mapKeys(archiveFiles, (_text, path) => path.replaceAll('/', '\\')));
+}
+
 function writeArchiveWithDataText(text: string): string {
   return writeArchive({ ...files, 'data.json': text });
 }
@@ -59,6 +63,11 @@ test.each([
         'my backup/photos/.DS_Store': 'metadata',
         '__MACOSX/my backup/._data.json': 'metadata',
       }),
+  ],
+  ['contents that Windows PowerShell zipped again', () => writeWindowsArchive(files)],
+  [
+    'a directory that Windows PowerShell zipped again',
+    () => writeWindowsArchive({ 'wend/photos/': '', ...nestFiles('wend') }),
   ],
   ['a byte order mark', () => writeArchiveWithDataText(`\uFEFF${files['data.json']}`)],
   [
@@ -142,6 +151,11 @@ test.each([
     'unsafePath',
     () => writeArchive({ ...files, 'photos/../../a.jpg': 'image' }),
   ],
+  [
+    'a Windows entry path outside the archive',
+    'unsafePath',
+    () => writeWindowsArchive({ ...files, 'photos/../../a.jpg': 'image' }),
+  ],
   ['a data.json over 128 MB', 'dataTooLarge', writeArchiveWithOversizedData],
   ['contents larger than the free space', 'insufficientSpace', writeArchiveLargerThanFreeSpace],
 ])(
@@ -175,6 +189,12 @@ test("resolves with the backup's date and counts, and the current counts", async
 
 test('counts a photo whose file is not in the archive', async () => {
   const archivePath = writeArchive(omitBy(files, text => text === 'stage'));
+
+  expect((await stageArchive(context, archivePath)).missingPhotoCount).toBe(1);
+});
+
+test('counts a photo of 0 bytes as missing', async () => {
+  const archivePath = writeArchive(mapValues(files, text => (text === 'stage' ? '' : text)));
 
   expect((await stageArchive(context, archivePath)).missingPhotoCount).toBe(1);
 });
