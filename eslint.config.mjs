@@ -78,6 +78,12 @@ const UNGUARDED_CONTROL_IMPORTS = {
   message: 'Use PressableSurface or GuardedPressable, which ignore the second tap of a double tap.',
 };
 
+const DISCARDED_REJECTIONS = {
+  selector:
+    'CallExpression[callee.property.name="catch"] > :matches(Identifier[name="noop"], ArrowFunctionExpression[params.length=0])',
+  message: 'Pass the error to reportError.',
+};
+
 const DOM_GLOBALS = ['document', 'indexedDB', 'localStorage', 'location', 'navigator', 'window'];
 
 // Node and Chromium have these APIs, so no test would detect their use.
@@ -194,6 +200,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS] }],
+      'no-console': 'error',
       'no-restricted-globals': [
         'error',
         ...DOM_GLOBALS.map(name => ({ name, message: 'A phone has no DOM.' })),
@@ -209,10 +216,13 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         UNGUARDED_CONTROL_IMPORTS,
+        DISCARDED_REJECTIONS,
         ...HERMES_MISSING_SYNTAX.map(selector => ({ selector, message: HERMES_MESSAGE })),
       ],
     },
   },
+  // Only reportError logs, because it omits user text.
+  { files: ['src/native/reportError.ts'], rules: { 'no-console': 'off' } },
   // Kysely documents destructuring its expression builder, whose methods do not use `this`.
   { files: ['src/database/**/*.ts'], rules: { '@typescript-eslint/unbound-method': 'off' } },
   Object.keys(ALLOWED_LAYERS).map(layer => createImportConfig(layer, getLayerPatterns(layer))),

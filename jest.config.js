@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@notifee',
   '@rnmapbox',
-  '@shopify',
   'react-error-boundary',
   'standard-navigation',
 ];
@@ -44,7 +43,7 @@ module.exports = {
       },
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: [
         '<rootDir>/test/setup/reactNative.ts',
         ...sharedConfig.setupFilesAfterEnv,

@@ -20,10 +20,10 @@ jest.mock('@rnmapbox/maps', () => ({
   setAccessToken: jest.fn(),
   setTelemetryEnabled: jest.fn(),
 }));
+jest.mock('./reportError');
 
 const START = { lat: 35.67, lng: 139.69 };
 const END = { lat: 35.68, lng: 139.76 };
-const TileMap = createTileMap('pk.test');
 const props = {
   markers: [
     { id: 'start', coordinates: START, view: <Text>1</Text> },
@@ -36,12 +36,15 @@ const props = {
   onLoadFailure: jest.fn(),
 };
 
+let TileMap;
+
 function getProps(componentType) {
   return screen.UNSAFE_getByType(componentType).props;
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
+  TileMap = createTileMap('pk.test');
 });
 
 describe('access token', () => {
@@ -68,6 +71,15 @@ describe('access token', () => {
 
     expect(setAccessToken).toHaveBeenCalledWith('pk.test');
     expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+  });
+
+  test('configures telemetry only at the first mount', async () => {
+    await renderAsync(<TileMap {...props} />);
+    await screen.unmountAsync();
+
+    await renderAsync(<TileMap {...props} />);
+
+    expect(setTelemetryEnabled).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,22 +1,27 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { once } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 
 import type { TileMapProps } from '../interfaces/TileMap';
 import { MapboxMap } from './MapboxMap';
+import { reportError } from './reportError';
 
 /** Mapbox's error callbacks never fire on Android, so a timeout detects a failed load. */
 const LOAD_TIMEOUT_MS = 10_000;
-
-async function configureMapbox(accessToken: string): Promise<void> {
-  await setAccessToken(accessToken);
-  // On Android this call constructs a map view, which crashes unless the token is already set.
-  setTelemetryEnabled(false);
-}
 
 /** Returns null for a blank `accessToken`, with which any Mapbox view crashes Android. */
 export function createTileMap(accessToken = ''): ComponentType<TileMapProps> | null {
   if (accessToken.trim() === '') {
     return null;
+  }
+
+  // On Android each call constructs a map view that is never destroyed, and that crashes unless
+  // the token is already set.
+  const disableTelemetry = once(() => setTelemetryEnabled(false));
+
+  async function configureMapbox(): Promise<void> {
+    await setAccessToken(accessToken);
+    disableTelemetry();
   }
 
   return function TileMap({ onLoadFailure, ...mapProps }: TileMapProps) {
@@ -25,9 +30,13 @@ export function createTileMap(accessToken = ''): ComponentType<TileMapProps> | n
     const reportLoadFailure = useEffectEvent(onLoadFailure);
 
     useEffect(() => {
-      configureMapbox(accessToken).then(() => {
-        setIsConfigured(true);
-      }, reportLoadFailure);
+      configureMapbox().then(
+        () => setIsConfigured(true),
+        (error: unknown) => {
+          reportError(error);
+          reportLoadFailure();
+        },
+      );
     }, []);
 
     useEffect(() => {

@@ -25,6 +25,14 @@ test('return turns the text into a chip', async () => {
   expect(screen.getByLabelText('Tags')).toHaveDisplayValue('');
 });
 
+test('return keeps the input focused for the next tag', async () => {
+  await openNewEvent(await createTestContext());
+
+  await typeText('Tags', 'live');
+
+  expect(screen.getByLabelText('Tags')).toHaveProp('submitBehavior', 'submit');
+});
+
 test('a comma commits the text before it and keeps the rest', async () => {
   await openNewEvent(await createTestContext());
 
