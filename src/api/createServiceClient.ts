@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
-import axios from 'axios';
+import axios, { type AxiosResponse } from 'axios';
+import type * as z from 'zod';
 
 import { version } from '../../package.json';
+import { ServiceError } from '../domain/ServiceError';
 
 export interface RequestTiming {
   /** The shortest time between the starts of two requests. */
@@ -10,26 +12,23 @@ export interface RequestTiming {
   timeoutMs: number;
 }
 
-export interface ServiceResponse {
-  status: number;
-  /** Parsed JSON, or the text of a body that is not JSON. */
-  data: unknown;
+interface ResponseFormat<Body> {
+  /** The statuses whose body is a result. Any other status is a failure. */
+  statuses: readonly number[];
+  bodySchema: z.ZodType<Body>;
 }
 
 /** Both services' usage policies allow one request a second; see docs/privacy.md. */
 const POLICY_TIMING: RequestTiming = { minIntervalMs: 1000, timeoutMs: 10_000 };
 const MAX_CACHE_SIZE = 50;
 
-export const BAD_REQUEST_STATUS = 400;
-
 const httpClient = axios.create({
   headers: { Accept: 'application/json', 'User-Agent': `Wend/${version} (event and trip log)` },
-  // Both services use status 400 for a request that has no result.
-  validateStatus: status => status === 200 || status === BAD_REQUEST_STATUS,
+  validateStatus: null,
 });
 
 // The `timeout` option of axios restarts with each received byte on iOS.
-async function sendRequest(url: string, timeoutMs: number): Promise<ServiceResponse> {
+async function sendRequest(url: string, timeoutMs: number): Promise<AxiosResponse<unknown>> {
   const abortController = new AbortController();
   const timer = setTimeout(() => abortController.abort(), timeoutMs);
   try {
@@ -39,12 +38,30 @@ async function sendRequest(url: string, timeoutMs: number): Promise<ServiceRespo
   }
 }
 
+function classifyFailure(status: number): ServiceError['failure'] {
+  if (status === 200) {
+    return 'invalidResponse';
+  }
+  return status === 429 || status >= 500 ? 'busy' : 'refused';
+}
+
+function parseResponse<Body>(
+  { status, data }: AxiosResponse<unknown>,
+  { statuses, bodySchema }: ResponseFormat<Body>,
+): Body {
+  const body = bodySchema.safeParse(data);
+  if (statuses.includes(status) && body.success) {
+    return body.data;
+  }
+  throw new ServiceError(classifyFailure(status), `response with status ${status} has no result`);
+}
+
 /**
  * Returns a rate-limited GET function for one service. It caches results in memory by URL, shares a
  * pending request between callers, and neither caches nor retries a failure.
  */
 export function createServiceClient<Result>(
-  parseResponse: (response: ServiceResponse) => Result,
+  responseFormat: ResponseFormat<Result>,
   { minIntervalMs, timeoutMs } = POLICY_TIMING,
 ): (url: string) => Promise<Result> {
   const rateLimitMutex = new Mutex();
@@ -54,7 +71,7 @@ export function createServiceClient<Result>(
     const releaseMutex = await rateLimitMutex.acquire();
     setTimeout(releaseMutex, minIntervalMs);
     try {
-      return parseResponse(await sendRequest(url, timeoutMs));
+      return parseResponse(await sendRequest(url, timeoutMs), responseFormat);
     } catch (error) {
       resultsByUrl.delete(url);
       throw error;

@@ -4,12 +4,7 @@ import * as z from 'zod';
 import { latitudeSchema, longitudeSchema } from '../domain/route/coordinates';
 import type { AddressSearch, Candidate } from '../interfaces/AddressSearch';
 import type { BaseUrlProvider } from '../interfaces/AppDependencies';
-import {
-  BAD_REQUEST_STATUS,
-  createServiceClient,
-  type RequestTiming,
-  type ServiceResponse,
-} from './createServiceClient';
+import { createServiceClient, type RequestTiming } from './createServiceClient';
 
 interface NominatimOptions {
   getBaseUrl: BaseUrlProvider;
@@ -30,14 +25,12 @@ const placesSchema = z.array(
   }),
 );
 
-function parseCandidates({ status, data }: ServiceResponse): Candidate[] {
-  // Nominatim refuses a query of more than 50 words, which a valid query can exceed.
-  if (status === BAD_REQUEST_STATUS) {
-    return [];
-  }
-  const candidates = placesSchema
-    .parse(data)
-    .map(place => ({ address: place.display_name, lat: place.lat, lng: place.lon }));
+function toCandidates(places: z.infer<typeof placesSchema>): Candidate[] {
+  const candidates = places.map(place => ({
+    address: place.display_name,
+    lat: place.lat,
+    lng: place.lon,
+  }));
   // Map objects such as the platforms of a station share an address; the first is ranked highest.
   return uniqBy(candidates, candidate => candidate.address).slice(0, MAX_CANDIDATE_COUNT);
 }
@@ -48,7 +41,7 @@ export function createNominatimAddressSearch({
   getLanguageTag,
   timing,
 }: NominatimOptions): AddressSearch {
-  const fetchCandidates = createServiceClient(parseCandidates, timing);
+  const fetchPlaces = createServiceClient({ statuses: [200], bodySchema: placesSchema }, timing);
 
   return {
     async search(query) {
@@ -59,7 +52,8 @@ export function createNominatimAddressSearch({
         // Android sends no Accept-Language header.
         `accept-language=${encodeURIComponent(getLanguageTag())}`,
       ];
-      return fetchCandidates(`${await getBaseUrl()}/search?${parameters.join('&')}`);
+      const url = `${await getBaseUrl()}/search?${parameters.join('&')}`;
+      return toCandidates(await fetchPlaces(url));
     },
   };
 }

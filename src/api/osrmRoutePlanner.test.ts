@@ -7,6 +7,7 @@ import {
   UNLIMITED_TIMING,
 } from '../../test/support/loopbackServer';
 import { NoRouteError } from '../domain/route/NoRouteError';
+import { getServiceFailure } from '../domain/ServiceError';
 import { createOsrmRoutePlanner } from './osrmRoutePlanner';
 
 const POINTS = [
@@ -95,12 +96,13 @@ test.each(['NoRoute', 'NoSegment'])('rejects the code %s with NoRouteError', asy
 });
 
 test.each(FAILURE_RESPONSES)(
-  'rejects %s with another error',
-  async (_description, handleRequest) => {
+  'rejects %s as %s',
+  async (_description, expectedFailure, handleRequest) => {
     const { routePlanner, requests } = await startOsrm(handleRequest);
 
-    await expect(routePlanner.plan(POINTS, 'driving')).rejects.not.toBeInstanceOf(NoRouteError);
+    const failure = await routePlanner.plan(POINTS, 'driving').catch(getServiceFailure);
 
+    expect(failure).toBe(expectedFailure);
     expect(requests).toHaveLength(1);
   },
 );

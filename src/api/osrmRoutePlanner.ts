@@ -4,11 +4,7 @@ import { latitudeSchema, longitudeSchema } from '../domain/route/coordinates';
 import { NoRouteError } from '../domain/route/NoRouteError';
 import type { BaseUrlProvider } from '../interfaces/AppDependencies';
 import type { Coordinates, Route, RoutePlanner, TravelMode } from '../interfaces/RoutePlanner';
-import {
-  createServiceClient,
-  type RequestTiming,
-  type ServiceResponse,
-} from './createServiceClient';
+import { createServiceClient, type RequestTiming } from './createServiceClient';
 
 interface OsrmOptions {
   /** The URL that precedes `/routed-car` and `/routed-foot`. */
@@ -41,8 +37,7 @@ const responseSchema = z.discriminatedUnion('code', [
   z.object({ code: z.enum(['NoRoute', 'NoSegment']) }),
 ]);
 
-function parseRoute({ data }: ServiceResponse): Route {
-  const response = responseSchema.parse(data);
+function toRoute(response: z.infer<typeof responseSchema>): Route {
   if (response.code !== 'Ok') {
     throw new NoRouteError(`OSRM responded with code ${response.code}`);
   }
@@ -65,12 +60,17 @@ function formatPoint({ lat, lng }: Coordinates): string {
 
 /** Usage policy: https://routing.openstreetmap.de/about.html */
 export function createOsrmRoutePlanner({ getBaseUrl, timing }: OsrmOptions): RoutePlanner {
-  const fetchRoute = createServiceClient(parseRoute, timing);
+  // OSRM sends the codes NoRoute and NoSegment with status 400.
+  const fetchResponse = createServiceClient(
+    { statuses: [200, 400], bodySchema: responseSchema },
+    timing,
+  );
 
   return {
     async plan(points, mode) {
       const serviceUrl = `${await getBaseUrl()}/${SERVICE_PATHS[mode]}`;
-      return fetchRoute(`${serviceUrl}/${points.map(formatPoint).join(';')}?${QUERY_STRING}`);
+      const url = `${serviceUrl}/${points.map(formatPoint).join(';')}?${QUERY_STRING}`;
+      return toRoute(await fetchResponse(url));
     },
   };
 }

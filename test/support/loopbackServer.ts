@@ -25,14 +25,23 @@ export function respondWithHtml(status: number): RequestHandler {
 }
 
 /** Responses that either service, or a proxy in front of it, can send instead of a result. */
-export const FAILURE_RESPONSES: [description: string, handleRequest: RequestHandler][] = [
-  ['an HTML 403', respondWithHtml(403)],
-  ['an HTML 429', respondWithHtml(429)],
-  ['an HTML 500', respondWithHtml(500)],
-  ['the HTML 200 of a captive portal', respondWithHtml(200)],
-  ['invalid JSON', response => response.setHeader('Content-Type', 'application/json').end('[{"a')],
-  ['JSON of another shape', respondWithJson({ features: [] })],
-  ['a closed connection', response => response.destroy()],
+export const FAILURE_RESPONSES: [
+  description: string,
+  expectedFailure: string,
+  handleRequest: RequestHandler,
+][] = [
+  ['a JSON 400', 'refused', respondWithJson({ code: 'InvalidUrl' }, 400)],
+  ['an HTML 403', 'refused', respondWithHtml(403)],
+  ['an HTML 429', 'busy', respondWithHtml(429)],
+  ['an HTML 500', 'busy', respondWithHtml(500)],
+  ['the HTML 200 of a captive portal', 'invalidResponse', respondWithHtml(200)],
+  [
+    'invalid JSON',
+    'invalidResponse',
+    response => response.setHeader('Content-Type', 'application/json').end('[{"a'),
+  ],
+  ['JSON of another shape', 'invalidResponse', respondWithJson({ features: [] })],
+  ['a closed connection', 'connection', response => response.destroy()],
 ];
 
 export const STALLED_RESPONSES: [description: string, handleRequest: RequestHandler][] = [

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../search';
+import type { DestinationFields } from './destination';
 
 interface AddressParts {
   /** `Yoyogi Park`, or `10, Downing Street` for a building without a name. */
@@ -25,4 +26,10 @@ export function shortenAddress(address: string, destinationName: string): string
   const { placeName, area } = splitAddress(address);
   const repeatsName = normalizeSearchText(placeName) === normalizeSearchText(destinationName);
   return repeatsName && area !== '' ? area : address;
+}
+
+/** Returns the stored address, or else the typed query. Null if that only repeats the name. */
+export function getAddressText({ name, query, address }: DestinationFields): string | null {
+  const repeatsName = normalizeSearchText(name).includes(normalizeSearchText(query));
+  return address ?? (repeatsName ? null : query);
 }

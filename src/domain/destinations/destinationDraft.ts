@@ -10,12 +10,16 @@ import {
   type DestinationFields,
 } from './destination';
 
-export type DestinationLocation = Pick<DestinationFields, 'address' | 'lat' | 'lng'>;
+type DestinationLocation = Pick<DestinationFields, 'address' | 'lat' | 'lng'>;
 
 /** The Destination Editor's form values. */
 export interface DestinationDraft extends DestinationFields {
   /** The query for which `address`, `lat` and `lng` were chosen. */
   locationQuery: string;
+  /** A `name` that equals this came from the address or the query, and follows a new address. */
+  automaticName: string;
+  /** A `query` that equals this was copied from the name, and follows a corrected name. */
+  automaticQuery: string;
 }
 
 /** An `outdated` location was chosen for another query, and is not saved. */
@@ -24,6 +28,11 @@ type LocationStatus = 'none' | 'current' | 'outdated';
 const NO_LOCATION: DestinationLocation = { address: null, lat: null, lng: null };
 const EMPTY_FIELDS: DestinationFields = { name: '', query: '', ...NO_LOCATION };
 
+function getAutomaticName(address: string | null, query: string): string {
+  const name = address === null ? query.trim() : splitAddress(address).placeName;
+  return truncateText(name, MAX_DESTINATION_NAME_LENGTH);
+}
+
 export function createDestinationDraft({
   name,
   query,
@@ -31,7 +40,16 @@ export function createDestinationDraft({
   lat,
   lng,
 }: DestinationFields = EMPTY_FIELDS): DestinationDraft {
-  return { name, query, address, lat, lng, locationQuery: query };
+  return {
+    name,
+    query,
+    address,
+    lat,
+    lng,
+    locationQuery: query,
+    automaticName: getAutomaticName(address, query),
+    automaticQuery: '',
+  };
 }
 
 export function getLocationStatus(draft: DestinationDraft): LocationStatus {
@@ -43,8 +61,18 @@ export function getLocationStatus(draft: DestinationDraft): LocationStatus {
   return isSameQuery ? 'current' : 'outdated';
 }
 
+function hasCustomName({ name, automaticName }: DestinationDraft): boolean {
+  return name.trim() !== '' && name !== automaticName;
+}
+
+function hasCustomQuery({ query, automaticQuery }: DestinationDraft): boolean {
+  return query.trim() !== '' && query !== automaticQuery;
+}
+
+/** Also clears the location's automatic name, unless no query remains to replace it. */
 export function clearLocation(draft: DestinationDraft): DestinationDraft {
-  return { ...draft, ...NO_LOCATION };
+  const keepsName = hasCustomName(draft) || draft.query.trim() === '';
+  return { ...draft, ...NO_LOCATION, name: keepsName ? draft.name : '' };
 }
 
 /** Makes the draft's location apply to its present query. */
@@ -52,19 +80,10 @@ export function confirmLocation(draft: DestinationDraft): DestinationDraft {
   return { ...draft, locationQuery: draft.query };
 }
 
-function getDefaultName(address: string | null, query: string): string {
-  const name = address === null ? query.trim() : splitAddress(address).placeName;
-  return truncateText(name, MAX_DESTINATION_NAME_LENGTH);
-}
-
-/** A name that only repeats the chosen address follows it; one that the user wrote is kept. */
-function hasCustomName({ name, address }: DestinationDraft): boolean {
-  return name.trim() !== '' && name !== getDefaultName(address, '');
-}
-
 export function applyCandidate(draft: DestinationDraft, candidate: Candidate): DestinationDraft {
-  const name = hasCustomName(draft) ? draft.name : getDefaultName(candidate.address, draft.query);
-  return confirmLocation({ ...draft, ...candidate, name });
+  const automaticName = getAutomaticName(candidate.address, draft.query);
+  const name = hasCustomName(draft) ? draft.name : automaticName;
+  return confirmLocation({ ...draft, ...candidate, name, automaticName });
 }
 
 /** Completes `typedField` from an earlier destination. */
@@ -77,15 +96,24 @@ export function applySuggestion(
   return createDestinationDraft({ ...suggestion, name });
 }
 
-/** Copies the name into a blank query, so that a place need not be typed twice. */
-export function fillBlankQuery(draft: DestinationDraft): DestinationDraft {
-  return draft.query.trim() === '' ? { ...draft, query: draft.name } : draft;
+/** Lets a search use the name, so that a place need not be typed twice. A typed query is kept. */
+export function copyNameToQuery(draft: DestinationDraft): DestinationDraft {
+  if (hasCustomQuery(draft) || draft.name.trim() === '') {
+    return draft;
+  }
+  return { ...draft, query: draft.name, automaticQuery: draft.name };
 }
 
 function toDestinationFields(draft: DestinationDraft): DestinationFields {
-  const { locationQuery, ...fields } =
-    getLocationStatus(draft) === 'outdated' ? clearLocation(draft) : draft;
-  return { ...fields, name: fields.name.trim() || getDefaultName(fields.address, fields.query) };
+  const status = getLocationStatus(draft);
+  const { locationQuery, automaticName, automaticQuery, ...fields } =
+    status === 'outdated' ? clearLocation(draft) : draft;
+  return {
+    ...fields,
+    name: fields.name.trim() || getAutomaticName(fields.address, fields.query),
+    // Without a location the query is shown as the address, which a copy of the name is not.
+    query: status === 'current' || hasCustomQuery(draft) ? fields.query : '',
+  };
 }
 
 export const destinationDraftSchema = z

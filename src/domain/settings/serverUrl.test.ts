@@ -7,6 +7,9 @@ describe('serverUrlSchema', () => {
     ['full-width characters', 'ｈｔｔｐｓ：／／ｍａｐｓ。ｅｘａｍｐｌｅ．ｏｒｇ'],
     ['upper case', 'HTTPS://Maps.Example.ORG'],
     ['trailing slashes', 'https://maps.example.org//'],
+    ['the search endpoint', 'https://maps.example.org/search/'],
+    ['the PHP search endpoint', 'https://maps.example.org/search.php'],
+    ['a routing endpoint', 'https://maps.example.org/routed-car/route/v1/driving'],
     ['no scheme', 'Maps.example.org'],
   ])('normalizes a URL with %s', (_description, input) => {
     expect(serverUrlSchema.parse(input)).toBe('https://maps.example.org');
@@ -16,6 +19,10 @@ describe('serverUrlSchema', () => {
     expect(serverUrlSchema.parse('ｍｙーｍａｐｓ。example。org')).toBe(
       'https://my-maps.example.org',
     );
+  });
+
+  test.each(['https://search.example.org', 'https://example.org/search/geo'])('keeps %s', url => {
+    expect(serverUrlSchema.parse(url)).toBe(url);
   });
 
   test('keeps the port and the case of the path', () => {

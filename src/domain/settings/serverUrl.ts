@@ -12,6 +12,9 @@ const BASE_URL_PATTERN = new RegExp(
   `^${HTTPS_PREFIX}${HOST_LABEL}(?:\\.${HOST_LABEL})+(?::([1-9]\\d*))?(?:/[\\w.~%+-]+)*$`,
 );
 const ORIGIN_PATTERN = /^[^/]*\/\/[^/]*/;
+/** The paths that the clients append to a base URL. The group is the URL before such a path. */
+const ENDPOINT_URL_PATTERN =
+  /^(https:\/\/.+?)\/(?:search(?:\.php)?|routed-(?:car|foot)(?:\/.*)?)$/i;
 
 /** Only the scheme and the host are lower-cased, because a path is case-sensitive. */
 function normalizeServerUrl(input: string): string {
@@ -35,14 +38,15 @@ function isBaseUrl(url: string): boolean {
 }
 
 /**
- * A base URL with an optional port and path, and no trailing slash. The scheme must be https,
- * because release builds refuse cleartext traffic.
+ * A base URL with an optional port and path, and no trailing slash or endpoint. The scheme must be
+ * https, because release builds refuse cleartext traffic.
  */
 export const serverUrlSchema = textSchema
   .max(MAX_URL_LENGTH, { ...createErrorParams('serverUrlTooLong'), abort: true })
   .overwrite(normalizeServerUrl)
   .startsWith(HTTPS_PREFIX, { ...createErrorParams('serverUrlNotHttps'), abort: true })
   .overwrite(url => trimEnd(url, '/'))
+  .overwrite(url => url.replace(ENDPOINT_URL_PATTERN, '$1'))
   .refine(isBaseUrl, createErrorParams('serverUrlInvalid'));
 
 export function removeUrlScheme(serverUrl: string): string {

@@ -4,6 +4,7 @@ export const destinations = {
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
   noAddress: 'No address',
+  notOnMap: 'Not on the map',
   mapDisplay: 'Map display',
   mapDisplayHint: 'Shows the route between addresses',
   openInMaps: 'Open {{name}} in the maps app',
@@ -28,9 +29,15 @@ export const destinations = {
     matchCount_other: '{{count}} matches',
     chooseOne: 'choose one',
     noMatch: 'No match; try a different wording',
-    noMatchHint: 'The name of a venue or a nearby station often works better than a full address.',
     offline: 'Address search needs a connection',
-    offlineHint: 'You can save this destination now and search for its address later.',
+    hint: {
+      noMatch: 'The name of a venue or a nearby station often works better than a full address.',
+      connection: 'You can save this destination now and search for its address later.',
+      busy: 'The address server is busy or down. You can save now and search later.',
+      refused: 'The server refused this search. Try fewer words, or check the server in Settings.',
+      invalidResponse:
+        'The reply could not be read. Sign in to this Wi-Fi, or check the server in Settings.',
+    },
     privacy: 'Only your search words and language are sent.',
   },
 } as const;

@@ -19,6 +19,10 @@ export const route = {
   unavailable: 'Route unavailable',
   failure: {
     connection: 'Check your connection.',
+    busy: 'The route server is busy or down. Try again later.',
+    refused: 'The route server refused the request. Check it in Settings.',
+    invalidResponse:
+      'The reply was not a route. Sign in to this Wi-Fi, or check the server in Settings.',
     noRoute: 'No road or path joins these stops.',
     tiles: 'Your stops are shown without the map.',
   },

@@ -20,6 +20,9 @@ export const route: Translation<'route'> = {
   unavailable: 'ルートを表示できません',
   failure: {
     connection: '接続を確認してください。',
+    busy: 'サーバーが混雑または停止しています。しばらくしてからお試しください。',
+    refused: 'サーバーに拒否されました。設定で接続先を確認してください。',
+    invalidResponse: '応答を読み取れません。Wi-Fiへのログインや、設定の接続先を確認してください。',
     noRoute: '目的地を結ぶ道が見つかりません。',
     tiles: '地図なしで目的地を表示しています。',
   },

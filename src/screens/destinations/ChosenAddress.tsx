@@ -23,6 +23,8 @@ export function ChosenAddress({ draft, onClear, onKeep }: ChosenAddressProps) {
   const { t } = useTranslation('destinations');
   const getLocationText = useLocationText();
   const status = getLocationStatus(draft);
+  // The query has its own field, so a location without an address shows its coordinates.
+  const locationText = getLocationText({ ...draft, query: '' });
 
   if (status === 'none') {
     return null;
@@ -32,7 +34,7 @@ export function ChosenAddress({ draft, onClear, onKeep }: ChosenAddressProps) {
       <Notice
         variant="warning"
         icon="map-marker-off-outline"
-        message={t('editor.outdatedAddress', { address: getLocationText(draft) })}
+        message={t('editor.outdatedAddress', { address: locationText })}
         action={{ label: t('editor.keepAddress'), onPress: onKeep }}
       />
     );
@@ -45,7 +47,7 @@ export function ChosenAddress({ draft, onClear, onKeep }: ChosenAddressProps) {
         <Row
           icon="map-marker-check"
           tone="green"
-          title={addressParts?.placeName ?? getLocationText(draft)}
+          title={addressParts?.placeName ?? locationText}
           subtitle={addressParts?.area}
           actions={
             <IconButton

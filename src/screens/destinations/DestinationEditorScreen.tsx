@@ -124,7 +124,7 @@ export function DestinationEditorScreen({
         {search.isError && <Notice variant="error" message={t('common:error.save')} />}
         {search.isSuccess && (
           <SearchResult
-            candidates={search.data}
+            result={search.data}
             selectedAddress={getLocationStatus(draft) === 'current' ? draft.address : null}
             onSelect={candidate => setDraft(applyCandidate(draft, candidate))}
           />

@@ -5,14 +5,17 @@ import { Keyboard } from 'react-native';
 
 import { addressQuerySchema, type DestinationFields } from '../../domain/destinations/destination';
 import {
+  applyCandidate,
   applySuggestion,
+  copyNameToQuery,
   createDestinationDraft,
   destinationDraftSchema,
-  fillBlankQuery,
   getLocationStatus,
   type DestinationDraft,
 } from '../../domain/destinations/destinationDraft';
+import type { ServiceFailure } from '../../domain/ServiceError';
 import { useAddressSearch } from '../../hooks/destinations';
+import type { Candidate } from '../../interfaces/AddressSearch';
 
 type DestinationTextField = 'name' | 'query';
 
@@ -48,14 +51,22 @@ export function useDestinationForm(destination: DestinationFields | undefined) {
     Keyboard.dismiss();
   }
 
+  function selectSingleCandidate(result: Candidate[] | ServiceFailure) {
+    const [candidate, ...otherCandidates] = Array.isArray(result) ? result : [];
+    if (candidate && otherCandidates.length === 0) {
+      // The name can have changed during the request.
+      setDraft(applyCandidate(form.getValues(), candidate));
+    }
+  }
+
   function startSearch() {
-    const nextDraft = fillBlankQuery(draft);
+    const nextDraft = copyNameToQuery(draft);
     const { error } = addressQuerySchema.safeParse(nextDraft.query);
     if (error) {
       form.setError('query', { message: error.issues[0]?.message }, { shouldFocus: true });
     } else if (!search.isPending) {
       setDraft(nextDraft);
-      search.mutate(nextDraft.query);
+      search.mutate(nextDraft.query, { onSuccess: selectSingleCandidate });
       Keyboard.dismiss();
     }
   }

@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { shortenAddress } from '../../domain/destinations/addresses';
-import type { DestinationLocation } from '../../domain/destinations/destinationDraft';
+import { getAddressText, shortenAddress } from '../../domain/destinations/addresses';
+import type { DestinationFields } from '../../domain/destinations/destination';
 import { getCoordinates } from '../../domain/route/stops';
 
 /** Returns a function that describes a location without repeating `destinationName`. */
 export function useLocationText() {
   const { t } = useTranslation('destinations');
 
-  return function getLocationText(location: DestinationLocation, destinationName = ''): string {
-    if (location.address) {
-      return shortenAddress(location.address, destinationName);
+  return function getLocationText(destination: DestinationFields, destinationName = ''): string {
+    const addressText = getAddressText(destination);
+    if (addressText) {
+      return shortenAddress(addressText, destinationName);
     }
-    const coordinates = getCoordinates(location);
-    return coordinates
-      ? `${coordinates.lat.toFixed(4)}, ${coordinates.lng.toFixed(4)}`
-      : t('noAddress');
+    const coordinates = getCoordinates(destination);
+    if (coordinates) {
+      return `${coordinates.lat.toFixed(4)}, ${coordinates.lng.toFixed(4)}`;
+    }
+    return t(destination.query === '' ? 'noAddress' : 'notOnMap');
   };
 }

@@ -5,6 +5,7 @@ import { useDependencies } from '../../context/ServiceProvider';
 import type { Destination } from '../../domain/destinations/destination';
 import { NoRouteError } from '../../domain/route/NoRouteError';
 import { listStops } from '../../domain/route/stops';
+import { getServiceFailure } from '../../domain/ServiceError';
 import { usePlannedRoute } from '../../hooks/route';
 import type { Coordinates, TravelMode } from '../../interfaces/RoutePlanner';
 import { spacing } from '../../theme';
@@ -26,7 +27,7 @@ const EDGE_PADDING = MARKER_RADIUS + spacing.sm;
 
 function classifyFailure(routeError: Error | null, haveTilesFailed: boolean): RouteFailure | null {
   if (routeError) {
-    return routeError instanceof NoRouteError ? 'noRoute' : 'connection';
+    return routeError instanceof NoRouteError ? 'noRoute' : getServiceFailure(routeError);
   }
   return haveTilesFailed ? 'tiles' : null;
 }

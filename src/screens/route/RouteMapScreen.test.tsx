@@ -13,6 +13,7 @@ import { createTestContext } from '../../../test/support/createTestContext';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import type { EventDraft } from '../../domain/events/eventDraft';
 import { NoRouteError } from '../../domain/route/NoRouteError';
+import { ServiceError } from '../../domain/ServiceError';
 import type { Route } from '../../interfaces/RoutePlanner';
 import type { TileMapProps } from '../../interfaces/TileMap';
 import type { ServiceContext } from '../../services/ServiceContext';
@@ -118,6 +119,7 @@ test('routes the stops in their stored order', async () => {
 
 test.each([
   ['Check your connection.', new Error('timeout')],
+  ['The route server is busy or down. Try again later.', new ServiceError('busy', 'status 429')],
   ['No road or path joins these stops.', new NoRouteError('NoRoute')],
 ])('keeps the markers when routing fails with "%s"', async (expectedMessage, error) => {
   const context = await createTestContext();

@@ -5,12 +5,13 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { roundDistance } from '../../domain/route/measurements';
+import type { ServiceFailure } from '../../domain/ServiceError';
 import { useSettings } from '../../hooks/settings';
 import type { Route } from '../../interfaces/RoutePlanner';
 import { spacing, useIsCompactLayout, useTheme } from '../../theme';
 import { useMeasurementText } from './useMeasurementText';
 
-export type RouteFailure = 'connection' | 'noRoute' | 'tiles';
+export type RouteFailure = ServiceFailure | 'noRoute' | 'tiles';
 
 export interface RouteSummaryProps {
   /** Undefined while the route is being planned, and after planning has failed. */

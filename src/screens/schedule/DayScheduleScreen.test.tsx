@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildBudgetItem, buildDestination } from '../../../test/builders/events';
-import { pressButton, typeText } from '../../../test/screens/controls';
+import { performAction, pressButton, typeText } from '../../../test/screens/controls';
 import { saveForm } from '../../../test/screens/editorActions';
 import { expectDayEvents, openToday } from '../../../test/screens/scheduleActions';
 
@@ -107,6 +107,21 @@ describe('PDF', () => {
 
     await screen.findByText('PDF shared');
     expect(pdfRenderer.renderedDocuments[0].html).toMatch(/Brunch.*Trio/s);
+  });
+
+  test('reports a failure that occurs after Back', async () => {
+    const { pdfRenderer } = await openToday([{}]);
+    let rejectRendering;
+    jest
+      .spyOn(pdfRenderer, 'renderPdf')
+      .mockReturnValue(new Promise((_resolve, reject) => (rejectRendering = reject)));
+    await pressButton('PDF');
+    await waitFor(() => expect(pdfRenderer.renderPdf).toHaveBeenCalled());
+    await pressButton('Back');
+
+    await performAction(() => rejectRendering(new Error('timeout')));
+
+    expect(await screen.findByText('The PDF could not be created.')).toBeOnTheScreen();
   });
 
   test('can be retried after a failure', async () => {

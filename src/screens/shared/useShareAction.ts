@@ -5,10 +5,10 @@ import { useSnackbar } from '../../components/Snackbar';
 
 /**
  * Runs a mutation that resolves with false when the share sheet is cancelled. A snackbar reports
- * the result, and offers a retry after a failure.
+ * the result, also after the screen has closed, and offers a retry after a failure.
  */
 export function useShareAction<Variables>(
-  { mutate, isPending }: UseMutationResult<boolean, Error, Variables>,
+  { mutateAsync, isPending }: UseMutationResult<boolean, Error, Variables>,
   messages: { success: string; failure: string },
 ) {
   const { t } = useTranslation();
@@ -22,10 +22,9 @@ export function useShareAction<Variables>(
 
   function shareFile(variables: Variables) {
     const action = { label: t('tryAgain'), onPress: () => shareFile(variables) };
-    mutate(variables, {
-      onSuccess: handleSuccess,
-      onError: () => showSnackbar({ message: messages.failure, action }),
-    });
+    mutateAsync(variables).then(handleSuccess, () =>
+      showSnackbar({ message: messages.failure, action }),
+    );
   }
 
   return { shareFile, isSharing: isPending };

@@ -41,11 +41,11 @@ test('resolves with the candidates when the ad fails', async () => {
   ]);
 });
 
-test('resolves with null when the service is unreachable', async () => {
+test('resolves with the cause when the service is unreachable', async () => {
   const context = await createTestContext();
   context.addressSearch.isOffline = true;
 
-  expect(await searchAddress(context, 'Ueno')).toBeNull();
+  expect(await searchAddress(context, 'Ueno')).toBe('connection');
 });
 
 test('counts a failed search', async () => {

@@ -1,5 +1,6 @@
 import { compact, sumBy } from 'es-toolkit';
 
+import { getAddressText } from '../../domain/destinations/addresses';
 import type { Destination } from '../../domain/destinations/destination';
 import { calculateBudgetTotals, type DayEvent } from '../../domain/schedule/daySchedule';
 import type { Formatter } from '../../i18n/formatter';
@@ -20,10 +21,10 @@ function estimateLineCount({ notes, destinations }: DayEvent): number {
   return noteLineCount + destinations.length * 2;
 }
 
-function buildDestinationHtml({ name, address }: Destination): Html {
+function buildDestinationHtml(destination: Destination): Html {
   return html`<li>
-    <h3>${name}</h3>
-    <p class="caption">${address}</p>
+    <h3>${destination.name}</h3>
+    <p class="caption">${getAddressText(destination)}</p>
   </li>`;
 }
 

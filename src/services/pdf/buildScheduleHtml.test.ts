@@ -34,6 +34,12 @@ test('lists the time, title, genre, budget, destinations and notes', () => {
   );
 });
 
+test('prints the typed address of a destination without a search result', () => {
+  const hotel = buildDestination({ name: 'Hotel', query: '2 High Street', address: null });
+
+  expect(buildText([buildDayEvent({ destinations: [hotel] })])).toContain('Hotel 2 High Street');
+});
+
 test('prints user text literally, followed by the next event', () => {
   const events = [
     buildDayEvent({ title: '上海音乐节', notes: 'A → B 🎆 <VIP> & more' }),
