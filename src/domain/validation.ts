@@ -45,8 +45,14 @@ export const localDateSchema = z.iso
 
 export const localTimeSchema = z.iso.time({ precision: -1 });
 
-/** Trimmed text without U+0000, at which the SQLite binding would truncate it. */
+const LONE_SURROGATE_PATTERN =
+  /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
+
+/**
+ * Trimmed text that SQLite stores unchanged. The binding truncates text at U+0000, so that is
+ * removed. A lone surrogate has no UTF-8 encoding, so it becomes U+FFFD.
+ */
 export const textSchema = z
   .string()
-  .overwrite(text => text.replaceAll('\0', ''))
+  .overwrite(text => text.replaceAll('\0', '').replace(LONE_SURROGATE_PATTERN, '\uFFFD'))
   .trim();
