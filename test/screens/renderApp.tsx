@@ -4,9 +4,10 @@ import { App } from '../../App';
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import { advanceFrame } from './controls';
 
-/** Renders the whole app, usually on a seeded `TestContext`, and waits for Home. */
+/** Launches the whole app, usually on a seeded `TestContext`, and waits for Home. */
 export async function renderApp(dependencies: AppDependencies): Promise<void> {
-  render(<App dependencies={dependencies} />);
+  // A new object has a new service context, as a new process does.
+  render(<App dependencies={{ ...dependencies }} />);
   await screen.findByRole('heading', { name: 'Wend' });
   await advanceFrame();
 }
