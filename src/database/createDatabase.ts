@@ -11,6 +11,7 @@ import {
 
 import type { SqlDriver, SqlValue } from '../interfaces/SqlDriver';
 import type { Database, DatabaseSchema } from './schema';
+import type { StatementListener } from './statementTracking';
 
 /** With 10,000 events, a search or Insights reads more pages than the default of 2,000 KiB holds. */
 const MAX_PAGE_CACHE_KIB = 24_000;
@@ -88,8 +89,9 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
 }
 
 /** The connection opens with the first query. Call `migrateDatabase` before reading any table. */
-export function createDatabase(sqlDriver: SqlDriver): Database {
+export function createDatabase(sqlDriver: SqlDriver, onStatement?: StatementListener): Database {
   return new Kysely<DatabaseSchema>({
+    log: event => onStatement?.(event.query.sql),
     dialect: {
       createDriver: () => new SingleConnectionDriver(sqlDriver),
       createAdapter: () => new SqliteAdapter(),

@@ -4,8 +4,10 @@ import { findDestinationSuggestions } from '../database/repositories/destination
 import { searchAddress } from '../services/destinations/searchAddress';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDebouncedText } from './useDebouncedText';
 
-export function useDestinationSuggestions(text: string) {
+export function useDestinationSuggestions(typedText: string) {
+  const text = useDebouncedText(typedText);
   return useDatabaseQuery(
     ['destinationSuggestions', text],
     database => findDestinationSuggestions(database, text),

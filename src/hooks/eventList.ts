@@ -2,58 +2,63 @@ import {
   infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
-  useQueryClient,
-  type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
 
+import { useIsScreenFocused } from '../context/ScreenFocusProvider';
 import { useServiceContext } from '../context/ServiceProvider';
 import {
   findEventLocation,
   getEventPage,
   PAGE_SIZE,
-  type EventPage,
 } from '../database/repositories/eventListRepository';
-import { reorderEvent, type ReorderRequest } from '../database/repositories/eventOrderRepository';
 import { listAnniversaryEvents } from '../database/repositories/eventSummaryRepository';
 import type { Database } from '../database/schema';
 import type { LocalDate } from '../domain/dates';
-import type { EventFilter } from '../domain/eventList/eventListing';
-import { useDatabaseMutation } from './useDatabaseMutation';
-import { createDatabaseQueryKey, useDatabaseQuery } from './useDatabaseQuery';
+import { getEventOrder, type EventFilter, type EventOrder } from '../domain/eventList/eventListing';
+import { EVENT_PAGES_QUERY_KEY } from './eventPageCache';
+import { useSettings } from './settings';
+import { bindDatabaseToQuery, useDatabaseQuery } from './useDatabaseQuery';
 
 export type { EventPage } from '../database/repositories/eventListRepository';
 
-export function createEventPagesKey(
-  filter: EventFilter,
-  precedingEventId: string | null,
-): QueryKey {
-  return createDatabaseQueryKey(['eventPages', filter, precedingEventId]);
+/** Identifies a list of pages, which starts at the top or after `precedingEventId`. */
+export interface EventListing {
+  filter: EventFilter;
+  order: EventOrder;
+  precedingEventId: string | null;
 }
 
-export function createEventPagesOptions(
-  database: Database,
-  filter: EventFilter,
-  precedingEventId: string | null,
-) {
+export function createEventPagesKey(listing: EventListing): QueryKey {
+  return [...EVENT_PAGES_QUERY_KEY, listing];
+}
+
+export function createEventPagesOptions(database: Database, listing: EventListing) {
+  const { filter, order, precedingEventId } = listing;
   return infiniteQueryOptions({
-    queryKey: createEventPagesKey(filter, precedingEventId),
-    queryFn: ({ pageParam }) => getEventPage(database, filter, pageParam),
-    initialPageParam: precedingEventId,
-    getNextPageParam: page => page.nextPrecedingEventId,
+    queryKey: createEventPagesKey(listing),
+    queryFn: ({ pageParam, ...queryContext }) =>
+      getEventPage(bindDatabaseToQuery(database, queryContext), filter, { order, ...pageParam }),
+    initialPageParam: { precedingEventId, pageSize: PAGE_SIZE },
+    getNextPageParam: ({ nextPrecedingEventId }) =>
+      nextPrecedingEventId === null
+        ? null
+        : { precedingEventId: nextPrecedingEventId, pageSize: PAGE_SIZE },
   });
 }
 
 /**
- * Pages through the events that match `filter`, from the top or after `precedingEventId`. The sort
- * mode is not part of the key, so a drag that changes it keeps the loaded pages.
+ * Pages through the events that match `filter`. A setting that affects the pages belongs in the
+ * key, as `order` does: if a page read the settings table, every setting would refresh it.
  */
 export function useEventPages(filter: EventFilter, precedingEventId: string | null = null) {
   const { database } = useServiceContext();
+  const order = getEventOrder(filter.list, useSettings());
   return useInfiniteQuery({
-    ...createEventPagesOptions(database, filter, precedingEventId),
+    ...createEventPagesOptions(database, { filter, order, precedingEventId }),
+    enabled: useIsScreenFocused(),
     placeholderData: keepPreviousData,
-    // Each keystroke of a search has its own key, and a cached entry would reload all its pages.
+    // Each search has its own key, and a cached entry would reload all its rows.
     gcTime: 0,
   });
 }
@@ -72,47 +77,4 @@ export function useAnniversaryEvents(today: LocalDate) {
   return useDatabaseQuery(['anniversaryEvents', today], database =>
     listAnniversaryEvents(database, today),
   );
-}
-
-function reorderPages(pages: EventPage[], { eventId, targetEventId }: ReorderRequest): EventPage[] {
-  const events = pages.flatMap(page => page.events);
-  const sourceIndex = events.findIndex(event => event.id === eventId);
-  const targetIndex = events.findIndex(event => event.id === targetEventId);
-  const movedEvents = events.splice(sourceIndex, 1);
-  events.splice(targetIndex, 0, ...movedEvents);
-
-  return pages.map((_page, pageIndex) => {
-    const pageEvents = events.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE);
-    // Paging resumes with the refetch that follows the mutation.
-    return { order: 'custom', events: pageEvents, months: [], nextPrecedingEventId: null };
-  });
-}
-
-/**
- * Returns a function that reorders the pages of `useEventPages` synchronously, as a drop requires,
- * and then stores the order. On failure it restores the pages and rejects.
- */
-export function useReorderEvent(filter: EventFilter, precedingEventId: string | null) {
-  const queryClient = useQueryClient();
-  const { mutateAsync } = useDatabaseMutation(({ database }, request: ReorderRequest) =>
-    reorderEvent(database, request),
-  );
-
-  return async (request: ReorderRequest): Promise<void> => {
-    const queryKey = createEventPagesKey(filter, precedingEventId);
-    void queryClient.cancelQueries({ queryKey });
-    const snapshot = queryClient.getQueryData<InfiniteData<EventPage>>(queryKey);
-    if (snapshot) {
-      queryClient.setQueryData(queryKey, {
-        ...snapshot,
-        pages: reorderPages(snapshot.pages, request),
-      });
-    }
-    try {
-      await mutateAsync(request);
-    } catch (error) {
-      queryClient.setQueryData(queryKey, snapshot);
-      throw error;
-    }
-  };
 }

@@ -1,9 +1,20 @@
-import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  CancelledError,
+  useQuery,
+  type QueryFunctionContext,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
+import { useIsScreenFocused } from '../context/ScreenFocusProvider';
 import { useServiceContext } from '../context/ServiceProvider';
 import type { Database } from '../database/schema';
+import { interceptStatements, usesSettingsTable } from '../database/statementTracking';
 
 type DatabaseQueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
+
+/** The cache entries whose statements have used the settings table. */
+export const settingsDependents = new WeakSet();
 
 /** Every query of stored data has this prefix, so that one call invalidates them all. */
 export function createDatabaseQueryKey(key: QueryKey = []): QueryKey {
@@ -12,16 +23,40 @@ export function createDatabaseQueryKey(key: QueryKey = []): QueryKey {
 
 export const SETTINGS_QUERY_KEY = createDatabaseQueryKey(['settings']);
 
-/** Reads stored data, again after each change. `key` holds every value that `readData` uses. */
+/**
+ * Returns the database for one run of a query function. It records the query's use of the settings,
+ * and rejects the remaining statements once the query is cancelled or has no observer.
+ */
+export function bindDatabaseToQuery(
+  database: Database,
+  { client, queryKey, signal }: Pick<QueryFunctionContext, 'client' | 'queryKey' | 'signal'>,
+): Database {
+  const query = client.getQueryCache().find({ queryKey });
+  return interceptStatements(database, sql => {
+    if (signal.aborted) {
+      throw new CancelledError();
+    }
+    if (query && usesSettingsTable(sql)) {
+      settingsDependents.add(query);
+    }
+  });
+}
+
+/**
+ * Reads stored data, again after each change that can affect it. A covered screen keeps its data
+ * until it has the focus again. `key` holds every value that `readData` uses.
+ */
 export function useDatabaseQuery<Data>(
   key: QueryKey,
   readData: (database: Database) => Promise<Data>,
   options?: DatabaseQueryOptions<Data>,
 ) {
   const { database } = useServiceContext();
+  const isScreenFocused = useIsScreenFocused();
   return useQuery({
     ...options,
     queryKey: createDatabaseQueryKey(key),
-    queryFn: () => readData(database),
+    queryFn: queryContext => readData(bindDatabaseToQuery(database, queryContext)),
+    enabled: isScreenFocused && (options?.enabled ?? true),
   });
 }

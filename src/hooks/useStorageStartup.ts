@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-quer
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { NewerSchemaError } from '../database/migrateDatabase';
-import { EMPTY_FILTER, INITIAL_LIST } from '../domain/eventList/eventListing';
+import { EMPTY_FILTER, getEventOrder, INITIAL_LIST } from '../domain/eventList/eventListing';
 import { openStorage } from '../services/openStorage';
 import type { ServiceContext } from '../services/ServiceContext';
 import { createEventPagesOptions } from './eventList';
@@ -12,9 +12,16 @@ import { SETTINGS_QUERY_KEY } from './useDatabaseQuery';
 const FIRST_PAGE_GC_TIME_MS = 2000;
 
 async function loadLaunchData(context: ServiceContext, queryClient: QueryClient): Promise<null> {
-  queryClient.setQueryData(SETTINGS_QUERY_KEY, await openStorage(context));
+  const settings = await openStorage(context);
+  // No query precedes the writes of a migration, so they need no refresh.
+  context.changeTracker.consumeScope();
+  queryClient.setQueryData(SETTINGS_QUERY_KEY, settings);
   const firstPageOptions = {
-    ...createEventPagesOptions(context.database, { ...EMPTY_FILTER, list: INITIAL_LIST }, null),
+    ...createEventPagesOptions(context.database, {
+      filter: { ...EMPTY_FILTER, list: INITIAL_LIST },
+      order: getEventOrder(INITIAL_LIST, settings),
+      precedingEventId: null,
+    }),
     gcTime: FIRST_PAGE_GC_TIME_MS,
   };
   // After a failure, Home reads the page again and has its own error state.

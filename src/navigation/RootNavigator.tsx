@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
+import { ScreenFocusProvider } from '../context/ScreenFocusProvider';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { CopyScheduleScreen } from '../screens/copy/CopyScheduleScreen';
 import { EventDetailScreen } from '../screens/detail/EventDetailScreen';
@@ -27,7 +28,10 @@ const PANNABLE_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnable
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
+    >
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} options={FORM_OPTIONS} />

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createDatabase } from '../database/createDatabase';
 import { getSettings } from '../database/repositories/settingsRepository';
 import type { Database } from '../database/schema';
+import { ChangeTracker } from '../database/statementTracking';
 import { getServerUrl } from '../domain/settings/settings';
 import type { AddressSearch } from '../interfaces/AddressSearch';
 import type { AppDependencies } from '../interfaces/AppDependencies';
@@ -12,6 +13,7 @@ import { ReminderState } from './reminder/ReminderState';
 /** The injected dependencies, and the objects that the app builds from them once. */
 export interface ServiceContext extends AppDependencies {
   database: Database;
+  changeTracker: ChangeTracker;
   /**
    * Held by each operation that needs rows and photo files to agree: save, delete, backup, restore
    * and the removal of unreferenced files. It is not reentrant.
@@ -29,10 +31,14 @@ export type StorageContext = Pick<
 >;
 
 export function createServiceContext(dependencies: AppDependencies): ServiceContext {
-  const database = createDatabase(dependencies.sqlDriver);
+  const changeTracker = new ChangeTracker();
+  const database = createDatabase(dependencies.sqlDriver, sql =>
+    changeTracker.recordStatement(sql),
+  );
   return {
     ...dependencies,
     database,
+    changeTracker,
     storageMutex: new Mutex(),
     reminderState: new ReminderState(),
     addressSearch: dependencies.createAddressSearch(async () =>

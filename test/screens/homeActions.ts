@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
 
-import { typeText } from './controls';
+import { DEBOUNCE_DELAY_MS } from '../../src/hooks/useDebouncedText';
+import { performAction, typeText } from './controls';
 
 export function findCard(title: string) {
   return screen.findByLabelText(new RegExp(`^${escapeRegExp(title)}, `));
@@ -18,8 +19,9 @@ export async function expectCardTitles(expectedTitles: string[]): Promise<void> 
   await waitFor(() => expect(getCardTitles()).toEqual(expectedTitles));
 }
 
-export function typeSearch(searchText: string): Promise<void> {
-  return typeText('Search events', searchText);
+export async function typeSearch(searchText: string): Promise<void> {
+  await typeText('Search events', searchText);
+  await performAction(() => jest.advanceTimersByTime(DEBOUNCE_DELAY_MS));
 }
 
 /** Reports a drop as DraggableFlatList does. Playwright covers the gesture itself. */

@@ -1,6 +1,11 @@
 import { getEventPage, type EventPage } from '../../src/database/repositories/eventListRepository';
 import { writeEvents } from '../../src/database/repositories/eventWriteRepository';
-import { EMPTY_FILTER, type EventFilter } from '../../src/domain/eventList/eventListing';
+import { getSettings } from '../../src/database/repositories/settingsRepository';
+import {
+  EMPTY_FILTER,
+  getEventOrder,
+  type EventFilter,
+} from '../../src/domain/eventList/eventListing';
 import { createEventRecord } from '../../src/domain/events/event';
 import { toEventContent, type EventDraft } from '../../src/domain/events/eventDraft';
 import { createId } from '../../src/domain/ids';
@@ -31,10 +36,12 @@ export async function readAllPages(
   { database }: StorageContext,
   filterOverrides: Partial<EventFilter> = {},
 ): Promise<EventPage[]> {
+  const filter = buildFilter(filterOverrides);
+  const order = getEventOrder(filter.list, await getSettings(database));
   const pages: EventPage[] = [];
   let precedingEventId: string | null = null;
   do {
-    const page = await getEventPage(database, buildFilter(filterOverrides), precedingEventId);
+    const page: EventPage = await getEventPage(database, filter, { order, precedingEventId });
     pages.push(page);
     precedingEventId = page.nextPrecedingEventId;
   } while (precedingEventId !== null);

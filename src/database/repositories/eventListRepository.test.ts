@@ -105,12 +105,14 @@ describe('paging', () => {
     const eventIds = await seedNumberedEvents(context, 3);
     await deleteEvents(context.database, [eventIds[1]]);
 
-    const page = await getEventPage(context.database, buildFilter(), eventIds[1]);
+    const page = await getEventPage(context.database, buildFilter(), {
+      precedingEventId: eventIds[1],
+    });
 
     expect(page.events).toEqual([]);
   });
 
-  test.each([1, 30])('reads a first page of %i events with five queries', async eventCount => {
+  test.each([1, 30])('reads a first page of %i events with four queries', async eventCount => {
     await seedNumberedEvents(context, eventCount, index => ({
       date: `${1990 + index}-01-01`,
       tagNames: ['live'],
@@ -121,21 +123,25 @@ describe('paging', () => {
       getEventPage(context.database, buildFilter()),
     );
 
-    expect(statements).toHaveLength(5);
+    expect(statements).toHaveLength(4);
   });
 });
 
 describe('query plans', () => {
   test.each([
-    ['Went', { list: 'went' }, 'date', 'eventByListAndDate (list=? AND (date,timeKey)<(?,?))'],
-    ['both lists', { list: null }, 'date', 'eventByDate ((date,timeKey)<(?,?))'],
+    [
+      'Went',
+      { list: 'went' },
+      'dateDescending',
+      'eventByListAndDate (list=? AND (date,timeKey)<(?,?))',
+    ],
+    ['both lists', { list: null }, 'dateDescending', 'eventByDate ((date,timeKey)<(?,?))'],
     ['a custom order', { list: 'went' }, 'custom', 'eventBySortOrder (list=? AND sortOrder>?)'],
-  ])('seeks a deep page of %s through an index', async (_name, filter, wentSortMode, index) => {
-    await updateSettings(context.database, { wentSortMode });
+  ])('seeks a deep page of %s through an index', async (_name, filter, order, index) => {
     const eventIds = await seedNumberedEvents(context, 3);
 
     const steps = await explainQueries(context.sqlDriver, () =>
-      getEventPage(context.database, buildFilter(filter), eventIds[1]),
+      getEventPage(context.database, buildFilter(filter), { order, precedingEventId: eventIds[1] }),
     );
 
     expect(steps).toContain(`SEARCH event USING INDEX ${index}`);
@@ -151,7 +157,7 @@ describe('findEventLocation', () => {
 
     const location = await findEventLocation(context.database, wantFilter, eventIds[80]);
 
-    const page = await getEventPage(context.database, wantFilter, location.precedingEventId);
+    const page = await getEventPage(context.database, wantFilter, location);
     expect(page.events[20].title).toBe('Event 80');
   });
 

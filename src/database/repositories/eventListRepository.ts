@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 
 import { getYearMonth } from '../../domain/dates';
 import {
+  getDateOrder,
   getEventOrder,
   type EventFilter,
   type EventOrder,
@@ -38,6 +39,17 @@ export interface EventPage {
   nextPrecedingEventId: string | null;
 }
 
+export interface PageRange {
+  /** The page starts after this event, or at the top when it is null. */
+  precedingEventId: string | null;
+  pageSize: number;
+}
+
+export interface PageOptions extends Partial<PageRange> {
+  /** Defaults to the date order of the filter's list. */
+  order?: EventOrder;
+}
+
 interface EventLocation {
   /** Selects a page that contains the event. */
   precedingEventId: string | null;
@@ -51,30 +63,31 @@ async function findCursor(selection: EventSelection, eventId: string): Promise<E
   return cursor ?? null;
 }
 
-/**
- * Reads the page after `precedingEventId`, in the stored order of the filter's list. The page is
- * the first one when `precedingEventId` is null, and empty when that event does not match `filter`.
- */
+/** The page is empty when the event `precedingEventId` does not match `filter`. */
 export async function getEventPage(
   database: Database,
   filter: EventFilter,
-  precedingEventId: string | null = null,
+  options: PageOptions = {},
 ): Promise<EventPage> {
-  const order = getEventOrder(filter.list, await getSettings(database));
+  const {
+    order = getDateOrder(filter.list),
+    precedingEventId = null,
+    pageSize = PAGE_SIZE,
+  } = options;
   const selection = selectEvents(database, filter);
   const cursor = precedingEventId === null ? null : await findCursor(selection, precedingEventId);
   if (precedingEventId !== null && cursor === null) {
     return { order, events: [], months: [], nextPrecedingEventId: null };
   }
 
-  const pageSelection = sortEvents(selection, SORT_KEYS[order], cursor).limit(PAGE_SIZE);
+  const pageSelection = sortEvents(selection, SORT_KEYS[order], cursor).limit(pageSize);
   const events = await listEventSummaries(database, pageSelection);
   const months = order === 'custom' ? [] : events.map(event => getYearMonth(event.date));
   return {
     order,
     events,
     months: await listMonthSummaries(database, filter, months),
-    nextPrecedingEventId: events[PAGE_SIZE - 1]?.id ?? null,
+    nextPrecedingEventId: events[pageSize - 1]?.id ?? null,
   };
 }
 

@@ -41,7 +41,9 @@ export async function writeEvents(
 
 /** Child rows are deleted by their foreign keys. Photo files are the caller's responsibility. */
 export async function deleteEvents(database: Database, eventIds: readonly string[]): Promise<void> {
-  await database.deleteFrom('event').where('id', 'in', toValueList(eventIds)).execute();
+  if (eventIds.length > 0) {
+    await database.deleteFrom('event').where('id', 'in', toValueList(eventIds)).execute();
+  }
 }
 
 export async function getMaxSortOrder(database: Database, list: EventList): Promise<number> {

@@ -71,11 +71,15 @@ export function hasFilterConditions(filter: EventFilter): boolean {
   return filter.search !== null || hasChipConditions(filter);
 }
 
+export function getDateOrder(list: EventList | null): EventOrder {
+  return list === 'want' ? 'dateAscending' : 'dateDescending';
+}
+
 export function getEventOrder(list: EventList | null, settings: Settings): EventOrder {
   if (list !== null && settings[SORT_MODE_SETTINGS[list]] === 'custom') {
     return 'custom';
   }
-  return list === 'want' ? 'dateAscending' : 'dateDescending';
+  return getDateOrder(list);
 }
 
 /** Returns why events cannot be reordered under `filter`, or null when they can. */

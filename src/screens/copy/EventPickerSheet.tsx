@@ -11,6 +11,7 @@ import { Sheet, SheetList, SheetSearchField, type SheetProps } from '../../compo
 import { EMPTY_FILTER, type EventSummary } from '../../domain/eventList/eventListing';
 import { parseSearchQuery } from '../../domain/search';
 import { useEventPages } from '../../hooks/eventList';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { useEventSubtitle } from './useEventSubtitle';
 
 interface EventPickerProps {
@@ -25,7 +26,8 @@ function EventPicker({ selectedEventId, onSelect }: EventPickerProps) {
   const { t } = useTranslation('copy');
   const formatSubtitle = useEventSubtitle();
   const [searchText, setSearchText] = useState('');
-  const query = useEventPages({ ...EMPTY_FILTER, search: parseSearchQuery(searchText) });
+  const search = parseSearchQuery(useDebouncedText(searchText));
+  const query = useEventPages({ ...EMPTY_FILTER, search });
 
   const placeholders = {
     pending: <LoadingState />,

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
 import type { EventFilter } from '../../domain/eventList/eventListing';
-import { useEventPages, useReorderEvent } from '../../hooks/eventList';
+import { useEventPages } from '../../hooks/eventList';
+import { useReorderEvent } from '../../hooks/eventOrder';
 import { buildEventRows } from './eventRows';
 
 export type EventRows = ReturnType<typeof useEventRows>;

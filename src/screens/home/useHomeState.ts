@@ -4,26 +4,35 @@ import { useReducer, useState } from 'react';
 import { NO_GENRE_ID } from '../../domain/eventList/eventListing';
 import { useGenresInUse } from '../../hooks/genres';
 import { useTagMerges, useTags } from '../../hooks/tags';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import type { HomeRequest } from '../../navigation/routes';
 import { INITIAL_HOME_STATE, reduceHomeState, toEventFilter } from './homeReducer';
 
-/** Assumes that `id` exists until `entities` have loaded. */
-function includesId(entities: readonly { id: string }[] | undefined, id: string | null): boolean {
-  return entities?.some(entity => entity.id === id) ?? true;
+interface EntityQuery {
+  data: readonly { id: string }[] | undefined;
+  isStale: boolean;
+}
+
+/** Assumes that `id` exists until `data` is current. It can be outdated when Home is shown again. */
+function includesId({ data, isStale }: EntityQuery, id: string | null): boolean {
+  return isStale || (data?.some(entity => entity.id === id) ?? true);
 }
 
 /** Holds what Home shows, and applies each new `request` once. */
 export function useHomeState(request: HomeRequest | undefined) {
-  const { data: genres } = useGenresInUse();
-  const { data: tags } = useTags();
+  const genresQuery = useGenresInUse();
+  const tagsQuery = useTags();
   const [mergeTargetIds] = useTagMerges();
   const [state, dispatch] = useReducer(reduceHomeState, INITIAL_HOME_STATE);
   const [appliedRequest, setAppliedRequest] = useState<HomeRequest>();
+  const searchText = useDebouncedText(state.searchText);
   const genreId =
-    state.genreId === NO_GENRE_ID || includesId(genres, state.genreId) ? state.genreId : null;
+    state.genreId === NO_GENRE_ID || includesId(genresQuery, state.genreId) ? state.genreId : null;
   const tagIds = uniq(
-    state.tagIds.map(tagId => (includesId(tags, tagId) ? tagId : (mergeTargetIds[tagId] ?? tagId))),
-  ).filter(tagId => includesId(tags, tagId));
+    state.tagIds.map(tagId =>
+      includesId(tagsQuery, tagId) ? tagId : (mergeTargetIds[tagId] ?? tagId),
+    ),
+  ).filter(tagId => includesId(tagsQuery, tagId));
 
   if (request && request !== appliedRequest) {
     setAppliedRequest(request);
@@ -33,5 +42,5 @@ export function useHomeState(request: HomeRequest | undefined) {
     dispatch({ kind: 'keepExistingConditions', genreId, tagIds });
   }
 
-  return { state, filter: toEventFilter(state), dispatch };
+  return { state, filter: toEventFilter({ ...state, searchText }), dispatch };
 }
