@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 
 import type { Settings } from '../domain/settings/settings';
-import { createFormatter, FormatterProvider, i18n, type Language } from '../i18n';
+import { createFormatter, FormatterProvider, i18n, resolveLanguage } from '../i18n';
 import { useDependencies } from './ServiceProvider';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -11,16 +11,11 @@ export interface LocalizationProviderProps {
   children: ReactNode;
 }
 
-function getDeviceLanguage(languageTag: string): Language {
-  return languageTag.split('-')[0] === 'ja' ? 'ja' : 'en';
-}
-
 /** Applies the language setting and the device's locale, which can change in the background. */
 export function LocalizationProvider({ languageSetting, children }: LocalizationProviderProps) {
   const { getDeviceLocale } = useDependencies();
   const [deviceLocale, setDeviceLocale] = useState(getDeviceLocale);
-  const language =
-    languageSetting === 'system' ? getDeviceLanguage(deviceLocale.languageTag) : languageSetting;
+  const language = resolveLanguage(languageSetting, deviceLocale);
   const formatter = useMemo(
     () => createFormatter(language, deviceLocale),
     [language, deviceLocale],

@@ -1,3 +1,5 @@
+import type { BackupPurpose } from '../domain/backup/archiveLayout';
+import type { Settings } from '../domain/settings/settings';
 import type { ProgressListener } from '../interfaces/Archiver';
 import { discardStagedFiles, type StagedOperation } from '../services/backup/backupStorage';
 import { createBackup } from '../services/backup/createBackup';
@@ -7,8 +9,14 @@ import { stageRestore, type StagedRestore } from '../services/backup/stageRestor
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
 
-export function useCreateBackup(onProgress: ProgressListener) {
-  return useServiceMutation(context => createBackup(context, onProgress));
+export interface RestoreResult {
+  eventCount: number;
+  languageSetting: Settings['language'];
+  isReminderSwitchedOff: boolean;
+}
+
+export function useCreateBackup(onProgress: ProgressListener, purpose?: BackupPurpose) {
+  return useServiceMutation(context => createBackup(context, onProgress, purpose));
 }
 
 export function useExportBackup() {
@@ -26,17 +34,23 @@ export function useStageRestore(onProgress: ProgressListener) {
 /** `onRestored` is called even if the restored data has unmounted the calling component. */
 export function useRestoreBackup(
   onProgress: ProgressListener,
-  onRestored: (staged: StagedRestore) => void,
+  onRestored: (result: RestoreResult) => void,
 ) {
   return useDatabaseMutation(
-    async (context, staged: StagedRestore) => {
+    async (context, staged: StagedRestore): Promise<RestoreResult> => {
       await restoreBackup(context, staged, onProgress);
+      const { language, reminderEnabled } = staged.data.settings;
       // A new phone lacks the permission, without which the reschedule turns the reminder off.
-      if (staged.data.settings.reminderEnabled) {
-        await context.notifier.requestPermission().catch(context.reportError);
-      }
+      const permission = reminderEnabled
+        ? await context.notifier.requestPermission().catch(context.reportError)
+        : undefined;
+      return {
+        eventCount: staged.counts.events,
+        languageSetting: language,
+        isReminderSwitchedOff: permission?.isGranted === false,
+      };
     },
-    { onSuccess: (_result, staged) => onRestored(staged) },
+    { onSuccess: onRestored },
   );
 }
 

@@ -81,6 +81,10 @@ test('restore: refused files and confirmation', async ({ page }) => {
   );
 
   await tapButton(page, translate('backup:confirming.backUpFirst'));
+  await captureWhenVisible(
+    getSheet(page, translate('backup:ready.title')),
+    'restore-back-up-first',
+  );
   await tapButton(page, translate('common:saveFile'));
   await captureWhenVisible(
     getSheet(page, translate('backup:confirming.title')),
@@ -101,6 +105,19 @@ test('restore: on a new phone', async ({ page }) => {
 
   await tapButton(page, translate('backup:restore'));
   await captureWhenVisible(getRow(page, 'Summer Fest'), 'restore-success');
+});
+
+test('restore: without the notification permission', async ({ page }) => {
+  await openApp(page, { notifications: 'denied' });
+  await chooseBackupFile(
+    getButton(page, translate('backup:restoreFromBackup')),
+    buildArchive(dataText),
+  );
+  await tapButton(page, translate('backup:restore'));
+  await captureWhenVisible(
+    page.getByText(translate('backup:reminderSwitchedOff')),
+    'restore-reminder-off',
+  );
 });
 
 test('restore: progress', async ({ page }) => {

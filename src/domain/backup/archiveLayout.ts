@@ -1,5 +1,7 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 import type { ArchiveEntry } from '../../interfaces/Archiver';
-import type { LocalDate } from '../dates';
+import { toLocalDate } from '../dates';
 import { BackupError } from './BackupError';
 
 export const DATA_FILE_NAME = 'data.json';
@@ -15,8 +17,13 @@ export interface ArchiveLayout {
   photoEntriesByName: Map<string, ArchiveEntry>;
 }
 
-export function getBackupFileName(date: LocalDate): string {
-  return `wend-backup-${date}.zip`;
+export type BackupPurpose = 'regular' | 'beforeRestore';
+
+/** A backup before a restore has the time in its name, so that it never replaces an earlier file. */
+export function getBackupFileName(exportedAt: Date, purpose: BackupPurpose): string {
+  const suffix =
+    purpose === 'beforeRestore' ? `-before-restore-${lightFormat(exportedAt, 'HHmmss')}` : '';
+  return `wend-backup-${toLocalDate(exportedAt)}${suffix}.zip`;
 }
 
 export function assertDataFileSize(sizeBytes: number): void {

@@ -54,6 +54,7 @@ export const backup = {
   },
   restored_one: 'Restored {{formattedCount}} event',
   restored_other: 'Restored {{formattedCount}} events',
+  reminderSwitchedOff: 'The daily reminder was switched off because notifications are blocked.',
   chooseFile: 'Choose a file',
   unchanged: 'Nothing on this phone was changed.',
   failure: {

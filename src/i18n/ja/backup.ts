@@ -50,6 +50,7 @@ export const backup: Translation<'backup'> = {
     message: 'すべて取り込み終わるまで、現在のデータは置き換わりません。',
   },
   restored_other: '{{formattedCount}}件のイベントを復元しました',
+  reminderSwitchedOff: '通知が許可されていないため、毎日のリマインダーをオフにしました。',
   chooseFile: 'ファイルを選ぶ',
   unchanged: 'データは変更されていません。',
   failure: {

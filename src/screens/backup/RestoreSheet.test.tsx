@@ -54,6 +54,16 @@ describe('on the empty Home', () => {
     expect(await screen.findByRole('button', { name: /^Summer Fest, / })).toBeOnTheScreen();
   });
 
+  test('reports success in the restored language', async () => {
+    const japaneseFiles = editDataFile(files, data => (data.settings.language = 'ja'));
+    context.fileExchange.selectedPath = writeArchive(japaneseFiles);
+    await chooseFile();
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText('4件のイベントを復元しました')).toBeOnTheScreen();
+  });
+
   test('does not offer to back up an empty app', async () => {
     await chooseFile();
 
@@ -74,6 +84,16 @@ describe('on the empty Home', () => {
     await restoreWithReminder();
 
     await waitFor(() => expect(context.notifier.pendingNotifications).toHaveLength(3));
+  });
+
+  test('says that the reminder was switched off when its permission is refused', async () => {
+    context.notifier.permissionStatus.isGranted = false;
+
+    await restoreWithReminder();
+
+    expect(
+      await screen.findByText(/^Restored 4 events\sThe daily reminder was switched off/),
+    ).toBeOnTheScreen();
   });
 
   test('keeps the reminder on a new phone, once its permission is granted', async () => {
@@ -132,6 +152,16 @@ describe('in Settings', () => {
     expect(await screen.findByText('Restored 4 events')).toBeOnTheScreen();
     const [{ path }] = context.fileExchange.savedFiles;
     expect(parseDataFile(readArchive(path)).events).toMatchObject([{ title: 'Current' }]);
+  });
+
+  test('"Back up first" does not reuse the name of a regular backup', async () => {
+    await chooseFile();
+
+    await pressButton('Back up first');
+
+    expect(
+      await screen.findByText('wend-backup-2027-01-09-before-restore-090000.zip'),
+    ).toBeOnTheScreen();
   });
 
   test('a running restore cannot be dismissed', async () => {

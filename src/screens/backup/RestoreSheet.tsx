@@ -25,7 +25,7 @@ function OpenRestoreSheet({
 }: OpenRestoreSheetProps) {
   const { t } = useTranslation('backup');
   const [isBackedUp, setIsBackedUp] = useState(false);
-  const backupFlow = useBackupFlow(() => setIsBackedUp(true));
+  const backupFlow = useBackupFlow(() => setIsBackedUp(true), 'beforeRestore');
 
   if (backupFlow.state.step !== 'idle') {
     return <BackupSheet flow={backupFlow} />;

@@ -1,3 +1,4 @@
+import type { BackupPurpose } from '../../domain/backup/archiveLayout';
 import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
 import { useCreateBackup, useDiscardStagedFiles, useExportBackup } from '../../hooks/backup';
 import { useProgress } from '../../hooks/useProgress';
@@ -24,9 +25,12 @@ export interface BackupFlow {
   cancelBackup: () => void;
 }
 
-export function useBackupFlow(onExported: (method: ExportMethod) => void): BackupFlow {
+export function useBackupFlow(
+  onExported: (method: ExportMethod) => void,
+  purpose?: BackupPurpose,
+): BackupFlow {
   const [progress, reportProgress] = useProgress();
-  const createMutation = useCreateBackup(reportProgress);
+  const createMutation = useCreateBackup(reportProgress, purpose);
   const exportMutation = useExportBackup();
   const discardMutation = useDiscardStagedFiles('backup');
 

@@ -1,12 +1,10 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../../components/Snackbar';
 import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
 import { useDiscardStagedFiles, useRestoreBackup, useStageRestore } from '../../hooks/backup';
 import { useProgress } from '../../hooks/useProgress';
-import { useCountValues } from '../../i18n/useCountValues';
 import type { StagedRestore } from '../../services/backup/stageRestore';
+import { useRestoreSnackbar } from './useRestoreSnackbar';
 
 export type RestoreState =
   | { step: 'idle' }
@@ -23,16 +21,12 @@ export interface RestoreFlow {
 }
 
 export function useRestoreFlow(): RestoreFlow {
-  const { t } = useTranslation('backup');
-  const getCountValues = useCountValues();
-  const { showSnackbar } = useSnackbar();
+  const showRestoreSnackbar = useRestoreSnackbar();
   const [progress, reportProgress] = useProgress();
   const isConfirmedRef = useRef(false);
   const stageMutation = useStageRestore(reportProgress);
   const discardMutation = useDiscardStagedFiles('restore');
-  const restoreMutation = useRestoreBackup(reportProgress, ({ counts }) => {
-    showSnackbar({ message: t('restored', getCountValues(counts.events)) });
-  });
+  const restoreMutation = useRestoreBackup(reportProgress, showRestoreSnackbar);
 
   function getState(): RestoreState {
     const error = stageMutation.error ?? restoreMutation.error;

@@ -36,6 +36,14 @@ test.each(TEST_TIME_ZONES)('names the file after the local date in %s', async ti
   expect(file.name).toBe('wend-backup-2027-06-01.zip');
 });
 
+test('adds the local time to the name of a backup before a restore', async () => {
+  context.clock.setCurrentTime('2027-06-01T21:30:05');
+
+  const file = await createBackup(context, noop, 'beforeRestore');
+
+  expect(file.name).toBe('wend-backup-2027-06-01-before-restore-213005.zip');
+});
+
 test('data.json has the version, the export time and every table', async () => {
   const data = parseDataFile(await createArchiveFiles());
 

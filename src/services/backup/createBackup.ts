@@ -7,12 +7,12 @@ import {
   DATA_FILE_NAME,
   getBackupFileName,
   PHOTO_DIRECTORY_NAME,
+  type BackupPurpose,
 } from '../../domain/backup/archiveLayout';
 import type { BackupData } from '../../domain/backup/backupData';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
 import { BACKUP_FORMAT_VERSION } from '../../domain/backup/upgradeDocument';
-import { toLocalDate } from '../../domain/dates';
 import { getPhotoFileNames } from '../../domain/photos/photo';
 import { mapWithProgress, scaleProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
@@ -80,6 +80,7 @@ async function writeArchiveContents(
 export function createBackup(
   context: StorageContext & Pick<ServiceContext, 'archiver'>,
   onProgress: ProgressListener,
+  purpose: BackupPurpose = 'regular',
 ): Promise<BackupFile> {
   const { fileStorage, archiver } = context;
 
@@ -91,7 +92,7 @@ export function createBackup(
       scaleProgress(onProgress, 0, 0.5),
     );
 
-    const name = getBackupFileName(toLocalDate(new Date(summary.exportedAt)));
+    const name = getBackupFileName(new Date(summary.exportedAt), purpose);
     const path = `${stagingDirectory}/${name}`;
     await archiver.createArchive(contentDirectory, path, scaleProgress(onProgress, 0.5, 1));
     await fileStorage.deletePath(contentDirectory);
