@@ -1,20 +1,25 @@
-import type { CostTotal } from '../domain/budget/costs';
-import { calculateDayBudget, type DayEvent } from '../domain/schedule/daySchedule';
+import { hasBudget, type CostTotal } from '../domain/budget/costs';
+import { calculateDayTotals, type DayEvent } from '../domain/schedule/daySchedule';
+import { createCostText } from './costText';
 import type { Formatter } from './formatter';
 import { i18n } from './instance';
 
 /** The texts that the Day Schedule, its PDF and Copy Schedule share. */
-export function createScheduleText({ language, formatMoney, formatTime }: Formatter) {
+export function createScheduleText(formatter: Formatter) {
+  const { language, formatMoney, formatTime } = formatter;
   const t = i18n.getFixedT(language);
 
+  /** Omits a currency without a budget. */
   function formatBudgets(totals: readonly CostTotal[]): string[] {
-    return totals.map(({ budgetMinor, currency }) => formatMoney(budgetMinor, currency));
+    return totals
+      .filter(hasBudget)
+      .map(({ budgetMinor, currency }) => formatMoney(budgetMinor, currency));
   }
 
-  /** `3 events · ¥14,000` */
+  /** `3 events · ¥13,200 spent · ¥14,000 budget` */
   function formatDaySummary(events: readonly DayEvent[]): string {
-    const budgets = formatBudgets(calculateDayBudget(events));
-    return [t('eventCount', { count: events.length }), ...budgets].join(' · ');
+    const figures = createCostText(formatter).formatLabeledTotals(calculateDayTotals(events));
+    return [t('eventCount', { count: events.length }), ...figures].join(' · ');
   }
 
   /** `19:30` or `All day` */

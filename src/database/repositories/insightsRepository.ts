@@ -4,20 +4,22 @@ import type { EventList } from '../../domain/events/event';
 import {
   getPeriodRange,
   type CategoryTotals,
+  type CurrencyUsage,
   type DestinationRanking,
   type GenreTotals,
   type InsightsPeriod,
   type IntervalTotals,
   type TagTotals,
-  type Totals,
   type YearUsage,
 } from '../../domain/insights/insights';
+import { calculateTotals } from '../../domain/insights/totals';
+import { selectEventCosts } from '../eventCosts';
 import type { Database } from '../schema';
 
 const MAX_RANKED_DESTINATION_COUNT = 5;
 
-const EVENT_YEAR = sql<number>`CAST(substr(event.date, 1, 4) AS INTEGER)`;
-const EVENT_MONTH = sql<number>`CAST(substr(event.date, 6, 2) AS INTEGER)`;
+const EVENT_YEAR = sql<number>`CAST(substr(date, 1, 4) AS INTEGER)`;
+const EVENT_MONTH = sql<number>`CAST(substr(date, 6, 2) AS INTEGER)`;
 /** A join with a child table repeats each event. */
 const DISTINCT_EVENT_COUNT = sql<number>`count(DISTINCT event.creationIndex)`;
 
@@ -36,23 +38,6 @@ function selectPeriodEvents(database: Database, period: InsightsPeriod) {
 
 function selectWentEvents(database: Database, period: InsightsPeriod) {
   return selectPeriodEvents(database, period).where('list', '=', 'went');
-}
-
-function selectTotals(database: Database, { period, currency }: InsightsScope, list: EventList) {
-  return selectPeriodEvents(database, period)
-    .where('list', '=', list)
-    .leftJoin('budgetItem', join =>
-      join.onRef('eventId', '=', 'event.id').on('currency', '=', currency),
-    )
-    .select([
-      DISTINCT_EVENT_COUNT.as('eventCount'),
-      sql<number>`count(budgetMinor)`.as('itemCount'),
-      sql<number>`count(budgetMinor) - count(actualMinor)`.as('blankActualCount'),
-      sql<number>`coalesce(sum(budgetMinor), 0)`.as('budgetMinor'),
-      sql<number>`coalesce(sum(actualMinor), 0)`.as('actualMinor'),
-      // A blank actual makes the subtraction NULL, which sum() skips.
-      sql<number>`coalesce(sum(actualMinor - budgetMinor), 0)`.as('differenceMinor'),
-    ]);
 }
 
 /**
@@ -93,38 +78,49 @@ export function listYearUsages(database: Database): Promise<YearUsage[]> {
 }
 
 /** Covers both lists, the most used currency first. */
-export async function listUsedCurrencies(
+export function listCurrencyUsages(
   database: Database,
   period: InsightsPeriod,
-): Promise<string[]> {
-  const rows = await selectPeriodEvents(database, period)
-    .innerJoin('budgetItem', 'eventId', 'event.id')
-    .select('currency')
+): Promise<CurrencyUsage[]> {
+  return selectEventCosts(database, selectPeriodEvents(database, period))
+    .select([
+      'currency',
+      sql<number>`coalesce(sum(iif(list = 'went', actualMinor, 0)), 0)`.as('spentMinor'),
+    ])
     .groupBy('currency')
     .orderBy(sql`count(*)`, 'desc')
     .orderBy('currency')
     .execute();
-  return rows.map(row => row.currency);
 }
 
-export function getTotals(
+/** Lists the intervals that have events of `list`, in ascending order. */
+export async function listIntervalTotals(
   database: Database,
-  scope: InsightsScope,
-  list: EventList,
-): Promise<Totals> {
-  return selectTotals(database, scope, list).executeTakeFirstOrThrow();
-}
-
-/** Lists the intervals that have Went events, in ascending order. */
-export function listIntervalTotals(
-  database: Database,
-  scope: InsightsScope,
+  { period, currency }: InsightsScope,
+  list: EventList = 'went',
 ): Promise<IntervalTotals[]> {
-  return selectTotals(database, scope, 'went')
-    .select((scope.period === 'allTime' ? EVENT_YEAR : EVENT_MONTH).as('intervalNumber'))
+  const interval = (period === 'allTime' ? EVENT_YEAR : EVENT_MONTH).as('intervalNumber');
+  const events = selectPeriodEvents(database, period).where('list', '=', list);
+  const counts = await events
+    .select([interval, sql<number>`count(*)`.as('eventCount')])
     .groupBy('intervalNumber')
     .orderBy('intervalNumber')
     .execute();
+  // Events without a budget or without an actual are summed apart, as `calculateTotals` requires.
+  const costs = await selectEventCosts(database, events)
+    .where('currency', '=', currency)
+    .select([
+      interval,
+      sql<number>`sum(budgetMinor)`.as('budgetMinor'),
+      sql<number | null>`sum(actualMinor)`.as('actualMinor'),
+    ])
+    .groupBy(['intervalNumber', sql`eventCost.budgetMinor = 0`, sql`eventCost.actualMinor IS NULL`])
+    .execute();
+
+  return counts.map(({ intervalNumber, eventCount }) => {
+    const intervalCosts = costs.filter(cost => cost.intervalNumber === intervalNumber);
+    return { intervalNumber, ...calculateTotals(eventCount, intervalCosts) };
+  });
 }
 
 export async function listGenreTotals(

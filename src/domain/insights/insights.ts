@@ -1,23 +1,13 @@
-import { range, sumBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import type { BudgetCategory } from '../budget/budgetItem';
 import { MAX_DATE, MIN_DATE, MONTH_NUMBERS, type DateRange } from '../dates';
 import type { Genre } from '../genres/genre';
 import type { Tag } from '../tags/tag';
+import { sumTotals, type Totals } from './totals';
 
 /** A calendar year, or every date. An event belongs to the period of its start date. */
 export type InsightsPeriod = number | 'allTime';
-
-/** `eventCount` covers every event. The other fields cover the budget items of one currency. */
-export interface Totals {
-  eventCount: number;
-  itemCount: number;
-  blankActualCount: number;
-  budgetMinor: number;
-  actualMinor: number;
-  /** Actual minus budget, over only the items that have an actual. */
-  differenceMinor: number;
-}
 
 export interface IntervalTotals extends Totals {
   /** A month from 1 to 12 when the period is a year, and a year when it is `allTime`. */
@@ -48,6 +38,12 @@ export interface YearUsage {
   wentEventCount: number;
 }
 
+export interface CurrencyUsage {
+  currency: string;
+  /** The sum of the actuals of Went events. */
+  spentMinor: number;
+}
+
 /** Every figure but `wantTotals` covers Went events only. */
 export interface Insights {
   period: InsightsPeriod;
@@ -69,8 +65,6 @@ export interface Insights {
   destinations: DestinationRanking;
 }
 
-type BudgetStatus = 'over' | 'under' | 'equal';
-
 export function getPeriodRange(period: InsightsPeriod): DateRange {
   return period === 'allTime'
     ? { firstDate: MIN_DATE, lastDate: MAX_DATE }
@@ -85,26 +79,22 @@ export function chooseDefaultYear(usages: readonly YearUsage[], currentYear: num
     : Math.max(...wentYears);
 }
 
-/** Prefers `selectedCurrency` and then `defaultCurrency`, but only among `usedCurrencies`. */
+/**
+ * Returns `selectedCurrency` if the period uses it. Otherwise chooses among the currencies with
+ * spending, or among all when none has any: `defaultCurrency`, or else the first of `usages`.
+ */
 export function chooseCurrency(
-  usedCurrencies: readonly string[],
+  usages: readonly CurrencyUsage[],
   selectedCurrency: string | null,
   defaultCurrency: string,
 ): string {
-  const preferences = [selectedCurrency ?? defaultCurrency, defaultCurrency, ...usedCurrencies];
-  return preferences.find(currency => usedCurrencies.includes(currency)) ?? defaultCurrency;
-}
-
-export function sumTotals(addends: readonly Totals[]): Totals {
-  const sumField = (field: keyof Totals) => sumBy(addends, totals => totals[field]);
-  return {
-    eventCount: sumField('eventCount'),
-    itemCount: sumField('itemCount'),
-    blankActualCount: sumField('blankActualCount'),
-    budgetMinor: sumField('budgetMinor'),
-    actualMinor: sumField('actualMinor'),
-    differenceMinor: sumField('differenceMinor'),
-  };
+  const spendingUsages = usages.filter(usage => usage.spentMinor > 0);
+  const candidates = spendingUsages.length > 0 ? spendingUsages : usages;
+  const chosenUsage =
+    usages.find(usage => usage.currency === selectedCurrency) ??
+    candidates.find(usage => usage.currency === defaultCurrency) ??
+    candidates[0];
+  return chosenUsage?.currency ?? defaultCurrency;
 }
 
 /** Adds the empty months of a year, or the empty years between the ascending `intervals`. */
@@ -123,19 +113,4 @@ export function addEmptyIntervals(
   return intervalNumbers.map(
     intervalNumber => intervalsByNumber.get(intervalNumber) ?? { ...sumTotals([]), intervalNumber },
   );
-}
-
-export function hasAmounts({ budgetMinor, actualMinor }: Totals): boolean {
-  return budgetMinor > 0 || actualMinor > 0;
-}
-
-/** Returns null when there is nothing to compare: no budget, or no item with an actual. */
-export function getBudgetStatus(totals: Totals): BudgetStatus | null {
-  if (totals.budgetMinor === 0 || totals.blankActualCount === totals.itemCount) {
-    return null;
-  }
-  if (totals.differenceMinor === 0) {
-    return 'equal';
-  }
-  return totals.differenceMinor > 0 ? 'over' : 'under';
 }

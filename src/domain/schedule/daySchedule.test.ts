@@ -1,8 +1,8 @@
 import { buildBudgetItem } from '../../../test/builders/events';
 import { buildDayEvent } from '../../../test/builders/schedule';
-import { calculateDayBudget, getDefaultList } from './daySchedule';
+import { calculateDayTotals, getDefaultList } from './daySchedule';
 
-describe('calculateDayBudget', () => {
+describe('calculateDayTotals', () => {
   test('totals each currency separately', () => {
     const events = [
       buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 1000 })] }),
@@ -10,7 +10,7 @@ describe('calculateDayBudget', () => {
       buildDayEvent({ budgetItems: [buildBudgetItem({ budgetMinor: 2000 })] }),
     ];
 
-    expect(calculateDayBudget(events)).toMatchObject([
+    expect(calculateDayTotals(events)).toMatchObject([
       { currency: 'JPY', budgetMinor: 3000 },
       { currency: 'EUR', budgetMinor: 4500 },
     ]);
@@ -19,14 +19,8 @@ describe('calculateDayBudget', () => {
   test('counts a multi-day event on its first day only', () => {
     const trip = { date: '2027-05-01', endDate: '2027-05-05', budgetItems: [buildBudgetItem()] };
 
-    expect(calculateDayBudget([buildDayEvent(trip, '2027-05-01')])).toHaveLength(1);
-    expect(calculateDayBudget([buildDayEvent(trip, '2027-05-02')])).toEqual([]);
-  });
-
-  test('omits a currency that has only actuals', () => {
-    const budgetItems = [buildBudgetItem({ budgetMinor: 0, actualMinor: 500 })];
-
-    expect(calculateDayBudget([buildDayEvent({ budgetItems })])).toEqual([]);
+    expect(calculateDayTotals([buildDayEvent(trip, '2027-05-01')])).toHaveLength(1);
+    expect(calculateDayTotals([buildDayEvent(trip, '2027-05-02')])).toEqual([]);
   });
 });
 

@@ -46,15 +46,10 @@ export function toDayEvent(event: EventRecord, genre: Genre | null, date: LocalD
   };
 }
 
-/** Returns one total for each currency in which `events` have a budget above 0. */
-export function calculateBudgetTotals(events: readonly EventRecord[]): CostTotal[] {
-  const totals = calculateCostTotals(events.flatMap(event => event.budgetItems));
-  return totals.filter(total => total.budgetMinor > 0);
-}
-
-/** Counts a multi-day event only on its first day. */
-export function calculateDayBudget(events: readonly DayEvent[]): CostTotal[] {
-  return calculateBudgetTotals(events.filter(event => event.dayNumber === 1));
+/** Returns one total for each currency. A multi-day event counts only on its first day. */
+export function calculateDayTotals(events: readonly DayEvent[]): CostTotal[] {
+  const startingEvents = events.filter(event => event.dayNumber === 1);
+  return calculateCostTotals(startingEvents.flatMap(event => event.budgetItems));
 }
 
 /** Returns the list that is preselected for a new event or a copy on `date`. */

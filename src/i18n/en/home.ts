@@ -33,7 +33,6 @@ export const home = {
   card: {
     inDays: 'in {{dayCount}} days',
     repeats: 'Repeats',
-    overBudget: 'over budget',
   },
   past: {
     message: 'Past — move to Went?',

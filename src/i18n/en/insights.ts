@@ -5,6 +5,7 @@ export const insights = {
   allTime: 'All time',
   events: 'Events',
   spent: 'Spent',
+  spentColumn: 'spent',
   figures: {
     events_one: 'Event',
     events_other: 'Events',
@@ -17,8 +18,9 @@ export const insights = {
     hint: 'Tap a bar to see its figures',
     overBudget: 'Over budget',
     amounts: '{{actual}} spent of {{budget}}',
-    blankActuals_one: 'Not compared: {{formattedCount}} item without an actual cost',
-    blankActuals_other: 'Not compared: {{formattedCount}} items without an actual cost',
+    notCompared: 'Not compared: {{text}}',
+    withoutBudget: '{{amount}} without a budget',
+    withoutActual: '{{amount}} budget without an actual',
   },
   budgetStatus: {
     over: '{{amount}} over budget',

@@ -39,7 +39,6 @@ export const home: Translation<'home'> = {
   card: {
     inDays: 'あと{{dayCount}}日',
     repeats: '繰り返し',
-    overBudget: '予算オーバー',
   },
   past: {
     message: '終了済み。「行った」へ？',

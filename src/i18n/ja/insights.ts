@@ -7,6 +7,7 @@ export const insights: Translation<'insights'> = {
   allTime: '全期間',
   events: 'イベント',
   spent: '支出',
+  spentColumn: '支出',
   figures: { events_other: 'イベント', destinations_other: '場所' },
   chart: {
     spendingTitle: { month: '月ごとの支出', year: '年ごとの支出' },
@@ -14,7 +15,9 @@ export const insights: Translation<'insights'> = {
     hint: 'グラフをタップすると内訳が見られます',
     overBudget: '予算オーバー',
     amounts: '予算{{budget}}、実費{{actual}}',
-    blankActuals_other: '実費未入力の{{formattedCount}}件は比較の対象外',
+    notCompared: '比較の対象外：{{text}}',
+    withoutBudget: '予算なしの支出 {{amount}}',
+    withoutActual: '実費未入力の予算 {{amount}}',
   },
   budgetStatus: {
     over: '予算を{{amount}}オーバー',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FigureRow } from '../../components/FigureRow';
 import type { BudgetItem } from '../../domain/budget/budgetItem';
-import { calculateCostTotals, calculateDifference, isOverBudget } from '../../domain/budget/costs';
+import { calculateCostTotals, calculateDifference } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
 
 export interface CostFiguresProps {
@@ -16,17 +16,18 @@ export function CostFigures({ budgetItems }: CostFiguresProps) {
 
   return calculateCostTotals(budgetItems).map(total => {
     const { currency, budgetMinor, actualMinor } = total;
+    const differenceMinor = calculateDifference(total);
 
     return (
       <FigureRow
         key={currency}
         figures={[
           { label: t('budget'), value: formatMoney(budgetMinor, currency) },
-          { label: t('actual'), value: formatMoney(actualMinor, currency) },
+          { label: t('actual'), value: formatMoney(actualMinor ?? 0, currency) },
           {
             label: t('difference'),
-            value: formatSignedMoney(calculateDifference(total), currency),
-            color: isOverBudget(total) ? 'error' : 'textPrimary',
+            value: formatSignedMoney(differenceMinor, currency),
+            color: differenceMinor > 0 ? 'error' : 'textPrimary',
           },
         ]}
       />

@@ -35,15 +35,16 @@ export function CostTable({ items, total }: CostTableProps) {
   const { formatAmount, formatSignedAmount } = useFormatter();
   const fontScale = useFontScale();
 
-  function formatRow(key: string, label: string, cost: BudgetItem | CostTotal) {
+  function formatRow(key: string, label: string, cost: CostTotal) {
     const { budgetMinor, actualMinor, currency } = cost;
     const differenceMinor = calculateDifference(cost);
+    const isTotal = cost === total;
     const cells: Cells = {
       budget: formatAmount(budgetMinor, currency),
-      actual: actualMinor === null ? '—' : formatAmount(actualMinor, currency),
+      actual: actualMinor === null && !isTotal ? '—' : formatAmount(actualMinor ?? 0, currency),
       difference: formatSignedAmount(differenceMinor, currency),
     };
-    return { key, label, cells, isTotal: cost === total, isOverBudget: differenceMinor > 0 };
+    return { key, label, cells, isTotal, isPositive: differenceMinor > 0 };
   }
 
   const rows = [
@@ -57,14 +58,14 @@ export function CostTable({ items, total }: CostTableProps) {
     return { name, width: Math.ceil(length * CHARACTER_WIDTH * fontScale) };
   });
 
-  function renderCells(cells: Cells, variant: TextVariant, color: ColorName, isOverBudget = false) {
+  function renderCells(cells: Cells, variant: TextVariant, color: ColorName, isPositive = false) {
     return (
       <View style={styles.cells}>
         {columns.map(({ name, width }) => (
           <AppText
             key={name}
             variant={variant}
-            color={name === 'difference' && isOverBudget ? 'error' : color}
+            color={name === 'difference' && isPositive ? 'error' : color}
             align="right"
             style={[styles.cell, { width }]}
           >
@@ -81,7 +82,7 @@ export function CostTable({ items, total }: CostTableProps) {
         <View style={styles.label} />
         {renderCells(t('costs.columns', { returnObjects: true }), 'mono', 'textTertiary')}
       </View>
-      {rows.map(({ key, label, cells, isTotal, isOverBudget }) => (
+      {rows.map(({ key, label, cells, isTotal, isPositive }) => (
         <View
           key={key}
           accessible
@@ -92,7 +93,7 @@ export function CostTable({ items, total }: CostTableProps) {
           <AppText variant={isTotal ? 'label' : 'value'} style={styles.label}>
             {label}
           </AppText>
-          {renderCells(cells, isTotal ? 'tableStrong' : 'table', 'textPrimary', isOverBudget)}
+          {renderCells(cells, isTotal ? 'tableStrong' : 'table', 'textPrimary', isPositive)}
         </View>
       ))}
     </RowGroup>

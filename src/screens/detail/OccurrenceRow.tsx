@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { BudgetSummary } from '../../components/BudgetSummary';
+import { EventCosts } from '../../components/EventCosts';
 import { Row } from '../../components/Row';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
+import { createCostText } from '../../i18n/costText';
 
 export interface OccurrenceRowProps {
   event: EventSummary;
@@ -14,21 +15,18 @@ export interface OccurrenceRowProps {
 
 export function OccurrenceRow({ event, isCurrent = false, onPress }: OccurrenceRowProps) {
   const { t } = useTranslation(['detail', 'common']);
-  const { formatDateRangeWithYear, formatMoney } = useFormatter();
-  const [firstTotal, ...otherTotals] = event.costTotals;
-  const title = formatDateRangeWithYear(event.date, event.endDate);
+  const formatter = useFormatter();
+  const title = formatter.formatDateRangeWithYear(event.date, event.endDate);
   const subtitle = isCurrent ? t('occurrences.current') : t(`common:list.${event.list}`);
-  const actualTexts = event.costTotals.map(total => formatMoney(total.actualMinor, total.currency));
+  const costTexts = event.costTotals.map(createCostText(formatter).describeCost);
 
   return (
     <Row
       title={title}
       subtitle={subtitle}
       color={isCurrent ? 'accentText' : undefined}
-      aria-label={[title, subtitle, ...actualTexts].join(', ')}
-      value={
-        firstTotal && <BudgetSummary total={firstTotal} otherCurrencyCount={otherTotals.length} />
-      }
+      aria-label={[title, subtitle, ...costTexts].join(', ')}
+      value={<EventCosts totals={event.costTotals} />}
       onPress={onPress}
     />
   );

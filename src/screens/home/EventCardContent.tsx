@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { BudgetSummary } from '../../components/BudgetSummary';
+import { EventCosts } from '../../components/EventCosts';
 import { GenreIcon } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
 import { PhotoImage } from '../../components/PhotoImage';
-import { ProgressBar } from '../../components/ProgressBar';
-import { hasBudget, isOverBudget } from '../../domain/budget/costs';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { usePhotoUri } from '../../hooks/photos';
 import { radius, spacing, useIsCompactLayout } from '../../theme';
@@ -27,7 +25,6 @@ interface EventMetadataProps extends EventCardContentProps {
 const ICON_SIZE = 44;
 
 function EventMetadata({ event, text, badge }: EventMetadataProps) {
-  const [firstTotal, ...otherTotals] = event.costTotals;
   return (
     <View>
       <View style={styles.metadata}>
@@ -45,17 +42,7 @@ function EventMetadata({ event, text, badge }: EventMetadataProps) {
         )}
         {text.tag !== null && <Badge variant="neutral" label={text.tag} />}
       </View>
-      {firstTotal && (
-        <View style={styles.cost}>
-          <BudgetSummary total={firstTotal} otherCurrencyCount={otherTotals.length} />
-          {hasBudget(firstTotal) && (
-            <ProgressBar
-              progress={firstTotal.actualMinor / firstTotal.budgetMinor}
-              color={isOverBudget(firstTotal) ? 'error' : 'accent'}
-            />
-          )}
-        </View>
-      )}
+      <EventCosts totals={event.costTotals} hasProgressBars style={styles.costs} />
     </View>
   );
 }
@@ -110,7 +97,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     minHeight: 22,
   },
-  cost: { gap: spacing.xs, marginTop: spacing.xs },
+  costs: { marginTop: spacing.xs },
   thumbnail: { width: '23%', maxWidth: 96, aspectRatio: 1, borderRadius: radius.tile },
   compactThumbnail: { width: ICON_SIZE },
 });

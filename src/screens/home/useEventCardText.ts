@@ -2,13 +2,13 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../context/TodayProvider';
-import { hasBudget, isOverBudget, type CostTotal } from '../../domain/budget/costs';
 import {
   calculateCountdown,
   type Countdown,
   type EventSummary,
 } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
+import { createCostText } from '../../i18n/costText';
 
 export interface EventCardTextOptions {
   event: EventSummary;
@@ -40,18 +40,6 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
     return countdown.dayCount === 0 ? t('common:today') : t('common:tomorrow');
   }
 
-  function describeCost(total: CostTotal): string {
-    const actualText = formatter.formatMoney(total.actualMinor, total.currency);
-    if (!hasBudget(total)) {
-      return `${actualText}, ${t('common:noBudget')}`;
-    }
-    return compact([
-      actualText,
-      t('common:ofBudget', { budget: formatter.formatMoney(total.budgetMinor, total.currency) }),
-      isOverBudget(total) && t('card.overBudget'),
-    ]).join(' ');
-  }
-
   const isWant = event.list === 'want';
   const formatDates = isYearShown ? formatter.formatDateRangeWithYear : formatter.formatDateRange;
   const time = isWant && event.startTime ? formatter.formatTime(event.startTime) : null;
@@ -67,7 +55,7 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
     countdown,
     event.recurrenceId !== null && t('card.repeats'),
     tag,
-    ...event.costTotals.map(describeCost),
+    ...event.costTotals.map(createCostText(formatter).describeCost),
   ]).join(', ');
 
   return { date, countdown, listName, tag, accessibleLabel };

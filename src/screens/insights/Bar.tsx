@@ -39,7 +39,7 @@ export function Bar({ width, valueFraction, budgetFraction, isOverBudget, isDimm
   const { colors } = useTheme();
   const valueHeight = toBarHeight(valueFraction);
   const budgetHeight = Math.max(BASELINE_HEIGHT, toBarHeight(budgetFraction));
-  // Items without an actual can make the budget the larger sum even in a bar that is over budget.
+  // Events without an actual can make the budget the larger sum even in a bar that is over budget.
   const isBudgetVisible = !isOverBudget && budgetHeight > valueHeight;
 
   return (

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
-import { getBudgetStatus, hasAmounts } from '../../domain/insights/insights';
+import { getTotalsVerdict, hasAmounts } from '../../domain/insights/totals';
 import { sizes, spacing } from '../../theme';
 import { Bar } from './Bar';
 import type { InsightsProps } from './InsightsProps';
@@ -55,7 +55,7 @@ export function BarChart({ insights, selectedNumber, onSelect }: BarChartProps) 
               width={period === 'allTime' ? YEAR_BAR_WIDTH : MONTH_BAR_WIDTH}
               valueFraction={interval[valueField] / maxValue}
               budgetFraction={interval.budgetMinor / maxValue}
-              isOverBudget={getBudgetStatus(interval) === 'over'}
+              isOverBudget={getTotalsVerdict(interval)?.status === 'over'}
               isDimmed={selectedNumber !== null && !isSelected}
             />
             <AppText

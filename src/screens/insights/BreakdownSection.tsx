@@ -29,7 +29,11 @@ export function BreakdownSection({ label, footnote, entries, currency }: Breakdo
   const visibleEntries = isTruncated ? entries.slice(0, rowCount) : entries;
 
   return (
-    <Section label={label} footnote={footnote}>
+    <Section
+      label={label}
+      trailing={largestEntry.actualMinor > 0 ? t('spentColumn') : undefined}
+      footnote={footnote}
+    >
       <RowGroup>
         {visibleEntries.map(entry => (
           <BreakdownRow

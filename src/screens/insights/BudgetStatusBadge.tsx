@@ -1,5 +1,5 @@
 import { Badge } from '../../components/Badge';
-import { getBudgetStatus, type Totals } from '../../domain/insights/insights';
+import { getTotalsVerdict, type Totals } from '../../domain/insights/totals';
 import type { InsightsProps } from './InsightsProps';
 import { useChartText } from './useChartText';
 
@@ -10,6 +10,6 @@ export interface BudgetStatusBadgeProps extends InsightsProps {
 /** Renders nothing when `totals` has nothing to compare. */
 export function BudgetStatusBadge({ insights, totals }: BudgetStatusBadgeProps) {
   const label = useChartText(insights).formatBudgetStatus(totals);
-  const variant = getBudgetStatus(totals) === 'over' ? 'error' : 'accent';
+  const variant = getTotalsVerdict(totals)?.status === 'over' ? 'error' : 'accent';
   return label === null ? null : <Badge label={label} variant={variant} />;
 }

@@ -4,24 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { hasAmounts } from '../../domain/insights/insights';
-import { useCountValues } from '../../i18n/useCountValues';
+import { hasAmounts } from '../../domain/insights/totals';
 import { spacing } from '../../theme';
 import { BarChart } from './BarChart';
 import { BudgetStatusBadge } from './BudgetStatusBadge';
 import { ChartLegend } from './ChartLegend';
 import type { InsightsProps } from './InsightsProps';
 import { IntervalFigures } from './IntervalFigures';
+import { useChartText } from './useChartText';
 
 export function ChartCard({ insights }: InsightsProps) {
   const { t } = useTranslation('insights');
-  const getCountValues = useCountValues();
+  const { formatUncomparedAmounts } = useChartText(insights);
   const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
   const { period, intervals, wentTotals } = insights;
   const selectedInterval = intervals.find(interval => interval.intervalNumber === selectedNumber);
   const intervalUnit = period === 'allTime' ? 'year' : 'month';
   const titleKey = hasAmounts(wentTotals) ? 'spendingTitle' : 'eventsTitle';
-  const { blankActualCount } = selectedInterval ?? wentTotals;
 
   return (
     <Card style={styles.card}>
@@ -35,12 +34,14 @@ export function ChartCard({ insights }: InsightsProps) {
       {selectedInterval ? (
         <IntervalFigures insights={insights} interval={selectedInterval} />
       ) : (
-        <ChartLegend insights={insights} />
-      )}
-      {blankActualCount > 0 && (
-        <AppText variant="caption" color="textTertiary" align="center">
-          {t('chart.blankActuals', getCountValues(blankActualCount))}
-        </AppText>
+        <View style={styles.footer}>
+          <ChartLegend insights={insights} />
+          {formatUncomparedAmounts(wentTotals).map(text => (
+            <AppText key={text} variant="caption" color="textTertiary" align="center">
+              {t('chart.notCompared', { text })}
+            </AppText>
+          ))}
+        </View>
       )}
     </Card>
   );
@@ -48,6 +49,7 @@ export function ChartCard({ insights }: InsightsProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  footer: { gap: spacing.xs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

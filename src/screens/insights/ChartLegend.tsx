@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconProps } from '../../components/Icon';
-import { getBudgetStatus, hasAmounts } from '../../domain/insights/insights';
+import { getTotalsVerdict, hasAmounts } from '../../domain/insights/totals';
 import { spacing } from '../../theme';
 import type { InsightsProps } from './InsightsProps';
 
@@ -30,7 +30,7 @@ export function ChartLegend({ insights: { wentTotals, intervals } }: InsightsPro
       {wentTotals.budgetMinor > 0 && (
         <LegendItem name="circle" color="controlTrack" label={t('common:budget')} />
       )}
-      {intervals.some(interval => getBudgetStatus(interval) === 'over') && (
+      {intervals.some(interval => getTotalsVerdict(interval)?.status === 'over') && (
         <LegendItem name="triangle" color="error" label={t('chart.overBudget')} />
       )}
       {!hasAmounts(wentTotals) && (

@@ -57,7 +57,7 @@ describe('Insights with events', () => {
   });
 
   test('states the figures of a bar in its label', () => {
-    const name = 'November, 1 event, ¥8,500 spent of ¥10,000, ¥500 over budget';
+    const name = 'November, 1 event, ¥8,500 spent of ¥10,000, ¥1,500 under budget';
 
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
@@ -67,10 +67,6 @@ describe('Insights with events', () => {
 
     expect(screen.getByText('November · 1 event')).toBeOnTheScreen();
     expect(screen.getByText('¥8,500 of ¥10,000')).toBeOnTheScreen();
-  });
-
-  test('says how many items have no actual', () => {
-    expect(screen.getByText('Not compared: 1 item without an actual cost')).toBeOnTheScreen();
   });
 
   test('shows the change from the year before', () => {
@@ -107,6 +103,32 @@ describe('Insights with events', () => {
     await screen.findByRole('heading', { name: /^Wend/ });
     await waitFor(() => expect(screen.queryByText('Picnic')).not.toBeOnTheScreen());
     expect(await screen.findByText('Winter Tour')).toBeOnTheScreen();
+  });
+});
+
+describe('Insights with events that have no verdict', () => {
+  beforeEach(async () => {
+    for (const cost of [
+      { budgetMinor: 0, actualMinor: 80000 },
+      { budgetMinor: 5000, actualMinor: 4000 },
+      { budgetMinor: 3000, actualMinor: null },
+    ]) {
+      await seedEvent(context, { budgetItems: [buildBudgetItem(cost)] });
+    }
+    await openInsights();
+  });
+
+  test('names the amounts that the verdict excludes', () => {
+    expect(screen.getByText('¥1,000 under budget')).toBeOnTheScreen();
+    expect(screen.getByText('Not compared: ¥80,000 without a budget')).toBeOnTheScreen();
+    expect(screen.getByText('Not compared: ¥3,000 budget without an actual')).toBeOnTheScreen();
+  });
+
+  test('shows the compared amounts of a pressed bar apart from the others', async () => {
+    await pressButton(/^January, /);
+
+    expect(screen.getByText('¥4,000 of ¥5,000')).toBeOnTheScreen();
+    expect(screen.getByText('¥80,000 without a budget')).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BudgetSummary } from '../../components/BudgetSummary';
-import { hasAmounts, type IntervalTotals } from '../../domain/insights/insights';
+import type { IntervalTotals } from '../../domain/insights/insights';
+import { getComparedCost, getTotalsVerdict } from '../../domain/insights/totals';
 import { radius, spacing, useTheme } from '../../theme';
 import { BudgetStatusBadge } from './BudgetStatusBadge';
 import type { InsightsProps } from './InsightsProps';
@@ -17,7 +18,7 @@ export interface IntervalFiguresProps extends InsightsProps {
 export function IntervalFigures({ insights, interval }: IntervalFiguresProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatIntervalName } = useChartText(insights);
+  const { formatIntervalName, formatUncomparedAmounts } = useChartText(insights);
 
   return (
     <View style={[styles.panel, { backgroundColor: colors.surfaceVariant }]}>
@@ -25,11 +26,16 @@ export function IntervalFigures({ insights, interval }: IntervalFiguresProps) {
         <AppText variant="label">
           {`${formatIntervalName(interval)} · ${t('eventCount', { count: interval.eventCount })}`}
         </AppText>
-        {hasAmounts(interval) && (
-          <BudgetSummary total={{ ...interval, currency: insights.currency }} />
+        {getTotalsVerdict(interval) && (
+          <BudgetSummary total={{ ...getComparedCost(interval), currency: insights.currency }} />
         )}
       </View>
       <BudgetStatusBadge insights={insights} totals={interval} />
+      {formatUncomparedAmounts(interval).map(text => (
+        <AppText key={text} variant="caption" color="textSecondary" style={styles.note}>
+          {text}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -40,9 +46,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.tile,
   },
   texts: { flexShrink: 1, gap: spacing.xxs },
+  note: { width: '100%' },
 });

@@ -1,13 +1,8 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getBudgetStatus,
-  hasAmounts,
-  type Insights,
-  type IntervalTotals,
-  type Totals,
-} from '../../domain/insights/insights';
+import type { Insights, IntervalTotals } from '../../domain/insights/insights';
+import { getComparedCost, getTotalsVerdict, type Totals } from '../../domain/insights/totals';
 import { useFormatter } from '../../i18n';
 
 /** Returns the formatters that the chart and its text alternative share. */
@@ -28,21 +23,42 @@ export function useChartText({ period, currency }: Insights) {
   }
 
   function formatBudgetStatus(totals: Totals): string | null {
-    const status = getBudgetStatus(totals);
-    const amount = formatMoney(Math.abs(totals.differenceMinor), currency);
-    return status && t(`budgetStatus.${status}`, { amount });
+    const verdict = getTotalsVerdict(totals);
+    return (
+      verdict &&
+      t(`budgetStatus.${verdict.status}`, { amount: formatMoney(verdict.amountMinor, currency) })
+    );
+  }
+
+  /** Names the amounts that the verdict excludes. */
+  function formatUncomparedAmounts({ uncomparedActualMinor, uncomparedBudgetMinor }: Totals) {
+    return compact([
+      uncomparedActualMinor > 0 &&
+        t('chart.withoutBudget', { amount: formatMoney(uncomparedActualMinor, currency) }),
+      uncomparedBudgetMinor > 0 &&
+        t('chart.withoutActual', { amount: formatMoney(uncomparedBudgetMinor, currency) }),
+    ]);
   }
 
   function describeInterval(interval: IntervalTotals): string {
-    const actual = formatMoney(interval.actualMinor, currency);
-    const budget = formatMoney(interval.budgetMinor, currency);
+    const { actualMinor, budgetMinor } = getComparedCost(interval);
+    const actual = formatMoney(actualMinor, currency);
+    const budget = formatMoney(budgetMinor, currency);
+    const statusText = formatBudgetStatus(interval);
     return compact([
       formatIntervalName(interval),
       t('common:eventCount', { count: interval.eventCount }),
-      hasAmounts(interval) && t('chart.amounts', { actual, budget }),
-      formatBudgetStatus(interval),
+      statusText && t('chart.amounts', { actual, budget }),
+      statusText,
+      ...formatUncomparedAmounts(interval),
     ]).join(', ');
   }
 
-  return { formatAxisLabel, formatIntervalName, formatBudgetStatus, describeInterval };
+  return {
+    formatAxisLabel,
+    formatIntervalName,
+    formatBudgetStatus,
+    formatUncomparedAmounts,
+    describeInterval,
+  };
 }

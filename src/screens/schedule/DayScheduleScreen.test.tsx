@@ -14,10 +14,13 @@ test('lists the events of today by time', async () => {
   await expectDayEvents(['Trip, All day, Day 2 of 5, Want', 'Trio, 19:30, Hall, Went']);
 });
 
-test('shows the count and the budget of the day', async () => {
-  await openToday([{ budgetItems: [buildBudgetItem()] }, { budgetItems: [buildBudgetItem()] }]);
+test('shows the count, the spending and the budget of the day', async () => {
+  await openToday([
+    { budgetItems: [buildBudgetItem({ budgetMinor: 5000, actualMinor: 4200 })] },
+    { budgetItems: [buildBudgetItem({ budgetMinor: 0, actualMinor: 9000 })] },
+  ]);
 
-  expect(await screen.findByText('2 events · ¥16,000')).toBeOnTheScreen();
+  expect(await screen.findByText('2 events · ¥13,200 spent · ¥5,000 budget')).toBeOnTheScreen();
 });
 
 test('shows the events of a marked day in another month', async () => {

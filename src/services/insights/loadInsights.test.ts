@@ -1,6 +1,7 @@
 import { buildBudgetItem } from '../../../test/builders/events';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { seedEvent } from '../../../test/support/seedData';
+import { getTotalsVerdict } from '../../domain/insights/totals';
 import { loadInsights, type InsightsSelection } from './loadInsights';
 
 let context: TestContext;
@@ -50,7 +51,7 @@ describe('period', () => {
     await seedCost('2027-01-01', 4000);
 
     expect(await readInsights({ period: 2026 })).toMatchObject({
-      wentTotals: { eventCount: 0, budgetMinor: 0, actualMinor: 0, differenceMinor: 0 },
+      wentTotals: { eventCount: 0, budgetMinor: 0, actualMinor: 0 },
       intervals: [],
       genres: [],
       categories: [],
@@ -77,31 +78,51 @@ describe('period', () => {
   );
 });
 
+describe('verdict', () => {
+  function seedItems(...items) {
+    return seedEvent(context, { budgetItems: items.map(item => buildBudgetItem(item)) });
+  }
+
+  async function readVerdict() {
+    return getTotalsVerdict((await readInsights()).wentTotals);
+  }
+
+  test.each([
+    ['a budget', { budgetMinor: 0, actualMinor: 80000 }],
+    ['an actual', { budgetMinor: 9000, actualMinor: null }],
+  ])('excludes an event without %s', async (_name, cost) => {
+    await seedItems(cost);
+    await seedItems({ budgetMinor: 5000, actualMinor: 4000 });
+
+    expect(await readVerdict()).toEqual({ status: 'under', amountMinor: 1000 });
+  });
+
+  test('compares the totals of an event, not its items', async () => {
+    await seedItems(
+      { budgetMinor: 400000, actualMinor: null, currency: 'GBP' },
+      { budgetMinor: 0, actualMinor: 164000, currency: 'GBP' },
+    );
+
+    expect(await readVerdict()).toEqual({ status: 'under', amountMinor: 236000 });
+  });
+
+  test('compares an actual of 0', async () => {
+    await seedItems({ budgetMinor: 5000, actualMinor: 0 });
+
+    expect(await readVerdict()).toEqual({ status: 'under', amountMinor: 5000 });
+  });
+
+  test('is null when the budget and the actual are in different currencies', async () => {
+    await seedItems(
+      { budgetMinor: 400000, actualMinor: null, currency: 'GBP' },
+      { budgetMinor: 0, actualMinor: 168650, currency: 'JPY' },
+    );
+
+    expect(await readVerdict()).toBeNull();
+  });
+});
+
 describe('totals', () => {
-  test('leaves an item with a blank actual out of the difference', async () => {
-    await seedEvent(context, {
-      budgetItems: [
-        buildBudgetItem({ budgetMinor: 8000, actualMinor: 8500 }),
-        buildBudgetItem({ budgetMinor: 2000, actualMinor: null }),
-      ],
-    });
-
-    expect((await readInsights()).wentTotals).toEqual({
-      eventCount: 1,
-      itemCount: 2,
-      blankActualCount: 1,
-      budgetMinor: 10000,
-      actualMinor: 8500,
-      differenceMinor: 500,
-    });
-  });
-
-  test('includes an actual of 0 in the difference', async () => {
-    await seedCost('2027-01-02', 0);
-
-    expect((await readInsights()).wentTotals.differenceMinor).toBe(-5000);
-  });
-
   test('keeps Want events apart from Went events', async () => {
     await seedCost('2027-01-02', 4000);
     await seedEvent(context, {
@@ -155,9 +176,9 @@ describe('intervals', () => {
     await seedCost('2024-06-01', 1000);
 
     expect((await readInsights({ period: 'allTime' })).intervals).toMatchObject([
-      { intervalNumber: 2024, eventCount: 1, budgetMinor: 5000, differenceMinor: -4000 },
-      { intervalNumber: 2025, eventCount: 0, budgetMinor: 0, differenceMinor: 0 },
-      { intervalNumber: 2026, eventCount: 1, budgetMinor: 5000, differenceMinor: 1000 },
+      { intervalNumber: 2024, eventCount: 1, budgetMinor: 5000, actualMinor: 1000 },
+      { intervalNumber: 2025, eventCount: 0, budgetMinor: 0, actualMinor: 0 },
+      { intervalNumber: 2026, eventCount: 1, budgetMinor: 5000, actualMinor: 6000 },
     ]);
   });
 });
@@ -181,6 +202,23 @@ describe('currencies', () => {
   test('defaults to the currency in Settings', async () => {
     expect(await readInsights()).toMatchObject({ currency: 'JPY', currencies: ['EUR', 'JPY'] });
   });
+
+  test.each([
+    ['a Went budget', 'went', null],
+    ['a Want payment', 'want', 500],
+  ])(
+    'prefers a currency with spending to a default that has only %s',
+    async (_name, list, actualMinor) => {
+      await seedEvent(context, {
+        date: '2026-01-01',
+        list,
+        budgetItems: [buildBudgetItem({ actualMinor })],
+      });
+      await seedCost('2026-01-02', 100, 'USD');
+
+      expect((await readInsights({ period: 2026 })).currency).toBe('USD');
+    },
+  );
 
   test('falls back to the most used currency of a period without the selected one', async () => {
     await seedCost('2026-01-01', 100, 'GBP');

@@ -1,12 +1,11 @@
 import { uniq } from 'es-toolkit';
 
 import {
-  getTotals,
   listCategoryTotals,
+  listCurrencyUsages,
   listGenreTotals,
   listIntervalTotals,
   listTagTotals,
-  listUsedCurrencies,
   listYearUsages,
   rankDestinations,
   type InsightsScope,
@@ -17,10 +16,10 @@ import {
   addEmptyIntervals,
   chooseCurrency,
   chooseDefaultYear,
-  sumTotals,
   type Insights,
   type InsightsPeriod,
 } from '../../domain/insights/insights';
+import { sumTotals } from '../../domain/insights/totals';
 import type { ServiceContext } from '../ServiceContext';
 
 /** What the user has selected. Null selects the default. */
@@ -37,7 +36,7 @@ async function loadPreviousYear(
     return null;
   }
   const year = period - 1;
-  const totals = await getTotals(database, { period: year, currency }, 'went');
+  const totals = sumTotals(await listIntervalTotals(database, { period: year, currency }));
   return totals.eventCount > 0 ? { year, totals } : null;
 }
 
@@ -49,8 +48,8 @@ export async function loadInsights(
   const settings = await getSettings(database);
   const yearUsages = await listYearUsages(database);
   const period = selection.period ?? chooseDefaultYear(yearUsages, currentYear);
-  const currencies = await listUsedCurrencies(database, period);
-  const currency = chooseCurrency(currencies, selection.currency, settings.currency);
+  const currencyUsages = await listCurrencyUsages(database, period);
+  const currency = chooseCurrency(currencyUsages, selection.currency, settings.currency);
   const scope = { period, currency };
   const intervals = await listIntervalTotals(database, scope);
 
@@ -60,9 +59,9 @@ export async function loadInsights(
       (left, right) => right - left,
     ),
     isWentListEmpty: yearUsages.every(usage => usage.wentEventCount === 0),
-    currencies,
+    currencies: currencyUsages.map(usage => usage.currency),
     wentTotals: sumTotals(intervals),
-    wantTotals: await getTotals(database, scope, 'want'),
+    wantTotals: sumTotals(await listIntervalTotals(database, scope, 'want')),
     previousYear: await loadPreviousYear(database, scope),
     intervals: addEmptyIntervals(intervals, period),
     genres: await listGenreTotals(database, scope),

@@ -1,8 +1,9 @@
 import { compact, sumBy } from 'es-toolkit';
 
+import { calculateCostTotals } from '../../domain/budget/costs';
 import { getAddressText } from '../../domain/destinations/addresses';
 import type { Destination } from '../../domain/destinations/destination';
-import { calculateBudgetTotals, type DayEvent } from '../../domain/schedule/daySchedule';
+import type { DayEvent } from '../../domain/schedule/daySchedule';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 import { createScheduleText } from '../../i18n/scheduleText';
@@ -30,7 +31,9 @@ function buildDestinationHtml(destination: Destination): Html {
 
 function buildBudgetHtml(event: DayEvent, formatter: Formatter): Html | null {
   const t = i18n.getFixedT(formatter.language, ['pdf', 'common']);
-  const budgets = createScheduleText(formatter).formatBudgets(calculateBudgetTotals([event]));
+  const budgets = createScheduleText(formatter).formatBudgets(
+    calculateCostTotals(event.budgetItems),
+  );
   if (budgets.length === 0) {
     return null;
   }

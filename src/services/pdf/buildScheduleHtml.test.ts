@@ -87,8 +87,18 @@ test('totals the day in each currency', () => {
   expect(buildText(events)).toContain('Budget for the day ¥3,000 €45.00');
 });
 
-test('mentions no budget when the day has none', () => {
-  expect(buildText([buildDayEvent()])).not.toContain('Budget');
+test('labels the totals in the header as spent and budget', () => {
+  const budgetItems = [buildBudgetItem({ budgetMinor: 5000, actualMinor: 13200 })];
+
+  expect(buildText([buildDayEvent({ budgetItems })])).toContain(
+    '1 event · ¥13,200\u00a0spent · ¥5,000\u00a0budget',
+  );
+});
+
+test('mentions no budget when the day has only actuals', () => {
+  const budgetItems = [buildBudgetItem({ budgetMinor: 0, actualMinor: 500 })];
+
+  expect(buildText([buildDayEvent({ budgetItems })])).not.toContain('Budget');
 });
 
 test('is written in the language of the formatter', () => {

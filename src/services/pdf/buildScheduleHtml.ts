@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../domain/dates';
-import { calculateDayBudget, type DayEvent } from '../../domain/schedule/daySchedule';
+import { calculateDayTotals, type DayEvent } from '../../domain/schedule/daySchedule';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 import { createScheduleText } from '../../i18n/scheduleText';
@@ -9,7 +9,7 @@ import { STYLE_ELEMENT } from './styleElement';
 
 function buildFooterHtml(events: readonly DayEvent[], formatter: Formatter): Html | null {
   const t = i18n.getFixedT(formatter.language, 'pdf');
-  const budgets = createScheduleText(formatter).formatBudgets(calculateDayBudget(events));
+  const budgets = createScheduleText(formatter).formatBudgets(calculateDayTotals(events));
   if (budgets.length === 0) {
     return null;
   }

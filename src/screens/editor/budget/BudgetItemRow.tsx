@@ -28,7 +28,7 @@ export function BudgetItemRow({ item, onPress }: BudgetItemRowProps) {
       leading={<BudgetCategoryIcon category={category} />}
       title={name}
       subtitle={label ? categoryName : undefined}
-      value={<BudgetSummary total={item} />}
+      value={<BudgetSummary total={item} blankActualText="—" />}
       hasChevron={false}
       onPress={onPress}
     />

@@ -1,0 +1,1 @@
+export { EventCosts, type EventCostsProps } from './EventCosts';
