@@ -22,8 +22,8 @@ export function useMaintenance(): void {
 
   const extendSeries = useCallback(() => {
     extendOpenEndedSeries(context)
-      .then(createdCount => {
-        if (createdCount > 0) {
+      .then(({ createdEventCount }) => {
+        if (createdEventCount > 0) {
           publishDataChange();
         }
       })

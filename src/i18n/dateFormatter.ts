@@ -36,6 +36,8 @@ export interface DateFormatter {
   formatMonthName: (monthNumber: number, width: MonthNameWidth) => string;
   /** `2026` */
   formatYear: (year: number) => string;
+  /** `Saturday` */
+  formatWeekdayName: (date: LocalDate) => string;
   /** `S` */
   formatWeekdayInitial: (date: LocalDate) => string;
   /** `19:30` or `7:30 pm`, by the device's clock setting. */
@@ -147,6 +149,7 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
     formatShortMonthYear: month => formatPattern('shortMonthYear', `${month}-01`),
     formatMonthName,
     formatYear: year => formatPattern('year', `${year}-01-01`),
+    formatWeekdayName: date => formatPattern('longWeekday', date),
     formatWeekdayInitial: date => formatPattern('narrowWeekday', date),
     formatTime: time =>
       deviceLocale.uses24HourClock ? time : formatPattern('twelveHourTime', '2000-01-01', time),

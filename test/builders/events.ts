@@ -35,7 +35,7 @@ export function buildDestination(overrides: Partial<Destination> = {}): Destinat
 }
 
 export function buildRule(overrides: Partial<RecurrenceRule> = {}): RecurrenceRule {
-  return { freq: 'weekly', interval: 1, until: null, ...overrides };
+  return { freq: 'weekly', interval: 1, repeatBy: 'dayOfMonth', until: null, ...overrides };
 }
 
 export function getBuiltInGenreId(name: BuiltInGenre['name']): string {

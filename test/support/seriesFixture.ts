@@ -1,7 +1,14 @@
-import type { EventDetails, EventDraft } from '../../src/domain/events/eventDraft';
+import type { BudgetItem } from '../../src/domain/budget/budgetItem';
+import {
+  toEventDraft,
+  type EventDetails,
+  type EventDraft,
+} from '../../src/domain/events/eventDraft';
+import type { RecurrenceRule } from '../../src/domain/recurrence/rule';
 import type { SeriesScope } from '../../src/domain/recurrence/series';
 import { deleteEvent } from '../../src/services/events/deleteEvent';
-import { buildRule } from '../builders/events';
+import { previewEventSave } from '../../src/services/events/saveEvent';
+import { buildBudgetItem, buildRule } from '../builders/events';
 import { createTestContext, launchContext } from './createTestContext';
 import { editEvent, readAllEvents, seedEvent } from './seedData';
 
@@ -46,6 +53,27 @@ export async function createSeriesFixture(overrides: Partial<EventDraft> = {}) {
     async editOccurrence(date: string, scope: SeriesScope, changes: Partial<EventDraft>) {
       await editEvent(context, (await readOccurrence(date)).id, changes, scope);
     },
+    /** Changes the occurrence's only budget item. */
+    async editItem(date: string, scope: SeriesScope, changes: Partial<BudgetItem>) {
+      const { id, budgetItems } = await readOccurrence(date);
+      const editedItems = budgetItems.map(item => ({ ...item, ...changes }));
+      await editEvent(context, id, { budgetItems: editedItems }, scope);
+    },
+    /** Changes some fields of the rule that the occurrence shows. */
+    async changeRule(date: string, changes: Partial<RecurrenceRule>) {
+      const { id, recurrence } = await readOccurrence(date);
+      await editEvent(
+        context,
+        id,
+        { recurrence: buildRule({ ...recurrence, ...changes }) },
+        'allFuture',
+      );
+    },
+    async previewFutureEdit(date: string, changes: Partial<EventDraft>) {
+      const occurrence = await readOccurrence(date);
+      const draft = { ...toEventDraft(occurrence), ...changes };
+      return previewEventSave(context, { eventId: occurrence.id, draft, scope: 'allFuture' });
+    },
     async deleteOccurrence(date: string, scope: SeriesScope) {
       await deleteEvent(context, { eventId: (await readOccurrence(date)).id, scope });
     },
@@ -54,4 +82,14 @@ export async function createSeriesFixture(overrides: Partial<EventDraft> = {}) {
       await launchContext(context);
     },
   };
+}
+
+/** Weekly at ¥2,000, on the five Tuesdays from 2027-02-02 to 03-02. */
+export function createTuesdayFixture(overrides: Partial<EventDraft> = {}) {
+  return createSeriesFixture({
+    date: '2027-02-02',
+    budgetItems: [buildBudgetItem({ budgetMinor: 2000 })],
+    recurrence: buildRule({ until: '2027-03-02' }),
+    ...overrides,
+  });
 }

@@ -1,32 +1,32 @@
+import type { EventRecord } from '../../domain/events/event';
 import type { EventChangeSet } from '../../domain/events/eventChangeSet';
 import type { Database } from '../schema';
 import { deleteEvents, writeEvents } from './eventWriteRepository';
+import { clearOccurrenceDates } from './occurrenceRepository';
 import {
   assignParentEvent,
-  clearParentEvent,
   deleteRecurrenceIfExhausted,
   writeRecurrence,
 } from './recurrenceRepository';
 
-/** Writes a planned change and restores the invariants of each series that it touches. */
+function listIds(events: readonly EventRecord[]): string[] {
+  return events.map(event => event.id);
+}
+
+/** Writes a planned change and restores the invariants of the series that it touches. */
 export async function applyChangeSet(
   transaction: Database,
-  { recurrences, createdEvents, updatedEvents, deletedEvents }: EventChangeSet,
+  { recurrence, createdEvents, updatedEvents, deletedEvents }: EventChangeSet,
   currentTime: Date,
 ): Promise<void> {
-  for (const recurrence of recurrences) {
+  if (recurrence) {
     await writeRecurrence(transaction, recurrence);
+    // SQLite checks the unique index after each row, and an event can move to the next one's date.
+    await clearOccurrenceDates(transaction, listIds(updatedEvents));
   }
-  await deleteEvents(
-    transaction,
-    deletedEvents.map(event => event.id),
-  );
+  await deleteEvents(transaction, listIds(deletedEvents));
   await writeEvents(transaction, [...updatedEvents, ...createdEvents], currentTime);
-
-  for (const event of updatedEvents.filter(({ recurrenceId }) => recurrenceId === null)) {
-    await clearParentEvent(transaction, event.id);
-  }
-  for (const recurrence of recurrences) {
+  if (recurrence) {
     await assignParentEvent(transaction, recurrence.id);
     await deleteRecurrenceIfExhausted(transaction, recurrence.id);
   }

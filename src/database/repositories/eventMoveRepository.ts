@@ -3,14 +3,12 @@ import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
 
 /** The columns of a Want event before its move to Went. */
-export interface MoveSnapshot extends Pick<EventTable, 'id' | 'sortOrder' | 'isModified'> {
-  movedAt: string;
-}
+export type MoveSnapshot = Pick<EventTable, 'id' | 'sortOrder'>;
 
 function findEventInList(database: Database, eventId: string, list: EventList) {
   return database
     .selectFrom('event')
-    .select(['sortOrder', 'isModified', 'recurrenceId', 'updatedAt'])
+    .select('sortOrder')
     .where('id', '=', eventId)
     .where('list', '=', list)
     .executeTakeFirst();
@@ -45,18 +43,16 @@ export function moveEventToWent(
     if (!event) {
       return null;
     }
-    const movedAt = currentTime.toISOString();
     await transaction
       .updateTable('event')
       .set({
         list: 'went',
         sortOrder: (await getMaxSortOrder(transaction, 'went')) + 1,
-        isModified: event.recurrenceId === null ? event.isModified : 1,
-        updatedAt: movedAt,
+        updatedAt: currentTime.toISOString(),
       })
       .where('id', '=', eventId)
       .execute();
-    return { id: eventId, sortOrder: event.sortOrder, isModified: event.isModified, movedAt };
+    return { id: eventId, sortOrder: event.sortOrder };
   });
 }
 
@@ -71,14 +67,12 @@ export function undoMoveToWent(
     if (!event) {
       return;
     }
-    const isEditedSinceMove = event.updatedAt !== snapshot.movedAt;
     await resolveSortOrderConflict(transaction, snapshot.sortOrder);
     await transaction
       .updateTable('event')
       .set({
         list: 'want',
         sortOrder: snapshot.sortOrder,
-        isModified: isEditedSinceMove ? event.isModified : snapshot.isModified,
         updatedAt: currentTime.toISOString(),
       })
       .where('id', '=', snapshot.id)

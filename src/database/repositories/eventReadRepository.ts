@@ -1,5 +1,3 @@
-import { partition } from 'es-toolkit';
-
 import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence, type SavedEvent, type Series } from '../../domain/recurrence/series';
@@ -8,13 +6,8 @@ import { decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database } from '../schema';
 import { indexByEvent, readEventItems } from './childRepository';
 import { findGenre } from './genreRepository';
-import { listLineageEventIds } from './occurrenceRepository';
-import {
-  getRecurrence,
-  getRecurrenceRule,
-  listRelatedRecurrences,
-  listReservedDates,
-} from './recurrenceRepository';
+import { listOccurrenceIds } from './occurrenceRepository';
+import { findOccurrenceRule, getRecurrence } from './recurrenceRepository';
 
 /** Reads whole events in ascending date order, with one query for each table. */
 export async function listEventRecords(
@@ -66,7 +59,7 @@ export async function findEventDetails(
   return {
     ...event,
     genre: event.genreId ? await findGenre(database, event.genreId) : null,
-    recurrence: event.recurrenceId ? await getRecurrenceRule(database, event.recurrenceId) : null,
+    recurrence: isOccurrence(event) ? await findOccurrenceRule(database, event) : null,
   };
 }
 
@@ -86,16 +79,6 @@ export async function findSavedEvent(
 
 async function getSeries(database: Database, recurrenceId: string): Promise<Series> {
   const recurrence = await getRecurrence(database, recurrenceId);
-  const eventIds = await listLineageEventIds(database, recurrenceId);
-  const [occurrences, relatedOccurrences] = partition(
-    (await listEventRecords(database, eventIds)).filter(isOccurrence),
-    occurrence => occurrence.recurrenceId === recurrenceId,
-  );
-  return {
-    recurrence,
-    occurrences,
-    relatedRecurrences: await listRelatedRecurrences(database, recurrence),
-    relatedOccurrences,
-    reservedDates: await listReservedDates(database, recurrence),
-  };
+  const events = await listEventRecords(database, await listOccurrenceIds(database, recurrenceId));
+  return { recurrence, occurrences: events.filter(isOccurrence) };
 }

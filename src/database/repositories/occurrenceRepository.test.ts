@@ -18,5 +18,11 @@ test('includes the occurrences from before a rule change', async () => {
 
   const events = await listOccurrences(series.context.database, recurrenceId);
 
-  expect(events.map(event => event.date)).toEqual(['2027-03-01', '2027-03-21', '2027-03-28']);
+  expect(events.map(event => event.date)).toEqual([
+    '2027-03-01',
+    '2027-03-21',
+    '2027-03-28',
+    '2027-04-04',
+    '2027-04-11',
+  ]);
 });

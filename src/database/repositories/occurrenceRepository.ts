@@ -1,35 +1,48 @@
+import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import type { Occurrence } from '../../domain/recurrence/series';
+import { toValueList } from '../batching';
 import { SORT_KEYS, sortEvents } from '../eventSelection';
 import type { Database } from '../schema';
 import { listEventSummaries } from './eventSummaryRepository';
 
 const NEIGHBOR_COUNT = 2;
 
-/** Covers the series before and after each rule change too, which the user sees as one. */
-function selectLineageEvents(database: Database, recurrenceId: string) {
-  const lineageId = database
-    .selectFrom('recurrence')
-    .select('lineageId')
-    .where('id', '=', recurrenceId);
-  const seriesIds = database
-    .selectFrom('recurrence')
-    .select('id')
-    .where('lineageId', '=', lineageId);
-  return database.selectFrom('event').where('recurrenceId', 'in', seriesIds);
+function selectOccurrences(database: Database, recurrenceId: string) {
+  return database.selectFrom('event').where('recurrenceId', '=', recurrenceId);
 }
 
-export async function listLineageEventIds(
+export async function listOccurrenceIds(
   database: Database,
   recurrenceId: string,
 ): Promise<string[]> {
-  const rows = await selectLineageEvents(database, recurrenceId).select('id').execute();
+  const rows = await selectOccurrences(database, recurrenceId).select('id').execute();
   return rows.map(row => row.id);
+}
+
+/** Reads the `occurrenceDate` of each occurrence that has a period. */
+export async function readOccurrenceDates(
+  database: Database,
+  recurrenceId: string,
+): Promise<LocalDate[]> {
+  const rows = await selectOccurrences(database, recurrenceId).select('occurrenceDate').execute();
+  return rows.flatMap(row => row.occurrenceDate ?? []);
+}
+
+export async function clearOccurrenceDates(
+  transaction: Database,
+  eventIds: readonly string[],
+): Promise<void> {
+  await transaction
+    .updateTable('event')
+    .set({ occurrenceDate: null })
+    .where('id', 'in', toValueList(eventIds))
+    .execute();
 }
 
 /** In ascending date order. */
 export function listOccurrences(database: Database, recurrenceId: string): Promise<EventSummary[]> {
-  const selection = selectLineageEvents(database, recurrenceId);
+  const selection = selectOccurrences(database, recurrenceId);
   return listEventSummaries(database, sortEvents(selection, SORT_KEYS.dateAscending));
 }
 
@@ -38,7 +51,7 @@ export async function getNearbyOccurrences(
   database: Database,
   occurrence: Pick<Occurrence, 'id' | 'date' | 'recurrenceId'>,
 ): Promise<{ events: EventSummary[]; otherCount: number }> {
-  const siblingQuery = selectLineageEvents(database, occurrence.recurrenceId).where(
+  const siblingQuery = selectOccurrences(database, occurrence.recurrenceId).where(
     'id',
     '!=',
     occurrence.id,

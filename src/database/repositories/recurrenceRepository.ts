@@ -1,9 +1,7 @@
 import { isEqual } from 'es-toolkit';
-import { sql } from 'kysely';
 
-import type { LocalDate } from '../../domain/dates';
-import type { RecurrenceRule } from '../../domain/recurrence/rule';
-import { recurrenceSchema, type Recurrence } from '../../domain/recurrence/series';
+import { anchoredRuleSchema, type AnchoredRule } from '../../domain/recurrence/rule';
+import { recurrenceSchema, type Occurrence, type Recurrence } from '../../domain/recurrence/series';
 import type { EventTemplate } from '../../domain/recurrence/template';
 import type { Database, RecurrenceTable } from '../schema';
 
@@ -33,70 +31,23 @@ export async function getRecurrence(database: Database, recurrenceId: string): P
   return toRecurrence(row);
 }
 
-export function getRecurrenceRule(
+/** Resolves with the rule that an occurrence shows, which is null after its "Do not repeat". */
+export async function findOccurrenceRule(
   database: Database,
-  recurrenceId: string,
-): Promise<RecurrenceRule> {
-  return database
+  { id, recurrenceId }: Occurrence,
+): Promise<AnchoredRule | null> {
+  const rule = await database
     .selectFrom('recurrence')
-    .select(['freq', 'interval', 'until'])
+    .select(anchoredRuleSchema.keyof().options)
     .where('id', '=', recurrenceId)
-    .executeTakeFirstOrThrow();
+    .where('finalEventId', 'is distinct from', id)
+    .executeTakeFirst();
+  return rule ?? null;
 }
 
-export async function listOpenEndedRecurrences(database: Database): Promise<Recurrence[]> {
-  const rows = await database
-    .selectFrom('recurrence')
-    .selectAll()
-    .where('until', 'is', null)
-    .execute();
-  return rows.map(toRecurrence);
-}
-
-/** Ordered by `occurrenceDate`. */
-async function listOccurrenceIds(database: Database, recurrenceId: string): Promise<string[]> {
-  const rows = await database
-    .selectFrom('event')
-    .select('id')
-    .where('recurrenceId', '=', recurrenceId)
-    .orderBy('occurrenceDate')
-    .execute();
-  return rows.map(row => row.id);
-}
-
-function selectRelatedRecurrences(database: Database, { id, lineageId }: Recurrence) {
-  return database
-    .selectFrom('recurrence')
-    .where('lineageId', '=', lineageId)
-    .where('recurrence.id', '!=', id);
-}
-
-/** Lists the other series of the lineage. */
-export async function listRelatedRecurrences(
-  database: Database,
-  recurrence: Recurrence,
-): Promise<Recurrence[]> {
-  const rows = await selectRelatedRecurrences(database, recurrence).selectAll().execute();
-  return rows.map(toRecurrence);
-}
-
-/** Lists the dates that the other series of the lineage occupy or exclude. */
-export async function listReservedDates(
-  database: Database,
-  recurrence: Recurrence,
-): Promise<LocalDate[]> {
-  const otherSeries = selectRelatedRecurrences(database, recurrence);
-  const rows = await otherSeries
-    .innerJoin('event', 'event.recurrenceId', 'recurrence.id')
-    .select('occurrenceDate as date')
-    .$narrowType<{ date: LocalDate }>()
-    .union(
-      otherSeries
-        .crossJoin(sql<{ value: LocalDate }>`json_each(excludedDates)`.as('excludedDate'))
-        .select('excludedDate.value as date'),
-    )
-    .execute();
-  return rows.map(row => row.date);
+/** The rows are not parsed, so that the caller can skip one whose template is invalid. */
+export function listOpenEndedRows(database: Database): Promise<RecurrenceTable[]> {
+  return database.selectFrom('recurrence').selectAll().where('until', 'is', null).execute();
 }
 
 export async function writeRecurrence(database: Database, recurrence: Recurrence): Promise<void> {
@@ -127,24 +78,27 @@ export async function assignParentEvent(
   transaction: Database,
   recurrenceId: string,
 ): Promise<void> {
-  const [parentEventId] = await listOccurrenceIds(transaction, recurrenceId);
-  if (parentEventId === undefined) {
+  const parent = await transaction
+    .selectFrom('event')
+    .select('id')
+    .where('recurrenceId', '=', recurrenceId)
+    .orderBy(({ fn }) => fn.coalesce('occurrenceDate', 'date'))
+    .limit(1)
+    .executeTakeFirst();
+  if (!parent) {
     return;
   }
+  const parentEventId = parent.id;
   await transaction
     .updateTable('event')
     .set({ parentEventId })
     .where('recurrenceId', '=', recurrenceId)
     .where('parentEventId', 'is distinct from', parentEventId)
     .execute();
-  await clearParentEvent(transaction, parentEventId);
-}
-
-export async function clearParentEvent(database: Database, eventId: string): Promise<void> {
-  await database
+  await transaction
     .updateTable('event')
     .set({ parentEventId: null })
-    .where('id', '=', eventId)
+    .where('id', '=', parentEventId)
     .execute();
 }
 

@@ -18,8 +18,8 @@ const backupEventSchema = eventFieldsSchema
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
-  .refine(event => (event.recurrenceId === null) === (event.occurrenceDate === null), {
-    error: 'recurrenceId and occurrenceDate must both be set or both be null',
+  .refine(event => event.occurrenceDate === null || event.recurrenceId !== null, {
+    error: 'occurrenceDate must be null when recurrenceId is null',
     path: ['occurrenceDate'],
   });
 

@@ -41,7 +41,7 @@ function assertUniqueKeys(tables: BackupTables): void {
   }
   assertUniqueKey('tags', 'name', tag => getTagKey(tag.name));
   assertUniqueKey('events', 'occurrenceDate', ({ recurrenceId, occurrenceDate }) =>
-    recurrenceId === null ? null : [recurrenceId, occurrenceDate].join(' '),
+    occurrenceDate === null ? null : [recurrenceId, occurrenceDate].join(' '),
   );
 }
 

@@ -57,7 +57,7 @@ test.each([
   ['events[0].mapDisplay', 1],
   ['events[0].sortOrder', 1.5],
   ['events[0].occurrenceDate', '2026-08-10'],
-  ['events[1].occurrenceDate', null],
+  ['recurrences[0].repeatBy', 'easter'],
   ['genres[0].iconKey', 'unknown-icon'],
   ['tags[0].name', '#'],
   ['recurrences[0].interval', 13],

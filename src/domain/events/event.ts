@@ -41,9 +41,9 @@ export const eventFieldsSchema = z
 /** The rule for each single-valued field that the app maintains. The Editor's draft omits them. */
 export const recordFieldsSchema = z.object({
   recurrenceId: idSchema.nullable(),
-  /** The date that the series assigned, which stays the same when the event is moved. */
+  /** The period that the event fills in its series, if any. A This one move keeps it. */
   occurrenceDate: localDateSchema.nullable(),
-  /** Whether the occurrence holds the user's own data, so that a rule change keeps it. */
+  /** Whether the occurrence has a This one edit, other than of `mapDisplay`. */
   isModified: z.boolean(),
   /** Identifies the calendar entry that the event was imported from. */
   importKey: z.string().nullable(),

@@ -6,7 +6,7 @@ import type { LocalDate } from '../dates';
 import { destinationSchema } from '../destinations/destination';
 import type { Genre } from '../genres/genre';
 import { MAX_PHOTO_COUNT, photoDraftSchema } from '../photos/photo';
-import { recurrenceRuleSchema, type RecurrenceRule } from '../recurrence/rule';
+import { recurrenceRuleSchema, selectRuleFields, type AnchoredRule } from '../recurrence/rule';
 import { tagNamesSchema } from '../tags/tag';
 import { eventFieldsSchema, type EventContent, type EventList, type EventRecord } from './event';
 
@@ -26,7 +26,7 @@ export type EventDraft = z.infer<typeof eventDraftSchema>;
 /** A saved event with its genre and the rule of its series. */
 export interface EventDetails extends EventRecord {
   genre: Genre | null;
-  recurrence: RecurrenceRule | null;
+  recurrence: AnchoredRule | null;
 }
 
 export function createEmptyDraft(list: EventList, date: LocalDate): EventDraft {
@@ -51,6 +51,7 @@ export function toEventDraft(event: EventDetails): EventDraft {
   return {
     ...pick(event, DRAFT_FIELD_NAMES),
     photos: event.photos.map(photo => ({ ...photo, isStaged: false })),
+    recurrence: event.recurrence && selectRuleFields(event.recurrence),
   };
 }
 

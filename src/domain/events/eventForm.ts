@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
 import type { LocalDate } from '../dates';
-import { findRuleEditError } from '../recurrence/previewRule';
 import type { RecurrenceRule } from '../recurrence/rule';
 import { TAG_PREFIX_PATTERN } from '../search';
 import { cleanTagName, deduplicateTagNames, tagNameSchema } from '../tags/tag';
 import { createErrorParams } from '../validation';
 import { eventDraftSchema, type EventDraft } from './eventDraft';
+import { isUntilBeforeDate, previewRule } from './previewRule';
 
 export interface EventFormValues extends EventDraft {
   /** The text in the tag input that is not a chip yet. */
@@ -36,10 +36,18 @@ export const tagTextSchema = z
 
 /** Converts the form's values to a draft. `savedRule` is the rule of the event's series, if any. */
 export function createEventFormSchema(savedRule: RecurrenceRule | null, today: LocalDate) {
+  // Any other failure of a saved series depends on its events, so the scope sheet reports it.
+  function findRuleErrorCode(rule: RecurrenceRule, date: LocalDate) {
+    if (savedRule === null) {
+      return previewRule(null, rule, date, today).failure?.code;
+    }
+    return isUntilBeforeDate(savedRule, rule, date) ? 'untilBeforeDate' : undefined;
+  }
+
   return eventDraftSchema
     .safeExtend({ tagText: tagTextSchema })
     .superRefine(({ recurrence, date }, context) => {
-      const errorCode = findRuleEditError(savedRule, recurrence, date, today);
+      const errorCode = recurrence && findRuleErrorCode(recurrence, date);
       if (errorCode) {
         context.addIssue({ code: 'custom', path: ['recurrence'], message: errorCode });
       }

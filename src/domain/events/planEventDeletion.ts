@@ -1,14 +1,27 @@
+import { union } from 'es-toolkit';
+
+import { addDaysToDate } from '../dates';
+import { alignDateToRule } from '../recurrence/rule';
 import {
-  endSeriesBefore,
-  excludeDates,
+  endSeries,
   isLaterOccurrence,
-  listLineageOccurrences,
+  type Occurrence,
+  type Recurrence,
   type SavedEvent,
   type SeriesScope,
 } from '../recurrence/series';
 import { createChangeSet, type EventChangeSet } from './eventChangeSet';
 
-/** Adds the dates of deleted occurrences to `excludedDates`, so that they are not regenerated. */
+function excludeOccurrence(recurrence: Recurrence, { date, occurrenceDate }: Occurrence) {
+  // An event of a former frequency fills its period on another day than the rule's.
+  const excludedDate =
+    occurrenceDate !== null && occurrenceDate >= recurrence.startDate
+      ? alignDateToRule(recurrence, occurrenceDate)
+      : (occurrenceDate ?? date);
+  return { ...recurrence, excludedDates: union(recurrence.excludedDates, [excludedDate]) };
+}
+
+/** A date that is deleted for This one never returns. All future only ends the series. */
 export function planEventDeletion(
   { event, series }: SavedEvent,
   scope: SeriesScope,
@@ -17,17 +30,12 @@ export function planEventDeletion(
     return createChangeSet({ deletedEvents: [event] });
   }
   if (scope === 'thisOne') {
-    const recurrence = excludeDates(series.recurrence, [event.occurrenceDate]);
-    return createChangeSet({ recurrences: [recurrence], deletedEvents: [event] });
+    const recurrence = excludeOccurrence(series.recurrence, event);
+    return createChangeSet({ recurrence, deletedEvents: [event] });
   }
 
-  const laterOccurrences = listLineageOccurrences(series).filter(occurrence =>
-    isLaterOccurrence(occurrence, event),
-  );
-  const deletedEvents = [event, ...laterOccurrences];
-  const deletedDates = deletedEvents.map(({ occurrenceDate }) => occurrenceDate);
-  const recurrences = [series.recurrence, ...series.relatedRecurrences].map(recurrence =>
-    excludeDates(endSeriesBefore(recurrence, event.date), deletedDates),
-  );
-  return createChangeSet({ recurrences, deletedEvents });
+  const laterEvents = series.occurrences.filter(other => isLaterOccurrence(other, event));
+  const deletedEvents = [event, ...laterEvents];
+  const recurrence = endSeries(series.recurrence, addDaysToDate(event.date, -1), deletedEvents);
+  return createChangeSet({ recurrence, deletedEvents });
 }

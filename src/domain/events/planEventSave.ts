@@ -1,18 +1,13 @@
-import { isEqual } from 'es-toolkit';
-
 import type { LocalDate } from '../dates';
-import { isRuleChanged } from '../recurrence/classifyEdit';
-import { planLineageEdit } from '../recurrence/planLineageEdit';
-import { planSeriesStart } from '../recurrence/planSeriesStart';
-import type { RecurrenceRule } from '../recurrence/rule';
-import { listLineageOccurrences, type SavedEvent, type SeriesScope } from '../recurrence/series';
-import { createEventRecord, type EventRecord } from './event';
-import {
-  createChangeSet,
-  summarizeChangeSet,
-  type ChangeSummary,
-  type EventChangeSet,
-} from './eventChangeSet';
+import { createId } from '../ids';
+import { isRepeatingFieldChanged, isRuleChanged } from '../recurrence/classifyEdit';
+import { planExtension } from '../recurrence/generation';
+import { planFutureEdit } from '../recurrence/planFutureEdit';
+import { anchorRule, type RecurrenceRule } from '../recurrence/rule';
+import type { Occurrence, SavedEvent, SeriesScope } from '../recurrence/series';
+import { createTemplate, getTemplateItemId } from '../recurrence/template';
+import { createEventRecord, type EventContent, type EventRecord } from './event';
+import { createChangeSet, type EventChangeSet } from './eventChangeSet';
 import { toEventContent, type EventDraft } from './eventDraft';
 
 export interface EventSaveRequest {
@@ -23,7 +18,7 @@ export interface EventSaveRequest {
   scope?: SeriesScope;
 }
 
-/** @throws TooManyOccurrencesError when the draft's rule generates too many events. */
+/** @throws SeriesEditError when the draft's date or rule is not possible for its series. */
 export function planEventSave(
   saved: SavedEvent | null,
   { eventId, draft, scope = 'thisOne' }: EventSaveRequest,
@@ -32,52 +27,53 @@ export function planEventSave(
   const content = toEventContent(draft);
   if (saved === null) {
     const newEvent = createEventRecord(eventId, content);
-    const { recurrences, event, occurrences } = applyRule(newEvent, draft.recurrence, today);
-    return createChangeSet({ recurrences, createdEvents: [event, ...occurrences] });
+    const { event, changeSet } = planSeriesStart(newEvent, draft.recurrence, today);
+    return { ...changeSet, createdEvents: [event, ...changeSet.createdEvents] };
   }
-
-  const editedEvent = { ...saved.event, ...content };
   if (saved.series === null) {
-    const { recurrences, event, occurrences } = applyRule(editedEvent, draft.recurrence, today);
-    return createChangeSet({ recurrences, updatedEvents: [event], createdEvents: occurrences });
+    const editedEvent = { ...saved.event, ...content };
+    const { event, changeSet } = planSeriesStart(editedEvent, draft.recurrence, today);
+    return { ...changeSet, updatedEvents: [event] };
+  }
+  if (scope === 'allFuture') {
+    return planFutureEdit(saved.series, saved.event, draft, today);
   }
 
-  if (scope === 'allFuture') {
-    return planLineageEdit(saved.series, saved.event, draft, today);
-  }
-  if (isRuleChanged(saved.series.recurrence, draft.recurrence)) {
+  const { recurrence } = saved.series;
+  if (isRuleChanged(recurrence.finalEventId === eventId ? null : recurrence, draft.recurrence)) {
     throw new Error(`scope "thisOne" cannot change the recurrence rule of event ${eventId}`);
   }
-  const isModified = saved.event.isModified || !isEqual(editedEvent, saved.event);
-  return createChangeSet({ updatedEvents: [{ ...editedEvent, isModified }] });
+  return createChangeSet({ updatedEvents: [applyOwnEdit(saved.event, content)] });
 }
 
-export interface SaveSummary extends ChangeSummary {
-  /** The other occurrences that lose notes which the edited event did not have. */
-  replacedNotesCount: number;
+function applyOwnEdit(event: Occurrence, content: EventContent): Occurrence {
+  const isOwnEdit = isRepeatingFieldChanged(event, { ...content, mapDisplay: event.mapDisplay });
+  return { ...event, ...content, isModified: event.isModified || isOwnEdit };
 }
 
-export function summarizeEventSave(
-  saved: SavedEvent | null,
-  changeSet: EventChangeSet,
-): SaveSummary {
-  const notesById = new Map(changeSet.updatedEvents.map(({ id, notes }) => [id, notes]));
-  const occurrences = saved?.series ? listLineageOccurrences(saved.series) : [];
-  const replacedNotesCount = occurrences
-    .filter(({ notes }) => notes !== '' && notes !== saved?.event.notes)
-    .filter(({ id, notes }) => notesById.has(id) && notesById.get(id) !== notes).length;
-  return { ...summarizeChangeSet(changeSet), replacedNotesCount };
-}
-
-/** Starts a series at an event that has none, if `rule` is set. */
-function applyRule(event: EventRecord, rule: RecurrenceRule | null, today: LocalDate) {
+/** If `rule` is set, returns `event` as the first occurrence of a series, and plans the others. */
+function planSeriesStart(event: EventRecord, rule: RecurrenceRule | null, today: LocalDate) {
   if (rule === null) {
-    return { recurrences: [], event, occurrences: [] };
+    return { event, changeSet: createChangeSet({}) };
   }
-  const start = planSeriesStart(event, rule, { today, reservedDates: [] });
+  const recurrence = {
+    ...anchorRule(rule, event.date),
+    id: createId(),
+    lastGeneratedDate: event.date,
+    excludedDates: [],
+    finalEventId: null,
+    template: createTemplate(event),
+  };
+  const changeSet = createChangeSet(planExtension(recurrence, [], today));
+  const createdEvents = changeSet.createdEvents.map(occurrence =>
+    occurrence.date < today ? { ...occurrence, list: event.list } : occurrence,
+  );
+  const budgetItems = event.budgetItems.map(item => ({
+    ...item,
+    templateItemId: getTemplateItemId(item),
+  }));
   return {
-    recurrences: [start.recurrence],
-    event: start.firstOccurrence,
-    occurrences: start.generatedOccurrences,
+    event: { ...event, budgetItems, recurrenceId: recurrence.id, occurrenceDate: event.date },
+    changeSet: { ...changeSet, createdEvents },
   };
 }

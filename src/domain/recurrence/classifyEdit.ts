@@ -1,33 +1,32 @@
 import { isEqual } from 'es-toolkit';
 
 import type { EventContent } from '../events/event';
-import type { EventDraft } from '../events/eventDraft';
-import type { RecurrenceRule } from './rule';
+import type { EventDetails, EventDraft } from '../events/eventDraft';
+import { selectRuleFields, type RecurrenceRule } from './rule';
 import type { SeriesScope } from './series';
 import { createTemplate } from './template';
 
-/**
- * Returns the scopes that the user can choose for an edit of `occurrence`. There are none when
- * only the list, photos or actuals changed, because those never propagate.
- */
-export function getAvailableScopes(
-  occurrence: EventContent,
-  rule: RecurrenceRule,
-  draft: EventDraft,
-): SeriesScope[] {
-  if (isRuleChanged(rule, draft.recurrence)) {
+export function isRuleChanged(
+  rule: RecurrenceRule | null,
+  editedRule: RecurrenceRule | null,
+): boolean {
+  return !isEqual(rule && selectRuleFields(rule), editedRule);
+}
+
+/** False when only the list, photos or actuals differ, because those never propagate. */
+export function isRepeatingFieldChanged(event: EventContent, editedEvent: EventContent): boolean {
+  return (
+    editedEvent.date !== event.date || !isEqual(createTemplate(event), createTemplate(editedEvent))
+  );
+}
+
+/** Returns the scopes that the user can choose for an edit. With none, it affects only `event`. */
+export function getAvailableScopes(event: EventDetails, draft: EventDraft): SeriesScope[] {
+  if (event.recurrenceId === null) {
+    return [];
+  }
+  if (isRuleChanged(event.recurrence, draft.recurrence)) {
     return ['allFuture'];
   }
-  const isRepeatingFieldChanged =
-    draft.date !== occurrence.date || !isEqual(createTemplate(occurrence), createTemplate(draft));
-  return isRepeatingFieldChanged ? ['thisOne', 'allFuture'] : [];
-}
-
-/** Whether the frequency or the interval differs, or the rule was removed. */
-export function isPatternChanged(rule: RecurrenceRule, editedRule: RecurrenceRule | null): boolean {
-  return editedRule?.freq !== rule.freq || editedRule.interval !== rule.interval;
-}
-
-export function isRuleChanged(rule: RecurrenceRule, editedRule: RecurrenceRule | null): boolean {
-  return isPatternChanged(rule, editedRule) || editedRule?.until !== rule.until;
+  return event.recurrence && isRepeatingFieldChanged(event, draft) ? ['thisOne', 'allFuture'] : [];
 }

@@ -1,161 +1,118 @@
-import { partition } from 'es-toolkit';
+import { differenceBy, intersectionBy, isEqual, keyBy, partition } from 'es-toolkit';
 
-import { getEarlierDate, MAX_DATE, type LocalDate } from '../dates';
+import { getLaterDate, MAX_DATE, type LocalDate } from '../dates';
 import { createChangeSet, type EventChangeSet } from '../events/eventChangeSet';
 import { toEventContent, type EventDraft } from '../events/eventDraft';
-import { isPatternChanged } from './classifyEdit';
-import { hasPhotoOrActual, planSeriesStart } from './planSeriesStart';
-import { MAX_GENERATED_COUNT, type RecurrenceRule } from './rule';
+import { changePattern } from './changePattern';
+import { planExtension } from './generation';
+import { moveSeries } from './moveSeries';
+import { anchorRule, type RecurrenceRule } from './rule';
 import {
-  endSeriesBefore,
-  excludeDates,
-  extendSeries,
+  endSeries,
+  hasOwnData,
   isLaterOccurrence,
-  type GenerationContext,
+  type EditedSeries,
   type Occurrence,
-  type Recurrence,
   type Series,
 } from './series';
-import { createTemplate, type EventTemplate } from './template';
+import { SeriesEditError } from './SeriesEditError';
+import { createTemplate } from './template';
 import { applyEditToEvent, applyEditToTemplate } from './templateEdit';
 
-/** A series after the changed fields have propagated, and before its rule changes. */
-interface EditedSeries {
-  recurrence: Recurrence;
-  editedTemplate: EventTemplate;
-  /** The date of `editedOccurrence` before the edit. */
-  savedDate: LocalDate;
-  earlierOccurrences: Occurrence[];
-  editedOccurrence: Occurrence;
-  laterOccurrences: Occurrence[];
+function getEventId(event: Occurrence): string {
+  return event.id;
 }
 
-/** Plans an "All future" edit of `occurrence` within its own series. */
+function applyFields({ recurrence, occurrences }: Series, event: Occurrence, draft: EventDraft) {
+  const edit = { before: createTemplate(event), after: createTemplate(draft) };
+  return {
+    recurrence: { ...recurrence, template: applyEditToTemplate(recurrence.template, edit) },
+    event,
+    otherEvents: occurrences
+      .filter(other => other.id !== event.id)
+      .map(other => (isLaterOccurrence(other, event) ? applyEditToEvent(other, edit) : other)),
+    keptEvents: [],
+  };
+}
+
+function applyDate(series: EditedSeries, date: LocalDate, rule: RecurrenceRule): EditedSeries {
+  const { recurrence, event, otherEvents } = series;
+  const isWeekly = rule.freq === 'weekly' || recurrence.freq === 'weekly';
+  const repeatBy = isWeekly ? recurrence.repeatBy : rule.repeatBy;
+  // An event that shows no rule resumes the series from the date that it has been moved to.
+  const ruleDate = recurrence.finalEventId === event.id ? event.occurrenceDate : event.date;
+  if (date === ruleDate && repeatBy === recurrence.repeatBy) {
+    return series;
+  }
+  const previousEvent = otherEvents.filter(other => !isLaterOccurrence(other, event)).at(-1);
+  if (previousEvent && date <= previousEvent.date) {
+    throw new SeriesEditError({ code: 'notAfterPreviousEvent', previousEvent });
+  }
+  return moveSeries(series, anchorRule({ ...recurrence, repeatBy }, date));
+}
+
+/** Ends the series by `lastDate`, and removes those of `lateEvents` that have no own data. */
+function applyEnd(series: EditedSeries, lastDate: LocalDate, lateEvents: Occurrence[]) {
+  const [keptEvents, removedEvents] = partition(lateEvents, hasOwnData);
+  return {
+    recurrence: endSeries(series.recurrence, lastDate, removedEvents),
+    event: series.event,
+    otherEvents: differenceBy(series.otherEvents, removedEvents, getEventId),
+    keptEvents: [...series.keptEvents, ...keptEvents],
+  };
+}
+
+function applyUntil(series: EditedSeries, until: LocalDate | null): EditedSeries {
+  if (until === null || until >= (series.recurrence.until ?? MAX_DATE)) {
+    return { ...series, recurrence: { ...series.recurrence, until } };
+  }
+  const lateEvents = series.otherEvents.filter(({ date }) => date > until);
+  return applyEnd(series, until, lateEvents);
+}
+
+/** Applies the date and the rule of `draft`. A move alone adds no event. */
+function applySchedule(series: EditedSeries, draft: EventDraft, today: LocalDate) {
+  const { recurrence, event, otherEvents } = series;
+  const { date, recurrence: rule } = draft;
+  if (rule === null) {
+    const laterEvents = otherEvents.filter(other => isLaterOccurrence(other, event));
+    const ended = applyEnd(series, date, laterEvents);
+    return { ...ended, recurrence: { ...ended.recurrence, finalEventId: event.id } };
+  }
+
+  const moved = applyDate(series, date, rule);
+  const isNewPattern = rule.freq !== recurrence.freq || rule.interval !== recurrence.interval;
+  const isNewUntil = rule.until !== recurrence.until || recurrence.finalEventId === event.id;
+  if (!isNewPattern && !isNewUntil) {
+    return moved;
+  }
+  const restarted = isNewPattern ? changePattern(moved, rule) : moved;
+  const edited = isNewUntil ? applyUntil(restarted, rule.until) : restarted;
+  const extension = planExtension(
+    { ...edited.recurrence, finalEventId: null },
+    [edited.event, ...edited.otherEvents],
+    isNewPattern ? getLaterDate(today, date) : today,
+  );
+  return { ...edited, ...extension };
+}
+
+/** Plans an "All future" edit: first the fields, then the date, the pattern and the end. */
 export function planFutureEdit(
-  { recurrence, occurrences, reservedDates }: Series,
-  occurrence: Occurrence,
+  series: Series,
+  savedEvent: Occurrence,
   draft: EventDraft,
   today: LocalDate,
 ): EventChangeSet {
-  const edit = { before: createTemplate(occurrence), after: createTemplate(draft) };
-  const [laterOccurrences, earlierOccurrences] = partition(
-    occurrences.filter(({ id }) => id !== occurrence.id),
-    otherOccurrence => isLaterOccurrence(otherOccurrence, occurrence),
-  );
-  const series: EditedSeries = {
-    recurrence,
-    editedTemplate: applyEditToTemplate(recurrence.template, edit),
-    savedDate: occurrence.date,
-    earlierOccurrences,
-    editedOccurrence: {
-      ...occurrence,
-      ...toEventContent(draft),
-      isModified:
-        occurrence.isModified || draft.list !== occurrence.list || hasPhotoOrActual(draft),
-    },
-    laterOccurrences: laterOccurrences.map(event => applyEditToEvent(event, edit)),
-  };
-
-  if (draft.recurrence === null) {
-    return planSeriesEnd(series);
-  }
-  if (draft.date !== occurrence.date || isPatternChanged(recurrence, draft.recurrence)) {
-    return planSeriesReplacement(series, draft.recurrence, { today, reservedDates });
-  }
-  if (draft.recurrence.until !== recurrence.until) {
-    return planUntilChange(series, draft.recurrence.until, { today, reservedDates });
-  }
+  const edited = applySchedule(applyFields(series, savedEvent, draft), draft, today);
+  const { event, otherEvents, keptEvents, ...changes } = edited;
+  const savedEventsById = keyBy(series.occurrences, getEventId);
   return createChangeSet({
-    recurrences: [{ ...recurrence, template: series.editedTemplate }],
-    updatedEvents: [series.editedOccurrence, ...series.laterOccurrences],
-  });
-}
-
-/** Returns the current and original dates of `occurrences` that are after `afterDate`. */
-function listOccupiedDates(occurrences: readonly Occurrence[], afterDate: LocalDate): LocalDate[] {
-  return occurrences
-    .flatMap(({ date, occurrenceDate }) => [date, occurrenceDate])
-    .filter(date => date > afterDate);
-}
-
-/** The edited event stops repeating and leaves the series. */
-function planSeriesEnd(series: EditedSeries): EventChangeSet {
-  const { recurrence, editedOccurrence, laterOccurrences } = series;
-  const [keptOccurrences, deletedEvents] = partition(laterOccurrences, event => event.isModified);
-  const singleEvent = {
-    ...editedOccurrence,
-    recurrenceId: null,
-    occurrenceDate: null,
-    isModified: false,
-  };
-  const { date, occurrenceDate } = editedOccurrence;
-  return createChangeSet({
-    recurrences: [
-      excludeDates(endSeriesBefore(recurrence, series.savedDate), [date, occurrenceDate]),
+    ...changes,
+    updatedEvents: [
+      { ...event, ...toEventContent(draft) },
+      ...otherEvents.filter(other => !isEqual(other, savedEventsById[other.id])),
     ],
-    updatedEvents: [singleEvent, ...keptOccurrences],
-    deletedEvents,
+    deletedEvents: differenceBy(series.occurrences, [event, ...otherEvents], getEventId),
+    keptEvents: intersectionBy(otherEvents, keptEvents, getEventId),
   });
-}
-
-/** Ends the series before the edited event, and starts a new one there. */
-function planSeriesReplacement(
-  series: EditedSeries,
-  rule: RecurrenceRule,
-  generationContext: GenerationContext,
-): EventChangeSet {
-  const { recurrence, earlierOccurrences, editedOccurrence, laterOccurrences } = series;
-  const [keptOccurrences, deletedEvents] = partition(laterOccurrences, event => event.isModified);
-  const endedRecurrence = excludeDates(
-    endSeriesBefore(recurrence, series.savedDate),
-    listOccupiedDates([...earlierOccurrences, ...keptOccurrences], editedOccurrence.date),
-  );
-  const start = planSeriesStart(editedOccurrence, rule, generationContext, {
-    lineageId: recurrence.lineageId,
-    excludedDates: endedRecurrence.excludedDates,
-    template: series.editedTemplate,
-  });
-
-  // A kept occurrence joins the new series, unless it precedes that series' start.
-  const reassignedOccurrences = keptOccurrences.map(event =>
-    event.occurrenceDate > editedOccurrence.date
-      ? { ...event, recurrenceId: start.recurrence.id }
-      : event,
-  );
-  return {
-    recurrences: [endedRecurrence, start.recurrence],
-    createdEvents: start.generatedOccurrences,
-    updatedEvents: [start.firstOccurrence, ...reassignedOccurrences],
-    deletedEvents,
-  };
-}
-
-/** Trims or appends occurrences. The others keep their ids and dates. */
-function planUntilChange(
-  series: EditedSeries,
-  until: LocalDate | null,
-  generationContext: GenerationContext,
-): EventChangeSet {
-  const { recurrence, earlierOccurrences, editedOccurrence, laterOccurrences } = series;
-  const [deletedEvents, keptOccurrences] = partition(
-    laterOccurrences,
-    event => until !== null && event.occurrenceDate > until && !event.isModified,
-  );
-  const updatedEvents = [editedOccurrence, ...keptOccurrences];
-
-  // After a trim, a later `until` generates the trimmed dates again.
-  const lastGeneratedDate = getEarlierDate(until ?? MAX_DATE, recurrence.lastGeneratedDate);
-  const extension = extendSeries(
-    excludeDates(
-      { ...recurrence, until, lastGeneratedDate, template: series.editedTemplate },
-      listOccupiedDates([...earlierOccurrences, ...updatedEvents], lastGeneratedDate),
-    ),
-    { ...generationContext, pastList: editedOccurrence.list, maxCount: MAX_GENERATED_COUNT },
-  );
-  return {
-    recurrences: [extension.recurrence],
-    createdEvents: extension.occurrences,
-    updatedEvents,
-    deletedEvents,
-  };
 }

@@ -1,3 +1,4 @@
+import { omit, pick } from 'es-toolkit';
 import * as z from 'zod';
 
 import { budgetItemSchema, type BudgetItem } from '../budget/budgetItem';
@@ -10,14 +11,13 @@ import { tagNamesSchema } from '../tags/tag';
 
 const templateItemSchema = budgetItemSchema.omit({ actualMinor: true, templateItemId: true });
 
+const repeatingFieldSchemas = omit(eventFieldSchemas, ['list', 'date', 'endDate']);
+const REPEATING_FIELD_NAMES = z.object(repeatingFieldSchemas).keyof().options;
+
 /** The part of an event that repeats: everything but its date, list, photos and actuals. */
 export const eventTemplateSchema = z.object({
-  title: eventFieldSchemas.title,
-  startTime: eventFieldSchemas.startTime,
+  ...repeatingFieldSchemas,
   endOffsetDays: z.int().min(0).max(countDaysBetween(MIN_DATE, MAX_DATE)).nullable(),
-  notes: eventFieldSchemas.notes,
-  genreId: eventFieldSchemas.genreId,
-  mapDisplay: eventFieldSchemas.mapDisplay,
   tagNames: tagNamesSchema,
   budgetItems: z.array(templateItemSchema),
   destinations: z.array(destinationFieldsSchema),
@@ -33,12 +33,8 @@ export function getTemplateItemId(item: BudgetItem): string {
 
 export function createTemplate(event: EventContent): EventTemplate {
   return {
-    title: event.title,
-    startTime: event.startTime,
+    ...pick(event, REPEATING_FIELD_NAMES),
     endOffsetDays: getEndOffsetDays(event),
-    notes: event.notes,
-    genreId: event.genreId,
-    mapDisplay: event.mapDisplay,
     tagNames: event.tagNames,
     budgetItems: event.budgetItems.map(item => ({
       id: getTemplateItemId(item),

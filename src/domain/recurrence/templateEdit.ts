@@ -1,3 +1,5 @@
+import { differenceBy, differenceWith, isEqual, pickBy } from 'es-toolkit';
+
 import type { BudgetItem } from '../budget/budgetItem';
 import { hasActual } from '../budget/costs';
 import type { DestinationFields } from '../destinations/destination';
@@ -22,24 +24,28 @@ function getDestinationKey({ name, query, address, lat, lng }: DestinationFields
   return JSON.stringify([name, query, address, lat, lng]);
 }
 
+function getItemId(item: TemplateItem): string {
+  return item.id;
+}
+
+/** Includes the added items. */
+function listChangedItems({ before, after }: TemplateEdit): TemplateItem[] {
+  return differenceWith(after.budgetItems, before.budgetItems, isEqual);
+}
+
 /** Applies only what `edit` changed, so that the target's own differences remain. */
 export function applyEditToTemplate(target: EventTemplate, edit: TemplateEdit): EventTemplate {
-  function mergeField<Field extends keyof EventTemplate>(field: Field) {
-    return mergeValue(target[field], selectField(edit, field));
-  }
-
   const itemsEdit = selectField(edit, 'budgetItems');
   const destinationsEdit = selectField(edit, 'destinations');
+  // A changed item that the target lacks counts as an addition.
+  const missingItems = differenceBy(listChangedItems(edit), target.budgetItems, getItemId);
+  const before = differenceBy(itemsEdit.before, missingItems, getItemId);
   return {
-    title: mergeField('title'),
-    startTime: mergeField('startTime'),
-    endOffsetDays: mergeField('endOffsetDays'),
-    notes: mergeField('notes'),
-    genreId: mergeField('genreId'),
-    mapDisplay: mergeField('mapDisplay'),
+    ...target,
+    ...pickBy(edit.after, (value, field) => !isEqual(value, edit.before[field])),
     tagNames: mergeLists(target.tagNames, selectField(edit, 'tagNames'), getTagKey),
     destinations: mergeLists(target.destinations, destinationsEdit, getDestinationKey),
-    budgetItems: mergeLists(target.budgetItems, itemsEdit, item => item.id).map(item =>
+    budgetItems: mergeLists(target.budgetItems, { ...itemsEdit, before }, getItemId).map(item =>
       mergeItemFields(item, itemsEdit),
     ),
   };
@@ -87,16 +93,15 @@ export function applyEditToEvent<Event extends EventContent>(
 }
 
 /**
- * Where the edit adds an item that the occurrence already has, by category and label, links the
- * existing item to the added one instead of duplicating it.
+ * Where the edit adds or changes an item that the occurrence has as its own, by category and label,
+ * links the existing item to the edited one instead of duplicating it.
  */
 function linkMatchingItems(items: readonly BudgetItem[], edit: TemplateEdit): BudgetItem[] {
-  const beforeIds = new Set(edit.before.budgetItems.map(item => item.id));
-  const afterIds = new Set(edit.after.budgetItems.map(item => item.id));
-  const unlinkedItems = new Set(edit.after.budgetItems.filter(item => !beforeIds.has(item.id)));
+  const afterIds = new Set(edit.after.budgetItems.map(getItemId));
+  const unlinkedItems = new Set(listChangedItems(edit));
 
   return items.map(item => {
-    const match = [...unlinkedItems].find(addedItem => isSameExpense(addedItem, item));
+    const match = [...unlinkedItems].find(editedItem => isSameExpense(editedItem, item));
     if (!match || afterIds.has(getTemplateItemId(item))) {
       return item;
     }

@@ -25,9 +25,7 @@ export function useDraftSubmission(
   }
 
   function submitDraft(draft: EventDraft) {
-    const scopes = savedEvent?.recurrence
-      ? getAvailableScopes(savedEvent, savedEvent.recurrence, draft)
-      : [];
+    const scopes = savedEvent ? getAvailableScopes(savedEvent, draft) : [];
     if (savedEvent && scopes.length > 0) {
       setSeriesEdit({ event: savedEvent, draft, scopes });
     } else {

@@ -82,8 +82,8 @@ describe('the second of four occurrences', () => {
   test('states how many events and photos All future deletes', async () => {
     await openConfirmation();
 
-    expect(await screen.findByText(/deletes this one and the 2 after it/)).toBeOnTheScreen();
-    expect(screen.getByText('“All future” deletes 1 photo in total.')).toBeOnTheScreen();
+    expect(await screen.findByText('Deletes this event and the 2 after it')).toBeOnTheScreen();
+    expect(screen.getByText('Deletes 1 photo')).toBeOnTheScreen();
   });
 
   test.each([

@@ -7,12 +7,12 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { RetryNotice } from '../../components/RetryNotice';
 import { useSnackbar } from '../../components/Snackbar';
-import type { ChangeSummary } from '../../domain/events/eventChangeSet';
+import type { DeletionSummary } from '../../domain/events/changeSummary';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import type { SeriesScope } from '../../domain/recurrence/series';
 import { useDeleteEvent, useEventDeletionPreview } from '../../hooks/events';
 import { ConsequenceList, type Consequence } from './ConsequenceList';
-import { useRuleSentence } from './useRuleSentence';
+import { useRuleText } from './useRuleText';
 
 export interface DeleteEventSheetProps {
   event: EventDetails;
@@ -32,27 +32,40 @@ function listOwnConsequences({ photos }: EventDetails, t: Translate): Consequenc
     : [{ icon: 'image-outline', text: t('deletion.photos', { count: photos.length }) }];
 }
 
-function listFutureConsequences(summary: ChangeSummary, t: Translate): Consequence[] {
-  const laterCount = summary.deletedEventCount - 1;
-  return compact<Consequence | false>([
-    {
-      icon: 'calendar-remove-outline',
-      text:
-        laterCount > 0
-          ? t('recurrence:deletion.deletesLater', { count: laterCount })
-          : t('recurrence:deletion.deletesLast'),
+function listFutureConsequences(summary: DeletionSummary, t: Translate): Consequence[] {
+  const { eventCount, wentCount, actualCount, photoCount, ownEditCount } = summary;
+  const warnings = compact<Consequence | false>([
+    wentCount > 0 && {
+      icon: 'check-circle-outline',
+      text: t('recurrence:includesWent', { count: wentCount }),
     },
-    summary.deletedPhotoCount > 0 && {
+    actualCount > 0 && {
+      icon: 'cash-multiple',
+      text: t('recurrence:deletion.actuals', { count: actualCount }),
+    },
+    photoCount > 0 && {
       icon: 'image-multiple-outline',
-      text: t('recurrence:deletion.futurePhotos', { count: summary.deletedPhotoCount }),
+      text: t('recurrence:deletion.photos', { count: photoCount }),
+    },
+    ownEditCount > 0 && {
+      icon: 'pencil-outline',
+      text: t('recurrence:deletion.ownEdits', { count: ownEditCount }),
     },
   ]);
+  const text =
+    eventCount > 1
+      ? t('recurrence:deletion.laterEvents', { count: eventCount - 1 })
+      : t('recurrence:deletion.lastEvent');
+  return [
+    { icon: 'calendar-remove-outline', text },
+    ...warnings.map(warning => ({ ...warning, isWarning: true })),
+  ];
 }
 
 function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetProps) {
   const { t } = useTranslation(NAMESPACES);
   const { showSnackbar } = useSnackbar();
-  const ruleSentence = useRuleSentence(event.recurrence);
+  const { formatRuleSentence } = useRuleText();
   const preview = useEventDeletionPreview({ eventId: event.id, scope: 'allFuture' });
   const deleteMutation = useDeleteEvent();
   const isSeries = event.recurrence !== null;
@@ -78,17 +91,13 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
     };
   }
 
-  const futureCount = preview.data?.deletedEventCount ?? 0;
+  const futureCount = preview.data?.eventCount ?? 0;
   const actions = isSeries
     ? [
         createAction(t('recurrence:scope.thisOne'), 'thisOne', 1),
         createAction(t('recurrence:scope.allFuture'), 'allFuture', futureCount),
       ]
     : [createAction(t('common:delete'), 'thisOne', 1)];
-  const consequences = [
-    ...listOwnConsequences(event, t),
-    ...(isSeries && preview.data ? listFutureConsequences(preview.data, t) : []),
-  ];
 
   return (
     <ConfirmationSheet
@@ -96,10 +105,16 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
       // Unmounting during the deletion would skip onDeleted.
       onClose={deleteMutation.isPending ? noop : onClose}
       title={t('deletion.title', { title: event.title })}
-      message={ruleSentence ?? t('deletion.irreversible')}
+      message={event.recurrence ? formatRuleSentence(event.recurrence) : t('deletion.irreversible')}
       actions={actions}
     >
-      <ConsequenceList consequences={consequences} />
+      <ConsequenceList consequences={listOwnConsequences(event, t)} />
+      {isSeries && preview.data && (
+        <ConsequenceList
+          label={t('recurrence:scope.allFuture')}
+          consequences={listFutureConsequences(preview.data, t)}
+        />
+      )}
       {isSeries && preview.isError && (
         <RetryNotice message={t('recurrence:countFailed')} onRetry={preview.refetch} />
       )}

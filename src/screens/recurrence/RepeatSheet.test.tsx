@@ -127,3 +127,25 @@ test('removing the rule removes its error', async () => {
 
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
+
+test("offers the weekdays of the event's date, with the day of the month selected", async () => {
+  await openRepeatSheet('2027-02-23');
+
+  expect(screen.getByRole('radio', { name: 'On day 23 of the month' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'On the fourth Tuesday' })).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: 'On the last Tuesday' })).not.toBeChecked();
+});
+
+test('saves a yearly rule by weekday', async () => {
+  const context = await openRepeatSheet('2027-08-07');
+
+  await selectOption('Yearly');
+  await selectOption('On the first Saturday of August');
+  await pressButton('Done');
+  await saveForm();
+
+  expect(await readAllEvents(context)).toMatchObject([
+    { date: '2027-08-07' },
+    { date: '2028-08-05' },
+  ]);
+});

@@ -10,12 +10,19 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet, SheetRowGroup } from '../../components/Sheet';
 import { useToday } from '../../context/TodayProvider';
 import type { LocalDate } from '../../domain/dates';
-import { findRuleEditError, previewLaterDates } from '../../domain/recurrence/previewRule';
-import { FREQUENCIES, type RecurrenceRule } from '../../domain/recurrence/rule';
+import { previewRule } from '../../domain/events/previewRule';
+import {
+  FREQUENCIES,
+  selectRuleFields,
+  type Frequency,
+  type RecurrenceRule,
+} from '../../domain/recurrence/rule';
 import { useSavedEvent } from '../../hooks/events';
 import { useFormatter } from '../../i18n';
 import { IntervalRow } from './IntervalRow';
 import { OccurrencePreview } from './OccurrencePreview';
+import { RepeatByOptions } from './RepeatByOptions';
+import { useRuleText } from './useRuleText';
 
 export interface RepeatSheetProps {
   eventId: string;
@@ -27,22 +34,34 @@ export interface RepeatSheetProps {
   onClose: () => void;
 }
 
-const DEFAULT_RULE: RecurrenceRule = { freq: 'monthly', interval: 1, until: null };
+const DEFAULT_RULE: RecurrenceRule = {
+  freq: 'monthly',
+  interval: 1,
+  repeatBy: 'dayOfMonth',
+  until: null,
+};
 
 /** Edits a recurrence rule. The sheet is open while the component is mounted. */
 export function RepeatSheet({ eventId, date, value, onSelect, onClose }: RepeatSheetProps) {
-  const { t } = useTranslation(['recurrence', 'common', 'validation']);
+  const { t } = useTranslation(['recurrence', 'common']);
   const { formatDateWithYear } = useFormatter();
+  const { formatFailure } = useRuleText();
   const today = useToday();
   const { data: saved = null, isFetched, isError, refetch } = useSavedEvent(eventId);
-  const [rule, setRule] = useState(value ?? DEFAULT_RULE);
+  const [editedRule, setEditedRule] = useState(value);
   const [isUntilOpen, setIsUntilOpen] = useState(false);
 
-  const errorCode = findRuleEditError(saved?.series?.recurrence ?? null, rule, date, today);
-  const laterDates = errorCode ? null : previewLaterDates(saved, rule, date, today);
+  const savedRule = saved?.series?.recurrence ?? null;
+  // After "Do not repeat", the sheet offers to resume the series.
+  const rule = editedRule ?? { ...selectRuleFields(savedRule ?? DEFAULT_RULE), until: null };
+  const { laterDates, failure } = previewRule(saved, rule, date, today);
 
   function updateRule(changes: Partial<RecurrenceRule>) {
-    setRule({ ...rule, ...changes });
+    setEditedRule({ ...rule, ...changes });
+  }
+
+  function handleFrequencyChange(freq: Frequency) {
+    updateRule({ freq, repeatBy: freq === 'weekly' ? 'dayOfMonth' : rule.repeatBy });
   }
 
   function handleSelect(selectedRule: RecurrenceRule | null) {
@@ -54,10 +73,8 @@ export function RepeatSheet({ eventId, date, value, onSelect, onClose }: RepeatS
     if (isError) {
       return <RetryNotice message={t('countFailed')} onRetry={refetch} />;
     }
-    if (laterDates === null) {
-      return (
-        <Notice variant="error" message={t(`validation:${errorCode ?? 'tooManyOccurrences'}`)} />
-      );
+    if (failure) {
+      return <Notice variant="error" message={formatFailure(failure)} />;
     }
     return <OccurrencePreview dates={laterDates} isOpenEnded={rule.until === null} />;
   }
@@ -70,7 +87,7 @@ export function RepeatSheet({ eventId, date, value, onSelect, onClose }: RepeatS
           aria-label={t('frequencyLabel')}
           options={FREQUENCIES.map(freq => ({ value: freq, label: t(`frequency.${freq}`) }))}
           value={rule.freq}
-          onChange={freq => updateRule({ freq })}
+          onChange={handleFrequencyChange}
         />
         <SheetRowGroup>
           <IntervalRow rule={rule} onChange={interval => updateRule({ interval })} />
@@ -81,10 +98,18 @@ export function RepeatSheet({ eventId, date, value, onSelect, onClose }: RepeatS
             onPress={() => setIsUntilOpen(true)}
           />
         </SheetRowGroup>
+        {rule.freq !== 'weekly' && (
+          <RepeatByOptions
+            savedEvent={saved && { date: saved.event.date, recurrence: savedRule }}
+            date={date}
+            rule={rule}
+            onChange={repeatBy => updateRule({ repeatBy })}
+          />
+        )}
         {renderPreview()}
         <Button
           label={t('common:done')}
-          isDisabled={laterDates === null}
+          isDisabled={failure !== undefined}
           onPress={() => handleSelect(rule)}
         />
         {value && (

@@ -65,6 +65,7 @@ const eventInputsArbitrary = fc.array(
       fc.record({
         freq: fc.constantFrom('weekly', 'monthly', 'yearly'),
         interval: fc.integer({ min: 6, max: 12 }),
+        repeatBy: fc.constantFrom('dayOfMonth', 'weekday', 'lastWeekday'),
         until: fc.constantFrom(null, '2027-12-31'),
       }),
       { freq: 2 },

@@ -33,12 +33,10 @@ describe('after an occurrence was moved past others', () => {
     expect(await series.readMonthDays()).toEqual(['03-01', '03-15', '03-22', '03-25']);
   });
 
-  test('changing its rule ends the earlier series before its new date', async () => {
-    const recurrence = buildRule({ freq: 'monthly' });
+  test('moving it for All future moves only the occurrences after its new date', async () => {
+    await series.editOccurrence('2027-03-25', 'allFuture', { date: '2027-03-26' });
 
-    await series.editOccurrence('2027-03-25', 'allFuture', { recurrence });
-
-    expect((await series.readOccurrence('2027-03-22')).recurrence.until).toBe('2027-03-24');
+    expect(await series.readMonthDays()).toEqual(['03-01', '03-15', '03-22', '03-26', '04-02']);
   });
 });
 
@@ -59,29 +57,34 @@ describe('on an occurrence from before a rule change', () => {
     await series.editOccurrence('2027-03-15', 'allFuture', { recurrence });
   });
 
-  test('an All future deletion also ends the later series', async () => {
+  test('an All future deletion ends the series', async () => {
     await series.deleteOccurrence('2027-03-08', 'allFuture');
     await series.relaunchApp('2029-01-01');
 
     expect(await series.readField('date')).toEqual(['2027-03-01']);
   });
 
-  test('an All future edit also changes the occurrences of the later series', async () => {
+  test('an All future edit also changes the occurrences of the new rule', async () => {
     await series.editOccurrence('2027-03-08', 'allFuture', { title: 'Band' });
 
     expect(await series.readField('title')).toEqual(['Choir', 'Band', 'Band', 'Band']);
   });
 
-  test('an All future edit also changes the template of the later series', async () => {
+  test('an All future edit also changes the template', async () => {
     await series.editOccurrence('2027-03-08', 'allFuture', { title: 'Band' });
     await series.relaunchApp('2029-01-01');
 
     expect((await series.readOccurrence('2029-03-15')).title).toBe('Band');
   });
 
-  test('a change of date keeps the dates of the later series', async () => {
+  test('a new date moves no occurrence of the former frequency to another year', async () => {
     await series.editOccurrence('2027-03-01', 'allFuture', { date: '2027-03-02' });
 
-    expect(await series.readMonthDays()).toEqual(['03-02', '03-09', '03-15', '03-15']);
+    expect(await series.readField('date')).toEqual([
+      '2027-03-02',
+      '2027-03-08',
+      '2027-03-15',
+      '2028-03-02',
+    ]);
   });
 });

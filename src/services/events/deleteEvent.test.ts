@@ -1,4 +1,4 @@
-import { buildRule } from '../../../test/builders/events';
+import { buildBudgetItem, buildRule } from '../../../test/builders/events';
 import { stagePhoto } from '../../../test/support/seedData';
 import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import { previewEventDeletion } from './deleteEvent';
@@ -37,13 +37,21 @@ test('deletes the series with its last occurrences', async () => {
   expect(await series.context.database.selectFrom('recurrence').selectAll().execute()).toEqual([]);
 });
 
-test('previews how many events and photos All future deletes', async () => {
+test('previews how many events and how much own data All future deletes', async () => {
   const series = await createSeriesFixture();
   const photos = [await stagePhoto(series.context), await stagePhoto(series.context)];
-  await series.editOccurrence('2027-03-22', 'thisOne', { photos });
+  await series.editOccurrence('2027-03-22', 'thisOne', { photos, list: 'went' });
+  const budgetItems = [buildBudgetItem({ actualMinor: 700 })];
+  await series.editOccurrence('2027-03-29', 'thisOne', { budgetItems });
   const { id } = await series.readOccurrence('2027-03-15');
 
   const summary = await previewEventDeletion(series.context, { eventId: id, scope: 'allFuture' });
 
-  expect(summary).toMatchObject({ deletedEventCount: 3, deletedPhotoCount: 2 });
+  expect(summary).toEqual({
+    eventCount: 3,
+    wentCount: 1,
+    actualCount: 1,
+    photoCount: 2,
+    ownEditCount: 1,
+  });
 });

@@ -1,12 +1,8 @@
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
 import { findSavedEvent } from '../../database/repositories/eventReadRepository';
 import type { Database } from '../../database/schema';
-import {
-  createChangeSet,
-  summarizeChangeSet,
-  type ChangeSummary,
-  type EventChangeSet,
-} from '../../domain/events/eventChangeSet';
+import { summarizeDeletion, type DeletionSummary } from '../../domain/events/changeSummary';
+import { createChangeSet, type EventChangeSet } from '../../domain/events/eventChangeSet';
 import { planEventDeletion } from '../../domain/events/planEventDeletion';
 import type { SeriesScope } from '../../domain/recurrence/series';
 import { deleteUnreferencedPhotos } from '../photos/photoFiles';
@@ -45,6 +41,6 @@ export async function deleteEvent(
 export async function previewEventDeletion(
   { database }: Pick<StorageContext, 'database'>,
   request: EventDeletionRequest,
-): Promise<ChangeSummary> {
-  return summarizeChangeSet(await loadDeletionPlan(database, request));
+): Promise<DeletionSummary> {
+  return summarizeDeletion(await loadDeletionPlan(database, request));
 }

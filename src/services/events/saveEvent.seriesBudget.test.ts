@@ -1,5 +1,5 @@
-import { buildBudgetItem } from '../../../test/builders/events';
-import { createSeriesFixture } from '../../../test/support/seriesFixture';
+import { buildBudgetItem, buildDestination } from '../../../test/builders/events';
+import { createSeriesFixture, createTuesdayFixture } from '../../../test/support/seriesFixture';
 
 const EDITED_DATE = '2027-03-15';
 const LATER_DATE = '2027-03-22';
@@ -14,20 +14,15 @@ async function readItems(date) {
   return (await series.readOccurrence(date)).budgetItems;
 }
 
-async function editItem(date, scope, changes) {
-  const [item] = await readItems(date);
-  await series.editOccurrence(date, scope, { budgetItems: [{ ...item, ...changes }] });
-}
-
 function replaceFutureItems(budgetItems) {
   return series.editOccurrence(EDITED_DATE, 'allFuture', { budgetItems });
 }
 
 describe('an All future edit of a budget item', () => {
   test('changes only the edited fields of a later item', async () => {
-    await editItem(LATER_DATE, 'thisOne', { label: 'Concert fee', actualMinor: 700 });
+    await series.editItem(LATER_DATE, 'thisOne', { label: 'Concert fee', actualMinor: 700 });
 
-    await editItem(EDITED_DATE, 'allFuture', { budgetMinor: 9000 });
+    await series.editItem(EDITED_DATE, 'allFuture', { budgetMinor: 9000 });
 
     expect(await readItems(LATER_DATE)).toMatchObject([
       { label: 'Concert fee', budgetMinor: 9000, actualMinor: 700 },
@@ -41,7 +36,7 @@ describe('an All future edit of a budget item', () => {
   });
 
   test('keeps a later item that has an actual', async () => {
-    await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
+    await series.editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
 
     await replaceFutureItems([]);
 
@@ -49,7 +44,7 @@ describe('an All future edit of a budget item', () => {
   });
 
   test('does not duplicate a kept item when it is added again', async () => {
-    await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
+    await series.editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
     await replaceFutureItems([]);
 
     await replaceFutureItems([buildBudgetItem({ label: 'fee', budgetMinor: 900 })]);
@@ -58,15 +53,15 @@ describe('an All future edit of a budget item', () => {
   });
 
   test('changes the currency of a later item that has no actual', async () => {
-    await editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
+    await series.editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
 
     expect(await readItems(LATER_DATE)).toMatchObject([{ currency: 'EUR', budgetMinor: 4500 }]);
   });
 
   test('keeps the currency and budget of a later item that has an actual', async () => {
-    await editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
+    await series.editItem(LATER_DATE, 'thisOne', { actualMinor: 700 });
 
-    await editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
+    await series.editItem(EDITED_DATE, 'allFuture', { currency: 'EUR', budgetMinor: 4500 });
 
     expect(await readItems(LATER_DATE)).toMatchObject([
       { currency: 'JPY', budgetMinor: 8000, actualMinor: 700 },
@@ -85,8 +80,52 @@ describe('an All future edit of a budget item', () => {
   test('propagates a change to an item that an earlier All future edit added', async () => {
     await replaceFutureItems([buildBudgetItem({ label: 'Score' })]);
 
-    await editItem(EDITED_DATE, 'allFuture', { budgetMinor: 1200 });
+    await series.editItem(EDITED_DATE, 'allFuture', { budgetMinor: 1200 });
 
     expect(await readItems(LATER_DATE)).toMatchObject([{ label: 'Score', budgetMinor: 1200 }]);
   });
+});
+
+describe('an All future change reaches the later events that lack', () => {
+  test('a budget item', async () => {
+    series = await createTuesdayFixture({ budgetItems: [] });
+    await series.editOccurrence('2027-02-02', 'thisOne', { budgetItems: [buildBudgetItem()] });
+
+    await series.editItem('2027-02-02', 'allFuture', { budgetMinor: 2500 });
+
+    expect(await series.readField('budgetItems')).toMatchObject(
+      Array(5).fill([{ budgetMinor: 2500 }]),
+    );
+  });
+
+  test('a tag', async () => {
+    await series.editOccurrence(EDITED_DATE, 'thisOne', { tagNames: ['solo'] });
+
+    await series.editOccurrence(EDITED_DATE, 'allFuture', { tagNames: ['duet'] });
+
+    expect((await series.readOccurrence(LATER_DATE)).tagNames).toEqual(['duet']);
+  });
+
+  test('a destination', async () => {
+    const destination = buildDestination({ name: 'Hall' });
+    await series.editOccurrence(EDITED_DATE, 'thisOne', { destinations: [destination] });
+
+    await series.editOccurrence(EDITED_DATE, 'allFuture', {
+      destinations: [{ ...destination, name: 'Hall B' }],
+    });
+
+    expect((await series.readOccurrence(LATER_DATE)).destinations).toMatchObject([
+      { name: 'Hall B' },
+    ]);
+  });
+});
+
+test('an All future change does not duplicate an item that a later event added by itself', async () => {
+  await replaceFutureItems([]);
+  await series.editOccurrence(EDITED_DATE, 'thisOne', { budgetItems: [buildBudgetItem()] });
+  await series.editOccurrence(LATER_DATE, 'thisOne', { budgetItems: [buildBudgetItem()] });
+
+  await series.editItem(EDITED_DATE, 'allFuture', { budgetMinor: 2500 });
+
+  expect(await readItems(LATER_DATE)).toMatchObject([{ budgetMinor: 2500 }]);
 });

@@ -3,13 +3,9 @@ import { differenceBy } from 'es-toolkit';
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
 import { findSavedEvent } from '../../database/repositories/eventReadRepository';
 import { toLocalDate } from '../../domain/dates';
+import { summarizeSave, type SaveSummary } from '../../domain/events/changeSummary';
 import { eventDraftSchema } from '../../domain/events/eventDraft';
-import {
-  planEventSave,
-  summarizeEventSave,
-  type EventSaveRequest,
-  type SaveSummary,
-} from '../../domain/events/planEventSave';
+import { planEventSave, type EventSaveRequest } from '../../domain/events/planEventSave';
 import type { Photo } from '../../domain/photos/photo';
 import {
   copyStagedPhotos,
@@ -54,5 +50,5 @@ export async function previewEventSave(
 ): Promise<SaveSummary> {
   const saved = await findSavedEvent(database, request.eventId);
   const changeSet = planEventSave(saved, request, toLocalDate(clock.getCurrentTime()));
-  return summarizeEventSave(saved, changeSet);
+  return summarizeSave(saved, changeSet);
 }

@@ -1,9 +1,11 @@
 import type { Database } from '../../schema';
 import type { Migration } from '../Migration';
+import { rebuildEventTable } from './event';
 import { migrateSearchText } from './searchText';
+import { migrateSeries } from './series';
 
 /** In execution order. Each step has its own file, and no two steps rebuild the same table. */
-const STEPS: readonly Migration[] = [migrateSearchText];
+const STEPS: readonly Migration[] = [rebuildEventTable, migrateSeries, migrateSearchText];
 
 export async function migrateToVersion2(transaction: Database): Promise<void> {
   for (const runStep of STEPS) {

@@ -1,4 +1,5 @@
 import type { DocumentUpgrade } from '../DocumentUpgrade';
+import { upgradeSeries } from './series';
 
 /** One step for each table or concern that version 2 changes, in the order in which they run. */
-export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [];
+export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [upgradeSeries];

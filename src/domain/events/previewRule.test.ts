@@ -1,9 +1,9 @@
 import { buildRule } from '../../../test/builders/events';
 import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
-import { previewOccurrenceDates } from './rule';
+import { isLongerThanPeriod, previewRule } from './previewRule';
 
 function previewDates(startDate, ruleOverrides) {
-  return previewOccurrenceDates(buildRule(ruleOverrides), startDate, '2027-01-09');
+  return previewRule(null, buildRule(ruleOverrides), startDate, '2027-01-09').laterDates;
 }
 
 describe.each(TEST_TIME_ZONES)('in %s', timeZone => {
@@ -52,6 +52,49 @@ test('accepts a rule that generates 1,000 occurrences', () => {
   expect(previewDates('2027-01-09', { until: '2046-03-10' })).toHaveLength(1000);
 });
 
-test('returns null for a rule that generates 1,001 occurrences', () => {
-  expect(previewDates('2027-01-09', { until: '2046-03-17' })).toBeNull();
+test('refuses a rule that generates 1,001 occurrences', () => {
+  const preview = previewRule(null, buildRule({ until: '2046-03-17' }), '2027-01-09', '2027-01-09');
+
+  expect(preview.failure).toEqual({ code: 'tooManyOccurrences' });
+});
+
+describe('by weekday', () => {
+  test('repeats yearly on the first Saturday', () => {
+    const dates = previewDates('2027-08-07', {
+      freq: 'yearly',
+      repeatBy: 'weekday',
+      until: '2029-12-31',
+    });
+
+    expect(dates).toEqual(['2028-08-05', '2029-08-04']);
+  });
+
+  test.each([
+    ['the second Tuesday', '2027-02-09', 'weekday', ['2027-03-09', '2027-04-13']],
+    ['the fourth Tuesday', '2027-02-23', 'weekday', ['2027-03-23', '2027-04-27']],
+    ['the last Tuesday', '2027-02-23', 'lastWeekday', ['2027-03-30', '2027-04-27']],
+    ['the last Tuesday from a fifth one', '2027-03-30', 'weekday', ['2027-04-27']],
+    [
+      'the third Tuesday from one that is not the last',
+      '2027-03-16',
+      'lastWeekday',
+      ['2027-04-20'],
+    ],
+  ])('repeats monthly on %s', (_day, startDate, repeatBy, expectedDates) => {
+    const dates = previewDates(startDate, { freq: 'monthly', repeatBy, until: '2027-04-30' });
+
+    expect(dates).toEqual(expectedDates);
+  });
+});
+
+test.each([
+  ['2027-02-08', {}, false],
+  ['2027-02-09', {}, true],
+  ['2027-02-09', { interval: 2 }, false],
+  ['2027-03-02', { freq: 'monthly' }, true],
+  [null, {}, false],
+])('isLongerThanPeriod from 2027-02-02 to %s with %j is %s', (endDate, ruleOverrides, expected) => {
+  expect(isLongerThanPeriod({ date: '2027-02-02', endDate }, buildRule(ruleOverrides))).toBe(
+    expected,
+  );
 });

@@ -1,0 +1,31 @@
+import type { Database } from '../../schema';
+import { rebuildTable } from '../rebuildTable';
+
+const DEFINITION = `(
+  creationIndex INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  list TEXT NOT NULL CHECK (list IN ('went', 'want')),
+  date TEXT NOT NULL CHECK (date IS date(date)),
+  startTime TEXT CHECK (startTime GLOB '[0-2][0-9]:[0-5][0-9]'),
+  timeKey TEXT NOT NULL GENERATED ALWAYS AS (coalesce(startTime, '')) STORED,
+  endDate TEXT CHECK (endDate IS date(endDate) AND endDate >= date),
+  genreId TEXT REFERENCES genre (id) ON DELETE SET NULL,
+  sortOrder INTEGER NOT NULL,
+  mapDisplay INTEGER NOT NULL CHECK (mapDisplay IN (0, 1)),
+  recurrenceId TEXT REFERENCES recurrence (id),
+  parentEventId TEXT REFERENCES event (id) ON DELETE SET NULL,
+  occurrenceDate TEXT CHECK (occurrenceDate IS date(occurrenceDate)),
+  isModified INTEGER NOT NULL CHECK (isModified IN (0, 1)),
+  importKey TEXT,
+  createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL,
+  title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 100),
+  searchText TEXT NOT NULL,
+  notes TEXT NOT NULL CHECK (length(notes) <= 5000),
+  CHECK (occurrenceDate IS NULL OR recurrenceId IS NOT NULL)
+) STRICT`;
+
+/** Allows an occurrence without an `occurrenceDate`. */
+export function rebuildEventTable(transaction: Database): Promise<void> {
+  return rebuildTable(transaction, { tableName: 'event', definition: DEFINITION });
+}

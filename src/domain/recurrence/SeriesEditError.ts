@@ -1,0 +1,16 @@
+import type { EventRecord } from '../events/event';
+
+export type SeriesEditFailure =
+  | { code: 'tooManyOccurrences' | 'dateOutOfRange' }
+  | { code: 'notAfterPreviousEvent'; previousEvent: EventRecord };
+
+/** A save was refused before it changed any data. */
+export class SeriesEditError extends Error {
+  override name = 'SeriesEditError';
+  readonly failure: SeriesEditFailure;
+
+  constructor(failure: SeriesEditFailure) {
+    super(`series check failed: ${failure.code}`);
+    this.failure = failure;
+  }
+}
