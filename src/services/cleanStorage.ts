@@ -4,7 +4,7 @@ import { deleteSourceImages } from './photos/deleteSourceImages';
 import { cleanPhotoDirectories } from './photos/photoFiles';
 import type { StorageContext } from './ServiceContext';
 
-/** Deletes the files that earlier launches left. Runs after `openStorage` has succeeded. */
+/** Deletes or recovers the files that earlier launches left. Runs after `openStorage` succeeds. */
 export async function cleanStorage(context: StorageContext): Promise<void> {
   await Promise.all([
     cleanPhotoDirectories(context),

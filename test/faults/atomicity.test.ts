@@ -1,10 +1,10 @@
 import { deleteEvent } from '../../src/services/events/deleteEvent';
-import { openStorage } from '../../src/services/openStorage';
-import { getPhotoDirectory, getPhotoPath } from '../../src/services/photos/photoPaths';
+import { cleanPhotoDirectories } from '../../src/services/photos/photoFiles';
 import { buildBudgetItem, buildRule } from '../builders/events';
 import { createSampleArchiveFiles, restoreArchive, writeArchive } from '../support/backupArchives';
 import { launchContext } from '../support/createTestContext';
 import type { TestDependencies } from '../support/createTestDependencies';
+import { writeUnreferencedFile } from '../support/recoveredFiles';
 import { editEvent, readAllEvents, readEvent, seedEvent, stagePhoto } from '../support/seedData';
 import { FAULT_MODES } from './FaultInjector';
 import { runFaultTrials } from './faultTrials';
@@ -86,13 +86,15 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
     expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
-  test('an interrupted first launch does not affect the next, which keeps orphaned photos', async () => {
+  test('the next launch completes an interrupted recovery of unreferenced files', async () => {
     const outcomes = await runFaultTrials(mode, {
-      arrangeState: async ({ fileStorage }) => {
-        await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
-        await fileStorage.writeText(getPhotoPath(fileStorage, 'orphan.jpg'), 'orphan');
+      arrangeState: async dependencies => {
+        await launchContext(dependencies);
+        await writeUnreferencedFile(dependencies, 'a.jpg', 'stage');
+        await writeUnreferencedFile(dependencies, 'a-thumbnail.jpg', 'small stage');
       },
-      runOperation: openStorage,
+      runOperation: cleanPhotoDirectories,
+      relaunchApp: launchContext,
     });
 
     expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });

@@ -1,6 +1,7 @@
 import { isEqual, range } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 
+import { deleteRecoveredFiles } from '../../src/services/recovery/recoveredFiles';
 import { createServiceContext, type ServiceContext } from '../../src/services/ServiceContext';
 import { launchContext } from '../support/createTestContext';
 import { createTestDependencies, type TestDependencies } from '../support/createTestDependencies';
@@ -11,7 +12,7 @@ export interface FaultScenario<Input> {
   /** Writes the old state to new storage, and resolves with the input of `runOperation`. */
   arrangeState: (dependencies: TestDependencies) => Promise<Input>;
   runOperation: (context: ServiceContext, input: Input) => Promise<unknown>;
-  /** Runs on the storage before it is compared. The default is a complete launch. */
+  /** Runs on the storage before it is compared. The default is `launchWithoutSurplusFiles`. */
   relaunchApp?: (dependencies: TestDependencies) => Promise<unknown>;
 }
 
@@ -23,8 +24,13 @@ function restartIdSequence(): void {
     .mockImplementation(() => `ffffffff-0000-4000-8000-${String(idCount++).padStart(12, '0')}`);
 }
 
+/** A fault can leave a file without a row, which the launch moves to the recovery directory. */
+async function launchWithoutSurplusFiles(dependencies: TestDependencies): Promise<void> {
+  await deleteRecoveredFiles(await launchContext(dependencies));
+}
+
 async function runTrial<Input>(scenario: FaultScenario<Input>, fault: Fault | null) {
-  const { arrangeState, runOperation, relaunchApp = launchContext } = scenario;
+  const { arrangeState, runOperation, relaunchApp = launchWithoutSurplusFiles } = scenario;
   restartIdSequence();
   const dependencies = createTestDependencies();
   const input = await arrangeState(dependencies);

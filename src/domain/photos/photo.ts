@@ -27,8 +27,13 @@ export type PhotoDraft = z.infer<typeof photoDraftSchema>;
 
 type PhotoFileNames = Pick<Photo, 'fileUri' | 'thumbnailUri'>;
 
+export function getThumbnailName(fileName: string): string {
+  return `${fileName.replace(/\.jpg$/, '')}-thumbnail.jpg`;
+}
+
 export function createPhotoFileNames(fileId: string): PhotoFileNames {
-  return { fileUri: `${fileId}.jpg`, thumbnailUri: `${fileId}-thumbnail.jpg` };
+  const fileUri = `${fileId}.jpg`;
+  return { fileUri, thumbnailUri: getThumbnailName(fileUri) };
 }
 
 export function getPhotoFileNames(photo: PhotoFileNames): string[] {

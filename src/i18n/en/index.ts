@@ -11,6 +11,7 @@ import { home } from './home';
 import { insights } from './insights';
 import { pdf } from './pdf';
 import { photos } from './photos';
+import { recovery } from './recovery';
 import { recurrence } from './recurrence';
 import { reminder } from './reminder';
 import { route } from './route';
@@ -34,6 +35,7 @@ export const en = {
   insights,
   pdf,
   photos,
+  recovery,
   recurrence,
   reminder,
   route,

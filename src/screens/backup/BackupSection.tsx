@@ -8,6 +8,7 @@ import { useToday } from '../../context/TodayProvider';
 import { countDaysBetween, toLocalDate } from '../../domain/dates';
 import { useSettings } from '../../hooks/settings';
 import { BackupSheet } from './BackupSheet';
+import { RecoveredPhotosCard } from './RecoveredPhotosCard';
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupFlow } from './useBackupFlow';
 import { useRestoreFlow } from './useRestoreFlow';
@@ -50,6 +51,7 @@ export function BackupSection() {
           onPress={restoreFlow.chooseFile}
         />
       </RowGroup>
+      <RecoveredPhotosCard />
       <BackupSheet flow={backupFlow} />
       <RestoreSheet flow={restoreFlow} />
     </Section>

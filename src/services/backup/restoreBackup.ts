@@ -7,7 +7,11 @@ import { mapWithProgress, scaleProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import { extendOpenEndedSeries } from '../events/extendOpenEndedSeries';
-import { deleteUnreferencedFiles } from '../photos/photoFiles';
+import {
+  deletePhotoFiles,
+  listUnreferencedFiles,
+  recoverUnreferencedFiles,
+} from '../photos/photoFiles';
 import { getPhotoDirectory, getPhotoPath } from '../photos/photoPaths';
 import type { StorageContext } from '../ServiceContext';
 import { discardStagedFiles } from './backupStorage';
@@ -48,7 +52,7 @@ async function installPhotoFiles(
   return mapWithProgress(data.photos, installPhoto, onProgress);
 }
 
-async function replaceData(
+async function writeStagedData(
   { database, fileStorage }: StorageContext,
   staged: StagedRestore,
   onProgress: ProgressListener,
@@ -62,6 +66,25 @@ async function replaceData(
   });
 }
 
+async function replaceData(
+  context: StorageContext,
+  staged: StagedRestore,
+  onProgress: ProgressListener,
+): Promise<void> {
+  // Afterwards, each file without a row belongs to the replaced data or to a failed restore.
+  await recoverUnreferencedFiles(context);
+  try {
+    await writeStagedData(context, staged, scaleProgress(onProgress, 0, 0.9));
+  } finally {
+    // The transaction has already ended, and the next launch recovers any file that remains.
+    await listUnreferencedFiles(context)
+      .then(names =>
+        deletePhotoFiles(context.fileStorage, names, scaleProgress(onProgress, 0.9, 1)),
+      )
+      .catch(context.reportError);
+  }
+}
+
 /**
  * Replaces all data. No current file changes before the transaction commits, so an interruption
  * leaves the old data or the new. A rejection always means that the old data is intact.
@@ -71,15 +94,9 @@ export async function restoreBackup(
   staged: StagedRestore,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const releaseMutex = await context.storageMutex.acquire();
   try {
-    await replaceData(context, staged, scaleProgress(onProgress, 0, 0.9));
+    await context.storageMutex.runExclusive(() => replaceData(context, staged, onProgress));
   } finally {
-    // The transaction has already ended. The next launch repeats each later step that fails.
-    await deleteUnreferencedFiles(context, scaleProgress(onProgress, 0.9, 1)).catch(
-      context.reportError,
-    );
-    releaseMutex();
     await discardStagedFiles(context, 'restore');
   }
   await extendOpenEndedSeries(context).catch(context.reportError);

@@ -94,7 +94,7 @@ test('completes a save although a removed file cannot be deleted', async () => {
   expect((await readEvent(context, eventId)).photos).toEqual([]);
 });
 
-test('deletes an unreferenced file at launch', async () => {
+test('moves an unreferenced file out of the photo directory at launch', async () => {
   await seedEvent(context, { photos: [photo] });
   await context.fileStorage.writeText(getPhotoPath(context.fileStorage, 'orphan.jpg'), 'image');
 

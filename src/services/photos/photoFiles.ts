@@ -5,6 +5,8 @@ import { getPhotoFileNames, type Photo, type PhotoDraft } from '../../domain/pho
 import { mapWithProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
+import { listFileNames } from '../listFileNames';
+import { moveToRecoveryDirectory, recoverVersion1Directories } from '../recovery/recoveryDirectory';
 import type { ServiceContext, StorageContext } from '../ServiceContext';
 import {
   getPhotoDirectory,
@@ -44,7 +46,7 @@ export async function discardStagedPhotos(
   );
 }
 
-async function deletePhotoFiles(
+export async function deletePhotoFiles(
   fileStorage: FileStorage,
   fileNames: readonly string[],
   onProgress?: ProgressListener,
@@ -72,45 +74,39 @@ export async function deleteUnreferencedPhotos(
       difference(photos.flatMap(getPhotoFileNames), referencedNames),
     );
   } catch (error) {
-    // The transaction has already ended, and the next launch deletes any file that remains.
+    // The transaction has already ended, and the next launch recovers any file that remains.
     reportError(error);
   }
 }
 
-/** Deletes every file in the photo directory that has no row. The caller holds `storageMutex`. */
-export async function deleteUnreferencedFiles(
-  { database, fileStorage }: Pick<ServiceContext, 'database' | 'fileStorage'>,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  const fileNames = await listPhotoFiles(fileStorage);
-  const referencedNames = await listReferencedFileNames(database);
-  await deletePhotoFiles(fileStorage, difference(fileNames, referencedNames), onProgress);
+export function listPhotoFiles(fileStorage: FileStorage): Promise<string[]> {
+  return listFileNames(fileStorage, getPhotoDirectory(fileStorage));
 }
 
-/** Deletes the files that an interrupted operation left. Runs at launch, before any form opens. */
-export async function cleanPhotoDirectories(context: StorageContext): Promise<void> {
-  await context.storageMutex.runExclusive(async () => {
-    await context.fileStorage.deletePath(getStagedPhotoDirectory(context.fileStorage));
-    await deleteUnreferencedFiles(context);
-  });
-}
-
-export async function listPhotoFiles(fileStorage: FileStorage): Promise<string[]> {
-  const directory = getPhotoDirectory(fileStorage);
-  return (await fileStorage.pathExists(directory)) ? fileStorage.listDirectory(directory) : [];
+/** Lists the files in the photo directory that have no row. The caller holds `storageMutex`. */
+export async function listUnreferencedFiles({
+  database,
+  fileStorage,
+}: StorageContext): Promise<string[]> {
+  return difference(await listPhotoFiles(fileStorage), await listReferencedFileNames(database));
 }
 
 /**
- * Renames a photo directory whose database is gone. A new database refers to none of its files,
- * so `cleanPhotoDirectories` would delete them all.
+ * Moves each file that has no row to the recovery directory, because the database may be an older
+ * copy or a new one. The caller holds `storageMutex`.
  */
-export async function preserveOrphanedPhotoDirectory({
-  fileStorage,
-  clock,
-}: Pick<ServiceContext, 'fileStorage' | 'clock'>): Promise<void> {
-  if ((await listPhotoFiles(fileStorage)).length > 0) {
-    const directory = getPhotoDirectory(fileStorage);
-    const timestampMs = clock.getCurrentTime().getTime();
-    await fileStorage.movePath(directory, `${directory}-orphaned-${timestampMs}`);
-  }
+export async function recoverUnreferencedFiles(context: StorageContext): Promise<void> {
+  const { fileStorage } = context;
+  const fileNames = await listUnreferencedFiles(context);
+  await moveToRecoveryDirectory(fileStorage, getPhotoDirectory(fileStorage), fileNames);
+}
+
+/** Runs at launch, before any form opens. */
+export async function cleanPhotoDirectories(context: StorageContext): Promise<void> {
+  const { fileStorage, storageMutex } = context;
+  await storageMutex.runExclusive(async () => {
+    await fileStorage.deletePath(getStagedPhotoDirectory(fileStorage));
+    await recoverUnreferencedFiles(context);
+    await recoverVersion1Directories(fileStorage);
+  });
 }
