@@ -1,14 +1,44 @@
+import { buildBudgetItem } from '../../../test/builders/events';
 import { createTestContext } from '../../../test/support/createTestContext';
-import { buildFilter } from '../../../test/support/eventListing';
+import { buildFilter, seedNumberedEvents } from '../../../test/support/eventListing';
 import { readTagId } from '../../../test/support/genresAndTags';
+import { explainQueries } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 import { parseSearchQuery } from '../../domain/search';
-import { listFilterTags, listMatchingAlternatives } from './filterRepository';
+import { getFilterSummary, listFilterTags, listMatchingAlternatives } from './filterRepository';
 
 let context;
 
 beforeEach(async () => {
   context = await createTestContext();
+});
+
+describe('getFilterSummary', () => {
+  test('covers the matches of every page', async () => {
+    await seedNumberedEvents(context, 40, () => ({
+      budgetItems: [buildBudgetItem({ actualMinor: 500 })],
+    }));
+    await seedEvent(context, {
+      title: 'Picnic',
+      budgetItems: [buildBudgetItem({ actualMinor: 900 })],
+    });
+
+    const filter = buildFilter({ search: parseSearchQuery('event') });
+
+    expect(await getFilterSummary(context.database, filter)).toEqual({
+      eventCount: 40,
+      totals: [{ currency: 'JPY', actualMinor: 20000, budgetMinor: 0 }],
+    });
+  });
+
+  test('reads only the year of the filter', async () => {
+    const steps = await explainQueries(context.sqlDriver, () =>
+      getFilterSummary(context.database, buildFilter({ year: 2025 })),
+    );
+
+    const yearSeek = expect.stringContaining('(list=? AND date>? AND date<?)');
+    expect(steps.filter(step => /^\w+ event\b/.test(step))).toEqual([yearSeek, yearSeek]);
+  });
 });
 
 describe('listFilterTags', () => {

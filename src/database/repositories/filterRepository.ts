@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import type { CostTotal } from '../../domain/budget/costs';
 import type { EventFilter } from '../../domain/eventList/eventListing';
 import {
   listFilterAlternatives,
@@ -8,6 +9,7 @@ import {
 } from '../../domain/eventList/filterAlternatives';
 import type { TagUsage } from '../../domain/tags/tag';
 import { toValueList } from '../batching';
+import { selectListTotals } from '../eventCosts';
 import { selectEvents } from '../eventSelection';
 import type { Database } from '../schema';
 import { listTags } from './tagRepository';
@@ -17,6 +19,17 @@ const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
 async function countEvents(database: Database, filter: EventFilter): Promise<number> {
   const row = await selectEvents(database, filter).select(EVENT_COUNT).executeTakeFirstOrThrow();
   return row.eventCount;
+}
+
+/** Covers every event that matches `filter`, by the rule of a month header. */
+export async function getFilterSummary(
+  database: Database,
+  filter: EventFilter,
+): Promise<{ eventCount: number; totals: CostTotal[] }> {
+  return {
+    eventCount: await countEvents(database, filter),
+    totals: await selectListTotals(database, selectEvents(database, filter)).execute(),
+  };
 }
 
 async function countEventsByTagId(database: Database, filter: EventFilter) {

@@ -7,7 +7,13 @@ export const home = {
     insights: 'Insights',
     settings: 'Settings',
   },
-  search: { label: 'Search events', placeholder: 'Search events or #tags', allLists: 'All' },
+  search: {
+    label: 'Search events',
+    placeholder: 'Search events or #tags',
+    allLists: 'All',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
+  },
   sort: {
     title: 'Order',
     chip: { date: 'Date', custom: 'Custom' },

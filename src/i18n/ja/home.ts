@@ -9,7 +9,12 @@ export const home: Translation<'home'> = {
     insights: 'ふりかえり',
     settings: '設定',
   },
-  search: { label: 'イベントを検索', placeholder: 'イベントや#タグを検索', allLists: 'すべて' },
+  search: {
+    label: 'イベントを検索',
+    placeholder: 'イベントや#タグを検索',
+    allLists: 'すべて',
+    resultCount_other: '該当{{count}}件',
+  },
   sort: {
     title: '並び順',
     chip: { date: '日付順', custom: 'カスタム' },

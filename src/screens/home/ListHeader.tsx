@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { useToday } from '../../context/TodayProvider';
-import { findReorderRestriction, type EventFilter } from '../../domain/eventList/eventListing';
+import {
+  findReorderRestriction,
+  hasFilterConditions,
+  type EventFilter,
+} from '../../domain/eventList/eventListing';
 import { useSettings } from '../../hooks/settings';
 import { spacing } from '../../theme';
 import { useSaveSettings } from '../shared/useSaveSettings';
 import { OnThisDayCard } from './OnThisDayCard';
+import { ResultSummary } from './ResultSummary';
 import type { EventActions } from './useEventActions';
 import type { HomeDispatch } from './homeReducer';
 
@@ -40,6 +45,9 @@ export function ListHeader({ filter, precedingEventId, actions, dispatch }: List
         />
       </View>
     );
+  }
+  if (hasFilterConditions(filter)) {
+    return <ResultSummary filter={filter} />;
   }
   if (findReorderRestriction(filter) !== null) {
     return null;

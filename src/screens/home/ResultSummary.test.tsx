@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBudgetItem } from '../../../test/builders/events';
+import { pressControl } from '../../../test/screens/controls';
+import { findCard, typeSearch } from '../../../test/screens/homeActions';
+import { renderApp } from '../../../test/screens/renderApp';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { seedEvent } from '../../../test/support/seedData';
+
+beforeEach(async () => {
+  const context = await createTestContext();
+  const budgetItems = [buildBudgetItem({ budgetMinor: 8000, actualMinor: 5000 })];
+  await seedEvent(context, { title: 'Jazz night', date: '2026-11-28', budgetItems });
+  await seedEvent(context, { title: 'Jazz cruise', date: '2027-03-01', list: 'want', budgetItems });
+  await renderApp(context);
+  await findCard('Jazz night');
+});
+
+test('results start with their count and labeled totals', async () => {
+  await pressControl('checkbox', 'All');
+
+  await typeSearch('jazz');
+
+  expect(await screen.findByText('2 results')).toBeOnTheScreen();
+  expect(screen.getByText('¥5,000 spent · ¥8,000 budget')).toBeOnTheScreen();
+});
+
+test('a list without a search or a filter has no summary', () => {
+  expect(screen.queryByTestId('result-summary')).not.toBeOnTheScreen();
+});
