@@ -1,15 +1,18 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useSheetHost } from '../components/Sheet';
 import { useDependencies } from '../context/ServiceProvider';
 import type { RootStackParamList } from './routes';
 
 /**
  * Returns the `NavigationContainer` props with which a pressed reminder opens its day. The day
- * opens above the current screen, so an open form keeps its text.
+ * opens above the current screen, so an open form keeps its text. Sheets are drawn above every
+ * screen, so those of the covered screen are hidden until it is shown again.
  */
 export function useReminderNavigation() {
   const { notifier } = useDependencies();
+  const { hideSheets, revealSheets } = useSheetHost();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
 
@@ -18,8 +21,21 @@ export function useReminderNavigation() {
     if (!isReady) {
       return undefined;
     }
-    return notifier.subscribeToPress(date => navigationRef.navigate('DaySchedule', { date }));
-  }, [isReady, navigationRef, notifier]);
+    return notifier.subscribeToPress(date => {
+      const route = navigationRef.getCurrentRoute();
+      if (route) {
+        hideSheets(route.key);
+      }
+      navigationRef.navigate('DaySchedule', { date });
+    });
+  }, [hideSheets, isReady, navigationRef, notifier]);
 
-  return { ref: navigationRef, onReady: () => setIsReady(true) };
+  function handleStateChange() {
+    const route = navigationRef.getCurrentRoute();
+    if (route) {
+      revealSheets(route.key);
+    }
+  }
+
+  return { ref: navigationRef, onReady: () => setIsReady(true), onStateChange: handleStateChange };
 }

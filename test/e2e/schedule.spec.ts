@@ -36,6 +36,22 @@ test('acceptance 10: the reminder reports the two events of today', async ({ pag
   await expect(getNotification(page)).toContainText('You have 2 event(s) today');
 });
 
+test('a pressed reminder shows its day above an open sheet, and Back returns to the sheet', async ({
+  page,
+}) => {
+  await tapButton(page, 'Settings');
+  await toggleSwitch(page, 'Daily reminder');
+  await pickTime(page, 'Time', '10:00');
+  await tapButton(page, 'Time, 10:00');
+  await page.clock.fastForward('01:00:00');
+
+  await getNotification(page).tap();
+
+  await expect(getDayEvents(page)).toHaveCount(2);
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('acceptance 11: after the ad, a PDF named by date lists both events', async ({ page }) => {
   await tapButton(page, 'Calendar');
   const getAdCount = await startAdCounter(page);

@@ -19,6 +19,7 @@ export interface SheetProps extends SheetContentProps {
 interface SheetPanelProps extends SheetProps {
   id: string;
   isTop: boolean;
+  isHidden: boolean;
   onExited: (id: string) => void;
 }
 
@@ -33,6 +34,7 @@ export function SheetPanel({
   id,
   isOpen,
   isTop,
+  isHidden,
   isContentDraggable = true,
   onExited,
   ...contentProps
@@ -88,7 +90,7 @@ export function SheetPanel({
     <View
       aria-hidden={!isTop}
       onAccessibilityEscape={onClose}
-      style={[styles.overlay, !isOpen && styles.closing]}
+      style={[styles.overlay, !isOpen && styles.closing, isHidden && styles.hidden]}
     >
       <Animated.View style={[styles.overlay, { backgroundColor: colors.scrim }, backdropStyle]}>
         <GuardedPressable
@@ -131,6 +133,8 @@ export function SheetPanel({
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0 },
   closing: { pointerEvents: 'box-only' },
+  // `display: 'none'` would reset the layout from which the library derives the sheet's position.
+  hidden: { zIndex: -1, opacity: 0, pointerEvents: 'none' },
   bounds: { flex: 1, pointerEvents: 'box-none' },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
 });

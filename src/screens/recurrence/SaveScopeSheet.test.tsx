@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRule } from '../../../test/builders/events';
 import { performAction, pressButton, selectOption, typeText } from '../../../test/screens/controls';
@@ -161,15 +161,17 @@ test('counts the later events whose own notes All future replaces', async () => 
   expect(await screen.findByText('Overwrites your own edits to 1 event')).toBeOnTheScreen();
 });
 
-test('closes the Editor when the scope is chosen after a reminder has opened its day', async () => {
+test('closes the Editor, not the day that a reminder has opened during the save', async () => {
   const context = await seedSeries();
   await openOccurrence(context, 1);
   await typeText('Notes', 'Hall B');
   await pressButton('Save');
-  await screen.findByRole('button', { name: 'This one' });
-  await performAction(() => context.notifier.pressNotification('2027-03-01'));
+  const scopeButton = await screen.findByRole('button', { name: 'This one' });
 
-  await pressButton('This one');
+  await performAction(() => {
+    fireEvent.press(scopeButton);
+    context.notifier.pressNotification('2027-03-01');
+  });
 
   await waitForEditorToClose();
   expect(await screen.findByRole('button', { name: 'Copy this day' })).toBeOnTheScreen();

@@ -130,6 +130,18 @@ describe('a pressed notification', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Picnic');
   });
 
+  test('opens its day above a sheet, which keeps its text', async () => {
+    await openNewEvent(context);
+    await pressButton('Add budget item');
+    await typeText('Budget', '1200');
+
+    await performAction(() => context.notifier.pressNotification('2027-01-20'));
+
+    await expectDayEvents(['Summer Fest, All day, Went']);
+    await pressButton('Back');
+    expect(await screen.findByLabelText('Budget')).toHaveDisplayValue('1200');
+  });
+
   test('moves an open Day Schedule to its month and day', async () => {
     await renderApp(context);
     await pressButton('Calendar');
