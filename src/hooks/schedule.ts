@@ -1,13 +1,16 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { keyBy } from 'es-toolkit';
 
+import { deleteEvents } from '../database/repositories/eventWriteRepository';
 import { listDayEvents, listMonthDays } from '../database/repositories/scheduleRepository';
 import type { LocalDate, YearMonth } from '../domain/dates';
+import type { EventRecord } from '../domain/events/event';
+import type { CopyRequest } from '../domain/schedule/eventCopy';
 import { shareSchedulePdf } from '../services/pdf/shareSchedulePdf';
 import { copyEvents } from '../services/schedule/copyEvents';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useServiceMutation } from './useServiceMutation';
+import { useServiceMutation, type ServiceMutationOptions } from './useServiceMutation';
 
 /** While another `date` loads, the data is the previous day's and `isPlaceholderData` is true. */
 export function useDayEvents(date: LocalDate) {
@@ -23,8 +26,21 @@ export function useMonthDays(month: YearMonth) {
   );
 }
 
-export function useCopyEvents() {
-  return useDatabaseMutation(copyEvents);
+/** `callbacks` also run after the calling screen has closed. */
+export function useCopyEvents(
+  callbacks: Pick<ServiceMutationOptions<CopyRequest, EventRecord[]>, 'onSuccess' | 'onError'>,
+) {
+  return useDatabaseMutation(copyEvents, callbacks);
+}
+
+/** A new copy has no files and no series, so deleting its row removes all of it. */
+export function useUndoCopy() {
+  return useDatabaseMutation(({ database }, copies: readonly EventRecord[]) =>
+    deleteEvents(
+      database,
+      copies.map(copy => copy.id),
+    ),
+  );
 }
 
 export function useShareSchedulePdf() {

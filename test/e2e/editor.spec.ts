@@ -89,6 +89,18 @@ test('Save scrolls the missing title into view', async ({ page }) => {
   await expect(page.getByText('Enter a title.')).toBeInViewport();
 });
 
+test('Save shows the message of notes over the limit', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await tapButton(page, 'Add event');
+  await fillField(page, 'Notes', 'word '.repeat(1001));
+  await fillField(page, 'Title', 'Summer Fest');
+
+  await tapButton(page, 'Save');
+
+  await expect(page.getByText(/5,000 characters/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a tag that an IME converts is committed once, in its converted form', async ({ page }) => {
   await openApp(page);
   await tapButton(page, 'Add event');

@@ -39,7 +39,6 @@ test('Day Schedule', async ({ page }) => {
 test('copying a day', async ({ page }) => {
   await openToday(page);
   await tapButton(page, translate('schedule:copyDay'));
-  await page.getByRole('checkbox', { name: /^Weekend in Yokohama/ }).tap();
   await tapRow(page, translate('copy:targetDate'));
   await captureScreen(page, 'copy-target-date');
   await selectDay(page, 20);

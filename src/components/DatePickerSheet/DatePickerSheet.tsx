@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getYearMonth, MIN_DATE, type LocalDate } from '../../domain/dates';
-import { spacing } from '../../theme';
 import { Button } from '../Button';
-import { MonthCalendar, type MonthCalendarProps } from '../MonthCalendar';
+import { MonthCalendar, SheetCalendarFrame, type MonthCalendarProps } from '../MonthCalendar';
 import { Sheet, type SheetProps } from '../Sheet';
 
 export interface DatePickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
@@ -25,9 +23,9 @@ function PickerCalendar(props: Omit<MonthCalendarProps, 'month' | 'onMonthChange
   );
 
   return (
-    <View style={styles.calendar}>
+    <SheetCalendarFrame>
       <MonthCalendar {...props} month={month} onMonthChange={setMonth} />
-    </View>
+    </SheetCalendarFrame>
   );
 }
 
@@ -62,8 +60,3 @@ export function DatePickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The height of a six-week month, so that the arrows do not move between months.
-  calendar: { minHeight: 328, marginHorizontal: -spacing.sm },
-});

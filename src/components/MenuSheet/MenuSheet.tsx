@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Row, type RowProps } from '../Row';
 import { Sheet, SheetRowGroup, type SheetProps } from '../Sheet';
 
@@ -10,11 +12,14 @@ export interface MenuAction extends Pick<RowProps, 'subtitle' | 'icon' | 'isDisa
 
 export interface MenuSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
   actions: readonly MenuAction[];
+  /** Content above the actions. */
+  children?: ReactNode;
 }
 
-export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps) {
+export function MenuSheet({ actions, children, ...sheetProps }: MenuSheetProps) {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <SheetRowGroup>
         {actions.map(({ label, isDestructive, onPress, ...rowProps }) => (
           <Row

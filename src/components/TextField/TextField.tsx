@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
   input: { flex: 1, minHeight: sizes.touchTarget },
   multiline: {
     minHeight: 112,
+    // Longer text scrolls, so that the label and the error fit on the screen together.
+    maxHeight: 224,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     lineHeight: typography.body.lineHeight,

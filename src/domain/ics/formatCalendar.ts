@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import ICAL from 'ical.js';
 
 import { addDaysToDate } from '../dates';
+import { getAddressText } from '../destinations/addresses';
 import type { Destination } from '../destinations/destination';
 import type { EventRecord } from '../events/event';
 import { formatWallDateTime } from './calendarTime';
@@ -33,7 +34,9 @@ function createDateProperties({ date, startTime, endDate }: EventRecord): JcalPr
   return lastDate === date ? [start] : [start, ['dtend', {}, 'date-time', `${lastDate}T23:59:00`]];
 }
 
-function createLocationProperties({ name, address, lat, lng }: Destination): JcalProperty[] {
+function createLocationProperties(destination: Destination): JcalProperty[] {
+  const { name, lat, lng } = destination;
+  const address = getAddressText(destination);
   const parts = address?.startsWith(name) ? [address] : [name, address];
   const property = createTextProperty('location', compact(parts).join(', '));
   return lat === null || lng === null

@@ -11,7 +11,7 @@ export const detail = {
   repeatsUntil: 'Until {{date}}',
   repeatsWithoutEnd: 'No end date',
   costs: {
-    title: 'Costs · {{currency}}',
+    title: 'Costs',
     columns: { budget: 'budget', actual: 'actual', difference: 'diff.' },
     total: 'Total',
     rowLabel: '{{label}}, budget {{budget}}, actual {{actual}}, difference {{difference}}',

@@ -2,6 +2,7 @@ export const photos = {
   title: 'Photos',
   library: 'Library',
   cover: 'Cover',
+  selected: 'Selected photo',
   setAsCover: 'Set as cover',
   countOfLimit: '{{photoCount}} of {{limit}}',
   position: 'Photo {{number}} of {{total}}',

@@ -1,7 +1,7 @@
 export const route = {
   show: 'Show Route Map',
   blocker: {
-    tooFewStops: 'A route needs two destinations with an address.',
+    tooFewStops: 'A route needs two destinations with an address from Search Address.',
     tooManyStops: 'A route can have at most 10 addresses.',
     mapDisplayOff: 'Map display is off for this event.',
   },
@@ -15,7 +15,7 @@ export const route = {
   marker: 'Stop {{number}}, {{name}}',
   scale: 'Each grid square is {{distance}} wide',
   north: 'N',
-  skipped: 'Skipped: no address',
+  skipped: 'Skipped: not on the map',
   unavailable: 'Route unavailable',
   failure: {
     connection: 'Check your connection.',

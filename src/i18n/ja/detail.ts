@@ -12,7 +12,7 @@ export const detail: Translation<'detail'> = {
   repeatsUntil: '{{date}}まで',
   repeatsWithoutEnd: '終了日なし',
   costs: {
-    title: '費用 · {{currency}}',
+    title: '費用',
     columns: { budget: '予算', actual: '実費', difference: '差額' },
     total: '合計',
     rowLabel: '{{label}}、予算 {{budget}}、実費 {{actual}}、差額 {{difference}}',

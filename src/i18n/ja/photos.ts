@@ -4,6 +4,7 @@ export const photos: Translation<'photos'> = {
   title: '写真',
   library: 'ライブラリ',
   cover: 'カバー',
+  selected: '選択中の写真',
   setAsCover: 'カバーに設定',
   countOfLimit: '{{photoCount}} / {{limit}}枚',
   position: '写真 {{number}} / {{total}}',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const route: Translation<'route'> = {
   show: 'ルートマップを表示',
   blocker: {
-    tooFewStops: 'ルートには住所のある目的地が2つ必要です。',
+    tooFewStops: 'ルートには「住所を検索」で住所を選んだ目的地が2つ必要です。',
     tooManyStops: 'ルートに使える住所は10件までです。',
     mapDisplayOff: 'このイベントは地図表示がオフです。',
   },
@@ -16,7 +16,7 @@ export const route: Translation<'route'> = {
   marker: '目的地{{number}}、{{name}}',
   scale: '1マスは{{distance}}',
   north: 'N',
-  skipped: '住所がないためスキップ',
+  skipped: '位置が未設定のためスキップ',
   unavailable: 'ルートを表示できません',
   failure: {
     connection: '接続を確認してください。',

@@ -7,7 +7,6 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useToday } from '../../context/TodayProvider';
 import { getLaterDate } from '../../domain/dates';
@@ -15,6 +14,7 @@ import type { EventList } from '../../domain/events/event';
 import { getDefaultList } from '../../domain/schedule/daySchedule';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
+import { SourceEventList } from './SourceEventList';
 import { SourceSection } from './SourceSection';
 import { TargetSection } from './TargetSection';
 import { COPY_MODES, useCopySource, type InitialCopySource } from './useCopySource';
@@ -41,7 +41,7 @@ export function CopyForm({ initialSource }: CopyFormProps) {
   return (
     <Screen>
       <ScreenHeader title={t('title')} onClose={() => navigation.goBack()} />
-      <ScreenScrollView>
+      <SourceEventList source={source}>
         <SegmentedControl
           aria-label={t('modeLabel')}
           options={COPY_MODES.map(mode => ({ value: mode, label: t(`mode.${mode}`) }))}
@@ -56,7 +56,7 @@ export function CopyForm({ initialSource }: CopyFormProps) {
           onListChange={setChosenList}
         />
         {hasSelection && targetDate === sourceDate && <Notice message={t('sameDate')} />}
-      </ScreenScrollView>
+      </SourceEventList>
       {hasCopyFailed && (
         <Notice variant="error" message={t('common:error.save')} style={styles.error} />
       )}

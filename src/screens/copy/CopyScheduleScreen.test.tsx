@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import {
   pressButton,
@@ -9,12 +10,14 @@ import {
 import { typeSearch } from '../../../test/screens/homeActions';
 import { pickDate } from '../../../test/screens/pickerActions';
 import { expectDayEvents, openToday } from '../../../test/screens/scheduleActions';
+import { failStatement } from '../../../test/support/queryInspection';
 import { readAllEvents } from '../../../test/support/seedData';
 
 const EVENTS = [
   { title: 'Brunch', startTime: '11:00' },
   { title: 'Trio', startTime: '19:30' },
 ];
+const TRIP = { title: 'Lisbon', date: '2027-01-08', endDate: '2027-01-12' };
 
 async function openDayCopy(drafts = EVENTS) {
   const context = await openToday(drafts);
@@ -40,6 +43,58 @@ test('omits a deselected event', async () => {
   await pressButton('Copy 1 event');
 
   await expectDayEvents(['Trio, 19:30, Want']);
+});
+
+test('starts with a multi-day event deselected', async () => {
+  await openDayCopy([...EVENTS, TRIP]);
+
+  expect(await screen.findByRole('checkbox', { name: /^Lisbon, / })).not.toBeChecked();
+  expect(screen.getByLabelText('Copy 2 events')).toBeOnTheScreen();
+});
+
+test('Select all includes a multi-day event', async () => {
+  await openDayCopy([...EVENTS, TRIP]);
+
+  await pressButton('Select all');
+
+  expect(screen.getByLabelText('Copy 3 events')).toBeOnTheScreen();
+});
+
+test('renders only the first rows of a day with 300 events', async () => {
+  await openDayCopy(range(300).map(index => ({ title: `Talk ${index}` })));
+
+  await screen.findByText('Copy 300 events');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(10);
+});
+
+test('names a single copied event in the snackbar', async () => {
+  await openDayCopy([{ title: 'Brunch' }]);
+  await pickDate('Date', '2027-01-20');
+
+  await pressButton('Copy 1 event');
+
+  expect(await screen.findByText('“Brunch” copied to Want')).toBeOnTheScreen();
+});
+
+test('Undo deletes the copies and keeps the originals', async () => {
+  await openDayCopy();
+  await pressButton('Copy 2 events');
+
+  await pressButton('Undo');
+
+  await expectDayEvents(['Brunch, 11:00, Went', 'Trio, 19:30, Went']);
+});
+
+test('reports a failed Undo', async () => {
+  const { sqlDriver } = await openDayCopy();
+  await pressButton('Copy 2 events');
+  await screen.findByText('Undo');
+  failStatement(sqlDriver, 'delete from "event"');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('The copy could not be undone.')).toBeOnTheScreen();
 });
 
 test('opens from Detail with that event selected', async () => {

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { SheetCalendarFrame } from '../../components/MonthCalendar';
 import { Row, type RowProps } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { getYearMonth, type LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
-import { spacing } from '../../theme';
 import { ScheduleCalendar } from '../schedule/ScheduleCalendar';
 
 interface SheetCalendarProps {
@@ -20,14 +19,14 @@ export interface DateRowProps extends SheetCalendarProps, Pick<RowProps, 'icon' 
 function SheetCalendar({ date, onChange }: SheetCalendarProps) {
   const [month, setMonth] = useState(getYearMonth(date));
   return (
-    <View style={styles.calendar}>
+    <SheetCalendarFrame>
       <ScheduleCalendar
         month={month}
         selectedDate={date}
         onMonthChange={setMonth}
         onSelectDate={onChange}
       />
-    </View>
+    </SheetCalendarFrame>
   );
 }
 
@@ -50,7 +49,3 @@ export function DateRow({ sheetTitle, date, onChange, ...rowProps }: DateRowProp
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  calendar: { marginHorizontal: -spacing.sm },
-});

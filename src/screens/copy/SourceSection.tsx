@@ -1,17 +1,12 @@
-import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState';
 import { GenreIcon } from '../../components/GenreIcon';
-import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { SelectionRow } from '../../components/SelectionRow';
-import { useFormatter } from '../../i18n';
-import { createScheduleText } from '../../i18n/scheduleText';
 import { DateRow } from './DateRow';
 import { EventPickerSheet } from './EventPickerSheet';
 import type { CopySource } from './useCopySource';
@@ -50,8 +45,7 @@ function EventSource({ source }: SourceSectionProps) {
 
 function DaySource({ source }: SourceSectionProps) {
   const { t } = useTranslation('copy');
-  const { formatTimeOnDay, formatDayNumber } = createScheduleText(useFormatter());
-  const { status, sourceDate, dayEvents, selectedEvents } = source;
+  const { status, sourceDate, dayEvents } = source;
 
   return (
     <>
@@ -63,18 +57,6 @@ function DaySource({ source }: SourceSectionProps) {
           date={sourceDate}
           onChange={source.selectDate}
         />
-        {status === 'pending' && <LoadingState />}
-        {dayEvents.map(event => (
-          <SelectionRow
-            key={event.id}
-            role="checkbox"
-            title={event.title}
-            subtitle={compact([formatTimeOnDay(event), formatDayNumber(event)]).join(' · ')}
-            leading={<GenreIcon iconKey={event.genre?.iconKey ?? null} />}
-            isSelected={selectedEvents.includes(event)}
-            onPress={() => source.toggleEvent(event.id)}
-          />
-        ))}
       </RowGroup>
       {status === 'success' && dayEvents.length === 0 && <Notice message={t('emptyDay')} />}
     </>

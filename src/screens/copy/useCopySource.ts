@@ -1,8 +1,9 @@
-import { compact, xor } from 'es-toolkit';
-import { useState } from 'react';
+import { compact } from 'es-toolkit';
+import { useCallback, useState } from 'react';
 
 import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
+import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useDayEvents } from '../../hooks/schedule';
 
 export const COPY_MODES = ['event', 'day'] as const;
@@ -21,7 +22,7 @@ export function useCopySource(initialSource: InitialCopySource) {
   const [mode, setMode] = useState(initialSource.mode);
   const [date, setDate] = useState(initialSource.date);
   const [eventId, setEventId] = useState(initialSource.eventId);
-  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const [selectionOverrides, setSelectionOverrides] = useState<Record<string, boolean>>({});
   const dayQuery = useDayEvents(date);
 
   // Placeholder data belongs to another day, so it must never be copied.
@@ -36,8 +37,18 @@ export function useCopySource(initialSource: InitialCopySource) {
 
   function selectDate(newDate: LocalDate) {
     setDate(newDate);
-    setExcludedIds([]);
+    setSelectionOverrides({});
   }
+
+  /** A multi-day event starts deselected, because its copy would cover all of its days. */
+  function isSelected(event: DayEvent): boolean {
+    return selectionOverrides[event.id] ?? event.dayCount === 1;
+  }
+
+  const setSelected = useCallback((events: readonly DayEvent[], areSelected: boolean) => {
+    const changes = Object.fromEntries(events.map(event => [event.id, areSelected]));
+    setSelectionOverrides(overrides => ({ ...overrides, ...changes }));
+  }, []);
 
   return {
     mode,
@@ -45,14 +56,12 @@ export function useCopySource(initialSource: InitialCopySource) {
     dayEvents,
     /** The date that the target date replaces. A single event is copied from its first day. */
     sourceDate: mode === 'event' && singleEvent ? singleEvent.date : date,
-    selectedEvents:
-      mode === 'event'
-        ? compact([singleEvent])
-        : dayEvents.filter(event => !excludedIds.includes(event.id)),
+    selectedEvents: mode === 'event' ? compact([singleEvent]) : dayEvents.filter(isSelected),
     setMode,
     selectEvent,
     selectDate,
-    toggleEvent: (toggledId: string) => setExcludedIds(ids => xor(ids, [toggledId])),
+    isSelected,
+    setSelected,
     reloadEvents: dayQuery.refetch,
   };
 }

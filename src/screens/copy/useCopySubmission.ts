@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { useCopyEvents } from '../../hooks/schedule';
+import type { EventRecord } from '../../domain/events/event';
+import type { CopyRequest } from '../../domain/schedule/eventCopy';
+import { useCopyEvents, useUndoCopy } from '../../hooks/schedule';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 
@@ -10,12 +12,37 @@ export function useCopySubmission() {
   const { t } = useTranslation(['copy', 'common']);
   const navigation = useRootNavigation();
   const { showSnackbar } = useSnackbar();
-  const { mutate, isPending, isError } = useCopyEvents();
+  const { mutateAsync: undoCopy } = useUndoCopy();
 
-  const submitCopy = useMutateOnce(mutate, (count, { targetDate, list }) => {
-    showSnackbar({ message: t('copied', { count, list: t(`common:list.${list}`) }) });
-    navigation.popTo('DaySchedule', { date: targetDate });
+  function showUndoFailure() {
+    showSnackbar({ message: t('undoFailed') });
+  }
+
+  function offerUndo(copies: EventRecord[], request: CopyRequest) {
+    const [firstCopy] = copies;
+    const list = t(`common:list.${request.list}`);
+    const onPress = () => void undoCopy(copies).catch(showUndoFailure);
+    showSnackbar({
+      message:
+        firstCopy && copies.length === 1
+          ? t('copiedEvent', { title: firstCopy.title, list })
+          : t('copiedEvents', { eventCount: copies.length, list }),
+      action: { label: t('common:undo'), onPress },
+    });
+  }
+
+  const { mutate, isPending, isError } = useCopyEvents({
+    onSuccess: offerUndo,
+    onError: () => {
+      if (!navigation.isFocused()) {
+        showSnackbar({ message: t('copyFailed') });
+      }
+    },
   });
+
+  const submitCopy = useMutateOnce(mutate, (_copies, { targetDate }) =>
+    navigation.popTo('DaySchedule', { date: targetDate }),
+  );
 
   return { submitCopy, isCopying: isPending, hasCopyFailed: isError };
 }

@@ -8,7 +8,10 @@ import { createTestContext } from '../../../test/support/createTestContext';
 import { failStatement } from '../../../test/support/queryInspection';
 
 test.each([
-  ['A route needs two destinations with an address.', { destinations: [PARK, UNLOCATED_BAR] }],
+  [
+    'A route needs two destinations with an address from Search Address.',
+    { destinations: [PARK, UNLOCATED_BAR] },
+  ],
   [
     'A route can have at most 10 addresses.',
     { destinations: range(11).map(() => buildDestination()) },

@@ -13,13 +13,15 @@ export interface MapDisplayButtonProps {
 export function MapDisplayButton({ event }: MapDisplayButtonProps) {
   const { t } = useTranslation(['route', 'common']);
   const { showSnackbar } = useSnackbar();
-  const { mutate, isPending } = useSaveEvent();
+  const { mutateAsync: saveEvent, isPending } = useSaveEvent();
+
+  function showSaveError() {
+    showSnackbar({ message: t('common:error.save') });
+  }
 
   function handlePress() {
-    mutate(
-      { eventId: event.id, draft: { ...toEventDraft(event), mapDisplay: true }, scope: 'thisOne' },
-      { onError: () => showSnackbar({ message: t('common:error.save') }) },
-    );
+    const draft = { ...toEventDraft(event), mapDisplay: true };
+    saveEvent({ eventId: event.id, draft, scope: 'thisOne' }).catch(showSaveError);
   }
 
   return (

@@ -19,7 +19,8 @@ export function CostTables({ budgetItems }: CostTablesProps) {
     return (
       <Section
         key={total.currency}
-        label={t('costs.title', { currency: total.currency })}
+        label={t('costs.title')}
+        trailing={total.currency}
         footnote={blankCount > 0 ? t('costs.blankActuals', { count: blankCount }) : undefined}
       >
         <CostTable items={items} total={total} />

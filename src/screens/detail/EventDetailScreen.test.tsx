@@ -27,6 +27,12 @@ test('shows the genre, tags, time and notes', async () => {
   }
 });
 
+test.each(['Jazz', 'JPY'])('keeps the letter case of %s', async text => {
+  await openSeededDetail({ genreId: getBuiltInGenreId('Jazz'), budgetItems: [buildBudgetItem()] });
+
+  expect(screen.getByText(text)).not.toHaveStyle({ textTransform: 'lowercase' });
+});
+
 test('omits empty sections', async () => {
   await openSeededDetail();
 

@@ -21,7 +21,7 @@ export function EventHeading({ event: { genre, title, tagNames } }: EventHeading
       {genre && (
         <View style={styles.genre}>
           <Icon name={getGenreAppearance(genre.iconKey).icon} size={16} color="accentText" />
-          <AppText variant="sectionLabel" color="accentText" style={styles.genreName}>
+          <AppText variant="mono" color="accentText" style={styles.genreName}>
             {formatGenreName(genre)}
           </AppText>
         </View>

@@ -117,3 +117,21 @@ test('keeps the duration when the date moves', async () => {
     { date: '2026-06-28', endDate: '2026-07-02' },
   ]);
 });
+
+test('keeps an end date that was picked before the date', async () => {
+  await openNewEvent(await createTestContext());
+
+  await pickDate('End date', '2027-07-25');
+  await pickDate('Date', '2027-07-23');
+
+  expect(screen.getByLabelText('End date, Sun 25 Jul 2027')).toBeOnTheScreen();
+});
+
+test('keeps the duration when the date moves past a picked end date', async () => {
+  await openNewEvent(await createTestContext());
+
+  await pickDate('End date', '2027-01-11');
+  await pickDate('Date', '2027-01-20');
+
+  expect(screen.getByLabelText('End date, Fri 22 Jan 2027')).toBeOnTheScreen();
+});

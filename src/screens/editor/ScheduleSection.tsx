@@ -39,6 +39,7 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
   const { field: endDate } = useController({ control, name: 'endDate' });
   const { field: rule, fieldState: ruleState } = useController({ control, name: 'recurrence' });
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [pickedEndDate, setPickedEndDate] = useState<LocalDate | null>(null);
 
   function formatRule({ until, ...pattern }: RecurrenceRule): string {
     const patternText = formatRecurrenceRule(pattern);
@@ -51,11 +52,20 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
     setOpenSheet(null);
   }
 
+  /** Keeps an end date that was picked in this edit and is still valid, or else the duration. */
   function handleDateSelect(selectedDate: LocalDate) {
     const endOffsetDays = getEndOffsetDays({ date: date.value, endDate: endDate.value });
     date.onChange(selectedDate);
-    endDate.onChange(calculateEndDate(selectedDate, endOffsetDays));
+    if (pickedEndDate === null || pickedEndDate < selectedDate) {
+      setPickedEndDate(null);
+      endDate.onChange(calculateEndDate(selectedDate, endOffsetDays));
+    }
     void trigger('recurrence');
+  }
+
+  function handleEndDateSelect(selectedDate: LocalDate | null) {
+    setPickedEndDate(selectedDate);
+    endDate.onChange(selectedDate);
   }
 
   function handleRuleSelect(selectedRule: RecurrenceRule | null) {
@@ -117,10 +127,10 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
         value={endDate.value}
         today={today}
         minDate={date.value}
-        onSelect={endDate.onChange}
+        onSelect={handleEndDateSelect}
         clearAction={
           endDate.value
-            ? { label: t('removeEndDate'), onPress: () => endDate.onChange(null) }
+            ? { label: t('removeEndDate'), onPress: () => handleEndDateSelect(null) }
             : undefined
         }
         onClose={closeSheet}

@@ -80,6 +80,7 @@ export function CaptureView({
       <View style={[styles.controls, { paddingBottom }]}>
         <IconButton
           variant="viewer"
+          isRepeatable
           icon={FLASH_MODES[flashMode].icon}
           label={t(`camera.flash.${flashMode}`)}
           isDisabled={!capabilities?.hasFlash || isCapturing}

@@ -19,6 +19,10 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const [photoIndex, setPhotoIndex] = useState(route.params.photoIndex);
   const photo = event?.photos[photoIndex];
 
+  function showShareFailure() {
+    showSnackbar({ message: t('viewer.shareFailed') });
+  }
+
   if (!event || !photo) {
     return (
       <MediaScreen title={t('title')} onClose={() => navigation.goBack()}>
@@ -37,11 +41,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
           icon="export-variant"
           label={t('viewer.share')}
           isLoading={shareMutation.isPending}
-          onPress={() =>
-            shareMutation.mutate(photo, {
-              onError: () => showSnackbar({ message: t('viewer.shareFailed') }),
-            })
-          }
+          onPress={() => void shareMutation.mutateAsync(photo).catch(showShareFailure)}
         />
       }
     >

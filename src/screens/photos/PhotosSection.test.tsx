@@ -93,6 +93,15 @@ test('moves a photo to the front for "Set as cover"', async () => {
   expect(savedIds).toEqual([photos[2].id, photos[0].id, photos[1].id]);
 });
 
+test('shows the pressed photo in its menu', async () => {
+  const { photos } = await openEventWithPhotos(2);
+
+  await pressButton('Photo 2 of 2');
+
+  const image = screen.getByLabelText('Selected photo').findByType('Image');
+  expect(image.props.source.uri).toContain(photos[1].fileUri);
+});
+
 test('deletes the files of a removed photo on Save', async () => {
   await openEventWithPhotos(1);
 

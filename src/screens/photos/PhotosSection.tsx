@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { MenuSheet } from '../../components/MenuSheet';
+import { PhotoImage } from '../../components/PhotoImage';
 import { Section } from '../../components/Section';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoUri } from '../../hooks/photos';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
-import { useIsCompactLayout } from '../../theme';
+import { radius, useIsCompactLayout } from '../../theme';
 import { useEventForm } from '../shared/useEventForm';
 import { ImportStatus } from './ImportStatus';
 import { usePhotoImport } from './PhotoImportProvider';
@@ -26,7 +27,7 @@ export function PhotosSection() {
   const { control, setValue } = useEventForm();
   const photos = useWatch({ control, name: 'photos' });
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const selectedPhotos = photos.filter((_, index) => index === selectedIndex);
+  const selectedPhoto = photos.find((_, index) => index === selectedIndex);
   const otherPhotos = photos.filter((_, index) => index !== selectedIndex);
   const canAdd = photos.length < MAX_PHOTO_COUNT && progress === null;
 
@@ -64,17 +65,17 @@ export function PhotosSection() {
           />
         ))}
       </TileGrid>
-      {selectedIndex !== null && (
+      {selectedPhoto && (
         <MenuSheet
           isOpen
-          title={t('position', { number: selectedIndex + 1, total: photos.length })}
+          title={t('position', { number: photos.indexOf(selectedPhoto) + 1, total: photos.length })}
           onClose={() => setSelectedIndex(null)}
           actions={[
             {
               label: t('setAsCover'),
               icon: 'star-outline',
               isDisabled: selectedIndex === 0,
-              onPress: () => setValue('photos', [...selectedPhotos, ...otherPhotos]),
+              onPress: () => setValue('photos', [selectedPhoto, ...otherPhotos]),
             },
             {
               label: t('common:remove'),
@@ -83,8 +84,19 @@ export function PhotosSection() {
               onPress: () => setValue('photos', otherPhotos),
             },
           ]}
-        />
+        >
+          <PhotoImage
+            hasPlaceholderText
+            uri={getPhotoUri(selectedPhoto.fileUri, selectedPhoto)}
+            label={t('selected')}
+            style={styles.preview}
+          />
+        </MenuSheet>
       )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { aspectRatio: 3 / 2, borderRadius: radius.card },
+});

@@ -23,7 +23,7 @@ export function ReminderSection() {
   const { timePicker } = useDependencies();
   const { reminderEnabled, reminderTime } = useSettings();
   const { permission, lastOutcome } = useReminderStatus();
-  const { mutate: setReminderEnabled } = useSetReminderEnabled();
+  const { mutateAsync: setReminderEnabled } = useSetReminderEnabled();
   const saveSettings = useSaveSettings();
   const rescheduleReminders = useRescheduleReminders();
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
@@ -32,8 +32,12 @@ export function ReminderSection() {
   const isDenied = permission?.isGranted === false && lastOutcome === 'permissionDenied';
   const isAlarmInexact = reminderEnabled && permission?.isGranted && !permission.canScheduleExactly;
 
+  function showSaveError() {
+    showSnackbar({ message: t('common:error.save') });
+  }
+
   function handleToggle(isOn: boolean) {
-    setReminderEnabled(isOn, { onError: () => showSnackbar({ message: t('common:error.save') }) });
+    setReminderEnabled(isOn).catch(showSaveError);
   }
 
   return (

@@ -8,8 +8,9 @@ import { useUpdateSettings } from '../../hooks/settings';
 export function useSaveSettings(): (changes: Partial<Settings>, onSuccess?: () => void) => void {
   const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
-  const { mutate } = useUpdateSettings();
+  const { mutateAsync } = useUpdateSettings();
 
-  return (changes, onSuccess) =>
-    mutate(changes, { onSuccess, onError: () => showSnackbar({ message: t('error.save') }) });
+  return (changes, onSuccess) => {
+    mutateAsync(changes).then(onSuccess, () => showSnackbar({ message: t('error.save') }));
+  };
 }

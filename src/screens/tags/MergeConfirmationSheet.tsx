@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
 import type { Tag, TagUsage } from '../../domain/tags/tag';
 import { useRenameTag } from '../../hooks/tags';
+import { useMutateOnce } from '../../hooks/useMutateOnce';
 
 export interface MergeConfirmationSheetProps {
   /** The tag that the merge removes. */
@@ -32,8 +33,10 @@ export function MergeConfirmationSheet({
     showSnackbar({ message: t('merge.done', names) });
   }
 
+  const mergeOnce = useMutateOnce(mutate, handleMerged);
+
   function handleMerge() {
-    mutate({ tagId: sourceTag.id, name: targetTag.name }, { onSuccess: handleMerged });
+    mergeOnce({ tagId: sourceTag.id, name: targetTag.name });
   }
 
   return (

@@ -57,6 +57,14 @@ test('writes only the first destination as the location', async () => {
   );
 });
 
+test('writes the typed address of a destination without a search result', async () => {
+  const hotel = buildDestination({ name: 'Hotel', query: '2 High Street', address: null });
+
+  const { text } = await exportEvent({ destinations: [hotel] });
+
+  expect(text).toContain('LOCATION:Hotel\\, 2 High Street\r\n');
+});
+
 test('writes tags as categories', async () => {
   const { text } = await exportEvent({ tagNames: ['live', 'rock, pop'] });
 
