@@ -8,6 +8,7 @@ import { restoreBackup } from '../services/backup/restoreBackup';
 import { stageRestore, type StagedRestore } from '../services/backup/stageRestore';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
+import { useSessionState } from './useSessionState';
 
 export interface RestoreResult {
   eventCount: number;
@@ -31,11 +32,17 @@ export function useStageRestore(onProgress: ProgressListener) {
   });
 }
 
+/** The number of restores since launch. A screen resets its state when it changes. */
+export function useRestoreCount() {
+  return useSessionState('restoreCount', 0);
+}
+
 /** `onRestored` is called even if the restored data has unmounted the calling component. */
 export function useRestoreBackup(
   onProgress: ProgressListener,
   onRestored: (result: RestoreResult) => void,
 ) {
+  const [restoreCount, setRestoreCount] = useRestoreCount();
   return useDatabaseMutation(
     async (context, staged: StagedRestore): Promise<RestoreResult> => {
       await restoreBackup(context, staged, onProgress);
@@ -50,7 +57,12 @@ export function useRestoreBackup(
         isReminderSwitchedOff: permission?.isGranted === false,
       };
     },
-    { onSuccess: onRestored },
+    {
+      onSuccess: result => {
+        setRestoreCount(restoreCount + 1);
+        onRestored(result);
+      },
+    },
   );
 }
 

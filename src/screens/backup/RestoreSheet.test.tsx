@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { omitBy } from 'es-toolkit';
 
 import { performAction, pressButton, pressButtonTwice } from '../../../test/screens/controls';
+import { expectCardTitles, typeSearch } from '../../../test/screens/homeActions';
 import { runWithRealTimers } from '../../../test/screens/realTimers';
 import { renderApp } from '../../../test/screens/renderApp';
 import { openSettings } from '../../../test/screens/settingsActions';
@@ -162,6 +163,20 @@ describe('in Settings', () => {
     expect(
       await screen.findByText('wend-backup-2027-01-09-before-restore-090000.zip'),
     ).toBeOnTheScreen();
+  });
+
+  test("clears Home's search", async () => {
+    await seedEvent(context, { title: 'Current' });
+    await renderApp(context);
+    await typeSearch('current');
+    await pressButton('Settings');
+    await pressButton(/^Restore, /);
+
+    await pressButton('Replace everything');
+    await waitForSheetExit();
+    await pressButton('Back');
+
+    await expectCardTitles(['Summer Fest']);
   });
 
   test('a running restore cannot be dismissed', async () => {

@@ -2,6 +2,7 @@ import { isEqual, uniq } from 'es-toolkit';
 import { useReducer, useState } from 'react';
 
 import { NO_GENRE_ID } from '../../domain/eventList/eventListing';
+import { useRestoreCount } from '../../hooks/backup';
 import { useGenresInUse } from '../../hooks/genres';
 import { useTagMerges, useTags } from '../../hooks/tags';
 import { useDebouncedText } from '../../hooks/useDebouncedText';
@@ -25,6 +26,8 @@ export function useHomeState(request: HomeRequest | undefined) {
   const [mergeTargetIds] = useTagMerges();
   const [state, dispatch] = useReducer(reduceHomeState, INITIAL_HOME_STATE);
   const [appliedRequest, setAppliedRequest] = useState<HomeRequest>();
+  const [restoreCount] = useRestoreCount();
+  const [appliedRestoreCount, setAppliedRestoreCount] = useState(restoreCount);
   const searchText = useDebouncedText(state.searchText);
   const genreId =
     state.genreId === NO_GENRE_ID || includesId(genresQuery, state.genreId) ? state.genreId : null;
@@ -37,6 +40,9 @@ export function useHomeState(request: HomeRequest | undefined) {
   if (request && request !== appliedRequest) {
     setAppliedRequest(request);
     dispatch(request);
+  } else if (restoreCount !== appliedRestoreCount) {
+    setAppliedRestoreCount(restoreCount);
+    dispatch({ kind: 'clearConditions' });
   } else if (genreId !== state.genreId || !isEqual(tagIds, state.tagIds)) {
     // The user could not deselect a genre or a tag that has no chip.
     dispatch({ kind: 'keepExistingConditions', genreId, tagIds });
