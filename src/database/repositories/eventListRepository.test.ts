@@ -145,7 +145,8 @@ describe('query plans', () => {
     );
 
     expect(steps).toContain(`SEARCH event USING INDEX ${index}`);
-    expect(steps.filter(step => /^SCAN (?!settings|json_each)/.test(step))).toEqual([]);
+    // eventCost is the result of a subquery, not a table.
+    expect(steps.filter(step => /^SCAN (?!settings|json_each|eventCost)/.test(step))).toEqual([]);
   });
 });
 

@@ -1,10 +1,10 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, omit } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { calculateCostTotals } from '../../domain/budget/costs';
 import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { toValueList } from '../batching';
+import { selectEventCosts } from '../eventCosts';
 import { SORT_KEYS, sortEvents, type EventSelection } from '../eventSelection';
 import type { Database } from '../schema';
 
@@ -33,17 +33,16 @@ export async function listEventSummaries(
   if (events.length === 0) {
     return [];
   }
-  const budgetItems = await database
-    .selectFrom('budgetItem')
+  const eventIds = toValueList(events.map(event => event.id));
+  const listedEvents = database.selectFrom('event').where('event.id', 'in', eventIds);
+  const costs = await selectEventCosts(database, listedEvents)
     .select(['eventId', 'currency', 'budgetMinor', 'actualMinor'])
-    .where('eventId', 'in', toValueList(events.map(event => event.id)))
-    .orderBy('eventId')
-    .orderBy('order')
+    .orderBy('firstItemOrder')
     .execute();
-  const itemsByEventId = groupBy(budgetItems, item => item.eventId);
+  const costsByEventId = groupBy(costs, cost => cost.eventId);
   return events.map(event => ({
     ...event,
-    costTotals: calculateCostTotals(itemsByEventId[event.id] ?? []),
+    costTotals: (costsByEventId[event.id] ?? []).map(cost => omit(cost, ['eventId'])),
   }));
 }
 

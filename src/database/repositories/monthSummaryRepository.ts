@@ -1,16 +1,15 @@
+import { omit } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { getMonthRange, type YearMonth } from '../../domain/dates';
 import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
 import { toValueList } from '../batching';
+import { selectListTotals } from '../eventCosts';
 import { selectEvents } from '../eventSelection';
 import type { Database } from '../schema';
 
 const MONTH = sql<YearMonth>`substr(date, 1, 7)`.as('month');
 const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
-const AMOUNT = sql<number>`sum(iif(list = 'went', coalesce(actualMinor, 0), budgetMinor))`.as(
-  'amountMinor',
-);
 
 /** Summarizes each of `months` whole, with two queries. */
 export async function listMonthSummaries(
@@ -30,19 +29,14 @@ export async function listMonthSummaries(
     .where(MONTH.expression, 'in', toValueList(months));
 
   const counts = await selection.select([MONTH, EVENT_COUNT]).groupBy('month').execute();
-  const amounts = await selection
-    .innerJoin('budgetItem', 'budgetItem.eventId', 'event.id')
-    .select([MONTH, 'currency', AMOUNT])
-    .groupBy(['month', 'currency'])
-    .orderBy('month')
-    .orderBy('currency')
+  const totals = await selectListTotals(database, selection)
+    .select(MONTH)
+    .groupBy('month')
     .execute();
 
   return counts.map(({ month, eventCount }) => ({
     month,
     eventCount,
-    totals: amounts
-      .filter(amount => amount.month === month && amount.amountMinor > 0)
-      .map(({ currency, amountMinor }) => ({ currency, amountMinor })),
+    totals: totals.filter(total => total.month === month).map(total => omit(total, ['month'])),
   }));
 }

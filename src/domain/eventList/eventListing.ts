@@ -42,8 +42,8 @@ export interface EventSummary extends Pick<
 export interface MonthSummary {
   month: YearMonth;
   eventCount: number;
-  /** Actuals of Went events and budgets of Want events. A currency that sums to 0 is omitted. */
-  totals: { currency: string; amountMinor: number }[];
+  /** Actuals of Went events and budgets of Want events. */
+  totals: CostTotal[];
 }
 
 export type Countdown =

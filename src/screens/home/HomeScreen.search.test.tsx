@@ -41,7 +41,7 @@ test('"#live" lists only the event with that tag', async () => {
 test('the month header follows the search', async () => {
   await typeSearch('kissa');
 
-  expect(await screen.findByText('1 event · ¥900')).toBeOnTheScreen();
+  expect(await screen.findByText('1 event · ¥900 spent')).toBeOnTheScreen();
 });
 
 test('typing renders only the cards that enter the list', async () => {

@@ -51,7 +51,20 @@ test('a month has one header, with its count and total', async () => {
 
   await renderApp(context);
 
-  expect(await screen.findAllByLabelText('November 2026, 2 events, ¥17,000')).toHaveLength(1);
+  expect(await screen.findAllByLabelText('November 2026, 2 events, ¥17,000 spent')).toHaveLength(1);
+});
+
+test('a month header labels the totals of both lists under "All"', async () => {
+  await seedEvent(context, { budgetItems: [buildBudgetItem({ actualMinor: 18400 })] });
+  await seedEvent(context, {
+    list: 'want',
+    budgetItems: [buildBudgetItem({ budgetMinor: 37000 })],
+  });
+  await renderApp(context);
+
+  await pressControl('checkbox', 'All');
+
+  expect(await screen.findByText('2 events · ¥18,400 spent · ¥37,000 budget')).toBeOnTheScreen();
 });
 
 test('a month header opens the Day Schedule in its month', async () => {

@@ -5,6 +5,7 @@ import { PressableSurface } from '../../components/PressableSurface';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { MonthSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
+import { createCostText } from '../../i18n/costText';
 import { sizes, spacing } from '../../theme';
 
 export interface MonthHeaderProps {
@@ -14,11 +15,11 @@ export interface MonthHeaderProps {
 
 export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatMonthYear } = useFormatter();
-  const monthName = formatMonthYear(summary.month);
+  const formatter = useFormatter();
+  const monthName = formatter.formatMonthYear(summary.month);
   const figures = [
     t('eventCount', { count: summary.eventCount }),
-    ...summary.totals.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)),
+    ...createCostText(formatter).formatLabeledTotals(summary.totals),
   ];
 
   return (

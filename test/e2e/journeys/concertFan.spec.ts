@@ -30,7 +30,7 @@ test('a concert fan logs a year of shows in yen', async ({ page }) => {
       ],
     });
 
-    await expect(getButton(page, 'March 2026, 1 event, ¥14,300')).toBeVisible();
+    await expect(getButton(page, 'March 2026, 1 event, ¥14,300 spent')).toBeVisible();
   });
 
   await test.step('sees in Detail that it went over budget', async () => {
@@ -67,7 +67,7 @@ test('a concert fan logs a year of shows in yen', async ({ page }) => {
     await tapButton(page, 'Back');
     await tapButton(page, 'Back');
 
-    await expect(getButton(page, 'March 2026, 2 events, ¥25,300')).toBeVisible();
+    await expect(getButton(page, 'March 2026, 2 events, ¥25,300 spent')).toBeVisible();
   });
 
   await test.step('logs the rest of the year', async () => {
@@ -85,8 +85,8 @@ test('a concert fan logs a year of shows in yen', async ({ page }) => {
       budgetItems: [{ category: 'Ticket', actual: '6500' }],
     });
 
-    await expect(getButton(page, 'August 2026, 1 event, ¥18,500')).toBeVisible();
-    await expect(getButton(page, 'December 2026, 1 event, ¥6,500')).toBeVisible();
+    await expect(getButton(page, 'August 2026, 1 event, ¥18,500 spent')).toBeVisible();
+    await expect(getButton(page, 'December 2026, 1 event, ¥6,500 spent')).toBeVisible();
     await expect(getCard(page, 'Blue Hour Trio')).toContainText('¥6,500 · no budget');
   });
 

@@ -100,7 +100,7 @@ test('a traveller plans five days with two currencies and eight destinations', a
   await test.step('saves the trip', async () => {
     await saveEvent(page);
 
-    await expect(getButton(page, 'April 2027, 1 event, €900.00, ¥85,000')).toBeVisible();
+    await expect(getButton(page, 'April 2027, 1 event, €900.00 + ¥85,000 budget')).toBeVisible();
   });
 
   await test.step('sees a total for each currency', async () => {

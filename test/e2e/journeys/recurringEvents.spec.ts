@@ -29,7 +29,7 @@ test('a regular keeps up with a yearly festival and a monthly meet-up', async ({
       budgetItems: [{ category: 'Transport', budget: '30000', actual: '32400' }],
     });
 
-    await expect(getButton(page, 'February 2026, 1 event, ¥32,400')).toBeVisible();
+    await expect(getButton(page, 'February 2026, 1 event, ¥32,400 spent')).toBeVisible();
   });
 
   await test.step('plans a monthly meet-up until April', async () => {
@@ -45,7 +45,7 @@ test('a regular keeps up with a yearly festival and a monthly meet-up', async ({
 
     await expect(getCard(page, 'Book club')).toHaveText([/20 Jan/, /20 Feb/, /20 Mar/, /20 Apr/]);
     await expect(getCard(page, 'Snow Festival')).toContainText('in 28 days');
-    await expect(getButton(page, 'February 2027, 2 events, ¥31,500')).toBeVisible();
+    await expect(getButton(page, 'February 2027, 2 events, ¥31,500 budget')).toBeVisible();
   });
 
   await test.step('turns on a reminder at 07:30', async () => {
@@ -76,7 +76,7 @@ test('a regular keeps up with a yearly festival and a monthly meet-up', async ({
     await editAmount(page, 'Food', 'Actual', '1800');
     await saveEvent(page);
 
-    await expect(getButton(page, 'January 2027, 1 event, ¥1,800')).toBeVisible();
+    await expect(getButton(page, 'January 2027, 1 event, ¥1,800 spent')).toBeVisible();
   });
 
   await test.step('postpones only February’s meet-up', async () => {
