@@ -69,6 +69,11 @@ export class IndexedDbSqlDriver extends SqlJsDriver {
     return rows;
   }
 
+  override async commitReplacement(): Promise<void> {
+    await super.commitReplacement();
+    await this.storeFile(this.fileBytes);
+  }
+
   private async readRevision(): Promise<string> {
     return JSON.stringify(await super.execute(REVISION_QUERY));
   }
@@ -83,6 +88,11 @@ export class IndexedDbSqlDriver extends SqlJsDriver {
     await super.execute('COMMIT');
   }
 
+  private async storeFile(fileBytes: Uint8Array | undefined): Promise<void> {
+    await setMany(Object.entries({ [FILE_KEY]: fileBytes, [LOG_KEY]: [] }), this.store);
+    this.log = [];
+  }
+
   private async storeCommit(): Promise<void> {
     this.log.push(...this.uncommittedStatements.splice(0));
     // The log is replayed with foreign keys on, and a migration needs them off.
@@ -92,8 +102,7 @@ export class IndexedDbSqlDriver extends SqlJsDriver {
       await set(LOG_KEY, this.log, this.store);
       return;
     }
-    await setMany(Object.entries({ [FILE_KEY]: this.exportFile(), [LOG_KEY]: [] }), this.store);
-    this.log = [];
+    await this.storeFile(this.exportFile());
     // The export has reset total_changes().
     this.revision = await this.readRevision();
   }

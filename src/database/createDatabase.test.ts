@@ -69,3 +69,14 @@ test('ends the transaction and reports the original error when ROLLBACK fails', 
 
   expect((await getSettings(database)).currency).toBe('JPY');
 });
+
+test('keeps using its file when writing a replacement fails', async () => {
+  const { database } = await createTestContext();
+
+  const replacement = database.replaceFile(() =>
+    Promise.reject(new RangeError('injected failure')),
+  );
+
+  await expect(replacement).rejects.toThrow(RangeError);
+  expect((await getSettings(database)).currency).toBe('JPY');
+});

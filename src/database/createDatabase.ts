@@ -9,7 +9,7 @@ import {
   type Driver,
 } from 'kysely';
 
-import type { SqlDriver, SqlValue } from '../interfaces/SqlDriver';
+import type { SqlConnection, SqlDriver, SqlValue } from '../interfaces/SqlDriver';
 import type { Database, DatabaseSchema } from './schema';
 import type { StatementListener } from './statementTracking';
 
@@ -21,7 +21,7 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   private readonly mutex = new Mutex();
   private isOpen = false;
 
-  constructor(private readonly sqlDriver: SqlDriver) {}
+  constructor(private readonly connection: SqlConnection) {}
 
   init(): Promise<void> {
     return Promise.resolve();
@@ -46,7 +46,7 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<{ rows: Row[] }> {
-    const rows = await this.sqlDriver.execute(sql, parameters as SqlValue[]);
+    const rows = await this.connection.execute(sql, parameters as SqlValue[]);
     return { rows: rows as Row[] };
   }
 
@@ -55,16 +55,16 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async beginTransaction(): Promise<void> {
-    await this.sqlDriver.execute('BEGIN', []);
+    await this.connection.execute('BEGIN', []);
   }
 
   async commitTransaction(): Promise<void> {
-    await this.sqlDriver.execute('COMMIT', []);
+    await this.connection.execute('COMMIT', []);
   }
 
   async rollbackTransaction(): Promise<void> {
     try {
-      await this.sqlDriver.execute('ROLLBACK', []);
+      await this.connection.execute('ROLLBACK', []);
     } catch {
       // Either SQLite has already rolled back, as on a full disk, or the transaction is still open.
       // Reopening ends it in both cases, and the caller receives the original error.
@@ -73,30 +73,66 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async destroy(): Promise<void> {
-    await this.mutex.runExclusive(() => this.sqlDriver.close());
+    await this.mutex.runExclusive(() => this.connection.close());
+  }
+
+  /** Queries wait for `runOperation`, and the next one reopens the connection. */
+  async runWhileClosed(runOperation: () => Promise<void>): Promise<void> {
+    await this.mutex.runExclusive(async () => {
+      this.isOpen = false;
+      await this.connection.close();
+      await runOperation();
+    });
   }
 
   private async reopenConnection(): Promise<void> {
-    await this.sqlDriver.close();
-    await this.sqlDriver.open();
-    await this.sqlDriver.execute('PRAGMA foreign_keys = ON', []);
+    await this.connection.close();
+    await this.connection.open();
+    await this.connection.execute('PRAGMA foreign_keys = ON', []);
     // Android 8 to 12 give SQLite no writable temporary directory, so a statement whose journal or
     // sort spills to a file would fail with a disk I/O error.
-    await this.sqlDriver.execute('PRAGMA temp_store = MEMORY', []);
-    await this.sqlDriver.execute(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`, []);
+    await this.connection.execute('PRAGMA temp_store = MEMORY', []);
+    await this.connection.execute(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`, []);
     this.isOpen = true;
   }
 }
 
-/** The connection opens with the first query. Call `migrateDatabase` before reading any table. */
-export function createDatabase(sqlDriver: SqlDriver, onStatement?: StatementListener): Database {
+function createKysely(driver: Driver, onStatement?: StatementListener): Database {
   return new Kysely<DatabaseSchema>({
     log: event => onStatement?.(event.query.sql),
     dialect: {
-      createDriver: () => new SingleConnectionDriver(sqlDriver),
+      createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: database => new SqliteIntrospector(database),
     },
   });
+}
+
+export interface RootDatabase extends Database {
+  /**
+   * Passes a database on an empty file to `writeData`. If that resolves, later queries use the new
+   * file, and the old one is kept under another name.
+   */
+  replaceFile: (writeData: (newDatabase: Database) => Promise<void>) => Promise<void>;
+}
+
+/** The connection opens with the first query. Call `migrateDatabase` before reading any table. */
+export function createDatabase(
+  sqlDriver: SqlDriver,
+  onStatement?: StatementListener,
+): RootDatabase {
+  const driver = new SingleConnectionDriver(sqlDriver);
+
+  async function replaceFile(writeData: (newDatabase: Database) => Promise<void>): Promise<void> {
+    const replacement = await sqlDriver.createReplacement();
+    try {
+      await writeData(createKysely(new SingleConnectionDriver(replacement), onStatement));
+    } finally {
+      await replacement.close();
+    }
+    await driver.runWhileClosed(() => sqlDriver.commitReplacement());
+  }
+
+  return Object.assign(createKysely(driver, onStatement), { replaceFile });
 }

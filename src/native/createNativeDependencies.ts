@@ -36,7 +36,7 @@ export function createNativeDependencies(adGate: AdGate): AppDependencies {
   const clock = createSystemClock();
 
   return {
-    sqlDriver: createSqlDriver(),
+    sqlDriver: createSqlDriver(fileStorage, clock),
     fileStorage,
     archiver: createArchiver(fileStorage),
     clock,

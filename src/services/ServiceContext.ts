@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { createDatabase } from '../database/createDatabase';
+import { createDatabase, type RootDatabase } from '../database/createDatabase';
 import { getSettings } from '../database/repositories/settingsRepository';
 import type { Database } from '../database/schema';
 import { ChangeTracker } from '../database/statementTracking';
@@ -13,6 +13,7 @@ import { ReminderState } from './reminder/ReminderState';
 /** The injected dependencies, and the objects that the app builds from them once. */
 export interface ServiceContext extends AppDependencies {
   database: Database;
+  replaceDatabaseFile: RootDatabase['replaceFile'];
   changeTracker: ChangeTracker;
   /**
    * Held by each operation that needs rows and photo files to agree: save, delete, backup, restore
@@ -38,6 +39,7 @@ export function createServiceContext(dependencies: AppDependencies): ServiceCont
   return {
     ...dependencies,
     database,
+    replaceDatabaseFile: database.replaceFile,
     changeTracker,
     storageMutex: new Mutex(),
     reminderState: new ReminderState(),

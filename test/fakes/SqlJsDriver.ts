@@ -1,15 +1,18 @@
 import initSqlJs from 'sql.js';
 import type { Database, SqlJsConfig } from 'sql.js';
 
-import type { SqlDriver, SqlRow, SqlValue } from '../../src/interfaces/SqlDriver';
+import type { SqlConnection, SqlDriver, SqlRow, SqlValue } from '../../src/interfaces/SqlDriver';
 
 /** sql.js reopens the connection to export its file, which resets these. */
 const CONNECTION_PRAGMAS = ['foreign_keys', 'temp_store', 'cache_size'];
 
 /** Real SQLite in memory. The database file survives `close`, so a test can relaunch the app. */
 export class SqlJsDriver implements SqlDriver {
+  /** The files that `commitReplacement` has kept. */
+  readonly replacedFiles: (Uint8Array | undefined)[] = [];
   private database: Database | null = null;
-  private fileBytes: Uint8Array | undefined;
+  private replacement: SqlJsDriver | null = null;
+  protected fileBytes: Uint8Array | undefined;
   private readonly config: SqlJsConfig | undefined;
 
   constructor(fileBytes?: Uint8Array, config?: SqlJsConfig) {
@@ -46,6 +49,19 @@ export class SqlJsDriver implements SqlDriver {
     this.fileBytes = this.database.export();
     this.database.close();
     this.database = null;
+  }
+
+  async createReplacement(): Promise<SqlConnection> {
+    this.replacement = new SqlJsDriver(undefined, this.config);
+    return this.replacement;
+  }
+
+  async commitReplacement(): Promise<void> {
+    if (this.database || !this.replacement || this.replacement.database) {
+      throw new Error('commitReplacement requires a closed database and a closed replacement');
+    }
+    this.replacedFiles.push(this.fileBytes);
+    this.fileBytes = this.replacement.fileBytes;
   }
 
   /** sql.js does not expose `sqlite3_get_autocommit`, but BEGIN fails inside a transaction. */

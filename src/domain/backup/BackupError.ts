@@ -7,6 +7,7 @@ export type BackupFailure =
         | 'multipleBackups'
         | 'invalidJson'
         | 'newerVersion'
+        | 'databaseDamaged'
         | 'dataTooLarge';
     }
   /** `location` is a path in `data.json`, such as `events[3].title`, or an archive entry's path. */

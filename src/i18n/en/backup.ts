@@ -37,6 +37,8 @@ export const backup = {
     title: 'Restore this backup?',
     replaceMessage: 'It replaces all your events, photos and settings. This cannot be undone.',
     emptyMessage: 'Its events, photos and settings will be copied to this phone.',
+    damagedMessage:
+      'It takes the place of the damaged data. Photos that it does not have are kept in Settings, under Recovered photos.',
     currentColumn: 'this phone',
     backupColumn: 'backup',
     comparison: '{{label}}: {{current}} on this phone, {{backup}} in the backup',
@@ -111,6 +113,11 @@ export const backup = {
     insufficientSpace: {
       title: 'Not enough free space',
       message: 'Free up at least {{size}} on this phone, then try again.',
+    },
+    databaseDamaged: {
+      title: 'Your data is damaged',
+      message:
+        'Some of the data on this phone is damaged. Restore an earlier backup to replace it.',
     },
     storageFailure: {
       title: 'The restore did not finish',

@@ -36,6 +36,8 @@ export const backup: Translation<'backup'> = {
     title: '復元しますか？',
     replaceMessage: 'イベント、写真、設定がすべて置き換わります。元には戻せません。',
     emptyMessage: 'バックアップのイベント、写真、設定をこの端末に取り込みます。',
+    damagedMessage:
+      '壊れたデータの代わりに、このバックアップを使います。バックアップにない写真は、設定の「見つかった写真」に残ります。',
     currentColumn: 'この端末',
     backupColumn: 'バックアップ',
     comparison: '{{label}}：この端末は{{current}}、バックアップは{{backup}}',
@@ -109,6 +111,10 @@ export const backup: Translation<'backup'> = {
     insufficientSpace: {
       title: '空き容量が足りません',
       message: 'この端末の空き容量を{{size}}以上増やしてから、もう一度お試しください。',
+    },
+    databaseDamaged: {
+      title: 'データが壊れています',
+      message: 'この端末のデータの一部が壊れています。以前のバックアップから復元してください。',
     },
     storageFailure: {
       title: '復元できませんでした',

@@ -22,6 +22,13 @@ export interface ConfirmationStepProps {
   onCancel: () => void;
 }
 
+function getMessageKey(currentCounts: StagedRestore['currentCounts']) {
+  if (currentCounts === null) {
+    return 'confirming.damagedMessage';
+  }
+  return hasUserData(currentCounts) ? 'confirming.replaceMessage' : 'confirming.emptyMessage';
+}
+
 export function ConfirmationStep({
   staged,
   isBackedUp,
@@ -30,16 +37,14 @@ export function ConfirmationStep({
   onCancel,
 }: ConfirmationStepProps) {
   const { t } = useTranslation(['backup', 'common']);
-  const { formatDateWithYear, formatTime } = useFormatter();
+  const { formatDateWithYear, formatTime, formatNumber } = useFormatter();
   const { fileName, counts, currentCounts, missingPhotoCount } = staged;
   const exportTime = new Date(staged.exportedAt);
-  const replacesData = hasUserData(currentCounts);
+  const replacesData = currentCounts !== null && hasUserData(currentCounts);
 
   return (
     <>
-      <AppText color="textSecondary">
-        {t(replacesData ? 'confirming.replaceMessage' : 'confirming.emptyMessage')}
-      </AppText>
+      <AppText color="textSecondary">{t(getMessageKey(currentCounts))}</AppText>
       <SheetRowGroup style={styles.summary}>
         <Row
           icon="folder-zip-outline"
@@ -47,7 +52,13 @@ export function ConfirmationStep({
           title={`${formatDateWithYear(toLocalDate(exportTime))} · ${formatTime(toLocalTime(exportTime))}`}
           subtitle={fileName}
         />
-        <CountComparison currentCounts={currentCounts} backupCounts={counts} />
+        {currentCounts ? (
+          <CountComparison currentCounts={currentCounts} backupCounts={counts} />
+        ) : (
+          (['events', 'photos'] as const).map(entity => (
+            <Row key={entity} title={t(`counts.${entity}`)} value={formatNumber(counts[entity])} />
+          ))
+        )}
       </SheetRowGroup>
       {missingPhotoCount > 0 && (
         <Notice

@@ -1,5 +1,6 @@
 import { intersection, sum } from 'es-toolkit';
 
+import { isDamageError } from '../../database/damage';
 import { readAllTables } from '../../database/repositories/backupRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import {
@@ -10,6 +11,7 @@ import {
   type BackupPurpose,
 } from '../../domain/backup/archiveLayout';
 import type { BackupData } from '../../domain/backup/backupData';
+import { BackupError } from '../../domain/backup/BackupError';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
 import { BACKUP_FORMAT_VERSION } from '../../domain/backup/upgradeDocument';
@@ -34,12 +36,17 @@ async function readSnapshot(
   { database, clock }: StorageContext,
   onProgress: ProgressListener,
 ): Promise<BackupData> {
-  const snapshot = await database.transaction().execute(async transaction => ({
-    schemaVersion: BACKUP_FORMAT_VERSION,
-    exportedAt: clock.getCurrentTime().toISOString(),
-    settings: await getSettings(transaction),
-    ...(await readAllTables(transaction)),
-  }));
+  const snapshot = await database
+    .transaction()
+    .execute(async transaction => ({
+      schemaVersion: BACKUP_FORMAT_VERSION,
+      exportedAt: clock.getCurrentTime().toISOString(),
+      settings: await getSettings(transaction),
+      ...(await readAllTables(transaction)),
+    }))
+    .catch((error: unknown) => {
+      throw isDamageError(error) ? new BackupError({ code: 'databaseDamaged' }) : error;
+    });
   return parseBackupData(snapshot, onProgress);
 }
 

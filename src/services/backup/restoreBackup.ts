@@ -1,6 +1,9 @@
+import { difference, intersection } from 'es-toolkit';
+
 import { replaceAllTables } from '../../database/repositories/backupRepository';
 import { updateSettings } from '../../database/repositories/settingsRepository';
-import type { BackupRow } from '../../domain/backup/backupData';
+import type { Database } from '../../database/schema';
+import type { BackupData, BackupRow } from '../../domain/backup/backupData';
 import { createId } from '../../domain/ids';
 import { createPhotoFileNames } from '../../domain/photos/photo';
 import { mapWithProgress, scaleProgress } from '../../domain/progress';
@@ -9,23 +12,28 @@ import type { FileStorage } from '../../interfaces/FileStorage';
 import { extendOpenEndedSeries } from '../events/extendOpenEndedSeries';
 import {
   deletePhotoFiles,
+  listPhotoFiles,
   listUnreferencedFiles,
   recoverUnreferencedFiles,
 } from '../photos/photoFiles';
 import { getPhotoDirectory, getPhotoPath } from '../photos/photoPaths';
+import {
+  replaceDamagedDatabase,
+  type ReplacementContext,
+} from '../recovery/replaceDamagedDatabase';
 import type { StorageContext } from '../ServiceContext';
 import { discardStagedFiles } from './backupStorage';
 import type { StagedRestore } from './stageRestore';
 
 /**
- * Moves the staged files into the photo directory, and resolves with the rows that refer to them.
+ * Moves the staged files into the photo directory, and resolves with the data that refers to them.
  * Every row gets new names, even if its files are missing, so that it shares a file with no other.
  */
-async function installPhotoFiles(
+async function installFiles(
   fileStorage: FileStorage,
   { data, photoPathsByName }: StagedRestore,
   onProgress: ProgressListener,
-): Promise<BackupRow<'photos'>[]> {
+): Promise<BackupData> {
   const installedPathsByName = new Map<string, string>();
 
   async function installFile(archivedName: string, newName: string): Promise<void> {
@@ -49,21 +57,17 @@ async function installPhotoFiles(
   }
 
   await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
-  return mapWithProgress(data.photos, installPhoto, onProgress);
+  return { ...data, photos: await mapWithProgress(data.photos, installPhoto, onProgress) };
 }
 
-async function writeStagedData(
-  { database, fileStorage }: StorageContext,
-  staged: StagedRestore,
+async function writeRows(
+  transaction: Database,
+  data: BackupData,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { data } = staged;
-  const photos = await installPhotoFiles(fileStorage, staged, scaleProgress(onProgress, 0, 0.3));
-  await database.transaction().execute(async transaction => {
-    await replaceAllTables(transaction, { ...data, photos }, scaleProgress(onProgress, 0.3, 1));
-    // The restored archive is itself the latest backup of the restored data.
-    await updateSettings(transaction, { ...data.settings, lastBackupAt: data.exportedAt });
-  });
+  await replaceAllTables(transaction, data, onProgress);
+  // The restored archive is itself the latest backup of the restored data.
+  await updateSettings(transaction, { ...data.settings, lastBackupAt: data.exportedAt });
 }
 
 async function replaceData(
@@ -71,18 +75,45 @@ async function replaceData(
   staged: StagedRestore,
   onProgress: ProgressListener,
 ): Promise<void> {
+  const { database, fileStorage } = context;
   // Afterwards, each file without a row belongs to the replaced data or to a failed restore.
   await recoverUnreferencedFiles(context);
   try {
-    await writeStagedData(context, staged, scaleProgress(onProgress, 0, 0.9));
+    const data = await installFiles(fileStorage, staged, scaleProgress(onProgress, 0, 0.3));
+    await database
+      .transaction()
+      .execute(transaction => writeRows(transaction, data, scaleProgress(onProgress, 0.3, 0.9)));
   } finally {
     // The transaction has already ended, and the next launch recovers any file that remains.
     await listUnreferencedFiles(context)
-      .then(names =>
-        deletePhotoFiles(context.fileStorage, names, scaleProgress(onProgress, 0.9, 1)),
-      )
+      .then(names => deletePhotoFiles(fileStorage, names, scaleProgress(onProgress, 0.9, 1)))
       .catch(context.reportError);
   }
+}
+
+/** The rows of a damaged database are unknown, so each photo that the backup lacks is recovered. */
+async function replaceDamagedData(
+  context: ReplacementContext,
+  staged: StagedRestore,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const { fileStorage, reportError } = context;
+  const oldNames = await listPhotoFiles(fileStorage);
+  try {
+    const data = await installFiles(fileStorage, staged, scaleProgress(onProgress, 0, 0.3));
+    await replaceDamagedDatabase(context, transaction =>
+      writeRows(transaction, data, scaleProgress(onProgress, 0.3, 0.9)),
+    );
+  } catch (error) {
+    await listPhotoFiles(fileStorage)
+      .then(names => deletePhotoFiles(fileStorage, difference(names, oldNames)))
+      .catch(reportError);
+    throw error;
+  }
+  const backedUpNames = intersection(oldNames, [...staged.photoPathsByName.keys()]);
+  await deletePhotoFiles(fileStorage, backedUpNames, scaleProgress(onProgress, 0.9, 1))
+    .then(() => recoverUnreferencedFiles(context))
+    .catch(reportError);
 }
 
 /**
@@ -90,12 +121,16 @@ async function replaceData(
  * leaves the old data or the new. A rejection always means that the old data is intact.
  */
 export async function restoreBackup(
-  context: StorageContext,
+  context: ReplacementContext,
   staged: StagedRestore,
   onProgress: ProgressListener,
 ): Promise<void> {
   try {
-    await context.storageMutex.runExclusive(() => replaceData(context, staged, onProgress));
+    await context.storageMutex.runExclusive(() =>
+      staged.currentCounts === null
+        ? replaceDamagedData(context, staged, onProgress)
+        : replaceData(context, staged, onProgress),
+    );
   } finally {
     await discardStagedFiles(context, 'restore');
   }

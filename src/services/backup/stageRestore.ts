@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { isDatabaseDamaged } from '../../database/damage';
 import { countStoredData } from '../../database/repositories/backupRepository';
 import { resolveArchiveLayout, type ArchiveLayout } from '../../domain/backup/archiveLayout';
 import type { BackupData } from '../../domain/backup/backupData';
@@ -24,7 +25,8 @@ export interface StagedRestore extends BackupSummary {
   data: BackupData;
   /** The path of each extracted photo file, by its name in `data`. */
   photoPathsByName: ReadonlyMap<string, string>;
-  currentCounts: DataCounts;
+  /** Null when the current database is damaged. */
+  currentCounts: DataCounts | null;
 }
 
 async function extractArchive(
@@ -92,7 +94,7 @@ export async function stageRestore(
         fileName: file.name,
         data,
         photoPathsByName,
-        currentCounts: await countStoredData(database),
+        currentCounts: (await isDatabaseDamaged(database)) ? null : await countStoredData(database),
       };
     });
   } catch (error) {
