@@ -14,6 +14,7 @@ test('imports a ticket, and finds nothing new in the export of it', async ({ pag
     readFileSync('test/fixtures/calendars/ticket.ics', 'utf8'),
   );
   await tapButton(page, 'Add 1 event');
+  await expect(page.getByRole('status')).toHaveText('Added “隅田川花火大会 🎆”');
   await expect(getCard(page, '隅田川花火大会 🎆')).toBeVisible();
 
   await settingsButton.tap();

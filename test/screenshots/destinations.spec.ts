@@ -86,6 +86,21 @@ test('Destination Editor offline, and an ad during a search', async ({ page }) =
   }
 });
 
+test('a single match and a typed address', async ({ page }) => {
+  await openApp(page);
+  await openDestinationEditor(page);
+  await completeSearch(page, 'Ueno');
+  await captureScreen(page, 'destination-single-match');
+
+  await tapButton(page, translate('destinations:editor.save'));
+  await tapButton(page, translate('destinations:add'));
+  await fillField(page, NAME_LABEL, 'Hotel');
+  await fillField(page, QUERY_LABEL, '2-1-1 Asakusa, Taito');
+  await tapButton(page, translate('destinations:editor.save'));
+  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'destination-typed-address');
+});
+
 test('Route Map', async ({ page }) => {
   await openApp(page, { data: 'sample' });
   await openDetail(page, 'Aurora Lane: Winter Tour');

@@ -30,6 +30,15 @@ test('new event', async ({ page }) => {
   await captureWhenVisible(getSheet(page), 'editor-discard');
 });
 
+test('notes over the limit', async ({ page }) => {
+  await openApp(page);
+  await openNewEvent(page);
+  await fillField(page, translate('editor:notes'), 'Doors open at six. '.repeat(270));
+  await fillField(page, translate('editor:title'), 'Summer Fest');
+  await tapButton(page, translate('common:save'));
+  await captureWhenVisible(page.getByRole('alert'), 'editor-notes-too-long');
+});
+
 test('failed save', async ({ page }) => {
   await openApp(page);
   await openNewEvent(page);

@@ -73,6 +73,7 @@ export const exchange = {
     submit_other: 'Add {{formattedCount}} events',
     submitEmpty: 'Select events to add',
     adding: 'Adding the events',
+    addedEvent: 'Added “{{title}}”',
     added_one: 'Added {{formattedCount}} event',
     added_other: 'Added {{formattedCount}} events',
     addFailed: 'No events were added. Check that your phone has free space, then try again.',

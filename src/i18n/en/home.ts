@@ -44,7 +44,7 @@ export const home = {
     message: 'Past — move to Went?',
     move: 'Move',
     moveLabel: 'Move {{title}} to Went',
-    moved: 'Moved to Went',
+    moved: 'Moved “{{title}}” to Went',
   },
   reorder: {
     switchedToCustom: 'This list now keeps your order',

@@ -71,6 +71,7 @@ export const exchange: Translation<'exchange'> = {
     submit_other: '{{formattedCount}}件のイベントを追加',
     submitEmpty: '追加するイベントを選択',
     adding: 'イベントを追加中',
+    addedEvent: '「{{title}}」を追加しました',
     added_other: '{{formattedCount}}件のイベントを追加しました',
     addFailed: 'イベントを追加できませんでした。端末の空き容量を確認して、もう一度お試しください。',
     chooseAnother: '別のファイルを選ぶ',

@@ -49,7 +49,7 @@ export const home: Translation<'home'> = {
     message: '終了済み。「行った」へ？',
     move: '移す',
     moveLabel: '{{title}}を「行った」に移す',
-    moved: '「行った」に移しました',
+    moved: '「{{title}}」を「行った」に移しました',
   },
   reorder: {
     switchedToCustom: 'カスタム順になりました',

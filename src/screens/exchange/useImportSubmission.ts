@@ -19,8 +19,15 @@ export function useImportSubmission() {
   const [progress, reportProgress] = useProgress();
   const { mutate, isPending, isError } = useImportEvents({
     onProgress: reportProgress,
-    onSuccess: events =>
-      showSnackbar({ message: t('import.added', getCountValues(events.length)) }),
+    onSuccess: events => {
+      const [firstEvent] = events;
+      showSnackbar({
+        message:
+          firstEvent && events.length === 1
+            ? t('import.addedEvent', { title: firstEvent.title })
+            : t('import.added', getCountValues(events.length)),
+      });
+    },
     onError: () => {
       reportProgress(0);
       if (!navigation.isFocused()) {

@@ -143,6 +143,14 @@ describe('the Past banner', () => {
     expect((await readEvent(context, eventId)).list).toBe('went');
   });
 
+  test('names the moved event in the snackbar', async () => {
+    await renderCard(pastEvent);
+
+    await pressControl('button', 'Move Summer Fest to Went');
+
+    expect(await screen.findByText('Moved “Summer Fest” to Went')).toBeOnTheScreen();
+  });
+
   test('Undo returns the event to Want', async () => {
     await renderCard(pastEvent);
     await pressControl('button', 'Move Summer Fest to Went');

@@ -33,7 +33,7 @@ export function EventCard(props: EventCardProps) {
 
   const openDetail = () => actions.openEvent('EventDetail', event.id);
   const openEditor = () => actions.openEvent('EventEditor', event.id);
-  const tapHandlers = useDoubleTap(openDetail, openEditor);
+  const tapProps = useDoubleTap(openDetail, openEditor);
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     if (actionName === 'edit') {
@@ -53,7 +53,7 @@ export function EventCard(props: EventCardProps) {
       ]}
     >
       <PressableSurface
-        {...tapHandlers}
+        {...tapProps}
         testID="event-card"
         aria-label={text.accessibleLabel}
         accessibilityActions={[
@@ -77,7 +77,7 @@ export function EventCard(props: EventCardProps) {
           action={{
             label: t('past.move'),
             'aria-label': t('past.moveLabel', { title: event.title }),
-            onPress: () => actions.moveToWent(event.id),
+            onPress: () => actions.moveToWent(event),
           }}
           style={styles.banner}
         />

@@ -7,7 +7,11 @@ import { useSnackbar } from '../../components/Snackbar';
 import { useDependencies } from '../../context/ServiceProvider';
 import { useToday } from '../../context/TodayProvider';
 import { getYearMonth, type LocalDate } from '../../domain/dates';
-import { findReorderRestriction, type EventFilter } from '../../domain/eventList/eventListing';
+import {
+  findReorderRestriction,
+  type EventFilter,
+  type EventSummary,
+} from '../../domain/eventList/eventListing';
 import { useMoveToWent, useUndoMoveToWent } from '../../hooks/events';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import type { EventRows } from './useEventRows';
@@ -19,7 +23,7 @@ export interface EventActions {
   /** Calls `startDrag`, or shows the reorder restriction in a snackbar. */
   requestDrag: (startDrag: () => void) => void;
   moveByOffset: (eventId: string, offset: -1 | 1) => void;
-  moveToWent: (eventId: string) => void;
+  moveToWent: (event: EventSummary) => void;
 }
 
 function useMoveToWentAction(): EventActions['moveToWent'] {
@@ -32,16 +36,19 @@ function useMoveToWentAction(): EventActions['moveToWent'] {
     showSnackbar({ message: t('common:error.save') });
   }
 
-  async function moveAndOfferUndo(eventId: string) {
-    const snapshot = await moveToWent(eventId);
+  async function moveAndOfferUndo({ id, title }: EventSummary) {
+    const snapshot = await moveToWent(id);
     if (snapshot) {
       const onPress = () => undoMove(snapshot, { onError: showSaveError });
-      showSnackbar({ message: t('past.moved'), action: { label: t('common:undo'), onPress } });
+      showSnackbar({
+        message: t('past.moved', { title }),
+        action: { label: t('common:undo'), onPress },
+      });
     }
   }
 
-  return useLatestCallback((eventId: string) => {
-    moveAndOfferUndo(eventId).catch(showSaveError);
+  return useLatestCallback((event: EventSummary) => {
+    moveAndOfferUndo(event).catch(showSaveError);
   });
 }
 
