@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { MAX_AMOUNT_MINOR } from '../../src/domain/budget/budgetItem';
+import { getMaxAmountMinor } from '../../src/domain/budget/budgetItem';
 import { MAX_PHOTO_COUNT } from '../../src/domain/photos/photo';
 import type { SampleEvent, SampleEventsByList } from './SampleEvent';
 import type { SamplePhotoName } from './samplePhotos';
@@ -9,6 +9,8 @@ import type { SamplePhotoName } from './samplePhotos';
 export const EXTREME_TITLE =
   'The International Midsummer Festival of Contemporary Chamber Music and Open-Air Theatre: Final Night';
 
+const MAX_JPY_MINOR = getMaxAmountMinor('JPY');
+const MAX_CHF_MINOR = getMaxAmountMinor('CHF');
 const PHOTO_NAMES: SamplePhotoName[] = ['theatre', 'fireworks', 'seaside', 'jazz', 'autumn'];
 
 const EXTREME_EVENT: SampleEvent = {
@@ -20,10 +22,10 @@ const EXTREME_EVENT: SampleEvent = {
   tagNames: range(15).map(index => `midsummer anniversary tour ${index + 100}`),
   notes: `https://tickets.example.org/${'0123456789'.repeat(6)}\n${'Bring a raincoat. '.repeat(8)}`,
   costs: [
-    ['ticket', 'Season pass with camping, parking and the shuttle bus', 1, MAX_AMOUNT_MINOR],
-    ['lodging', '', MAX_AMOUNT_MINOR, MAX_AMOUNT_MINOR],
-    ['transport', 'Charter flight', MAX_AMOUNT_MINOR, MAX_AMOUNT_MINOR, 'CHF'],
-    ['food', '', MAX_AMOUNT_MINOR, null, 'CHF'],
+    ['ticket', 'Season pass with camping, parking and the shuttle bus', 1, MAX_JPY_MINOR],
+    ['lodging', '', MAX_JPY_MINOR, MAX_JPY_MINOR],
+    ['transport', 'Charter flight', MAX_CHF_MINOR, MAX_CHF_MINOR, 'CHF'],
+    ['food', '', MAX_CHF_MINOR, null, 'CHF'],
   ],
   destinations: range(10).map(index => ({
     name: `Metropolitan Memorial Hall for the Performing Arts, Stage ${index + 1}`,

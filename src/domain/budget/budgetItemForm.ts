@@ -1,16 +1,16 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import type { DeviceLocale } from '../../interfaces/DeviceLocale';
 import { createId } from '../ids';
-import { budgetItemSchema, type BudgetItem } from './budgetItem';
-import { parseAmount } from './parseAmount';
+import { amountInputSchema, parseAmountInput, type AmountInput } from './amountInput';
+import { budgetItemFieldsSchema, type BudgetItem } from './budgetItem';
 
-const formValuesSchema = budgetItemSchema
+const formValuesSchema = budgetItemFieldsSchema
   .omit({ budgetMinor: true, actualMinor: true })
-  .extend({ budgetText: z.string(), actualText: z.string() });
+  .extend({ budgetInput: amountInputSchema, actualInput: amountInputSchema });
 
 export type BudgetItemFormValues = z.infer<typeof formValuesSchema>;
-export type AmountFieldName = 'budgetText' | 'actualText';
+export type AmountFieldName = 'budgetInput' | 'actualInput';
 
 export function createEmptyBudgetItem(currency: string): BudgetItem {
   return {
@@ -29,20 +29,22 @@ export function createEmptyBudgetItem(currency: string): BudgetItem {
  * message of an amount's issue is its `AmountErrorCode`.
  */
 export function createBudgetItemFormSchema(deviceLocale: DeviceLocale) {
-  return formValuesSchema.transform(({ budgetText, actualText, ...item }, context): BudgetItem => {
-    function parseField(fieldName: AmountFieldName, text: string): number | null {
-      const amount = parseAmount(text, item.currency, deviceLocale);
-      if (amount.isValid) {
-        return amount.amountMinor;
+  return formValuesSchema.transform(
+    ({ budgetInput, actualInput, ...item }, context): BudgetItem => {
+      function parseField(fieldName: AmountFieldName, input: AmountInput): number | null {
+        const amount = parseAmountInput(input, item.currency, deviceLocale);
+        if (amount.isValid) {
+          return amount.amountMinor;
+        }
+        context.addIssue({ code: 'custom', path: [fieldName], message: amount.errorCode });
+        return null;
       }
-      context.addIssue({ code: 'custom', path: [fieldName], message: amount.errorCode });
-      return null;
-    }
 
-    return {
-      ...item,
-      budgetMinor: parseField('budgetText', budgetText) ?? 0,
-      actualMinor: parseField('actualText', actualText),
-    };
-  });
+      return {
+        ...item,
+        budgetMinor: parseField('budgetInput', budgetInput) ?? 0,
+        actualMinor: parseField('actualInput', actualInput),
+      };
+    },
+  );
 }

@@ -50,11 +50,29 @@ export const CURRENCY_SYMBOLS: Record<string, string> = {
   VND: '₫',
 };
 
+/** Signs that are common on price tags and that CLDR does not list. */
+const INFORMAL_SIGNS: Record<string, readonly string[]> = {
+  CHF: ['Fr'],
+  CNY: ['RMB'],
+  HKD: ['元'],
+  INR: ['Rs'],
+  JPY: ['円'],
+  KRW: ['원'],
+  MOP: ['元'],
+  RSD: ['din', 'дин'],
+  RUB: ['руб'],
+  SGD: ['元'],
+  THB: ['บาท'],
+  TWD: ['元'],
+  VND: ['đ'],
+};
+
 export function isCurrencyCode(code: string): boolean {
   return ENTRIES_BY_CODE.has(code);
 }
 
-export const currencySchema = z.string().refine(isCurrencyCode);
+/** `abort` skips the refinements of the enclosing object, which need the currency's exponent. */
+export const currencySchema = z.string().refine(isCurrencyCode, { abort: true });
 
 function getCurrencyEntry(currency: string): CurrencyEntry {
   const entry = ENTRIES_BY_CODE.get(currency);
@@ -76,5 +94,10 @@ export function getCurrencyName(currency: string, language: keyof CurrencyEntry[
 
 /** Lists the ways to write `currency` beside an amount: its code, symbol and local signs. */
 export function listCurrencySigns(currency: string): string[] {
-  return compact([currency, CURRENCY_SYMBOLS[currency], ...getCurrencyEntry(currency).signs]);
+  return compact([
+    currency,
+    CURRENCY_SYMBOLS[currency],
+    ...getCurrencyEntry(currency).signs,
+    ...(INFORMAL_SIGNS[currency] ?? []),
+  ]);
 }

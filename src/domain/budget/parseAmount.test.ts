@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { CURRENCY_CODES, getCurrencyExponent, listCurrencySigns } from './currencies';
 import { parseAmount } from './parseAmount';
 
 const SEPARATORS = {
@@ -35,6 +36,19 @@ describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
     ['US$5', 'USD', 500],
     ['$5', 'CAD', 500],
     ['₺5', 'TRY', 500],
+    ['C$5', 'CAD', 500],
+    ['$35.000', 'CLP', 35000],
+    ['$35.000 CLP', 'CLP', 35000],
+    ['£20', 'EGP', 2000],
+    ['120 kr', 'SEK', 12000],
+    ['49,90 zł', 'PLN', 4990],
+    ['Rs.50', 'PKR', 5000],
+    ['Rp 1.500.000', 'IDR', 150000000],
+    ['K500', 'MMK', 50000],
+    ['500元', 'TWD', 50000],
+    ['\u200f٥ د.ك.\u200f', 'KWD', 5000],
+    ['1500000', 'IDR', 150000000],
+    ['99999999', 'KWD', 99999999000],
     ['0,125', 'KWD', 125],
     ['0', 'JPY', 0],
     ['99,999,999', 'JPY', 99999999],
@@ -49,12 +63,17 @@ describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
   test.each([
     ['12.5', 'JPY', 'tooManyDecimals'],
     ['0.125', 'USD', 'tooManyDecimals'],
+    ['1000,000', 'JPY', 'tooManyDecimals'],
+    ['1000,0000', 'JPY', 'tooManyDecimals'],
     ['-5', 'JPY', 'negative'],
     ['€45', 'JPY', 'otherCurrency'],
     ['45 €', 'CHF', 'otherCurrency'],
+    ['₺5', 'JPY', 'otherCurrency'],
+    ['US$5', 'CAD', 'otherCurrency'],
     ['8500円', 'EUR', 'otherCurrency'],
     ['100000000', 'JPY', 'tooLarge'],
-    ['1000000', 'USD', 'tooLarge'],
+    ['99999999.01', 'USD', 'tooLarge'],
+    ['10k', 'MMK', 'notANumber'],
     ['10k', 'JPY', 'notANumber'],
     ['1万円', 'JPY', 'notANumber'],
     ['10k€', 'EUR', 'notANumber'],
@@ -66,6 +85,43 @@ describe.each(['en-US', 'de-DE'])('with the separators of %s', locale => {
   ])('refuses "%s" in %s with %s', (input, currency, errorCode) => {
     expect(parseAmount(input, currency, SEPARATORS[locale])).toEqual({ isValid: false, errorCode });
   });
+});
+
+describe('a grouping separator that is not followed by three digits', () => {
+  test.each([
+    ['8,0000', 'JPY', 'en-US'],
+    ['85,00', 'JPY', 'en-US'],
+    ['85.00', 'JPY', 'de-DE'],
+    ['8,0000', 'USD', 'en-US'],
+  ])('refuses "%s" in %s and %s', (input, currency, locale) => {
+    expect(parseAmount(input, currency, SEPARATORS[locale])).toEqual({
+      isValid: false,
+      errorCode: 'misplacedSeparator',
+    });
+  });
+
+  test.each([
+    ['85.00', 'en-US'],
+    ['85,00', 'de-DE'],
+  ])('reads "%s" as 85 yen in %s, where it is the decimal separator', (input, locale) => {
+    expect(parseAmount(input, 'JPY', SEPARATORS[locale])).toEqual({
+      isValid: true,
+      amountMinor: 85,
+    });
+  });
+});
+
+test('accepts every sign of every currency before and after the number', () => {
+  const refusedInputs = CURRENCY_CODES.flatMap(currency =>
+    listCurrencySigns(currency)
+      .flatMap(sign => [`${sign}25`, `25 ${sign}`])
+      .filter(input => {
+        const { amountMinor } = parseAmount(input, currency, SEPARATORS['en-US']);
+        return amountMinor !== 25 * 10 ** getCurrencyExponent(currency);
+      }),
+  );
+
+  expect(refusedInputs).toEqual([]);
 });
 
 describe('one separator before three digits', () => {

@@ -1,47 +1,50 @@
-import { range } from 'es-toolkit';
-
 import type { DeviceLocale } from '../../interfaces/DeviceLocale';
-import { MAX_AMOUNT_MINOR } from './budgetItem';
-import { CURRENCY_SYMBOLS, getCurrencyExponent } from './currencies';
+import { hasCurrencySymbol, normalizeAmountText, stripCurrencySigns } from './amountText';
+import { getMaxAmountMinor } from './budgetItem';
+import { getCurrencyExponent } from './currencies';
 
 export type AmountErrorCode =
-  'notANumber' | 'negative' | 'otherCurrency' | 'tooManyDecimals' | 'tooLarge';
+  | 'notANumber'
+  | 'negative'
+  | 'otherCurrency'
+  | 'misplacedSeparator'
+  | 'tooManyDecimals'
+  | 'tooLarge';
 
-type ParsedAmount =
+export type ParsedAmount =
   { isValid: true; amountMinor: number | null } | { isValid: false; errorCode: AmountErrorCode };
 
-type Separators = Pick<DeviceLocale, 'decimalSeparator' | 'groupingSeparator'>;
+export type Separators = Pick<DeviceLocale, 'decimalSeparator' | 'groupingSeparator'>;
 
 /** Digits, either plain or grouped by one separator as in 1,234,567 and 12,34,567. */
 const INTEGER_PATTERN = /^(?:\d*|[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3})$/;
 /** One separator before exactly three digits, which can be a group or a fraction. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
-/** Arabic, Persian, Devanagari, Bengali and Burmese number pads type digits that NFKC keeps. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
-const CHARACTER_REPLACEMENTS = new Map<string, string>([
-  ['٫', '.'],
-  ['٬', ','],
-  ['円', '¥'],
-  ['원', '₩'],
-  ...ZERO_CODE_POINTS.flatMap(zero =>
-    range(10).map(digit => [String.fromCodePoint(zero + digit), String(digit)] as const),
-  ),
-]);
+/** One separator that would be a group if it had exactly three digits after it: 85,00 or 8,0000. */
+const MISTYPED_GROUP_PATTERN = /^[1-9]\d{0,2}[.,](?:\d{2}|\d{4,})$/;
+/** `10k` means thousands even in a currency whose sign is K. */
+const MULTIPLIER_PATTERN = /\d[km]$/i;
 
 /** Converts typed text to minor units. Blank text is valid and has the amount null. */
 export function parseAmount(input: string, currency: string, separators: Separators): ParsedAmount {
-  if (input.trim() === '') {
+  const normalizedInput = normalizeAmountText(input).trim();
+  if (normalizedInput === '') {
     return { isValid: true, amountMinor: null };
   }
-  const normalizedInput = normalizeCharacters(input).trim();
-  if (hasOtherCurrencySign(normalizedInput, currency)) {
-    return { isValid: false, errorCode: 'otherCurrency' };
+  if (MULTIPLIER_PATTERN.test(normalizedInput)) {
+    return { isValid: false, errorCode: 'notANumber' };
   }
-  const text = stripCurrency(normalizedInput, currency);
+  const text = stripCurrencySigns(normalizedInput, currency);
   if (/^[-−]/.test(text)) {
     return { isValid: false, errorCode: 'negative' };
   }
+  if (hasCurrencySymbol(text)) {
+    return { isValid: false, errorCode: 'otherCurrency' };
+  }
+  return parseUnsignedAmount(text, currency, separators);
+}
 
+function parseUnsignedAmount(text: string, currency: string, separators: Separators): ParsedAmount {
   const exponent = getCurrencyExponent(currency);
   const decimalIndex = findDecimalIndex(text, exponent, separators) ?? text.length;
   const integerText = text.slice(0, decimalIndex);
@@ -50,42 +53,24 @@ export function parseAmount(input: string, currency: string, separators: Separat
     return { isValid: false, errorCode: 'notANumber' };
   }
 
-  // Trailing zeros, as in 8500.00 yen, are ignored unless the text can also be a group: 1,000.
-  const significantFraction = AMBIGUOUS_PATTERN.test(text)
-    ? fractionText
-    : fractionText.replace(/0+$/, '');
+  if (fractionText.length > exponent && isMistypedGroup(text, separators)) {
+    return { isValid: false, errorCode: 'misplacedSeparator' };
+  }
+  // Price lists show decimal places even for a currency without any, as in 8500.00 yen.
+  const significantFraction = fractionText.replace(/^0{1,2}$/, '');
   if (significantFraction.length > exponent) {
     return { isValid: false, errorCode: 'tooManyDecimals' };
   }
 
   const integerDigits = integerText.replace(/\D/g, '');
   const amountMinor = Number(integerDigits + significantFraction.padEnd(exponent, '0'));
-  return amountMinor > MAX_AMOUNT_MINOR
+  return amountMinor > getMaxAmountMinor(currency)
     ? { isValid: false, errorCode: 'tooLarge' }
     : { isValid: true, amountMinor };
 }
 
-function normalizeCharacters(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/./gu, character => CHARACTER_REPLACEMENTS.get(character) ?? character);
-}
-
-/** Whether `text` has a sign that belongs only to other currencies, as `€45` does for JPY. */
-function hasOtherCurrencySign(text: string, currency: string): boolean {
-  const signCurrencies = Object.entries(CURRENCY_SYMBOLS)
-    .filter(([, symbol]) => text.includes(symbol.slice(-1)))
-    .map(([code]) => code);
-  return signCurrencies.length > 0 && !signCurrencies.includes(currency);
-}
-
-/** Strips the code or a sign, as in `US$5` and `500元`. A multiplier, as in `5k€`, remains. */
-function stripCurrency(text: string, currency: string): string {
-  const affixPattern = new RegExp(
-    `^(?:${currency}|[A-Z]{0,2}\\p{Sc})|(?:${currency}|[\\p{Sc}元])$`,
-    'giu',
-  );
-  return text.replace(affixPattern, '').trim();
+function isMistypedGroup(text: string, { decimalSeparator }: Separators): boolean {
+  return MISTYPED_GROUP_PATTERN.test(text) && !text.includes(normalizeAmountText(decimalSeparator));
 }
 
 /** Returns null when `text` has no decimal separator. */
@@ -105,6 +90,6 @@ function isGroupSeparator(separator: string, exponent: number, separators: Separ
     return true;
   }
   return exponent >= 3
-    ? separator !== normalizeCharacters(separators.decimalSeparator)
-    : separator === normalizeCharacters(separators.groupingSeparator);
+    ? separator !== normalizeAmountText(separators.decimalSeparator)
+    : separator === normalizeAmountText(separators.groupingSeparator);
 }

@@ -33,7 +33,7 @@ export const CHILD_TABLES = {
   },
   budgetItems: {
     sqlName: 'budgetItem',
-    rowSchema: budgetItemSchema.extend(positionFields),
+    rowSchema: budgetItemSchema.safeExtend(positionFields),
     uniqueKeys: ORDERED_ITEM_KEYS,
   },
   destinations: {

@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
 import * as z from 'zod';
 
-import { budgetItemSchema, type BudgetItem } from '../budget/budgetItem';
+import { budgetItemFieldsSchema, checkAmountLimits, type BudgetItem } from '../budget/budgetItem';
 import { countDaysBetween, MAX_DATE, MIN_DATE, type LocalDate } from '../dates';
 import { destinationFieldsSchema } from '../destinations/destination';
 import { eventFieldSchemas, type EventContent, type EventList } from '../events/event';
@@ -9,7 +9,9 @@ import { calculateEndDate, getEndOffsetDays } from '../events/eventDates';
 import { createId } from '../ids';
 import { tagNamesSchema } from '../tags/tag';
 
-const templateItemSchema = budgetItemSchema.omit({ actualMinor: true, templateItemId: true });
+const templateItemSchema = budgetItemFieldsSchema
+  .omit({ actualMinor: true, templateItemId: true })
+  .superRefine(checkAmountLimits);
 
 const repeatingFieldSchemas = omit(eventFieldSchemas, ['list', 'date', 'endDate']);
 const REPEATING_FIELD_NAMES = z.object(repeatingFieldSchemas).keyof().options;

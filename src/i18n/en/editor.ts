@@ -41,6 +41,7 @@ export const editor = {
     notANumber: 'Enter a number, such as {{example}}.',
     negative: 'An amount cannot be negative.',
     otherCurrency: 'That is not the {{currency}} symbol.',
+    misplacedSeparator: 'Check the comma or point, or leave it out.',
     noDecimals: '{{currency}} has no decimal places.',
     tooManyDecimals: '{{currency}} has up to {{digitCount}} decimal places.',
     tooLarge: 'The largest amount is {{maximum}}.',

@@ -43,6 +43,7 @@ export const editor: Translation<'editor'> = {
     notANumber: '{{example}} のように数字で入力してください。',
     negative: 'マイナスの金額は入力できません。',
     otherCurrency: '{{currency}}の通貨記号ではありません。',
+    misplacedSeparator: '桁区切りの位置を確認するか、数字だけで入力してください。',
     noDecimals: '{{currency}} では小数を使えません。',
     tooManyDecimals: '{{currency}} の小数は{{digitCount}}桁までです。',
     tooLarge: '金額の上限は {{maximum}} です。',

@@ -6,7 +6,7 @@ import { restoreArchive, seedEveryTable } from '../../../test/support/backupArch
 import { createTestContext } from '../../../test/support/createTestContext';
 import { seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { readRestorableData } from '../../../test/support/storageSnapshot';
-import { BUDGET_CATEGORIES, MAX_AMOUNT_MINOR } from '../../domain/budget/budgetItem';
+import { BUDGET_CATEGORIES, getMaxAmountMinor } from '../../domain/budget/budgetItem';
 import { CURRENCY_CODES } from '../../domain/budget/currencies';
 import { addDaysToDate } from '../../domain/dates';
 import { EVENT_LISTS } from '../../domain/events/event';
@@ -27,7 +27,16 @@ const textArbitrary = fc.string({
   ),
 });
 const nameArbitrary = textArbitrary.filter(value => tagNameSchema.safeParse(value).success);
-const amountArbitrary = fc.nat(MAX_AMOUNT_MINOR);
+const budgetItemArbitrary = fc.constantFrom(...CURRENCY_CODES).chain(currency => {
+  const amountArbitrary = fc.integer({ min: 0, max: getMaxAmountMinor(currency) });
+  return fc.record({
+    category: fc.constantFrom(...BUDGET_CATEGORIES),
+    label: textArbitrary,
+    budgetMinor: amountArbitrary,
+    actualMinor: fc.option(amountArbitrary),
+    currency: fc.constant(currency),
+  });
+});
 
 const eventInputsArbitrary = fc.array(
   fc.record({
@@ -41,16 +50,7 @@ const eventInputsArbitrary = fc.array(
     mapDisplay: fc.boolean(),
     tagNames: fc.array(nameArbitrary, { maxLength: 3 }),
     photoTexts: fc.array(textArbitrary, { maxLength: 3 }),
-    budgetItems: fc.array(
-      fc.record({
-        category: fc.constantFrom(...BUDGET_CATEGORIES),
-        label: textArbitrary,
-        budgetMinor: amountArbitrary,
-        actualMinor: fc.option(amountArbitrary),
-        currency: fc.constantFrom(...CURRENCY_CODES),
-      }),
-      { maxLength: 3 },
-    ),
+    budgetItems: fc.array(budgetItemArbitrary, { maxLength: 3 }),
     destinations: fc.array(
       fc.record({
         name: nameArbitrary,

@@ -1,11 +1,17 @@
 import type { Database } from '../../schema';
 import type { Migration } from '../Migration';
+import { rebuildBudgetItemTable } from './budgetItem';
 import { rebuildEventTable } from './event';
 import { migrateSearchText } from './searchText';
 import { migrateSeries } from './series';
 
 /** In execution order. Each step has its own file, and no two steps rebuild the same table. */
-const STEPS: readonly Migration[] = [rebuildEventTable, migrateSeries, migrateSearchText];
+const STEPS: readonly Migration[] = [
+  rebuildEventTable,
+  migrateSeries,
+  migrateSearchText,
+  rebuildBudgetItemTable,
+];
 
 export async function migrateToVersion2(transaction: Database): Promise<void> {
   for (const runStep of STEPS) {

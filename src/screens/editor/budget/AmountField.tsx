@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../../components/TextField';
-import { MAX_AMOUNT_MINOR } from '../../../domain/budget/budgetItem';
+import { getMaxAmountMinor } from '../../../domain/budget/budgetItem';
 import type { AmountFieldName, BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
 import { getCurrencyExponent } from '../../../domain/budget/currencies';
 import { useFormatter } from '../../../i18n';
@@ -35,8 +35,12 @@ export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps)
         return t('amountError.negative');
       case 'otherCurrency':
         return t('amountError.otherCurrency', { currency });
+      case 'misplacedSeparator':
+        return t('amountError.misplacedSeparator');
       case 'tooLarge':
-        return t('amountError.tooLarge', { maximum: formatMoney(MAX_AMOUNT_MINOR, currency) });
+        return t('amountError.tooLarge', {
+          maximum: formatMoney(getMaxAmountMinor(currency), currency),
+        });
       case 'tooManyDecimals':
         return digitCount === 0
           ? t('amountError.noDecimals', { currency })
@@ -54,9 +58,9 @@ export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps)
       ref={ref}
       prefix={getCurrencySymbol(currency)}
       inputMode={digitCount === 0 ? 'numeric' : 'decimal'}
-      value={value}
+      value={value.text}
       error={error && getErrorMessage(error.message)}
-      onChangeText={onChange}
+      onChangeText={text => onChange({ text, typedCurrency: currency })}
       style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
     />
   );

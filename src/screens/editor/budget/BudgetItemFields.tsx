@@ -35,20 +35,20 @@ export function BudgetItemFields({ currency, onCurrencyPress, onSubmit }: Budget
         returnKeyType="next"
         submitBehavior="submit"
 
-        onSubmitEditing={() => setFocus('budgetText')}
+        onSubmitEditing={() => setFocus('budgetInput')}
       />
       <View style={styles.amounts}>
         <AmountField
-          name="budgetText"
+          name="budgetInput"
           currency={currency}
           label={t('common:budget')}
           placeholder={formatEditableAmount(0, currency)}
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus('actualText')}
+          onSubmitEditing={() => setFocus('actualInput')}
         />
         <AmountField
-          name="actualText"
+          name="actualInput"
           currency={currency}
           label={t('common:actual')}
           placeholder={t('budget.noActual')}

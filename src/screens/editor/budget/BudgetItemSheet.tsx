@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CurrencySheet } from '../../../components/CurrencySheet';
 import { FormSheet } from '../../../components/FormSheet';
 import { useDependencies } from '../../../context/ServiceProvider';
+import type { AmountInput } from '../../../domain/budget/amountInput';
 import type { BudgetItem } from '../../../domain/budget/budgetItem';
 import {
   createBudgetItemFormSchema,
@@ -28,10 +29,15 @@ function toFormValues(
   { budgetMinor, actualMinor, ...item }: BudgetItem,
   { formatEditableAmount }: Formatter,
 ): BudgetItemFormValues {
+  function toAmountInput(amountMinor: number | null): AmountInput {
+    const text = amountMinor === null ? '' : formatEditableAmount(amountMinor, item.currency);
+    return { text, typedCurrency: item.currency };
+  }
+
   return {
     ...item,
-    budgetText: budgetMinor === 0 ? '' : formatEditableAmount(budgetMinor, item.currency),
-    actualText: actualMinor === null ? '' : formatEditableAmount(actualMinor, item.currency),
+    budgetInput: toAmountInput(budgetMinor === 0 ? null : budgetMinor),
+    actualInput: toAmountInput(actualMinor),
   };
 }
 
@@ -53,7 +59,7 @@ export function BudgetItemSheet({
   const { field: currency } = useController({
     control: form.control,
     name: 'currency',
-    rules: { deps: ['budgetText', 'actualText'] },
+    rules: { deps: ['budgetInput', 'actualInput'] },
   });
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
 

@@ -159,6 +159,17 @@ describe('currencies', () => {
     expect(await saveAndReadItems()).toMatchObject([{ budgetMinor: 4500, currency: 'EUR' }]);
   });
 
+  test('refuses a saved amount whose decimal places the chosen currency lacks', async () => {
+    await openEditor({ budgetItems: [buildBudgetItem({ budgetMinor: 1500, currency: 'KWD' })] });
+    await pressButton(/^Ticket, /);
+
+    await pressButton('Currency, KWD');
+    await selectOption(/^JPY/);
+    await pressButton('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('JPY has no decimal places.');
+  });
+
   test('removes an amount error that the chosen currency resolves', async () => {
     await openEditor();
     await enterBudget('12.5');
@@ -196,6 +207,7 @@ describe('amounts', () => {
     ['1,234', 'USD', 'point', 123400],
     ['1,234', 'KWD', 'point', 1234000],
     ['1,234', 'KWD', 'comma', 1234],
+    ['1500000', 'IDR', 'point', 150000000],
   ] as const)(
     'saves "%s" %s in a decimal-%s locale as %d minor units',
     async (text, currency, decimalMark, expectedMinor) => {
@@ -212,6 +224,8 @@ describe('amounts', () => {
     ['1,234', 'USD', 'comma', 'USD has up to 2 decimal places.'],
     ['-5', 'JPY', 'point', 'An amount cannot be negative.'],
     ['100000000', 'JPY', 'point', 'The largest amount is ¥99,999,999.'],
+    ['100000000', 'EUR', 'point', 'The largest amount is €99,999,999.00.'],
+    ['8,0000', 'JPY', 'point', 'Check the comma or point, or leave it out.'],
     ['about 20', 'EUR', 'comma', 'Enter a number, such as 12,50.'],
   ] as const)(
     'refuses "%s" %s in a decimal-%s locale with "%s"',
