@@ -1,10 +1,13 @@
 import { delay } from 'es-toolkit';
 
+import type { Settings } from '../../src/domain/settings/settings';
 import type { AdGate } from '../../src/interfaces/AdGate';
 
 /** Simulates an ad network. `FakeAdOverlay` draws its placeholder. */
 export class FakeAdGate implements AdGate {
   readonly durationMs: number;
+  /** On a phone, `setSystemAppearance` makes `system` follow the app. The preview assigns this. */
+  appearance: Settings['appearance'] = 'system';
   private activeAdCount = 0;
   private readonly listeners = new Set<() => void>();
 

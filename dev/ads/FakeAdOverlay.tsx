@@ -1,7 +1,9 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../src/components/AppText';
+import type { Language } from '../../src/i18n';
 import { radius, shadows, spacing, ThemeProvider, useTheme } from '../../src/theme';
 import { AdIllustration } from './AdIllustration';
 import type { FakeAdGate } from './FakeAdGate';
@@ -10,7 +12,17 @@ export interface FakeAdOverlayProps {
   adGate: FakeAdGate;
 }
 
+const TEXTS = {
+  en: {
+    label: 'Advertisement',
+    title: 'A short break',
+    message: 'This test ad closes in a moment.',
+  },
+  ja: { label: '広告', title: 'ちょっとひと休み', message: 'このテスト広告はまもなく閉じます。' },
+} satisfies Record<Language, object>;
+
 function AdPlaceholder({ durationMs }: { durationMs: number }) {
+  const { label, title, message } = TEXTS[useTranslation().i18n.language as Language];
   const { colors } = useTheme();
   const [progress] = useState(() => new Animated.Value(0));
   const width = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
@@ -29,7 +41,7 @@ function AdPlaceholder({ durationMs }: { durationMs: number }) {
   return (
     <View
       role="dialog"
-      aria-label="Advertisement"
+      aria-label={label}
       aria-modal
       style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.scrim }]}
     >
@@ -39,10 +51,10 @@ function AdPlaceholder({ durationMs }: { durationMs: number }) {
         </View>
         <View style={styles.text}>
           <AppText variant="sectionLabel" color="accentText">
-            Advertisement
+            {label}
           </AppText>
-          <AppText variant="sheetTitle">A short break</AppText>
-          <AppText color="textSecondary">This test ad closes in a moment.</AppText>
+          <AppText variant="sheetTitle">{title}</AppText>
+          <AppText color="textSecondary">{message}</AppText>
           <View style={[styles.track, { backgroundColor: colors.controlTrack }]}>
             <Animated.View style={[styles.progress, { width, backgroundColor: colors.accent }]} />
           </View>
@@ -59,7 +71,7 @@ export function FakeAdOverlay({ adGate }: FakeAdOverlayProps) {
     return null;
   }
   return (
-    <ThemeProvider appearance="system">
+    <ThemeProvider appearance={adGate.appearance}>
       <AdPlaceholder durationMs={adGate.durationMs} />
     </ThemeProvider>
   );

@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import { describeError } from '../../src/domain/describeError';
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import { createSystemClock } from '../../src/native/clock';
@@ -28,6 +26,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
   const locale = getDeviceLocale();
   const isOffline = options.network === 'offline';
   const routePlanner = new FakeRoutePlanner({ isOffline });
+  const adGate = new FakeAdGate();
 
   return {
     sqlDriver: await IndexedDbSqlDriver.load(store.databaseStore),
@@ -38,7 +37,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
     createAddressSearch: () => new FakeAddressSearch({ isOffline }),
     createRoutePlanner: () => routePlanner,
-    adGate: new FakeAdGate(),
+    adGate,
     notifier: new BrowserNotifier(options.notifications === 'granted'),
     camera: createBrowserCamera(options.camera === 'granted'),
     photoLibrary: browserPhotoLibrary,
@@ -47,7 +46,9 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     fileExchange: createBrowserFileExchange(fileStorage),
     linkOpener: browserLinkOpener,
     haptics: browserHaptics,
-    setSystemAppearance: noop,
+    setSystemAppearance: appearance => {
+      adGate.appearance = appearance;
+    },
     timePicker: browserTimePicker,
     TileMap: null,
   } satisfies AppDependencies;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { LocalDate } from '../../domain/dates';
@@ -7,7 +8,7 @@ import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
 import { createScheduleText } from '../../i18n/scheduleText';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
-import { useIsCompactLayout } from '../../theme';
+import { typography, useFontScale, useIsCompactLayout } from '../../theme';
 import { usePdfExport } from './usePdfExport';
 
 export interface DayHeaderProps {
@@ -16,10 +17,14 @@ export interface DayHeaderProps {
   events: readonly DayEvent[] | undefined;
 }
 
+/** Reserved on every day, so that the calendar stays still when another day is selected. */
+const SUMMARY_LINE_COUNT = 2;
+
 export function DayHeader({ date, events }: DayHeaderProps) {
   const { t } = useTranslation(['schedule', 'pdf']);
   const formatter = useFormatter();
   const isCompact = useIsCompactLayout();
+  const summaryHeight = SUMMARY_LINE_COUNT * typography.mono.lineHeight * useFontScale();
   const navigation = useRootNavigation();
   const { exportPdf, isExporting } = usePdfExport(date);
   const { formatDaySummary } = createScheduleText(formatter);
@@ -29,7 +34,11 @@ export function DayHeader({ date, events }: DayHeaderProps) {
     <ScreenHeader
       title={formatter.formatDate(date)}
       titleVariant={isCompact ? 'heading' : undefined}
-      subtitle={events && (hasEvents ? formatDaySummary(events) : t('noEvents'))}
+      subtitle={
+        <AppText variant="mono" color="textTertiary" style={{ minHeight: summaryHeight }}>
+          {events && (hasEvents ? formatDaySummary(events) : t('noEvents'))}
+        </AppText>
+      }
       onBack={() => navigation.goBack()}
       trailing={
         <>
