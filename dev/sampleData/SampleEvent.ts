@@ -3,7 +3,7 @@ import type { LocalTime } from '../../src/domain/dates';
 import type { DestinationFields } from '../../src/domain/destinations/destination';
 import type { EventList } from '../../src/domain/events/event';
 import type { BuiltInGenre } from '../../src/domain/genres/builtInGenres';
-import type { Frequency } from '../../src/domain/recurrence/rule';
+import type { Frequency, RepeatBy } from '../../src/domain/recurrence/rule';
 import type { DestinationKey } from './sampleDestinations';
 import type { SamplePhotoName } from './samplePhotos';
 
@@ -31,6 +31,7 @@ export interface SampleEvent {
   dayCount?: number;
   startTime?: LocalTime;
   frequency?: Frequency;
+  repeatBy?: RepeatBy;
   genre: BuiltInGenre['name'] | typeof USER_GENRE.name;
   tagNames: string[];
   notes?: string;

@@ -49,7 +49,9 @@ function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, '
         typeof destination === 'string' ? getSampleDestination(destination) : destination,
       ),
     ),
-    recurrence: frequency ? buildRule({ freq: frequency }) : null,
+    recurrence: frequency
+      ? buildRule({ freq: frequency, repeatBy: event.repeatBy ?? 'dayOfMonth' })
+      : null,
   };
 }
 

@@ -37,6 +37,7 @@ export const WANT_EVENTS: SampleEvent[] = [
     title: 'Book club',
     dayOffset: 22,
     frequency: 'monthly',
+    repeatBy: 'weekday',
     genre: 'Books',
     tagNames: ['friends'],
     destinations: ['jimbocho'],

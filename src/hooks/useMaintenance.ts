@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { useToday } from '../context/TodayProvider';
@@ -11,19 +11,21 @@ import { usePublishDataChange } from './usePublishDataChange';
 
 /**
  * Runs the background tasks that no screen waits for. A failure is not shown, because each step
- * is repeated at the next launch or foreground.
+ * is repeated at the next launch or foreground. An overdue series waits for a confirmation.
  */
-export function useMaintenance(): void {
+export function useMaintenance(): { overdueSeriesCount: number } {
   const context = useServiceContext();
   const today = useToday();
   const { language } = useFormatter();
   const publishDataChange = usePublishDataChange();
   const rescheduleReminders = useRescheduleReminders();
+  const [overdueSeriesCount, setOverdueSeriesCount] = useState(0);
 
   const extendSeries = useCallback(() => {
     extendOpenEndedSeries(context)
-      .then(({ createdEventCount }) => {
-        if (createdEventCount > 0) {
+      .then(result => {
+        setOverdueSeriesCount(result.overdueSeriesCount);
+        if (result.createdEventCount > 0) {
           publishDataChange();
         }
       })
@@ -38,4 +40,6 @@ export function useMaintenance(): void {
   // The text of a notification is fixed when it is scheduled, so it depends on `language`.
   useEffect(() => rescheduleReminders(), [rescheduleReminders, language]);
   useForegroundEffect(rescheduleReminders);
+
+  return { overdueSeriesCount };
 }

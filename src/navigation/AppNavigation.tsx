@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useMaintenance } from '../hooks/useMaintenance';
+import { CatchUpSheet } from '../screens/recurrence/CatchUpSheet';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 import { useReminderNavigation } from './useReminderNavigation';
@@ -19,11 +20,12 @@ export function AppNavigation() {
   );
   const containerProps = useReminderNavigation();
 
-  useMaintenance();
+  const { overdueSeriesCount } = useMaintenance();
 
   return (
     <NavigationContainer {...containerProps} theme={navigationTheme}>
       <RootNavigator />
+      {overdueSeriesCount > 0 && <CatchUpSheet overdueSeriesCount={overdueSeriesCount} />}
     </NavigationContainer>
   );
 }

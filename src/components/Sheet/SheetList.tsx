@@ -13,6 +13,7 @@ export type SheetListProps<Item> = Pick<
   | 'initialNumToRender'
   | 'onEndReached'
   | 'ListEmptyComponent'
+  | 'ListHeaderComponent'
   | 'ListFooterComponent'
 >;
 

@@ -1,7 +1,7 @@
-import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
+import { buildBudgetItem, buildRule, getBuiltInGenreId } from '../../../test/builders/events';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { explainQueries } from '../../../test/support/queryInspection';
-import { seedEvent, stagePhoto } from '../../../test/support/seedData';
+import { editEvent, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { listAnniversaryEvents, listEventSummaries } from './eventSummaryRepository';
 
 let context;
@@ -19,6 +19,16 @@ describe('listEventSummaries', () => {
     );
     return summary;
   }
+
+  test('does not mark an event as repeating after Do not repeat', async () => {
+    const eventId = await seedEvent(context, { recurrence: buildRule({ freq: 'yearly' }) });
+    await editEvent(context, eventId, { recurrence: null }, 'allFuture');
+    const { database } = context;
+
+    const summaries = await listEventSummaries(database, database.selectFrom('event'));
+
+    expect(summaries).toMatchObject([{ isRepeating: false }]);
+  });
 
   test('has no genre, tag, thumbnail or total for a bare event', async () => {
     expect(await summarizeEvent({})).toMatchObject({

@@ -19,6 +19,10 @@ const JOINED_COLUMNS = [
   sql<string | null>`(
     SELECT thumbnailUri FROM photo WHERE eventId = event.id ORDER BY "order" LIMIT 1
   )`.as('thumbnailUri'),
+  sql<number>`EXISTS (
+    SELECT 1 FROM recurrence
+    WHERE recurrence.id = event.recurrenceId AND finalEventId IS NOT event.id
+  )`.as('isRepeating'),
 ] as const;
 
 /** Reads the events of `selection`, in its order, with at most two queries. */
@@ -27,7 +31,7 @@ export async function listEventSummaries(
   selection: EventSelection,
 ): Promise<EventSummary[]> {
   const events = await selection
-    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate', 'recurrenceId'])
+    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate'])
     .select(JOINED_COLUMNS)
     .execute();
   if (events.length === 0) {
@@ -42,6 +46,7 @@ export async function listEventSummaries(
   const costsByEventId = groupBy(costs, cost => cost.eventId);
   return events.map(event => ({
     ...event,
+    isRepeating: Boolean(event.isRepeating),
     costTotals: (costsByEventId[event.id] ?? []).map(cost => omit(cost, ['eventId'])),
   }));
 }

@@ -29,8 +29,9 @@ export type EventOrder = 'dateAscending' | 'dateDescending' | 'custom';
 /** What a card shows of an event. */
 export interface EventSummary extends Pick<
   EventRecord,
-  'id' | 'title' | 'list' | 'date' | 'startTime' | 'endDate' | 'recurrenceId'
+  'id' | 'title' | 'list' | 'date' | 'startTime' | 'endDate'
 > {
+  isRepeating: boolean;
   genreIconKey: string | null;
   firstTagName: string | null;
   /** The first photo's thumbnail, relative to the photo directory. */

@@ -29,6 +29,8 @@ export const recurrence = {
   },
   scope: { thisOne: 'This one', allFuture: 'All future' },
   repeats: 'It repeats {{rule}}.',
+  showEarlier_one: 'Show {{count}} earlier date',
+  showEarlier_other: 'Show {{count}} earlier dates',
   longEvent: {
     message: 'This event lasts {{dayCount}} days, so the next one starts before it ends.',
     action: 'Repeat until {{date}} instead',
@@ -77,6 +79,8 @@ export const recurrence = {
     message_other:
       'By this date, {{count}} repeats are over 2 years behind. If your phone’s date is right, Wend can add the missing events to Want.',
     confirm: 'Add missing events',
+    done_one: '{{formattedCount}} event added to Want',
+    done_other: '{{formattedCount}} events added to Want',
     decline: 'Not now',
     failed: 'Some events could not be added. Try again.',
   },

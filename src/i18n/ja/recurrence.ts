@@ -30,6 +30,7 @@ export const recurrence: Translation<'recurrence'> = {
   },
   scope: { thisOne: 'この予定のみ', allFuture: 'これ以降すべて' },
   repeats: '{{rule}}の予定です。',
+  showEarlier_other: 'これより前の{{count}}件を表示',
   longEvent: {
     message: 'この予定は{{dayCount}}日間続くため、終わる前に次の回が始まります。',
     action: '代わりに{{date}}まで繰り返す',
@@ -65,6 +66,7 @@ export const recurrence: Translation<'recurrence'> = {
     message_other:
       'この日付では、{{count}}件の繰り返しに2年分を超える未作成の予定があります。端末の日付が正しければ、「行きたい」に追加できます。',
     confirm: '未作成の予定を追加',
+    done_other: '「行きたい」に{{formattedCount}}件追加しました',
     decline: 'あとで',
     failed: '一部の予定を追加できませんでした。もう一度お試しください。',
   },

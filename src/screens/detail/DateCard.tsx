@@ -7,6 +7,7 @@ import { countEventDays } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { useRuleText } from '../recurrence/useRuleText';
 
 export interface DateCardProps {
   event: EventDetails;
@@ -16,6 +17,7 @@ export interface DateCardProps {
 export function DateCard({ event }: DateCardProps) {
   const { t } = useTranslation('detail');
   const formatter = useFormatter();
+  const { formatRule } = useRuleText();
   const navigation = useRootNavigation();
   const { date, endDate, startTime, recurrence } = event;
   const dayCount = countEventDays(event);
@@ -42,7 +44,7 @@ export function DateCard({ event }: DateCardProps) {
         <Row
           icon="repeat"
           tone="teal"
-          title={formatter.formatRecurrenceRule(recurrence)}
+          title={formatRule(recurrence)}
           subtitle={
             recurrence.until
               ? t('repeatsUntil', { date: formatter.formatMonthDayYear(recurrence.until) })

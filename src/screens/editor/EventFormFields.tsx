@@ -5,6 +5,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import type { EventFormValues } from '../../domain/events/eventForm';
 import { spacing } from '../../theme';
 import { DestinationsSection } from '../destinations/DestinationsSection';
@@ -25,7 +26,7 @@ export interface EventFormFieldsHandle {
 export interface EventFormFieldsProps {
   ref: Ref<EventFormFieldsHandle>;
   eventId: string;
-  isNewEvent: boolean;
+  savedEvent: EventDetails | null;
   /** Ignores touches, because an edit made during a save would be lost. */
   isLocked: boolean;
   onDelete: () => void;
@@ -40,7 +41,7 @@ type ValidatedField = (typeof VALIDATED_FIELDS)[number];
 export const EventFormFields = memo(function EventFormFields({
   ref,
   eventId,
-  isNewEvent,
+  savedEvent,
   isLocked,
   onDelete,
 }: EventFormFieldsProps) {
@@ -67,13 +68,13 @@ export const EventFormFields = memo(function EventFormFields({
     <ScreenScrollView ref={scrollViewRef} contentContainerStyle={isLocked && styles.locked}>
       <EventTextField
         name="title"
-        autoFocus={isNewEvent}
+        autoFocus={savedEvent === null}
         returnKeyType="done"
         onLayout={event => recordOffset('title', event)}
       />
       <ListField />
       <View onLayout={event => recordOffset('recurrence', event)}>
-        <ScheduleSection eventId={eventId} />
+        <ScheduleSection eventId={eventId} savedEvent={savedEvent} />
       </View>
       <GenreField />
       <View onLayout={event => recordOffset('tagText', event)}>
@@ -83,7 +84,7 @@ export const EventFormFields = memo(function EventFormFields({
       <EventTextField name="notes" multiline onLayout={event => recordOffset('notes', event)} />
       <BudgetSection />
       <DestinationsSection />
-      {!isNewEvent && (
+      {savedEvent && (
         <Button
           variant="danger"
           icon="trash-can-outline"

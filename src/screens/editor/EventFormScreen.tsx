@@ -18,9 +18,9 @@ import { spacing } from '../../theme';
 import { usePhotoImport } from '../photos/PhotoImportProvider';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
 import { SaveScopeSheet } from '../recurrence/SaveScopeSheet';
+import { useDraftSubmission } from '../recurrence/useDraftSubmission';
 import { useEventForm } from '../shared/useEventForm';
 import { EventFormFields, type EventFormFieldsHandle } from './EventFormFields';
-import { useDraftSubmission } from './useDraftSubmission';
 
 export interface EventFormScreenProps {
   eventId: string;
@@ -93,7 +93,7 @@ export function EventFormScreen({
       <EventFormFields
         ref={fieldsRef}
         eventId={eventId}
-        isNewEvent={savedEvent === null}
+        savedEvent={savedEvent}
         isLocked={submission.isSaving}
         onDelete={openDeleteSheet}
       />

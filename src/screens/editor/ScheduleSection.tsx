@@ -12,24 +12,29 @@ import { useDependencies } from '../../context/ServiceProvider';
 import { useToday } from '../../context/TodayProvider';
 import type { LocalDate } from '../../domain/dates';
 import { calculateEndDate, getEndOffsetDays } from '../../domain/events/eventDates';
+import type { EventDetails } from '../../domain/events/eventDraft';
+import { anchorEditedRule } from '../../domain/events/previewRule';
 import type { RecurrenceRule } from '../../domain/recurrence/rule';
 import { useFormatter } from '../../i18n';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import { spacing } from '../../theme';
+import { LongEventNotice } from '../recurrence/LongEventNotice';
 import { RepeatSheet } from '../recurrence/RepeatSheet';
+import { useRuleText } from '../recurrence/useRuleText';
 import { useEventForm } from '../shared/useEventForm';
 
 export interface ScheduleSectionProps {
   eventId: string;
+  savedEvent: EventDetails | null;
 }
 
 type SheetName = 'date' | 'startTime' | 'endDate' | 'repeat';
 
 /** The date, start time, end date and repeat rows, with their sheets. */
-export function ScheduleSection({ eventId }: ScheduleSectionProps) {
+export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
   const { t } = useTranslation(['editor', 'recurrence', 'common']);
-  const { formatDateWithYear, formatMonthDayYear, formatTime, formatRecurrenceRule } =
-    useFormatter();
+  const { formatDateWithYear, formatMonthDayYear, formatTime } = useFormatter();
+  const { formatRule } = useRuleText();
   const getValidationMessage = useValidationMessage();
   const { timePicker } = useDependencies();
   const today = useToday();
@@ -41,8 +46,9 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [pickedEndDate, setPickedEndDate] = useState<LocalDate | null>(null);
 
-  function formatRule({ until, ...pattern }: RecurrenceRule): string {
-    const patternText = formatRecurrenceRule(pattern);
+  function describeRule(editedRule: RecurrenceRule): string {
+    const { until } = editedRule;
+    const patternText = formatRule(anchorEditedRule(savedEvent, editedRule, date.value));
     return until === null
       ? patternText
       : t('recurrence:ruleUntil', { rule: patternText, date: formatMonthDayYear(until) });
@@ -73,6 +79,11 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
     void trigger('recurrence');
   }
 
+  function replaceEndDate(suggestedRule: RecurrenceRule) {
+    handleEndDateSelect(null);
+    handleRuleSelect(suggestedRule);
+  }
+
   return (
     <View style={styles.section}>
       <RowGroup>
@@ -97,12 +108,20 @@ export function ScheduleSection({ eventId }: ScheduleSectionProps) {
         <Row
           icon="repeat"
           title={t('recurrence:title')}
-          value={rule.value ? formatRule(rule.value) : t('recurrence:never')}
+          value={rule.value ? describeRule(rule.value) : t('recurrence:never')}
           color={ruleState.error ? 'error' : undefined}
           onPress={() => setOpenSheet('repeat')}
         />
       </RowGroup>
       <FieldError message={getValidationMessage(ruleState.error)} />
+      {rule.value && endDate.value && (
+        <LongEventNotice
+          date={date.value}
+          endDate={endDate.value}
+          rule={rule.value}
+          onAccept={replaceEndDate}
+        />
+      )}
 
       <DatePickerSheet
         isOpen={openSheet === 'date'}

@@ -31,7 +31,7 @@ function EventMetadata({ event, text, badge }: EventMetadataProps) {
         <AppText variant="mono" color="textTertiary">
           {text.date}
         </AppText>
-        {event.recurrenceId !== null && <Icon name="repeat" size={14} color="textTertiary" />}
+        {event.isRepeating && <Icon name="repeat" size={14} color="textTertiary" />}
         {badge}
         {text.listName !== null && (
           <Badge

@@ -53,7 +53,7 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
     listName,
     date,
     countdown,
-    event.recurrenceId !== null && t('card.repeats'),
+    event.isRepeating && t('card.repeats'),
     tag,
     ...event.costTotals.map(createCostText(formatter).describeCost),
   ]).join(', ');

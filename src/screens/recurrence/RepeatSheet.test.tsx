@@ -149,3 +149,25 @@ test('saves a yearly rule by weekday', async () => {
     { date: '2028-08-05' },
   ]);
 });
+
+test('derives the weekday from a date that is chosen after the rule', async () => {
+  await openRepeatSheet('2027-02-09');
+  await selectOption('On the second Tuesday');
+  await pressButton('Done');
+
+  await pickDate('Date', '2027-02-19');
+
+  expect(screen.getByText('Every month on the third Friday')).toBeOnTheScreen();
+});
+
+test('offers Until in place of an end date that outlasts the period', async () => {
+  await openRepeatSheet('2027-02-02');
+  await selectOption('Weekly');
+  await pressButton('Done');
+  await pickDate('End date', '2027-03-30');
+
+  await pressButton('Repeat until 30 Mar instead');
+
+  expect(screen.getByRole('button', { name: 'End date, None' })).toBeOnTheScreen();
+  expect(screen.getByText('Every week until 30 Mar 2027')).toBeOnTheScreen();
+});

@@ -6,7 +6,7 @@ import { getAvailableScopes } from '../../domain/recurrence/classifyEdit';
 import type { SeriesScope } from '../../domain/recurrence/series';
 import { useSaveEvent } from '../../hooks/events';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
-import type { SaveScopeSheetProps, SeriesEdit } from '../recurrence/SaveScopeSheet';
+import type { SaveScopeSheetProps, SeriesEdit } from './SaveScopeSheet';
 
 /** Saves a validated draft, after asking for the scope if the edit can affect a series. */
 export function useDraftSubmission(
