@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -11,8 +11,7 @@ import { SnackbarProvider } from './src/components/Snackbar';
 import { LocalizationProvider } from './src/context/LocalizationProvider';
 import { ServiceProvider, useDependencies } from './src/context/ServiceProvider';
 import { TodayProvider } from './src/context/TodayProvider';
-import type { Settings } from './src/domain/settings/settings';
-import { useSettings } from './src/hooks/settings';
+import { useCachedSettings, useSettings } from './src/hooks/settings';
 import { useStorageStartup } from './src/hooks/useStorageStartup';
 import type { AppDependencies } from './src/interfaces/AppDependencies';
 import { AppNavigation } from './src/navigation/AppNavigation';
@@ -23,49 +22,42 @@ export interface AppProps {
   dependencies: AppDependencies;
 }
 
-interface DisplayProvidersProps extends Pick<Settings, 'appearance' | 'language'> {
-  children: ReactNode;
-}
-
-function DisplayProviders({ appearance, language, children }: DisplayProvidersProps) {
-  return (
-    <ThemeProvider appearance={appearance}>
-      <LocalizationProvider languageSetting={language}>
-        <ErrorBoundary>{children}</ErrorBoundary>
-      </LocalizationProvider>
-    </ThemeProvider>
-  );
-}
-
 function StartedApp() {
-  const { appearance, language } = useSettings();
+  const { appearance } = useSettings();
   const { setSystemAppearance } = useDependencies();
 
   useEffect(() => setSystemAppearance(appearance), [appearance, setSystemAppearance]);
 
-  return (
-    <DisplayProviders appearance={appearance} language={language}>
-      <TodayProvider>
-        <SnackbarProvider>
-          <SheetProvider>
-            <AppNavigation />
-          </SheetProvider>
-        </SnackbarProvider>
-      </TodayProvider>
-    </DisplayProviders>
-  );
+  return <AppNavigation />;
 }
 
 /** The settings are in the database, so the screens before it opens follow the device. */
 function StartupGate() {
-  const { status, isSchemaNewer, retryStartup } = useStorageStartup();
-  if (status === 'success') {
-    return <StartedApp />;
-  }
+  const { isStarted, failure, retryStartup, ignoreDamage } = useStorageStartup();
+  const settings = useCachedSettings();
+
   return (
-    <DisplayProviders appearance="system" language="system">
-      <StartupScreen status={status} isSchemaNewer={isSchemaNewer} onRetry={retryStartup} />
-    </DisplayProviders>
+    <ThemeProvider appearance={settings?.appearance ?? 'system'}>
+      <LocalizationProvider languageSetting={settings?.language ?? 'system'}>
+        <ErrorBoundary>
+          <TodayProvider>
+            <SnackbarProvider>
+              <SheetProvider>
+                {isStarted ? (
+                  <StartedApp />
+                ) : (
+                  <StartupScreen
+                    failure={failure}
+                    onRetry={retryStartup}
+                    onContinue={ignoreDamage}
+                  />
+                )}
+              </SheetProvider>
+            </SnackbarProvider>
+          </TodayProvider>
+        </ErrorBoundary>
+      </LocalizationProvider>
+    </ThemeProvider>
   );
 }
 

@@ -6,6 +6,7 @@ import { createBackup } from '../services/backup/createBackup';
 import { exportBackup } from '../services/backup/exportBackup';
 import { restoreBackup } from '../services/backup/restoreBackup';
 import { stageRestore, type StagedRestore } from '../services/backup/stageRestore';
+import { usePublishDatabaseReplacement } from './recovery';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
 import { useSessionState } from './useSessionState';
@@ -43,6 +44,7 @@ export function useRestoreBackup(
   onRestored: (result: RestoreResult) => void,
 ) {
   const [restoreCount, setRestoreCount] = useRestoreCount();
+  const publishDatabaseReplacement = usePublishDatabaseReplacement();
   return useDatabaseMutation(
     async (context, staged: StagedRestore): Promise<RestoreResult> => {
       await restoreBackup(context, staged, onProgress);
@@ -58,7 +60,10 @@ export function useRestoreBackup(
       };
     },
     {
-      onSuccess: result => {
+      onSuccess: (result, staged) => {
+        if (staged.currentCounts === null) {
+          publishDatabaseReplacement();
+        }
         setRestoreCount(restoreCount + 1);
         onRestored(result);
       },

@@ -1,4 +1,4 @@
-import { useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useSuspenseQuery } from '@tanstack/react-query';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { getSettings, updateSettings } from '../database/repositories/settingsRepository';
@@ -6,11 +6,19 @@ import type { Settings } from '../domain/settings/settings';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { SETTINGS_QUERY_KEY } from './useDatabaseQuery';
 
+function useSettingsOptions() {
+  const { database } = useServiceContext();
+  return queryOptions({ queryKey: SETTINGS_QUERY_KEY, queryFn: () => getSettings(database) });
+}
+
 /** Never suspends, because `useStorageStartup` has cached the settings before any screen mounts. */
 export function useSettings(): Settings {
-  const { database } = useServiceContext();
-  return useSuspenseQuery({ queryKey: SETTINGS_QUERY_KEY, queryFn: () => getSettings(database) })
-    .data;
+  return useSuspenseQuery(useSettingsOptions()).data;
+}
+
+/** Undefined until `useStorageStartup` has opened the database. */
+export function useCachedSettings(): Settings | undefined {
+  return useQuery({ ...useSettingsOptions(), enabled: false }).data;
 }
 
 export function useUpdateSettings() {

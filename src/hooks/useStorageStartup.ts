@@ -1,12 +1,17 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { useServiceContext } from '../context/ServiceProvider';
+import { DamagedDatabaseError, isDamageError } from '../database/damage';
 import { NewerSchemaError } from '../database/migrateDatabase';
 import { EMPTY_FILTER, getEventOrder, INITIAL_LIST } from '../domain/eventList/eventListing';
 import { openStorage } from '../services/openStorage';
 import type { ServiceContext } from '../services/ServiceContext';
 import { createEventPagesOptions } from './eventList';
 import { SETTINGS_QUERY_KEY } from './useDatabaseQuery';
+
+export type StartupFailure = 'openFailure' | 'newerSchema' | 'damaged' | 'partlyDamaged';
+
+export const STARTUP_QUERY_KEY = ['storageStartup'];
 
 /** Keeps the first page cached until Home has mounted and observes it. */
 const FIRST_PAGE_GC_TIME_MS = 2000;
@@ -24,10 +29,21 @@ async function loadLaunchData(context: ServiceContext, queryClient: QueryClient)
     }),
     gcTime: FIRST_PAGE_GC_TIME_MS,
   };
-  // After a failure, Home reads the page again and has its own error state.
-  await queryClient.infiniteQuery(firstPageOptions).catch(context.reportError);
+  await queryClient.infiniteQuery(firstPageOptions).catch((error: unknown) => {
+    // After any other failure, Home reads the page again and has its own error state.
+    if (isDamageError(error)) {
+      throw new DamagedDatabaseError({ isOpen: true });
+    }
+  });
   // A query must not resolve with undefined.
   return null;
+}
+
+function toStartupFailure(error: Error): StartupFailure {
+  if (error instanceof DamagedDatabaseError) {
+    return error.isOpen ? 'partlyDamaged' : 'damaged';
+  }
+  return error instanceof NewerSchemaError ? 'newerSchema' : 'openFailure';
 }
 
 /**
@@ -37,13 +53,16 @@ async function loadLaunchData(context: ServiceContext, queryClient: QueryClient)
 export function useStorageStartup() {
   const context = useServiceContext();
   const queryClient = useQueryClient();
-  const { status, error, refetch } = useQuery({
-    queryKey: ['storageStartup'],
+  const { isSuccess, error, refetch } = useQuery({
+    queryKey: STARTUP_QUERY_KEY,
     queryFn: () => loadLaunchData(context, queryClient),
   });
   return {
-    status,
-    isSchemaNewer: error instanceof NewerSchemaError,
+    isStarted: isSuccess,
+    /** Null while the database opens. */
+    failure: error && toStartupFailure(error),
     retryStartup: () => void refetch(),
+    /** Starts the app after the failure `partlyDamaged`. */
+    ignoreDamage: () => void queryClient.setQueryData(STARTUP_QUERY_KEY, null),
   };
 }

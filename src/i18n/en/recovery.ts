@@ -1,4 +1,19 @@
 export const recovery = {
+  damage: {
+    title: 'Your data is damaged',
+    message:
+      'Wend cannot open the file that holds your events. Restore a backup to get them back. Your photos are still on this phone.',
+    partialMessage:
+      'Wend cannot read part of the file that holds your events. Restore a backup to replace it. Your photos are still on this phone.',
+    continue: 'Continue anyway',
+  },
+  reset: {
+    action: 'Start without a backup',
+    title: 'Start without a backup?',
+    message:
+      'Your lists will be empty, and this cannot be undone. Your photos are kept in Settings, under Recovered photos.',
+    confirm: 'Start with no events',
+  },
   photos: {
     title: 'Recovered photos',
     count_one: '{{formattedCount}} photo without an event',

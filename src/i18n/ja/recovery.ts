@@ -1,6 +1,20 @@
 import type { Translation } from '../translation';
 
 export const recovery: Translation<'recovery'> = {
+  damage: {
+    title: 'データが壊れています',
+    message:
+      'イベントを保存したファイルを開けません。バックアップから復元してください。写真はこの端末に残っています。',
+    partialMessage:
+      'イベントを保存したファイルの一部を読み取れません。バックアップから復元してください。写真はこの端末に残っています。',
+    continue: 'このまま続ける',
+  },
+  reset: {
+    action: '復元せずに始める',
+    title: '復元せずに始めますか？',
+    message: 'リストは空になり、元には戻せません。写真は、設定の「見つかった写真」に残ります。',
+    confirm: '空のリストで始める',
+  },
   photos: {
     title: '見つかった写真',
     count_other: 'イベントのない写真{{formattedCount}}枚',

@@ -17,7 +17,7 @@ export interface ConfirmationStepProps {
   staged: StagedRestore;
   /** Whether the user has completed "Back up first". */
   isBackedUp: boolean;
-  onBackUp: () => void;
+  onBackUp?: () => void;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -41,6 +41,8 @@ export function ConfirmationStep({
   const { fileName, counts, currentCounts, missingPhotoCount } = staged;
   const exportTime = new Date(staged.exportedAt);
   const replacesData = currentCounts !== null && hasUserData(currentCounts);
+  // A backup of a damaged database succeeds when only its indexes are affected.
+  const mayHaveData = replacesData || currentCounts === null;
 
   return (
     <>
@@ -67,7 +69,7 @@ export function ConfirmationStep({
         />
       )}
       {isBackedUp && <Notice icon="check-circle-outline" message={t('confirming.backedUp')} />}
-      {replacesData && !isBackedUp && (
+      {mayHaveData && !isBackedUp && onBackUp && (
         <Button
           variant="tonal"
           icon="tray-arrow-up"

@@ -11,14 +11,18 @@ import type { RestoreFlow, RestoreState } from './useRestoreFlow';
 
 export interface RestoreSheetProps {
   flow: RestoreFlow;
+  /** Pass false when the database does not open, to omit "Back up first". */
+  canBackUp?: boolean;
 }
 
 interface OpenRestoreSheetProps extends RestoreFlow {
   state: Exclude<RestoreState, { step: 'idle' }>;
+  canBackUp: boolean;
 }
 
 function OpenRestoreSheet({
   state,
+  canBackUp,
   chooseFile,
   confirmRestore,
   cancelRestore,
@@ -46,7 +50,7 @@ function OpenRestoreSheet({
         <ConfirmationStep
           staged={state.staged}
           isBackedUp={isBackedUp}
-          onBackUp={backupFlow.startBackup}
+          onBackUp={canBackUp ? backupFlow.startBackup : undefined}
           onConfirm={() => confirmRestore(state.staged)}
           onCancel={cancelRestore}
         />
@@ -59,6 +63,8 @@ function OpenRestoreSheet({
 }
 
 /** Unmounts its content while idle, so that each restore offers "Back up first" again. */
-export function RestoreSheet({ flow }: RestoreSheetProps) {
-  return flow.state.step === 'idle' ? null : <OpenRestoreSheet {...flow} state={flow.state} />;
+export function RestoreSheet({ flow, canBackUp = true }: RestoreSheetProps) {
+  return flow.state.step === 'idle' ? null : (
+    <OpenRestoreSheet {...flow} state={flow.state} canBackUp={canBackUp} />
+  );
 }

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useIsDatabaseDamaged } from '../../hooks/recovery';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BackupSection } from '../backup/BackupSection';
+import { DamageCard } from '../backup/DamageCard';
 import { ExchangeSection } from '../exchange/ExchangeSection';
 import { ReminderSection } from '../reminder/ReminderSection';
 import { AboutSection } from './AboutSection';
@@ -14,10 +16,12 @@ import { ServersSection } from './ServersSection';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation('settings');
+  const isDatabaseDamaged = useIsDatabaseDamaged();
   return (
     <Screen>
       <ScreenHeader title={t('title')} onBack={() => navigation.goBack()} />
       <ScreenScrollView>
+        {isDatabaseDamaged && <DamageCard />}
         <ReminderSection />
         <BackupSection />
         <ExchangeSection />

@@ -4,17 +4,19 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import type { StartupFailure } from '../../hooks/useStorageStartup';
+import { DamageState } from './DamageState';
 
 export interface StartupScreenProps {
-  status: 'pending' | 'error';
-  isSchemaNewer: boolean;
+  failure: StartupFailure | null;
   onRetry: () => void;
+  onContinue: () => void;
 }
 
 /** Shown while the database opens, and when it fails to open or migrate. */
-export function StartupScreen({ status, isSchemaNewer, onRetry }: StartupScreenProps) {
+export function StartupScreen({ failure, onRetry, onContinue }: StartupScreenProps) {
   const { t } = useTranslation(['startup', 'common']);
-  if (status === 'pending') {
+  if (failure === null) {
     return (
       <Screen>
         <LoadingState />
@@ -22,11 +24,22 @@ export function StartupScreen({ status, isSchemaNewer, onRetry }: StartupScreenP
     );
   }
 
-  const cause = isSchemaNewer ? 'newerSchema' : 'openFailure';
   return (
     <Screen>
       <ScreenHeader title={t('common:appName')} />
-      <ErrorState title={t(`${cause}.title`)} message={t(`${cause}.message`)} onRetry={onRetry} />
+      {failure === 'damaged' || failure === 'partlyDamaged' ? (
+        <DamageState
+          isOpen={failure === 'partlyDamaged'}
+          onContinue={onContinue}
+          onRetry={onRetry}
+        />
+      ) : (
+        <ErrorState
+          title={t(`${failure}.title`)}
+          message={t(`${failure}.message`)}
+          onRetry={onRetry}
+        />
+      )}
     </Screen>
   );
 }
