@@ -4,6 +4,7 @@ import { createSampleArchiveFiles, parseDataFile } from '../../test/support/back
 import { createTestContext } from '../../test/support/createTestContext';
 import { toBackupFailure } from '../domain/backup/BackupError';
 import { parseBackupData } from '../domain/backup/parseBackupData';
+import { FILE_FIELDS } from '../domain/events/childFiles';
 import { CHILD_TABLES } from '../domain/events/childTables';
 import { RECORD_COLUMNS } from './eventColumns';
 
@@ -53,6 +54,15 @@ test.each(Object.values(CHILD_TABLES))(
     );
 
     expect(new Set(uniqueKeys.map(fields => fields.join()))).toEqual(new Set(storedKeys));
+  },
+);
+
+test.each(Object.entries(CHILD_TABLES))(
+  'FILE_FIELDS has every file column of %s',
+  async (table, { sqlName }) => {
+    const fileColumns = (await listColumns(sqlName)).filter(column => column.endsWith('Uri'));
+
+    expect(FILE_FIELDS[table] ?? []).toEqual(fileColumns);
   },
 );
 

@@ -1,6 +1,7 @@
 import { groupBy, identity, mapValues } from 'es-toolkit';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 
+import { FILE_FIELDS, FILE_TABLE_NAMES, type FileTableName } from '../../domain/events/childFiles';
 import {
   CHILD_TABLE_NAMES,
   CHILD_TABLES,
@@ -65,6 +66,26 @@ export async function readEventItems(
   const rowsByTable = await readChildRows(database, ITEM_TABLE_NAMES, eventIds);
   const indexesByTable = mapValues(rowsByTable, indexByEvent<ChildRow<ChildTableName>>);
   return eventId => mapValues(indexesByTable, getItems => getItems(eventId)) as EventItems;
+}
+
+/** Lists the files that the rows with `rowIds` refer to, or that any row refers to. */
+export async function listReferencedFileNames(
+  database: Database,
+  rowIds?: readonly string[],
+): Promise<string[]> {
+  async function readFileNames(table: FileTableName): Promise<string[]> {
+    // One value for all rows, because each launch reads them, and the binding converts rows on the
+    // JavaScript thread. No file name contains a slash.
+    const columns = sql.join(FILE_FIELDS[table].map(field => sql.ref(field)));
+    const allRows = database
+      .selectFrom(CHILD_TABLES[table].sqlName)
+      .select(sql<string | null>`group_concat(concat_ws('/', ${columns}), '/')`.as('fileNames'));
+    const query = rowIds ? allRows.where('id', 'in', toValueList(rowIds)) : allRows;
+    const { fileNames } = await query.executeTakeFirstOrThrow();
+    return fileNames?.split('/') ?? [];
+  }
+
+  return (await Promise.all(FILE_TABLE_NAMES.map(readFileNames))).flat();
 }
 
 export function insertChildRows<Table extends ChildTableName>(

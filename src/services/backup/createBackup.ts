@@ -15,7 +15,7 @@ import { BackupError } from '../../domain/backup/BackupError';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
 import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
 import { BACKUP_FORMAT_VERSION } from '../../domain/backup/upgradeDocument';
-import { getPhotoFileNames } from '../../domain/photos/photo';
+import { listOwnedFileNames } from '../../domain/events/childFiles';
 import { mapWithProgress, scaleProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { listPhotoFiles } from '../photos/photoFiles';
@@ -65,7 +65,7 @@ async function writeArchiveContents(
   const dataBytes = await fileStorage.getFileSize(dataPath);
   assertDataFileSize(dataBytes);
 
-  const referencedNames = data.photos.flatMap(getPhotoFileNames);
+  const referencedNames = listOwnedFileNames(data);
   const storedNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
   const photoSizes = await mapWithProgress(
     storedNames,

@@ -4,6 +4,7 @@ import { replaceAllTables } from '../../database/repositories/backupRepository';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
 import type { BackupData, BackupRow } from '../../domain/backup/backupData';
+import type { FileTableName } from '../../domain/events/childFiles';
 import { createId } from '../../domain/ids';
 import { createPhotoFileNames } from '../../domain/photos/photo';
 import { mapWithProgress, scaleProgress } from '../../domain/progress';
@@ -57,7 +58,10 @@ async function installFiles(
   }
 
   await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
-  return { ...data, photos: await mapWithProgress(data.photos, installPhoto, onProgress) };
+  const installedRows: Pick<BackupData, FileTableName> = {
+    photos: await mapWithProgress(data.photos, installPhoto, onProgress),
+  };
+  return { ...data, ...installedRows };
 }
 
 async function writeRows(

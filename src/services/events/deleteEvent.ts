@@ -5,7 +5,7 @@ import { summarizeDeletion, type DeletionSummary } from '../../domain/events/cha
 import { createChangeSet, type EventChangeSet } from '../../domain/events/eventChangeSet';
 import { planEventDeletion } from '../../domain/events/planEventDeletion';
 import type { SeriesScope } from '../../domain/recurrence/series';
-import { deleteUnreferencedPhotos } from '../photos/photoFiles';
+import { deleteUnreferencedFiles } from '../photos/photoFiles';
 import type { StorageContext } from '../ServiceContext';
 
 export interface EventDeletionRequest {
@@ -28,12 +28,12 @@ export async function deleteEvent(
   request: EventDeletionRequest,
 ): Promise<void> {
   await context.storageMutex.runExclusive(async () => {
-    const deletedPhotos = await context.database.transaction().execute(async transaction => {
+    const deletedEvents = await context.database.transaction().execute(async transaction => {
       const changeSet = await loadDeletionPlan(transaction, request);
       await applyChangeSet(transaction, changeSet, context.clock.getCurrentTime());
-      return changeSet.deletedEvents.flatMap(event => event.photos);
+      return changeSet.deletedEvents;
     });
-    await deleteUnreferencedPhotos(context, deletedPhotos);
+    await deleteUnreferencedFiles(context, deletedEvents);
   });
 }
 

@@ -4,12 +4,12 @@ import { applyChangeSet } from '../../database/repositories/changeSetRepository'
 import { findSavedEvent } from '../../database/repositories/eventReadRepository';
 import { toLocalDate } from '../../domain/dates';
 import { summarizeSave, type SaveSummary } from '../../domain/events/changeSummary';
+import type { FileOwner } from '../../domain/events/childFiles';
 import { eventDraftSchema } from '../../domain/events/eventDraft';
 import { planEventSave, type EventSaveRequest } from '../../domain/events/planEventSave';
-import type { Photo } from '../../domain/photos/photo';
 import {
   copyStagedPhotos,
-  deleteUnreferencedPhotos,
+  deleteUnreferencedFiles,
   discardStagedPhotos,
 } from '../photos/photoFiles';
 import type { StorageContext } from '../ServiceContext';
@@ -23,13 +23,13 @@ export async function saveEvent(context: StorageContext, request: EventSaveReque
   const draft = eventDraftSchema.parse(request.draft);
 
   await storageMutex.runExclusive(async () => {
-    const affectedPhotos: Photo[] = [...draft.photos];
+    const fileOwners: FileOwner[] = [draft];
     try {
       await database.transaction().execute(async transaction => {
         const currentTime = clock.getCurrentTime();
         const saved = await findSavedEvent(transaction, request.eventId);
         const savedPhotos = saved?.event.photos ?? [];
-        affectedPhotos.push(...savedPhotos);
+        fileOwners.push({ photos: savedPhotos });
 
         const changeSet = planEventSave(saved, { ...request, draft }, toLocalDate(currentTime));
         const addedPhotos = differenceBy(draft.photos, savedPhotos, photo => photo.id);
@@ -37,7 +37,7 @@ export async function saveEvent(context: StorageContext, request: EventSaveReque
         await applyChangeSet(transaction, changeSet, currentTime);
       });
     } finally {
-      await deleteUnreferencedPhotos(context, affectedPhotos);
+      await deleteUnreferencedFiles(context, fileOwners);
     }
     await discardStagedPhotos(context, draft.photos);
   });

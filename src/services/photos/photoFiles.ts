@@ -1,7 +1,8 @@
 import { difference } from 'es-toolkit';
 
-import { listReferencedFileNames } from '../../database/repositories/photoRepository';
-import { getPhotoFileNames, type Photo, type PhotoDraft } from '../../domain/photos/photo';
+import { listReferencedFileNames } from '../../database/repositories/childRepository';
+import { listFileRowIds, listOwnedFileNames, type FileOwner } from '../../domain/events/childFiles';
+import { getPhotoFileNames, type PhotoDraft } from '../../domain/photos/photo';
 import { mapWithProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
@@ -59,19 +60,19 @@ export async function deletePhotoFiles(
 }
 
 /**
- * Deletes the files of those `photos` that have no row, which is correct after a commit and after
+ * Deletes those files of `owners` that have no row, which is correct after a commit and after
  * a rollback. The caller holds `storageMutex`.
  */
-export async function deleteUnreferencedPhotos(
+export async function deleteUnreferencedFiles(
   { database, fileStorage, reportError }: StorageContext,
-  photos: readonly Photo[],
+  owners: readonly FileOwner[],
 ): Promise<void> {
   try {
-    const photoIds = photos.map(photo => photo.id);
-    const referencedNames = await listReferencedFileNames(database, photoIds);
+    const rowIds = owners.flatMap(listFileRowIds);
+    const referencedNames = await listReferencedFileNames(database, rowIds);
     await deletePhotoFiles(
       fileStorage,
-      difference(photos.flatMap(getPhotoFileNames), referencedNames),
+      difference(owners.flatMap(listOwnedFileNames), referencedNames),
     );
   } catch (error) {
     // The transaction has already ended, and the next launch recovers any file that remains.
