@@ -32,6 +32,6 @@ export function useMatchingAlternatives(filter: EventFilter, { enabled }: { enab
   return useDatabaseQuery(
     ['matchingAlternatives', filter],
     database => listMatchingAlternatives(database, filter),
-    { enabled, gcTime: 0 },
+    { enabled, placeholderData: keepPreviousData, gcTime: 0 },
   );
 }

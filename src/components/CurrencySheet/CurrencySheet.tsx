@@ -8,7 +8,7 @@ import {
   getCurrencyName,
   listCurrencySigns,
 } from '../../domain/budget/currencies';
-import { normalizeSearchText } from '../../domain/search';
+import { createTextMatcher } from '../../domain/search';
 import { useFormatter } from '../../i18n';
 import { EmptyState } from '../EmptyState';
 import { SelectionRow } from '../SelectionRow';
@@ -31,14 +31,14 @@ function CurrencyList({ value, suggestedCurrencies = [], onSelect }: CurrencyLis
   const { language, getCurrencySymbol } = useFormatter();
   const [query, setQuery] = useState('');
 
-  const normalizedQuery = normalizeSearchText(query.trim());
+  const matchesQuery = createTextMatcher(query);
   const currencies = union(
     [value, ...suggestedCurrencies, ...WIDELY_USED_CURRENCIES],
     CIRCULATING_CURRENCY_CODES,
   ).filter(code => {
     const names = [getCurrencyName(code, language), getCurrencyName(code, 'en')];
     const terms = [...listCurrencySigns(code), ...names];
-    return normalizeSearchText(terms.join(' ')).includes(normalizedQuery);
+    return matchesQuery(terms.join(' '));
   });
 
   function renderCurrency({ item: code }: ListRenderItemInfo<string>) {

@@ -6,13 +6,15 @@ import { renderApp } from '../../../test/screens/renderApp';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { seedEvent } from '../../../test/support/seedData';
 
-async function mergeTags(sourceName, targetName) {
+async function mergeTags(...namePairs) {
   await pressButton('Settings');
   await pressButton(/^Tags, /);
-  await pressButton(new RegExp(`^${sourceName}, `));
-  await pressButton('Merge into another tag');
-  await pressButton(new RegExp(`^${targetName}, `));
-  await pressButton('Merge');
+  for (const [sourceName, targetName] of namePairs) {
+    await pressButton(new RegExp(`^${sourceName}, `));
+    await pressButton('Merge into another tag');
+    await pressButton(new RegExp(`^${targetName}, `));
+    await pressButton('Merge');
+  }
   await pressButton('Back');
   await pressButton('Back');
 }
@@ -30,14 +32,20 @@ beforeEach(async () => {
 });
 
 test('a tag filter follows its tag into a merge', async () => {
-  await mergeTags('gig', 'live');
+  await mergeTags(['gig', 'live']);
 
   await expectCardTitles(['Club night', 'Arena show']);
   expect(screen.getByRole('button', { name: 'Remove the #live filter' })).toBeOnTheScreen();
 });
 
+test('a tag filter follows two merges in a row', async () => {
+  await mergeTags(['gig', 'live'], ['live', 'music']);
+
+  await expectCardTitles(['Club night', 'Arena show', 'Opera']);
+});
+
 test('a tag filter keeps the target of a merge', async () => {
-  await mergeTags('music', 'gig');
+  await mergeTags(['music', 'gig']);
 
   await expectCardTitles(['Club night', 'Opera']);
 });

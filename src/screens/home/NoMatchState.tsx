@@ -17,7 +17,7 @@ export interface NoMatchStateProps {
   dispatch: HomeDispatch;
 }
 
-/** Stays at the top of the list, where the keyboard does not cover it. */
+/** Stays at the top of the list. Alternatives replace the icon, so that they are above the keyboard. */
 export function NoMatchState({ filter, isStale, dispatch }: NoMatchStateProps) {
   const { t } = useTranslation(['home', 'common']);
   const { formatNumber } = useFormatter();
@@ -35,13 +35,16 @@ export function NoMatchState({ filter, isStale, dispatch }: NoMatchStateProps) {
     return t(key, { eventCount, list, name: alternative.tagName });
   }
 
+  if (isPending) {
+    return null;
+  }
   return (
     <View style={styles.container}>
-      <EmptyState
-        icon="magnify"
-        title={t('noMatch.title')}
-        message={isPending || alternatives.length > 0 ? undefined : t('noMatch.hint')}
-      />
+      {alternatives.length > 0 ? (
+        <EmptyState title={t('noMatch.title')} />
+      ) : (
+        <EmptyState icon="magnify" title={t('noMatch.title')} message={t('noMatch.hint')} />
+      )}
       <View style={styles.actions}>
         {alternatives.map(alternative => (
           <Button

@@ -9,9 +9,18 @@ import { seedEvent } from '../../../test/support/seedData';
 
 beforeEach(async () => {
   const context = await createTestContext();
-  const budgetItems = [buildBudgetItem({ budgetMinor: 8000, actualMinor: 5000 })];
-  await seedEvent(context, { title: 'Jazz night', date: '2026-11-28', budgetItems });
-  await seedEvent(context, { title: 'Jazz cruise', date: '2027-03-01', list: 'want', budgetItems });
+  const amounts = { budgetMinor: 8000, actualMinor: 5000 };
+  await seedEvent(context, {
+    title: 'Jazz night',
+    date: '2026-11-28',
+    budgetItems: [buildBudgetItem(amounts)],
+  });
+  await seedEvent(context, {
+    title: 'Jazz cruise',
+    date: '2027-03-01',
+    list: 'want',
+    budgetItems: [buildBudgetItem(amounts)],
+  });
   await renderApp(context);
   await findCard('Jazz night');
 });
