@@ -64,7 +64,7 @@ test('a month header labels the totals of both lists under "All"', async () => {
 
   await pressControl('checkbox', 'All');
 
-  expect(await screen.findByText('2 events · ¥18,400 spent · ¥37,000 budget')).toBeOnTheScreen();
+  expect(await screen.findByText('¥18,400 spent · ¥37,000 budget')).toBeOnTheScreen();
 });
 
 test('a month header opens the Day Schedule in its month', async () => {

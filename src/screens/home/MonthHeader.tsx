@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { MonthSummary } from '../../domain/eventList/eventListing';
@@ -17,10 +18,10 @@ export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const monthName = formatter.formatMonthYear(summary.month);
-  const figures = [
-    t('eventCount', { count: summary.eventCount }),
-    ...createCostText(formatter).formatLabeledTotals(summary.totals),
-  ];
+  const countText = t('eventCount', { count: summary.eventCount });
+  const totalTexts = createCostText(formatter).formatLabeledTotals(summary.totals);
+  const figures = [countText, ...totalTexts];
+  const hasTotalsLine = totalTexts.length > 1;
 
   return (
     <PressableSurface
@@ -28,7 +29,12 @@ export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
       onPress={onPress}
       style={styles.header}
     >
-      <SectionLabel label={monthName} trailing={figures.join(' · ')} />
+      <SectionLabel label={monthName} trailing={hasTotalsLine ? countText : figures.join(' · ')} />
+      {hasTotalsLine && (
+        <AppText variant="mono" color="textTertiary" style={styles.totals}>
+          {totalTexts.join(' · ')}
+        </AppText>
+      )}
     </PressableSurface>
   );
 }
@@ -39,4 +45,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.screenMargin,
     paddingBottom: spacing.cardGap,
   },
+  totals: { paddingHorizontal: spacing.xs, paddingTop: spacing.xxs },
 });
