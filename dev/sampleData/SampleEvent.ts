@@ -30,6 +30,7 @@ export interface SampleEvent {
   /** Set for a multi-day event. */
   dayCount?: number;
   startTime?: LocalTime;
+  endTime?: LocalTime;
   frequency?: Frequency;
   repeatBy?: RepeatBy;
   genre: BuiltInGenre['name'] | typeof USER_GENRE.name;

@@ -38,6 +38,7 @@ function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, '
     title: event.title,
     date,
     startTime: event.startTime ?? null,
+    endTime: event.endTime ?? null,
     endDate: dayCount ? addDaysToDate(date, dayCount - 1) : null,
     notes: event.notes ?? '',
     genreId: genre === USER_GENRE.name ? USER_GENRE.id : getBuiltInGenreId(genre),

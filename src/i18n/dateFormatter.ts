@@ -42,6 +42,8 @@ export interface DateFormatter {
   formatWeekdayInitial: (date: LocalDate) => string;
   /** `19:30` or `7:30 pm`, by the device's clock setting. */
   formatTime: (time: LocalTime) => string;
+  /** `19:30–21:30`, or `19:30` without an `endTime`. */
+  formatTimeRange: (startTime: LocalTime, endTime: LocalTime | null) => string;
 }
 
 const PATTERNS = {
@@ -137,6 +139,12 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
     return getFormat(`${width}Month`).format(Date.UTC(2000, monthNumber - 1));
   }
 
+  function formatTime(time: LocalTime): string {
+    return deviceLocale.uses24HourClock
+      ? time
+      : formatPattern('twelveHourTime', '2000-01-01', time);
+  }
+
   return {
     formatDate: date => formatWithWeekday('monthDay', date),
     formatDateWithYear: date => formatWithWeekday('monthDayYear', date),
@@ -151,7 +159,10 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
     formatYear: year => formatPattern('year', `${year}-01-01`),
     formatWeekdayName: date => formatPattern('longWeekday', date),
     formatWeekdayInitial: date => formatPattern('narrowWeekday', date),
-    formatTime: time =>
-      deviceLocale.uses24HourClock ? time : formatPattern('twelveHourTime', '2000-01-01', time),
+    formatTime,
+    formatTimeRange: (startTime, endTime) =>
+      compact([startTime, endTime])
+        .map(formatTime)
+        .join(language === 'ja' ? '〜' : '–'),
   };
 }

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { hasBudget, type CostTotal } from '../domain/budget/costs';
 import { calculateDayTotals, type DayEvent } from '../domain/schedule/daySchedule';
 import { createCostText } from './costText';
@@ -6,8 +8,8 @@ import { i18n } from './instance';
 
 /** The texts that the Day Schedule, its PDF and Copy Schedule share. */
 export function createScheduleText(formatter: Formatter) {
-  const { language, formatMoney, formatTime } = formatter;
-  const t = i18n.getFixedT(language);
+  const { language, formatMoney, formatTime, formatTimeRange } = formatter;
+  const t = i18n.getFixedT(language, ['common', 'schedule']);
 
   /** Omits a currency without a budget. */
   function formatBudgets(totals: readonly CostTotal[]): string[] {
@@ -22,9 +24,20 @@ export function createScheduleText(formatter: Formatter) {
     return [t('eventCount', { count: events.length }), ...figures].join(' · ');
   }
 
-  /** `19:30` or `All day` */
-  function formatTimeOnDay({ timeOnDay }: DayEvent): string {
-    return timeOnDay === null ? t('allDay') : formatTime(timeOnDay);
+  /** The lines of a time column: `19:30` and `21:30`, `Ends` and `10:00`, or `All day`. */
+  function formatTimeLines({ timeOnDay, endTimeOnDay }: DayEvent): string[] {
+    const times = compact([timeOnDay, endTimeOnDay]).map(formatTime);
+    if (timeOnDay !== null) {
+      return times;
+    }
+    return endTimeOnDay === null ? [t('allDay')] : [t('schedule:ends'), ...times];
+  }
+
+  /** `19:30–21:30`, `Ends 10:00` or `All day` */
+  function formatTimeOnDay(event: DayEvent): string {
+    return event.timeOnDay === null
+      ? formatTimeLines(event).join(' ')
+      : formatTimeRange(event.timeOnDay, event.endTimeOnDay);
   }
 
   /** `Day 2 of 5`, or null for an event of one day. */
@@ -32,5 +45,5 @@ export function createScheduleText(formatter: Formatter) {
     return dayCount > 1 ? t('dayOfTotal', { day: dayNumber, total: dayCount }) : null;
   }
 
-  return { formatBudgets, formatDaySummary, formatTimeOnDay, formatDayNumber };
+  return { formatBudgets, formatDaySummary, formatTimeLines, formatTimeOnDay, formatDayNumber };
 }

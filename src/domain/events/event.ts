@@ -24,6 +24,8 @@ export const eventFieldSchemas = {
   list: z.enum(EVENT_LISTS),
   date: localDateSchema,
   startTime: localTimeSchema.nullable(),
+  /** On the last day of the event, or on the next day if `endsAfterMidnight`. */
+  endTime: localTimeSchema.nullable(),
   /** Inclusive. */
   endDate: localDateSchema.nullable(),
   notes: textSchema.max(MAX_NOTES_LENGTH, createErrorParams('notesTooLong')),
@@ -36,6 +38,10 @@ export const eventFieldsSchema = z
   .refine(({ date, endDate }) => endDate === null || endDate >= date, {
     ...createErrorParams('endDateBeforeDate'),
     path: ['endDate'],
+  })
+  .refine(({ startTime, endTime }) => endTime === null || startTime !== null, {
+    error: 'endTime must be null when startTime is null',
+    path: ['endTime'],
   });
 
 /** The rule for each single-valued field that the app maintains. The Editor's draft omits them. */

@@ -35,6 +35,7 @@ export function createEmptyDraft(list: EventList, date: LocalDate): EventDraft {
     list,
     date,
     startTime: null,
+    endTime: null,
     endDate: null,
     notes: '',
     genreId: null,

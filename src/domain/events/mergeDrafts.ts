@@ -6,7 +6,10 @@ import { EVENT_FIELD_NAMES, type EventFields } from './event';
 import type { EventDraft } from './eventDraft';
 
 /** The fields that a rule of `eventFieldsSchema` relates. Each group is merged as one value. */
-const DEPENDENT_FIELD_GROUPS: (keyof EventFields)[][] = [['date', 'endDate']];
+const DEPENDENT_FIELD_GROUPS: (keyof EventFields)[][] = [
+  ['date', 'endDate'],
+  ['startTime', 'endTime'],
+];
 
 function mergeItems<Item extends { id: string }>(target: Item[], edit: Edit<Item[]>): Item[] {
   return mergeLists(target, edit, item => item.id).map(item => {

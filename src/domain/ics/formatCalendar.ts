@@ -1,10 +1,11 @@
 import { compact } from 'es-toolkit';
 import ICAL from 'ical.js';
 
-import { addDaysToDate } from '../dates';
+import { addDaysToDate, type LocalDateTime } from '../dates';
 import { getAddressText } from '../destinations/addresses';
 import type { Destination } from '../destinations/destination';
 import type { EventRecord } from '../events/event';
+import { getEndDateTime } from '../events/eventTimes';
 import { formatWallDateTime } from './calendarTime';
 import { formatEventUid } from './eventUid';
 
@@ -21,7 +22,12 @@ function createTextProperty(name: string, ...values: string[]): JcalProperty {
   return [name, {}, 'text', ...values.map(value => value.replace(/\r\n?/g, '\n'))];
 }
 
-function createDateProperties({ date, startTime, endDate }: EventRecord): JcalProperty[] {
+function createDateTimeProperty(name: string, { date, time }: LocalDateTime): JcalProperty {
+  return [name, {}, 'date-time', `${date}T${time}:00`];
+}
+
+function createDateProperties(event: EventRecord): JcalProperty[] {
+  const { date, startTime, endDate } = event;
   const lastDate = endDate ?? date;
   if (startTime === null) {
     return [
@@ -29,9 +35,11 @@ function createDateProperties({ date, startTime, endDate }: EventRecord): JcalPr
       ['dtend', {}, 'date', addDaysToDate(lastDate, 1)],
     ];
   }
-  // An event has no end time, so a multi-day event lasts until the end of its last day.
-  const start: JcalProperty = ['dtstart', {}, 'date-time', `${date}T${startTime}:00`];
-  return lastDate === date ? [start] : [start, ['dtend', {}, 'date-time', `${lastDate}T23:59:00`]];
+  const start = createDateTimeProperty('dtstart', { date, time: startTime });
+  // Without an endTime, a multi-day event lasts until the end of its last day.
+  const defaultEnd = lastDate === date ? null : { date: lastDate, time: '23:59' };
+  const end = getEndDateTime(event) ?? defaultEnd;
+  return end ? [start, createDateTimeProperty('dtend', end)] : [start];
 }
 
 function createLocationProperties(destination: Destination): JcalProperty[] {

@@ -2,9 +2,11 @@ import { differenceBy, differenceWith, isEqual, pickBy } from 'es-toolkit';
 
 import type { BudgetItem } from '../budget/budgetItem';
 import { hasActual } from '../budget/costs';
+import type { LocalTime } from '../dates';
 import type { DestinationFields } from '../destinations/destination';
 import type { EventContent } from '../events/event';
 import { calculateEndDate } from '../events/eventDates';
+import { endsAfterMidnight } from '../events/eventTimes';
 import { createId } from '../ids';
 import { normalizeSearchText } from '../search';
 import { getTagKey } from '../tags/tag';
@@ -43,12 +45,28 @@ export function applyEditToTemplate(target: EventTemplate, edit: TemplateEdit): 
   return {
     ...target,
     ...pickBy(edit.after, (value, field) => !isEqual(value, edit.before[field])),
+    endTime: mergeEndTime(target, edit),
     tagNames: mergeLists(target.tagNames, selectField(edit, 'tagNames'), getTagKey),
     destinations: mergeLists(target.destinations, destinationsEdit, getDestinationKey),
     budgetItems: mergeLists(target.budgetItems, { ...itemsEdit, before }, getItemId).map(item =>
       mergeItemFields(item, itemsEdit),
     ),
   };
+}
+
+/** Skips an `endTime` that the merged `startTime` would move across midnight. */
+function mergeEndTime(target: EventTemplate, edit: TemplateEdit): LocalTime | null {
+  const startTime = mergeValue(target.startTime, selectField(edit, 'startTime'));
+  if (startTime === null) {
+    return null;
+  }
+  const dayCount = (mergeValue(target.endOffsetDays, selectField(edit, 'endOffsetDays')) ?? 0) + 1;
+  const sources = edit.before.endTime === edit.after.endTime ? [target] : [edit.after, target];
+  const compatibleSource = sources.find(
+    source =>
+      endsAfterMidnight({ ...source, startTime }, dayCount) === endsAfterMidnight(source, dayCount),
+  );
+  return compatibleSource?.endTime ?? null;
 }
 
 function mergeItemFields(target: TemplateItem, itemsEdit: Edit<TemplateItem[]>): TemplateItem {

@@ -21,6 +21,8 @@ export interface DayEvent extends EventRecord {
   dayCount: number;
   /** `startTime` on the first day, and null on later days. */
   timeOnDay: LocalTime | null;
+  /** `endTime` on the last day, and null on earlier days. */
+  endTimeOnDay: LocalTime | null;
 }
 
 /** The events that share a list, a date and an end date. */
@@ -43,6 +45,7 @@ export function toDayEvent(event: EventRecord, genre: Genre | null, date: LocalD
     dayNumber: countDaysBetween(event.date, date) + 1,
     dayCount: countEventDays(event),
     timeOnDay: event.date === date ? event.startTime : null,
+    endTimeOnDay: (event.endDate ?? event.date) === date ? event.endTime : null,
   };
 }
 

@@ -6,6 +6,7 @@ export const detail = {
   openPhoto: 'Open photo {{number}} of {{total}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
+  endsNextDay: '{{times}} the next day',
   seeDay: 'see this day',
   seeFirstDay: 'see the first day',
   repeatsUntil: 'Until {{date}}',

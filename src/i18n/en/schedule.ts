@@ -1,6 +1,7 @@
 export const schedule = {
   addEvent: 'Add event',
   copyDay: 'Copy this day',
+  ends: 'Ends',
   noEvents: 'No events',
   moreDestinations: '{{name}} +{{otherCount}}',
   monthLoadFailed: 'The days with events could not be marked.',

@@ -7,6 +7,7 @@ export const detail: Translation<'detail'> = {
   moreActions: 'その他の操作',
   openPhoto: '写真を開く（{{number}}/{{total}}）',
   dayCount_other: '{{count}}日間',
+  endsNextDay: '{{times}}（翌日）',
   seeDay: 'この日の予定を見る',
   seeFirstDay: '初日の予定を見る',
   repeatsUntil: '{{date}}まで',

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 export const schedule: Translation<'schedule'> = {
   addEvent: 'イベントを追加',
   copyDay: 'この日の予定をコピー',
+  ends: '終了',
   noEvents: 'イベントなし',
   moreDestinations: '{{name}} ほか{{otherCount}}か所',
   monthLoadFailed: 'イベントのある日を表示できませんでした。',

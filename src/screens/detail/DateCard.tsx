@@ -5,6 +5,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { countEventDays } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
+import { endsAfterMidnight } from '../../domain/events/eventTimes';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { useRuleText } from '../recurrence/useRuleText';
@@ -19,10 +20,11 @@ export function DateCard({ event }: DateCardProps) {
   const formatter = useFormatter();
   const { formatRule } = useRuleText();
   const navigation = useRootNavigation();
-  const { date, endDate, startTime, recurrence } = event;
+  const { date, endDate, startTime, endTime, recurrence } = event;
   const dayCount = countEventDays(event);
+  const times = startTime && formatter.formatTimeRange(startTime, endTime);
   const subtitleParts = [
-    startTime && formatter.formatTime(startTime),
+    times && endsAfterMidnight(event, dayCount) ? t('endsNextDay', { times }) : times,
     dayCount > 1 && t('dayCount', { count: dayCount }),
     t(dayCount > 1 ? 'seeFirstDay' : 'seeDay'),
   ];

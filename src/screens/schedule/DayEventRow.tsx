@@ -34,7 +34,7 @@ function useEventDescription({ destinations, genre }: DayEvent): string | null {
 
 export function DayEventRow({ event, onPress }: DayEventRowProps) {
   const { t } = useTranslation();
-  const { formatTimeOnDay, formatDayNumber } = createScheduleText(useFormatter());
+  const { formatTimeLines, formatTimeOnDay, formatDayNumber } = createScheduleText(useFormatter());
   const description = useEventDescription(event);
   const hasTimeColumn = !useIsCompactLayout();
   const time = formatTimeOnDay(event);
@@ -44,7 +44,7 @@ export function DayEventRow({ event, onPress }: DayEventRowProps) {
     <View testID="day-event" style={styles.row}>
       {hasTimeColumn && (
         <AppText aria-hidden variant="mono" color="textSecondary" style={styles.time}>
-          {time}
+          {formatTimeLines(event).join('\n')}
         </AppText>
       )}
       <Card isPadded={false} style={styles.card}>

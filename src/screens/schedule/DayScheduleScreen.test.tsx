@@ -14,6 +14,32 @@ test('lists the events of today by time', async () => {
   await expectDayEvents(['Trip, All day, Day 2 of 5, Want', 'Trio, 19:30, Hall, Went']);
 });
 
+test('shows the end time of an event', async () => {
+  await openToday([{ startTime: '19:30', endTime: '21:30' }]);
+
+  await expectDayEvents(['Summer Fest, 19:30–21:30, Went']);
+});
+
+test('shows the end time of a multi-day event only on its last day', async () => {
+  const times = { startTime: '19:30', endTime: '10:00' };
+
+  await openToday([
+    { ...times, title: 'Camp', date: '2027-01-08', endDate: '2027-01-09' },
+    { ...times, title: 'Ferry', date: '2027-01-09', endDate: '2027-01-10' },
+  ]);
+
+  await expectDayEvents(['Camp, Ends 10:00, Day 2 of 2, Went', 'Ferry, 19:30, Day 1 of 2, Went']);
+});
+
+test('omits an event of yesterday that ended after midnight', async () => {
+  await openToday([
+    { title: 'Club', date: '2027-01-08', startTime: '22:00', endTime: '01:00' },
+    {},
+  ]);
+
+  await expectDayEvents(['Summer Fest, All day, Went']);
+});
+
 test('shows the count, the spending and the budget of the day', async () => {
   await openToday([
     { budgetItems: [buildBudgetItem({ budgetMinor: 5000, actualMinor: 4200 })] },

@@ -47,6 +47,16 @@ test('writes an exclusive end date for an all-day event', async () => {
   expect(text).toContain('DTSTART;VALUE=DATE:20270501\r\nDTEND;VALUE=DATE:20270601\r\n');
 });
 
+test.each([
+  { endTime: '23:30', endDate: null, expectedEnd: '20270601T233000' },
+  { endTime: '01:00', endDate: null, expectedEnd: '20270602T010000' },
+  { endTime: '10:00', endDate: '2027-06-03', expectedEnd: '20270603T100000' },
+])('writes endTime $endTime with endDate $endDate', async ({ expectedEnd, ...fields }) => {
+  const { text } = await exportEvent({ date: '2027-06-01', startTime: '22:00', ...fields });
+
+  expect(text).toContain(`DTSTART:20270601T220000\r\nDTEND:${expectedEnd}\r\n`);
+});
+
 test('writes only the first destination as the location', async () => {
   const destinations = [buildDestination(), buildDestination({ name: 'Hotel' })];
 

@@ -15,6 +15,7 @@ function toEventRecord([id, candidate]: [string, ImportCandidate]): EventRecord 
   const event = createEventRecord(id, {
     ...fields,
     title: title || i18n.t('exchange:untitled'),
+    endTime: null,
     genreId: null,
     mapDisplay: false,
     destinations: destination ? [{ ...destination, id: createId() }] : [],

@@ -43,14 +43,14 @@ function buildBudgetHtml(event: DayEvent, formatter: Formatter): Html | null {
 
 export function buildEventHtml(event: DayEvent, formatter: Formatter): Html {
   const { title, genre, destinations, notes } = event;
-  const { formatTimeOnDay, formatDayNumber } = createScheduleText(formatter);
+  const { formatTimeLines, formatDayNumber } = createScheduleText(formatter);
   const { tone } = getGenreAppearance(genre?.iconKey ?? null);
   const badges = compact([genre && formatter.formatGenreName(genre), formatDayNumber(event)]);
   const isLong = estimateLineCount(event) > MAX_UNBROKEN_LINE_COUNT;
 
   return html`<article class="${tone} ${isLong && 'long'}">
     <div class="heading">
-      <p class="mono time">${formatTimeOnDay(event)}</p>
+      <div class="mono time">${formatTimeLines(event).map(line => html`<p>${line}</p>`)}</div>
       <h2>${title}</h2>
       <div class="split details">
         <p>${badges.map(badge => html`<span class="badge">${badge}</span>`)}</p>

@@ -34,6 +34,12 @@ test('lists the time, title, genre, budget, destinations and notes', () => {
   );
 });
 
+test('prints the end time after the start time', () => {
+  const event = buildDayEvent({ startTime: '22:00', endTime: '01:00' });
+
+  expect(buildText([event])).toContain('22:00 01:00 Summer Fest');
+});
+
 test('prints the typed address of a destination without a search result', () => {
   const hotel = buildDestination({ name: 'Hotel', query: '2 High Street', address: null });
 

@@ -69,6 +69,7 @@ const layoutRules = `
     float: left; width: 56pt; margin: 2pt 0 0 -92pt; font-size: 10pt;
     font-weight: 700; text-align: right; white-space: nowrap;
   }
+  .time p + p { font-weight: 400; color: ${colors.textSecondary}; }
   h2 { font-size: 14.5pt; line-height: 18pt; letter-spacing: -0.2pt; }
   .details { margin-top: 4pt; flex-wrap: wrap; row-gap: 4pt; }
   .badge {

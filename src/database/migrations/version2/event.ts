@@ -1,4 +1,5 @@
 import type { Database } from '../../schema';
+import { executeStatements } from '../executeStatements';
 import { rebuildTable } from '../rebuildTable';
 
 const DEFINITION = `(
@@ -8,6 +9,7 @@ const DEFINITION = `(
   date TEXT NOT NULL CHECK (date IS date(date)),
   startTime TEXT CHECK (startTime GLOB '[0-2][0-9]:[0-5][0-9]'),
   timeKey TEXT NOT NULL GENERATED ALWAYS AS (coalesce(startTime, '')) STORED,
+  endTime TEXT CHECK (endTime GLOB '[0-2][0-9]:[0-5][0-9]'),
   endDate TEXT CHECK (endDate IS date(endDate) AND endDate >= date),
   genreId TEXT REFERENCES genre (id) ON DELETE SET NULL,
   sortOrder INTEGER NOT NULL,
@@ -22,10 +24,14 @@ const DEFINITION = `(
   title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 100),
   searchText TEXT NOT NULL,
   notes TEXT NOT NULL CHECK (length(notes) <= 5000),
+  CHECK (endTime IS NULL OR startTime IS NOT NULL),
   CHECK (occurrenceDate IS NULL OR recurrenceId IS NOT NULL)
 ) STRICT`;
 
-/** Allows an occurrence without an `occurrenceDate`. */
-export function rebuildEventTable(transaction: Database): Promise<void> {
-  return rebuildTable(transaction, { tableName: 'event', definition: DEFINITION });
+/** A new column is NULL in each row, and a new repeating field is null in each series' template. */
+export async function rebuildEventTable(transaction: Database): Promise<void> {
+  await rebuildTable(transaction, { tableName: 'event', definition: DEFINITION });
+  await executeStatements(transaction, [
+    "UPDATE recurrence SET template = json_set(template, '$.endTime', NULL)",
+  ]);
 }

@@ -1,5 +1,6 @@
 import type { DocumentUpgrade } from '../DocumentUpgrade';
+import { upgradeEvents } from './event';
 import { upgradeSeries } from './series';
 
 /** One step for each table or concern that version 2 changes, in the order in which they run. */
-export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [upgradeSeries];
+export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [upgradeEvents, upgradeSeries];
