@@ -1,7 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import type { EventPage } from '../database/repositories/eventListRepository';
-import { reorderEvent, type ReorderRequest } from '../database/repositories/eventOrderRepository';
+import {
+  reorderEvent,
+  restoreOrder,
+  type OrderSnapshot,
+  type ReorderRequest,
+} from '../database/repositories/eventOrderRepository';
 import {
   getEventOrder,
   SORT_MODE_SETTINGS,
@@ -14,16 +19,21 @@ import { useSettings } from './settings';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { SETTINGS_QUERY_KEY } from './useDatabaseQuery';
 
+export type { ReorderTarget } from '../database/repositories/eventOrderRepository';
+
 interface OptimisticReorder {
   request: ReorderRequest;
   rollBack: () => void;
 }
 
-function reorderPage(page: EventPage, { eventId, targetEventId }: ReorderRequest): EventPage {
+/** An edge can be outside `page`, so an event moves there with the refetch. */
+function reorderPage(page: EventPage, request: ReorderRequest): EventPage {
   const events = [...page.events];
-  const sourceIndex = events.findIndex(event => event.id === eventId);
-  const targetIndex = events.findIndex(event => event.id === targetEventId);
-  events.splice(targetIndex, 0, ...events.splice(sourceIndex, 1));
+  if ('targetEventId' in request) {
+    const sourceIndex = events.findIndex(event => event.id === request.eventId);
+    const targetIndex = events.findIndex(event => event.id === request.targetEventId);
+    events.splice(targetIndex, 0, ...events.splice(sourceIndex, 1));
+  }
   // Paging resumes with the refetch that follows the mutation.
   return { order: 'custom', events, months: [], nextPrecedingEventId: null };
 }
@@ -61,4 +71,10 @@ export function useReorderEvent(filter: EventFilter, precedingEventId: string | 
     );
     return mutateAsync({ request, rollBack: () => cacheOrder(currentSettings, snapshot) });
   };
+}
+
+export function useRestoreOrder() {
+  return useDatabaseMutation(({ database }, snapshot: OrderSnapshot) =>
+    restoreOrder(database, snapshot),
+  );
 }

@@ -12,6 +12,7 @@ import {
   openApp,
   restartApp,
   startLongPress,
+  tapButton,
   test,
 } from './support';
 
@@ -41,6 +42,12 @@ async function expectMove(page: Page, titles: string[], sourceIndex: number, tar
 
 async function waitForCustomOrder(page: Page) {
   await getButton(page, 'Order: Custom').waitFor();
+}
+
+async function closeCardMenu(page: Page) {
+  await getButton(page, 'Move to top').waitFor();
+  await tapButton(page, 'Close');
+  await expect(getButton(page, 'Move to top')).toBeHidden();
 }
 
 function scrollToCenter(card: Locator) {
@@ -91,6 +98,7 @@ test('drags a card that was released in place before the list scrolled', async (
   const cards = getCards(page);
   await scrollToCenter(cards.nth(5));
   await longPressElement(cards.nth(6));
+  await closeCardMenu(page);
   await scrollToCenter(cards.nth(7));
 
   await dragByTouch(cards.nth(6), cards.nth(7));

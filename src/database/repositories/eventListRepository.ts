@@ -30,6 +30,9 @@ export const PAGE_SIZE = 30;
 /** The index of a located event in its page, unless fewer events precede it. */
 const LOCATED_EVENT_INDEX = 20;
 
+/** In custom order, the pages up to this index are all loaded, so that a drag can reach the top. */
+const MAX_INDEX_PAGED_FROM_TOP = 5 * PAGE_SIZE;
+
 export interface EventPage {
   order: EventOrder;
   events: EventSummary[];
@@ -51,7 +54,7 @@ export interface PageOptions extends Partial<PageRange> {
 }
 
 interface EventLocation {
-  /** Selects a page that contains the event. */
+  /** Selects the page from which paging reaches the event. */
   precedingEventId: string | null;
 }
 
@@ -103,12 +106,15 @@ export async function findEventLocation(
     return null;
   }
   const order = getEventOrder(filter.list, await getSettings(database));
-  const precedingEvent = await sortEvents(selection, reverseSortKey(SORT_KEYS[order]), cursor)
+  const maxIndexFromTop = order === 'custom' ? MAX_INDEX_PAGED_FROM_TOP : LOCATED_EVENT_INDEX;
+  const precedingEvents = await sortEvents(selection, reverseSortKey(SORT_KEYS[order]), cursor)
     .select('id')
-    .limit(1)
-    .offset(LOCATED_EVENT_INDEX)
-    .executeTakeFirst();
-  return { precedingEventId: precedingEvent?.id ?? null };
+    .limit(maxIndexFromTop + 1)
+    .execute();
+  if (precedingEvents.length <= maxIndexFromTop) {
+    return { precedingEventId: null };
+  }
+  return { precedingEventId: precedingEvents[LOCATED_EVENT_INDEX]?.id ?? null };
 }
 
 /** Lists the genres that have events in either list, the most used first. */

@@ -9,7 +9,7 @@ import {
 import { explainQueries } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 import { addDaysToDate } from '../../domain/dates';
-import { reorderEvent } from './eventOrderRepository';
+import { reorderEvent, restoreOrder } from './eventOrderRepository';
 import { deleteEvents } from './eventWriteRepository';
 import { getSettings, updateSettings } from './settingsRepository';
 
@@ -151,4 +151,59 @@ test('any sequence of moves and deletions gives the same order as on an array', 
   );
 
   await fc.assert(property, { seed: 20270109, numRuns: 30 });
+});
+
+test.each([
+  ['top', 'date', ['B', 'A', 'C', 'D']],
+  ['bottom', 'date', ['A', 'C', 'D', 'B']],
+  ['top', 'custom', ['B', 'C', 'A', 'D']],
+])('moves an event to the %s of a list in %s order', async (edge, wentSortMode, expectedTitles) => {
+  const { B } = await seedLetters();
+  await updateSettings(context.database, { wentSortMode });
+
+  await reorderEvent(context.database, { list: 'went', eventId: B, edge });
+
+  expect(await readListedTitles(context)).toEqual(expectedTitles);
+});
+
+describe('restoreOrder after a drag in date order', () => {
+  let snapshot;
+
+  async function readCustomTitles() {
+    await updateSettings(context.database, { wentSortMode: 'custom' });
+    return readListedTitles(context);
+  }
+
+  beforeEach(async () => {
+    const { A, B } = await seedLetters();
+    snapshot = await moveEvent(B, A);
+  });
+
+  test('returns to the date order', async () => {
+    await restoreOrder(context.database, snapshot);
+
+    expect(await readListedTitles(context)).toEqual(['A', 'B', 'C', 'D']);
+  });
+
+  test('restores the saved custom order', async () => {
+    await restoreOrder(context.database, snapshot);
+
+    expect(await readCustomTitles()).toEqual(['C', 'A', 'D', 'B']);
+  });
+
+  test('keeps an event that was added since at the end', async () => {
+    await seedEvent(context, { title: 'E' });
+
+    await restoreOrder(context.database, snapshot);
+
+    expect(await readCustomTitles()).toEqual(['C', 'A', 'D', 'B', 'E']);
+  });
+
+  test('finds each event by its id', async () => {
+    const steps = await explainQueries(context.sqlDriver, () =>
+      restoreOrder(context.database, snapshot),
+    );
+
+    expect(steps).toContainEqual(expect.stringMatching(/^SEARCH event .*\(id=\?\)$/));
+  });
 });

@@ -21,7 +21,7 @@ export const home = {
     date: 'Sort by date',
     dateDescription: { went: 'Newest first', want: 'Soonest first' },
     custom: 'Custom order',
-    customDescription: 'Press and hold an event, then drag it',
+    customDescription: 'Press and hold an event, then drag it, or let go for more options',
   },
   tags: {
     chip: 'Tags',
@@ -48,6 +48,8 @@ export const home = {
   },
   reorder: {
     switchedToCustom: 'This list now keeps your order',
+    moveToEdge: { top: 'Move to top', bottom: 'Move to bottom' },
+    movedToEdge: { top: 'Moved “{{title}}” to the top', bottom: 'Moved “{{title}}” to the bottom' },
     movedAbove: 'Moved above {{title}}',
     movedBelow: 'Moved below {{title}}',
     failed: 'The new order could not be saved. Check that your phone has free space.',

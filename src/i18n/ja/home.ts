@@ -22,7 +22,7 @@ export const home: Translation<'home'> = {
     date: '日付順にする',
     dateDescription: { went: '新しい順', want: '近い順' },
     custom: 'カスタム順',
-    customDescription: 'イベントを長押ししてドラッグ',
+    customDescription: 'イベントを長押ししてドラッグ。そのまま離すとメニューが開きます',
   },
   tags: {
     chip: 'タグ',
@@ -53,6 +53,11 @@ export const home: Translation<'home'> = {
   },
   reorder: {
     switchedToCustom: 'カスタム順になりました',
+    moveToEdge: { top: '一番上に移動', bottom: '一番下に移動' },
+    movedToEdge: {
+      top: '「{{title}}」を一番上に移動しました',
+      bottom: '「{{title}}」を一番下に移動しました',
+    },
     movedAbove: '{{title}}の上に移動しました',
     movedBelow: '{{title}}の下に移動しました',
     failed: '並び順を保存できませんでした。端末の空き容量を確認してください。',

@@ -40,6 +40,8 @@ export function EventCard(props: EventCardProps) {
       openEditor();
     } else if (actionName === 'moveUp' || actionName === 'moveDown') {
       actions.moveByOffset(event.id, actionName === 'moveUp' ? -1 : 1);
+    } else if (actionName === 'moveToTop' || actionName === 'moveToBottom') {
+      actions.moveToEdge(event, actionName === 'moveToTop' ? 'top' : 'bottom');
     }
   }
 
@@ -60,6 +62,8 @@ export function EventCard(props: EventCardProps) {
           { name: 'edit', label: t('common:edit') },
           { name: 'moveUp', label: t('common:moveUp') },
           { name: 'moveDown', label: t('common:moveDown') },
+          { name: 'moveToTop', label: t('reorder.moveToEdge.top') },
+          { name: 'moveToBottom', label: t('reorder.moveToEdge.bottom') },
         ]}
         onAccessibilityAction={handleAccessibilityAction}
         delayLongPress={LONG_PRESS_DELAY_MS}

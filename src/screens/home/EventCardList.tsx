@@ -16,6 +16,8 @@ export type EventCardListProps = ListPositionOptions;
 
 /** Exceeds the scroll view's touch slop, so that a swipe scrolls while no card is dragged. */
 const IDLE_ACTIVATION_DISTANCE = 20;
+/** The height of the rendered rows, in viewports. */
+const IDLE_WINDOW_SIZE = 9;
 /** Critically damped. The list accepts no touch until a dropped card has settled. */
 const DROP_SPRING = { mass: 1, stiffness: 900, damping: 60, energyThreshold: 1e-4 };
 
@@ -25,11 +27,14 @@ function getRowKey(row: EventRowData): string {
 
 export function EventCardList(props: EventCardListProps) {
   const { state, filter, eventRows, dispatch } = props;
-  const { listRef, handleScrollToIndexFailed } = useListPosition(props);
+  const { listRef, handleViewableItemsChanged, handleScrollToIndexFailed } = useListPosition(props);
   const actions = useEventActions(filter, eventRows);
   const paddingBottom = useSnackbarInset();
   const { highlightedEventId, isAllLists, precedingEventId } = state;
+  const { cardDrag } = eventRows;
   const hasRows = eventRows.rows.length > 0;
+  // A dragged card is mounted at its source index, which must stay in the render window.
+  const windowSize = IDLE_WINDOW_SIZE + (cardDrag.activeDrag?.maxDistance ?? 0);
 
   const renderRow = useCallback(
     ({ item: row, drag, isActive }: RenderItemParams<EventRowData>) => (
@@ -45,10 +50,10 @@ export function EventCardList(props: EventCardListProps) {
     [actions, highlightedEventId, isAllLists],
   );
 
-  function handleDragBegin() {
+  function handleDragBegin(sourceIndex: number) {
     // A highlighted event would scroll the list again when the drop changes its index.
     dispatch({ kind: 'clearHighlight' });
-    eventRows.handleDragBegin();
+    cardDrag.handleDragBegin(sourceIndex);
   }
 
   return (
@@ -58,14 +63,16 @@ export function EventCardList(props: EventCardListProps) {
       data={eventRows.rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      activationDistance={eventRows.isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
+      activationDistance={cardDrag.activeDrag ? 1 : IDLE_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       onDragBegin={handleDragBegin}
-      onDragEnd={eventRows.handleDragEnd}
+      onPlaceholderIndexChange={cardDrag.handleTargetChange}
+      onDragEnd={cardDrag.handleDragEnd}
       onEndReached={eventRows.handleEndReached}
       onEndReachedThreshold={3}
+      onViewableItemsChanged={handleViewableItemsChanged}
       onScrollToIndexFailed={handleScrollToIndexFailed}
-      windowSize={9}
+      windowSize={windowSize}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getBuiltInGenreId } from '../../../test/builders/events';
-import { pressControl } from '../../../test/screens/controls';
+import { pressButton, pressControl } from '../../../test/screens/controls';
 import {
   dropCard,
   expectCardTitles,
@@ -102,4 +102,69 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.queryByTestId('dragged-card')).not.toBeOnTheScreen();
+});
+
+test('"Undo" after a drag in date order returns to the date order', async () => {
+  dropCard(2, 0);
+
+  await pressButton('Undo');
+
+  await expectCardTitles(['First', 'Second', 'Third']);
+  expect(screen.getByRole('button', { name: 'Order: Date' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['moveToTop', 'Third', ['Third', 'First', 'Second']],
+  ['moveToBottom', 'First', ['Second', 'Third', 'First']],
+])('the %s accessibility action moves "%s"', async (actionName, title, expectedTitles) => {
+  fireEvent(await findCard(title), 'accessibilityAction', { nativeEvent: { actionName } });
+
+  await expectCardTitles(expectedTitles);
+});
+
+describe('the menu of a held and released card', () => {
+  async function openMenu(title) {
+    const index = getCardTitles().indexOf(title);
+    fireEvent(await findCard(title), 'longPress');
+    dropCard(index, index);
+  }
+
+  test.each([
+    ['Move to top', 'Third', ['Third', 'First', 'Second']],
+    ['Move to bottom', 'First', ['Second', 'Third', 'First']],
+  ])('"%s" moves "%s"', async (label, title, expectedTitles) => {
+    await openMenu(title);
+
+    await pressButton(label);
+
+    await expectCardTitles(expectedTitles);
+  });
+
+  test('"Undo" reverts a move in custom order', async () => {
+    dropCard(1, 0);
+    await waitForCustomOrder();
+    await openMenu('Third');
+    await pressButton('Move to top');
+    await expectCardTitles(['Third', 'Second', 'First']);
+
+    await pressButton('Undo');
+
+    await expectCardTitles(['Second', 'First', 'Third']);
+  });
+
+  test('disables "Move to top" for the first event', async () => {
+    await openMenu('First');
+
+    expect(await screen.findByRole('button', { name: 'Move to top' })).toBeDisabled();
+  });
+
+  test('stays closed when the card was dragged away and back', async () => {
+    fireEvent(await findCard('Second'), 'longPress');
+    fireEvent(screen.getByTestId('event-list'), 'placeholderIndexChange', 2);
+    fireEvent(screen.getByTestId('event-list'), 'placeholderIndexChange', 1);
+
+    dropCard(1, 1);
+
+    expect(screen.queryByText('Move to top')).not.toBeOnTheScreen();
+  });
 });

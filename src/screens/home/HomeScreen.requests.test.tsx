@@ -10,6 +10,7 @@ import { seedNumberedEvents } from '../../../test/support/eventListing';
 import { readTagId } from '../../../test/support/genresAndTags';
 import { editEvent, seedEvent } from '../../../test/support/seedData';
 import { deleteEvents } from '../../database/repositories/eventWriteRepository';
+import { updateSettings } from '../../database/repositories/settingsRepository';
 import { createDatabaseQueryKey } from '../../hooks/useDatabaseQuery';
 import { HomeScreen } from './HomeScreen';
 
@@ -32,6 +33,13 @@ async function publishChange(changeData) {
   await act(async () => {
     await changeData();
     await client.invalidateQueries({ queryKey: createDatabaseQueryKey() });
+  });
+}
+
+async function expectLoadedRange(firstTitle, lastTitle) {
+  await waitFor(() => {
+    const titles = screen.getByTestId('event-list').props.data.map(row => row.event.title);
+    expect([titles.at(0), titles.at(-1)]).toEqual([firstTitle, lastTitle]);
   });
 }
 
@@ -108,13 +116,6 @@ describe('in a short list', () => {
 describe('after showEvent for the 81st of 100 events', () => {
   let eventIds;
 
-  async function expectLoadedRange(firstTitle, lastTitle) {
-    await waitFor(() => {
-      const titles = screen.getByTestId('event-list').props.data.map(row => row.event.title);
-      expect([titles.at(0), titles.at(-1)]).toEqual([firstTitle, lastTitle]);
-    });
-  }
-
   beforeEach(async () => {
     eventIds = await seedNumberedEvents(context, 100, () => ({ list: 'want' }));
     await renderApp(context);
@@ -143,4 +144,14 @@ describe('after showEvent for the 81st of 100 events', () => {
 
     await expectLoadedRange('Event 0', 'Event 29');
   });
+});
+
+test('showEvent in custom order loads every page above the event', async () => {
+  await updateSettings(context.database, { wentSortMode: 'custom' });
+  const eventIds = await seedNumberedEvents(context, 100);
+  await renderApp(context);
+
+  await sendRequest({ kind: 'showEvent', eventId: eventIds[80], list: 'went' });
+
+  await expectLoadedRange('Event 0', 'Event 89');
 });

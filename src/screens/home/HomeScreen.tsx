@@ -13,6 +13,7 @@ import { spacing } from '../../theme';
 import { EventCardList } from './EventCardList';
 import { FilterChips } from './FilterChips';
 import { HomeHeader } from './HomeHeader';
+import { ReorderSheet } from './ReorderSheet';
 import { useEventRows } from './useEventRows';
 import { useHomeState } from './useHomeState';
 
@@ -20,7 +21,7 @@ export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
   const { t } = useTranslation('home');
   const today = useToday();
   const { state, filter, dispatch } = useHomeState(route.params?.request);
-  const eventRows = useEventRows(filter, state.precedingEventId);
+  const eventRows = useEventRows(filter, state.precedingEventId, dispatch);
   const hasChips =
     eventRows.rows.length > 0 || eventRows.query.isPlaceholderData || hasFilterConditions(filter);
 
@@ -49,6 +50,7 @@ export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
       </View>
       {hasChips && <FilterChips filter={filter} dispatch={dispatch} />}
       <EventCardList state={state} filter={filter} dispatch={dispatch} eventRows={eventRows} />
+      <ReorderSheet eventRows={eventRows} precedingEventId={state.precedingEventId} />
       <AddButton
         label={t('addEvent')}
         onPress={() => navigation.navigate('EventEditor', { list: state.list, date: today })}

@@ -24,6 +24,8 @@ export interface HomeState extends FilterState {
   precedingEventId: string | null;
   /** The event to scroll to and outline. */
   highlightedEventId: string | null;
+  /** Each increment scrolls the list to its top. */
+  scrollResetCount: number;
 }
 
 export type HomeAction =
@@ -56,6 +58,7 @@ export const INITIAL_HOME_STATE: HomeState = {
   isAllLists: false,
   ...NO_CONDITIONS,
   ...TOP_OF_LIST,
+  scrollResetCount: 0,
 };
 
 export function toEventFilter(state: FilterState): EventFilter {
@@ -108,7 +111,7 @@ export function reduceHomeState(state: HomeState, action: HomeAction): HomeState
       return { ...state, genreId: action.genreId, tagIds: action.tagIds };
 
     case 'showFirstPage':
-      return { ...state, ...TOP_OF_LIST };
+      return { ...state, ...TOP_OF_LIST, scrollResetCount: state.scrollResetCount + 1 };
     case 'showPreviousPage':
       return { ...state, highlightedEventId: state.precedingEventId };
     case 'startListAfter':

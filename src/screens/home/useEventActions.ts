@@ -23,6 +23,7 @@ export interface EventActions {
   /** Calls `startDrag`, or shows the reorder restriction in a snackbar. */
   requestDrag: (startDrag: () => void) => void;
   moveByOffset: (eventId: string, offset: -1 | 1) => void;
+  moveToEdge: (event: EventSummary, edge: 'top' | 'bottom') => void;
   moveToWent: (event: EventSummary) => void;
 }
 
@@ -53,7 +54,7 @@ function useMoveToWentAction(): EventActions['moveToWent'] {
 }
 
 /** The result keeps its identity, so a change of `filter` or `rows` re-renders no card. */
-export function useEventActions(filter: EventFilter, { rows, moveRow }: EventRows): EventActions {
+export function useEventActions(filter: EventFilter, { rows, moveEvent }: EventRows): EventActions {
   const { t } = useTranslation('home');
   const { showSnackbar } = useSnackbar();
   const { haptics } = useDependencies();
@@ -92,17 +93,21 @@ export function useEventActions(filter: EventFilter, { rows, moveRow }: EventRow
   const moveByOffset = useLatestCallback((eventId: string, offset: number) =>
     runIfReorderable(() => {
       const index = rows.findIndex(row => row.event.id === eventId);
-      const title = rows[index + offset]?.event.title;
-      if (title !== undefined) {
-        void moveRow(index, index + offset);
+      const [event, targetEvent] = [rows[index]?.event, rows[index + offset]?.event];
+      if (event && targetEvent) {
+        moveEvent(event, { targetEventId: targetEvent.id });
         const messageKey = offset < 0 ? 'reorder.movedAbove' : 'reorder.movedBelow';
-        AccessibilityInfo.announceForAccessibility(t(messageKey, { title }));
+        AccessibilityInfo.announceForAccessibility(t(messageKey, { title: targetEvent.title }));
       }
     }),
   );
 
+  const moveToEdge = useLatestCallback<EventActions['moveToEdge']>((event, edge) =>
+    runIfReorderable(() => moveEvent(event, { edge })),
+  );
+
   return useMemo(
-    () => ({ openEvent, openMonth, requestDrag, moveByOffset, moveToWent }),
-    [openEvent, openMonth, requestDrag, moveByOffset, moveToWent],
+    () => ({ openEvent, openMonth, requestDrag, moveByOffset, moveToEdge, moveToWent }),
+    [openEvent, openMonth, requestDrag, moveByOffset, moveToEdge, moveToWent],
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import type { ViewToken } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import type { EventFilter } from '../../domain/eventList/eventListing';
@@ -21,7 +22,9 @@ export interface ListPositionOptions {
 /** Loads the page of a highlighted event that has no row, and clears a filter that excludes it. */
 function useHighlightedPage({ state, filter, eventRows, dispatch }: ListPositionOptions) {
   const { highlightedEventId, precedingEventId } = state;
-  const isLoaded = eventRows.query.isSuccess && !eventRows.query.isFetching;
+  const { isSuccess, isFetching, fetchNextPage } = eventRows.query;
+  const isLoaded = isSuccess && !isFetching;
+  const rowCount = eventRows.rows.length;
   const hasRow = eventRows.rows.some(row => row.event.id === highlightedEventId);
   const { data: location } = useEventLocation(
     filter,
@@ -29,43 +32,59 @@ function useHighlightedPage({ state, filter, eventRows, dispatch }: ListPosition
   );
 
   // No row follows precedingEventId once that event, or every later one, has left the list.
-  const isPastEnd = isLoaded && precedingEventId !== null && eventRows.rows.length === 0;
+  const isPastEnd = isLoaded && precedingEventId !== null && rowCount === 0;
 
   useEffect(() => {
-    if (location) {
+    if (location?.precedingEventId === precedingEventId) {
+      void fetchNextPage();
+    } else if (location) {
       dispatch({ kind: 'startListAfter', precedingEventId: location.precedingEventId });
     } else if (location === null) {
       dispatch({ kind: 'reportHighlightNotFound' });
     } else if (isPastEnd) {
       dispatch({ kind: 'startListAfter', precedingEventId: null });
     }
-  }, [location, isPastEnd, dispatch]);
+  }, [location, precedingEventId, rowCount, isPastEnd, fetchNextPage, dispatch]);
 }
 
 /** Scrolls to the top for each new filter, and brings the highlighted event into view. */
 export function useListPosition(options: ListPositionOptions) {
   const { state, filter, eventRows, dispatch } = options;
-  const { highlightedEventId, precedingEventId } = state;
+  const { highlightedEventId, precedingEventId, scrollResetCount } = state;
   const listRef = useRef<FlatList<EventRowData>>(null);
+  const visibleIndicesRef = useRef<(number | null)[]>([]);
   const [failedScrollCount, setFailedScrollCount] = useState(0);
   const highlightedIndex = eventRows.rows.findIndex(row => row.event.id === highlightedEventId);
-  const listKey = JSON.stringify([filter, precedingEventId]);
+  const listKey = JSON.stringify([filter, precedingEventId, scrollResetCount]);
 
   useHighlightedPage(options);
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  useEffect(() => {
+    visibleIndicesRef.current = [];
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey]);
 
   useEffect(() => {
     if (highlightedIndex < 0) {
       return undefined;
     }
-    const scrollOptions = { index: highlightedIndex, viewPosition: 0.4, animated: false };
-    const timers = [
-      setTimeout(() => listRef.current?.scrollToIndex(scrollOptions), LAYOUT_DELAY_MS),
-      setTimeout(() => dispatch({ kind: 'clearHighlight' }), HIGHLIGHT_DURATION_MS),
-    ];
-    return () => timers.forEach(timer => clearTimeout(timer));
-  }, [highlightedIndex, failedScrollCount, precedingEventId, dispatch]);
+    let timer = setTimeout(() => {
+      if (!visibleIndicesRef.current.includes(highlightedIndex)) {
+        listRef.current?.scrollToIndex({
+          index: highlightedIndex,
+          viewPosition: 0.4,
+          animated: false,
+        });
+      }
+      timer = setTimeout(() => dispatch({ kind: 'clearHighlight' }), HIGHLIGHT_DURATION_MS);
+    }, LAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedIndex, failedScrollCount, listKey, dispatch]);
+
+  function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken[] }) {
+    // The first and the last row can be partly hidden.
+    visibleIndicesRef.current = viewableItems.slice(1, -1).map(item => item.index);
+  }
 
   /** Scrolls to an estimate, which renders the row, and schedules another attempt. */
   function handleScrollToIndexFailed(failure: { index: number; averageItemLength: number }) {
@@ -74,5 +93,5 @@ export function useListPosition(options: ListPositionOptions) {
     setFailedScrollCount(count => count + 1);
   }
 
-  return { listRef, handleScrollToIndexFailed };
+  return { listRef, handleViewableItemsChanged, handleScrollToIndexFailed };
 }
