@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import type { BudgetCategory } from '../budget/budgetItem';
-import { MAX_DATE, MIN_DATE, MONTH_NUMBERS, type DateRange } from '../dates';
+import { getYearRange, MAX_DATE, MIN_DATE, MONTH_NUMBERS, type DateRange } from '../dates';
 import type { Genre } from '../genres/genre';
 import type { Tag } from '../tags/tag';
 import { sumTotals, type Totals } from './totals';
@@ -66,9 +66,7 @@ export interface Insights {
 }
 
 export function getPeriodRange(period: InsightsPeriod): DateRange {
-  return period === 'allTime'
-    ? { firstDate: MIN_DATE, lastDate: MAX_DATE }
-    : { firstDate: `${period}-01-01`, lastDate: `${period}-12-31` };
+  return period === 'allTime' ? { firstDate: MIN_DATE, lastDate: MAX_DATE } : getYearRange(period);
 }
 
 /** Returns `currentYear`, unless only other years have Went events; then the latest of those. */

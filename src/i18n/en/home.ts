@@ -13,6 +13,7 @@ export const home = {
     allLists: 'All',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
+    summaryFailed: 'The results could not be counted.',
   },
   sort: {
     title: 'Order',

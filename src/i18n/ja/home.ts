@@ -14,6 +14,7 @@ export const home: Translation<'home'> = {
     placeholder: 'イベントや#タグを検索',
     allLists: 'すべて',
     resultCount_other: '該当{{count}}件',
+    summaryFailed: '件数と合計を読み込めませんでした。',
   },
   sort: {
     title: '並び順',

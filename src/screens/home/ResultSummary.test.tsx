@@ -5,10 +5,13 @@ import { pressControl } from '../../../test/screens/controls';
 import { findCard, typeSearch } from '../../../test/screens/homeActions';
 import { renderApp } from '../../../test/screens/renderApp';
 import { createTestContext } from '../../../test/support/createTestContext';
+import { failStatement } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 
+let context;
+
 beforeEach(async () => {
-  const context = await createTestContext();
+  context = await createTestContext();
   const amounts = { budgetMinor: 8000, actualMinor: 5000 };
   await seedEvent(context, {
     title: 'Jazz night',
@@ -32,6 +35,17 @@ test('results start with their count and labeled totals', async () => {
 
   expect(await screen.findByText('2 results')).toBeOnTheScreen();
   expect(screen.getByText('¥5,000 spent · ¥8,000 budget')).toBeOnTheScreen();
+});
+
+test('a failed count offers a retry', async () => {
+  const executeSpy = failStatement(context.sqlDriver, 'select count(*) as "eventCount"');
+  await typeSearch('jazz');
+  await screen.findByText('The results could not be counted.');
+  executeSpy.mockRestore();
+
+  await pressControl('button', 'Try again');
+
+  expect(await screen.findByText('1 result')).toBeOnTheScreen();
 });
 
 test('a list without a search or a filter has no summary', () => {

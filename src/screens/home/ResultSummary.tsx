@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { RetryNotice } from '../../components/RetryNotice';
 import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useFilterSummary } from '../../hooks/filters';
 import { useFormatter } from '../../i18n';
@@ -17,8 +18,13 @@ export function ResultSummary({ filter }: ResultSummaryProps) {
   const { t } = useTranslation('home');
   const { colors } = useTheme();
   const { formatLabeledTotals } = createCostText(useFormatter());
-  const { data: summary } = useFilterSummary(filter);
+  const { data: summary, isError, refetch } = useFilterSummary(filter);
 
+  if (isError) {
+    return (
+      <RetryNotice message={t('search.summaryFailed')} onRetry={refetch} style={styles.error} />
+    );
+  }
   return (
     <View accessible aria-live="polite" style={[styles.row, { borderColor: colors.controlTrack }]}>
       {summary && (
@@ -36,6 +42,7 @@ export function ResultSummary({ filter }: ResultSummaryProps) {
 }
 
 const styles = StyleSheet.create({
+  error: { marginTop: spacing.cardGap },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
