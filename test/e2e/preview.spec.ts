@@ -1,5 +1,5 @@
 import { getCard } from './pages/homePage';
-import { expect, openApp, restartApp, test } from './support';
+import { expect, getButton, getCenter, openApp, restartApp, test } from './support';
 
 test('an interrupted seed leaves no duplicate events', async ({ page }) => {
   await openApp(page, { data: 'sample' });
@@ -28,5 +28,17 @@ test.describe('in a wide window', () => {
     await page.getByText('Tags', { exact: true }).click();
 
     expect(await page.getByRole('dialog').boundingBox()).toMatchObject({ x: 445, width: 390 });
+  });
+
+  test('the double-tap overlay is centered on the pointer', async ({ page }) => {
+    await openApp(page);
+    const center = await getCenter(getButton(page, 'Add event'));
+    const pointer = { x: Math.round(center.x), y: Math.round(center.y) };
+    // A paused clock keeps the overlay mounted.
+    await page.clock.pauseAt('2027-01-09T10:00+09:00');
+
+    await page.mouse.click(pointer.x, pointer.y);
+
+    expect(await getCenter(page.getByTestId('double-tap-overlay'))).toEqual(pointer);
   });
 });

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { normalizeSearchText } from '../../src/domain/search';
+import { ServiceError } from '../../src/domain/ServiceError';
 import type { AddressSearch, Candidate } from '../../src/interfaces/AddressSearch';
 import { KNOWN_PLACES } from './knownPlaces';
 
@@ -27,6 +28,7 @@ function generateCandidates(query: string): Candidate[] {
 export class FakeAddressSearch implements AddressSearch {
   readonly queries: string[] = [];
   isOffline: boolean;
+  isBusy = false;
 
   constructor({ isOffline = false } = {}) {
     this.isOffline = isOffline;
@@ -36,6 +38,9 @@ export class FakeAddressSearch implements AddressSearch {
     this.queries.push(query);
     if (this.isOffline) {
       throw new Error('address search failed because isOffline is true');
+    }
+    if (this.isBusy) {
+      throw new ServiceError('busy', 'address search failed because isBusy is true');
     }
     const term = normalizeSearchText(query);
     if (term.includes(NO_MATCH_QUERY)) {

@@ -2,6 +2,7 @@ import { sumBy, windowed } from 'es-toolkit';
 
 import { EARTH_RADIUS_M, toRadians } from '../../src/domain/route/coordinates';
 import { NoRouteError } from '../../src/domain/route/NoRouteError';
+import { ServiceError } from '../../src/domain/ServiceError';
 import type {
   Coordinates,
   Route,
@@ -25,6 +26,7 @@ function calculateDistanceM(start: Coordinates, end: Coordinates): number {
 export class FakeRoutePlanner implements RoutePlanner {
   readonly requests: { points: readonly Coordinates[]; mode: TravelMode }[] = [];
   isOffline: boolean;
+  isBusy = false;
   hasRoads = true;
 
   constructor({ isOffline = false } = {}) {
@@ -35,6 +37,9 @@ export class FakeRoutePlanner implements RoutePlanner {
     this.requests.push({ points, mode });
     if (this.isOffline) {
       throw new Error('route planning failed because isOffline is true');
+    }
+    if (this.isBusy) {
+      throw new ServiceError('busy', 'route planning failed because isBusy is true');
     }
     if (!this.hasRoads) {
       throw new NoRouteError('no route exists because hasRoads is false');

@@ -128,6 +128,23 @@ test('Route Map without a road', async ({ page }) => {
   await captureWhenVisible(page.getByText(translate('route:failure.noRoute')), 'route-no-road');
 });
 
+test('busy servers', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  await page.evaluate(() => {
+    window.previewDependencies.createAddressSearch().isBusy = true;
+    window.previewDependencies.createRoutePlanner().isBusy = true;
+  });
+  await openDetail(page, 'Aurora Lane: Winter Tour');
+  await openRouteMap(page);
+  await captureWhenVisible(page.getByText(translate('route:failure.busy')), 'route-busy');
+
+  await tapButton(page, translate('common:back'));
+  await tapButton(page, translate('common:edit'));
+  await tapButton(page, translate('destinations:add'));
+  await completeSearch(page, 'Ueno');
+  await captureScreen(page, 'destination-busy');
+});
+
 test('Route Map while planning', async ({ page }) => {
   await openApp(page, { data: 'sample' });
   await injectFault(page, 'routePlanner', 'stall');

@@ -1,7 +1,7 @@
 export const editor = {
   newTitle: 'New event',
   editTitle: 'Edit event',
-  saved: 'Event saved',
+  saved: 'Saved “{{title}}”',
   title: 'Title',
   titlePlaceholder: 'Concert, trip, dinner…',
   date: 'Date',
@@ -53,7 +53,7 @@ export const editor = {
     photos_one: 'Its photo is deleted with it.',
     photos_other: 'Its {{count}} photos are deleted with it.',
     failed: 'This could not be deleted. Nothing was changed. Try again.',
-    done_one: 'Event deleted',
-    done_other: '{{count}} events deleted',
+    done: 'Deleted “{{title}}”',
+    doneSeries: 'Deleted {{eventCount}} dates of “{{title}}”',
   },
 } as const;

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const editor: Translation<'editor'> = {
   newTitle: '新規作成',
   editTitle: '編集',
-  saved: 'イベントを保存しました',
+  saved: '「{{title}}」を保存しました',
   title: 'タイトル',
   titlePlaceholder: 'ライブ、旅行、食事会など',
   date: '日付',
@@ -54,6 +54,7 @@ export const editor: Translation<'editor'> = {
     irreversible: 'この操作は元に戻せません。',
     photos_other: '写真{{count}}枚も一緒に削除されます。',
     failed: '削除できませんでした。データは変更されていません。もう一度お試しください。',
-    done_other: 'イベントを{{count}}件削除しました',
+    done: '「{{title}}」を削除しました',
+    doneSeries: '「{{title}}」を{{eventCount}}件削除しました',
   },
 };

@@ -55,7 +55,7 @@ describe('saving', () => {
     await typeText('Title', 'Summer Fest');
     await saveForm();
 
-    expect(screen.getByRole('status')).toHaveTextContent('Event saved');
+    expect(screen.getByRole('status')).toHaveTextContent('Saved “Summer Fest”');
   });
 
   test('changes only the edited field of a saved event', async () => {

@@ -54,7 +54,7 @@ export function EventFormScreen({
 
   function handleSaved(draft: EventDraft) {
     allowRemoval();
-    showSnackbar({ message: t('saved') });
+    showSnackbar({ message: t('saved', { title: draft.title }) });
     onSaved(draft);
   }
 

@@ -103,6 +103,6 @@ describe('the second of four occurrences', () => {
 
     await pressButton('All future');
 
-    expect(await screen.findByRole('status')).toHaveTextContent('3 events deleted');
+    expect(await screen.findByRole('status')).toHaveTextContent('Deleted 3 dates of “Summer Fest”');
   });
 });

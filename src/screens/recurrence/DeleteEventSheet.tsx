@@ -72,7 +72,8 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
 
   function handleDeleted(deletedCount: number) {
     onClose();
-    showSnackbar({ message: t('deletion.done', { count: deletedCount }) });
+    const messageKey = deletedCount > 1 ? 'deletion.doneSeries' : 'deletion.done';
+    showSnackbar({ message: t(messageKey, { title: event.title, eventCount: deletedCount }) });
     onDeleted();
   }
 
