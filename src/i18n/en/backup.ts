@@ -38,7 +38,7 @@ export const backup = {
     replaceMessage: 'It replaces all your events, photos and settings. This cannot be undone.',
     emptyMessage: 'Its events, photos and settings will be copied to this phone.',
     damagedMessage:
-      'It takes the place of the damaged data. Photos that it does not have are kept in Settings, under Recovered photos.',
+      'It replaces all your events and settings. Photos that it does not have are kept in Settings, under Recovered photos.',
     currentColumn: 'this phone',
     backupColumn: 'backup',
     comparison: '{{label}}: {{current}} on this phone, {{backup}} in the backup',

@@ -37,7 +37,7 @@ export const backup: Translation<'backup'> = {
     replaceMessage: 'イベント、写真、設定がすべて置き換わります。元には戻せません。',
     emptyMessage: 'バックアップのイベント、写真、設定をこの端末に取り込みます。',
     damagedMessage:
-      '壊れたデータの代わりに、このバックアップを使います。バックアップにない写真は、設定の「見つかった写真」に残ります。',
+      'イベントと設定がすべて置き換わります。バックアップにない写真は、設定の「見つかった写真」に残ります。',
     currentColumn: 'この端末',
     backupColumn: 'バックアップ',
     comparison: '{{label}}：この端末は{{current}}、バックアップは{{backup}}',
