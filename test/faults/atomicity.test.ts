@@ -55,7 +55,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
     expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
-  test('an All future edit that replaces the series is atomic', async () => {
+  test('an All future edit that moves, removes and adds events is atomic', async () => {
     const outcomes = await runFaultTrials(mode, {
       arrangeState: async dependencies => {
         const context = await launchContext(dependencies);
@@ -68,7 +68,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
       },
       runOperation: (context, { eventId, photos }) => {
         const recurrence = buildRule({ interval: 2, until: '2027-04-30' });
-        return editEvent(context, eventId, { startTime: '20:00', recurrence, photos }, 'allFuture');
+        return editEvent(context, eventId, { date: '2027-03-15', recurrence, photos }, 'allFuture');
       },
     });
 

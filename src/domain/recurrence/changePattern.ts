@@ -1,6 +1,6 @@
 import { differenceBy, partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 
-import { countDaysBetween } from '../dates';
+import { countDaysBetween, MAX_DATE } from '../dates';
 import { alignDateToRule, anchorRule, getPeriodOffset, type RecurrenceRule } from './rule';
 import {
   clearPeriodFrom,
@@ -62,7 +62,7 @@ export function changePattern(series: EditedSeries, pattern: RecurrenceRule): Ed
       ...recurrence,
       ...rule,
       lastGeneratedDate: rule.startDate,
-      excludedDates: uniq(excludedDates),
+      excludedDates: uniq(excludedDates).filter(date => date <= MAX_DATE),
     },
     event: firstEvent,
     otherEvents: [

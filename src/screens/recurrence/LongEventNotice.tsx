@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { getYear, type LocalDate } from '../../domain/dates';
 import { countEventDays } from '../../domain/events/eventDates';
@@ -24,13 +25,17 @@ export function LongEventNotice({ date, endDate, rule, onAccept }: LongEventNoti
   }
   const formatEndDate = getYear(endDate) === getYear(date) ? formatMonthDay : formatMonthDayYear;
   return (
-    <Notice
-      variant="warning"
-      message={t('longEvent.message', { dayCount: countEventDays({ date, endDate }) })}
-      action={{
-        label: t('longEvent.action', { date: formatEndDate(endDate) }),
-        onPress: () => onAccept({ ...rule, until: endDate }),
-      }}
-    />
+    <>
+      <Notice
+        variant="warning"
+        message={t('longEvent.message', { dayCount: countEventDays({ date, endDate }) })}
+      />
+      <Button
+        variant="tonal"
+        icon="repeat"
+        label={t('longEvent.action', { date: formatEndDate(endDate) })}
+        onPress={() => onAccept({ ...rule, until: endDate })}
+      />
+    </>
   );
 }
