@@ -19,9 +19,12 @@ export function createScheduleText(formatter: Formatter) {
   }
 
   /** `3 events · ¥13,200 spent · ¥14,000 budget` */
-  function formatDaySummary(events: readonly DayEvent[]): string {
-    const figures = createCostText(formatter).formatLabeledTotals(calculateDayTotals(events));
-    return [t('eventCount', { count: events.length }), ...figures].join(' · ');
+  function formatDaySummary(events: readonly DayEvent[], totalSeparator = ' · '): string {
+    const totalTexts = createCostText(formatter).formatLabeledTotals(calculateDayTotals(events));
+    return compact([
+      t('eventCount', { count: events.length }),
+      totalTexts.join(totalSeparator),
+    ]).join(' · ');
   }
 
   /** The lines of a time column: `19:30` and `21:30`, `Ends` and `10:00`, or `All day`. */

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -17,46 +18,47 @@ export interface DayHeaderProps {
   events: readonly DayEvent[] | undefined;
 }
 
-/** Reserved on every day, so that the calendar stays still when another day is selected. */
-const SUMMARY_LINE_COUNT = 2;
-
 export function DayHeader({ date, events }: DayHeaderProps) {
   const { t } = useTranslation(['schedule', 'pdf']);
   const formatter = useFormatter();
   const isCompact = useIsCompactLayout();
-  const summaryHeight = SUMMARY_LINE_COUNT * typography.mono.lineHeight * useFontScale();
+  const lineHeight = typography.mono.lineHeight * useFontScale();
   const navigation = useRootNavigation();
   const { exportPdf, isExporting } = usePdfExport(date);
   const { formatDaySummary } = createScheduleText(formatter);
   const hasEvents = events !== undefined && events.length > 0;
+  // The second line is reserved below the header, so that the calendar stays still between days.
+  const summaryStyle = { minHeight: 2 * lineHeight, marginBottom: -lineHeight };
 
   return (
-    <ScreenHeader
-      title={formatter.formatDate(date)}
-      titleVariant={isCompact ? 'heading' : undefined}
-      subtitle={
-        <AppText variant="mono" color="textTertiary" style={{ minHeight: summaryHeight }}>
-          {events && (hasEvents ? formatDaySummary(events) : t('noEvents'))}
-        </AppText>
-      }
-      onBack={() => navigation.goBack()}
-      trailing={
-        <>
-          <IconButton
-            icon="content-copy"
-            label={t('copyDay')}
-            isDisabled={!hasEvents}
-            onPress={() => navigation.navigate('CopySchedule', { date })}
-          />
-          <IconButton
-            icon="file-pdf-box"
-            label={t('pdf:action')}
-            isDisabled={!hasEvents}
-            isLoading={isExporting}
-            onPress={exportPdf}
-          />
-        </>
-      }
-    />
+    <View style={{ paddingBottom: lineHeight }}>
+      <ScreenHeader
+        title={formatter.formatDate(date)}
+        titleVariant={isCompact ? 'heading' : undefined}
+        subtitle={
+          <AppText variant="mono" color="textTertiary" style={summaryStyle}>
+            {events && (hasEvents ? formatDaySummary(events, '\n') : t('noEvents'))}
+          </AppText>
+        }
+        onBack={() => navigation.goBack()}
+        trailing={
+          <>
+            <IconButton
+              icon="content-copy"
+              label={t('copyDay')}
+              isDisabled={!hasEvents}
+              onPress={() => navigation.navigate('CopySchedule', { date })}
+            />
+            <IconButton
+              icon="file-pdf-box"
+              label={t('pdf:action')}
+              isDisabled={!hasEvents}
+              isLoading={isExporting}
+              onPress={exportPdf}
+            />
+          </>
+        }
+      />
+    </View>
   );
 }

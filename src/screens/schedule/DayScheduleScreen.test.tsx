@@ -46,7 +46,7 @@ test('shows the count, the spending and the budget of the day', async () => {
     { budgetItems: [buildBudgetItem({ budgetMinor: 0, actualMinor: 9000 })] },
   ]);
 
-  expect(await screen.findByText('2 events · ¥13,200 spent · ¥5,000 budget')).toBeOnTheScreen();
+  expect(await screen.findByText('2 events · ¥13,200 spent ¥5,000 budget')).toBeOnTheScreen();
 });
 
 test('shows the events of a marked day in another month', async () => {
