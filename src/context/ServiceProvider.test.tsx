@@ -6,6 +6,7 @@ import { runWithRealTimers } from '../../test/screens/realTimers';
 import { createSampleArchiveFiles, writeArchive } from '../../test/support/backupArchives';
 import { createTestContext } from '../../test/support/createTestContext';
 import { readAllEvents } from '../../test/support/seedData';
+import { prepareExportPath } from '../services/exportFiles';
 
 let context;
 
@@ -30,6 +31,19 @@ function suspendStatement(sqlPrefix) {
   });
   return resumeFunctions;
 }
+
+test('a second mount keeps a file that the first one exported', async () => {
+  await mountApp();
+  await pressButton('Settings');
+  const exportPath = await prepareExportPath(context.fileStorage, 'costs.csv');
+  await context.fileStorage.writeText(exportPath, 'content');
+
+  screen.unmount();
+  await mountApp();
+  await screen.findByRole('heading', { name: 'Wend' });
+
+  expect(await context.fileStorage.pathExists(exportPath)).toBe(true);
+});
 
 describe('a second mount during the transaction of a restore', () => {
   beforeEach(async () => {

@@ -1,5 +1,7 @@
+import { SqlJsDriver } from '../../test/fakes/SqlJsDriver';
 import { failStatement } from '../../test/support/queryInspection';
 import { createVersion1Driver } from '../../test/support/version1Database';
+import { BUILT_IN_GENRES } from '../domain/genres/builtInGenres';
 import { createDatabase } from './createDatabase';
 import { getSchemaVersion, migrateDatabase, SCHEMA_VERSION } from './migrateDatabase';
 import { migrateToVersion1 } from './migrations/version1';
@@ -20,6 +22,16 @@ test('sets the current schema version', async () => {
   await migrateDatabase(database);
 
   expect(await getSchemaVersion(database)).toBe(SCHEMA_VERSION);
+});
+
+test('inserts every built-in genre into a new database', async () => {
+  const newDatabase = createDatabase(new SqlJsDriver());
+
+  await migrateDatabase(newDatabase);
+
+  const genres = await newDatabase.selectFrom('genre').select(['id', 'name', 'iconKey']).execute();
+  const expectedGenres = BUILT_IN_GENRES.map(({ id, name, iconKey }) => ({ id, name, iconKey }));
+  expect(new Set(genres)).toEqual(new Set(expectedGenres));
 });
 
 test('rolls back a migration that violates a foreign key', async () => {

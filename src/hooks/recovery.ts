@@ -16,12 +16,13 @@ import { STARTUP_QUERY_KEY } from './useStorageStartup';
 const DAMAGE_QUERY_KEY = ['databaseDamage'];
 const RECOVERED_PHOTOS_QUERY_KEY = ['recoveredPhotos'];
 
-/** False while it loads. The check reads the whole file, so a change of data does not repeat it. */
+/** False while it loads. The check reads the whole file, so it runs once for each launch. */
 export function useIsDatabaseDamaged(): boolean {
   const { database } = useServiceContext();
   const { data } = useQuery({
     queryKey: DAMAGE_QUERY_KEY,
     queryFn: () => isDatabaseDamaged(database),
+    gcTime: Infinity,
   });
   return data ?? false;
 }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
@@ -32,9 +33,12 @@ export function useMaintenance(): { overdueSeriesCount: number } {
       .catch(context.reportError);
   }, [context, publishDataChange]);
 
-  useEffect(() => {
-    cleanStorage(context).catch(context.reportError);
-  }, [context]);
+  // Cached, because after a remount another app can still be reading an exported file.
+  useQuery({
+    queryKey: ['storageCleanup'],
+    queryFn: () => cleanStorage(context).then(() => null),
+    gcTime: Infinity,
+  });
   useEffect(() => extendSeries(), [extendSeries, today]);
   useForegroundEffect(extendSeries);
   // The text of a notification is fixed when it is scheduled, so it depends on `language`.
