@@ -117,3 +117,14 @@ test('a tag that an IME converts is committed once, in its converted form', asyn
 
   await expect(getButton(page, /^Remove tag /)).toHaveText([/^#花火/]);
 });
+
+test('an empty Editor ends above the home indicator of a 390 × 844 screen', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, { data: 'sample' });
+
+  await tapButton(page, 'Add event');
+  await getButton(page, 'Add tag live').waitFor();
+
+  const lastControlBox = await getButton(page, 'Library').boundingBox();
+  expect(lastControlBox.y + lastControlBox.height).toBeLessThanOrEqual(844 - 34);
+});

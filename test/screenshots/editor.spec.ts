@@ -57,6 +57,13 @@ test('date and time sheets', async ({ page }) => {
   await tapButton(page, translate('common:close'));
   await tapRow(page, translate('editor:startTime'));
   await captureWhenVisible(getSheet(page), 'editor-start-time');
+
+  await tapButton(page, translate('common:done'));
+  await tapRow(page, translate('editor:endTime'));
+  await captureWhenVisible(getSheet(page), 'editor-end-time');
+
+  await tapButton(page, translate('common:done'));
+  await captureScreen(page, 'editor-times');
 });
 
 test('saved event', async ({ page }) => {

@@ -15,6 +15,8 @@ export interface ChipProps extends AccessibilityProps {
   isSelected?: boolean;
   /** Gives a button chip the colors of a selected one. */
   isHighlighted?: boolean;
+  /** Wraps a long label instead of truncating it. */
+  isMultiline?: boolean;
   size?: 'regular' | 'compact';
 }
 
@@ -26,6 +28,7 @@ export function Chip({
   trailingIcon,
   isSelected,
   isHighlighted = isSelected,
+  isMultiline = false,
   size = 'regular',
   ...accessibilityProps
 }: ChipProps) {
@@ -56,7 +59,7 @@ export function Chip({
         <AppText
           variant={size === 'compact' ? 'badge' : 'captionMedium'}
           color={contentColor}
-          numberOfLines={1}
+          numberOfLines={isMultiline ? undefined : 1}
           style={styles.label}
         >
           {label}
@@ -81,7 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
-  regular: { gap: 6, minHeight: 36, paddingHorizontal: 13 },
+  regular: { gap: 6, minHeight: 36, paddingHorizontal: 13, paddingVertical: spacing.xs },
   compact: { gap: spacing.xs, minHeight: 28, paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 });

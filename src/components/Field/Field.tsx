@@ -7,21 +7,33 @@ import { FieldError } from '../FieldError';
 export interface FieldProps extends ViewProps {
   /** Hidden from screen readers: the input inside carries the same text as its label. */
   label: string;
+  /** For an input whose placeholder names the field. */
+  isLabelHidden?: boolean;
   error?: string;
   isFocused: boolean;
 }
 
 /** The label, frame, focus ring and error around an input. */
-export function Field({ label, error, isFocused, style, children, ...viewProps }: FieldProps) {
+export function Field({
+  label,
+  isLabelHidden = false,
+  error,
+  isFocused,
+  style,
+  children,
+  ...viewProps
+}: FieldProps) {
   const { colors } = useTheme();
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.error : validBorderColor;
 
   return (
     <View {...viewProps} style={[styles.field, style]}>
-      <AppText aria-hidden variant="sectionLabel" color="textTertiary" style={styles.label}>
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="sectionLabel" color="textTertiary" style={styles.label}>
+          {label}
+        </AppText>
+      )}
       <View style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
         {children}
       </View>

@@ -3,11 +3,10 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { sizes, spacing, typography } from '../../theme';
 import { AppText } from '../AppText';
 import { AppTextInput, useInputFocus, type AppTextInputProps } from '../AppTextInput';
-import { Field } from '../Field';
+import { Field, type FieldProps } from '../Field';
 
-export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
-  label: string;
-  error?: string;
+export interface TextFieldProps
+  extends Omit<AppTextInputProps, 'style'>, Pick<FieldProps, 'label' | 'isLabelHidden' | 'error'> {
   /** Fixed text before the input, such as a currency symbol. */
   prefix?: string;
   /** Applies to the whole field, as does `onLayout`. */
@@ -16,6 +15,7 @@ export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
 
 export function TextField({
   label,
+  isLabelHidden,
   error,
   prefix,
   style,
@@ -25,7 +25,14 @@ export function TextField({
   const { isFocused, focusHandlers } = useInputFocus(inputProps);
 
   return (
-    <Field label={label} error={error} isFocused={isFocused} style={style} onLayout={onLayout}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      error={error}
+      isFocused={isFocused}
+      style={style}
+      onLayout={onLayout}
+    >
       {prefix ? (
         <AppText variant="bodyMedium" color="textTertiary">
           {prefix}
@@ -44,7 +51,7 @@ export function TextField({
 const styles = StyleSheet.create({
   input: { flex: 1, minHeight: sizes.touchTarget },
   multiline: {
-    minHeight: 112,
+    minHeight: 68,
     // Longer text scrolls, so that the label and the error fit on the screen together.
     maxHeight: 224,
     paddingTop: spacing.md,

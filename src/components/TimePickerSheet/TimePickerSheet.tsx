@@ -13,6 +13,8 @@ import { Sheet, SheetRowGroup, type SheetProps } from '../Sheet';
 export interface TimePickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
   timePicker: TimePicker;
   value: LocalTime | null;
+  /** The time at which the picker opens while `value` is null. */
+  defaultValue?: LocalTime;
   /** Called after `onClose`, when the user confirms a time. */
   onSelect: (time: LocalTime) => void;
   /** A button that removes an optional time, shown while `value` is set. Called after `onClose`. */
@@ -22,8 +24,6 @@ export interface TimePickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClo
 interface PickerProps extends TimePickerViewProps {
   timePicker: TimePicker;
 }
-
-const DEFAULT_TIME: LocalTime = '12:00';
 
 /** Holds the changes of an inline picker until Done is pressed. */
 function InlinePicker({ timePicker, value, onChange, ...viewProps }: PickerProps) {
@@ -74,6 +74,7 @@ function DialogPickerRow({ timePicker, ...viewProps }: PickerProps) {
 export function TimePickerSheet({
   timePicker,
   value,
+  defaultValue = '12:00',
   onSelect,
   clearAction,
   ...sheetProps
@@ -85,7 +86,7 @@ export function TimePickerSheet({
   const isDialog = timePicker.presentation === 'dialog';
   const canClear = clearAction !== undefined && value !== null;
   const viewProps: TimePickerViewProps = {
-    value: value ?? DEFAULT_TIME,
+    value: value ?? defaultValue,
     uses24HourClock,
     colorScheme,
     accessibilityLabel: t('time'),

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { addDaysToDate, type LocalDateTime, type LocalTime } from '../dates';
 import { countEventDays, type EventDates } from './eventDates';
 
@@ -27,6 +29,15 @@ function toTimeOfDayMs(time: LocalTime): number {
   return Date.parse(`1970-01-01T${time}:00Z`);
 }
 
+/** Wraps around at midnight. */
+function shiftTime(time: LocalTime, offsetMs: number): LocalTime {
+  return new Date(toTimeOfDayMs(time) + offsetMs).toISOString().slice(11, 16);
+}
+
+export function suggestEndTime(startTime: LocalTime): LocalTime {
+  return shiftTime(startTime, millisecondsInHour);
+}
+
 /** Returns the `endTime` for `newStartTime`. An event of one day keeps its duration. */
 export function calculateEndTime(
   event: EventDates & EventTimes,
@@ -39,6 +50,5 @@ export function calculateEndTime(
   if (countEventDays(event) > 1) {
     return endTime;
   }
-  const offsetMs = toTimeOfDayMs(newStartTime) - toTimeOfDayMs(startTime);
-  return new Date(toTimeOfDayMs(endTime) + offsetMs).toISOString().slice(11, 16);
+  return shiftTime(endTime, toTimeOfDayMs(newStartTime) - toTimeOfDayMs(startTime));
 }

@@ -1,23 +1,22 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AddRow } from '../../components/AddRow';
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
 import type { Destination } from '../../domain/destinations/destination';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
-import { useEventForm } from '../shared/useEventForm';
+import { useIsCompactLayout } from '../../theme';
 import { DestinationRow } from './DestinationRow';
+import { MapDisplaySwitch } from './MapDisplaySwitch';
 import { useDraftDestinations } from './useDraftDestinations';
 
 /** The destination list and the map-display switch of the Event Editor. */
 export function DestinationsSection() {
   const { t } = useTranslation('destinations');
   const navigation = useEditorNavigation();
-  const { control } = useEventForm();
-  const { field: mapDisplay } = useController({ control, name: 'mapDisplay' });
+  const isCompactLayout = useIsCompactLayout();
   const { destinations, moveDestination } = useDraftDestinations();
 
   function openEditor(destinationId: string | null) {
@@ -58,18 +57,18 @@ export function DestinationsSection() {
             onPress={() => openEditor(destination.id)}
           />
         ))}
-        <AddRow label={t('add')} onPress={() => openEditor(null)} />
-      </RowGroup>
-      <RowGroup>
-        <SwitchRow
-          icon="map-marker-path"
-          tone="green"
-          title={t('mapDisplay')}
-          subtitle={t('mapDisplayHint')}
-          isOn={mapDisplay.value}
-          onChange={mapDisplay.onChange}
-        />
+        <View style={!isCompactLayout && styles.sharedRow}>
+          <View style={!isCompactLayout && styles.addCell}>
+            <AddRow label={t('add')} onPress={() => openEditor(null)} />
+          </View>
+          <MapDisplaySwitch />
+        </View>
       </RowGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  sharedRow: { flexDirection: 'row' },
+  addCell: { flex: 1 },
+});

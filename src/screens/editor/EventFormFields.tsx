@@ -13,10 +13,10 @@ import { PhotosSection } from '../photos/PhotosSection';
 import { useEventForm } from '../shared/useEventForm';
 import { BudgetSection } from './budget/BudgetSection';
 import { EventTextField } from './EventTextField';
-import { GenreField } from './GenreField';
 import { ListField } from './ListField';
 import { ScheduleSection } from './ScheduleSection';
 import { TagField } from './TagField';
+import { TitleRow } from './TitleRow';
 
 export interface EventFormFieldsHandle {
   /** Scrolls to the topmost field in `errors`, and focuses it if it is a text input. */
@@ -66,24 +66,20 @@ export const EventFormFields = memo(function EventFormFields({
 
   return (
     <ScreenScrollView ref={scrollViewRef} contentContainerStyle={isLocked && styles.locked}>
-      <EventTextField
-        name="title"
-        autoFocus={savedEvent === null}
-        returnKeyType="done"
-        onLayout={event => recordOffset('title', event)}
-      />
+      <View onLayout={event => recordOffset('title', event)}>
+        <TitleRow autoFocus={savedEvent === null} />
+      </View>
       <ListField />
       <View onLayout={event => recordOffset('recurrence', event)}>
         <ScheduleSection eventId={eventId} savedEvent={savedEvent} />
       </View>
-      <GenreField />
+      <BudgetSection />
+      <DestinationsSection />
       <View onLayout={event => recordOffset('tagText', event)}>
         <TagField />
       </View>
-      <PhotosSection />
       <EventTextField name="notes" multiline onLayout={event => recordOffset('notes', event)} />
-      <BudgetSection />
-      <DestinationsSection />
+      <PhotosSection />
       {savedEvent && (
         <Button
           variant="danger"

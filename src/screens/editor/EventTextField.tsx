@@ -15,6 +15,7 @@ export function EventTextField({ name, ...fieldProps }: EventTextFieldProps) {
   return (
     <FormTextField
       {...fieldProps}
+      isLabelHidden
       control={control}
       name={name}
       label={t(name)}

@@ -3,12 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../components/Card';
 import { DatePickerSheet } from '../../components/DatePickerSheet';
 import { FieldError } from '../../components/FieldError';
 import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { TimePickerSheet } from '../../components/TimePickerSheet';
-import { useDependencies } from '../../context/ServiceProvider';
 import { useToday } from '../../context/TodayProvider';
 import type { LocalDate } from '../../domain/dates';
 import { calculateEndDate, getEndOffsetDays } from '../../domain/events/eventDates';
@@ -22,25 +20,25 @@ import { LongEventNotice } from '../recurrence/LongEventNotice';
 import { RepeatSheet } from '../recurrence/RepeatSheet';
 import { useRuleText } from '../recurrence/useRuleText';
 import { useEventForm } from '../shared/useEventForm';
+import { FieldChip } from './FieldChip';
+import { TimeChips } from './TimeChips';
 
 export interface ScheduleSectionProps {
   eventId: string;
   savedEvent: EventDetails | null;
 }
 
-type SheetName = 'date' | 'startTime' | 'endDate' | 'repeat';
+type SheetName = 'date' | 'endDate' | 'repeat';
 
-/** The date, start time, end date and repeat rows, with their sheets. */
+/** The date and, as chips under it, the times, the end date and the repeat rule. */
 export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
-  const { t } = useTranslation(['editor', 'recurrence', 'common']);
-  const { formatDateWithYear, formatMonthDayYear, formatTime } = useFormatter();
+  const { t } = useTranslation(['editor', 'recurrence']);
+  const { formatDateWithYear, formatMonthDayYear } = useFormatter();
   const { formatRule } = useRuleText();
   const getValidationMessage = useValidationMessage();
-  const { timePicker } = useDependencies();
   const today = useToday();
-  const { control, trigger } = useEventForm();
+  const { control, trigger, getFieldState, setValue } = useEventForm();
   const { field: date } = useController({ control, name: 'date' });
-  const { field: startTime } = useController({ control, name: 'startTime' });
   const { field: endDate } = useController({ control, name: 'endDate' });
   const { field: rule, fieldState: ruleState } = useController({ control, name: 'recurrence' });
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -66,6 +64,9 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
       setPickedEndDate(null);
       endDate.onChange(calculateEndDate(selectedDate, endOffsetDays));
     }
+    if (savedEvent === null && selectedDate > today && !getFieldState('list').isTouched) {
+      setValue('list', 'want');
+    }
     void trigger('recurrence');
   }
 
@@ -86,33 +87,30 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
 
   return (
     <View style={styles.section}>
-      <RowGroup>
+      <Card isPadded={false}>
         <Row
           icon="calendar-blank-outline"
           title={t('date')}
           value={formatDateWithYear(date.value)}
           onPress={() => setOpenSheet('date')}
         />
-        <Row
-          icon="clock-outline"
-          title={t('startTime')}
-          value={startTime.value ? formatTime(startTime.value) : t('common:none')}
-          onPress={() => setOpenSheet('startTime')}
-        />
-        <Row
-          icon="calendar-arrow-right"
-          title={t('endDate')}
-          value={endDate.value ? formatDateWithYear(endDate.value) : t('common:none')}
-          onPress={() => setOpenSheet('endDate')}
-        />
-        <Row
-          icon="repeat"
-          title={t('recurrence:title')}
-          value={rule.value ? describeRule(rule.value) : t('recurrence:never')}
-          color={ruleState.error ? 'error' : undefined}
-          onPress={() => setOpenSheet('repeat')}
-        />
-      </RowGroup>
+        <View style={styles.chips}>
+          <TimeChips />
+          <FieldChip
+            icon={endDate.value ? 'calendar-arrow-right' : 'plus'}
+            fieldName={t('endDate')}
+            valueText={endDate.value && formatDateWithYear(endDate.value)}
+            onPress={() => setOpenSheet('endDate')}
+          />
+          <FieldChip
+            icon="repeat"
+            fieldName={t('recurrence:title')}
+            valueText={rule.value && describeRule(rule.value)}
+            emptyValueText={t('recurrence:never')}
+            onPress={() => setOpenSheet('repeat')}
+          />
+        </View>
+      </Card>
       <FieldError message={getValidationMessage(ruleState.error)} />
       {rule.value && endDate.value && (
         <LongEventNotice
@@ -129,15 +127,6 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
         value={date.value}
         today={today}
         onSelect={handleDateSelect}
-        onClose={closeSheet}
-      />
-      <TimePickerSheet
-        isOpen={openSheet === 'startTime'}
-        title={t('startTime')}
-        timePicker={timePicker}
-        value={startTime.value}
-        onSelect={startTime.onChange}
-        clearAction={{ label: t('removeStartTime'), onPress: () => startTime.onChange(null) }}
         onClose={closeSheet}
       />
       <DatePickerSheet
@@ -169,4 +158,11 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.cardPadding,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -50,7 +50,12 @@ export function TagField() {
 
   return (
     <>
-      <Field label={t('tags.label')} error={getValidationMessage(issue)} isFocused={isFocused}>
+      <Field
+        isLabelHidden
+        label={t('tags.label')}
+        error={getValidationMessage(issue)}
+        isFocused={isFocused}
+      >
         <View style={styles.content}>
           {tagNames.map(name => (
             <Chip

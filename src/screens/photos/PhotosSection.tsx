@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MenuSheet } from '../../components/MenuSheet';
 import { PhotoImage } from '../../components/PhotoImage';
-import { Section } from '../../components/Section';
+import { SectionLabel } from '../../components/SectionLabel';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoUri } from '../../hooks/photos';
 import { useEditorNavigation } from '../../navigation/useTypedNavigation';
-import { radius, useIsCompactLayout } from '../../theme';
+import { radius, spacing, useIsCompactLayout } from '../../theme';
 import { useEventForm } from '../shared/useEventForm';
 import { ImportStatus } from './ImportStatus';
 import { usePhotoImport } from './PhotoImportProvider';
@@ -37,10 +37,13 @@ export function PhotosSection() {
   }
 
   return (
-    <Section
-      label={t('title')}
-      trailing={t('countOfLimit', { photoCount: photos.length, limit: MAX_PHOTO_COUNT })}
-    >
+    <View style={styles.section}>
+      {photos.length > 0 && (
+        <SectionLabel
+          label={t('title')}
+          trailing={t('countOfLimit', { photoCount: photos.length, limit: MAX_PHOTO_COUNT })}
+        />
+      )}
       <ImportStatus />
       <TileGrid columnCount={columnCount}>
         <PhotoSourceTile
@@ -93,10 +96,11 @@ export function PhotosSection() {
           />
         </MenuSheet>
       )}
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
   preview: { aspectRatio: 3 / 2, borderRadius: radius.card },
 });

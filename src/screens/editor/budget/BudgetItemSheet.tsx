@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ButtonProps } from '../../../components/Button';
 import { CurrencySheet } from '../../../components/CurrencySheet';
 import { FormSheet } from '../../../components/FormSheet';
 import { useDependencies } from '../../../context/ServiceProvider';
@@ -20,6 +21,8 @@ export interface BudgetItemSheetProps {
   item: BudgetItem;
   suggestedCurrencies: readonly string[];
   onSubmit: (item: BudgetItem) => void;
+  /** Adds the button "Add another", which submits the item to this instead of `onSubmit`. */
+  onAddAnother?: (item: BudgetItem) => void;
   /** Undefined for an item that the event does not have yet. */
   onRemove?: () => void;
   onClose: () => void;
@@ -46,6 +49,7 @@ export function BudgetItemSheet({
   item,
   suggestedCurrencies,
   onSubmit,
+  onAddAnother,
   onRemove,
   onClose,
 }: BudgetItemSheetProps) {
@@ -67,15 +71,25 @@ export function BudgetItemSheet({
     void form.handleSubmit(submittedItem => onSubmit(submittedItem))();
   }
 
+  const removeAction: ButtonProps | undefined = onRemove && {
+    variant: 'danger',
+    label: t('budget.removeItem'),
+    onPress: onRemove,
+  };
+  const addAnotherAction: ButtonProps | undefined = onAddAnother && {
+    variant: 'outline',
+    icon: 'plus',
+    label: t('budget.addAnother'),
+    onPress: () => void form.handleSubmit(submittedItem => onAddAnother(submittedItem))(),
+  };
+
   return (
     <>
       <FormSheet
         title={t(onRemove ? 'budget.editItem' : 'budget.newItem')}
         hasChanges={form.formState.isDirty}
         saveLabel={t('common:done')}
-        secondaryAction={
-          onRemove && { variant: 'danger', label: t('budget.removeItem'), onPress: onRemove }
-        }
+        secondaryAction={removeAction ?? addAnotherAction}
         onSave={handleDone}
         onClose={onClose}
       >

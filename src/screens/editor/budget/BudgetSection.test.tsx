@@ -247,3 +247,41 @@ describe('amounts', () => {
     expect(screen.getByLabelText('Budget')).toHaveDisplayValue('1234,50');
   });
 });
+
+describe('Add another', () => {
+  async function addAnotherAfter(budgetText: string) {
+    await pressButton('Add budget item');
+    await typeText('Budget', budgetText);
+    await pressButton('Add another');
+  }
+
+  test('adds the item and opens a blank one', async () => {
+    const saveAndReadItems = await openEditor();
+
+    await addAnotherAfter('8000');
+    await typeText('Actual', '650');
+    await pressButton('Done');
+
+    expect(await saveAndReadItems()).toMatchObject([
+      { budgetMinor: 8000, actualMinor: null },
+      { budgetMinor: 0, actualMinor: 650 },
+    ]);
+  });
+
+  test('adds no blank item when Done follows', async () => {
+    const saveAndReadItems = await openEditor();
+
+    await addAnotherAfter('8000');
+    await pressButton('Done');
+
+    expect(await saveAndReadItems()).toMatchObject([{ budgetMinor: 8000 }]);
+  });
+
+  test('keeps an invalid item open', async () => {
+    await openEditor();
+
+    await addAnotherAfter('12.5');
+
+    expect(screen.getByLabelText('Budget')).toHaveDisplayValue('12.5');
+  });
+});

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,16 +26,29 @@ export function BudgetSection() {
   const [editedItem, setEditedItem] = useState<BudgetItem | null>(null);
   // Costs abroad are entered one after another, so their currency is chosen only once.
   const [lastAddedCurrency, setLastAddedCurrency] = useState<string | null>(null);
+  // The blank item that "Add another" opened. Done adds it only if the user has changed it.
+  const [followUpItem, setFollowUpItem] = useState<BudgetItem | null>(null);
   const isNewItem = !items.some(item => item.id === editedItem?.id);
+
+  function addItem(item: BudgetItem) {
+    setLastAddedCurrency(item.currency);
+    setItems([...items, item]);
+  }
 
   function handleSubmit(submittedItem: BudgetItem) {
     setEditedItem(null);
-    if (isNewItem) {
-      setLastAddedCurrency(submittedItem.currency);
-      setItems([...items, submittedItem]);
-    } else {
+    if (!isNewItem) {
       setItems(items.map(item => (item.id === submittedItem.id ? submittedItem : item)));
+    } else if (!isEqual(submittedItem, followUpItem)) {
+      addItem(submittedItem);
     }
+  }
+
+  function handleAddAnother(submittedItem: BudgetItem) {
+    const blankItem = createEmptyBudgetItem(submittedItem.currency);
+    addItem(submittedItem);
+    setFollowUpItem(blankItem);
+    setEditedItem(blankItem);
   }
 
   function handleRemove() {
@@ -68,6 +82,7 @@ export function BudgetSection() {
           item={editedItem}
           suggestedCurrencies={[defaultCurrency, ...items.map(item => item.currency)]}
           onSubmit={handleSubmit}
+          onAddAnother={isNewItem ? handleAddAnother : undefined}
           onRemove={isNewItem ? undefined : handleRemove}
           onClose={() => setEditedItem(null)}
         />
