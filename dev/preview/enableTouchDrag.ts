@@ -8,6 +8,7 @@ const HOLD_DURATION_MS = 250;
 export function enableTouchDrag(): void {
   let startTimeMs = 0;
   let firstMoveTimeMs: number | null = null;
+  let wasCardDragged = false;
 
   function handleTouchStart(event: TouchEvent): void {
     startTimeMs = event.timeStamp;
@@ -21,6 +22,19 @@ export function enableTouchDrag(): void {
     }
   }
 
+  function handlePointerUp(): void {
+    wasCardDragged = document.querySelector('[data-testid="dragged-card"]') !== null;
+  }
+
+  /** Chromium also clicks where a held touch ends, which would close the menu that it has opened. */
+  function handleTouchEnd(event: TouchEvent): void {
+    if (event.cancelable && wasCardDragged) {
+      event.preventDefault();
+    }
+  }
+
   document.addEventListener('touchstart', handleTouchStart, { capture: true });
   document.addEventListener('touchmove', handleTouchMove, { capture: true, passive: false });
+  document.addEventListener('pointerup', handlePointerUp, { capture: true });
+  document.addEventListener('touchend', handleTouchEnd, { capture: true });
 }
