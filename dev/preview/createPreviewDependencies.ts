@@ -25,6 +25,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
   // react-native-localize reads the browser's settings when it runs in one.
   const locale = getDeviceLocale();
   const isOffline = options.network === 'offline';
+  const addressSearch = new FakeAddressSearch({ isOffline });
   const routePlanner = new FakeRoutePlanner({ isOffline });
   const adGate = new FakeAdGate();
 
@@ -35,7 +36,7 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     clock: createSystemClock(),
     reportError: error => console.warn(describeError(error)),
     getDeviceLocale: () => ({ ...locale, currency: options.currency ?? locale.currency }),
-    createAddressSearch: () => new FakeAddressSearch({ isOffline }),
+    createAddressSearch: () => addressSearch,
     createRoutePlanner: () => routePlanner,
     adGate,
     notifier: new BrowserNotifier(options.notifications === 'granted'),

@@ -142,7 +142,7 @@ test('busy servers', async ({ page }) => {
   await tapButton(page, translate('common:edit'));
   await tapButton(page, translate('destinations:add'));
   await completeSearch(page, 'Ueno');
-  await captureScreen(page, 'destination-busy');
+  await captureWhenVisible(page.getByRole('alert'), 'destination-busy');
 });
 
 test('Route Map while planning', async ({ page }) => {
