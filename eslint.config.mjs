@@ -39,6 +39,7 @@ const IMPORTABLE_SCREEN_DIRECTORIES = [
   'tags',
   'photos',
   'recurrence',
+  'costs',
   'reminder',
   'exchange',
   'schedule',

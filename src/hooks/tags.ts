@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 
-import { listTags } from '../database/repositories/tagRepository';
+import { listTags, listTagsByName } from '../database/repositories/tagRepository';
 import { deleteTag } from '../services/tags/deleteTag';
 import { renameTag } from '../services/tags/renameTag';
 import { useDatabaseMutation } from './useDatabaseMutation';
@@ -10,6 +10,10 @@ import { useSessionState } from './useSessionState';
 /** Every tag with its event count, the most used first. */
 export function useTags() {
   return useDatabaseQuery(['tags'], listTags);
+}
+
+export function useTagsByName(names: readonly string[]) {
+  return useDatabaseQuery(['tagsByName', names], database => listTagsByName(database, names));
 }
 
 /** Maps the id of each tag that was merged since launch to the id of the tag that has its events. */

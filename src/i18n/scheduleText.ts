@@ -1,15 +1,18 @@
 import { compact } from 'es-toolkit';
 
 import { hasBudget, type CostTotal } from '../domain/budget/costs';
+import type { LocalDate } from '../domain/dates';
+import { calculateCountdown } from '../domain/eventList/eventListing';
+import type { EventDates } from '../domain/events/eventDates';
 import { calculateDayTotals, type DayEvent } from '../domain/schedule/daySchedule';
 import { createCostText } from './costText';
 import type { Formatter } from './formatter';
 import { i18n } from './instance';
 
-/** The texts that the Day Schedule, its PDF and Copy Schedule share. */
+/** The texts of days and times that several screens and the PDF share. */
 export function createScheduleText(formatter: Formatter) {
-  const { language, formatMoney, formatTime, formatTimeRange } = formatter;
-  const t = i18n.getFixedT(language, ['common', 'schedule']);
+  const { language, formatMoney, formatNumber, formatTime, formatTimeRange } = formatter;
+  const t = i18n.getFixedT(language, ['common', 'schedule', 'home']);
 
   /** Omits a currency without a budget. */
   function formatBudgets(totals: readonly CostTotal[]): string[] {
@@ -48,5 +51,27 @@ export function createScheduleText(formatter: Formatter) {
     return dayCount > 1 ? t('dayOfTotal', { day: dayNumber, total: dayCount }) : null;
   }
 
-  return { formatBudgets, formatDaySummary, formatTimeLines, formatTimeOnDay, formatDayNumber };
+  /** `in 21 days`, `Tomorrow`, `Today` or `Day 2 of 5`, or null for a past event. */
+  function formatCountdown(event: EventDates, today: LocalDate): string | null {
+    const countdown = calculateCountdown(event, today);
+    if (countdown === null) {
+      return null;
+    }
+    if (countdown.kind === 'inProgress') {
+      return t('dayOfTotal', { day: countdown.day, total: countdown.total });
+    }
+    if (countdown.dayCount > 1) {
+      return t('home:card.inDays', { dayCount: formatNumber(countdown.dayCount) });
+    }
+    return t(countdown.dayCount === 0 ? 'today' : 'tomorrow');
+  }
+
+  return {
+    formatCountdown,
+    formatBudgets,
+    formatDaySummary,
+    formatTimeLines,
+    formatTimeOnDay,
+    formatDayNumber,
+  };
 }

@@ -8,7 +8,7 @@ import type { PickedFile } from '../interfaces/FileExchange';
 export type HomeRequest =
   | { kind: 'showEvent'; eventId: string; list: EventList }
   | { kind: 'filterByGenre'; genreId: string; year?: number }
-  | { kind: 'filterByTag'; tagId: string; year?: number };
+  | { kind: 'filterByTag'; tagId: string; year?: number; isAllLists?: boolean };
 
 export type RootStackParamList = {
   Home: { request?: HomeRequest } | undefined;

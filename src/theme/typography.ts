@@ -28,6 +28,7 @@ export const typography = {
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   /** No `lineHeight`: it misplaces the text of a single-line input on iOS. */
   input: { fontFamily: fonts.medium, fontSize: 15 },
+  amountInput: { fontFamily: fonts.bold, fontSize: 30, letterSpacing: -0.75 },
   sectionLabel: {
     fontFamily: fonts.mono,
     fontSize: 12,

@@ -12,17 +12,22 @@ export function toTagRow({ id, name }: Tag): TagTable {
   return { id, name, nameKey: getTagKey(name), searchText: normalizeSearchText(name) };
 }
 
+/** Lists those of `names` that exist, in any order. */
+export function listTagsByName(database: Database, names: readonly string[]) {
+  return database
+    .selectFrom('tag')
+    .select(['id', 'name', 'nameKey'])
+    .where('nameKey', 'in', toValueList(names.map(getTagKey)))
+    .execute();
+}
+
 /** Creates the missing tags, and returns a function from each of `names` to its tag's id. */
 export async function ensureTags(
   database: Database,
   names: readonly string[],
 ): Promise<(name: string) => string> {
   const uniqueNames = deduplicateTagNames(names);
-  const existingRows = await database
-    .selectFrom('tag')
-    .select(['id', 'nameKey'])
-    .where('nameKey', 'in', toValueList(uniqueNames.map(getTagKey)))
-    .execute();
+  const existingRows = await listTagsByName(database, uniqueNames);
   const existingKeys = new Set(existingRows.map(row => row.nameKey));
   const newRows = uniqueNames
     .filter(name => !existingKeys.has(getTagKey(name)))

@@ -12,6 +12,11 @@ const formValuesSchema = budgetItemFieldsSchema
 export type BudgetItemFormValues = z.infer<typeof formValuesSchema>;
 export type AmountFieldName = 'budgetInput' | 'actualInput';
 
+export interface BudgetItemFormOptions {
+  /** Refuses a blank actual, with the message `required`. */
+  isActualRequired?: boolean;
+}
+
 export function createEmptyBudgetItem(currency: string): BudgetItem {
   return {
     id: createId(),
@@ -28,7 +33,10 @@ export function createEmptyBudgetItem(currency: string): BudgetItem {
  * Converts the form's values to an item: a blank budget is 0, and a blank actual is null. The
  * message of an amount's issue is its `AmountErrorCode`.
  */
-export function createBudgetItemFormSchema(deviceLocale: DeviceLocale) {
+export function createBudgetItemFormSchema(
+  deviceLocale: DeviceLocale,
+  { isActualRequired = false }: BudgetItemFormOptions = {},
+) {
   return formValuesSchema.transform(
     ({ budgetInput, actualInput, ...item }, context): BudgetItem => {
       function parseField(fieldName: AmountFieldName, input: AmountInput): number | null {
@@ -40,11 +48,12 @@ export function createBudgetItemFormSchema(deviceLocale: DeviceLocale) {
         return null;
       }
 
-      return {
-        ...item,
-        budgetMinor: parseField('budgetInput', budgetInput) ?? 0,
-        actualMinor: parseField('actualInput', actualInput),
-      };
+      const budgetMinor = parseField('budgetInput', budgetInput) ?? 0;
+      const actualMinor = parseField('actualInput', actualInput);
+      if (isActualRequired && actualMinor === null) {
+        context.addIssue({ code: 'custom', path: ['actualInput'], message: 'required' });
+      }
+      return { ...item, budgetMinor, actualMinor };
     },
   );
 }

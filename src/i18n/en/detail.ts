@@ -11,6 +11,12 @@ export const detail = {
   seeFirstDay: 'see the first day',
   repeatsUntil: 'Until {{date}}',
   repeatsWithoutEnd: 'No end date',
+  summary: {
+    spent: 'spent',
+    left: '{{amount}} left',
+    over: '{{amount}} over',
+    onBudget: 'On budget',
+  },
   costs: {
     title: 'Costs',
     columns: { budget: 'budget', actual: 'actual', difference: 'diff.' },

@@ -2,6 +2,7 @@ import { about } from './about';
 import { backup } from './backup';
 import { common } from './common';
 import { copy } from './copy';
+import { costs } from './costs';
 import { destinations } from './destinations';
 import { detail } from './detail';
 import { editor } from './editor';
@@ -26,6 +27,7 @@ export const en = {
   backup,
   common,
   copy,
+  costs,
   destinations,
   detail,
   editor,

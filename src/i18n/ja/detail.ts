@@ -12,6 +12,12 @@ export const detail: Translation<'detail'> = {
   seeFirstDay: '初日の予定を見る',
   repeatsUntil: '{{date}}まで',
   repeatsWithoutEnd: '終了日なし',
+  summary: {
+    spent: '支出',
+    left: '残り{{amount}}',
+    over: '{{amount}}オーバー',
+    onBudget: '予算どおり',
+  },
   costs: {
     title: '費用',
     columns: { budget: '予算', actual: '実費', difference: '差額' },

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/Section';
-import type { BudgetItem } from '../../domain/budget/budgetItem';
 import { calculateCostTotals, hasActual } from '../../domain/budget/costs';
+import type { EventDetails } from '../../domain/events/eventDraft';
 import { CostTable } from './CostTable';
 
 export interface CostTablesProps {
-  budgetItems: readonly BudgetItem[];
+  event: EventDetails;
 }
 
 /** One table for each currency, because amounts in different currencies are never added. */
-export function CostTables({ budgetItems }: CostTablesProps) {
+export function CostTables({ event: { budgetItems } }: CostTablesProps) {
   const { t } = useTranslation('detail');
 
   return calculateCostTotals(budgetItems).map(total => {

@@ -11,27 +11,34 @@ import { DetailMenu } from './DetailMenu';
 
 export interface DetailHeaderProps {
   event: EventDetails;
-  /** Shows the title on a bar. Otherwise the buttons float over the cover. */
-  isOpaque: boolean;
+  /** The buttons float over a cover until the title is shown. */
+  hasCover: boolean;
+  isTitleShown: boolean;
 }
 
 export const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.cardGap;
 
 const BUTTON_INSET = spacing.md + spacing.cardGap;
 
-export function DetailHeader({ event, isOpaque }: DetailHeaderProps) {
+export function DetailHeader({ event, hasCover, isTitleShown }: DetailHeaderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useRootNavigation();
   const transition = useTransitionStyle('opacity', motion.controlMs);
 
   return (
-    <View style={[styles.header, !isOpaque && styles.floating]}>
+    <View
+      style={[
+        styles.header,
+        hasCover ? styles.insideCover : { backgroundColor: colors.background },
+        hasCover && !isTitleShown && styles.floating,
+      ]}
+    >
       <Animated.View
         aria-hidden
         style={[
           styles.bar,
-          { backgroundColor: colors.background, opacity: Number(isOpaque) },
+          { backgroundColor: colors.background, opacity: Number(isTitleShown) },
           transition,
         ]}
       >
@@ -56,8 +63,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: HEADER_HEIGHT,
-    paddingHorizontal: BUTTON_INSET,
+    paddingHorizontal: spacing.screenMargin,
   },
+  insideCover: { paddingHorizontal: BUTTON_INSET },
   floating: { pointerEvents: 'box-none' },
   bar: {
     position: 'absolute',

@@ -1,61 +1,57 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { calculateCostTotals } from '../../domain/budget/costs';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence } from '../../domain/recurrence/series';
 import { spacing } from '../../theme';
 import { DestinationsCard } from '../destinations/DestinationsCard';
-import { CostFigures } from './CostFigures';
+import { CostSummary } from './CostSummary';
 import { CostTables } from './CostTables';
-import { DateCard } from './DateCard';
 import { DetailActions } from './DetailActions';
 import { DetailCover } from './DetailCover';
 import { DetailHeader, HEADER_HEIGHT } from './DetailHeader';
 import { EventHeading } from './EventHeading';
+import { NotesSection } from './NotesSection';
 import { OccurrencesSection } from './OccurrencesSection';
 import { PhotoGallerySection } from './PhotoGallerySection';
+import { QuickActions } from './QuickActions';
 
 export interface EventDetailProps {
   event: EventDetails;
 }
 
+/** The distance from the top of the heading to the middle of the title's first line. */
+const TITLE_OFFSET = 40;
+
 /** Sections without content are omitted. */
 export function EventDetail({ event }: EventDetailProps) {
-  const { t } = useTranslation('detail');
-  const [coverHeight, setCoverHeight] = useState(Infinity);
-  const [isPastCover, setIsPastCover] = useState(false);
+  const [headingTop, setHeadingTop] = useState(Infinity);
+  const [isPastTitle, setIsPastTitle] = useState(false);
+  const hasPhotos = event.photos.length > 0;
 
   return (
     <Screen>
       <View style={styles.body}>
-        <DetailHeader event={event} isOpaque={isPastCover} />
+        <DetailHeader event={event} hasCover={hasPhotos} isTitleShown={isPastTitle} />
         <ScrollView
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) =>
-            setIsPastCover(nativeEvent.contentOffset.y > coverHeight - HEADER_HEIGHT)
+            setIsPastTitle(nativeEvent.contentOffset.y + HEADER_HEIGHT > headingTop + TITLE_OFFSET)
           }
         >
-          <View onLayout={({ nativeEvent }) => setCoverHeight(nativeEvent.layout.height)}>
-            <DetailCover event={event} />
+          <View onLayout={({ nativeEvent }) => setHeadingTop(nativeEvent.layout.height)}>
+            {hasPhotos ? <DetailCover event={event} /> : <View style={styles.headerSpacer} />}
           </View>
           <View style={styles.sections}>
             <EventHeading event={event} />
-            <DateCard event={event} />
-            <CostFigures budgetItems={event.budgetItems} />
-            {event.notes !== '' && (
-              <Section label={t('notes')}>
-                <AppText selectable color="textSecondary" style={styles.notes}>
-                  {event.notes}
-                </AppText>
-              </Section>
-            )}
-            <CostTables budgetItems={event.budgetItems} />
+            <QuickActions event={event} />
+            <CostSummary totals={calculateCostTotals(event.budgetItems)} />
+            <CostTables event={event} />
             <DestinationsCard event={event} />
-            {event.photos.length > 0 && <PhotoGallerySection event={event} />}
+            {event.notes !== '' && <NotesSection notes={event.notes} />}
+            {hasPhotos && <PhotoGallerySection event={event} />}
             {isOccurrence(event) && <OccurrencesSection occurrence={event} />}
           </View>
         </ScrollView>
@@ -67,10 +63,10 @@ export function EventDetail({ event }: EventDetailProps) {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  headerSpacer: { height: HEADER_HEIGHT },
   sections: {
     gap: spacing.cardGap,
     paddingHorizontal: spacing.screenMargin,
-    paddingVertical: spacing.cardPadding,
+    paddingBottom: spacing.cardPadding,
   },
-  notes: { paddingHorizontal: spacing.xs },
 });

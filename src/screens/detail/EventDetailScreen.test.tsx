@@ -22,12 +22,12 @@ test('shows the genre, tags, time and notes', async () => {
     notes: 'Row 3',
   });
 
-  for (const text of ['Jazz', '#front row', '18:00 · see this day', 'Row 3']) {
+  for (const text of ['Went · Jazz', '#front row', /· 18:00$/, 'Row 3']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
 
-test.each(['Jazz', 'JPY'])('keeps the letter case of %s', async text => {
+test.each(['Went · Jazz', 'JPY'])('keeps the letter case of %s', async text => {
   await openSeededDetail({ genreId: getBuiltInGenreId('Jazz'), budgetItems: [buildBudgetItem()] });
 
   expect(screen.getByText(text)).not.toHaveStyle({ textTransform: 'lowercase' });
@@ -44,13 +44,13 @@ test('shows the stored date in a zone behind UTC', async () => {
 
   await openSeededDetail({ date: '2027-06-01' });
 
-  expect(screen.getByText('Tuesday 1 June 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Tue 1 Jun 2027')).toBeOnTheScreen();
 });
 
 test('counts both ends of a multi-day event', async () => {
   await openSeededDetail({ date: '2026-05-01', endDate: '2026-05-05' });
 
-  expect(screen.getByText('5 days · see the first day')).toBeOnTheScreen();
+  expect(screen.getByText('1–5 May 2026 · 5 days')).toBeOnTheScreen();
 });
 
 test('shows an edit after returning from the Editor', async () => {
@@ -82,7 +82,7 @@ test("links to last year's occurrence with its cost", async () => {
 
   await pressButton('Fri 9 Jan 2026, Went, ¥7,200');
 
-  expect(await screen.findByText('Friday 9 January 2026')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Fri 9 Jan 2026, see this day')).toBeOnTheScreen();
 });
 
 describe('the cost table', () => {

@@ -1,52 +1,65 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
+import { GenreIcon } from '../../components/GenreIcon';
 import { ScreenTitle } from '../../components/ScreenTitle';
+import { useToday } from '../../context/TodayProvider';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { useFormatter } from '../../i18n';
-import { getGenreAppearance, spacing, useTheme } from '../../theme';
+import { createScheduleText } from '../../i18n/scheduleText';
+import { sizes, spacing, useIsCompactLayout } from '../../theme';
+import { DateLines } from './DateLines';
+import { TagLinks } from './TagLinks';
 
 export interface EventHeadingProps {
   event: EventDetails;
 }
 
-/** The genre, the title and the tags. */
-export function EventHeading({ event: { genre, title, tagNames } }: EventHeadingProps) {
-  const { colors } = useTheme();
-  const { formatGenreName } = useFormatter();
+const GENRE_ICON_SIZE = 60;
+
+/** The list, genre and countdown, then the title, date and tags. */
+export function EventHeading({ event }: EventHeadingProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const isCompact = useIsCompactLayout();
+  const { list, genre, title, tagNames, photos } = event;
+  const overlineText = compact([
+    t(`list.${list}`),
+    genre && formatter.formatGenreName(genre),
+    list === 'want' && createScheduleText(formatter).formatCountdown(event, today),
+  ]).join(' · ');
+
   return (
     <View style={styles.heading}>
-      {genre && (
-        <View style={styles.genre}>
-          <Icon name={getGenreAppearance(genre.iconKey).icon} size={16} color="accentText" />
-          <AppText variant="mono" color="accentText" style={styles.genreName}>
-            {formatGenreName(genre)}
-          </AppText>
-        </View>
-      )}
-      <ScreenTitle variant="display" title={title} />
-      {tagNames.length > 0 && (
-        <View style={styles.tags}>
-          {tagNames.map(name => (
-            <Badge
-              key={name}
-              variant="neutral"
-              label={`#${name}`}
-              style={[styles.tag, { backgroundColor: colors.surface }]}
+      <View style={styles.indented}>
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            <AppText variant="mono" color="accentText">
+              {overlineText}
+            </AppText>
+            <ScreenTitle variant={isCompact ? 'title' : 'display'} title={title} />
+          </View>
+          {photos.length === 0 && (
+            <GenreIcon
+              iconKey={genre?.iconKey ?? null}
+              size={isCompact ? sizes.control : GENRE_ICON_SIZE}
             />
-          ))}
+          )}
         </View>
-      )}
+        <DateLines event={event} />
+      </View>
+      {tagNames.length > 0 && <TagLinks tagNames={tagNames} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.sm, paddingHorizontal: spacing.xs },
-  genre: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  genreName: { flexShrink: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tag: { paddingHorizontal: spacing.md, paddingVertical: 6 },
+  // The touch target of the last line already provides the gap to the next section.
+  heading: { marginBottom: -spacing.cardGap },
+  indented: { paddingHorizontal: spacing.xs },
+  titleRow: { flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm },
 });

@@ -78,8 +78,10 @@ export function reduceHomeState(state: HomeState, action: HomeAction): HomeState
       return { ...state, list: action.list, highlightedEventId: action.eventId };
     case 'filterByGenre':
       return { ...INITIAL_HOME_STATE, genreId: action.genreId, year: action.year ?? null };
-    case 'filterByTag':
-      return { ...INITIAL_HOME_STATE, tagIds: [action.tagId], year: action.year ?? null };
+    case 'filterByTag': {
+      const tagState = { ...INITIAL_HOME_STATE, tagIds: [action.tagId], year: action.year ?? null };
+      return action.isAllLists ? { ...tagState, list: state.list, isAllLists: true } : tagState;
+    }
 
     case 'selectList':
       return { ...state, ...TOP_OF_LIST, list: action.list, isAllLists: false };

@@ -2,13 +2,10 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../context/TodayProvider';
-import {
-  calculateCountdown,
-  type Countdown,
-  type EventSummary,
-} from '../../domain/eventList/eventListing';
+import { type EventSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
+import { createScheduleText } from '../../i18n/scheduleText';
 
 export interface EventCardTextOptions {
   event: EventSummary;
@@ -30,22 +27,11 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
   const formatter = useFormatter();
   const today = useToday();
 
-  function formatCountdown(countdown: Countdown): string {
-    if (countdown.kind === 'inProgress') {
-      return t('common:dayOfTotal', { day: countdown.day, total: countdown.total });
-    }
-    if (countdown.dayCount > 1) {
-      return t('card.inDays', { dayCount: formatter.formatNumber(countdown.dayCount) });
-    }
-    return countdown.dayCount === 0 ? t('common:today') : t('common:tomorrow');
-  }
-
   const isWant = event.list === 'want';
   const formatDates = isYearShown ? formatter.formatDateRangeWithYear : formatter.formatDateRange;
   const time = isWant && event.startTime ? formatter.formatTime(event.startTime) : null;
   const date = compact([formatDates(event.date, event.endDate), time]).join(' · ');
-  const remainingTime = isWant ? calculateCountdown(event, today) : null;
-  const countdown = remainingTime && formatCountdown(remainingTime);
+  const countdown = isWant ? createScheduleText(formatter).formatCountdown(event, today) : null;
   const listName = isListShown ? t(`common:list.${event.list}`) : null;
   const tag = event.firstTagName === null ? null : `#${event.firstTagName}`;
   const accessibleLabel = compact([

@@ -8,8 +8,8 @@ import { SheetRowGroup } from '../../../components/Sheet';
 import type { BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
 import { useFormatter } from '../../../i18n';
 import { radius, spacing } from '../../../theme';
-import { AmountField } from './AmountField';
-import { CategoryField } from './CategoryField';
+import { AmountField } from '../../costs/AmountField';
+import { CategoryField } from '../../costs/CategoryField';
 
 export interface BudgetItemFieldsProps {
   currency: string;

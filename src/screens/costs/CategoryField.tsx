@@ -2,13 +2,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { BUDGET_CATEGORY_APPEARANCES } from '../../../components/BudgetCategoryIcon';
-import { Icon } from '../../../components/Icon';
-import { PressableSurface } from '../../../components/PressableSurface';
-import { BUDGET_CATEGORIES, type BudgetCategory } from '../../../domain/budget/budgetItem';
-import type { BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
-import { radius, sizes, spacing, useFontScale, useTheme } from '../../../theme';
+import { AppText } from '../../components/AppText';
+import { BUDGET_CATEGORY_APPEARANCES } from '../../components/BudgetCategoryIcon';
+import { Icon } from '../../components/Icon';
+import { PressableSurface } from '../../components/PressableSurface';
+import { BUDGET_CATEGORIES, type BudgetCategory } from '../../domain/budget/budgetItem';
+import type { BudgetItemFormValues } from '../../domain/budget/budgetItemForm';
+import { radius, sizes, spacing, useFontScale, useTheme } from '../../theme';
 
 interface CategoryOptionProps {
   category: BudgetCategory;

@@ -1,0 +1,1 @@
+export { ActionTile, type ActionTileProps } from './ActionTile';

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionTile, type ActionTileProps } from '../../components/ActionTile';
+import type { EventDetails } from '../../domain/events/eventDraft';
+import { spacing, useIsCompactLayout } from '../../theme';
+import { AddCostSheet } from '../costs/AddCostSheet';
+
+export interface QuickActionsProps {
+  event: EventDetails;
+}
+
+/** The tiles that add to the event without the Editor. A compact layout has two in each row. */
+export function QuickActions({ event }: QuickActionsProps) {
+  const { t } = useTranslation('costs');
+  const flexBasis = useIsCompactLayout() ? '40%' : 0;
+  const [openSheet, setOpenSheet] = useState<'cost' | null>(null);
+  const tiles: ActionTileProps[] = [
+    { icon: 'cash-plus', label: t('addCost'), onPress: () => setOpenSheet('cost') },
+  ];
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  return (
+    <>
+      <View style={styles.tiles}>
+        {tiles.map(tile => (
+          <View key={tile.label} style={[styles.tile, { flexBasis }]}>
+            <ActionTile {...tile} />
+          </View>
+        ))}
+      </View>
+      {openSheet === 'cost' && <AddCostSheet event={event} onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1 },
+});
