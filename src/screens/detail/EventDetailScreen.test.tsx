@@ -80,7 +80,7 @@ test("links to last year's occurrence with its cost", async () => {
     recurrence: buildRule({ freq: 'yearly' }),
   });
 
-  await pressButton('Fri 9 Jan 2026, Went, ¥7,200');
+  await pressButton('Fri 9 Jan 2026, Went, ¥7,200 of ¥8,000');
 
   expect(await screen.findByLabelText('Fri 9 Jan 2026, see this day')).toBeOnTheScreen();
 });

@@ -114,7 +114,9 @@ test('a regular keeps up with a yearly festival and a monthly meet-up', async ({
     await getNotification(page).tap();
     await getDayEvents(page).getByRole('button').tap();
 
-    await expect(getButton(page, 'Fri 6 Feb 2026, Went, ¥32,400')).toBeVisible();
+    await expect(
+      getButton(page, 'Fri 6 Feb 2026, Went, ¥32,400 of ¥30,000 over budget'),
+    ).toBeVisible();
   });
 
   await test.step('logs this year’s visit', async () => {
