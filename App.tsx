@@ -14,7 +14,7 @@ import { TodayProvider } from './src/context/TodayProvider';
 import { useCachedSettings, useSettings } from './src/hooks/settings';
 import { useStorageStartup } from './src/hooks/useStorageStartup';
 import type { AppDependencies } from './src/interfaces/AppDependencies';
-import { AppNavigation } from './src/navigation/AppNavigation';
+import { DraftGate } from './src/navigation/DraftGate';
 import { StartupScreen } from './src/screens/startup/StartupScreen';
 import { ThemeProvider } from './src/theme';
 
@@ -28,7 +28,7 @@ function StartedApp() {
 
   useEffect(() => setSystemAppearance(appearance), [appearance, setSystemAppearance]);
 
-  return <AppNavigation />;
+  return <DraftGate />;
 }
 
 /** The settings are in the database, so the screens before it opens follow the device. */

@@ -52,6 +52,8 @@ export interface DatabaseSchema {
   destination: ChildRow<'destinations'> & { searchText: string };
   recurrence: RecurrenceTable;
   settings: SettingsTable;
+  /** `content` is an `EditorDraft` as JSON. */
+  editorDraft: { id: string; content: string };
 }
 
 /** The database, or a transaction on it. */

@@ -93,6 +93,8 @@ test('a backup of seedEveryTable omits only derived and device-specific columns'
 
   expect(omittedColumns).toEqual([
     'destination.searchText',
+    'editorDraft.content',
+    'editorDraft.id',
     'event.creationIndex',
     'event.searchText',
     'settings.addressServerUrl',

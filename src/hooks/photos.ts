@@ -4,7 +4,6 @@ import { useEffect, useRef, useState } from 'react';
 import { useServiceContext } from '../context/ServiceProvider';
 import type { PhotoDraft } from '../domain/photos/photo';
 import { importPhotos, type PhotoImportRequest } from '../services/photos/importPhotos';
-import { discardStagedPhotos } from '../services/photos/photoFiles';
 import { getPhotoPath, getStagedPhotoPath } from '../services/photos/photoPaths';
 import { sharePhoto } from '../services/photos/sharePhoto';
 import { useServiceMutation } from './useServiceMutation';
@@ -18,24 +17,15 @@ export function usePhotoUri() {
   };
 }
 
-/** Imports images for one form. Unmounting stops the import and discards the unsaved files. */
+/** Imports images for one form. Unmounting stops the import. */
 export function usePhotoStaging(onImported: (photo: PhotoDraft) => void) {
   const context = useServiceContext();
   const abortControllerRef = useRef<AbortController>(null);
-  const [stagedPhotos] = useState(() => new Set<PhotoDraft>());
   const [importedCount, setImportedCount] = useState(0);
 
-  useEffect(
-    () => () => {
-      abortControllerRef.current?.abort();
-      // A save that is in progress still needs the files.
-      void context.storageMutex.runExclusive(() => discardStagedPhotos(context, [...stagedPhotos]));
-    },
-    [context, stagedPhotos],
-  );
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function handleImported(photo: PhotoDraft) {
-    stagedPhotos.add(photo);
     setImportedCount(count => count + 1);
     onImported(photo);
   }

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useMaintenance } from '../hooks/useMaintenance';
@@ -7,8 +7,12 @@ import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 import { useReminderNavigation } from './useReminderNavigation';
 
+export interface AppNavigationProps {
+  initialState: InitialState;
+}
+
 /** The navigation container, and the background work that lasts as long as it does. */
-export function AppNavigation() {
+export function AppNavigation({ initialState }: AppNavigationProps) {
   const { colors, colorScheme } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -23,7 +27,7 @@ export function AppNavigation() {
   const { overdueSeriesCount } = useMaintenance();
 
   return (
-    <NavigationContainer {...containerProps} theme={navigationTheme}>
+    <NavigationContainer {...containerProps} initialState={initialState} theme={navigationTheme}>
       <RootNavigator />
       {overdueSeriesCount > 0 && <CatchUpSheet overdueSeriesCount={overdueSeriesCount} />}
     </NavigationContainer>

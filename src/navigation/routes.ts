@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocalDate, YearMonth } from '../domain/dates';
+import type { EditorDraft } from '../domain/events/editorDraft';
 import type { EventList } from '../domain/events/event';
 import type { PickedFile } from '../interfaces/FileExchange';
 
@@ -13,8 +14,11 @@ export type HomeRequest =
 export type RootStackParamList = {
   Home: { request?: HomeRequest } | undefined;
   EventDetail: { eventId: string };
-  /** Edits the event with `eventId`, or creates one in `list` on `date`. */
-  EventEditor: { eventId: string } | { list: EventList; date: LocalDate };
+  /** Edits the event with `eventId`, or creates one in `list` on `date` or from a draft. */
+  EventEditor:
+    | { eventId: string; resumedDraft?: EditorDraft }
+    | { list: EventList; date: LocalDate }
+    | { resumedDraft: EditorDraft };
   PhotoViewer: { eventId: string; photoIndex: number };
   RouteMap: { eventId: string };
   /** The calendar shows `month`, which defaults to that of the selected `date`. */

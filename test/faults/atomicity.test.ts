@@ -5,16 +5,11 @@ import { buildBudgetItem, buildRule } from '../builders/events';
 import { createSampleArchiveFiles, restoreArchive, writeArchive } from '../support/backupArchives';
 import { launchContext } from '../support/createTestContext';
 import type { TestDependencies } from '../support/createTestDependencies';
+import { seedEditorDraft } from '../support/editorDrafts';
 import { writeUnreferencedFile } from '../support/recoveredFiles';
 import { editEvent, readAllEvents, readEvent, seedEvent, stagePhoto } from '../support/seedData';
 import { FAULT_MODES } from './FaultInjector';
-import { runFaultTrials } from './faultTrials';
-
-/** A fault before the commit is reported and changes nothing. A later one loses nothing. */
-const ATOMIC_OUTCOMES = {
-  'rejected with the old state': expect.any(Array),
-  'fulfilled with the new state': expect.any(Array),
-};
+import { ATOMIC_OUTCOMES, runFaultTrials } from './faultTrials';
 
 async function seedEventWithPhotos(dependencies: TestDependencies) {
   const context = await launchContext(dependencies);
@@ -86,11 +81,14 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
     expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
-  test('a restore over other data is atomic', async () => {
+  test('a restore over other data and a draft is atomic', async () => {
     const archivePath = writeArchive(await createSampleArchiveFiles());
 
     const outcomes = await runFaultTrials(mode, {
-      arrangeState: seedEventWithPhotos,
+      arrangeState: async dependencies => {
+        const { context } = await seedEventWithPhotos(dependencies);
+        await seedEditorDraft(context, { photos: [await stagePhoto(context)] });
+      },
       runOperation: context => restoreArchive(context, archivePath),
     });
 

@@ -8,6 +8,12 @@ import { createTestDependencies, type TestDependencies } from '../support/create
 import { readStorageSnapshot } from '../support/storageSnapshot';
 import { FaultInjector, type Fault } from './FaultInjector';
 
+/** A fault before the commit is reported and changes nothing. A later one loses nothing. */
+export const ATOMIC_OUTCOMES = {
+  'rejected with the old state': expect.any(Array),
+  'fulfilled with the new state': expect.any(Array),
+};
+
 export interface FaultScenario<Input> {
   /** Writes the old state to new storage, and resolves with the input of `runOperation`. */
   arrangeState: (dependencies: TestDependencies) => Promise<Input>;

@@ -1,4 +1,4 @@
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, type AppStateStatus } from 'react-native';
 
 import { performAction } from './controls';
 
@@ -26,10 +26,17 @@ export async function pressHardwareBack(): Promise<void> {
   await performAction(() => backListeners.some(listener => listener()));
 }
 
-/** Notifies the app's listeners that it has returned from the background. */
-export async function enterForeground(): Promise<void> {
+async function emitAppState(appState: AppStateStatus): Promise<void> {
   const listeners = jest
     .mocked(AppState.addEventListener)
     .mock.calls.map(([, listener]) => listener);
-  await performAction(() => listeners.forEach(listener => listener('active')));
+  await performAction(() => listeners.forEach(listener => listener(appState)));
+}
+
+export function enterForeground(): Promise<void> {
+  return emitAppState('active');
+}
+
+export function enterBackground(): Promise<void> {
+  return emitAppState('background');
 }

@@ -21,7 +21,7 @@ import { toRecurrence, toRecurrenceRow } from './recurrenceRepository';
 import { toTagRow } from './tagRepository';
 
 /** A table precedes those that it refers to, so that no deletion cascades. */
-const CLEARED_TABLES = ['event', 'recurrence', 'tag'] as const;
+const CLEARED_TABLES = ['editorDraft', 'event', 'recurrence', 'tag'] as const;
 
 /** Reads every row without its derived columns. The transaction makes them one snapshot. */
 export async function readAllTables(transaction: Database): Promise<BackupTables> {

@@ -16,6 +16,8 @@ export interface EventSaveRequest {
   draft: EventDraft;
   /** Applies only to an occurrence of a series. The default is `thisOne`. */
   scope?: SeriesScope;
+  /** The stored `EditorDraft` that the save deletes in its transaction. */
+  editorDraftId?: string;
 }
 
 /** @throws SeriesEditError when the draft's date or rule is not possible for its series. */

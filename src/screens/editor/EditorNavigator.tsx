@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { useToday } from '../../context/TodayProvider';
+import type { EditorDraft } from '../../domain/events/editorDraft';
 import type { EventDetails, EventDraft } from '../../domain/events/eventDraft';
 import { createEventFormSchema, type EventFormValues } from '../../domain/events/eventForm';
+import { createId } from '../../domain/ids';
 import type { EditorStackParamList } from '../../navigation/routes';
 import { useRemoveEventRoutes } from '../../navigation/useRemoveEventRoutes';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
@@ -14,6 +17,7 @@ import { GenrePickerScreen } from '../genres/GenrePickerScreen';
 import { CameraScreen } from '../photos/CameraScreen';
 import { PhotoImportProvider } from '../photos/PhotoImportProvider';
 import { EventFormScreen } from './EventFormScreen';
+import { useDraftPersistence } from './useDraftPersistence';
 import { useSavedDraftMerge } from './useSavedDraftMerge';
 
 export interface EditorNavigatorProps {
@@ -22,24 +26,44 @@ export interface EditorNavigatorProps {
   savedEvent: EventDetails | null;
   /** The form's values without the user's changes. */
   initialDraft: EventDraft;
+  /** The edit of an earlier launch, with which the form starts. */
+  resumedDraft?: EditorDraft;
 }
 
 const Stack = createNativeStackNavigator<EditorStackParamList>();
 
 /** Holds the form, and the stack of screens that edit it. */
-export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNavigatorProps) {
+export function EditorNavigator({
+  eventId,
+  savedEvent,
+  initialDraft,
+  resumedDraft,
+}: EditorNavigatorProps) {
   const navigation = useRootNavigation();
   const route = useRoute();
   const removeEventRoutes = useRemoveEventRoutes();
   const today = useToday();
   const unchangedValues = { ...initialDraft, tagText: '' };
   const form = useForm<EventFormValues, unknown, EventDraft>({
-    defaultValues: unchangedValues,
+    defaultValues: resumedDraft?.values ?? unchangedValues,
     resolver: zodResolver(createEventFormSchema(savedEvent?.recurrence ?? null, today)),
     // EventFormFields shows the first error, which can belong to a row that takes no focus.
     shouldFocusError: false,
   });
-  useSavedDraftMerge(form, initialDraft);
+  const [draftId] = useState(() => resumedDraft?.id ?? createId());
+  const { flushWrite } = useDraftPersistence(form, {
+    id: draftId,
+    eventId,
+    isNewEvent: savedEvent === null,
+    baseValues: initialDraft,
+  });
+  useSavedDraftMerge(form, initialDraft, resumedDraft?.baseValues);
+
+  useEffect(() => {
+    if (resumedDraft?.isListTouched) {
+      form.setValue('list', form.getValues('list'), { shouldTouch: true });
+    }
+  }, [form, resumedDraft]);
 
   function handleSaved({ list }: EventDraft) {
     const state = navigation.getState();
@@ -59,8 +83,11 @@ export function EditorNavigator({ eventId, savedEvent, initialDraft }: EditorNav
             {() => (
               <EventFormScreen
                 eventId={eventId}
+                draftId={draftId}
                 savedEvent={savedEvent}
                 unchangedValues={unchangedValues}
+                // A write after the save would store the deleted draft again.
+                onBeforeSave={flushWrite}
                 onSaved={handleSaved}
                 onDeleted={() => removeEventRoutes(eventId)}
               />

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '../../domain/dates';
+import type { EditorDraft } from '../../domain/events/editorDraft';
 import type { EventList } from '../../domain/events/event';
 import { createEmptyDraft, toEventDraft } from '../../domain/events/eventDraft';
 import { createId } from '../../domain/ids';
 import { useEventDetails } from '../../hooks/events';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EventPlaceholder } from '../shared/EventPlaceholder';
-import { EditorNavigator } from './EditorNavigator';
+import { EditorNavigator, type EditorNavigatorProps } from './EditorNavigator';
 
 function NewEventEditor({ list, date }: { list: EventList; date: LocalDate }) {
   const [eventId] = useState(createId);
@@ -21,22 +22,44 @@ function NewEventEditor({ list, date }: { list: EventList; date: LocalDate }) {
   );
 }
 
-function SavedEventEditor({ eventId }: { eventId: string }) {
+function ResumedNewEventEditor({ draft }: { draft: EditorDraft }) {
+  return (
+    <EditorNavigator
+      eventId={draft.eventId}
+      savedEvent={null}
+      initialDraft={draft.baseValues}
+      resumedDraft={draft}
+    />
+  );
+}
+
+function SavedEventEditor({
+  eventId,
+  resumedDraft,
+}: Pick<EditorNavigatorProps, 'eventId' | 'resumedDraft'>) {
   const { t } = useTranslation('editor');
   const { data: event, status, refetch } = useEventDetails(eventId);
 
   if (event) {
     return (
-      <EditorNavigator eventId={eventId} savedEvent={event} initialDraft={toEventDraft(event)} />
+      <EditorNavigator
+        eventId={eventId}
+        savedEvent={event}
+        initialDraft={toEventDraft(event)}
+        resumedDraft={resumedDraft}
+      />
     );
   }
   return <EventPlaceholder title={t('editTitle')} status={status} onRetry={refetch} />;
 }
 
 export function EventEditorScreen({ route: { params } }: RootScreenProps<'EventEditor'>) {
-  // The key resets the form when params.eventId changes.
-  return 'eventId' in params ? (
-    <SavedEventEditor key={params.eventId} eventId={params.eventId} />
+  if ('eventId' in params) {
+    // The key resets the form when params.eventId changes.
+    return <SavedEventEditor key={params.eventId} {...params} />;
+  }
+  return 'resumedDraft' in params ? (
+    <ResumedNewEventEditor draft={params.resumedDraft} />
   ) : (
     <NewEventEditor list={params.list} date={params.date} />
   );

@@ -24,16 +24,20 @@ import { EventFormFields, type EventFormFieldsHandle } from './EventFormFields';
 
 export interface EventFormScreenProps {
   eventId: string;
+  draftId: string;
   savedEvent: EventDetails | null;
   unchangedValues: EventFormValues;
+  onBeforeSave: () => void;
   onSaved: (draft: EventDraft) => void;
   onDeleted: () => void;
 }
 
 export function EventFormScreen({
   eventId,
+  draftId,
   savedEvent,
   unchangedValues,
+  onBeforeSave,
   onSaved,
   onDeleted,
 }: EventFormScreenProps) {
@@ -63,9 +67,10 @@ export function EventFormScreen({
     onDeleted();
   }
 
-  const submission = useDraftSubmission(eventId, savedEvent, handleSaved);
+  const submission = useDraftSubmission(eventId, savedEvent, handleSaved, draftId);
 
   function handleSave() {
+    onBeforeSave();
     void handleSubmit(submission.submitDraft, errors =>
       fieldsRef.current?.showFirstError(errors),
     )();

@@ -9,12 +9,14 @@ import { mergeDrafts } from '../../domain/events/mergeDrafts';
 /**
  * Merges each change of `savedDraft` into `form`, so that Save does not revert it. The event can
  * change under an open form through Undo, or through the screens that a reminder opens above it.
+ * `baseDraft` is the saved state from which the form's first values derive.
  */
 export function useSavedDraftMerge(
   form: UseFormReturn<EventFormValues, unknown, EventDraft>,
   savedDraft: EventDraft,
+  baseDraft = savedDraft,
 ): void {
-  const mergedDraftRef = useRef(savedDraft);
+  const mergedDraftRef = useRef(baseDraft);
 
   useEffect(() => {
     if (isEqual(savedDraft, mergedDraftRef.current)) {

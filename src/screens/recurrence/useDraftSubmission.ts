@@ -13,6 +13,7 @@ export function useDraftSubmission(
   eventId: string,
   savedEvent: EventDetails | null,
   onSaved: (draft: EventDraft) => void,
+  editorDraftId?: string,
 ) {
   const { mutate, isPending, isError } = useSaveEvent();
   const [seriesEdit, setSeriesEdit] = useState<SeriesEdit | null>(null);
@@ -21,7 +22,7 @@ export function useDraftSubmission(
   function saveDraft(draft: EventDraft, scope?: SeriesScope) {
     Keyboard.dismiss();
     setSeriesEdit(null);
-    saveOnce({ eventId, draft, scope });
+    saveOnce({ eventId, draft, scope, editorDraftId });
   }
 
   function submitDraft(draft: EventDraft) {

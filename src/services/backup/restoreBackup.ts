@@ -17,7 +17,7 @@ import {
   listUnreferencedFiles,
   recoverUnreferencedFiles,
 } from '../photos/photoFiles';
-import { getPhotoDirectory, getPhotoPath } from '../photos/photoPaths';
+import { getPhotoDirectory, getPhotoPath, getStagedPhotoDirectory } from '../photos/photoPaths';
 import {
   replaceDamagedDatabase,
   type ReplacementContext,
@@ -138,6 +138,9 @@ export async function restoreBackup(
   } finally {
     await discardStagedFiles(context, 'restore');
   }
+  // The restore has deleted the drafts that refer to these files.
+  const { fileStorage } = context;
+  await fileStorage.deletePath(getStagedPhotoDirectory(fileStorage)).catch(context.reportError);
   await extendOpenEndedSeries(context).catch(context.reportError);
   onProgress(1);
 }

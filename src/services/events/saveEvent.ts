@@ -1,6 +1,7 @@
 import { differenceBy } from 'es-toolkit';
 
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
+import { deleteEditorDraft } from '../../database/repositories/editorDraftRepository';
 import { findSavedEvent } from '../../database/repositories/eventReadRepository';
 import { toLocalDate } from '../../domain/dates';
 import { summarizeSave, type SaveSummary } from '../../domain/events/changeSummary';
@@ -35,6 +36,9 @@ export async function saveEvent(context: StorageContext, request: EventSaveReque
         const addedPhotos = differenceBy(draft.photos, savedPhotos, photo => photo.id);
         await copyStagedPhotos(fileStorage, addedPhotos);
         await applyChangeSet(transaction, changeSet, currentTime);
+        if (request.editorDraftId) {
+          await deleteEditorDraft(transaction, request.editorDraftId);
+        }
       });
     } finally {
       await deleteUnreferencedFiles(context, fileOwners);

@@ -6,15 +6,11 @@ import { getPhotoFileNames, type PhotoDraft } from '../../domain/photos/photo';
 import { mapWithProgress } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
+import { cleanStagingDirectory } from '../drafts/cleanStagingDirectory';
 import { listFileNames } from '../listFileNames';
 import { moveToRecoveryDirectory, recoverVersion1Directories } from '../recovery/recoveryDirectory';
 import type { ServiceContext, StorageContext } from '../ServiceContext';
-import {
-  getPhotoDirectory,
-  getPhotoPath,
-  getStagedPhotoDirectory,
-  getStagedPhotoPath,
-} from './photoPaths';
+import { getPhotoDirectory, getPhotoPath, getStagedPhotoPath } from './photoPaths';
 
 function listStagedFileNames(photos: readonly PhotoDraft[]): string[] {
   return photos.filter(photo => photo.isStaged).flatMap(getPhotoFileNames);
@@ -102,11 +98,11 @@ export async function recoverUnreferencedFiles(context: StorageContext): Promise
   await moveToRecoveryDirectory(fileStorage, getPhotoDirectory(fileStorage), fileNames);
 }
 
-/** Runs at launch, before any form opens. */
+/** Runs at launch, before any photo is imported. */
 export async function cleanPhotoDirectories(context: StorageContext): Promise<void> {
   const { fileStorage, storageMutex } = context;
   await storageMutex.runExclusive(async () => {
-    await fileStorage.deletePath(getStagedPhotoDirectory(fileStorage));
+    await cleanStagingDirectory(context);
     await recoverUnreferencedFiles(context);
     await recoverVersion1Directories(fileStorage);
   });

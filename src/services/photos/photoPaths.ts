@@ -9,9 +9,9 @@ export function getPhotoPath(fileStorage: FileStorage, fileName: string): string
   return `${getPhotoDirectory(fileStorage)}/${fileName}`;
 }
 
-/** Holds the files of photos that the Event Editor has imported and not yet saved. */
+/** Holds imported photos until they are saved. A draft needs them, so it is not in the cache. */
 export function getStagedPhotoDirectory(fileStorage: FileStorage): string {
-  return `${fileStorage.cacheDirectory}/staged-photos`;
+  return `${fileStorage.documentsDirectory}/staged-photos`;
 }
 
 export function getStagedPhotoPath(fileStorage: FileStorage, fileName: string): string {

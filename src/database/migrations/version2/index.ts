@@ -1,6 +1,7 @@
 import type { Database } from '../../schema';
 import type { Migration } from '../Migration';
 import { rebuildBudgetItemTable } from './budgetItem';
+import { createEditorDraftTable } from './editorDraft';
 import { rebuildEventTable } from './event';
 import { migrateSearchText } from './searchText';
 import { migrateSeries } from './series';
@@ -11,6 +12,7 @@ const STEPS: readonly Migration[] = [
   migrateSeries,
   migrateSearchText,
   rebuildBudgetItemTable,
+  createEditorDraftTable,
 ];
 
 export async function migrateToVersion2(transaction: Database): Promise<void> {
