@@ -5,6 +5,7 @@ import { getDeviceLocale } from '../../src/native/deviceLocale';
 import { FakeAddressSearch } from '../../test/fakes/FakeAddressSearch';
 import { FakeRoutePlanner } from '../../test/fakes/FakeRoutePlanner';
 import { FflateArchiver } from '../../test/fakes/FflateArchiver';
+import { createBrowserAttachmentPicker } from '../adapters/browserAttachmentPicker';
 import { createBrowserCamera } from '../adapters/browserCamera';
 import { createBrowserFileExchange } from '../adapters/browserFileExchange';
 import { BrowserFileStorage } from '../adapters/BrowserFileStorage';
@@ -13,6 +14,7 @@ import { createBrowserImageResizer } from '../adapters/browserImageResizer';
 import { browserLinkOpener } from '../adapters/browserLinkOpener';
 import { BrowserNotifier } from '../adapters/BrowserNotifier';
 import { createBrowserPdfRenderer } from '../adapters/browserPdfRenderer';
+import { createBrowserPdfViewer } from '../adapters/browserPdfViewer';
 import { browserPhotoLibrary } from '../adapters/browserPhotoLibrary';
 import { browserTimePicker } from '../adapters/browserTimePicker';
 import { IndexedDbSqlDriver } from '../adapters/IndexedDbSqlDriver';
@@ -42,8 +44,10 @@ export async function createPreviewDependencies(options: PreviewOptions, store: 
     notifier: new BrowserNotifier(options.notifications === 'granted'),
     camera: createBrowserCamera(options.camera === 'granted'),
     photoLibrary: browserPhotoLibrary,
+    attachmentPicker: createBrowserAttachmentPicker(fileStorage),
     imageResizer: createBrowserImageResizer(fileStorage),
     pdfRenderer: createBrowserPdfRenderer(fileStorage),
+    pdfViewer: createBrowserPdfViewer(fileStorage),
     fileExchange: createBrowserFileExchange(fileStorage),
     linkOpener: browserLinkOpener,
     haptics: browserHaptics,

@@ -9,6 +9,7 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({}));
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('@rnmapbox/maps', () => ({ setAccessToken: jest.fn() }));
 jest.mock('axios', () => ({ create: jest.fn() }));
 jest.mock('react-native-fs', () => ({ TemporaryDirectoryPath: '/container/tmp/' }));

@@ -5,6 +5,7 @@ import { createOsrmRoutePlanner } from '../api/osrmRoutePlanner';
 import type { AdGate } from '../interfaces/AdGate';
 import type { AppDependencies } from '../interfaces/AppDependencies';
 import { createArchiver } from './archiver';
+import { attachmentPicker } from './attachmentPicker';
 import { camera } from './camera';
 import { createSystemClock } from './clock';
 import { getDeviceLocale } from './deviceLocale';
@@ -15,6 +16,7 @@ import { imageResizer } from './imageResizer';
 import { linkOpener } from './linkOpener';
 import { createNotifier } from './notifier';
 import { createPdfRenderer } from './pdfRenderer';
+import { pdfViewer } from './pdfViewer';
 import { photoLibrary } from './photoLibrary';
 import { reportError } from './reportError';
 import { createSqlDriver } from './sqlDriver';
@@ -48,8 +50,10 @@ export function createNativeDependencies(adGate: AdGate): AppDependencies {
     notifier: createNotifier(clock),
     camera,
     photoLibrary,
+    attachmentPicker,
     imageResizer,
     pdfRenderer: createPdfRenderer(fileStorage),
+    pdfViewer,
     fileExchange,
     linkOpener,
     haptics,

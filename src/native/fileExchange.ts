@@ -1,32 +1,14 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  keepLocalCopy,
-  pick,
-  saveDocuments,
-  types,
-} from '@react-native-documents/picker';
+import { pick, saveDocuments, types } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 
 import type { FileExchange, PickedFileKind } from '../interfaces/FileExchange';
-import { convertPathToUri, convertUriToPath } from './fileUri';
+import { catchCancellation, copyToCache } from './documentDialogs';
+import { convertPathToUri } from './fileUri';
 
 const LOCAL_COPY_NAMES: Record<PickedFileKind, string> = {
   backup: 'restore.zip',
   calendar: 'import.ics',
 };
-
-/** Resolves with null when the user cancels `dialog`, which the library reports as an error. */
-async function catchCancellation<Result>(dialog: Promise<Result>): Promise<Result | null> {
-  try {
-    return await dialog;
-  } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-      return null;
-    }
-    throw error;
-  }
-}
 
 export const fileExchange: FileExchange = {
   async shareFile(path, mimeType) {
@@ -66,13 +48,6 @@ export const fileExchange: FileExchange = {
     }
     const [{ uri, name }] = documents;
     const fileName = LOCAL_COPY_NAMES[kind];
-    const [localCopy] = await keepLocalCopy({
-      files: [{ uri, fileName }],
-      destination: 'cachesDirectory',
-    });
-    if (localCopy.status === 'error') {
-      throw new Error(`keepLocalCopy failed for uri ${uri}: ${localCopy.copyError}`);
-    }
-    return { path: convertUriToPath(localCopy.localUri), name: name ?? fileName };
+    return { path: await copyToCache(uri, fileName), name: name ?? fileName };
   },
 };

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import type { AppDependencies } from '../../src/interfaces/AppDependencies';
 import type { DeviceLocale } from '../../src/interfaces/DeviceLocale';
 import { FakeAddressSearch } from '../fakes/FakeAddressSearch';
+import { FakeAttachmentPicker } from '../fakes/FakeAttachmentPicker';
 import { FakeCamera } from '../fakes/FakeCamera';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeFileExchange } from '../fakes/FakeFileExchange';
@@ -11,6 +12,7 @@ import { FakeImageResizer } from '../fakes/FakeImageResizer';
 import { FakeLinkOpener } from '../fakes/FakeLinkOpener';
 import { FakeNotifier } from '../fakes/FakeNotifier';
 import { FakePdfRenderer } from '../fakes/FakePdfRenderer';
+import { FakePdfViewer } from '../fakes/FakePdfViewer';
 import { FakePhotoLibrary } from '../fakes/FakePhotoLibrary';
 import { FakeRoutePlanner } from '../fakes/FakeRoutePlanner';
 import { FakeTimePicker } from '../fakes/FakeTimePicker';
@@ -54,8 +56,10 @@ export function createTestDependencies<Overrides extends Partial<AppDependencies
     notifier: new FakeNotifier(),
     camera: new FakeCamera(),
     photoLibrary: new FakePhotoLibrary(),
+    attachmentPicker: new FakeAttachmentPicker(),
     imageResizer: new FakeImageResizer(fileStorage),
     pdfRenderer: new FakePdfRenderer(fileStorage),
+    pdfViewer: new FakePdfViewer(),
     fileExchange: new FakeFileExchange(fileStorage),
     linkOpener: new FakeLinkOpener(),
     haptics: new FakeHaptics(),
