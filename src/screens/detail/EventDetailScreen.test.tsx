@@ -75,14 +75,14 @@ test('returns to the empty Home after the event is deleted', async () => {
 
 test("links to last year's occurrence with its cost", async () => {
   await openSeededDetail({
-    date: '2026-01-09',
+    date: '2026-01-08',
     budgetItems: [buildBudgetItem({ actualMinor: 7200 })],
     recurrence: buildRule({ freq: 'yearly' }),
   });
 
-  await pressButton('Fri 9 Jan 2026, Went, ¥7,200 of ¥8,000');
+  await pressButton('Thu 8 Jan 2026, Went, ¥7,200 of ¥8,000');
 
-  expect(await screen.findByLabelText('Fri 9 Jan 2026, see this day')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Thu 8 Jan 2026, see this day')).toBeOnTheScreen();
 });
 
 describe('the cost table', () => {

@@ -49,7 +49,11 @@ const eventInputsArbitrary = fc.array(
     genreId: fc.option(fc.constantFrom(...BUILT_IN_GENRES.map(genre => genre.id))),
     mapDisplay: fc.boolean(),
     tagNames: fc.array(nameArbitrary, { maxLength: 3 }),
-    photoTexts: fc.array(textArbitrary, { maxLength: 3 }),
+    // A backup treats an empty photo file as missing.
+    photoTexts: fc.array(
+      textArbitrary.filter(text => text !== ''),
+      { maxLength: 3 },
+    ),
     budgetItems: fc.array(budgetItemArbitrary, { maxLength: 3 }),
     destinations: fc.array(
       fc.record({
