@@ -1,9 +1,5 @@
 import { useDependencies } from '../context/ServiceProvider';
-import {
-  moveEventToWent,
-  undoMoveToWent,
-  type MoveSnapshot,
-} from '../database/repositories/eventMoveRepository';
+import { undoEventMove, type MoveSnapshot } from '../database/repositories/eventMoveRepository';
 import { findEventDetails, findSavedEvent } from '../database/repositories/eventReadRepository';
 import type { EventSaveRequest } from '../domain/events/planEventSave';
 import {
@@ -11,6 +7,7 @@ import {
   previewEventDeletion,
   type EventDeletionRequest,
 } from '../services/events/deleteEvent';
+import { moveEvent } from '../services/events/moveEvent';
 import { previewEventSave, saveEvent } from '../services/events/saveEvent';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -59,14 +56,12 @@ export function useDeleteEvent() {
   return useDatabaseMutation(deleteEvent);
 }
 
-export function useMoveToWent() {
-  return useDatabaseMutation(({ database, clock }, eventId: string) =>
-    moveEventToWent(database, eventId, clock.getCurrentTime()),
-  );
+export function useMoveEvent() {
+  return useDatabaseMutation(moveEvent);
 }
 
-export function useUndoMoveToWent() {
+export function useUndoMove() {
   return useDatabaseMutation(({ database, clock }, snapshot: MoveSnapshot) =>
-    undoMoveToWent(database, snapshot, clock.getCurrentTime()),
+    undoEventMove(database, snapshot, clock.getCurrentTime()),
   );
 }

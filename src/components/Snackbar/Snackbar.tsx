@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -8,9 +9,16 @@ import { AppText, useAnnouncement } from '../AppText';
 import { InlineAction } from '../InlineAction';
 import { useKeyboardHeight } from '../Screen';
 
+interface SnackbarAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface SnackbarContent {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: SnackbarAction;
+  /** Precedes `action`. The two have their own line below the message. */
+  secondaryAction?: SnackbarAction;
 }
 
 interface SnackbarProps extends SnackbarContent {
@@ -20,7 +28,7 @@ interface SnackbarProps extends SnackbarContent {
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
 
-export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
+export function Snackbar({ message, action, secondaryAction, onDismiss }: SnackbarProps) {
   const { colors } = useTheme();
   const bottom = Math.max(useAddButtonInset(), useKeyboardHeight() + spacing.md);
   const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
@@ -31,9 +39,9 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
     return () => clearTimeout(timer);
   }, [onDismiss, timeoutMs]);
 
-  function handleActionPress() {
+  function handleActionPress({ onPress }: SnackbarAction) {
     onDismiss();
-    action?.onPress();
+    onPress();
   }
 
   return (
@@ -41,12 +49,22 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
       entering={FadeInDown.duration(motion.entranceMs)}
       style={[styles.snackbar, { bottom, backgroundColor: colors.inverseSurface }]}
     >
-      <AppText role="status" variant="value" color="onInverseSurface" style={styles.message}>
+      <AppText
+        role="status"
+        variant="value"
+        color="onInverseSurface"
+        style={[styles.message, secondaryAction ? styles.fullLine : styles.sharedLine]}
+      >
         {message}
       </AppText>
-      {action && (
-        <InlineAction label={action.label} color="inverseAccent" onPress={handleActionPress} />
-      )}
+      {compact([secondaryAction, action]).map(shownAction => (
+        <InlineAction
+          key={shownAction.label}
+          label={shownAction.label}
+          color="inverseAccent"
+          onPress={() => handleActionPress(shownAction)}
+        />
+      ))}
     </Animated.View>
   );
 }
@@ -62,12 +80,17 @@ const styles = StyleSheet.create({
     left: spacing.screenMargin,
     right: spacing.screenMargin,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     minHeight: sizes.control,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.input,
     boxShadow: shadows.floating,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, padding: spacing.md, pointerEvents: 'none' },
+  message: { padding: spacing.md, pointerEvents: 'none' },
+  sharedLine: { flex: 1 },
+  fullLine: { width: '100%', paddingBottom: 0 },
 });

@@ -1,7 +1,7 @@
 import { createTestContext } from '../../../test/support/createTestContext';
 import { readListedTitles, seedNumberedEvents } from '../../../test/support/eventListing';
 import { seedEvent } from '../../../test/support/seedData';
-import { moveEventToWent, undoMoveToWent } from './eventMoveRepository';
+import { moveEventToList, undoEventMove } from './eventMoveRepository';
 import { deleteEvents } from './eventWriteRepository';
 import { updateSettings } from './settingsRepository';
 
@@ -13,18 +13,18 @@ beforeEach(async () => {
 });
 
 function moveEvent(eventId) {
-  return moveEventToWent(context.database, eventId, context.clock.getCurrentTime());
+  return moveEventToList(context.database, eventId, 'went', context.clock.getCurrentTime());
 }
 
 function undoMove(snapshot) {
-  return undoMoveToWent(context.database, snapshot, context.clock.getCurrentTime());
+  return undoEventMove(context.database, snapshot, context.clock.getCurrentTime());
 }
 
 function seedWantEvents(eventCount) {
   return seedNumberedEvents(context, eventCount, () => ({ list: 'want' }));
 }
 
-describe('moveEventToWent', () => {
+describe('moveEventToList', () => {
   test('appends the event to Went', async () => {
     const [eventId] = await seedWantEvents(1);
     await seedEvent(context, { title: 'Earlier' });
@@ -42,7 +42,7 @@ describe('moveEventToWent', () => {
   });
 });
 
-describe('undoMoveToWent', () => {
+describe('undoEventMove', () => {
   test('restores the former position in Want', async () => {
     const eventIds = await seedWantEvents(3);
     const snapshot = await moveEvent(eventIds[1]);

@@ -2,80 +2,80 @@ import type { EventList } from '../../domain/events/event';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
 
-/** The columns of a Want event before its move to Went. */
-export type MoveSnapshot = Pick<EventTable, 'id' | 'sortOrder'>;
+/** The position of an event before its move to the other list. */
+export type MoveSnapshot = Pick<EventTable, 'id' | 'list' | 'sortOrder'>;
 
-function findEventInList(database: Database, eventId: string, list: EventList) {
+function findEventOutsideList(database: Database, eventId: string, list: EventList) {
   return database
     .selectFrom('event')
-    .select('sortOrder')
+    .select(['id', 'list', 'sortOrder'])
     .where('id', '=', eventId)
-    .where('list', '=', list)
+    .where('list', '!=', list)
     .executeTakeFirst();
 }
 
-/** If a Want event has `sortOrder`, increments that value and every higher one. */
-async function resolveSortOrderConflict(transaction: Database, sortOrder: number): Promise<void> {
+async function writePosition(
+  database: Database,
+  { id, list, sortOrder }: MoveSnapshot,
+  currentTime: Date,
+): Promise<void> {
+  await database
+    .updateTable('event')
+    .set({ list, sortOrder, updatedAt: currentTime.toISOString() })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** If an event of `list` has `sortOrder`, increments that value and every higher one. */
+async function resolveSortOrderConflict(
+  transaction: Database,
+  { list, sortOrder }: MoveSnapshot,
+): Promise<void> {
   const conflictingEvent = await transaction
     .selectFrom('event')
     .select('id')
-    .where('list', '=', 'want')
+    .where('list', '=', list)
     .where('sortOrder', '=', sortOrder)
     .executeTakeFirst();
   if (conflictingEvent) {
     await transaction
       .updateTable('event')
       .set(builder => ({ sortOrder: builder('sortOrder', '+', 1) }))
-      .where('list', '=', 'want')
+      .where('list', '=', list)
       .where('sortOrder', '>=', sortOrder)
       .execute();
   }
 }
 
-/** Resolves with null, and changes nothing, when the event is not in Want. */
-export function moveEventToWent(
-  database: Database,
+/**
+ * Appends the event to `list`. Resolves with null, and changes nothing, unless the event is in the
+ * other list. Must run in a transaction.
+ */
+export async function moveEventToList(
+  transaction: Database,
   eventId: string,
+  list: EventList,
   currentTime: Date,
 ): Promise<MoveSnapshot | null> {
-  return database.transaction().execute(async transaction => {
-    const event = await findEventInList(transaction, eventId, 'want');
-    if (!event) {
-      return null;
-    }
-    await transaction
-      .updateTable('event')
-      .set({
-        list: 'went',
-        sortOrder: (await getMaxSortOrder(transaction, 'went')) + 1,
-        updatedAt: currentTime.toISOString(),
-      })
-      .where('id', '=', eventId)
-      .execute();
-    return { id: eventId, sortOrder: event.sortOrder };
-  });
+  const snapshot = await findEventOutsideList(transaction, eventId, list);
+  if (!snapshot) {
+    return null;
+  }
+  const sortOrder = (await getMaxSortOrder(transaction, list)) + 1;
+  await writePosition(transaction, { id: eventId, list, sortOrder }, currentTime);
+  return snapshot;
 }
 
-/** Returns the event to its former position in Want, unless it has left Went since the move. */
-export function undoMoveToWent(
+/** Returns the event to its former position, unless it is deleted or back in that list. */
+export function undoEventMove(
   database: Database,
   snapshot: MoveSnapshot,
   currentTime: Date,
 ): Promise<void> {
   return database.transaction().execute(async transaction => {
-    const event = await findEventInList(transaction, snapshot.id, 'went');
-    if (!event) {
-      return;
+    if (await findEventOutsideList(transaction, snapshot.id, snapshot.list)) {
+      await resolveSortOrderConflict(transaction, snapshot);
+      await writePosition(transaction, snapshot, currentTime);
     }
-    await resolveSortOrderConflict(transaction, snapshot.sortOrder);
-    await transaction
-      .updateTable('event')
-      .set({
-        list: 'want',
-        sortOrder: snapshot.sortOrder,
-        updatedAt: currentTime.toISOString(),
-      })
-      .where('id', '=', snapshot.id)
-      .execute();
   });
 }

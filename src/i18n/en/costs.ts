@@ -5,4 +5,11 @@ export const costs = {
   currencyLabel: 'Currency, {{currency}}',
   optionalLabel: 'Label (optional)',
   added: 'Added {{amount}}',
+  pay: 'Paid?',
+  payLabel: 'Paid? {{name}}',
+  paymentTitle: 'Paid for “{{name}}”',
+  removeTitle: 'Remove “{{name}}”?',
+  paidAsBudgeted: 'Paid as budgeted',
+  markedAsPaid_one: '{{count}} item marked as paid',
+  markedAsPaid_other: '{{count}} items marked as paid',
 } as const;

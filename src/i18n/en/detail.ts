@@ -3,6 +3,7 @@ export const detail = {
   notes: 'Notes',
   copy: 'Copy',
   moreActions: 'More actions',
+  moveTo: 'Move to {{list}}',
   openPhoto: 'Open photo {{number}} of {{total}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',

@@ -45,7 +45,7 @@ export const home = {
     message: 'Past — move to Went?',
     move: 'Move',
     moveLabel: 'Move {{title}} to Went',
-    moved: 'Moved “{{title}}” to Went',
+    moved: 'Moved “{{title}}” to {{list}}',
   },
   reorder: {
     switchedToCustom: 'This list now keeps your order',

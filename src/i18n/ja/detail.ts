@@ -5,6 +5,7 @@ export const detail: Translation<'detail'> = {
   notes: 'メモ',
   copy: 'コピー',
   moreActions: 'その他の操作',
+  moveTo: '「{{list}}」に移す',
   openPhoto: '写真を開く（{{number}}/{{total}}）',
   dayCount_other: '{{count}}日間',
   endsNextDay: '{{times}}（翌日）',

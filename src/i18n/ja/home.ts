@@ -50,7 +50,7 @@ export const home: Translation<'home'> = {
     message: '終了済み。「行った」へ？',
     move: '移す',
     moveLabel: '{{title}}を「行った」に移す',
-    moved: '「{{title}}」を「行った」に移しました',
+    moved: '「{{title}}」を「{{list}}」に移しました',
   },
   reorder: {
     switchedToCustom: 'カスタム順になりました',

@@ -7,15 +7,18 @@ import type { EventDetails } from '../../domain/events/eventDraft';
 import { useRemoveEventRoutes } from '../../navigation/useRemoveEventRoutes';
 import { useAddToCalendarAction } from '../exchange/useAddToCalendarAction';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
+import { useListMove } from '../shared/useListMove';
 
 export interface DetailMenuProps {
   event: EventDetails;
 }
 
 export function DetailMenu({ event }: DetailMenuProps) {
-  const { t } = useTranslation(['detail', 'editor']);
+  const { t } = useTranslation(['detail', 'editor', 'common']);
   const removeEventRoutes = useRemoveEventRoutes();
   const addToCalendarAction = useAddToCalendarAction(event);
+  const moveToList = useListMove();
+  const otherList = event.list === 'went' ? 'want' : 'went';
   const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
 
   return (
@@ -30,6 +33,11 @@ export function DetailMenu({ event }: DetailMenuProps) {
         onClose={() => setOpenSheet(null)}
         title={event.title}
         actions={[
+          {
+            label: t('moveTo', { list: t(`common:list.${otherList}`) }),
+            icon: 'swap-horizontal',
+            onPress: () => moveToList(event, otherList),
+          },
           addToCalendarAction,
           {
             label: t('editor:deletion.action'),

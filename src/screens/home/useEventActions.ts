@@ -12,8 +12,8 @@ import {
   type EventFilter,
   type EventSummary,
 } from '../../domain/eventList/eventListing';
-import { useMoveToWent, useUndoMoveToWent } from '../../hooks/events';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { useListMove } from '../shared/useListMove';
 import type { EventRows } from './useEventRows';
 
 export interface EventActions {
@@ -27,32 +27,6 @@ export interface EventActions {
   moveToWent: (event: EventSummary) => void;
 }
 
-function useMoveToWentAction(): EventActions['moveToWent'] {
-  const { t } = useTranslation(['home', 'common']);
-  const { showSnackbar } = useSnackbar();
-  const { mutateAsync: moveToWent } = useMoveToWent();
-  const { mutate: undoMove } = useUndoMoveToWent();
-
-  function showSaveError() {
-    showSnackbar({ message: t('common:error.save') });
-  }
-
-  async function moveAndOfferUndo({ id, title }: EventSummary) {
-    const snapshot = await moveToWent(id);
-    if (snapshot) {
-      const onPress = () => undoMove(snapshot, { onError: showSaveError });
-      showSnackbar({
-        message: t('past.moved', { title }),
-        action: { label: t('common:undo'), onPress },
-      });
-    }
-  }
-
-  return useLatestCallback((event: EventSummary) => {
-    moveAndOfferUndo(event).catch(showSaveError);
-  });
-}
-
 /** The result keeps its identity, so a change of `filter` or `rows` re-renders no card. */
 export function useEventActions(filter: EventFilter, { rows, moveEvent }: EventRows): EventActions {
   const { t } = useTranslation('home');
@@ -60,7 +34,7 @@ export function useEventActions(filter: EventFilter, { rows, moveEvent }: EventR
   const { haptics } = useDependencies();
   const navigation = useRootNavigation();
   const today = useToday();
-  const moveToWent = useMoveToWentAction();
+  const moveToList = useListMove();
 
   function runIfReorderable(reorder: () => void) {
     const restriction = findReorderRestriction(filter);
@@ -105,6 +79,8 @@ export function useEventActions(filter: EventFilter, { rows, moveEvent }: EventR
   const moveToEdge = useLatestCallback<EventActions['moveToEdge']>((event, edge) =>
     runIfReorderable(() => moveEvent(event, { edge })),
   );
+
+  const moveToWent = useLatestCallback((event: EventSummary) => moveToList(event, 'went'));
 
   return useMemo(
     () => ({ openEvent, openMonth, requestDrag, moveByOffset, moveToEdge, moveToWent }),

@@ -12,14 +12,15 @@ export type EventChanges = Partial<Omit<EventRecord, 'id'>>;
  * Reads, changes and writes one event in one transaction, so a concurrent change is never
  * overwritten. The event's series is not affected.
  *
- * `getChanges` receives the stored event and returns validated values. It writes the files of any
- * row that it adds. The files of a removed row are deleted after the commit, and those of an added
- * row after a rollback.
+ * `getChanges` receives the stored event and returns validated values. `writeFiles` then writes the
+ * files of any added row, which are deleted after a failure. Those of a removed row are deleted
+ * after the commit.
  */
 export async function updateEvent(
   context: StorageContext,
   eventId: string,
   getChanges: (event: EventRecord, transaction: Database) => EventChanges | Promise<EventChanges>,
+  writeFiles?: () => Promise<void>,
 ): Promise<void> {
   const { database, storageMutex, clock } = context;
 
@@ -33,6 +34,7 @@ export async function updateEvent(
         }
         const changes = await getChanges(event, transaction);
         fileOwners.push(event, changes);
+        await writeFiles?.();
         await writeEvents(transaction, [{ ...event, ...changes }], clock.getCurrentTime());
       });
     } finally {

@@ -12,9 +12,9 @@ import type { BudgetItem } from '../../../domain/budget/budgetItem';
 import { createEmptyBudgetItem } from '../../../domain/budget/budgetItemForm';
 import { calculateCostTotals } from '../../../domain/budget/costs';
 import { useSettings } from '../../../hooks/settings';
+import { BudgetItemSheet } from '../../costs/BudgetItemSheet';
 import { useEventForm } from '../../shared/useEventForm';
 import { BudgetItemRow } from './BudgetItemRow';
-import { BudgetItemSheet } from './BudgetItemSheet';
 
 export function BudgetSection() {
   const { t } = useTranslation(['editor', 'common']);

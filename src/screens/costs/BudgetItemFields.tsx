@@ -2,14 +2,14 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField } from '../../../components/FormTextField';
-import { Row } from '../../../components/Row';
-import { SheetRowGroup } from '../../../components/Sheet';
-import type { BudgetItemFormValues } from '../../../domain/budget/budgetItemForm';
-import { useFormatter } from '../../../i18n';
-import { radius, spacing } from '../../../theme';
-import { AmountField } from '../../costs/AmountField';
-import { CategoryField } from '../../costs/CategoryField';
+import { FormTextField } from '../../components/FormTextField';
+import { Row } from '../../components/Row';
+import { SheetRowGroup } from '../../components/Sheet';
+import type { BudgetItemFormValues } from '../../domain/budget/budgetItemForm';
+import { useFormatter } from '../../i18n';
+import { radius, spacing } from '../../theme';
+import { AmountField } from './AmountField';
+import { CategoryField } from './CategoryField';
 
 export interface BudgetItemFieldsProps {
   currency: string;

@@ -1,0 +1,27 @@
+import { pickBy } from 'es-toolkit';
+
+import { toEventDraft, type EventDetails, type EventDraft } from '../events/eventDraft';
+import { getAvailableScopes } from '../recurrence/classifyEdit';
+import type { SeriesScope } from '../recurrence/series';
+import type { BudgetItem } from './budgetItem';
+
+export interface ItemEdit {
+  before: BudgetItem;
+  /** Null removes the item. */
+  after: BudgetItem | null;
+}
+
+/** Applies only the fields that the edit changes, because `event` can be newer than `before`. */
+export function applyItemEdit(event: EventDetails, { before, after }: ItemEdit): EventDraft {
+  const changedFields = after && pickBy(after, (value, field) => value !== before[field]);
+  const budgetItems = changedFields
+    ? event.budgetItems.map(item => (item.id === before.id ? { ...item, ...changedFields } : item))
+    : event.budgetItems.filter(item => item.id !== before.id);
+  return { ...toEventDraft(event), budgetItems };
+}
+
+/** Returns no scope for an actual, or for an item that only this occurrence has. */
+export function listItemEditScopes(event: EventDetails, edit: ItemEdit): SeriesScope[] {
+  const isRepeatingItem = edit.before.templateItemId !== null;
+  return isRepeatingItem ? getAvailableScopes(event, applyItemEdit(event, edit)) : [];
+}
