@@ -96,6 +96,7 @@ export function generateEventContent(
     date,
     startTime: random.generateBoolean(0.7) ? `${random.generateInteger(10, 20)}:00` : null,
     endTime: null,
+    tripId: null,
     endDate: random.generateBoolean(0.1) ? addDaysToDate(date, random.generateInteger(1, 4)) : null,
     notes: generateNotes(random, text.sentences),
     genreId: random.generateBoolean(0.95) ? random.pickItem(BUILT_IN_GENRES).id : null,

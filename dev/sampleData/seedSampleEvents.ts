@@ -43,6 +43,7 @@ function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, '
     notes: event.notes ?? '',
     genreId: genre === USER_GENRE.name ? USER_GENRE.id : getBuiltInGenreId(genre),
     mapDisplay: destinations.length > 1,
+    tripId: null,
     tagNames: event.tagNames,
     budgetItems: costs.map(toBudgetItem),
     destinations: destinations.map(destination =>

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DestinationFields } from '../domain/destinations/destination';
 import { EVENT_FIELD_NAMES, recordFieldsSchema, type EventRecord } from '../domain/events/event';
 import { buildEventSearchText } from '../domain/search';
@@ -5,6 +7,10 @@ import type { EventTable } from './schema';
 
 /** The columns that an `EventRecord` holds, apart from `id`. */
 export const RECORD_COLUMNS = [...EVENT_FIELD_NAMES, ...recordFieldsSchema.keyof().options];
+
+export const ACTIVITY_COUNT = sql<number>`(
+  SELECT count(*) FROM event AS activity WHERE activity.tripId = event.id
+)`.as('activityCount');
 
 type BooleanColumn = 'mapDisplay' | 'isModified';
 

@@ -2,7 +2,7 @@ import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence, type SavedEvent, type Series } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
-import { decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
+import { ACTIVITY_COUNT, decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database } from '../schema';
 import { indexByEvent, readEventItems } from './childRepository';
 import { findGenre } from './genreRepository';
@@ -18,7 +18,7 @@ export async function listEventRecords(
   const [events, tags, getItems] = await Promise.all([
     database
       .selectFrom('event')
-      .select(['id', ...RECORD_COLUMNS])
+      .select(['id', ...RECORD_COLUMNS, ACTIVITY_COUNT])
       .where('id', 'in', idList)
       .orderBy('date')
       .orderBy('timeKey')

@@ -3,6 +3,7 @@ import { last } from 'es-toolkit';
 import { CHILD_TABLE_NAMES, CHILD_TABLES } from '../events/childTables';
 import { BUILT_IN_GENRES } from '../genres/builtInGenres';
 import { getTagKey } from '../tags/tag';
+import { findLinkViolation } from '../trips/tripLink';
 import type { BackupRow, BackupTableName, BackupTables } from './backupData';
 import { BackupError } from './BackupError';
 
@@ -66,14 +67,26 @@ function assertReferences(tables: BackupTables): void {
   assertReference('events', 'genreId', genreIds, event => event.genreId);
   assertReference('events', 'recurrenceId', recurrenceIds, event => event.recurrenceId);
   assertReference('events', 'parentEventId', eventIds, event => event.parentEventId);
+  assertReference('events', 'tripId', eventIds, event => event.tripId);
   assertReference('eventTags', 'tagId', collectIds(tables.tags), row => row.tagId);
   for (const table of CHILD_TABLE_NAMES) {
     assertReference(table, 'eventId', eventIds, row => row.eventId);
   }
 }
 
-/** Checks the constraints that span rows: the database's unique keys and foreign keys. */
+function assertTripLinks({ events }: BackupTables): void {
+  const eventsById = new Map(events.map(event => [event.id, event]));
+  events.forEach((event, index) => {
+    const trip = event.tripId && eventsById.get(event.tripId);
+    if (trip && findLinkViolation(event, trip)) {
+      throw new BackupError({ code: 'invalidRow', location: `events[${index}].tripId` });
+    }
+  });
+}
+
+/** Checks the constraints that span rows: unique keys, foreign keys and the invariants of trips. */
 export function assertIntegrity(tables: BackupTables): void {
   assertUniqueKeys(tables);
   assertReferences(tables);
+  assertTripLinks(tables);
 }

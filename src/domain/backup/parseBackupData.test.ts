@@ -97,6 +97,7 @@ test.each([
   'events[0].genreId',
   'events[2].recurrenceId',
   'events[2].parentEventId',
+  'events[0].tripId',
   'eventTags[0].eventId',
   'eventTags[0].tagId',
   'photos[0].eventId',

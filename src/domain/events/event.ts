@@ -31,6 +31,8 @@ export const eventFieldSchemas = {
   notes: textSchema.max(MAX_NOTES_LENGTH, createErrorParams('notesTooLong')),
   genreId: idSchema.nullable(),
   mapDisplay: z.boolean(),
+  /** The event that this one is an activity of. */
+  tripId: idSchema.nullable(),
 };
 
 export const eventFieldsSchema = z
@@ -72,6 +74,8 @@ export interface EventContent extends EventFields {
 /** An event with its child rows. It is always read and written whole. */
 export interface EventRecord extends EventContent, RecordFields, EventItems {
   id: string;
+  /** Derived when the record is read. An event that has activities is a trip. */
+  activityCount: number;
 }
 
 /** Creates a record that belongs to no series. */
@@ -83,5 +87,6 @@ export function createEventRecord(id: string, content: EventContent): EventRecor
     occurrenceDate: null,
     isModified: false,
     importKey: null,
+    activityCount: 0,
   };
 }

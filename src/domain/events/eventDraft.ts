@@ -40,6 +40,7 @@ export function createEmptyDraft(list: EventList, date: LocalDate): EventDraft {
     notes: '',
     genreId: null,
     mapDisplay: false,
+    tripId: null,
     tagNames: [],
     budgetItems: [],
     destinations: [],

@@ -51,8 +51,14 @@ export function isOccurrence(event: EventRecord): event is Occurrence {
 }
 
 /** No edit of a series removes an event that has own data. */
-export function hasOwnData({ list, photos, budgetItems, isModified }: EventRecord): boolean {
-  return list === 'went' || photos.length > 0 || budgetItems.some(hasActual) || isModified;
+export function hasOwnData(event: EventRecord): boolean {
+  return (
+    event.list === 'went' ||
+    event.photos.length > 0 ||
+    event.budgetItems.some(hasActual) ||
+    event.activityCount > 0 ||
+    event.isModified
+  );
 }
 
 /** False for an occurrence that the user moved by itself, and for one without a period. */

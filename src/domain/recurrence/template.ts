@@ -13,10 +13,10 @@ const templateItemSchema = budgetItemFieldsSchema
   .omit({ actualMinor: true, templateItemId: true })
   .superRefine(checkAmountLimits);
 
-const repeatingFieldSchemas = omit(eventFieldSchemas, ['list', 'date', 'endDate']);
+const repeatingFieldSchemas = omit(eventFieldSchemas, ['list', 'date', 'endDate', 'tripId']);
 const REPEATING_FIELD_NAMES = z.object(repeatingFieldSchemas).keyof().options;
 
-/** The part of an event that repeats: everything but its date, list, photos and actuals. */
+/** The part of an event that repeats: everything but its date, list, trip, photos and actuals. */
 export const eventTemplateSchema = z.object({
   ...repeatingFieldSchemas,
   endOffsetDays: z.int().min(0).max(countDaysBetween(MIN_DATE, MAX_DATE)).nullable(),
@@ -67,5 +67,6 @@ export function instantiateTemplate(
     budgetItems: budgetItems.map(instantiateTemplateItem),
     destinations: destinations.map(destination => ({ ...destination, id: createId() })),
     photos: [],
+    tripId: null,
   };
 }

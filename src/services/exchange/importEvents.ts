@@ -16,6 +16,7 @@ function toEventRecord([id, candidate]: [string, ImportCandidate]): EventRecord 
     ...fields,
     title: title || i18n.t('exchange:untitled'),
     endTime: null,
+    tripId: null,
     genreId: null,
     mapDisplay: false,
     destinations: destination ? [{ ...destination, id: createId() }] : [],

@@ -19,6 +19,7 @@ const DEFINITION = `(
   occurrenceDate TEXT CHECK (occurrenceDate IS date(occurrenceDate)),
   isModified INTEGER NOT NULL CHECK (isModified IN (0, 1)),
   importKey TEXT,
+  tripId TEXT REFERENCES event (id) ON DELETE SET NULL,
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,
   title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 100),
@@ -33,5 +34,6 @@ export async function rebuildEventTable(transaction: Database): Promise<void> {
   await rebuildTable(transaction, { tableName: 'event', definition: DEFINITION });
   await executeStatements(transaction, [
     "UPDATE recurrence SET template = json_set(template, '$.endTime', NULL)",
+    'CREATE INDEX eventByTrip ON event (tripId, date, timeKey) WHERE tripId IS NOT NULL',
   ]);
 }
