@@ -3,9 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import type { PhotoDraft } from '../domain/photos/photo';
+import { addPhotos } from '../services/photos/addPhotos';
 import { importPhotos, type PhotoImportRequest } from '../services/photos/importPhotos';
 import { getPhotoPath, getStagedPhotoPath } from '../services/photos/photoPaths';
 import { sharePhoto } from '../services/photos/sharePhoto';
+import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
 
 /** Returns a function from a photo's `fileUri` or `thumbnailUri` to a URI for an image. */
@@ -49,6 +51,10 @@ export function usePhotoStaging(onImported: (photo: PhotoDraft) => void) {
     report: data,
     dismissReport: reset,
   };
+}
+
+export function useAddPhotos() {
+  return useDatabaseMutation(addPhotos);
 }
 
 export function useSharePhoto() {

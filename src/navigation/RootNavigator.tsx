@@ -12,6 +12,7 @@ import { CalendarImportScreen } from '../screens/exchange/CalendarImportScreen';
 import { ManageGenresScreen } from '../screens/genres/ManageGenresScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { EventCameraScreen } from '../screens/photos/EventCameraScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { RouteMapScreen } from '../screens/route/RouteMapScreen';
 import { DayScheduleScreen } from '../screens/schedule/DayScheduleScreen';
@@ -39,6 +40,11 @@ export function RootNavigator() {
         name="PhotoViewer"
         component={PhotoViewerScreen}
         options={{ ...PANNABLE_OPTIONS, animation: 'fade' }}
+      />
+      <Stack.Screen
+        name="EventCamera"
+        component={EventCameraScreen}
+        options={{ animation: 'fade' }}
       />
       <Stack.Screen name="RouteMap" component={RouteMapScreen} options={PANNABLE_OPTIONS} />
       <Stack.Screen name="DaySchedule" component={DayScheduleScreen} />

@@ -19,6 +19,8 @@ export type RootStackParamList = {
     | { eventId: string; resumedDraft?: EditorDraft }
     | { list: EventList; date: LocalDate }
     | { resumedDraft: EditorDraft };
+  /** `capacity` is the number of photos that the event can still take. */
+  EventCamera: { eventId: string; capacity: number };
   PhotoViewer: { eventId: string; photoIndex: number };
   RouteMap: { eventId: string };
   /** The calendar shows `month`, which defaults to that of the selected `date`. */

@@ -1,5 +1,9 @@
 export const photos = {
   title: 'Photos',
+  addPhoto: 'Add photo',
+  added_one: '{{count}} photo added',
+  added_other: '{{count}} photos added',
+  full: 'An event holds up to {{limit}} photos. Tap Edit to remove one.',
   library: 'Library',
   cover: 'Cover',
   selected: 'Selected photo',

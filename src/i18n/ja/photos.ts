@@ -2,6 +2,9 @@ import type { Translation } from '../translation';
 
 export const photos: Translation<'photos'> = {
   title: '写真',
+  addPhoto: '写真を追加',
+  added_other: '写真を{{count}}枚追加しました',
+  full: '1つのイベントに保存できる写真は{{limit}}枚までです。「編集」から削除できます。',
   library: 'ライブラリ',
   cover: 'カバー',
   selected: '選択中の写真',

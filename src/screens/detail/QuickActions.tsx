@@ -6,6 +6,7 @@ import { ActionTile, type ActionTileProps } from '../../components/ActionTile';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { spacing, useIsCompactLayout } from '../../theme';
 import { AddCostSheet } from '../costs/AddCostSheet';
+import { AddPhotoSheet } from '../photos/AddPhotoSheet';
 
 export interface QuickActionsProps {
   event: EventDetails;
@@ -13,11 +14,12 @@ export interface QuickActionsProps {
 
 /** The tiles that add to the event without the Editor. A compact layout has two in each row. */
 export function QuickActions({ event }: QuickActionsProps) {
-  const { t } = useTranslation('costs');
+  const { t } = useTranslation(['costs', 'photos']);
   const flexBasis = useIsCompactLayout() ? '40%' : 0;
-  const [openSheet, setOpenSheet] = useState<'cost' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'cost' | 'photo' | null>(null);
   const tiles: ActionTileProps[] = [
     { icon: 'cash-plus', label: t('addCost'), onPress: () => setOpenSheet('cost') },
+    { icon: 'camera-outline', label: t('photos:addPhoto'), onPress: () => setOpenSheet('photo') },
   ];
 
   function closeSheet() {
@@ -34,6 +36,7 @@ export function QuickActions({ event }: QuickActionsProps) {
         ))}
       </View>
       {openSheet === 'cost' && <AddCostSheet event={event} onClose={closeSheet} />}
+      <AddPhotoSheet event={event} isOpen={openSheet === 'photo'} onClose={closeSheet} />
     </>
   );
 }

@@ -1,55 +1,8 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { LoadingState } from '../../components/LoadingState';
-import type { EditorScreenProps } from '../../navigation/routes';
-import { CameraFallback } from './CameraFallback';
-import { CaptureReview } from './CaptureReview';
-import { CaptureView, type CaptureOptions } from './CaptureView';
-import { MediaScreen } from './MediaScreen';
+import { CameraFlow } from './CameraFlow';
 import { usePhotoImport } from './PhotoImportProvider';
-import { useCameraAccess } from './useCameraAccess';
 
-export function CameraScreen({ navigation }: EditorScreenProps<'Camera'>) {
-  const { t } = useTranslation('photos');
+/** The Event Editor's camera. An accepted photo is added to the form. */
+export function CameraScreen() {
   const { addImages, addFromLibrary } = usePhotoImport();
-  const { access, retryAccess, reportUnavailable } = useCameraAccess();
-  const [options, setOptions] = useState<CaptureOptions>({ facing: 'back', flashMode: 'off' });
-  const [capturedUri, setCapturedUri] = useState<string | null>(null);
-
-  /** Ignores a second press during the exit animation. */
-  function closeWithAction(runAction: () => void) {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-      runAction();
-    }
-  }
-
-  return (
-    <MediaScreen title={t('camera.title')} onClose={() => navigation.goBack()}>
-      {access === 'requesting' && <LoadingState />}
-      {(access === 'denied' || access === 'unavailable') && (
-        <CameraFallback
-          cause={access}
-          onOpenLibrary={() => closeWithAction(addFromLibrary)}
-          onReturnFromSettings={retryAccess}
-        />
-      )}
-      {access === 'granted' && capturedUri === null && (
-        <CaptureView
-          options={options}
-          onOptionsChange={setOptions}
-          onCaptured={setCapturedUri}
-          onUnavailable={reportUnavailable}
-        />
-      )}
-      {capturedUri !== null && (
-        <CaptureReview
-          uri={capturedUri}
-          onRetake={() => setCapturedUri(null)}
-          onAccept={() => closeWithAction(() => addImages([capturedUri]))}
-        />
-      )}
-    </MediaScreen>
-  );
+  return <CameraFlow onAccept={uri => addImages([uri])} onOpenLibrary={addFromLibrary} />;
 }

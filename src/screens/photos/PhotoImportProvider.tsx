@@ -1,11 +1,9 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../../components/Snackbar';
-import { useDependencies } from '../../context/ServiceProvider';
 import { MAX_PHOTO_COUNT } from '../../domain/photos/photo';
 import { usePhotoStaging } from '../../hooks/photos';
 import { useEventForm } from '../shared/useEventForm';
+import { useLibraryPicker } from './useLibraryPicker';
 
 export interface PhotoImportProviderProps {
   children: ReactNode;
@@ -20,9 +18,7 @@ const PhotoImportContext = createContext<PhotoImport | null>(null);
 
 /** Appends imported images to the Event Editor's form, from any screen of the Editor. */
 export function PhotoImportProvider({ children }: PhotoImportProviderProps) {
-  const { t } = useTranslation('photos');
-  const { photoLibrary, reportError } = useDependencies();
-  const { showSnackbar } = useSnackbar();
+  const openLibraryPicker = useLibraryPicker();
   const { getValues, setValue } = useEventForm();
   const { startImport, ...importState } = usePhotoStaging(photo =>
     setValue('photos', [...getValues('photos'), photo]),
@@ -37,10 +33,7 @@ export function PhotoImportProvider({ children }: PhotoImportProviderProps) {
   }
 
   function addFromLibrary() {
-    photoLibrary.pickPhotos(getCapacity()).then(addImages, (error: unknown) => {
-      reportError(error);
-      showSnackbar({ message: t('libraryFailed') });
-    });
+    openLibraryPicker(getCapacity(), addImages);
   }
 
   return (

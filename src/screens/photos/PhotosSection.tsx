@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ActionTile } from '../../components/ActionTile';
 import { MenuSheet } from '../../components/MenuSheet';
 import { PhotoImage } from '../../components/PhotoImage';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -13,7 +14,6 @@ import { radius, spacing, useIsCompactLayout } from '../../theme';
 import { useEventForm } from '../shared/useEventForm';
 import { ImportStatus } from './ImportStatus';
 import { usePhotoImport } from './PhotoImportProvider';
-import { PhotoSourceTile } from './PhotoSourceTile';
 import { PhotoTile } from './PhotoTile';
 import { TileGrid } from './TileGrid';
 
@@ -46,13 +46,13 @@ export function PhotosSection() {
       )}
       <ImportStatus />
       <TileGrid columnCount={columnCount}>
-        <PhotoSourceTile
+        <ActionTile
           icon="camera-outline"
           label={t('camera.title')}
           isDisabled={!canAdd}
           onPress={openCamera}
         />
-        <PhotoSourceTile
+        <ActionTile
           icon="image-outline"
           label={t('library')}
           isDisabled={!canAdd}

@@ -19,7 +19,7 @@ export interface PhotoImportRequest {
   /** `MAX_PHOTO_COUNT` minus the number of photos that the event has. */
   capacity: number;
   /** Stops the import, and discards the image that is being processed. */
-  signal: AbortSignal;
+  signal?: AbortSignal;
   onImported: (photo: PhotoDraft) => void;
 }
 
@@ -31,7 +31,7 @@ export async function importPhotos(
   let importedCount = 0;
   let failedCount = 0;
   for (const sourceUri of sourceUris) {
-    if (importedCount === capacity || signal.aborted) {
+    if (importedCount === capacity || signal?.aborted) {
       break;
     }
     try {
@@ -49,7 +49,7 @@ export async function importPhotos(
 async function stageImage(
   context: ImportContext,
   sourceUri: string,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<PhotoDraft> {
   const { fileStorage } = context;
   const id = createId();
@@ -60,7 +60,7 @@ async function stageImage(
     // The resized image decodes faster than the source.
     const resizedUri = fileStorage.getFileUri(getStagedPhotoPath(fileStorage, fileUri));
     await stageResizedImage(context, resizedUri, THUMBNAIL_MAX_EDGE_PX, thumbnailUri);
-    if (signal.aborted) {
+    if (signal?.aborted) {
       throw new AbortError(`the import of sourceUri ${sourceUri} was aborted`);
     }
     return photo;
