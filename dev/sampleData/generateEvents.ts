@@ -5,9 +5,9 @@ import { addDaysToDate, type LocalDate } from '../../src/domain/dates';
 import type { Destination } from '../../src/domain/destinations/destination';
 import {
   createEventRecord,
+  type DatedEvent,
   type EventContent,
   type EventList,
-  type EventRecord,
 } from '../../src/domain/events/event';
 import { BUILT_IN_GENRES } from '../../src/domain/genres/builtInGenres';
 import { createPhotoFileNames, type Photo } from '../../src/domain/photos/photo';
@@ -112,11 +112,11 @@ export function generateEventContent(
  * Generates events in descending date order: Want from `today` on, and Went before it. With equal
  * seeds, a smaller result is a prefix of a larger one.
  */
-export function generateEvents({ eventCount, seed, today }: GenerationOptions): EventRecord[] {
+export function generateEvents({ eventCount, seed, today }: GenerationOptions): DatedEvent[] {
   const random = new SeededRandom(seed);
   return range(eventCount).map(index => {
     const date = addDaysToDate(today, LATEST_DAY_OFFSET - Math.floor(index * DAYS_PER_EVENT));
     const content = generateEventContent(random, date < today ? 'went' : 'want', date);
-    return createEventRecord(random.generateId(), content);
+    return { ...createEventRecord(random.generateId(), content), date };
   });
 }

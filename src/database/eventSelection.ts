@@ -1,28 +1,9 @@
-import { sql, type Expression, type OrderByDirection, type Selectable, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { getYearRange } from '../domain/dates';
-import { NO_GENRE_ID, type EventFilter, type EventOrder } from '../domain/eventList/eventListing';
+import { NO_GENRE_ID, type EventFilter } from '../domain/eventList/eventListing';
 import type { SearchQuery, TagTerm } from '../domain/search';
-import type { Database, EventTable } from './schema';
-
-const DATE_COLUMNS = ['date', 'timeKey', 'creationIndex'] as const;
-
-export const CURSOR_COLUMNS = [...DATE_COLUMNS, 'sortOrder'] as const;
-
-/** An event's position in every `EventOrder`. */
-export type EventCursor = Pick<Selectable<EventTable>, (typeof CURSOR_COLUMNS)[number]>;
-
-export interface SortKey {
-  /** Ends with `creationIndex`, so no two events have equal keys. */
-  columns: readonly (keyof EventCursor)[];
-  direction: OrderByDirection;
-}
-
-export const SORT_KEYS: Record<EventOrder, SortKey> = {
-  dateAscending: { columns: DATE_COLUMNS, direction: 'asc' },
-  dateDescending: { columns: DATE_COLUMNS, direction: 'desc' },
-  custom: { columns: ['sortOrder', 'creationIndex'], direction: 'asc' },
-};
+import type { Database } from './schema';
 
 export type EventSelection = ReturnType<typeof selectEvents>;
 
@@ -81,25 +62,4 @@ export function selectEvents(database: Database, filter: EventFilter) {
     query = query.where(buildTagCondition(tagId));
   }
   return query;
-}
-
-export function reverseSortKey({ columns, direction }: SortKey): SortKey {
-  return { columns, direction: direction === 'asc' ? 'desc' : 'asc' };
-}
-
-/** Sorts `selection`, and keeps only the events after `cursor` unless it is null. */
-export function sortEvents(
-  selection: EventSelection,
-  { columns, direction }: SortKey,
-  cursor: EventCursor | null = null,
-): EventSelection {
-  const sorted = columns.reduce((query, column) => query.orderBy(column, direction), selection);
-  if (cursor === null) {
-    return sorted;
-  }
-  return sorted.where(
-    sql`(${sql.join(columns.map(column => sql.ref(column)))})`,
-    direction === 'asc' ? '>' : '<',
-    sql`(${sql.join(columns.map(column => cursor[column]))})`,
-  );
 }

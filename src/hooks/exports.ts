@@ -1,4 +1,4 @@
-import type { EventRecord } from '../domain/events/event';
+import type { DatedEvent } from '../domain/events/event';
 import { useFormatter } from '../i18n';
 import type { ProgressListener } from '../interfaces/Archiver';
 import type { ExportMethod } from '../interfaces/FileExchange';
@@ -39,7 +39,7 @@ export function useSendExportFile() {
 
 /** Shares one event as a calendar file. The data is false after a cancellation. */
 export function useShareEventFile() {
-  return useServiceMutation(async (context, event: EventRecord) => {
+  return useServiceMutation(async (context, event: DatedEvent) => {
     // The dynamic import keeps ical.js from being evaluated at launch.
     const { writeEventFile } = await import('../services/exchange/calendarFiles');
     const { path, mimeType } = await writeEventFile(context, event);

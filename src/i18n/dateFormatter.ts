@@ -8,6 +8,7 @@ import {
   type YearMonth,
 } from '../domain/dates';
 import type { DeviceLocale } from '../interfaces/DeviceLocale';
+import { i18n } from './instance';
 import type { Language } from './resources';
 
 type MonthNameWidth = 'long' | 'short' | 'narrow';
@@ -24,10 +25,10 @@ export interface DateFormatter {
   formatMonthDay: (date: LocalDate) => string;
   /** `28 Nov 2026` */
   formatMonthDayYear: (date: LocalDate) => string;
-  /** `14–15 Nov`, with years only if they differ. A single day is formatted by `formatDate`. */
-  formatDateRange: (date: LocalDate, endDate: LocalDate | null) => string;
-  /** `14–15 Nov 2026`. A single day is formatted by `formatDateWithYear`. */
-  formatDateRangeWithYear: (date: LocalDate, endDate: LocalDate | null) => string;
+  /** `14–15 Nov`, with years only if they differ; `Sat 28 Nov`; or `No date yet`. */
+  formatDateRange: (date: LocalDate | null, endDate: LocalDate | null) => string;
+  /** `14–15 Nov 2026`, `Sat 28 Nov 2026` or `No date yet` */
+  formatDateRangeWithYear: (date: LocalDate | null, endDate: LocalDate | null) => string;
   /** `November 2026` */
   formatMonthYear: (month: YearMonth) => string;
   /** `Nov 2026` */
@@ -111,7 +112,10 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
   }
 
   // Hermes has no Intl.DateTimeFormat.formatRange.
-  function formatRange(pattern: RangePattern, date: LocalDate, endDate: LocalDate | null): string {
+  function formatRange(pattern: RangePattern, date: LocalDate | null, endDate: LocalDate | null) {
+    if (date === null) {
+      return i18n.t('noDate', { lng: language });
+    }
     if (endDate === null || endDate === date) {
       return formatWithWeekday(pattern, date);
     }

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { hasBudget, type CostTotal } from '../domain/budget/costs';
 import type { LocalDate } from '../domain/dates';
 import { calculateCountdown } from '../domain/eventList/eventListing';
-import type { EventDates } from '../domain/events/eventDates';
+import type { OptionalEventDates } from '../domain/events/eventDates';
 import { calculateDayTotals, type DayEvent } from '../domain/schedule/daySchedule';
 import { createCostText } from './costText';
 import type { Formatter } from './formatter';
@@ -52,7 +52,7 @@ export function createScheduleText(formatter: Formatter) {
   }
 
   /** `in 21 days`, `Tomorrow`, `Today` or `Day 2 of 5`, or null for a past event. */
-  function formatCountdown(event: EventDates, today: LocalDate): string | null {
+  function formatCountdown(event: OptionalEventDates, today: LocalDate): string | null {
     const countdown = calculateCountdown(event, today);
     if (countdown === null) {
       return null;

@@ -1,8 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 
-import { getYearMonth } from '../../domain/dates';
 import {
   getDateOrder,
+  getEventMonth,
   getEventOrder,
   type EventFilter,
   type EventOrder,
@@ -10,15 +10,14 @@ import {
   type MonthSummary,
 } from '../../domain/eventList/eventListing';
 import type { Genre } from '../../domain/genres/genre';
+import { selectEvents, type EventSelection } from '../eventSelection';
 import {
   CURSOR_COLUMNS,
+  readAfterCursor,
   reverseSortKey,
-  selectEvents,
   SORT_KEYS,
-  sortEvents,
   type EventCursor,
-  type EventSelection,
-} from '../eventSelection';
+} from '../eventSorting';
 import type { Database } from '../schema';
 import { listEventSummaries } from './eventSummaryRepository';
 import { GENRE_EVENT_COUNT } from './genreRepository';
@@ -83,9 +82,12 @@ export async function getEventPage(
     return { order, events: [], months: [], nextPrecedingEventId: null };
   }
 
-  const pageSelection = sortEvents(selection, SORT_KEYS[order], cursor).limit(pageSize);
-  const events = await listEventSummaries(database, pageSelection);
-  const months = order === 'custom' ? [] : events.map(event => getYearMonth(event.date));
+  const events = await readAfterCursor(
+    selection,
+    { sortKey: SORT_KEYS[order], cursor, limit: pageSize },
+    range => listEventSummaries(database, range),
+  );
+  const months = order === 'custom' ? [] : events.map(getEventMonth);
   return {
     order,
     events,
@@ -107,10 +109,11 @@ export async function findEventLocation(
   }
   const order = getEventOrder(filter.list, await getSettings(database));
   const maxIndexFromTop = order === 'custom' ? MAX_INDEX_PAGED_FROM_TOP : LOCATED_EVENT_INDEX;
-  const precedingEvents = await sortEvents(selection, reverseSortKey(SORT_KEYS[order]), cursor)
-    .select('id')
-    .limit(maxIndexFromTop + 1)
-    .execute();
+  const precedingEvents = await readAfterCursor(
+    selection,
+    { sortKey: reverseSortKey(SORT_KEYS[order]), cursor, limit: maxIndexFromTop + 1 },
+    range => range.select('id').execute(),
+  );
   if (precedingEvents.length <= maxIndexFromTop) {
     return { precedingEventId: null };
   }

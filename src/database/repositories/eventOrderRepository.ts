@@ -3,7 +3,13 @@ import { sql } from 'kysely';
 import { getEventOrder, SORT_MODE_SETTINGS } from '../../domain/eventList/eventListing';
 import type { EventList } from '../../domain/events/event';
 import type { SortMode } from '../../domain/settings/settings';
-import { reverseSortKey, SORT_KEYS, sortEvents, type SortKey } from '../eventSelection';
+import {
+  buildOrderTerms,
+  reverseSortKey,
+  SORT_KEYS,
+  sortEvents,
+  type SortKey,
+} from '../eventSorting';
 import type { Database } from '../schema';
 import { getSettings, updateSettings } from './settingsRepository';
 
@@ -32,13 +38,11 @@ interface SortOrderMove {
 }
 
 async function assignSortOrders(transaction: Database, list: EventList, sortKey: SortKey) {
-  const terms = sortKey.columns.map(
-    column => sql`${sql.ref(column)} ${sql.raw(sortKey.direction)}`,
-  );
+  const terms = buildOrderTerms(sortKey);
   await sql`
     UPDATE event SET sortOrder = ranked.rowNumber
     FROM (
-      SELECT creationIndex, row_number() OVER (ORDER BY ${sql.join(terms)}) AS rowNumber
+      SELECT creationIndex, row_number() OVER (ORDER BY ${terms}) AS rowNumber
       FROM event WHERE list = ${list}
     ) AS ranked
     WHERE event.creationIndex = ranked.creationIndex

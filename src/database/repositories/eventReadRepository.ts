@@ -3,6 +3,7 @@ import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence, type SavedEvent, type Series } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
 import { ACTIVITY_COUNT, decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
+import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 import { indexByEvent, readEventItems } from './childRepository';
 import { findGenre } from './genreRepository';
@@ -16,13 +17,9 @@ export async function listEventRecords(
 ): Promise<EventRecord[]> {
   const idList = toValueList(eventIds);
   const [events, tags, getItems] = await Promise.all([
-    database
-      .selectFrom('event')
+    sortEvents(database.selectFrom('event'), SORT_KEYS.dateAscending)
       .select(['id', ...RECORD_COLUMNS, ACTIVITY_COUNT])
       .where('id', 'in', idList)
-      .orderBy('date')
-      .orderBy('timeKey')
-      .orderBy('creationIndex')
       .execute(),
     database
       .selectFrom('eventTag')

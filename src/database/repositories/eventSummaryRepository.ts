@@ -3,9 +3,11 @@ import { sql } from 'kysely';
 
 import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
+import { isDated, type Dated } from '../../domain/events/eventDates';
 import { toValueList } from '../batching';
 import { selectEventCosts } from '../eventCosts';
-import { SORT_KEYS, sortEvents, type EventSelection } from '../eventSelection';
+import type { EventSelection } from '../eventSelection';
+import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 
 const MAX_ANNIVERSARY_COUNT = 20;
@@ -52,10 +54,10 @@ export async function listEventSummaries(
 }
 
 /** Lists the Went events that started on today's month and day in earlier years, newest first. */
-export function listAnniversaryEvents(
+export async function listAnniversaryEvents(
   database: Database,
   today: LocalDate,
-): Promise<EventSummary[]> {
+): Promise<Dated<EventSummary>[]> {
   // A unary plus excludes its column from index selection, which leaves eventByMonthAndDay.
   const selection = database
     .selectFrom('event')
@@ -63,5 +65,6 @@ export function listAnniversaryEvents(
     .where(sql`+date`, '<', today)
     .where(sql`+list`, '=', 'went')
     .limit(MAX_ANNIVERSARY_COUNT);
-  return listEventSummaries(database, sortEvents(selection, SORT_KEYS.dateDescending));
+  const sorted = sortEvents(selection, SORT_KEYS.dateDescending);
+  return (await listEventSummaries(database, sorted)).filter(isDated);
 }

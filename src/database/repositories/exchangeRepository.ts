@@ -1,15 +1,19 @@
 import { groupBy } from 'es-toolkit';
 
 import { toValueList } from '../batching';
+import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 
 function selectEventsByDate(database: Database) {
-  return database.selectFrom('event').orderBy('date').orderBy('timeKey').orderBy('creationIndex');
+  return sortEvents(database.selectFrom('event'), SORT_KEYS.dateAscending);
 }
 
 /** Lists ids in ascending date order. */
-export async function listEventIds(database: Database): Promise<string[]> {
-  const rows = await selectEventsByDate(database).select('id').execute();
+export async function listDatedEventIds(database: Database): Promise<string[]> {
+  const rows = await selectEventsByDate(database)
+    .select('id')
+    .where('date', 'is not', null)
+    .execute();
   return rows.map(row => row.id);
 }
 

@@ -73,6 +73,7 @@ export function listYearUsages(database: Database): Promise<YearUsage[]> {
   return database
     .selectFrom('event')
     .select([EVENT_YEAR.as('year'), sql<number>`sum(list = 'went')`.as('wentEventCount')])
+    .where('date', 'is not', null)
     .groupBy('year')
     .execute();
 }

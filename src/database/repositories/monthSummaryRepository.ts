@@ -1,33 +1,20 @@
-import { omit } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { getMonthRange, type YearMonth } from '../../domain/dates';
 import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
 import { toValueList } from '../batching';
 import { selectListTotals } from '../eventCosts';
-import { selectEvents } from '../eventSelection';
+import { selectEvents, type EventSelection } from '../eventSelection';
 import type { Database } from '../schema';
 
-const MONTH = sql<YearMonth>`substr(date, 1, 7)`.as('month');
+const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`.as('month');
 const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
 
-/** Summarizes each of `months` whole, with two queries. */
-export async function listMonthSummaries(
+async function summarizeByMonth(
   database: Database,
-  filter: EventFilter,
-  months: readonly YearMonth[],
+  selection: EventSelection,
 ): Promise<MonthSummary[]> {
-  const sortedMonths = [...months].sort();
-  const [firstMonth, lastMonth] = [sortedMonths.at(0), sortedMonths.at(-1)];
-  if (firstMonth === undefined || lastMonth === undefined) {
-    return [];
-  }
-  // The matches of a search can be years apart. The index alone excludes the months between them.
-  const selection = selectEvents(database, filter)
-    .where('date', '>=', getMonthRange(firstMonth).firstDate)
-    .where('date', '<=', getMonthRange(lastMonth).lastDate)
-    .where(MONTH.expression, 'in', toValueList(months));
-
   const counts = await selection.select([MONTH, EVENT_COUNT]).groupBy('month').execute();
   const totals = await selectListTotals(database, selection)
     .select(MONTH)
@@ -39,4 +26,36 @@ export async function listMonthSummaries(
     eventCount,
     totals: totals.filter(total => total.month === month).map(total => omit(total, ['month'])),
   }));
+}
+
+/** Returns null for empty `months`. */
+function selectMonths(
+  selection: EventSelection,
+  months: readonly YearMonth[],
+): EventSelection | null {
+  const sortedMonths = [...months].sort();
+  const [firstMonth, lastMonth] = [sortedMonths.at(0), sortedMonths.at(-1)];
+  if (firstMonth === undefined || lastMonth === undefined) {
+    return null;
+  }
+  // The matches of a search can be years apart. The index alone excludes the months between them.
+  return selection
+    .where('date', '>=', getMonthRange(firstMonth).firstDate)
+    .where('date', '<=', getMonthRange(lastMonth).lastDate)
+    .where(MONTH.expression, 'in', toValueList(months));
+}
+
+/** Summarizes each of `months` whole. A null month stands for the Someday events. */
+export async function listMonthSummaries(
+  database: Database,
+  filter: EventFilter,
+  months: readonly (YearMonth | null)[],
+): Promise<MonthSummary[]> {
+  const selection = selectEvents(database, filter);
+  const ranges = compact([
+    selectMonths(selection, compact(months)),
+    months.includes(null) && selection.where('date', 'is', null),
+  ]);
+  const summaries = await Promise.all(ranges.map(range => summarizeByMonth(database, range)));
+  return summaries.flat();
 }

@@ -2,7 +2,7 @@ import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import type { Occurrence } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
-import { SORT_KEYS, sortEvents } from '../eventSelection';
+import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 import { listEventSummaries } from './eventSummaryRepository';
 

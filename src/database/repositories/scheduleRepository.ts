@@ -1,4 +1,4 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql, type NotNull, type SqlBool } from 'kysely';
 
 import {
   getMonthRange,
@@ -7,6 +7,7 @@ import {
   type LocalDate,
   type YearMonth,
 } from '../../domain/dates';
+import { isDated } from '../../domain/events/eventDates';
 import {
   summarizeDays,
   toDayEvent,
@@ -33,6 +34,7 @@ function listEventSpans(database: Database, range: DateRange): Promise<EventSpan
     .select(({ fn }) => ['date', 'endDate', 'list', fn.countAll<number>().as('eventCount')])
     .groupBy(['date', 'endDate', 'list'])
     .orderBy('date')
+    .$narrowType<{ date: NotNull }>()
     .execute();
 }
 
@@ -50,9 +52,11 @@ export async function listDayEvents(database: Database, date: LocalDate): Promis
   const eventIds = rows.map(row => row.id);
   const events = await listEventRecords(database, eventIds);
   const genres = await listGenres(database);
-  return events.map(event =>
-    toDayEvent(event, genres.find(genre => genre.id === event.genreId) ?? null, date),
-  );
+  return events
+    .filter(isDated)
+    .map(event =>
+      toDayEvent(event, genres.find(genre => genre.id === event.genreId) ?? null, date),
+    );
 }
 
 /** Summarizes the days of `month` that have events. */

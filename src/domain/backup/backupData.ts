@@ -18,6 +18,10 @@ const backupEventSchema = eventFieldsSchema
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
+  .refine(event => event.date !== null || event.recurrenceId === null, {
+    error: 'date must not be null when recurrenceId is set',
+    path: ['date'],
+  })
   .refine(event => event.occurrenceDate === null || event.recurrenceId !== null, {
     error: 'occurrenceDate must be null when recurrenceId is null',
     path: ['occurrenceDate'],

@@ -1,9 +1,14 @@
 import { sortBy } from 'es-toolkit';
 
 import type { CostTotal } from '../budget/costs';
-import { countDaysBetween, type LocalDate, type YearMonth } from '../dates';
+import { countDaysBetween, getYearMonth, type LocalDate, type YearMonth } from '../dates';
 import type { EventList, EventRecord } from '../events/event';
-import { countEventDays, isPastEvent, type EventDates } from '../events/eventDates';
+import {
+  countEventDays,
+  isDated,
+  isPastEvent,
+  type OptionalEventDates,
+} from '../events/eventDates';
 import type { SearchQuery } from '../search';
 import type { Settings } from '../settings/settings';
 import { filterTags, type TagUsage } from '../tags/tag';
@@ -41,7 +46,8 @@ export interface EventSummary extends Pick<
 
 /** Covers the events that start in `month` and match a filter. */
 export interface MonthSummary {
-  month: YearMonth;
+  /** Null for the Someday events. */
+  month: YearMonth | null;
   eventCount: number;
   /** Actuals of Went events and budgets of Want events. */
   totals: CostTotal[];
@@ -107,9 +113,14 @@ export function suggestFilterTags(tags: readonly TagUsage[], filter: EventFilter
   return sortBy(matches, [tag => tag.name.length]).slice(0, MAX_SUGGESTED_TAG_COUNT);
 }
 
-/** Returns null for a past event. An event that starts today has a `dayCount` of 0. */
-export function calculateCountdown(event: EventDates, today: LocalDate): Countdown | null {
-  if (isPastEvent(event, today)) {
+/** Returns the `month` of the event's `MonthSummary`. */
+export function getEventMonth({ date }: OptionalEventDates): YearMonth | null {
+  return date === null ? null : getYearMonth(date);
+}
+
+/** Returns null for a past or Someday event. An event that starts today has a `dayCount` of 0. */
+export function calculateCountdown(event: OptionalEventDates, today: LocalDate): Countdown | null {
+  if (!isDated(event) || isPastEvent(event, today)) {
     return null;
   }
   const dayCount = countDaysBetween(today, event.date);

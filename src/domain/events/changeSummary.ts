@@ -2,7 +2,7 @@ import { difference, isEqual, keyBy, sortBy, union } from 'es-toolkit';
 
 import { hasActual } from '../budget/costs';
 import type { LocalDate } from '../dates';
-import type { Recurrence, SavedEvent } from '../recurrence/series';
+import type { Occurrence, Recurrence, SavedEvent } from '../recurrence/series';
 import { createTemplate } from '../recurrence/template';
 import type { Edit } from '../threeWayMerge';
 import type { EventRecord } from './event';
@@ -32,7 +32,7 @@ export interface SaveSummary {
   /** The events that lose a value from a This one edit. */
   ownEditCount: number;
   /** In ascending date order. */
-  keptEvents: EventRecord[];
+  keptEvents: Occurrence[];
 }
 
 export function summarizeDeletion({ deletedEvents }: EventChangeSet): DeletionSummary {
@@ -83,7 +83,7 @@ export function summarizeSave(saved: SavedEvent | null, changeSet: EventChangeSe
   return {
     recurrence: changeSet.recurrence,
     changedCount: changes.length,
-    movedDates: moves.map(({ after }) => after.date),
+    movedDates: moves.flatMap(({ after }) => after.date ?? []),
     addedCount: changeSet.createdEvents.length,
     removedCount: changeSet.deletedEvents.length,
     wentCount: union(changes, moves).filter(({ before }) => before.list === 'went').length,

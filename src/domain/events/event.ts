@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { BudgetItem } from '../budget/budgetItem';
+import type { LocalDate } from '../dates';
 import type { Destination } from '../destinations/destination';
 import type { Photo } from '../photos/photo';
 import {
@@ -22,7 +23,8 @@ export const eventFieldSchemas = {
     .min(1, createErrorParams('titleRequired'))
     .max(MAX_TITLE_LENGTH, createErrorParams('titleTooLong')),
   list: z.enum(EVENT_LISTS),
-  date: localDateSchema,
+  /** Null for a Someday event. */
+  date: localDateSchema.nullable(),
   startTime: localTimeSchema.nullable(),
   /** On the last day of the event, or on the next day if `endsAfterMidnight`. */
   endTime: localTimeSchema.nullable(),
@@ -35,9 +37,30 @@ export const eventFieldSchemas = {
   tripId: idSchema.nullable(),
 };
 
+/** The values that every Someday event has. */
+export const SOMEDAY_FIELDS = {
+  list: 'want',
+  date: null,
+  startTime: null,
+  endTime: null,
+  endDate: null,
+  tripId: null,
+} as const;
+
+export const SOMEDAY_FIELD_NAMES = Object.keys(SOMEDAY_FIELDS) as (keyof typeof SOMEDAY_FIELDS)[];
+
 export const eventFieldsSchema = z
   .object(eventFieldSchemas)
-  .refine(({ date, endDate }) => endDate === null || endDate >= date, {
+  .refine(
+    event =>
+      event.date !== null ||
+      SOMEDAY_FIELD_NAMES.every(name => event[name] === SOMEDAY_FIELDS[name]),
+    {
+      error: 'date can be null only in the list "want", without a time, an endDate or a tripId',
+      path: ['date'],
+    },
+  )
+  .refine(({ date, endDate }) => date === null || endDate === null || endDate >= date, {
     ...createErrorParams('endDateBeforeDate'),
     path: ['endDate'],
   })
@@ -76,6 +99,11 @@ export interface EventRecord extends EventContent, RecordFields, EventItems {
   id: string;
   /** Derived when the record is read. An event that has activities is a trip. */
   activityCount: number;
+}
+
+/** Any event but a Someday event. `isDated` narrows to it. */
+export interface DatedEvent extends EventRecord {
+  date: LocalDate;
 }
 
 /** Creates a record that belongs to no series. */

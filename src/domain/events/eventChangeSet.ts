@@ -1,4 +1,4 @@
-import type { Recurrence } from '../recurrence/series';
+import type { Occurrence, Recurrence } from '../recurrence/series';
 import type { EventRecord } from './event';
 
 /** The rows that one operation changes. It is planned without I/O and applied in one transaction. */
@@ -9,7 +9,7 @@ export interface EventChangeSet {
   updatedEvents: EventRecord[];
   deletedEvents: EventRecord[];
   /** The events that are exempt from a move or a removal. Only a confirmation uses them. */
-  keptEvents: EventRecord[];
+  keptEvents: Occurrence[];
 }
 
 export function createChangeSet(changes: Partial<EventChangeSet>): EventChangeSet {

@@ -29,7 +29,7 @@ export interface EventDetails extends EventRecord {
   recurrence: AnchoredRule | null;
 }
 
-export function createEmptyDraft(list: EventList, date: LocalDate): EventDraft {
+export function createEmptyDraft(list: EventList, date: LocalDate | null): EventDraft {
   return {
     title: '',
     list,

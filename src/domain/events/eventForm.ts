@@ -47,7 +47,7 @@ export function createEventFormSchema(savedRule: RecurrenceRule | null, today: L
   return eventDraftSchema
     .safeExtend({ tagText: tagTextSchema })
     .superRefine(({ recurrence, date }, context) => {
-      const errorCode = recurrence && findRuleErrorCode(recurrence, date);
+      const errorCode = recurrence && date && findRuleErrorCode(recurrence, date);
       if (errorCode) {
         context.addIssue({ code: 'custom', path: ['recurrence'], message: errorCode });
       }

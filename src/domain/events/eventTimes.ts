@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { addDaysToDate, type LocalDateTime, type LocalTime } from '../dates';
-import { countEventDays, type EventDates } from './eventDates';
+import { countEventDays, type EventDates, type OptionalEventDates } from './eventDates';
 
 export interface EventTimes {
   startTime: LocalTime | null;
@@ -40,7 +40,7 @@ export function suggestEndTime(startTime: LocalTime): LocalTime {
 
 /** Returns the `endTime` for `newStartTime`. An event of one day keeps its duration. */
 export function calculateEndTime(
-  event: EventDates & EventTimes,
+  event: OptionalEventDates & EventTimes,
   newStartTime: LocalTime | null,
 ): LocalTime | null {
   const { startTime, endTime } = event;

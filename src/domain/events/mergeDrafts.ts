@@ -1,8 +1,8 @@
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
 import { getTagKey } from '../tags/tag';
 import { mergeLists, mergeValue, selectField, type Edit } from '../threeWayMerge';
-import { EVENT_FIELD_NAMES, type EventFields } from './event';
+import { EVENT_FIELD_NAMES, SOMEDAY_FIELD_NAMES, type EventFields } from './event';
 import type { EventDraft } from './eventDraft';
 
 /** The fields that a rule of `eventFieldsSchema` relates. Each group is merged as one value. */
@@ -10,6 +10,9 @@ const DEPENDENT_FIELD_GROUPS: (keyof EventFields)[][] = [
   ['date', 'endDate'],
   ['startTime', 'endTime'],
 ];
+
+/** A null `date` constrains each of these fields. */
+const SCHEDULE_FIELDS = [...SOMEDAY_FIELD_NAMES, 'recurrence'] as const;
 
 function mergeItems<Item extends { id: string }>(target: Item[], edit: Edit<Item[]>): Item[] {
   return mergeLists(target, edit, item => item.id).map(item => {
@@ -26,7 +29,7 @@ export function mergeDrafts(target: EventDraft, edit: Edit<EventDraft>): EventDr
   const dependentFields = DEPENDENT_FIELD_GROUPS.filter(group =>
     group.some(field => editedFields.includes(field)),
   ).flat();
-  return {
+  const merged = {
     ...pick(target, EVENT_FIELD_NAMES),
     ...pick(after, [...editedFields, ...dependentFields]),
     recurrence: mergeValue(target.recurrence, selectField(edit, 'recurrence')),
@@ -35,4 +38,8 @@ export function mergeDrafts(target: EventDraft, edit: Edit<EventDraft>): EventDr
     destinations: mergeItems(target.destinations, selectField(edit, 'destinations')),
     photos: mergeItems(target.photos, selectField(edit, 'photos')),
   };
+  const isScheduleEdited = SCHEDULE_FIELDS.some(field => !isEqual(before[field], after[field]));
+  return merged.date === null && isScheduleEdited
+    ? { ...merged, ...pick(after, SCHEDULE_FIELDS) }
+    : merged;
 }

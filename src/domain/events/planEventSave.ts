@@ -6,8 +6,9 @@ import { planFutureEdit } from '../recurrence/planFutureEdit';
 import { anchorRule, type RecurrenceRule } from '../recurrence/rule';
 import type { Occurrence, SavedEvent, SeriesScope } from '../recurrence/series';
 import { createTemplate, getTemplateItemId } from '../recurrence/template';
-import { createEventRecord, type EventContent, type EventRecord } from './event';
+import { createEventRecord, type EventRecord } from './event';
 import { createChangeSet, type EventChangeSet } from './eventChangeSet';
+import { isDated, type Dated } from './eventDates';
 import { toEventContent, type EventDraft } from './eventDraft';
 
 export interface EventSaveRequest {
@@ -37,6 +38,7 @@ export function planEventSave(
     const { event, changeSet } = planSeriesStart(editedEvent, draft.recurrence, today);
     return { ...changeSet, updatedEvents: [event] };
   }
+  assertSeriesDate(eventId, draft);
   if (scope === 'allFuture') {
     return planFutureEdit(saved.series, saved.event, draft, today);
   }
@@ -45,10 +47,20 @@ export function planEventSave(
   if (isRuleChanged(recurrence.finalEventId === eventId ? null : recurrence, draft.recurrence)) {
     throw new Error(`scope "thisOne" cannot change the recurrence rule of event ${eventId}`);
   }
-  return createChangeSet({ updatedEvents: [applyOwnEdit(saved.event, content)] });
+  return createChangeSet({ updatedEvents: [applyOwnEdit(saved.event, draft)] });
 }
 
-function applyOwnEdit(event: Occurrence, content: EventContent): Occurrence {
+function assertSeriesDate<Event extends Pick<EventRecord, 'date'>>(
+  eventId: string,
+  event: Event,
+): asserts event is Dated<Event> {
+  if (!isDated(event)) {
+    throw new Error(`date must not be null for the repeating event ${eventId}`);
+  }
+}
+
+function applyOwnEdit(event: Occurrence, draft: Dated<EventDraft>): Occurrence {
+  const content = { ...toEventContent(draft), date: draft.date };
   const isOwnEdit = isRepeatingFieldChanged(event, { ...content, mapDisplay: event.mapDisplay });
   return { ...event, ...content, isModified: event.isModified || isOwnEdit };
 }
@@ -58,6 +70,7 @@ function planSeriesStart(event: EventRecord, rule: RecurrenceRule | null, today:
   if (rule === null) {
     return { event, changeSet: createChangeSet({}) };
   }
+  assertSeriesDate(event.id, event);
   const recurrence = {
     ...anchorRule(rule, event.date),
     id: createId(),
@@ -66,8 +79,8 @@ function planSeriesStart(event: EventRecord, rule: RecurrenceRule | null, today:
     finalEventId: null,
     template: createTemplate(event),
   };
-  const changeSet = createChangeSet(planExtension(recurrence, [], today));
-  const createdEvents = changeSet.createdEvents.map(occurrence =>
+  const extension = planExtension(recurrence, [], today);
+  const createdEvents = extension.createdEvents.map(occurrence =>
     occurrence.date < today ? { ...occurrence, list: event.list } : occurrence,
   );
   const budgetItems = event.budgetItems.map(item => ({
@@ -76,6 +89,6 @@ function planSeriesStart(event: EventRecord, rule: RecurrenceRule | null, today:
   }));
   return {
     event: { ...event, budgetItems, recurrenceId: recurrence.id, occurrenceDate: event.date },
-    changeSet: { ...changeSet, createdEvents },
+    changeSet: createChangeSet({ ...extension, createdEvents }),
   };
 }

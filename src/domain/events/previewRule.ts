@@ -65,8 +65,8 @@ export function previewRule(
       event => event.id,
     );
     const writtenEvents = [...changeSet.updatedEvents, ...changeSet.createdEvents];
-    const dates = unionBy(writtenEvents, remainingEvents, event => event.id).map(
-      event => event.date,
+    const dates = unionBy(writtenEvents, remainingEvents, event => event.id).flatMap(
+      event => event.date ?? [],
     );
     return { laterDates: dates.filter(eventDate => eventDate > date).sort() };
   } catch (error) {

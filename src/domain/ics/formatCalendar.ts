@@ -4,7 +4,7 @@ import ICAL from 'ical.js';
 import { addDaysToDate, type LocalDateTime } from '../dates';
 import { getAddressText } from '../destinations/addresses';
 import type { Destination } from '../destinations/destination';
-import type { EventRecord } from '../events/event';
+import type { DatedEvent } from '../events/event';
 import { getEndDateTime } from '../events/eventTimes';
 import { formatWallDateTime } from './calendarTime';
 import { formatEventUid } from './eventUid';
@@ -26,7 +26,7 @@ function createDateTimeProperty(name: string, { date, time }: LocalDateTime): Jc
   return [name, {}, 'date-time', `${date}T${time}:00`];
 }
 
-function createDateProperties(event: EventRecord): JcalProperty[] {
+function createDateProperties(event: DatedEvent): JcalProperty[] {
   const { date, startTime, endDate } = event;
   const lastDate = endDate ?? date;
   if (startTime === null) {
@@ -61,7 +61,7 @@ function createCategoryProperties(tagNames: readonly string[]): JcalProperty[] {
 }
 
 /** Returns a VEVENT without a rule, because a monthly RRULE skips the months that Wend clamps. */
-export function formatCalendarEvent(event: EventRecord, currentTime: Date): string {
+export function formatCalendarEvent(event: DatedEvent, currentTime: Date): string {
   const properties: JcalProperty[] = [
     createTextProperty('uid', formatEventUid(event.id)),
     ['dtstamp', {}, 'date-time', `${formatWallDateTime(currentTime.getTime())}Z`],

@@ -1,5 +1,5 @@
 import type { DestinationFields } from '../destinations/destination';
-import type { EventContent, EventFields } from '../events/event';
+import type { DatedEvent, EventContent } from '../events/event';
 
 export const MAX_FILE_SIZE_BYTES = 20_000_000;
 const MAX_EVENT_COUNT = 20_000;
@@ -32,7 +32,7 @@ export interface EntryContent extends Pick<EventContent, 'title' | 'notes' | 'ta
 
 /** An event that the user can select for import. */
 export interface ImportCandidate
-  extends EntryContent, Pick<EventFields, 'list' | 'date' | 'startTime' | 'endDate'> {
+  extends EntryContent, Pick<DatedEvent, 'list' | 'date' | 'startTime' | 'endDate'> {
   importKey: string;
   /** The id of the event that Wend exported this one from. */
   exportedEventId: string | null;

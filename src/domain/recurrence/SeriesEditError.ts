@@ -1,8 +1,8 @@
-import type { EventRecord } from '../events/event';
+import type { DatedEvent } from '../events/event';
 
 export type SeriesEditFailure =
   | { code: 'tooManyOccurrences' | 'dateOutOfRange' }
-  | { code: 'notAfterPreviousEvent'; previousEvent: EventRecord };
+  | { code: 'notAfterPreviousEvent'; previousEvent: DatedEvent };
 
 /** A save was refused before it changed any data. */
 export class SeriesEditError extends Error {

@@ -46,6 +46,7 @@ export function planGeneration(recurrence: Recurrence, dates: readonly LocalDate
     recurrence: { ...recurrence, lastGeneratedDate: dates.at(-1) ?? recurrence.lastGeneratedDate },
     createdEvents: dates.map(date => ({
       ...createEventRecord(createId(), instantiateTemplate(recurrence.template, date, 'want')),
+      date,
       recurrenceId: recurrence.id,
       occurrenceDate: date,
     })),

@@ -2,6 +2,7 @@ import { differenceBy, intersectionBy, isEqual, keyBy, partition } from 'es-tool
 
 import { getLaterDate, MAX_DATE, type LocalDate } from '../dates';
 import { createChangeSet, type EventChangeSet } from '../events/eventChangeSet';
+import type { Dated } from '../events/eventDates';
 import { toEventContent, type EventDraft } from '../events/eventDraft';
 import { changePattern } from './changePattern';
 import { planExtension } from './generation';
@@ -71,7 +72,7 @@ function applyUntil(series: EditedSeries, until: LocalDate | null): EditedSeries
 }
 
 /** Applies the date and the rule of `draft`. A move alone adds no event. */
-function applySchedule(series: EditedSeries, draft: EventDraft, today: LocalDate) {
+function applySchedule(series: EditedSeries, draft: Dated<EventDraft>, today: LocalDate) {
   const { recurrence, event, otherEvents } = series;
   const { date, recurrence: rule } = draft;
   if (rule === null) {
@@ -100,7 +101,7 @@ function applySchedule(series: EditedSeries, draft: EventDraft, today: LocalDate
 export function planFutureEdit(
   series: Series,
   savedEvent: Occurrence,
-  draft: EventDraft,
+  draft: Dated<EventDraft>,
   today: LocalDate,
 ): EventChangeSet {
   const edited = applySchedule(applyFields(series, savedEvent, draft), draft, today);

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { hasActual } from '../budget/costs';
 import { addDaysToDate, getEarlierDate, getLaterDate, MIN_DATE, type LocalDate } from '../dates';
-import type { EventRecord } from '../events/event';
+import type { DatedEvent, EventRecord } from '../events/event';
 import { idSchema, localDateSchema } from '../validation';
 import { alignDateToRule, anchoredRuleSchema } from './rule';
 import { eventTemplateSchema } from './template';
@@ -23,7 +23,7 @@ export type Recurrence = z.infer<typeof recurrenceSchema>;
 
 export type SeriesScope = 'thisOne' | 'allFuture';
 
-export interface Occurrence extends EventRecord {
+export interface Occurrence extends DatedEvent {
   recurrenceId: string;
 }
 

@@ -56,7 +56,7 @@ export function instantiateTemplateItem(templateItem: TemplateItem): BudgetItem 
 /** Creates the content of one event on `date`, with new ids for its child rows. */
 export function instantiateTemplate(
   { endOffsetDays, budgetItems, destinations, ...fields }: EventTemplate,
-  date: LocalDate,
+  date: LocalDate | null,
   list: EventList,
 ): EventContent {
   return {

@@ -9,12 +9,12 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../dates';
-import type { EventList, EventRecord } from '../events/event';
+import type { DatedEvent, EventList } from '../events/event';
 import { countEventDays, isPastEvent, type EventDates } from '../events/eventDates';
 import type { Genre } from '../genres/genre';
 
 /** An event as it appears on one of its days. */
-export interface DayEvent extends EventRecord {
+export interface DayEvent extends DatedEvent {
   genre: Genre | null;
   /** From 1 to `dayCount`. */
   dayNumber: number;
@@ -38,7 +38,7 @@ export interface DaySummary {
   hasWant: boolean;
 }
 
-export function toDayEvent(event: EventRecord, genre: Genre | null, date: LocalDate): DayEvent {
+export function toDayEvent(event: DatedEvent, genre: Genre | null, date: LocalDate): DayEvent {
   return {
     ...event,
     genre,

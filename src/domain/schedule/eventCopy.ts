@@ -2,6 +2,7 @@ import { addDaysToDate, countDaysBetween, getLaterDate, MIN_DATE, type LocalDate
 import {
   createEventRecord,
   MAX_TITLE_LENGTH,
+  SOMEDAY_FIELDS,
   type EventList,
   type EventRecord,
 } from '../events/event';
@@ -12,13 +13,23 @@ import { truncateText } from '../text';
 /** Each copy is shifted by the number of days from `sourceDate` to `targetDate`. */
 export interface CopyRequest {
   eventIds: readonly string[];
-  sourceDate: LocalDate;
-  targetDate: LocalDate;
+  /** Null for a copy from Someday. */
+  sourceDate: LocalDate | null;
+  /** Null for a copy to Someday, which is always in Want. */
+  targetDate: LocalDate | null;
   list: EventList;
 }
 
 function appendTitleSuffix(title: string, suffix: string): string {
   return truncateText(title, MAX_TITLE_LENGTH - suffix.length).trimEnd() + suffix;
+}
+
+function calculateCopyDate(date: LocalDate | null, { sourceDate, targetDate }: CopyRequest) {
+  if (date === null || sourceDate === null || targetDate === null) {
+    return targetDate;
+  }
+  // A multi-day event can start before targetDate, and so before MIN_DATE.
+  return getLaterDate(addDaysToDate(date, countDaysBetween(sourceDate, targetDate)), MIN_DATE);
 }
 
 /**
@@ -27,15 +38,14 @@ function appendTitleSuffix(title: string, suffix: string): string {
  */
 export function createEventCopy(
   event: EventRecord,
-  { sourceDate, targetDate, list }: CopyRequest,
+  request: CopyRequest,
   titleSuffix: string,
 ): EventRecord {
-  const shiftedDate = addDaysToDate(event.date, countDaysBetween(sourceDate, targetDate));
-  // A multi-day event can start before targetDate, and so before MIN_DATE.
-  const date = getLaterDate(shiftedDate, MIN_DATE);
-  const content = instantiateTemplate(createTemplate(event), date, list);
+  const date = calculateCopyDate(event.date, request);
+  const content = instantiateTemplate(createTemplate(event), date, request.list);
   return createEventRecord(createId(), {
     ...content,
+    ...(date === null && SOMEDAY_FIELDS),
     title: date === event.date ? appendTitleSuffix(event.title, titleSuffix) : event.title,
     budgetItems: content.budgetItems.map(item => ({ ...item, templateItemId: null })),
   });

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useToday } from '../../context/TodayProvider';
-import { getLaterDate } from '../../domain/dates';
+import { getLaterDate, type LocalDate } from '../../domain/dates';
 import type { EventList } from '../../domain/events/event';
 import { getDefaultList } from '../../domain/schedule/daySchedule';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
@@ -30,11 +30,13 @@ export function CopyForm({ initialSource }: CopyFormProps) {
   const today = useToday();
   const source = useCopySource(initialSource);
   const { submitCopy, isCopying, hasCopyFailed } = useCopySubmission();
-  const [targetDate, setTargetDate] = useState(getLaterDate(initialSource.date, today));
+  const [targetDate, setTargetDate] = useState<LocalDate | null>(
+    getLaterDate(initialSource.date, today),
+  );
   const [chosenList, setChosenList] = useState<EventList | null>(null);
 
   const { sourceDate, selectedEvents } = source;
-  const list = chosenList ?? getDefaultList(targetDate, today);
+  const list = targetDate === null ? 'want' : (chosenList ?? getDefaultList(targetDate, today));
   const eventIds = selectedEvents.map(event => event.id);
   const hasSelection = eventIds.length > 0;
 

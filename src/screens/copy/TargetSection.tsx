@@ -10,9 +10,10 @@ import { spacing } from '../../theme';
 import { DateRow } from './DateRow';
 
 export interface TargetSectionProps {
-  date: LocalDate;
+  /** Null copies to Someday, which is always in Want. */
+  date: LocalDate | null;
   list: EventList;
-  onDateChange: (date: LocalDate) => void;
+  onDateChange: (date: LocalDate | null) => void;
   onListChange: (list: EventList) => void;
 }
 
@@ -27,8 +28,16 @@ export function TargetSection({ date, list, onDateChange, onListChange }: Target
           sheetTitle={t('chooseTargetDate')}
           date={date}
           onChange={onDateChange}
+          onClear={() => onDateChange(null)}
         />
-        <ListSelector role="radiogroup" value={list} onChange={onListChange} style={styles.list} />
+        {date !== null && (
+          <ListSelector
+            role="radiogroup"
+            value={list}
+            onChange={onListChange}
+            style={styles.list}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -7,7 +7,7 @@ import { useCopyEvents, useUndoCopy } from '../../hooks/schedule';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 
-/** Creates the copies once, then shows them in the Day Schedule of the target date. */
+/** Creates the copies once, then shows them in the target date's schedule, or else in Want. */
 export function useCopySubmission() {
   const { t } = useTranslation(['copy', 'common']);
   const navigation = useRootNavigation();
@@ -40,9 +40,17 @@ export function useCopySubmission() {
     },
   });
 
-  const submitCopy = useMutateOnce(mutate, (_copies, { targetDate }) =>
-    navigation.popTo('DaySchedule', { date: targetDate }),
-  );
+  function showCopies([firstCopy]: EventRecord[], { targetDate, list }: CopyRequest) {
+    if (targetDate === null) {
+      navigation.popTo('Home', {
+        request: firstCopy && { kind: 'showEvent', eventId: firstCopy.id, list },
+      });
+    } else {
+      navigation.popTo('DaySchedule', { date: targetDate });
+    }
+  }
+
+  const submitCopy = useMutateOnce(mutate, showCopies);
 
   return { submitCopy, isCopying: isPending, hasCopyFailed: isError };
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
-import { countEventDays } from '../../domain/events/eventDates';
+import { countEventDays, type Dated } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { endsAfterMidnight } from '../../domain/events/eventTimes';
 import type { AnchoredRule } from '../../domain/recurrence/rule';
@@ -15,7 +15,7 @@ import { sizes, spacing } from '../../theme';
 import { useRuleText } from '../recurrence/useRuleText';
 
 export interface DateLinesProps {
-  event: EventDetails;
+  event: Dated<EventDetails>;
 }
 
 /** The date, which opens the Day Schedule, and the rule of a repeating event. */

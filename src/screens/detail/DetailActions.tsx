@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
+import type { LocalDate } from '../../domain/dates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
@@ -12,10 +13,24 @@ export interface DetailActionsProps {
   event: EventDetails;
 }
 
+function PdfButton({ date }: { date: LocalDate }) {
+  const { t } = useTranslation('pdf');
+  const { exportPdf, isExporting } = usePdfExport(date);
+  return (
+    <Button
+      variant="outline"
+      icon="file-pdf-box"
+      label={t('action')}
+      isLoading={isExporting}
+      onPress={exportPdf}
+      style={styles.secondary}
+    />
+  );
+}
+
 export function DetailActions({ event }: DetailActionsProps) {
-  const { t } = useTranslation(['detail', 'common', 'pdf']);
+  const { t } = useTranslation(['detail', 'common']);
   const navigation = useRootNavigation();
-  const { exportPdf, isExporting } = usePdfExport(event.date);
   return (
     <ActionBar>
       <Button
@@ -25,14 +40,7 @@ export function DetailActions({ event }: DetailActionsProps) {
         onPress={() => navigation.navigate('CopySchedule', { eventId: event.id })}
         style={styles.secondary}
       />
-      <Button
-        variant="outline"
-        icon="file-pdf-box"
-        label={t('pdf:action')}
-        isLoading={isExporting}
-        onPress={exportPdf}
-        style={styles.secondary}
-      />
+      {event.date !== null && <PdfButton date={event.date} />}
       <Button
         icon="pencil-outline"
         label={t('common:edit')}

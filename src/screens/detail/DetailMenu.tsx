@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +33,7 @@ export function DetailMenu({ event }: DetailMenuProps) {
         isOpen={openSheet === 'menu'}
         onClose={() => setOpenSheet(null)}
         title={event.title}
-        actions={[
+        actions={compact([
           {
             label: t('moveTo', { list: t(`common:list.${otherList}`) }),
             icon: 'swap-horizontal',
@@ -45,7 +46,7 @@ export function DetailMenu({ event }: DetailMenuProps) {
             isDestructive: true,
             onPress: () => setOpenSheet('deletion'),
           },
-        ]}
+        ])}
       />
       <DeleteEventSheet
         event={event}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { GenreIcon } from '../../components/GenreIcon';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { useToday } from '../../context/TodayProvider';
+import { isDated } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { useFormatter } from '../../i18n';
 import { createScheduleText } from '../../i18n/scheduleText';
@@ -49,7 +50,7 @@ export function EventHeading({ event }: EventHeadingProps) {
             />
           )}
         </View>
-        <DateLines event={event} />
+        {isDated(event) && <DateLines event={event} />}
       </View>
       {tagNames.length > 0 && <TagLinks tagNames={tagNames} />}
     </View>

@@ -1,18 +1,52 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
+import { DatePickerSheet } from '../../components/DatePickerSheet';
 import { ListSelector } from '../../components/ListSelector';
+import { useToday } from '../../context/TodayProvider';
+import type { LocalDate } from '../../domain/dates';
 import type { EventList } from '../../domain/events/event';
 import { useEventForm } from '../shared/useEventForm';
 
+/** A Someday event moves to Went only once the user has picked its date. */
 export function ListField() {
-  const { control } = useEventForm();
+  const { t } = useTranslation();
+  const today = useToday();
+  const { control, getValues, setValue } = useEventForm();
   const { field } = useController({ control, name: 'list' });
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
 
-  function handleChange(list: EventList) {
+  function selectList(list: EventList) {
     field.onChange(list);
     // onBlur marks the field as touched, after which no date changes it.
     field.onBlur();
   }
 
-  return <ListSelector role="radiogroup" value={field.value} onChange={handleChange} />;
+  function handleChange(list: EventList) {
+    if (list === 'went' && getValues('date') === null) {
+      setIsDateSheetOpen(true);
+    } else {
+      selectList(list);
+    }
+  }
+
+  function handleDateSelect(date: LocalDate) {
+    setValue('date', date);
+    selectList('went');
+  }
+
+  return (
+    <>
+      <ListSelector role="radiogroup" value={field.value} onChange={handleChange} />
+      <DatePickerSheet
+        isOpen={isDateSheetOpen}
+        title={t('askWentDate')}
+        value={null}
+        today={today}
+        onSelect={handleDateSelect}
+        onClose={() => setIsDateSheetOpen(false)}
+      />
+    </>
+  );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import type { LocalDate } from '../../domain/dates';
 import { calculateEndDate, getEndOffsetDays } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { anchorEditedRule } from '../../domain/events/previewRule';
+import { canBecomeSomeday } from '../../domain/events/someday';
 import type { RecurrenceRule } from '../../domain/recurrence/rule';
 import { useFormatter } from '../../i18n';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
@@ -32,8 +33,8 @@ type SheetName = 'date' | 'endDate' | 'repeat';
 
 /** The date and, as chips under it, the times, the end date and the repeat rule. */
 export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
-  const { t } = useTranslation(['editor', 'recurrence']);
-  const { formatDateWithYear, formatMonthDayYear } = useFormatter();
+  const { t } = useTranslation(['editor', 'common', 'recurrence']);
+  const { formatDateWithYear, formatDateRangeWithYear, formatMonthDayYear } = useFormatter();
   const { formatRule } = useRuleText();
   const getValidationMessage = useValidationMessage();
   const today = useToday();
@@ -41,12 +42,15 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
   const { field: date } = useController({ control, name: 'date' });
   const { field: endDate } = useController({ control, name: 'endDate' });
   const { field: rule, fieldState: ruleState } = useController({ control, name: 'recurrence' });
+  const [list, tripId] = useWatch({ control, name: ['list', 'tripId'] });
+  const canClearDate =
+    list === 'want' && tripId === null && (savedEvent === null || canBecomeSomeday(savedEvent));
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [pickedEndDate, setPickedEndDate] = useState<LocalDate | null>(null);
 
-  function describeRule(editedRule: RecurrenceRule): string {
+  function describeRule(editedRule: RecurrenceRule, startDate: LocalDate): string {
     const { until } = editedRule;
-    const patternText = formatRule(anchorEditedRule(savedEvent, editedRule, date.value));
+    const patternText = formatRule(anchorEditedRule(savedEvent, editedRule, startDate));
     return until === null
       ? patternText
       : t('recurrence:ruleUntil', { rule: patternText, date: formatMonthDayYear(until) });
@@ -80,6 +84,14 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
     void trigger('recurrence');
   }
 
+  function clearDate() {
+    setValue('endTime', null);
+    setValue('startTime', null);
+    handleEndDateSelect(null);
+    handleRuleSelect(null);
+    date.onChange(null);
+  }
+
   function replaceEndDate(suggestedRule: RecurrenceRule) {
     handleEndDateSelect(null);
     handleRuleSelect(suggestedRule);
@@ -91,28 +103,30 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
         <Row
           icon="calendar-blank-outline"
           title={t('date')}
-          value={formatDateWithYear(date.value)}
+          value={formatDateRangeWithYear(date.value, null)}
           onPress={() => setOpenSheet('date')}
         />
-        <View style={styles.chips}>
-          <TimeChips />
-          <FieldChip
-            icon={endDate.value ? 'calendar-arrow-right' : 'plus'}
-            fieldName={t('endDate')}
-            valueText={endDate.value && formatDateWithYear(endDate.value)}
-            onPress={() => setOpenSheet('endDate')}
-          />
-          <FieldChip
-            icon="repeat"
-            fieldName={t('recurrence:title')}
-            valueText={rule.value && describeRule(rule.value)}
-            emptyValueText={t('recurrence:never')}
-            onPress={() => setOpenSheet('repeat')}
-          />
-        </View>
+        {date.value !== null && (
+          <View style={styles.chips}>
+            <TimeChips />
+            <FieldChip
+              icon={endDate.value ? 'calendar-arrow-right' : 'plus'}
+              fieldName={t('endDate')}
+              valueText={endDate.value && formatDateWithYear(endDate.value)}
+              onPress={() => setOpenSheet('endDate')}
+            />
+            <FieldChip
+              icon="repeat"
+              fieldName={t('recurrence:title')}
+              valueText={rule.value && describeRule(rule.value, date.value)}
+              emptyValueText={t('recurrence:never')}
+              onPress={() => setOpenSheet('repeat')}
+            />
+          </View>
+        )}
       </Card>
       <FieldError message={getValidationMessage(ruleState.error)} />
-      {rule.value && endDate.value && (
+      {date.value && rule.value && endDate.value && (
         <LongEventNotice
           date={date.value}
           endDate={endDate.value}
@@ -127,6 +141,7 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
         value={date.value}
         today={today}
         onSelect={handleDateSelect}
+        clearAction={canClearDate ? { label: t('common:noDate'), onPress: clearDate } : undefined}
         onClose={closeSheet}
       />
       <DatePickerSheet
@@ -134,7 +149,7 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
         title={t('endDate')}
         value={endDate.value}
         today={today}
-        minDate={date.value}
+        minDate={date.value ?? undefined}
         onSelect={handleEndDateSelect}
         clearAction={
           endDate.value
@@ -143,7 +158,7 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
         }
         onClose={closeSheet}
       />
-      {openSheet === 'repeat' && (
+      {openSheet === 'repeat' && date.value && (
         <RepeatSheet
           eventId={eventId}
           date={date.value}

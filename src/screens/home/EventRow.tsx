@@ -14,12 +14,16 @@ const MemoizedEventCard = memo(EventCard, isEqual);
 
 export function EventRow({ monthHeader, ...cardProps }: EventRowProps) {
   const { event, isDragged, actions } = cardProps;
+  const { date } = event;
   return (
     <View>
       {/* A dragged row keeps its height, because the list has already measured it. */}
       <View style={[styles.header, isDragged && styles.hidden]}>
         {monthHeader && (
-          <MonthHeader summary={monthHeader} onPress={() => actions.openMonth(event.date)} />
+          <MonthHeader
+            summary={monthHeader}
+            onPress={date === null ? undefined : () => actions.openMonth(date)}
+          />
         )}
       </View>
       <MemoizedEventCard {...cardProps} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
@@ -11,31 +11,41 @@ import { sizes, spacing } from '../../theme';
 
 export interface MonthHeaderProps {
   summary: MonthSummary;
-  onPress: () => void;
+  /** The Someday header opens nothing. */
+  onPress?: () => void;
 }
 
 export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const monthName = formatter.formatMonthYear(summary.month);
+  const monthName =
+    summary.month === null ? t('someday') : formatter.formatMonthYear(summary.month);
   const countText = t('eventCount', { count: summary.eventCount });
   const totalTexts = createCostText(formatter).formatLabeledTotals(summary.totals);
   const figures = [countText, ...totalTexts];
   const hasTotalsLine = totalTexts.length > 1;
 
-  return (
-    <PressableSurface
-      aria-label={[monthName, ...figures].join(', ')}
-      onPress={onPress}
-      style={styles.header}
-    >
+  const content = (
+    <>
       <SectionLabel label={monthName} trailing={hasTotalsLine ? countText : figures.join(' · ')} />
       {hasTotalsLine && (
         <AppText variant="mono" color="textTertiary" style={styles.totals}>
           {totalTexts.join(' · ')}
         </AppText>
       )}
+    </>
+  );
+
+  return onPress ? (
+    <PressableSurface
+      aria-label={[monthName, ...figures].join(', ')}
+      onPress={onPress}
+      style={styles.header}
+    >
+      {content}
     </PressableSurface>
+  ) : (
+    <View style={styles.header}>{content}</View>
   );
 }
 

@@ -1,9 +1,10 @@
 import { noop } from 'es-toolkit';
 
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
-import { listEventIds } from '../../database/repositories/exchangeRepository';
+import { listDatedEventIds } from '../../database/repositories/exchangeRepository';
 import { toLocalDate } from '../../domain/dates';
-import type { EventRecord } from '../../domain/events/event';
+import type { DatedEvent } from '../../domain/events/event';
+import { isDated } from '../../domain/events/eventDates';
 import {
   CALENDAR_FOOTER,
   CALENDAR_HEADER,
@@ -28,25 +29,28 @@ function createCalendarFormat(
     header: CALENDAR_HEADER,
     formatEvents: async eventIds => {
       const events = await listEventRecords(database, eventIds);
-      return events.map(event => formatCalendarEvent(event, currentTime)).join('');
+      return events
+        .filter(isDated)
+        .map(event => formatCalendarEvent(event, currentTime))
+        .join('');
     },
     footer: CALENDAR_FOOTER,
   };
 }
 
-/** Writes every event of both lists. */
+/** Writes every dated event of both lists. */
 export async function writeCalendarFile(
   context: ExportContext,
   onProgress: ProgressListener,
 ): Promise<ExportFile> {
   const today = toLocalDate(context.clock.getCurrentTime());
   const format = createCalendarFormat(context, `wend-events-${today}.ics`);
-  return writeExportFile(context, await listEventIds(context.database), format, onProgress);
+  return writeExportFile(context, await listDatedEventIds(context.database), format, onProgress);
 }
 
 export function writeEventFile(
   context: ExportContext,
-  { id, date }: Pick<EventRecord, 'id' | 'date'>,
+  { id, date }: Pick<DatedEvent, 'id' | 'date'>,
 ): Promise<ExportFile> {
   const format = createCalendarFormat(context, `wend-event-${date}.ics`);
   return writeExportFile(context, [id], format, noop);

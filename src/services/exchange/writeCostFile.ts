@@ -49,7 +49,7 @@ export async function writeCostFile(
 
   function createRow(event: CostEvent, item: CostEvent['budgetItems'][number]): string[] {
     const cells = {
-      date: event.date,
+      date: event.date ?? '',
       title: event.title,
       list: listNames[event.list],
       genre: genreNames.get(event.genreId) ?? '',

@@ -6,7 +6,7 @@ const DEFINITION = `(
   creationIndex INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   list TEXT NOT NULL CHECK (list IN ('went', 'want')),
-  date TEXT NOT NULL CHECK (date IS date(date)),
+  date TEXT CHECK (date IS date(date)),
   startTime TEXT CHECK (startTime GLOB '[0-2][0-9]:[0-5][0-9]'),
   timeKey TEXT NOT NULL GENERATED ALWAYS AS (coalesce(startTime, '')) STORED,
   endTime TEXT CHECK (endTime GLOB '[0-2][0-9]:[0-5][0-9]'),
@@ -25,6 +25,8 @@ const DEFINITION = `(
   title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 100),
   searchText TEXT NOT NULL,
   notes TEXT NOT NULL CHECK (length(notes) <= 5000),
+  CHECK (date IS NOT NULL OR list = 'want'),
+  CHECK (date IS NOT NULL OR coalesce(startTime, endDate, recurrenceId, tripId) IS NULL),
   CHECK (endTime IS NULL OR startTime IS NOT NULL),
   CHECK (occurrenceDate IS NULL OR recurrenceId IS NOT NULL)
 ) STRICT`;
