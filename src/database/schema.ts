@@ -48,6 +48,7 @@ export interface DatabaseSchema {
   /** Deleting or merging a tag leaves gaps in `order`; the lowest value marks the first tag. */
   eventTag: ChildRow<'eventTags'>;
   photo: ChildRow<'photos'>;
+  attachment: ChildRow<'attachments'>;
   budgetItem: ChildRow<'budgetItems'>;
   destination: ChildRow<'destinations'> & { searchText: string };
   recurrence: RecurrenceTable;

@@ -20,6 +20,7 @@ const VALIDATION_CODES = [
   'serverUrlInvalid',
   'labelTooLong',
   'destinationNameTooLong',
+  'attachmentNameTooLong',
   'queryTooShort',
   'queryTooLong',
 ] as const;

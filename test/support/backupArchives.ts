@@ -17,6 +17,7 @@ import {
   buildRule,
   getBuiltInGenreId,
 } from '../builders/events';
+import { seedAttachment } from './attachments';
 import { createTestContext } from './createTestContext';
 import { NodeFileStorage } from '../fakes/NodeFileStorage';
 import { seedEvent, stagePhoto } from './seedData';
@@ -24,12 +25,12 @@ import { seedEvent, stagePhoto } from './seedData';
 /** The text of each file by its path. The photos of tests are text too. */
 export type ArchiveFiles = Record<string, string>;
 
-/** Puts rows in every table: 4 events (3 in a series), 2 photos, 2 tags and 1 user genre. */
+/** Fills every table: 4 events (3 in a series), 2 photos, 1 attachment, 2 tags and 1 user genre. */
 export async function seedEveryTable(context: ServiceContext): Promise<void> {
   const userGenre = { id: createId(), name: 'Pottery', iconKey: 'palette-outline', builtIn: 0 };
   await context.database.insertInto('genre').values(userGenre).execute();
   await updateSettings(context.database, { currency: 'EUR', wentSortMode: 'custom' });
-  await seedEvent(context, {
+  const festivalId = await seedEvent(context, {
     title: 'Summer Fest',
     date: '2026-08-10',
     genreId: getBuiltInGenreId('Festival'),
@@ -38,6 +39,7 @@ export async function seedEveryTable(context: ServiceContext): Promise<void> {
     budgetItems: [buildBudgetItem({ actualMinor: 8500 })],
     destinations: [buildDestination()],
   });
+  await seedAttachment(context, festivalId);
   await seedEvent(context, {
     title: '陶芸教室',
     list: 'want',

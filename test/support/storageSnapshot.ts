@@ -37,12 +37,12 @@ export async function readStorageSnapshot({ sqlDriver, fileStorage }: Storage) {
 }
 
 /**
- * The part of the snapshot that a restore reproduces. A restore renames the photo files and sets
+ * The part of the snapshot that a restore reproduces. A restore renames the files and sets
  * `lastBackupAt`, so this has each file's bytes in place of its name, and no `lastBackupAt`.
  */
 export async function readRestorableData(storage: Storage) {
   const { tables, files } = await readStorageSnapshot(storage);
-  const { photo = [], settings = [], ...otherTables } = tables;
+  const { photo = [], attachment = [], settings = [], ...otherTables } = tables;
   return {
     ...otherTables,
     settings: settings.map(({ lastBackupAt, ...row }) => row),
@@ -50,6 +50,10 @@ export async function readRestorableData(storage: Storage) {
       ...row,
       fileBytes: files[`photos/${String(fileUri)}`],
       thumbnailBytes: files[`photos/${String(thumbnailUri)}`],
+    })),
+    attachment: attachment.map(({ fileUri, ...row }) => ({
+      ...row,
+      fileBytes: files[`photos/${String(fileUri)}`],
     })),
     fileCount: Object.keys(files).length,
   };

@@ -51,6 +51,7 @@ export async function countStoredData(database: Database): Promise<DataCounts> {
     .selectNoFrom([
       database.selectFrom('event').select(rowCount).as('events'),
       database.selectFrom('photo').select(rowCount).as('photos'),
+      database.selectFrom('attachment').select(rowCount).as('attachments'),
       database.selectFrom('tag').select(rowCount).as('tags'),
       database.selectFrom('genre').select(rowCount).where('builtIn', '=', 0).as('userGenres'),
     ])

@@ -24,6 +24,7 @@ const ROW_ENCODERS: {
 } = {
   eventTags: identity,
   photos: identity,
+  attachments: identity,
   budgetItems: identity,
   destinations: row => ({ ...row, searchText: normalizeSearchText(row.name) }),
 };

@@ -1,6 +1,6 @@
 import { selectUserGenres, type BackupData } from './backupData';
 
-export const COUNTED_ENTITIES = ['events', 'photos', 'tags', 'userGenres'] as const;
+export const COUNTED_ENTITIES = ['events', 'photos', 'attachments', 'tags', 'userGenres'] as const;
 
 export type DataCounts = Record<(typeof COUNTED_ENTITIES)[number], number>;
 
@@ -9,6 +9,7 @@ export interface BackupSummary {
   counts: DataCounts;
   /** The photos whose full-size file is not in the archive. A restore replaces a lost thumbnail. */
   missingPhotoCount: number;
+  missingAttachmentCount: number;
 }
 
 export function hasUserData(counts: DataCounts): boolean {
@@ -16,18 +17,21 @@ export function hasUserData(counts: DataCounts): boolean {
 }
 
 export function summarizeBackup(
-  { exportedAt, events, photos, tags, genres }: BackupData,
+  { exportedAt, events, photos, attachments, tags, genres }: BackupData,
   archivedFileNames: Iterable<string>,
 ): BackupSummary {
   const availableNames = new Set(archivedFileNames);
+  const isFileMissing = (row: { fileUri: string }) => !availableNames.has(row.fileUri);
   return {
     exportedAt,
     counts: {
       events: events.length,
       photos: photos.length,
+      attachments: attachments.length,
       tags: tags.length,
       userGenres: selectUserGenres(genres).length,
     },
-    missingPhotoCount: photos.filter(photo => !availableNames.has(photo.fileUri)).length,
+    missingPhotoCount: photos.filter(isFileMissing).length,
+    missingAttachmentCount: attachments.filter(isFileMissing).length,
   };
 }

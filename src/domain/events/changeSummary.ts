@@ -14,6 +14,7 @@ export interface DeletionSummary {
   wentCount: number;
   actualCount: number;
   photoCount: number;
+  attachmentCount: number;
   ownEditCount: number;
 }
 
@@ -41,6 +42,7 @@ export function summarizeDeletion({ deletedEvents }: EventChangeSet): DeletionSu
     wentCount: deletedEvents.filter(event => event.list === 'went').length,
     actualCount: deletedEvents.flatMap(event => event.budgetItems).filter(hasActual).length,
     photoCount: deletedEvents.flatMap(event => event.photos).length,
+    attachmentCount: deletedEvents.flatMap(event => event.attachments).length,
     ownEditCount: deletedEvents.filter(event => event.isModified).length,
   };
 }

@@ -3,6 +3,7 @@ import type { ChildRow, EventItems } from './childTables';
 /** The fields that name a file in the photo directory. Deletion, recovery and backup follow them. */
 export const FILE_FIELDS = {
   photos: ['fileUri', 'thumbnailUri'],
+  attachments: ['fileUri'],
 } satisfies { [Table in keyof EventItems]?: (keyof ChildRow<Table>)[] };
 
 export type FileTableName = keyof typeof FILE_FIELDS;

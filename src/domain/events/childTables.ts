@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { attachmentSchema, MAX_ATTACHMENT_COUNT } from '../attachments/attachment';
 import { budgetItemSchema } from '../budget/budgetItem';
 import { destinationSchema } from '../destinations/destination';
 import { MAX_PHOTO_COUNT, photoSchema } from '../photos/photo';
@@ -28,6 +29,14 @@ export const CHILD_TABLES = {
     rowSchema: photoSchema.extend({
       ...positionFields,
       order: positionFields.order.lt(MAX_PHOTO_COUNT),
+    }),
+    uniqueKeys: ORDERED_ITEM_KEYS,
+  },
+  attachments: {
+    sqlName: 'attachment',
+    rowSchema: attachmentSchema.extend({
+      ...positionFields,
+      order: positionFields.order.lt(MAX_ATTACHMENT_COUNT),
     }),
     uniqueKeys: ORDERED_ITEM_KEYS,
   },

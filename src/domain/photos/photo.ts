@@ -7,12 +7,12 @@ export const PHOTO_MAX_EDGE_PX = 2048;
 export const THUMBNAIL_MAX_EDGE_PX = 480;
 
 /** A name directly inside the photo directory, whose own path changes when iOS updates the app. */
-const photoFileNameSchema = z.string().regex(/^[\w-][\w.-]*$/);
+export const storedFileNameSchema = z.string().regex(/^[\w-][\w.-]*$/);
 
 export const photoSchema = z.object({
   id: idSchema,
-  fileUri: photoFileNameSchema,
-  thumbnailUri: photoFileNameSchema,
+  fileUri: storedFileNameSchema,
+  thumbnailUri: storedFileNameSchema,
   width: z.int().positive(),
   height: z.int().positive(),
 });

@@ -55,6 +55,7 @@ export function hasOwnData(event: EventRecord): boolean {
   return (
     event.list === 'went' ||
     event.photos.length > 0 ||
+    event.attachments.length > 0 ||
     event.budgetItems.some(hasActual) ||
     event.activityCount > 0 ||
     event.isModified

@@ -10,7 +10,13 @@ export const backup = {
     daysAgo_one: 'Last backup yesterday',
     daysAgo_other: 'Last backup {{count}} days ago',
   },
-  counts: { events: 'Events', photos: 'Photos', tags: 'Tags', userGenres: 'Your genres' },
+  counts: {
+    events: 'Events',
+    photos: 'Photos',
+    attachments: 'Tickets',
+    tags: 'Tags',
+    userGenres: 'Your genres',
+  },
   creating: {
     title: 'Creating your backup',
     message: 'Your events, photos and settings are going into one file.',

@@ -19,6 +19,7 @@ export const validation = {
   serverUrlInvalid: 'Enter a URL such as https://maps.example.org, without ?, # or @.',
   labelTooLong: 'A label can have up to 100 characters.',
   destinationNameTooLong: 'A name can have up to 200 characters.',
+  attachmentNameTooLong: 'A name can have up to 100 characters.',
   queryTooShort: 'Enter at least 2 characters.',
   queryTooLong: 'A search can have up to 200 characters.',
 } as const satisfies Record<ValidationCode | 'invalid', string>;

@@ -11,7 +11,13 @@ export const backup: Translation<'backup'> = {
     today: '前回のバックアップ：今日',
     daysAgo_other: '前回のバックアップ：{{count}}日前',
   },
-  counts: { events: 'イベント', photos: '写真', tags: 'タグ', userGenres: 'マイジャンル' },
+  counts: {
+    events: 'イベント',
+    photos: '写真',
+    attachments: 'チケット',
+    tags: 'タグ',
+    userGenres: 'マイジャンル',
+  },
   creating: {
     title: 'バックアップを作成中',
     message: 'イベント、写真、設定を1つのファイルにまとめています。',

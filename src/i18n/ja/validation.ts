@@ -18,6 +18,7 @@ export const validation: Translation<'validation'> = {
   serverUrlInvalid: 'https://maps.example.org のように入力してください。?、#、@ は使えません。',
   labelTooLong: '項目名は100文字までです。',
   destinationNameTooLong: '名前は200文字までです。',
+  attachmentNameTooLong: '名前は100文字以内で入力してください。',
   queryTooShort: '2文字以上入力してください。',
   queryTooLong: '検索語は200文字までです。',
 };

@@ -3,6 +3,7 @@ import { difference, intersection } from 'es-toolkit';
 import { replaceAllTables } from '../../database/repositories/backupRepository';
 import { updateSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
+import { createAttachmentFileName } from '../../domain/attachments/attachment';
 import type { BackupData, BackupRow } from '../../domain/backup/backupData';
 import type { FileTableName } from '../../domain/events/childFiles';
 import { createId } from '../../domain/ids';
@@ -57,9 +58,20 @@ async function installFiles(
     return { ...photo, ...newNames };
   }
 
+  async function installAttachment(row: BackupRow<'attachments'>) {
+    const fileUri = createAttachmentFileName(createId(), row.mimeType);
+    await installFile(row.fileUri, fileUri);
+    return { ...row, fileUri };
+  }
+
   await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
   const installedRows: Pick<BackupData, FileTableName> = {
-    photos: await mapWithProgress(data.photos, installPhoto, onProgress),
+    photos: await mapWithProgress(data.photos, installPhoto, scaleProgress(onProgress, 0, 0.9)),
+    attachments: await mapWithProgress(
+      data.attachments,
+      installAttachment,
+      scaleProgress(onProgress, 0.9, 1),
+    ),
   };
   return { ...data, ...installedRows };
 }
@@ -95,7 +107,7 @@ async function replaceData(
   }
 }
 
-/** The rows of a damaged database are unknown, so each photo that the backup lacks is recovered. */
+/** The rows of a damaged database are unknown, so each file that the backup lacks is recovered. */
 async function replaceDamagedData(
   context: ReplacementContext,
   staged: StagedRestore,

@@ -1,5 +1,6 @@
 import type { Database } from '../../schema';
 import type { Migration } from '../Migration';
+import { createAttachmentTable } from './attachment';
 import { rebuildBudgetItemTable } from './budgetItem';
 import { createEditorDraftTable } from './editorDraft';
 import { rebuildEventTable } from './event';
@@ -13,6 +14,7 @@ const STEPS: readonly Migration[] = [
   migrateSearchText,
   rebuildBudgetItemTable,
   createEditorDraftTable,
+  createAttachmentTable,
 ];
 
 export async function migrateToVersion2(transaction: Database): Promise<void> {

@@ -1,6 +1,11 @@
 import type { DocumentUpgrade } from '../DocumentUpgrade';
+import { addAttachmentTable } from './attachment';
 import { upgradeEvents } from './event';
 import { upgradeSeries } from './series';
 
 /** One step for each table or concern that version 2 changes, in the order in which they run. */
-export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [upgradeEvents, upgradeSeries];
+export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [
+  upgradeEvents,
+  upgradeSeries,
+  addAttachmentTable,
+];
