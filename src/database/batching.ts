@@ -31,6 +31,8 @@ export async function insertRows<Table extends keyof DatabaseSchema>(
 }
 
 /** The right operand of `in` for any number of values, bound as one parameter. */
-export function toValueList(values: readonly string[]): RawBuilder<string> {
-  return sql<string>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+export function toValueList<Value extends string | number>(
+  values: readonly Value[],
+): RawBuilder<Value> {
+  return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }

@@ -1,5 +1,4 @@
 import { useDependencies } from '../context/ServiceProvider';
-import { undoEventMove, type MoveSnapshot } from '../database/repositories/eventMoveRepository';
 import { findEventDetails, findSavedEvent } from '../database/repositories/eventReadRepository';
 import type { EventSaveRequest } from '../domain/events/planEventSave';
 import {
@@ -7,7 +6,6 @@ import {
   previewEventDeletion,
   type EventDeletionRequest,
 } from '../services/events/deleteEvent';
-import { moveEvent } from '../services/events/moveEvent';
 import { previewEventSave, saveEvent } from '../services/events/saveEvent';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -54,14 +52,4 @@ export function useEventDeletionPreview(request: EventDeletionRequest) {
 
 export function useDeleteEvent() {
   return useDatabaseMutation(deleteEvent);
-}
-
-export function useMoveEvent() {
-  return useDatabaseMutation(moveEvent);
-}
-
-export function useUndoMove() {
-  return useDatabaseMutation(({ database, clock }, snapshot: MoveSnapshot) =>
-    undoEventMove(database, snapshot, clock.getCurrentTime()),
-  );
 }

@@ -1,81 +1,128 @@
-import type { EventList } from '../../domain/events/event';
+import { sql } from 'kysely';
+
+import type { LocalDate } from '../../domain/dates';
+import type { EventList, EventRecord } from '../../domain/events/event';
+import { toValueList } from '../batching';
+import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
 
-/** The position of an event before its move to the other list. */
-export type MoveSnapshot = Pick<EventTable, 'id' | 'list' | 'sortOrder'>;
+export interface EventMoveRequest {
+  eventIds: readonly string[];
+  list: EventList;
+  /** The date that a Someday event gets. Without it, a Someday event does not move. */
+  date?: LocalDate;
+}
 
-function findEventOutsideList(database: Database, eventId: string, list: EventList) {
+/** Positions in one list. A move returns the former ones, which `undoEventMove` restores. */
+export interface MoveSnapshot {
+  list: EventList;
+  events: Pick<EventTable, 'id' | 'date' | 'sortOrder'>[];
+}
+
+function selectEventsOutsideList(database: Database, eventIds: readonly string[], list: EventList) {
   return database
     .selectFrom('event')
-    .select(['id', 'list', 'sortOrder'])
-    .where('id', '=', eventId)
-    .where('list', '!=', list)
-    .executeTakeFirst();
+    .where('id', 'in', toValueList(eventIds))
+    .where('list', '!=', list);
 }
 
-async function writePosition(
-  database: Database,
-  { id, list, sortOrder }: MoveSnapshot,
+/** Writes `date` only if it is null on either side, so that an Undo keeps a later change of date. */
+async function writePositions(
+  transaction: Database,
+  { list, events }: MoveSnapshot,
   currentTime: Date,
 ): Promise<void> {
-  await database
-    .updateTable('event')
-    .set({ list, sortOrder, updatedAt: currentTime.toISOString() })
-    .where('id', '=', id)
-    .execute();
+  await sql`
+    UPDATE event SET
+      list = ${list},
+      sortOrder = moved.value ->> 'sortOrder',
+      date = iif(moved.value ->> 'date' IS NULL, NULL, coalesce(date, moved.value ->> 'date')),
+      updatedAt = ${currentTime.toISOString()}
+    FROM json_each(${JSON.stringify(events)}) AS moved
+    WHERE event.id = moved.value ->> 'id'
+  `.execute(transaction);
 }
 
-/** If an event of `list` has `sortOrder`, increments that value and every higher one. */
-async function resolveSortOrderConflict(
+/** If an event of `list` has the `sortOrder` of one of `events`, shifts it and later ones past all. */
+async function resolveSortOrderConflicts(
   transaction: Database,
-  { list, sortOrder }: MoveSnapshot,
+  { list, events }: MoveSnapshot,
 ): Promise<void> {
-  const conflictingEvent = await transaction
+  const sortOrders = events.map(event => event.sortOrder);
+  const firstConflict = await transaction
     .selectFrom('event')
-    .select('id')
+    .select('sortOrder')
     .where('list', '=', list)
-    .where('sortOrder', '=', sortOrder)
+    .where('sortOrder', 'in', toValueList(sortOrders))
+    .orderBy('sortOrder')
+    .limit(1)
     .executeTakeFirst();
-  if (conflictingEvent) {
+  if (firstConflict) {
+    const maxSortOrder = sortOrders.reduce((first, second) => Math.max(first, second));
+    const shift = maxSortOrder - firstConflict.sortOrder + 1;
     await transaction
       .updateTable('event')
-      .set(builder => ({ sortOrder: builder('sortOrder', '+', 1) }))
+      .set(builder => ({ sortOrder: builder('sortOrder', '+', shift) }))
       .where('list', '=', list)
-      .where('sortOrder', '>=', sortOrder)
+      .where('sortOrder', '>=', firstConflict.sortOrder)
       .execute();
   }
 }
 
 /**
- * Appends the event to `list`. Resolves with null, and changes nothing, unless the event is in the
- * other list. Must run in a transaction.
+ * Appends the events to `list` in date order, and skips those that are not in the other list. Must
+ * run in a transaction.
  */
-export async function moveEventToList(
+export async function moveEventsToList(
   transaction: Database,
-  eventId: string,
-  list: EventList,
+  { eventIds, list, date }: EventMoveRequest,
   currentTime: Date,
-): Promise<MoveSnapshot | null> {
-  const snapshot = await findEventOutsideList(transaction, eventId, list);
-  if (!snapshot) {
-    return null;
-  }
-  const sortOrder = (await getMaxSortOrder(transaction, list)) + 1;
-  await writePosition(transaction, { id: eventId, list, sortOrder }, currentTime);
-  return snapshot;
+): Promise<MoveSnapshot> {
+  const selection = selectEventsOutsideList(transaction, eventIds, list).$if(
+    date === undefined,
+    query => query.where('date', 'is not', null),
+  );
+  const events = await sortEvents(selection, SORT_KEYS.dateAscending)
+    .select(['id', 'date', 'sortOrder'])
+    .execute();
+  const maxSortOrder = await getMaxSortOrder(transaction, list);
+  const movedEvents = events.map((event, index) => ({
+    id: event.id,
+    date: event.date ?? date ?? null,
+    sortOrder: maxSortOrder + index + 1,
+  }));
+  await writePositions(transaction, { list, events: movedEvents }, currentTime);
+  return { list: list === 'went' ? 'want' : 'went', events };
 }
 
-/** Returns the event to its former position, unless it is deleted or back in that list. */
+/** Returns each event to its former position, unless it is deleted or back in that list. */
 export function undoEventMove(
   database: Database,
-  snapshot: MoveSnapshot,
+  { list, events }: MoveSnapshot,
   currentTime: Date,
 ): Promise<void> {
   return database.transaction().execute(async transaction => {
-    if (await findEventOutsideList(transaction, snapshot.id, snapshot.list)) {
-      await resolveSortOrderConflict(transaction, snapshot);
-      await writePosition(transaction, snapshot, currentTime);
-    }
+    const eventIds = events.map(event => event.id);
+    const rows = await selectEventsOutsideList(transaction, eventIds, list).select('id').execute();
+    const movedIds = new Set(rows.map(row => row.id));
+    const snapshot = { list, events: events.filter(event => movedIds.has(event.id)) };
+    await resolveSortOrderConflicts(transaction, snapshot);
+    await writePositions(transaction, snapshot, currentTime);
   });
+}
+
+/** Lists the events that show the "Past" banner. An activity has none, and moves with its trip. */
+export function listPastEvents(
+  database: Database,
+  today: LocalDate,
+): Promise<Pick<EventRecord, 'id' | 'title'>[]> {
+  return database
+    .selectFrom('event')
+    .select(['id', 'title'])
+    .where('list', '=', 'want')
+    .where('date', '<', today)
+    .where(({ fn }) => fn.coalesce('endDate', 'date'), '<', today)
+    .where('tripId', 'is', null)
+    .execute();
 }

@@ -49,6 +49,8 @@ export const common = {
   loading: 'Loading',
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
+  movedEvents_one: 'Moved {{count}} event to {{list}}',
+  movedEvents_other: 'Moved {{count}} events to {{list}}',
   dayOfTotal: 'Day {{day}} of {{total}}',
   photoUnavailable: 'Photo unavailable',
   repeatEvery: { weekly: 'Every week', monthly: 'Every month', yearly: 'Every year' },

@@ -12,6 +12,12 @@ export const detail = {
   seeFirstDay: 'see the first day',
   repeatsUntil: 'Until {{date}}',
   repeatsWithoutEnd: 'No end date',
+  reschedule: {
+    pastMessage: 'This date has passed. Still want to go?',
+    newDate: 'New date',
+    chooseDate: 'Choose a date',
+    saved: 'Moved “{{title}}” to {{date}}',
+  },
   summary: {
     spent: 'spent',
     left: '{{amount}} left',

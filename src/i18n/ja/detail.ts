@@ -13,6 +13,12 @@ export const detail: Translation<'detail'> = {
   seeFirstDay: '初日の予定を見る',
   repeatsUntil: '{{date}}まで',
   repeatsWithoutEnd: '終了日なし',
+  reschedule: {
+    pastMessage: '日付が過ぎました。まだ行きたいですか？',
+    newDate: '日付を変更',
+    chooseDate: '日付を選ぶ',
+    saved: '「{{title}}」を「{{date}}」に変更しました',
+  },
   summary: {
     spent: '支出',
     left: '残り{{amount}}',

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { PressableSurface } from '../../components/PressableSurface';
 import { countEventDays, type Dated } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { endsAfterMidnight } from '../../domain/events/eventTimes';
 import type { AnchoredRule } from '../../domain/recurrence/rule';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useRuleText } from '../recurrence/useRuleText';
+import { DateLink } from './DateLink';
 
 export interface DateLinesProps {
   event: Dated<EventDetails>;
@@ -42,18 +42,13 @@ export function DateLines({ event }: DateLinesProps) {
 
   return (
     <>
-      <PressableSurface
-        aria-label={`${dateText}, ${t(dayCount > 1 ? 'seeFirstDay' : 'seeDay')}`}
+      <DateLink
+        text={dateText}
+        actionName={t(dayCount > 1 ? 'seeFirstDay' : 'seeDay')}
         onPress={() => navigation.navigate('DaySchedule', { date })}
-        style={[styles.line, styles.dateLine]}
-      >
-        <AppText variant="value" color="textSecondary" style={styles.text}>
-          {dateText}
-        </AppText>
-        <Icon name="chevron-right" size={18} color="textTertiary" />
-      </PressableSurface>
+      />
       {recurrence && (
-        <View style={[styles.line, styles.ruleLine]}>
+        <View style={styles.ruleLine}>
           <Icon name="repeat" size={16} color="textTertiary" />
           <AppText variant="value" color="textSecondary" style={styles.text}>
             {formatRuleWithEnd(recurrence)}
@@ -65,8 +60,11 @@ export function DateLines({ event }: DateLinesProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  dateLine: { minHeight: sizes.touchTarget },
-  ruleLine: { paddingBottom: spacing.md },
+  ruleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   text: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { useRemoveEventRoutes } from '../../navigation/useRemoveEventRoutes';
 import { useAddToCalendarAction } from '../exchange/useAddToCalendarAction';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
 import { useListMove } from '../shared/useListMove';
+import { WentDateSheet } from '../shared/WentDateSheet';
 
 export interface DetailMenuProps {
   event: EventDetails;
@@ -20,7 +21,7 @@ export function DetailMenu({ event }: DetailMenuProps) {
   const addToCalendarAction = useAddToCalendarAction(event);
   const moveToList = useListMove();
   const otherList = event.list === 'went' ? 'want' : 'went';
-  const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'wentDate' | 'deletion' | null>(null);
 
   return (
     <>
@@ -37,7 +38,8 @@ export function DetailMenu({ event }: DetailMenuProps) {
           {
             label: t('moveTo', { list: t(`common:list.${otherList}`) }),
             icon: 'swap-horizontal',
-            onPress: () => moveToList(event, otherList),
+            onPress: () =>
+              event.date === null ? setOpenSheet('wentDate') : moveToList([event], otherList),
           },
           addToCalendarAction,
           {
@@ -47,6 +49,11 @@ export function DetailMenu({ event }: DetailMenuProps) {
             onPress: () => setOpenSheet('deletion'),
           },
         ])}
+      />
+      <WentDateSheet
+        isOpen={openSheet === 'wentDate'}
+        onSelect={date => moveToList([event], 'went', date)}
+        onClose={() => setOpenSheet(null)}
       />
       <DeleteEventSheet
         event={event}

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
+import { useToday } from '../../context/TodayProvider';
 import { calculateCostTotals } from '../../domain/budget/costs';
+import { isPastEvent } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence } from '../../domain/recurrence/series';
 import { spacing } from '../../theme';
@@ -15,6 +17,7 @@ import { DetailHeader, HEADER_HEIGHT } from './DetailHeader';
 import { EventHeading } from './EventHeading';
 import { NotesSection } from './NotesSection';
 import { OccurrencesSection } from './OccurrencesSection';
+import { PastEventCard } from './PastEventCard';
 import { PhotoGallerySection } from './PhotoGallerySection';
 import { QuickActions } from './QuickActions';
 
@@ -27,8 +30,11 @@ const TITLE_OFFSET = 40;
 
 /** Sections without content are omitted. */
 export function EventDetail({ event }: EventDetailProps) {
+  const today = useToday();
   const [headingTop, setHeadingTop] = useState(Infinity);
   const [isPastTitle, setIsPastTitle] = useState(false);
+  const isPastWantEvent =
+    event.list === 'want' && event.tripId === null && isPastEvent(event, today);
   const hasPhotos = event.photos.length > 0;
 
   return (
@@ -46,6 +52,7 @@ export function EventDetail({ event }: EventDetailProps) {
           </View>
           <View style={styles.sections}>
             <EventHeading event={event} />
+            {isPastWantEvent && <PastEventCard event={event} />}
             <QuickActions event={event} />
             <CostSummary totals={calculateCostTotals(event.budgetItems)} />
             <CostTables event={event} />

@@ -12,6 +12,7 @@ import { useFormatter } from '../../i18n';
 import { createScheduleText } from '../../i18n/scheduleText';
 import { sizes, spacing, useIsCompactLayout } from '../../theme';
 import { DateLines } from './DateLines';
+import { SomedayLine } from './SomedayLine';
 import { TagLinks } from './TagLinks';
 
 export interface EventHeadingProps {
@@ -50,7 +51,7 @@ export function EventHeading({ event }: EventHeadingProps) {
             />
           )}
         </View>
-        {isDated(event) && <DateLines event={event} />}
+        {isDated(event) ? <DateLines event={event} /> : <SomedayLine event={event} />}
       </View>
       {tagNames.length > 0 && <TagLinks tagNames={tagNames} />}
     </View>

@@ -1,18 +1,14 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import { DatePickerSheet } from '../../components/DatePickerSheet';
 import { ListSelector } from '../../components/ListSelector';
-import { useToday } from '../../context/TodayProvider';
 import type { LocalDate } from '../../domain/dates';
 import type { EventList } from '../../domain/events/event';
 import { useEventForm } from '../shared/useEventForm';
+import { WentDateSheet } from '../shared/WentDateSheet';
 
 /** A Someday event moves to Went only once the user has picked its date. */
 export function ListField() {
-  const { t } = useTranslation();
-  const today = useToday();
   const { control, getValues, setValue } = useEventForm();
   const { field } = useController({ control, name: 'list' });
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
@@ -39,11 +35,8 @@ export function ListField() {
   return (
     <>
       <ListSelector role="radiogroup" value={field.value} onChange={handleChange} />
-      <DatePickerSheet
+      <WentDateSheet
         isOpen={isDateSheetOpen}
-        title={t('askWentDate')}
-        value={null}
-        today={today}
         onSelect={handleDateSelect}
         onClose={() => setIsDateSheetOpen(false)}
       />

@@ -80,7 +80,7 @@ export function useEventActions(filter: EventFilter, { rows, moveEvent }: EventR
     runIfReorderable(() => moveEvent(event, { edge })),
   );
 
-  const moveToWent = useLatestCallback((event: EventSummary) => moveToList(event, 'went'));
+  const moveToWent = useLatestCallback((event: EventSummary) => moveToList([event], 'went'));
 
   return useMemo(
     () => ({ openEvent, openMonth, requestDrag, moveByOffset, moveToEdge, moveToWent }),

@@ -2,20 +2,24 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { useSnackbar } from '../../components/Snackbar';
+import type { LocalDate } from '../../domain/dates';
 import type { EventList, EventRecord } from '../../domain/events/event';
 import { usePayAsBudgeted, useSetActuals } from '../../hooks/costs';
-import { useMoveEvent, useUndoMove } from '../../hooks/events';
+import { useMoveEvents, useUndoMove } from '../../hooks/eventMoves';
 
 type MovedEvent = Pick<EventRecord, 'id' | 'title'>;
 
+/** A Someday event moves only with a `date`. */
+type MoveToList = (events: readonly MovedEvent[], list: EventList, date?: LocalDate) => void;
+
 /**
- * Returns a stable function that moves an event to `list`. Its snackbar offers Undo, and
+ * Returns a stable function that moves events to `list`. Its snackbar offers Undo, and
  * "Paid as budgeted" where that applies. Both work after the calling screen has closed.
  */
-export function useListMove(): (event: MovedEvent, list: EventList) => void {
+export function useListMove(): MoveToList {
   const { t } = useTranslation(['common', 'home', 'costs']);
   const { showSnackbar } = useSnackbar();
-  const { mutateAsync: moveEvent } = useMoveEvent();
+  const { mutateAsync: moveEvents } = useMoveEvents();
   const { mutateAsync: undoMove } = useUndoMove();
   const { mutateAsync: payAsBudgeted } = usePayAsBudgeted();
   const { mutateAsync: setActuals } = useSetActuals();
@@ -36,20 +40,30 @@ export function useListMove(): (event: MovedEvent, list: EventList) => void {
     });
   }
 
-  async function moveAndOfferUndo({ id, title }: MovedEvent, list: EventList) {
-    const move = await moveEvent({ eventId: id, list });
-    if (move) {
-      showSnackbar({
-        message: t('home:past.moved', { title, list: t(`list.${list}`) }),
-        action: createAction(t('undo'), () => undoMove(move.snapshot)),
-        secondaryAction: move.isPayableAsBudgeted
-          ? createAction(t('costs:paidAsBudgeted'), () => payAndOfferUndo(id))
-          : undefined,
-      });
+  async function moveAndOfferUndo(
+    events: readonly MovedEvent[],
+    list: EventList,
+    date?: LocalDate,
+  ) {
+    const move = await moveEvents({ eventIds: events.map(event => event.id), list, date });
+    const [firstEvent] = events;
+    if (!move || !firstEvent) {
+      return;
     }
+    const listName = t(`list.${list}`);
+    showSnackbar({
+      message:
+        events.length === 1
+          ? t('home:past.moved', { title: firstEvent.title, list: listName })
+          : t('movedEvents', { count: move.snapshot.events.length, list: listName }),
+      action: createAction(t('undo'), () => undoMove(move.snapshot)),
+      secondaryAction: move.isPayableAsBudgeted
+        ? createAction(t('costs:paidAsBudgeted'), () => payAndOfferUndo(firstEvent.id))
+        : undefined,
+    });
   }
 
-  return useLatestCallback((event: MovedEvent, list: EventList) => {
-    moveAndOfferUndo(event, list).catch(showSaveError);
+  return useLatestCallback<MoveToList>((events, list, date) => {
+    moveAndOfferUndo(events, list, date).catch(showSaveError);
   });
 }

@@ -1,33 +1,32 @@
 import {
-  moveEventToList,
+  moveEventsToList,
+  type EventMoveRequest,
   type MoveSnapshot,
 } from '../../database/repositories/eventMoveRepository';
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
 import { listItemsPayableAsBudgeted } from '../../domain/budget/payments';
-import type { EventList } from '../../domain/events/event';
 import type { StorageContext } from '../ServiceContext';
-
-export interface EventMoveRequest {
-  eventId: string;
-  list: EventList;
-}
 
 export interface EventMove {
   snapshot: MoveSnapshot;
+  /** Applies only to a request for one event. */
   isPayableAsBudgeted: boolean;
 }
 
-/** Resolves with null, and changes nothing, when the event is already in `list` or is deleted. */
-export function moveEvent(
+/** Moves the events in one transaction. Resolves with null when none of them has moved. */
+export function moveEvents(
   { database, clock }: Pick<StorageContext, 'database' | 'clock'>,
-  { eventId, list }: EventMoveRequest,
+  request: EventMoveRequest,
 ): Promise<EventMove | null> {
+  const { eventIds, list } = request;
   return database.transaction().execute(async transaction => {
-    const snapshot = await moveEventToList(transaction, eventId, list, clock.getCurrentTime());
-    const events = await listEventRecords(transaction, [eventId]);
+    const snapshot = await moveEventsToList(transaction, request, clock.getCurrentTime());
+    if (snapshot.events.length === 0) {
+      return null;
+    }
+    const events =
+      list === 'went' && eventIds.length === 1 ? await listEventRecords(transaction, eventIds) : [];
     const payableItems = listItemsPayableAsBudgeted(events.flatMap(event => event.budgetItems));
-    return (
-      snapshot && { snapshot, isPayableAsBudgeted: list === 'went' && payableItems.length > 0 }
-    );
+    return { snapshot, isPayableAsBudgeted: payableItems.length > 0 };
   });
 }
