@@ -81,7 +81,9 @@ test('Save scrolls the missing title into view', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page);
   await tapButton(page, 'Add event');
-  await getButton(page, 'Add budget item').scrollIntoViewIfNeeded();
+  // The height that an open keyboard leaves.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await getButton(page, 'Library').scrollIntoViewIfNeeded();
   await expect(page.getByRole('textbox', { name: 'Title' })).not.toBeInViewport();
 
   await tapButton(page, 'Save');

@@ -15,6 +15,7 @@ import { SCREENSHOT_DIRECTORY, SCREENSHOT_LANGUAGE } from './support/settings';
 const concert = buildDayEvent({
   title: 'Blue Hour Trio',
   startTime: '19:30',
+  endTime: '21:30',
   genreId: getBuiltInGenreId('Jazz'),
   notes: 'Doors open at 18:45.\nRow F, seats 11 and 12.',
   destinations: [buildDestination(), buildDestination({ name: 'Stage door', address: null })],

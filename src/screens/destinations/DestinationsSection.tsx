@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddRow } from '../../components/AddRow';
+import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
@@ -61,6 +62,7 @@ export function DestinationsSection() {
           <View style={!isCompactLayout && styles.addCell}>
             <AddRow label={t('add')} onPress={() => openEditor(null)} />
           </View>
+          {isCompactLayout && <Divider />}
           <MapDisplaySwitch />
         </View>
       </RowGroup>

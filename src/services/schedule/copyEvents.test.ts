@@ -30,13 +30,14 @@ test('creates the copy on the target date in the target list', async () => {
   expect(await createCopy({ list: 'went' })).toMatchObject({ date: '2027-03-13', list: 'want' });
 });
 
-test('keeps the title, notes, tags, genre, start time and map switch', async () => {
+test('keeps the title, notes, tags, genre, times and map switch', async () => {
   const fields = {
     title: 'Blue Hour Trio',
     notes: 'Row F',
     tagNames: ['live', 'friends'],
     genreId: getBuiltInGenreId('Jazz'),
     startTime: '19:30',
+    endTime: '21:00',
     mapDisplay: true,
   };
 
