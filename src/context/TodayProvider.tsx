@@ -1,6 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 
-import { addDaysToDate, toInstant, toLocalDate, type LocalDate } from '../domain/dates';
+import {
+  toLocalDate,
+  toLocalTime,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
+} from '../domain/dates';
 import { useDependencies } from './ServiceProvider';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -9,8 +16,10 @@ export interface TodayProviderProps {
 }
 
 const TodayContext = createContext<LocalDate | null>(null);
+/** Separate, so that a consumer of the date alone renders once a day. */
+const TimeContext = createContext<LocalTime>('00:00');
 
-/** Reads the clock at midnight and on foreground, because timers stop in the background. */
+/** Reads the clock each minute and on foreground, because timers stop in the background. */
 export function TodayProvider({ children }: TodayProviderProps) {
   const { clock } = useDependencies();
   const [lastReadTime, setLastReadTime] = useState(() => clock.getCurrentTime());
@@ -18,13 +27,16 @@ export function TodayProvider({ children }: TodayProviderProps) {
   useForegroundEffect(() => setLastReadTime(clock.getCurrentTime()));
 
   useEffect(() => {
-    const nextMidnight = toInstant(addDaysToDate(toLocalDate(lastReadTime), 1), '00:00');
-    const delayMs = nextMidnight.getTime() - lastReadTime.getTime();
+    const delayMs = millisecondsInMinute - (lastReadTime.getTime() % millisecondsInMinute);
     const timer = setTimeout(() => setLastReadTime(clock.getCurrentTime()), delayMs);
     return () => clearTimeout(timer);
   }, [clock, lastReadTime]);
 
-  return <TodayContext value={toLocalDate(lastReadTime)}>{children}</TodayContext>;
+  return (
+    <TodayContext value={toLocalDate(lastReadTime)}>
+      <TimeContext value={toLocalTime(lastReadTime)}>{children}</TimeContext>
+    </TodayContext>
+  );
 }
 
 export function useToday(): LocalDate {
@@ -33,4 +45,9 @@ export function useToday(): LocalDate {
     throw new Error('useToday requires a TodayProvider ancestor');
   }
   return today;
+}
+
+/** Renders the calling component each minute. */
+export function useCurrentTime(): LocalDateTime {
+  return { date: useToday(), time: useContext(TimeContext) };
 }

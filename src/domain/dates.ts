@@ -69,6 +69,11 @@ export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }
 
+/** Limits `date` to the range from `MIN_DATE` to `MAX_DATE`. */
+export function clampDate(date: LocalDate): LocalDate {
+  return getEarlierDate(getLaterDate(date, MIN_DATE), MAX_DATE);
+}
+
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }

@@ -2,8 +2,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { keyBy } from 'es-toolkit';
 
 import { deleteEvents } from '../database/repositories/eventWriteRepository';
-import { listDayEvents, listMonthDays } from '../database/repositories/scheduleRepository';
-import type { LocalDate, YearMonth } from '../domain/dates';
+import { listDayEvents, listDaySummaries } from '../database/repositories/scheduleRepository';
+import type { DateRange, LocalDate } from '../domain/dates';
 import type { EventRecord } from '../domain/events/event';
 import type { CopyRequest } from '../domain/schedule/eventCopy';
 import { shareSchedulePdf } from '../services/pdf/shareSchedulePdf';
@@ -19,10 +19,10 @@ export function useDayEvents(date: LocalDate) {
   });
 }
 
-/** The data has a summary for each day of `month` with events, keyed by date. */
-export function useMonthDays(month: YearMonth) {
-  return useDatabaseQuery(['monthDays', month], async database =>
-    keyBy(await listMonthDays(database, month), day => day.date),
+/** The data has a summary for each day of `range` with events, keyed by date. */
+export function useDaySummaries(range: DateRange) {
+  return useDatabaseQuery(['daySummaries', range], async database =>
+    keyBy(await listDaySummaries(database, range), day => day.date),
   );
 }
 

@@ -31,7 +31,10 @@ async function turnReminderOn(page) {
 test('Day Schedule', async ({ page }) => {
   await openToday(page);
   await captureScreen(page, 'schedule');
+  await tapButton(page, new RegExp(translate('schedule:showMonth', { title: '' })));
+  await captureScreen(page, 'schedule-month');
   await selectDay(page, 12);
+  await tapButton(page, translate('schedule:showWeek'));
   await expect(getDayEvents(page)).toHaveCount(0);
   await captureScreen(page, 'schedule-empty');
 });

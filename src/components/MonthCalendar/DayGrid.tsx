@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getYearMonth, toInstant, type LocalDate, type YearMonth } from '../../domain/dates';
-import { listMonthWeeks } from '../../domain/weeks';
+import { toInstant, type DateRange, type LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { DayCell, type DayMarker } from './DayCell';
 
 export interface DayGridProps {
-  /** The visible month. */
-  month: YearMonth;
+  weeks: readonly LocalDate[][];
+  /** The cells of other days are empty. */
+  visibleRange: DateRange;
   selectedDate: LocalDate | null;
   today: LocalDate;
   /** Earlier days are disabled. */
@@ -19,15 +19,15 @@ export interface DayGridProps {
 }
 
 export function DayGrid({
-  month,
+  weeks,
+  visibleRange,
   selectedDate,
   today,
   minDate,
   markers,
   onSelectDate,
 }: DayGridProps) {
-  const { firstWeekday, formatWeekdayInitial } = useFormatter();
-  const weeks = listMonthWeeks(month, firstWeekday);
+  const { formatWeekdayInitial } = useFormatter();
 
   return (
     <View>
@@ -42,7 +42,7 @@ export function DayGrid({
         <View key={weekIndex} style={styles.week}>
           {week.map(date => (
             <View key={date} style={styles.day}>
-              {getYearMonth(date) === month && (
+              {date >= visibleRange.firstDate && date <= visibleRange.lastDate && (
                 <DayCell
                   date={date}
                   dayNumber={toInstant(date).getDate()}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   addMonthsToDate,
+  getMonthRange,
   getYear,
   getYearMonth,
   MAX_DATE,
@@ -12,6 +13,7 @@ import {
   MONTH_NUMBERS,
   type YearMonth,
 } from '../../domain/dates';
+import { listMonthWeeks } from '../../domain/weeks';
 import { useFormatter } from '../../i18n';
 import { sizes, spacing, useIsCompactLayout } from '../../theme';
 import { AppText } from '../AppText';
@@ -22,7 +24,9 @@ import { PressableSurface } from '../PressableSurface';
 import { DayGrid, type DayGridProps } from './DayGrid';
 import { PeriodGrid } from './PeriodGrid';
 
-export interface MonthCalendarProps extends DayGridProps {
+export interface MonthCalendarProps extends Omit<DayGridProps, 'weeks' | 'visibleRange'> {
+  /** The visible month. */
+  month: YearMonth;
   onMonthChange: (month: YearMonth) => void;
 }
 
@@ -66,10 +70,11 @@ function listPageYears(year: number): number[] {
 }
 
 /** A month of days, without a card around it. Its title opens a page of months, then of years. */
-export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProps) {
-  const { month, selectedDate, today, minDate = MIN_DATE, onSelectDate } = gridProps;
+export function MonthCalendar({ month, onMonthChange, ...gridProps }: MonthCalendarProps) {
+  const { selectedDate, today, minDate = MIN_DATE, onSelectDate } = gridProps;
   const { t } = useTranslation();
-  const { formatMonthYear, formatShortMonthYear, formatMonthName, formatYear } = useFormatter();
+  const { firstWeekday, formatMonthYear, formatShortMonthYear, formatMonthName, formatYear } =
+    useFormatter();
   const [view, setView] = useState<CalendarView>('days');
   const { monthStep, nextView, titleKey, previousKey, nextKey } = VIEWS[view];
   const year = getYear(month);
@@ -131,7 +136,13 @@ export function MonthCalendar({ onMonthChange, ...gridProps }: MonthCalendarProp
           onPress={() => shiftMonth(monthStep)}
         />
       </View>
-      {view === 'days' && <DayGrid {...gridProps} />}
+      {view === 'days' && (
+        <DayGrid
+          {...gridProps}
+          weeks={listMonthWeeks(month, firstWeekday)}
+          visibleRange={getMonthRange(month)}
+        />
+      )}
       {view === 'months' && (
         <PeriodGrid
           values={MONTH_NUMBERS}

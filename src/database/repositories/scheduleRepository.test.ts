@@ -3,7 +3,8 @@ import { createTestContext } from '../../../test/support/createTestContext';
 import { explainQueries } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 import { setTimeZone, TEST_TIME_ZONES } from '../../../test/support/timeZones';
-import { listDayEvents, listMonthDays, listUpcomingDays } from './scheduleRepository';
+import { getMonthRange } from '../../domain/dates';
+import { listDayEvents, listDaySummaries, listUpcomingDays } from './scheduleRepository';
 
 const TRIP = { title: 'Trip', date: '2027-05-01', endDate: '2027-05-05', startTime: '22:00' };
 
@@ -65,14 +66,14 @@ describe('listDayEvents', () => {
   });
 });
 
-describe('listMonthDays', () => {
+describe('listDaySummaries', () => {
   test('reports the lists of each day with events', async () => {
     await seedEvent(context, { date: '2027-01-01', list: 'went' });
     await seedEvent(context, { date: '2027-01-31', list: 'went' });
     await seedEvent(context, { date: '2027-01-31', list: 'want' });
     await seedEvent(context, { date: '2027-02-01', list: 'want' });
 
-    expect(await listMonthDays(context.database, '2027-01')).toEqual([
+    expect(await listDaySummaries(context.database, getMonthRange('2027-01'))).toEqual([
       { date: '2027-01-01', eventCount: 1, hasWent: true, hasWant: false },
       { date: '2027-01-31', eventCount: 2, hasWent: true, hasWant: true },
     ]);
@@ -82,7 +83,7 @@ describe('listMonthDays', () => {
     await seedEvent(context, { date: '2026-12-30', endDate: '2027-01-02' });
     await seedEvent(context, { date: '2027-01-31', endDate: '2027-02-02' });
 
-    const days = await listMonthDays(context.database, '2027-01');
+    const days = await listDaySummaries(context.database, getMonthRange('2027-01'));
 
     expect(days.map(day => day.date)).toEqual(['2027-01-01', '2027-01-02', '2027-01-31']);
   });
@@ -118,7 +119,7 @@ describe('listUpcomingDays', () => {
 
 test.each([
   ['a day', database => listDayEvents(database, '2027-05-03')],
-  ['a month', database => listMonthDays(database, '2027-05')],
+  ['a month', database => listDaySummaries(database, getMonthRange('2027-05'))],
   ['the reminder days', database => listUpcomingDays(database, '2027-05-03', 48)],
 ])('reads %s through the date indexes, without scanning events', async (_name, readData) => {
   await seedEvent(context, TRIP);

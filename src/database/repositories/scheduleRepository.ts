@@ -1,12 +1,6 @@
 import { sql, type NotNull, type SqlBool } from 'kysely';
 
-import {
-  getMonthRange,
-  MAX_DATE,
-  type DateRange,
-  type LocalDate,
-  type YearMonth,
-} from '../../domain/dates';
+import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/dates';
 import { isDated } from '../../domain/events/eventDates';
 import {
   summarizeDays,
@@ -59,9 +53,11 @@ export async function listDayEvents(database: Database, date: LocalDate): Promis
     );
 }
 
-/** Summarizes the days of `month` that have events. */
-export async function listMonthDays(database: Database, month: YearMonth): Promise<DaySummary[]> {
-  const range = getMonthRange(month);
+/** Summarizes the days of `range` that have events. */
+export async function listDaySummaries(
+  database: Database,
+  range: DateRange,
+): Promise<DaySummary[]> {
   return summarizeDays(await listEventSpans(database, range), range);
 }
 

@@ -55,6 +55,11 @@ export function calculateDayTotals(events: readonly DayEvent[]): CostTotal[] {
   return calculateCostTotals(startingEvents.flatMap(event => event.budgetItems));
 }
 
+/** Finds the first of a day's `events` that starts after `time`. */
+export function findNextEvent(events: readonly DayEvent[], time: LocalTime): DayEvent | undefined {
+  return events.find(({ timeOnDay }) => timeOnDay !== null && timeOnDay > time);
+}
+
 /** Returns the list that is preselected for a new event or a copy on `date`. */
 export function getDefaultList(date: LocalDate, today: LocalDate): EventList {
   return date < today ? 'went' : 'want';

@@ -142,9 +142,10 @@ describe('a pressed notification', () => {
     expect(await screen.findByLabelText('Budget')).toHaveDisplayValue('1200');
   });
 
-  test('moves an open Day Schedule to its month and day', async () => {
+  test('shows its day while the Day Schedule is at another month', async () => {
     await renderApp(context);
     await pressButton('Calendar');
+    await pressButton('January, show the month');
     await pressButton('Next month');
 
     await performAction(() => context.notifier.pressNotification('2027-01-20'));

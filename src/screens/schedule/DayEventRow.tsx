@@ -18,7 +18,7 @@ export interface DayEventRowProps {
 }
 
 /** Fits `12:30 pm`, so that the cards align. */
-const TIME_COLUMN_WIDTH = 59;
+export const TIME_COLUMN_WIDTH = 59;
 
 /** Names the first destination, or the genre of an event without destinations. */
 function useEventDescription({ destinations, genre }: DayEvent): string | null {

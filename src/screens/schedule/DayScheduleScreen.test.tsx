@@ -51,6 +51,7 @@ test('shows the count, the spending and the budget of the day', async () => {
 
 test('shows the events of a marked day in another month', async () => {
   await openToday([{ date: '2027-02-14', list: 'want' }]);
+  await pressButton('January, show the month');
 
   await pressButton('Next month');
   await pressButton('Sunday 14 February 2027, Want');
@@ -60,6 +61,7 @@ test('shows the events of a marked day in another month', async () => {
 
 test('returns to today from another month', async () => {
   await openToday([{}]);
+  await pressButton('January, show the month');
   await pressButton('Next month');
   await pressButton('Sunday 14 February 2027');
 
@@ -70,6 +72,7 @@ test('returns to today from another month', async () => {
 
 test('adds an event on the selected day', async () => {
   await openToday();
+  await pressButton('January, show the month');
   await pressButton('Wednesday 20 January 2027');
 
   await pressButton('Add event');
@@ -81,6 +84,7 @@ test('adds an event on the selected day', async () => {
 
 test('offers a retry when the day cannot be read', async () => {
   const { sqlDriver } = await openToday([{ date: '2027-01-20' }]);
+  await pressButton('January, show the month');
   await screen.findByLabelText('Wednesday 20 January 2027, Went');
   jest.spyOn(sqlDriver, 'execute').mockRejectedValueOnce(new Error('I/O error'));
   await pressButton('Wednesday 20 January 2027, Went');

@@ -1,41 +1,47 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AddButton, useAddButtonInset } from '../../components/AddButton';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
-import { useToday } from '../../context/TodayProvider';
-import { getYearMonth } from '../../domain/dates';
-import { getDefaultList } from '../../domain/schedule/daySchedule';
+import { useCurrentTime } from '../../context/TodayProvider';
+import { findNextEvent, getDefaultList } from '../../domain/schedule/daySchedule';
 import { useDayEvents } from '../../hooks/schedule';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useIsCompactLayout } from '../../theme';
+import { CalendarCard } from './CalendarCard';
+import { CurrentTimeLine } from './CurrentTimeLine';
 import { DayEventRow } from './DayEventRow';
 import { DayHeader } from './DayHeader';
 import { DayLabel } from './DayLabel';
-import { ScheduleCalendar } from './ScheduleCalendar';
 
 export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySchedule'>) {
-  const { date, month = getYearMonth(date) } = route.params;
+  const { date, month } = route.params;
   const { t } = useTranslation('schedule');
   const paddingBottom = useAddButtonInset();
   const isCompact = useIsCompactLayout();
-  const list = getDefaultList(date, useToday());
+  const currentTime = useCurrentTime();
+  const list = getDefaultList(date, currentTime.date);
   const { data, status, refetch } = useDayEvents(date);
   const events = status === 'success' ? data : undefined;
+  const nextEvent = events && findNextEvent(events, currentTime.time);
+  const timeLine =
+    events && date === currentTime.date ? <CurrentTimeLine time={currentTime.time} /> : null;
 
   const placeholders = {
     pending: <LoadingState />,
     error: <ErrorState onRetry={refetch} />,
     success: (
-      <EmptyState
-        icon={isCompact ? undefined : 'calendar-plus-outline'}
-        title={t(`empty.${list}.title`)}
-        message={t(`empty.${list}.message`)}
-      />
+      <>
+        {timeLine}
+        <EmptyState
+          icon={isCompact ? undefined : 'calendar-plus-outline'}
+          title={t(`empty.${list}.title`)}
+          message={t(`empty.${list}.message`)}
+        />
+      </>
     ),
   };
 
@@ -46,25 +52,27 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
         data={events}
         keyExtractor={event => event.id}
         renderItem={({ item: event }) => (
-          <DayEventRow
-            event={event}
-            onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
-          />
+          <View style={styles.item}>
+            {event === nextEvent && timeLine}
+            <DayEventRow
+              event={event}
+              onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+            />
+          </View>
         )}
         ListHeaderComponent={
           <>
-            <Card isPadded={false} style={styles.calendar}>
-              <ScheduleCalendar
-                month={month}
-                selectedDate={date}
-                onMonthChange={newMonth => navigation.setParams({ month: newMonth })}
-                onSelectDate={newDate => navigation.setParams({ date: newDate })}
-              />
-            </Card>
+            <CalendarCard
+              month={month}
+              selectedDate={date}
+              onMonthChange={newMonth => navigation.setParams({ month: newMonth })}
+              onSelectDate={newDate => navigation.setParams({ date: newDate })}
+            />
             <DayLabel date={date} />
           </>
         }
         ListEmptyComponent={placeholders[status]}
+        ListFooterComponent={events?.length && !nextEvent ? timeLine : null}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />
       <AddButton
@@ -77,5 +85,5 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.cardGap, paddingHorizontal: spacing.screenMargin },
-  calendar: { padding: spacing.sm, paddingTop: spacing.xs },
+  item: { gap: spacing.cardGap },
 });
