@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 
-import type { DestinationFields } from '../domain/destinations/destination';
 import { EVENT_FIELD_NAMES, recordFieldsSchema, type EventRecord } from '../domain/events/event';
 import { buildEventSearchText } from '../domain/search';
 import type { EventTable } from './schema';
@@ -20,13 +19,16 @@ export function decodeEventColumns(row: Pick<EventTable, BooleanColumn>) {
 
 /** Returns the columns that are converted or derived from the fields of `event`. */
 export function encodeEventColumns(
-  event: Pick<EventRecord, 'title' | 'notes' | BooleanColumn>,
-  destinations: readonly DestinationFields[],
+  event: Pick<EventRecord, 'title' | 'notes' | 'destinations' | 'checklistItems' | BooleanColumn>,
 ) {
-  const destinationNames = destinations.map(destination => destination.name);
   return {
     mapDisplay: Number(event.mapDisplay),
     isModified: Number(event.isModified),
-    searchText: buildEventSearchText(event.title, event.notes, destinationNames),
+    searchText: buildEventSearchText([
+      event.title,
+      event.notes,
+      ...event.destinations.map(destination => destination.name),
+      ...event.checklistItems.map(item => item.text),
+    ]),
   };
 }

@@ -18,7 +18,7 @@ export interface EventTable extends WithIntegerBooleans<EventFields & RecordFiel
   updatedAt: string;
   /** `startTime`, or '' without one. Page cursors compare it, which NULL would prevent. */
   timeKey: GeneratedAlways<string>;
-  /** The normalized title, notes and destination names. */
+  /** The normalized title, notes, destination names and checklist texts. */
   searchText: string;
 }
 
@@ -51,6 +51,7 @@ export interface DatabaseSchema {
   attachment: ChildRow<'attachments'>;
   budgetItem: ChildRow<'budgetItems'>;
   destination: ChildRow<'destinations'> & { searchText: string };
+  checklistItem: WithIntegerBooleans<ChildRow<'checklistItems'>>;
   recurrence: RecurrenceTable;
   settings: SettingsTable;
   /** `content` is an `EditorDraft` as JSON. */

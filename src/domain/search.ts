@@ -97,10 +97,6 @@ export function parseSearchQuery(input: string): SearchQuery | null {
 }
 
 /** The line breaks keep a word from matching across two fields. */
-export function buildEventSearchText(
-  title: string,
-  notes: string,
-  destinationNames: readonly string[],
-): string {
-  return normalizeSearchText([title, notes, ...destinationNames].join('\n'));
+export function buildEventSearchText(fieldTexts: readonly string[]): string {
+  return normalizeSearchText(fieldTexts.join('\n'));
 }

@@ -23,6 +23,9 @@ const VALIDATION_CODES = [
   'attachmentNameTooLong',
   'queryTooShort',
   'queryTooLong',
+  'checklistTextRequired',
+  'checklistTextTooLong',
+  'tooManyChecklistItems',
 ] as const;
 
 export type ValidationCode = (typeof VALIDATION_CODES)[number];

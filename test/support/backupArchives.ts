@@ -18,6 +18,7 @@ import {
   getBuiltInGenreId,
 } from '../builders/events';
 import { seedAttachment } from './attachments';
+import { seedChecklist } from './checklists';
 import { createTestContext } from './createTestContext';
 import { NodeFileStorage } from '../fakes/NodeFileStorage';
 import { seedEvent, stagePhoto } from './seedData';
@@ -39,6 +40,9 @@ export async function seedEveryTable(context: ServiceContext): Promise<void> {
     budgetItems: [buildBudgetItem({ actualMinor: 8500 })],
     destinations: [buildDestination()],
   });
+  await seedChecklist(context, festivalId, [
+    { isDone: true, dueDate: '2026-08-01', dueTime: '23:00' },
+  ]);
   await seedAttachment(context, festivalId);
   await seedEvent(context, {
     title: '陶芸教室',

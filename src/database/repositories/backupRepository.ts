@@ -86,6 +86,7 @@ async function insertTables(
 ): Promise<void> {
   const runInBatches = createBatchRunner(countRows(tables), onProgress);
   const destinationsByEventId = groupBy(tables.destinations, destination => destination.eventId);
+  const checklistItemsByEventId = groupBy(tables.checklistItems, item => item.eventId);
 
   function insertTable<Table extends keyof DatabaseSchema, Row>(
     table: Table,
@@ -100,7 +101,11 @@ async function insertTables(
   await insertTable('recurrence', tables.recurrences, toRecurrenceRow);
   await insertTable('event', tables.events, event => ({
     ...event,
-    ...encodeEventColumns(event, destinationsByEventId[event.id] ?? []),
+    ...encodeEventColumns({
+      ...event,
+      destinations: destinationsByEventId[event.id] ?? [],
+      checklistItems: checklistItemsByEventId[event.id] ?? [],
+    }),
   }));
   for (const table of CHILD_TABLE_NAMES) {
     await runInBatches<ChildRow<typeof table>>(tables[table], batch =>

@@ -13,7 +13,7 @@ import {
 } from '../../domain/events/childTables';
 import { normalizeSearchText } from '../../domain/search';
 import { insertRows, toValueList } from '../batching';
-import { createBooleanDecoder } from '../booleanColumns';
+import { createBooleanDecoder, encodeBooleans } from '../booleanColumns';
 import type { Database, DatabaseSchema } from '../schema';
 
 type SqlName<Table extends ChildTableName> = (typeof CHILD_TABLES)[Table]['sqlName'];
@@ -27,6 +27,7 @@ const ROW_ENCODERS: {
   attachments: identity,
   budgetItems: identity,
   destinations: row => ({ ...row, searchText: normalizeSearchText(row.name) }),
+  checklistItems: encodeBooleans,
 };
 
 /** Reads the rows of `eventIds`, or of all events, without their derived columns. */

@@ -97,7 +97,7 @@ function toEventRow(
 ): Insertable<EventTable> {
   return {
     ...pick(event, ['id', ...RECORD_COLUMNS]),
-    ...encodeEventColumns(event, event.destinations),
+    ...encodeEventColumns(event),
     sortOrder,
     createdAt: timestamp,
     updatedAt: timestamp,

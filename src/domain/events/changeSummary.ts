@@ -14,6 +14,7 @@ export interface DeletionSummary {
   wentCount: number;
   actualCount: number;
   photoCount: number;
+  checklistItemCount: number;
   attachmentCount: number;
   ownEditCount: number;
 }
@@ -42,6 +43,7 @@ export function summarizeDeletion({ deletedEvents }: EventChangeSet): DeletionSu
     wentCount: deletedEvents.filter(event => event.list === 'went').length,
     actualCount: deletedEvents.flatMap(event => event.budgetItems).filter(hasActual).length,
     photoCount: deletedEvents.flatMap(event => event.photos).length,
+    checklistItemCount: deletedEvents.flatMap(event => event.checklistItems).length,
     attachmentCount: deletedEvents.flatMap(event => event.attachments).length,
     ownEditCount: deletedEvents.filter(event => event.isModified).length,
   };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { attachmentSchema, MAX_ATTACHMENT_COUNT } from '../attachments/attachment';
 import { budgetItemSchema } from '../budget/budgetItem';
+import { checklistItemSchema, MAX_CHECKLIST_ITEM_COUNT } from '../checklist/checklistItem';
 import { destinationSchema } from '../destinations/destination';
 import { MAX_PHOTO_COUNT, photoSchema } from '../photos/photo';
 import { idSchema } from '../validation';
@@ -48,6 +49,14 @@ export const CHILD_TABLES = {
   destinations: {
     sqlName: 'destination',
     rowSchema: destinationSchema.safeExtend(positionFields),
+    uniqueKeys: ORDERED_ITEM_KEYS,
+  },
+  checklistItems: {
+    sqlName: 'checklistItem',
+    rowSchema: checklistItemSchema.safeExtend({
+      ...positionFields,
+      order: positionFields.order.lt(MAX_CHECKLIST_ITEM_COUNT),
+    }),
     uniqueKeys: ORDERED_ITEM_KEYS,
   },
 } as const;

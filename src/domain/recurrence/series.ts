@@ -56,6 +56,7 @@ export function hasOwnData(event: EventRecord): boolean {
     event.list === 'went' ||
     event.photos.length > 0 ||
     event.attachments.length > 0 ||
+    event.checklistItems.length > 0 ||
     event.budgetItems.some(hasActual) ||
     event.activityCount > 0 ||
     event.isModified

@@ -1,3 +1,4 @@
+import { copyChecklistItems } from '../checklist/copyChecklistItems';
 import { addDaysToDate, countDaysBetween, getLaterDate, MIN_DATE, type LocalDate } from '../dates';
 import {
   createEventRecord,
@@ -43,10 +44,11 @@ export function createEventCopy(
 ): EventRecord {
   const date = calculateCopyDate(event.date, request);
   const content = instantiateTemplate(createTemplate(event), date, request.list);
-  return createEventRecord(createId(), {
+  const copy = createEventRecord(createId(), {
     ...content,
     ...(date === null && SOMEDAY_FIELDS),
     title: date === event.date ? appendTitleSuffix(event.title, titleSuffix) : event.title,
     budgetItems: content.budgetItems.map(item => ({ ...item, templateItemId: null })),
   });
+  return { ...copy, checklistItems: copyChecklistItems(event, date) };
 }

@@ -22,4 +22,7 @@ export const validation = {
   attachmentNameTooLong: 'A name can have up to 100 characters.',
   queryTooShort: 'Enter at least 2 characters.',
   queryTooLong: 'A search can have up to 200 characters.',
+  checklistTextRequired: 'Enter a to-do.',
+  checklistTextTooLong: 'A to-do can have up to 100 characters.',
+  tooManyChecklistItems: 'An event can have up to 200 to-dos.',
 } as const satisfies Record<ValidationCode | 'invalid', string>;

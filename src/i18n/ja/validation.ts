@@ -21,4 +21,7 @@ export const validation: Translation<'validation'> = {
   attachmentNameTooLong: '名前は100文字以内で入力してください。',
   queryTooShort: '2文字以上入力してください。',
   queryTooLong: '検索語は200文字までです。',
+  checklistTextRequired: 'やることを入力してください。',
+  checklistTextTooLong: 'やることは1件100文字までです。',
+  tooManyChecklistItems: 'やることは1つのイベントにつき200件までです。',
 };

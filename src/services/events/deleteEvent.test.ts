@@ -52,6 +52,7 @@ test('previews how many events and how much own data All future deletes', async 
     wentCount: 1,
     actualCount: 1,
     photoCount: 2,
+    checklistItemCount: 0,
     ownEditCount: 1,
   });
 });

@@ -2,6 +2,7 @@ import type { Database } from '../../schema';
 import type { Migration } from '../Migration';
 import { createAttachmentTable } from './attachment';
 import { rebuildBudgetItemTable } from './budgetItem';
+import { createChecklistItemTable } from './checklistItem';
 import { createEditorDraftTable } from './editorDraft';
 import { rebuildEventTable } from './event';
 import { migrateSearchText } from './searchText';
@@ -13,6 +14,7 @@ const STEPS: readonly Migration[] = [
   migrateSeries,
   migrateSearchText,
   rebuildBudgetItemTable,
+  createChecklistItemTable,
   createEditorDraftTable,
   createAttachmentTable,
 ];

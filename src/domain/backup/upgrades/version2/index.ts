@@ -1,5 +1,6 @@
 import type { DocumentUpgrade } from '../DocumentUpgrade';
 import { addAttachmentTable } from './attachment';
+import { addChecklistItems } from './checklistItem';
 import { upgradeEvents } from './event';
 import { upgradeSeries } from './series';
 
@@ -8,4 +9,5 @@ export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [
   upgradeEvents,
   upgradeSeries,
   addAttachmentTable,
+  addChecklistItems,
 ];
