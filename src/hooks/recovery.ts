@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import { isDatabaseDamaged } from '../database/damage';
+import { isAttachmentFile } from '../domain/attachments/attachment';
 import type { ProgressListener } from '../interfaces/Archiver';
 import {
   deleteRecoveredFiles,
@@ -12,6 +13,11 @@ import { resetDamagedDatabase } from '../services/recovery/replaceDamagedDatabas
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
 import { STARTUP_QUERY_KEY } from './useStorageStartup';
+
+export interface RecoveredFile {
+  uri: string;
+  isAttachment: boolean;
+}
 
 const DAMAGE_QUERY_KEY = ['databaseDamage'];
 const RECOVERED_PHOTOS_QUERY_KEY = ['recoveredPhotos'];
@@ -46,13 +52,16 @@ export function useResetDamagedDatabase() {
 }
 
 /** The list is empty while it loads, and after a failure. */
-export function useRecoveredPhotoUris(): string[] {
+export function useRecoveredFiles(): RecoveredFile[] {
   const context = useServiceContext();
   const { data } = useQuery({
     queryKey: RECOVERED_PHOTOS_QUERY_KEY,
     queryFn: async () => {
       const paths = await listRecoveredPaths(context);
-      return paths.map(path => context.fileStorage.getFileUri(path));
+      return paths.map(path => ({
+        uri: context.fileStorage.getFileUri(path),
+        isAttachment: isAttachmentFile(path),
+      }));
     },
     gcTime: 0,
   });

@@ -1,7 +1,10 @@
+import { addAttachment } from '../../src/services/attachments/addAttachments';
+import { deleteAttachment } from '../../src/services/attachments/editAttachment';
 import { addBudgetItem } from '../../src/services/costs/budgetItems';
 import { deleteEvent } from '../../src/services/events/deleteEvent';
 import { cleanPhotoDirectories } from '../../src/services/photos/photoFiles';
 import { buildBudgetItem, buildRule } from '../builders/events';
+import { buildSelectedFile, PDF_FILE, seedAttachment } from '../support/attachments';
 import { createSampleArchiveFiles, restoreArchive, writeArchive } from '../support/backupArchives';
 import { launchContext } from '../support/createTestContext';
 import type { TestDependencies } from '../support/createTestDependencies';
@@ -11,7 +14,7 @@ import { editEvent, readAllEvents, readEvent, seedEvent, stagePhoto } from '../s
 import { FAULT_MODES } from './FaultInjector';
 import { ATOMIC_OUTCOMES, runFaultTrials } from './faultTrials';
 
-async function seedEventWithPhotos(dependencies: TestDependencies) {
+async function seedEventWithFiles(dependencies: TestDependencies) {
   const context = await launchContext(dependencies);
   const photos = [await stagePhoto(context, 'first'), await stagePhoto(context, 'second')];
   const eventId = await seedEvent(context, {
@@ -19,6 +22,7 @@ async function seedEventWithPhotos(dependencies: TestDependencies) {
     tagNames: ['live'],
     budgetItems: [buildBudgetItem()],
   });
+  await seedAttachment(context, eventId);
   return { context, event: await readEvent(context, eventId) };
 }
 
@@ -31,7 +35,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
   test('saving an event that gains and loses a photo is atomic', async () => {
     const outcomes = await runFaultTrials(mode, {
       arrangeState: async dependencies => {
-        const { context, event } = await seedEventWithPhotos(dependencies);
+        const { context, event } = await seedEventWithFiles(dependencies);
         const keptPhoto = { ...event.photos[1], isStaged: false };
         return { eventId: event.id, photos: [keptPhoto, await stagePhoto(context, 'third')] };
       },
@@ -44,7 +48,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
 
   test('adding a cost to an event with photos is atomic', async () => {
     const outcomes = await runFaultTrials(mode, {
-      arrangeState: seedEventWithPhotos,
+      arrangeState: seedEventWithFiles,
       runOperation: (context, { event }) =>
         addBudgetItem(context, { eventId: event.id, item: buildBudgetItem({ actualMinor: 650 }) }),
     });
@@ -52,9 +56,31 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
     expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
-  test('deleting an event with photos is atomic', async () => {
+  test('adding an attachment is atomic', async () => {
     const outcomes = await runFaultTrials(mode, {
-      arrangeState: seedEventWithPhotos,
+      arrangeState: seedEventWithFiles,
+      runOperation: (context, { event }) => {
+        const file = buildSelectedFile(context, PDF_FILE);
+        return addAttachment(context, { eventId: event.id, defaultName: 'Ticket' }, file);
+      },
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
+  });
+
+  test('deleting an attachment is atomic', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: seedEventWithFiles,
+      runOperation: (context, { event }) =>
+        deleteAttachment(context, { eventId: event.id, attachmentId: event.attachments[0].id }),
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
+  });
+
+  test('deleting an event with photos and an attachment is atomic', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: seedEventWithFiles,
       runOperation: (context, { event }) => deleteEvent(context, { eventId: event.id }),
     });
 
@@ -86,7 +112,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
 
     const outcomes = await runFaultTrials(mode, {
       arrangeState: async dependencies => {
-        const { context } = await seedEventWithPhotos(dependencies);
+        const { context } = await seedEventWithFiles(dependencies);
         await seedEditorDraft(context, { photos: [await stagePhoto(context)] });
       },
       runOperation: context => restoreArchive(context, archivePath),

@@ -16,6 +16,16 @@ export function hasUserData(counts: DataCounts): boolean {
   return COUNTED_ENTITIES.some(entity => counts[entity] > 0);
 }
 
+/** Whether a sheet states the count. Attachments are optional, so their zero count is omitted. */
+export function isCountShown(entity: keyof DataCounts, ...allCounts: DataCounts[]): boolean {
+  return entity !== 'attachments' || allCounts.some(counts => counts[entity] > 0);
+}
+
+/** The entities of a short summary. */
+export function listMainEntities(counts: DataCounts) {
+  return (['events', 'photos', 'attachments'] as const).filter(name => isCountShown(name, counts));
+}
+
 export function summarizeBackup(
   { exportedAt, events, photos, attachments, tags, genres }: BackupData,
   archivedFileNames: Iterable<string>,

@@ -28,6 +28,10 @@ export const backup = {
     missingPhotos_one: '{{count}} photo is no longer on this phone, so it is not in the backup.',
     missingPhotos_other:
       '{{count}} photos are no longer on this phone, so they are not in the backup.',
+    missingAttachments_one:
+      '{{count}} ticket is no longer on this phone, so it is not in the backup.',
+    missingAttachments_other:
+      '{{count}} tickets are no longer on this phone, so they are not in the backup.',
     exportFailed: 'The backup could not be sent there. Try again, or choose another place.',
   },
   exported: { saveFile: 'Backup saved', shareFile: 'Backup shared' },
@@ -44,7 +48,7 @@ export const backup = {
     replaceMessage: 'It replaces all your events, photos and settings. This cannot be undone.',
     emptyMessage: 'Its events, photos and settings will be copied to this phone.',
     damagedMessage:
-      'It replaces all your events and settings. Photos that it does not have are kept in Settings, under Recovered photos.',
+      'It replaces all your events and settings. Photos and tickets that it does not have are kept in Settings, under Recovered photos.',
     currentColumn: 'this phone',
     backupColumn: 'backup',
     comparison: '{{label}}: {{current}} on this phone, {{backup}} in the backup',
@@ -52,6 +56,9 @@ export const backup = {
       '{{count}} photo is missing from this file. Everything else will be restored.',
     missingPhotos_other:
       '{{count}} photos are missing from this file. Everything else will be restored.',
+    missingAttachments_one: '{{count}} ticket is missing from this file, so it will not open.',
+    missingAttachments_other:
+      '{{count}} tickets are missing from this file, so they will not open.',
     backUpFirst: 'Back up first',
     backedUp: 'Your current data is backed up.',
     replace: 'Replace everything',
@@ -114,7 +121,8 @@ export const backup = {
     },
     dataTooLarge: {
       title: 'This backup is too large',
-      message: 'A backup can hold up to 128 MB besides its photos, which is about 50,000 events.',
+      message:
+        'A backup can hold up to 128 MB besides its photos and tickets, which is about 50,000 events.',
     },
     insufficientSpace: {
       title: 'Not enough free space',

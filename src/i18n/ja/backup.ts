@@ -27,6 +27,7 @@ export const backup: Translation<'backup'> = {
     message:
       'この端末以外の場所に保管してください。パスワードはないため、ファイルがあれば誰でも中身を見られます。',
     missingPhotos_other: '写真{{count}}枚はこの端末に見つからないため、含まれていません。',
+    missingAttachments_other: 'チケット{{count}}枚はこの端末に見つからないため、含まれていません。',
     exportFailed: 'バックアップを送れませんでした。もう一度試すか、別の保存先を選んでください。',
   },
   exported: { saveFile: 'バックアップを保存しました', shareFile: 'バックアップを共有しました' },
@@ -43,12 +44,13 @@ export const backup: Translation<'backup'> = {
     replaceMessage: 'イベント、写真、設定がすべて置き換わります。元には戻せません。',
     emptyMessage: 'バックアップのイベント、写真、設定をこの端末に取り込みます。',
     damagedMessage:
-      'イベントと設定がすべて置き換わります。バックアップにない写真は、設定の「見つかった写真」に残ります。',
+      'イベントと設定がすべて置き換わります。バックアップにない写真とチケットは、設定の「見つかった写真」に残ります。',
     currentColumn: 'この端末',
     backupColumn: 'バックアップ',
     comparison: '{{label}}：この端末は{{current}}、バックアップは{{backup}}',
     missingPhotos_other:
       '写真{{count}}枚がこのファイルにありません。それ以外はすべて復元されます。',
+    missingAttachments_other: 'チケット{{count}}枚はこのファイルにないため、復元しても開けません。',
     backUpFirst: '先にバックアップ',
     backedUp: '今のデータは保存済みです。',
     replace: 'すべて置き換える',
@@ -112,7 +114,7 @@ export const backup: Translation<'backup'> = {
     },
     dataTooLarge: {
       title: 'バックアップが大きすぎます',
-      message: 'バックアップの上限は、写真を除いて128 MB（イベント約50,000件）です。',
+      message: 'バックアップの上限は、写真とチケットを除いて128 MB（イベント約50,000件）です。',
     },
     insufficientSpace: {
       title: '空き容量が足りません',

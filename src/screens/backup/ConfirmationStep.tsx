@@ -6,12 +6,13 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { SheetRowGroup } from '../../components/Sheet';
-import { hasUserData } from '../../domain/backup/summary';
+import { hasUserData, listMainEntities } from '../../domain/backup/summary';
 import { toLocalDate, toLocalTime } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
 import type { StagedRestore } from '../../services/backup/stageRestore';
 import { spacing } from '../../theme';
 import { CountComparison } from './CountComparison';
+import { MissingFileNotice } from './MissingFileNotice';
 
 export interface ConfirmationStepProps {
   staged: StagedRestore;
@@ -38,7 +39,7 @@ export function ConfirmationStep({
 }: ConfirmationStepProps) {
   const { t } = useTranslation(['backup', 'common']);
   const { formatDateWithYear, formatTime, formatNumber } = useFormatter();
-  const { fileName, counts, currentCounts, missingPhotoCount } = staged;
+  const { fileName, counts, currentCounts } = staged;
   const exportTime = new Date(staged.exportedAt);
   const replacesData = currentCounts !== null && hasUserData(currentCounts);
   // A backup of a damaged database succeeds when only its indexes are affected.
@@ -57,17 +58,12 @@ export function ConfirmationStep({
         {currentCounts ? (
           <CountComparison currentCounts={currentCounts} backupCounts={counts} />
         ) : (
-          (['events', 'photos'] as const).map(entity => (
+          listMainEntities(counts).map(entity => (
             <Row key={entity} title={t(`counts.${entity}`)} value={formatNumber(counts[entity])} />
           ))
         )}
       </SheetRowGroup>
-      {missingPhotoCount > 0 && (
-        <Notice
-          variant="warning"
-          message={t('confirming.missingPhotos', { count: missingPhotoCount })}
-        />
-      )}
+      <MissingFileNotice summary={staged} step="confirming" />
       {isBackedUp && <Notice icon="check-circle-outline" message={t('confirming.backedUp')} />}
       {mayHaveData && !isBackedUp && onBackUp && (
         <Button

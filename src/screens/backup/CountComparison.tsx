@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { COUNTED_ENTITIES, type DataCounts } from '../../domain/backup/summary';
+import { COUNTED_ENTITIES, isCountShown, type DataCounts } from '../../domain/backup/summary';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 
@@ -15,6 +15,7 @@ export interface CountComparisonProps {
 export function CountComparison({ currentCounts, backupCounts }: CountComparisonProps) {
   const { t } = useTranslation('backup');
   const { formatNumber } = useFormatter();
+  const entities = COUNTED_ENTITIES.filter(name => isCountShown(name, currentCounts, backupCounts));
 
   return (
     <View style={styles.table}>
@@ -32,7 +33,7 @@ export function CountComparison({ currentCounts, backupCounts }: CountComparison
           </AppText>
         ))}
       </View>
-      {COUNTED_ENTITIES.map(entity => {
+      {entities.map(entity => {
         const label = t(`counts.${entity}`);
         const current = formatNumber(currentCounts[entity]);
         const backup = formatNumber(backupCounts[entity]);

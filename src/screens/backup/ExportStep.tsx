@@ -6,12 +6,14 @@ import { ExportButtons } from '../../components/ExportButtons';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { SheetRowGroup } from '../../components/Sheet';
+import { listMainEntities } from '../../domain/backup/summary';
 import { useFormatter } from '../../i18n';
+import { useFileSizeFormatter } from '../../i18n/useFileSizeFormatter';
 import type { ExportMethod } from '../../interfaces/FileExchange';
 import type { BackupFile } from '../../services/backup/createBackup';
 import type { BackupExportRequest } from '../../services/backup/exportBackup';
 import { spacing } from '../../theme';
-import { useFileSizeFormatter } from './useFileSizeFormatter';
+import { MissingFileNotice } from './MissingFileNotice';
 
 export interface ExportStepProps {
   file: BackupFile;
@@ -24,7 +26,7 @@ export function ExportStep({ file, pendingMethod, hasExportFailed, onExport }: E
   const { t } = useTranslation('backup');
   const { formatNumber } = useFormatter();
   const formatFileSize = useFileSizeFormatter();
-  const { counts, missingPhotoCount } = file;
+  const { counts } = file;
 
   return (
     <>
@@ -36,15 +38,11 @@ export function ExportStep({ file, pendingMethod, hasExportFailed, onExport }: E
           title={file.name}
           subtitle={formatFileSize(file.sizeBytes)}
         />
-        <Row title={t('counts.events')} value={formatNumber(counts.events)} />
-        <Row title={t('counts.photos')} value={formatNumber(counts.photos)} />
+        {listMainEntities(counts).map(entity => (
+          <Row key={entity} title={t(`counts.${entity}`)} value={formatNumber(counts[entity])} />
+        ))}
       </SheetRowGroup>
-      {missingPhotoCount > 0 && (
-        <Notice
-          variant="warning"
-          message={t('ready.missingPhotos', { count: missingPhotoCount })}
-        />
-      )}
+      <MissingFileNotice summary={file} step="ready" />
       {hasExportFailed && <Notice variant="error" message={t('ready.exportFailed')} />}
       <ExportButtons
         pendingMethod={pendingMethod}

@@ -6,8 +6,8 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import type { BackupFailure } from '../../domain/backup/BackupError';
+import { useFileSizeFormatter } from '../../i18n/useFileSizeFormatter';
 import { radius, spacing, useTheme } from '../../theme';
-import { useFileSizeFormatter } from './useFileSizeFormatter';
 
 export interface FailureStepProps {
   failure: BackupFailure;

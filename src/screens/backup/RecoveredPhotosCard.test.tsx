@@ -17,6 +17,20 @@ test('is absent without recovered photos', async () => {
   expect(screen.queryByText('Recovered photos')).toBeNull();
 });
 
+test.each([
+  [['a-ticket.pdf'], '1 ticket'],
+  [['a.jpg', 'b-ticket.pdf', 'c-ticket.png'], '1 photo and 2 tickets'],
+])('asks before deleting %p as %s', async (fileNames, expectedCountText) => {
+  for (const fileName of fileNames) {
+    await writeUnreferencedFile(context, fileName, 'content');
+  }
+  await openSettingsRow(context, /^Recovered photos and tickets, /);
+
+  await pressButton('Delete');
+
+  await expectText(`Delete ${expectedCountText}?`);
+});
+
 describe('with two recovered photos', () => {
   beforeEach(async () => {
     await writeUnreferencedFile(context, 'a.jpg', 'crowd');

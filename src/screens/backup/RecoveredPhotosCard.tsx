@@ -6,35 +6,34 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useSnackbar } from '../../components/Snackbar';
-import { useDeleteRecoveredPhotos, useRecoveredPhotoUris } from '../../hooks/recovery';
-import { useCountValues } from '../../i18n/useCountValues';
+import { useDeleteRecoveredPhotos, useRecoveredFiles } from '../../hooks/recovery';
 import { RecoveredPhotosSheet } from './RecoveredPhotosSheet';
+import { useRecoveredFileText } from './useRecoveredFileText';
 
-/** The row of Settings that is shown while the recovery directory has photos. */
+/** The row of Settings that is shown while the recovery directory has files. */
 export function RecoveredPhotosCard() {
   const { t } = useTranslation(['recovery', 'common']);
-  const getCountValues = useCountValues();
   const { showSnackbar } = useSnackbar();
-  const photoUris = useRecoveredPhotoUris();
+  const files = useRecoveredFiles();
   const deleteMutation = useDeleteRecoveredPhotos();
   const [openSheet, setOpenSheet] = useState<'photos' | 'deletion' | null>(null);
-  const countValues = getCountValues(photoUris.length);
+  const { textGroup, countText } = useRecoveredFileText(files);
 
   function requestDeletion() {
     deleteMutation.reset();
     setOpenSheet('deletion');
   }
 
-  function deletePhotos() {
+  function deleteFiles() {
     deleteMutation.mutate(undefined, {
       onSuccess: () => {
         setOpenSheet(null);
-        showSnackbar({ message: t('photos.deleted') });
+        showSnackbar({ message: t(`${textGroup}.deleted`) });
       },
     });
   }
 
-  if (photoUris.length === 0) {
+  if (files.length === 0) {
     return null;
   }
   return (
@@ -43,33 +42,35 @@ export function RecoveredPhotosCard() {
         <Row
           icon="image-refresh-outline"
           tone="teal"
-          title={t('photos.title')}
-          subtitle={t('photos.count', countValues)}
+          title={t(`${textGroup}.title`)}
+          subtitle={t('summary', { countText })}
           onPress={() => setOpenSheet('photos')}
         />
       </RowGroup>
       {openSheet === 'photos' && (
         <RecoveredPhotosSheet
-          photoUris={photoUris}
+          files={files}
           onDelete={requestDeletion}
           onClose={() => setOpenSheet(null)}
         />
       )}
       <ConfirmationSheet
         isOpen={openSheet === 'deletion'}
-        title={t('photos.deleteTitle', countValues)}
-        message={t('photos.deleteMessage')}
+        title={t('deleteTitle', { countText })}
+        message={t(`${textGroup}.deleteMessage`)}
         actions={[
           {
             label: t('common:delete'),
             variant: 'danger',
             isLoading: deleteMutation.isPending,
-            onPress: deletePhotos,
+            onPress: deleteFiles,
           },
         ]}
         onClose={() => setOpenSheet(null)}
       >
-        {deleteMutation.isError && <Notice variant="error" message={t('photos.deleteFailed')} />}
+        {deleteMutation.isError && (
+          <Notice variant="error" message={t(`${textGroup}.deleteFailed`)} />
+        )}
       </ConfirmationSheet>
     </>
   );

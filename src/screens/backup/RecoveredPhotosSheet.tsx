@@ -9,46 +9,46 @@ import { ProgressMeter } from '../../components/ProgressMeter';
 import { Sheet } from '../../components/Sheet';
 import { useSnackbar } from '../../components/Snackbar';
 import { toBackupFailure } from '../../domain/backup/BackupError';
-import { useSaveRecoveredPhotos } from '../../hooks/recovery';
+import { useSaveRecoveredPhotos, type RecoveredFile } from '../../hooks/recovery';
 import { useProgress } from '../../hooks/useProgress';
-import { useCountValues } from '../../i18n/useCountValues';
+import { useFileSizeFormatter } from '../../i18n/useFileSizeFormatter';
 import { spacing } from '../../theme';
 import { PhotoPreviewGrid } from './PhotoPreviewGrid';
-import { useFileSizeFormatter } from './useFileSizeFormatter';
+import { useRecoveredFileText } from './useRecoveredFileText';
 
 export interface RecoveredPhotosSheetProps {
-  photoUris: readonly string[];
+  files: readonly RecoveredFile[];
   onDelete: () => void;
   onClose: () => void;
 }
 
-function SaveFailureNotice({ error }: { error: Error }) {
-  const { t } = useTranslation(['recovery', 'backup']);
+function SaveFailureNotice({ error, defaultMessage }: { error: Error; defaultMessage: string }) {
+  const { t } = useTranslation('backup');
   const formatFileSize = useFileSizeFormatter();
   const failure = toBackupFailure(error);
   const message =
     failure.code === 'insufficientSpace'
-      ? t('backup:failure.insufficientSpace.message', {
+      ? t('failure.insufficientSpace.message', {
           size: formatFileSize(failure.missingBytes),
         })
-      : t('photos.saveFailed');
+      : defaultMessage;
   return <Notice variant="error" message={message} />;
 }
 
-export function RecoveredPhotosSheet({ photoUris, onDelete, onClose }: RecoveredPhotosSheetProps) {
+export function RecoveredPhotosSheet({ files, onDelete, onClose }: RecoveredPhotosSheetProps) {
   const { t } = useTranslation(['recovery', 'common']);
-  const getCountValues = useCountValues();
+  const { textGroup, countText } = useRecoveredFileText(files);
   const { showSnackbar } = useSnackbar();
   const [progress, reportProgress] = useProgress();
   const { mutate, isPending, error } = useSaveRecoveredPhotos(reportProgress);
 
-  function savePhotos() {
+  function saveFiles() {
     reportProgress(0);
     mutate(undefined, {
       onSuccess: isSaved => {
         if (isSaved) {
           onClose();
-          showSnackbar({ message: t('photos.saved') });
+          showSnackbar({ message: t(`${textGroup}.saved`) });
         }
       },
     });
@@ -57,28 +57,25 @@ export function RecoveredPhotosSheet({ photoUris, onDelete, onClose }: Recovered
   return (
     <Sheet
       isOpen
-      title={t('photos.title')}
+      title={t(`${textGroup}.title`)}
       hasCloseButton={!isPending}
       onClose={isPending ? noop : onClose}
     >
-      <AppText color="textSecondary">{t('photos.message')}</AppText>
-      <PhotoPreviewGrid
-        uris={photoUris}
-        label={t('photos.count', getCountValues(photoUris.length))}
-      />
-      {error && <SaveFailureNotice error={error} />}
+      <AppText color="textSecondary">{t(`${textGroup}.message`)}</AppText>
+      <PhotoPreviewGrid files={files} label={t('summary', { countText })} />
+      {error && <SaveFailureNotice error={error} defaultMessage={t(`${textGroup}.saveFailed`)} />}
       {isPending ? (
         <View style={styles.progress}>
           <ProgressMeter
             icon="folder-zip-outline"
             tone="teal"
             progress={progress}
-            label={t('photos.saving')}
+            label={t(`${textGroup}.saving`)}
           />
         </View>
       ) : (
         <>
-          <Button icon="folder-zip-outline" label={t('common:save')} onPress={savePhotos} />
+          <Button icon="folder-zip-outline" label={t('common:save')} onPress={saveFiles} />
           <Button variant="danger" label={t('common:delete')} onPress={onDelete} />
         </>
       )}

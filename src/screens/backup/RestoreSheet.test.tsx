@@ -120,6 +120,15 @@ describe('in Settings', () => {
     expect(await screen.findByText('Sat 9 Jan 2027 · 09:00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Events: 1 on this phone, 4 in the backup')).toBeOnTheScreen();
     expect(screen.getByLabelText('Photos: 0 on this phone, 2 in the backup')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tickets: 0 on this phone, 1 in the backup')).toBeOnTheScreen();
+  });
+
+  test('reports a missing ticket', async () => {
+    context.fileExchange.selectedPath = writeArchive(omitBy(files, text => text === 'barcode'));
+
+    await chooseFile();
+
+    expect(await screen.findByText(/^1 ticket is missing from this file/)).toBeOnTheScreen();
   });
 
   test('reports a missing photo without blocking the restore', async () => {

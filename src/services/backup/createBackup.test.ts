@@ -76,12 +76,13 @@ test('data.json has no server URL', async () => {
   expect(files['data.json']).not.toMatch(/ServerUrl|search\.example/);
 });
 
-test('archives the photos and thumbnails that rows refer to, and no other file', async () => {
+test('archives the files that rows refer to, and no other file', async () => {
   await context.fileStorage.writeText(getPhotoPath(context.fileStorage, 'orphan.jpg'), 'orphan');
-  const [{ photos }] = await readAllEvents(context);
+  const [{ photos, attachments }] = await readAllEvents(context);
 
   expect(await createArchiveFiles()).toEqual({
     'data.json': expect.any(String),
+    [`photos/${attachments[0].fileUri}`]: 'barcode',
     [`photos/${photos[0].fileUri}`]: 'stage',
     [`photos/${photos[0].thumbnailUri}`]: 'small stage',
     [`photos/${photos[1].fileUri}`]: 'crowd',

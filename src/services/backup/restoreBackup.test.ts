@@ -48,7 +48,13 @@ test('replaces the current events', async () => {
 test('replaces the current photo files', async () => {
   await restoreArchive(context, writeArchive(files));
 
-  expect(readStoredFileTexts()).toEqual(['crowd', 'small crowd', 'small stage', 'stage']);
+  expect(readStoredFileTexts()).toEqual([
+    'barcode',
+    'crowd',
+    'small crowd',
+    'small stage',
+    'stage',
+  ]);
 });
 
 test('deletes the staged files', async () => {
@@ -136,7 +142,7 @@ test('a missing photo does not refer to a current file with the same name', asyn
 test('replaces a missing thumbnail with a copy of the photo', async () => {
   await restoreArchive(context, writeArchive(omitBy(files, text => text === 'small stage')));
 
-  expect(readStoredFileTexts()).toEqual(['crowd', 'small crowd', 'stage', 'stage']);
+  expect(readStoredFileTexts()).toEqual(['barcode', 'crowd', 'small crowd', 'stage', 'stage']);
 });
 
 test('rows that share a file in the archive can be deleted independently', async () => {
@@ -146,7 +152,7 @@ test('rows that share a file in the archive can be deleted independently', async
 
   await editEvent(context, id, { photos: [{ ...photos[1], isStaged: false }] });
 
-  expect(readStoredFileTexts()).toEqual(['small crowd', 'stage']);
+  expect(readStoredFileTexts()).toEqual(['barcode', 'small crowd', 'stage']);
 });
 
 test('keeps the old data when the disk fills up during the transaction', async () => {

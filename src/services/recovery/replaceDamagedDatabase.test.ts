@@ -128,10 +128,10 @@ test('a reset leaves an empty database', async () => {
   expect(await readAllEvents(context)).toEqual([]);
 });
 
-test('a reset recovers every photo', async () => {
+test('a reset recovers every photo and attachment', async () => {
   const context = createDamagedContext(intactContext, HEADER_PAGE_NUMBER);
 
   await resetDamagedDatabase(context);
 
-  expect(await readRecoveredTexts(context)).toEqual(['crowd', 'stage']);
+  expect(await readRecoveredTexts(context)).toEqual(['barcode', 'crowd', 'stage']);
 });

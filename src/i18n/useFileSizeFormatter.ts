@@ -1,4 +1,4 @@
-import { useFormatter } from '../../i18n';
+import { useFormatter } from './FormatterProvider';
 
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
