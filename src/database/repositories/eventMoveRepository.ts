@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { LocalDate } from '../../domain/dates';
 import type { EventList, EventRecord } from '../../domain/events/event';
 import { toValueList } from '../batching';
+import { ACTIVITY_COUNT } from '../eventColumns';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
@@ -20,14 +21,19 @@ export interface MoveSnapshot {
   events: Pick<EventTable, 'id' | 'date' | 'sortOrder'>[];
 }
 
+/** Omits activities, which move only with their trip. */
 function selectEventsOutsideList(database: Database, eventIds: readonly string[], list: EventList) {
   return database
     .selectFrom('event')
     .where('id', 'in', toValueList(eventIds))
-    .where('list', '!=', list);
+    .where('list', '!=', list)
+    .where('tripId', 'is', null);
 }
 
-/** Writes `date` only if it is null on either side, so that an Undo keeps a later change of date. */
+/**
+ * Writes `date` only if it is null on either side, so that an Undo keeps a later change of date. A
+ * trip keeps its date, and its activities get its list.
+ */
 async function writePositions(
   transaction: Database,
   { list, events }: MoveSnapshot,
@@ -37,11 +43,20 @@ async function writePositions(
     UPDATE event SET
       list = ${list},
       sortOrder = moved.value ->> 'sortOrder',
-      date = iif(moved.value ->> 'date' IS NULL, NULL, coalesce(date, moved.value ->> 'date')),
+      date = iif(
+        moved.value ->> 'date' IS NULL AND ${ACTIVITY_COUNT.expression} = 0,
+        NULL,
+        coalesce(date, moved.value ->> 'date')
+      ),
       updatedAt = ${currentTime.toISOString()}
     FROM json_each(${JSON.stringify(events)}) AS moved
     WHERE event.id = moved.value ->> 'id'
   `.execute(transaction);
+  await transaction
+    .updateTable('event')
+    .set({ list, updatedAt: currentTime.toISOString() })
+    .where('tripId', 'in', toValueList(events.map(event => event.id)))
+    .execute();
 }
 
 /** If an event of `list` has the `sortOrder` of one of `events`, shifts it and later ones past all. */

@@ -3,25 +3,29 @@ import type { Insertable } from 'kysely';
 
 import { ITEM_TABLE_NAMES } from '../../domain/events/childTables';
 import type { EventList, EventRecord } from '../../domain/events/event';
+import { planTripChanges } from '../../domain/trips/planTripChanges';
 import { splitIntoBatches, toValueList } from '../batching';
 import { encodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database, EventTable } from '../schema';
 import { deleteChildRows, insertChildRows } from './childRepository';
 import { ensureTags } from './tagRepository';
+import { readSavedTrips } from './tripRepository';
 
 /** Everything but `id`, `createdAt` and `parentEventId`, which an update keeps. */
 const UPDATED_COLUMNS = [...RECORD_COLUMNS, 'sortOrder', 'updatedAt', 'searchText'] as const;
 
 /**
  * Inserts or updates whole events, and creates their missing tags. An event that is new, or that
- * changes list, gets the next `sortOrder` of its list. Must run in a transaction.
+ * changes list, gets the next `sortOrder` of its list. Activities follow their trip, by the rules
+ * of `planTripChanges`. Must run in a transaction.
  */
 export async function writeEvents(
   transaction: Database,
   events: readonly EventRecord[],
   currentTime: Date,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(events)) {
+  const plannedEvents = planTripChanges(events, await readSavedTrips(transaction, events));
+  for (const batch of splitIntoBatches(plannedEvents)) {
     const savedRows = await transaction
       .selectFrom('event')
       .select(['id', 'list', 'sortOrder'])

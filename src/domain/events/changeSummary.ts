@@ -1,4 +1,4 @@
-import { difference, isEqual, keyBy, sortBy, union } from 'es-toolkit';
+import { difference, isEqual, keyBy, sortBy, sumBy, union } from 'es-toolkit';
 
 import { hasActual } from '../budget/costs';
 import type { LocalDate } from '../dates';
@@ -11,6 +11,8 @@ import type { EventChangeSet } from './eventChangeSet';
 /** What a deletion's confirmation states. The counts include the event that the user acted on. */
 export interface DeletionSummary {
   eventCount: number;
+  /** The activities of the deleted trips, which the other counts omit. */
+  activityCount: number;
   wentCount: number;
   actualCount: number;
   photoCount: number;
@@ -37,9 +39,12 @@ export interface SaveSummary {
   keptEvents: Occurrence[];
 }
 
-export function summarizeDeletion({ deletedEvents }: EventChangeSet): DeletionSummary {
+export function summarizeDeletion(changeSet: EventChangeSet): DeletionSummary {
+  const deletedIds = new Set<string | null>(changeSet.deletedEvents.map(event => event.id));
+  const deletedEvents = changeSet.deletedEvents.filter(event => !deletedIds.has(event.tripId));
   return {
     eventCount: deletedEvents.length,
+    activityCount: sumBy(deletedEvents, event => event.activityCount),
     wentCount: deletedEvents.filter(event => event.list === 'went').length,
     actualCount: deletedEvents.flatMap(event => event.budgetItems).filter(hasActual).length,
     photoCount: deletedEvents.flatMap(event => event.photos).length,

@@ -30,6 +30,10 @@ export function isPastEvent({ date, endDate }: OptionalEventDates, today: LocalD
   return date !== null && (endDate ?? date) < today;
 }
 
+export function includesDate(event: EventDates, date: LocalDate): boolean {
+  return event.date <= date && !isPastEvent(event, date);
+}
+
 /** Returns the number of days from `date` to `endDate`, or null without an `endDate`. */
 export function getEndOffsetDays({ date, endDate }: OptionalEventDates): number | null {
   return date === null || endDate === null ? null : countDaysBetween(date, endDate);

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { differenceBy, union } from 'es-toolkit';
 
 import { addDaysToDate } from '../dates';
 import { alignDateToRule } from '../recurrence/rule';
@@ -10,6 +10,7 @@ import {
   type SavedEvent,
   type SeriesScope,
 } from '../recurrence/series';
+import type { EventRecord } from './event';
 import { createChangeSet, type EventChangeSet } from './eventChangeSet';
 
 function excludeOccurrence(recurrence: Recurrence, { date, occurrenceDate }: Occurrence) {
@@ -38,4 +39,19 @@ export function planEventDeletion(
   const deletedEvents = [event, ...laterEvents];
   const recurrence = endSeries(series.recurrence, addDaysToDate(event.date, -1), deletedEvents);
   return createChangeSet({ recurrence, deletedEvents });
+}
+
+/** Adds `activities`, which belong to deleted trips, to the deletion, or keeps them without a trip. */
+export function planActivityDeletion(
+  changeSet: EventChangeSet,
+  activities: readonly EventRecord[],
+  keepsActivities: boolean,
+): EventChangeSet {
+  const { deletedEvents, updatedEvents } = changeSet;
+  const remainingActivities = differenceBy(activities, deletedEvents, event => event.id);
+  if (!keepsActivities) {
+    return { ...changeSet, deletedEvents: [...deletedEvents, ...remainingActivities] };
+  }
+  const keptEvents = remainingActivities.map(activity => ({ ...activity, tripId: null }));
+  return { ...changeSet, updatedEvents: [...updatedEvents, ...keptEvents] };
 }

@@ -10,7 +10,7 @@ import {
   type LocalTime,
 } from '../dates';
 import type { DatedEvent, EventList } from '../events/event';
-import { countEventDays, isPastEvent, type EventDates } from '../events/eventDates';
+import { countEventDays, includesDate, isPastEvent, type EventDates } from '../events/eventDates';
 import type { Genre } from '../genres/genre';
 
 /** An event as it appears on one of its days. */
@@ -89,7 +89,7 @@ function findNextEventDate(spans: readonly EventSpan[], minDate: LocalDate): Loc
 }
 
 function summarizeDay(spans: readonly EventSpan[], date: LocalDate): DaySummary {
-  const daySpans = spans.filter(span => span.date <= date && !isPastEvent(span, date));
+  const daySpans = spans.filter(span => includesDate(span, date));
   return {
     date,
     eventCount: sumBy(daySpans, span => span.eventCount),

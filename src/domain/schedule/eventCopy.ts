@@ -7,9 +7,11 @@ import {
   type EventList,
   type EventRecord,
 } from '../events/event';
+import { includesDate, isDated } from '../events/eventDates';
 import { createId } from '../ids';
 import { createTemplate, instantiateTemplate } from '../recurrence/template';
 import { truncateText } from '../text';
+import type { SavedTrips } from '../trips/planTripChanges';
 
 /** Each copy is shifted by the number of days from `sourceDate` to `targetDate`. */
 export interface CopyRequest {
@@ -37,7 +39,7 @@ function calculateCopyDate(date: LocalDate | null, { sourceDate, targetDate }: C
  * Copies everything but photos, actuals and the series. `titleSuffix` is appended only when the
  * date is unchanged.
  */
-export function createEventCopy(
+function createEventCopy(
   event: EventRecord,
   request: CopyRequest,
   titleSuffix: string,
@@ -51,4 +53,31 @@ export function createEventCopy(
     budgetItems: content.budgetItems.map(item => ({ ...item, templateItemId: null })),
   });
   return { ...copy, checklistItems: copyChecklistItems(event, date) };
+}
+
+/**
+ * Copies `events`, each trip followed by its activities. An activity without its trip in `events`
+ * stays in that trip only if its new date lies within it.
+ */
+export function createEventCopies(
+  events: readonly EventRecord[],
+  saved: SavedTrips,
+  request: CopyRequest,
+  titleSuffix: string,
+): EventRecord[] {
+  const eventIds = new Set<string | null>(events.map(event => event.id));
+
+  function copyWithActivities(event: EventRecord): EventRecord[] {
+    const copy = createEventCopy(event, request, titleSuffix);
+    const trip = saved.trips.filter(isDated).find(({ id }) => id === event.tripId);
+    if (trip && isDated(copy) && includesDate(trip, copy.date)) {
+      return [{ ...copy, tripId: trip.id, list: trip.list }];
+    }
+    const activityCopies = saved.activities
+      .filter(activity => activity.tripId === event.id)
+      .map(activity => ({ ...createEventCopy(activity, request, titleSuffix), tripId: copy.id }));
+    return [copy, ...activityCopies];
+  }
+
+  return events.filter(event => !eventIds.has(event.tripId)).flatMap(copyWithActivities);
 }

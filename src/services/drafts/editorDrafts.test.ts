@@ -56,6 +56,12 @@ test('drops a genre that has been deleted', async () => {
   expect(await readDraftValues()).toMatchObject([{ title: 'Picnic', genreId: null }]);
 });
 
+test('drops a trip that has been deleted', async () => {
+  await seedEditorDraft(context, { title: 'Picnic', tripId: createId() });
+
+  expect(await readDraftValues()).toMatchObject([{ title: 'Picnic', tripId: null }]);
+});
+
 describe('the draft of a deleted event', () => {
   test('keeps only its new photos', async () => {
     const savedPhoto = await stagePhoto(context);

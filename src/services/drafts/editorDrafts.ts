@@ -14,6 +14,7 @@ import {
 } from '../../domain/events/editorDraft';
 import type { Genre } from '../../domain/genres/genre';
 import { getPhotoFileNames, type PhotoDraft } from '../../domain/photos/photo';
+import { canHaveActivities } from '../../domain/trips/tripLink';
 import { listFileNames } from '../listFileNames';
 import { discardStagedPhotos } from '../photos/photoFiles';
 import { getStagedPhotoDirectory } from '../photos/photoPaths';
@@ -46,19 +47,24 @@ export function discardEditorDraft(
   });
 }
 
-/** Removes each reference to a missing genre, event or staged file, which would fail the save. */
+/** Removes each reference to a missing genre, trip, event or staged file, which fails a save. */
 async function resolveReferences(
   { database, fileStorage }: StorageContext,
   storedDraft: EditorDraft,
 ): Promise<ResumableDraft> {
   const { eventId, isNewEvent, values } = storedDraft;
   const genre = values.genreId === null ? null : await findGenre(database, values.genreId);
+  const trip = values.tripId === null ? null : await findEventDetails(database, values.tripId);
+  const tripId = trip && canHaveActivities(trip) ? trip.id : null;
   const isEventDeleted = !isNewEvent && (await findEventDetails(database, eventId)) === null;
   const stagedNames = await listFileNames(fileStorage, getStagedPhotoDirectory(fileStorage));
   const photos = values.photos.filter(
     photo => !photo.isStaged || getPhotoFileNames(photo).every(name => stagedNames.includes(name)),
   );
-  const draft = { ...storedDraft, values: { ...values, genreId: genre?.id ?? null, photos } };
+  const draft = {
+    ...storedDraft,
+    values: { ...values, genreId: genre?.id ?? null, tripId, photos },
+  };
   return { draft: isEventDeleted ? toNewEventDraft(draft) : draft, genre, isEventDeleted };
 }
 

@@ -49,6 +49,8 @@ test('previews how many events and how much own data All future deletes', async 
 
   expect(summary).toEqual({
     eventCount: 3,
+    activityCount: 0,
+    attachmentCount: 0,
     wentCount: 1,
     actualCount: 1,
     photoCount: 2,

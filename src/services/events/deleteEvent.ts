@@ -1,9 +1,10 @@
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
 import { findSavedEvent } from '../../database/repositories/eventReadRepository';
+import { listActivityRecords } from '../../database/repositories/tripRepository';
 import type { Database } from '../../database/schema';
 import { summarizeDeletion, type DeletionSummary } from '../../domain/events/changeSummary';
 import { createChangeSet, type EventChangeSet } from '../../domain/events/eventChangeSet';
-import { planEventDeletion } from '../../domain/events/planEventDeletion';
+import { planActivityDeletion, planEventDeletion } from '../../domain/events/planEventDeletion';
 import type { SeriesScope } from '../../domain/recurrence/series';
 import { deleteUnreferencedFiles } from '../photos/photoFiles';
 import type { StorageContext } from '../ServiceContext';
@@ -12,14 +13,18 @@ export interface EventDeletionRequest {
   eventId: string;
   /** Applies only to an occurrence of a series. The default is `thisOne`. */
   scope?: SeriesScope;
+  /** Applies only to a trip. By default, its activities are deleted with it. */
+  keepsActivities?: boolean;
 }
 
 async function loadDeletionPlan(
   database: Database,
-  { eventId, scope = 'thisOne' }: EventDeletionRequest,
+  { eventId, scope = 'thisOne', keepsActivities = false }: EventDeletionRequest,
 ): Promise<EventChangeSet> {
   const saved = await findSavedEvent(database, eventId);
-  return saved ? planEventDeletion(saved, scope) : createChangeSet({});
+  const changeSet = saved ? planEventDeletion(saved, scope) : createChangeSet({});
+  const activities = await listActivityRecords(database, changeSet.deletedEvents);
+  return planActivityDeletion(changeSet, activities, keepsActivities);
 }
 
 /** Deletes the rows in one transaction, and then the photo files. */

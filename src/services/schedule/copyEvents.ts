@@ -1,7 +1,8 @@
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
 import { writeEvents } from '../../database/repositories/eventWriteRepository';
+import { readSavedTrips } from '../../database/repositories/tripRepository';
 import type { EventRecord } from '../../domain/events/event';
-import { createEventCopy, type CopyRequest } from '../../domain/schedule/eventCopy';
+import { createEventCopies, type CopyRequest } from '../../domain/schedule/eventCopy';
 import { i18n } from '../../i18n/instance';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -13,7 +14,8 @@ export function copyEvents(
   const titleSuffix = i18n.t('copy:titleSuffix');
   return database.transaction().execute(async transaction => {
     const events = await listEventRecords(transaction, request.eventIds);
-    const copies = events.map(event => createEventCopy(event, request, titleSuffix));
+    const savedTrips = await readSavedTrips(transaction, events);
+    const copies = createEventCopies(events, savedTrips, request, titleSuffix);
     await writeEvents(transaction, copies, clock.getCurrentTime());
     return copies;
   });
