@@ -50,6 +50,7 @@ export interface DatabaseSchema {
   photo: ChildRow<'photos'>;
   attachment: ChildRow<'attachments'>;
   budgetItem: ChildRow<'budgetItems'>;
+  exchangeRate: ChildRow<'exchangeRates'>;
   destination: ChildRow<'destinations'> & { searchText: string };
   checklistItem: WithIntegerBooleans<ChildRow<'checklistItems'>>;
   recurrence: RecurrenceTable;

@@ -21,6 +21,7 @@ import { seedAttachment } from './attachments';
 import { seedChecklist } from './checklists';
 import { createTestContext } from './createTestContext';
 import { NodeFileStorage } from '../fakes/NodeFileStorage';
+import { seedRate } from './rates';
 import { seedEvent, stagePhoto } from './seedData';
 
 /** The text of each file by its path. The photos of tests are text too. */
@@ -30,7 +31,12 @@ export type ArchiveFiles = Record<string, string>;
 export async function seedEveryTable(context: ServiceContext): Promise<void> {
   const userGenre = { id: createId(), name: 'Pottery', iconKey: 'palette-outline', builtIn: 0 };
   await context.database.insertInto('genre').values(userGenre).execute();
-  await updateSettings(context.database, { currency: 'EUR', wentSortMode: 'custom' });
+  await updateSettings(context.database, {
+    currency: 'EUR',
+    wentSortMode: 'custom',
+    monthlyBudgetMinor: 50000,
+    monthlyBudgetCurrency: 'GBP',
+  });
   const festivalId = await seedEvent(context, {
     title: 'Summer Fest',
     date: '2026-08-10',
@@ -44,6 +50,7 @@ export async function seedEveryTable(context: ServiceContext): Promise<void> {
     { isDone: true, dueDate: '2026-08-01', dueTime: '23:00' },
   ]);
   await seedAttachment(context, festivalId);
+  await seedRate(context, festivalId);
   await seedEvent(context, {
     title: '陶芸教室',
     list: 'want',

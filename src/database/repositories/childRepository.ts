@@ -26,6 +26,7 @@ const ROW_ENCODERS: {
   photos: identity,
   attachments: identity,
   budgetItems: identity,
+  exchangeRates: identity,
   destinations: row => ({ ...row, searchText: normalizeSearchText(row.name) }),
   checklistItems: encodeBooleans,
 };

@@ -84,9 +84,23 @@ function assertTripLinks({ events }: BackupTables): void {
   });
 }
 
-/** Checks the constraints that span rows: unique keys, foreign keys and the invariants of trips. */
+function assertOneTargetCurrency({ exchangeRates }: BackupTables): void {
+  const targetsByEventId = new Map(exchangeRates.map(rate => [rate.eventId, rate.targetCurrency]));
+  const index = exchangeRates.findIndex(
+    rate => rate.targetCurrency !== targetsByEventId.get(rate.eventId),
+  );
+  if (index >= 0) {
+    throw new BackupError({
+      code: 'invalidRow',
+      location: `exchangeRates[${index}].targetCurrency`,
+    });
+  }
+}
+
+/** Checks the constraints that span rows: keys, references, and the invariants of trips and rates. */
 export function assertIntegrity(tables: BackupTables): void {
   assertUniqueKeys(tables);
   assertReferences(tables);
   assertTripLinks(tables);
+  assertOneTargetCurrency(tables);
 }

@@ -49,6 +49,7 @@ test.each([
   ['schemaVersion', 0],
   ['exportedAt', 'yesterday'],
   ['settings.reminderTime', '25:00'],
+  ['settings.monthlyBudgetMinor', 0],
   ['events', undefined],
   ['events[0]', null],
   ['events[0].title', 'x'.repeat(101)],
@@ -67,6 +68,7 @@ test.each([
   ['photos[0].width', 0],
   ['budgetItems[0].budgetMinor', 100_000_000],
   ['budgetItems[0].currency', 'ZZZ'],
+  ['exchangeRates[0].sourceMinor', 0],
   ['destinations[0].lat', 91],
 ])('reports the location of an invalid %s', async (location, value) => {
   set(data, location, value);
@@ -133,5 +135,15 @@ test('refuses two occurrences of a series with the same occurrenceDate', async (
   expect(await findFailure(data)).toEqual({
     code: 'duplicateRow',
     location: 'events[2].occurrenceDate',
+  });
+});
+
+test('refuses rates of one event with different target currencies', async () => {
+  const secondRate = { order: 1, sourceCurrency: 'EUR', targetCurrency: 'USD' };
+  data.exchangeRates.push({ ...data.exchangeRates[0], ...secondRate });
+
+  expect(await findFailure(data)).toEqual({
+    code: 'invalidRow',
+    location: 'exchangeRates[0].targetCurrency',
   });
 });

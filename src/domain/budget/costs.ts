@@ -1,10 +1,18 @@
+import { groupBy, sumBy } from 'es-toolkit';
+
 import type { BudgetItem } from './budgetItem';
 
 /** The amounts of an item, or their sums. A sum's `actualMinor` is null when every actual is. */
 export type Cost = Pick<BudgetItem, 'budgetMinor' | 'actualMinor'>;
 
+/** Whether an amount includes one that an exchange rate converted. Its text then starts with "≈". */
+export interface ConversionFlags {
+  isBudgetConverted?: boolean;
+  isActualConverted?: boolean;
+}
+
 /** Sums in one currency. */
-export interface CostTotal extends Cost {
+export interface CostTotal extends Cost, ConversionFlags {
   currency: string;
 }
 
@@ -16,16 +24,25 @@ export interface BudgetVerdict {
 
 /** Returns one total for each currency, in order of first appearance. */
 export function calculateCostTotals(items: readonly CostTotal[]): CostTotal[] {
-  const totalsByCurrency = new Map<string, CostTotal>();
-  for (const { currency, budgetMinor, actualMinor } of items) {
-    const total = totalsByCurrency.get(currency) ?? { currency, budgetMinor: 0, actualMinor: null };
-    total.budgetMinor += budgetMinor;
-    if (actualMinor !== null) {
-      total.actualMinor = (total.actualMinor ?? 0) + actualMinor;
-    }
-    totalsByCurrency.set(currency, total);
-  }
-  return [...totalsByCurrency.values()];
+  return Object.entries(groupBy(items, item => item.currency)).map(([currency, addends]) => ({
+    currency,
+    budgetMinor: sumBy(addends, addend => addend.budgetMinor),
+    actualMinor: addends.some(hasActual) ? sumBy(addends, addend => addend.actualMinor ?? 0) : null,
+    ...mergeConversionFlags(addends),
+  }));
+}
+
+/** Returns the flags of the sum of `addends`. A flag that no addend sets is omitted. */
+export function mergeConversionFlags(addends: readonly ConversionFlags[]): ConversionFlags {
+  return {
+    ...(addends.some(addend => addend.isBudgetConverted) && { isBudgetConverted: true }),
+    ...(addends.some(addend => addend.isActualConverted) && { isActualConverted: true }),
+  };
+}
+
+/** Whether a figure that depends on both amounts, such as their difference, is converted. */
+export function isConverted({ isBudgetConverted, isActualConverted }: ConversionFlags): boolean {
+  return isBudgetConverted === true || isActualConverted === true;
 }
 
 /** The difference of a cost table: the actual, or 0 for a blank one, minus the budget. */
@@ -34,8 +51,8 @@ export function calculateDifference({ budgetMinor, actualMinor }: Cost): number 
 }
 
 /**
- * The only rule for "over budget" and "under budget". `cost` is an event's total in one currency.
- * Returns null unless it has both a budget and an actual.
+ * The only rule for "over budget" and "under budget". `cost` is the total of an event or a whole
+ * trip in one currency. Returns null unless it has both a budget and an actual.
  */
 export function getBudgetVerdict(cost: Cost): BudgetVerdict | null {
   if (!hasBudget(cost) || !hasActual(cost)) {

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { attachmentSchema, MAX_ATTACHMENT_COUNT } from '../attachments/attachment';
 import { budgetItemSchema } from '../budget/budgetItem';
 import { checklistItemSchema, MAX_CHECKLIST_ITEM_COUNT } from '../checklist/checklistItem';
+import { exchangeRateSchema } from '../budget/exchangeRate';
 import { destinationSchema } from '../destinations/destination';
 import { MAX_PHOTO_COUNT, photoSchema } from '../photos/photo';
 import { idSchema } from '../validation';
@@ -45,6 +46,14 @@ export const CHILD_TABLES = {
     sqlName: 'budgetItem',
     rowSchema: budgetItemSchema.safeExtend(positionFields),
     uniqueKeys: ORDERED_ITEM_KEYS,
+  },
+  exchangeRates: {
+    sqlName: 'exchangeRate',
+    rowSchema: exchangeRateSchema.safeExtend(positionFields),
+    uniqueKeys: [
+      ['eventId', 'order'],
+      ['eventId', 'sourceCurrency'],
+    ],
   },
   destinations: {
     sqlName: 'destination',

@@ -115,6 +115,7 @@ export function createEventRecord(id: string, content: EventContent): EventRecor
     occurrenceDate: null,
     isModified: false,
     importKey: null,
+    exchangeRates: [],
     checklistItems: [],
     attachments: [],
     activityCount: 0,

@@ -58,6 +58,7 @@ export function hasOwnData(event: EventRecord): boolean {
     event.attachments.length > 0 ||
     event.checklistItems.length > 0 ||
     event.budgetItems.some(hasActual) ||
+    event.exchangeRates.length > 0 ||
     event.activityCount > 0 ||
     event.isModified
   );

@@ -18,6 +18,9 @@ export const settingsSchema = z.object({
   reminderEnabled: z.boolean(),
   reminderTime: localTimeSchema,
   currency: currencySchema,
+  // Both are null without a monthly budget.
+  monthlyBudgetMinor: z.int().min(1).nullable(),
+  monthlyBudgetCurrency: currencySchema.nullable(),
   addressSearchCount: z.int().min(0),
   routeUnits: z.enum(ROUTE_UNITS),
   lastBackupAt: timestampSchema.nullable(),
@@ -46,6 +49,8 @@ export function createDefaultSettings(locale: DeviceLocale): Settings {
     reminderEnabled: false,
     reminderTime: '08:00',
     currency: isCurrencyCode(locale.currency) ? locale.currency : FALLBACK_CURRENCY,
+    monthlyBudgetMinor: null,
+    monthlyBudgetCurrency: null,
     addressSearchCount: 0,
     routeUnits: locale.usesMetricSystem ? 'km' : 'mi',
     lastBackupAt: null,

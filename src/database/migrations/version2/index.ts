@@ -5,6 +5,8 @@ import { rebuildBudgetItemTable } from './budgetItem';
 import { createChecklistItemTable } from './checklistItem';
 import { createEditorDraftTable } from './editorDraft';
 import { rebuildEventTable } from './event';
+import { createExchangeRateTable } from './exchangeRate';
+import { addMonthlyBudgetColumns } from './monthlyBudget';
 import { migrateSearchText } from './searchText';
 import { migrateSeries } from './series';
 
@@ -17,6 +19,8 @@ const STEPS: readonly Migration[] = [
   createChecklistItemTable,
   createEditorDraftTable,
   createAttachmentTable,
+  createExchangeRateTable,
+  addMonthlyBudgetColumns,
 ];
 
 export async function migrateToVersion2(transaction: Database): Promise<void> {

@@ -2,6 +2,7 @@ import type { DocumentUpgrade } from '../DocumentUpgrade';
 import { addAttachmentTable } from './attachment';
 import { addChecklistItems } from './checklistItem';
 import { upgradeEvents } from './event';
+import { upgradeMoney } from './money';
 import { upgradeSeries } from './series';
 
 /** One step for each table or concern that version 2 changes, in the order in which they run. */
@@ -10,4 +11,5 @@ export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [
   upgradeSeries,
   addAttachmentTable,
   addChecklistItems,
+  upgradeMoney,
 ];
