@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@bam.tech',
   '@gorhom',
+  '@kayahr',
   '@notifee',
   '@rnmapbox',
   'react-error-boundary',
@@ -14,6 +15,7 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/(android|ios|bench)/'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts', '<rootDir>/test/setup/failOnConsole.ts'],
   testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };
 
 /** @type {import('jest').Config} */
@@ -50,7 +52,6 @@ module.exports = {
       ],
       testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
-      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
   ],
 };

@@ -18,6 +18,7 @@ export interface FileStorage {
    * U+FFFD, except on iOS, where the result is empty.
    */
   readText(path: string): Promise<string>;
+  readBytes(path: string): Promise<Uint8Array>;
   /** Writes UTF-8, replacing an existing file. */
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;

@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { trimEnd } from 'es-toolkit';
 import { Platform } from 'react-native';
 import {
@@ -11,6 +12,7 @@ import {
   moveFile,
   read,
   readdir,
+  readFile,
   stat,
   TemporaryDirectoryPath,
   unlink,
@@ -88,6 +90,7 @@ export const fileStorage: FileStorage = {
   pathExists: path => exists(path),
   createDirectory: directory => mkdir(directory),
   listDirectory: directory => readdir(directory),
+  readBytes: async path => toByteArray(await readFile(path, 'base64')),
   writeText: (path, text) => writeFile(path, text, 'utf8'),
   appendText: (path, text) => appendFile(path, text, 'utf8'),
   deletePath,

@@ -54,6 +54,10 @@ export class NodeFileStorage implements FileStorage {
     return fs.readFileSync(path, 'utf8');
   }
 
+  async readBytes(path: string): Promise<Uint8Array> {
+    return new Uint8Array(fs.readFileSync(path));
+  }
+
   async writeText(path: string, text: string): Promise<void> {
     fs.writeFileSync(path, text);
   }
