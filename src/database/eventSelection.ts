@@ -2,6 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { getYearRange } from '../domain/dates';
 import { NO_GENRE_ID, type EventFilter } from '../domain/eventList/eventListing';
+import { isGroupedByTrip } from '../domain/eventList/tripGrouping';
 import type { SearchQuery, TagTerm } from '../domain/search';
 import type { Database } from './schema';
 
@@ -38,10 +39,27 @@ function buildTagCondition(tagId: string) {
   )`;
 }
 
-/** Starts a query of the events that match `filter`. */
-export function selectEvents(database: Database, filter: EventFilter) {
+/** An activity belongs to the year of its trip. */
+function buildYearCondition(year: number, includesActivities: boolean) {
+  const { firstDate, lastDate } = getYearRange(year);
+  // Only the plain column can use an index.
+  const date = includesActivities
+    ? sql`coalesce((SELECT trip.date FROM event AS trip WHERE trip.id = event.tripId), event.date)`
+    : sql`event.date`;
+  return sql<SqlBool>`${date} BETWEEN ${firstDate} AND ${lastDate}`;
+}
+
+/** Starts a query of the events that match `filter`. By default, those are the ones with a card. */
+export function selectEvents(
+  database: Database,
+  filter: EventFilter,
+  { includesActivities = !isGroupedByTrip(filter) } = {},
+) {
   const { list, search, genreId, tagIds, year } = filter;
   let query = database.selectFrom('event');
+  if (!includesActivities) {
+    query = query.where('event.tripId', 'is', null);
+  }
   if (list !== null) {
     query = query.where('list', '=', list);
   }
@@ -52,8 +70,7 @@ export function selectEvents(database: Database, filter: EventFilter) {
         : query.where('genreId', '=', genreId);
   }
   if (year !== null) {
-    const { firstDate, lastDate } = getYearRange(year);
-    query = query.where('date', '>=', firstDate).where('date', '<=', lastDate);
+    query = query.where(buildYearCondition(year, includesActivities));
   }
   if (search !== null) {
     query = query.where(buildSearchCondition(search));

@@ -33,7 +33,8 @@ export async function getFilterSummary(
 }
 
 async function countEventsByTagId(database: Database, filter: EventFilter) {
-  const rows = await selectEvents(database, filter)
+  // Selecting a tag gives each matching activity its own card.
+  const rows = await selectEvents(database, filter, { includesActivities: true })
     .innerJoin('eventTag', 'eventTag.eventId', 'event.id')
     .select(['tagId', EVENT_COUNT])
     .groupBy('tagId')
