@@ -40,6 +40,7 @@ const IMPORTABLE_SCREEN_DIRECTORIES = [
   'photos',
   'recurrence',
   'costs',
+  'checklist',
   'reminder',
   'exchange',
   'schedule',

@@ -1,13 +1,24 @@
 import { partition } from 'es-toolkit';
 
-import { toInstant } from '../../src/domain/dates';
-import { FakeNotifier, type PendingNotification } from '../../test/fakes/FakeNotifier';
+import { toInstant, type LocalDateTime } from '../../src/domain/dates';
+import { i18n } from '../../src/i18n';
+import { FakeNotifier } from '../../test/fakes/FakeNotifier';
 import { browserLinkOpener } from './browserLinkOpener';
 
 /** Polling follows a change of the system time, which a single timeout would not. */
 const POLL_INTERVAL_MS = 500;
 
-type DeliveryListener = (notification: PendingNotification) => void;
+export interface DeliveredNotification {
+  title: string;
+  body: string;
+  onPress: () => void;
+}
+
+type DeliveryListener = (notification: DeliveredNotification) => void;
+
+function isDue({ date, time }: LocalDateTime): boolean {
+  return toInstant(date, time) <= new Date();
+}
 
 /** Delivers pending notifications to `NotificationBanner` while the page is open. */
 export class BrowserNotifier extends FakeNotifier {
@@ -29,13 +40,22 @@ export class BrowserNotifier extends FakeNotifier {
   }
 
   private deliverDueNotifications(): void {
-    const [dueNotifications, futureNotifications] = partition(
-      this.pendingNotifications,
-      ({ date, time }) => toInstant(date, time) <= new Date(),
-    );
-    this.pendingNotifications = futureNotifications;
-    if (this.permissionStatus.isGranted) {
-      dueNotifications.forEach(notification => this.deliveryListener?.(notification));
+    const [dueReminders, futureReminders] = partition(this.pendingNotifications, isDue);
+    const [dueDeadlines, futureDeadlines] = partition(this.pendingDeadlines, isDue);
+    this.pendingNotifications = futureReminders;
+    this.pendingDeadlines = futureDeadlines;
+    if (!this.permissionStatus.isGranted) {
+      return;
+    }
+    for (const { date, count } of dueReminders) {
+      this.deliveryListener?.({
+        title: i18n.t('reminder:notificationTitle'),
+        body: i18n.t('reminder:notificationBody', { eventCount: count }),
+        onPress: () => this.pressNotification(date),
+      });
+    }
+    for (const { title, body, eventId } of dueDeadlines) {
+      this.deliveryListener?.({ title, body, onPress: () => this.pressDeadline(eventId) });
     }
   }
 }

@@ -2,10 +2,8 @@ import './NotificationBanner.css';
 
 import { useEffect, useState } from 'react';
 
-import { i18n } from '../../src/i18n';
-import type { PendingNotification } from '../../test/fakes/FakeNotifier';
 import iconUrl from '../../assets/icon.svg';
-import type { BrowserNotifier } from './BrowserNotifier';
+import type { BrowserNotifier, DeliveredNotification } from './BrowserNotifier';
 
 export interface NotificationBannerProps {
   notifier: BrowserNotifier;
@@ -13,7 +11,7 @@ export interface NotificationBannerProps {
 
 /** The system's notification banner. It stays until it is pressed or dismissed. */
 export function NotificationBanner({ notifier }: NotificationBannerProps) {
-  const [notification, setNotification] = useState<PendingNotification | null>(null);
+  const [notification, setNotification] = useState<DeliveredNotification | null>(null);
 
   useEffect(() => notifier.subscribeToDelivery(setNotification), [notifier]);
 
@@ -27,12 +25,12 @@ export function NotificationBanner({ notifier }: NotificationBannerProps) {
         className="notification-content"
         onClick={() => {
           setNotification(null);
-          notifier.pressNotification(notification.date);
+          notification.onPress();
         }}
       >
         <img alt="" src={iconUrl} width={38} height={38} />
-        <strong>{i18n.t('reminder:notificationTitle')}</strong>
-        <span>{i18n.t('reminder:notificationBody', { eventCount: notification.count })}</span>
+        <strong>{notification.title}</strong>
+        <span>{notification.body}</span>
       </button>
       <button
         className="notification-dismiss"

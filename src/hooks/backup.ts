@@ -51,7 +51,7 @@ export function useRestoreBackup(
       const { language, reminderEnabled } = staged.data.settings;
       // A new phone lacks the permission, without which the reschedule turns the reminder off.
       const permission = reminderEnabled
-        ? await context.notifier.requestPermission().catch(context.reportError)
+        ? await context.notifier.requestPermission('dailyReminder').catch(context.reportError)
         : undefined;
       return {
         eventCount: staged.counts.events,

@@ -31,7 +31,7 @@ export function useUpdateSettings() {
 export function useSetReminderEnabled() {
   return useDatabaseMutation(async ({ database, notifier }, reminderEnabled: boolean) => {
     if (reminderEnabled) {
-      await notifier.requestPermission();
+      await notifier.requestPermission('dailyReminder');
     }
     await updateSettings(database, { reminderEnabled });
   });

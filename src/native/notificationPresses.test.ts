@@ -27,7 +27,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'])(
 
     await emitEvent(registrationName);
 
-    expect(listener.mock.calls).toEqual([['2027-03-28']]);
+    expect(listener.mock.calls).toEqual([[{ date: '2027-03-28' }]]);
   },
 );
 
@@ -48,16 +48,25 @@ test('delivers an earlier press to the first subscription only', async () => {
   unsubscribe();
   subscribeToPress(listener);
 
-  expect(listener.mock.calls).toEqual([['2027-03-28']]);
+  expect(listener.mock.calls).toEqual([[{ date: '2027-03-28' }]]);
 });
 
 test('delivers the press that launched the app on Android', async () => {
   notifee.getInitialNotification.mockResolvedValue({ notification });
   const subscribeToPress = createPressSubscriber();
 
-  const date = await new Promise(resolve => subscribeToPress(resolve));
+  const target = await new Promise(resolve => subscribeToPress(resolve));
 
-  expect(date).toBe('2027-03-28');
+  expect(target).toEqual({ date: '2027-03-28' });
+});
+
+test('delivers the eventId of a deadline notification', async () => {
+  notifee.getInitialNotification.mockResolvedValue({ notification: { data: { eventId: 'e1' } } });
+  const subscribeToPress = createPressSubscriber();
+
+  const target = await new Promise(resolve => subscribeToPress(resolve));
+
+  expect(target).toEqual({ eventId: 'e1' });
 });
 
 test('queries the initial notification only once', () => {

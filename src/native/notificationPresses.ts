@@ -1,29 +1,32 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import * as z from 'zod';
 
-import type { LocalDate } from '../domain/dates';
+import type { NotificationTarget } from '../domain/reminder/notifications';
 import type { Notifier } from '../interfaces/Notifier';
 import { reportError } from './reportError';
+
+const targetSchema = z.union([z.object({ date: z.string() }), z.object({ eventId: z.string() })]);
 
 /**
  * Registers Notifee's event handlers, so it must run while the entry file is evaluated. A press
  * that arrives before the app has subscribed is kept for the next subscriber.
  */
 export function createPressSubscriber(): Notifier['subscribeToPress'] {
-  const listeners = new Set<(date: LocalDate) => void>();
-  let pendingDate: LocalDate | null = null;
+  const listeners = new Set<(target: NotificationTarget) => void>();
+  let pendingTarget: NotificationTarget | null = null;
   let isFirstSubscription = true;
 
   function dispatchPress(notification: Notification | undefined): void {
-    const date = notification?.data?.date;
-    if (typeof date !== 'string') {
+    const { data: target } = targetSchema.safeParse(notification?.data);
+    if (!target) {
       return;
     }
     if (listeners.size === 0) {
-      pendingDate = date;
+      pendingTarget = target;
     }
     for (const listener of listeners) {
-      listener(date);
+      listener(target);
     }
   }
 
@@ -45,9 +48,9 @@ export function createPressSubscriber(): Notifier['subscribeToPress'] {
 
   return function subscribeToPress(listener) {
     listeners.add(listener);
-    if (pendingDate !== null) {
-      listener(pendingDate);
-      pendingDate = null;
+    if (pendingTarget !== null) {
+      listener(pendingTarget);
+      pendingTarget = null;
     } else if (isFirstSubscription && Platform.OS === 'android') {
       // iOS reports the press that launched the app as an event, so only Android needs the query.
       dispatchInitialPress().catch(reportError);

@@ -97,6 +97,31 @@ describe('schedule', () => {
   });
 });
 
+describe('scheduleDeadline', () => {
+  async function scheduleDeadline() {
+    const content = { id: 'deadline-1', title: 'Pay <VIP>', body: 'R&B night', eventId: 'e1' };
+    await notifier.scheduleDeadline({ kind: 'deadline', ...REMINDER_TIME, ...content });
+    return notifee.createTriggerNotification.mock.lastCall[0];
+  }
+
+  test('uses its own channel', async () => {
+    expect((await scheduleDeadline()).android.channelId).toBe('deadline');
+  });
+
+  test('has the event as its press target', async () => {
+    expect((await scheduleDeadline()).data).toEqual({ eventId: 'e1' });
+  });
+
+  test.each([
+    ['android', { title: 'Pay &lt;VIP&gt;', body: 'R&amp;B night' }],
+    ['ios', { title: 'Pay <VIP>', body: 'R&B night' }],
+  ])('encodes the text so that %s shows it literally', async (platform, expectedTexts) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    expect(await scheduleDeadline()).toMatchObject(expectedTexts);
+  });
+});
+
 test('lists the ids of the pending notifications', async () => {
   notifee.getTriggerNotificationIds.mockResolvedValueOnce(['reminder-2027-03-28T08:00']);
 
@@ -125,19 +150,31 @@ describe('permission', () => {
   ])('maps status %s to isGranted %s', async (status, isGranted) => {
     mockSettings({ authorizationStatus: AuthorizationStatus[status] });
 
-    await expect(notifier.getPermissionStatus()).resolves.toMatchObject({ isGranted });
+    await expect(notifier.getPermissionStatus('dailyReminder')).resolves.toMatchObject({
+      isGranted,
+    });
   });
 
   test('is not granted while the channel is blocked', async () => {
     notifee.isChannelBlocked.mockResolvedValueOnce(true);
 
-    await expect(notifier.getPermissionStatus()).resolves.toMatchObject({ isGranted: false });
+    await expect(notifier.getPermissionStatus('dailyReminder')).resolves.toMatchObject({
+      isGranted: false,
+    });
+  });
+
+  test('is granted for deadlines while only the reminder channel is blocked', async () => {
+    notifee.isChannelBlocked.mockImplementationOnce(async id => id === 'daily-reminder');
+
+    await expect(notifier.getPermissionStatus('deadline')).resolves.toMatchObject({
+      isGranted: true,
+    });
   });
 
   test('reports a missing exact-alarm permission', async () => {
     mockSettings({ alarm: AndroidNotificationSetting.DISABLED });
 
-    await expect(notifier.getPermissionStatus()).resolves.toMatchObject({
+    await expect(notifier.getPermissionStatus('dailyReminder')).resolves.toMatchObject({
       canScheduleExactly: false,
     });
   });
@@ -148,7 +185,9 @@ describe('permission', () => {
       mockSettings({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
     });
 
-    await expect(notifier.requestPermission()).resolves.toMatchObject({ isGranted: true });
+    await expect(notifier.requestPermission('dailyReminder')).resolves.toMatchObject({
+      isGranted: true,
+    });
   });
 
   test.each([

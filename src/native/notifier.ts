@@ -6,10 +6,15 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { escape } from 'es-toolkit';
 import { Linking, Platform } from 'react-native';
 
 import type { LocalDateTime } from '../domain/dates';
-import { getDailyReminderId } from '../domain/reminder/notifications';
+import {
+  getDailyReminderId,
+  type NotificationKind,
+  type NotificationTarget,
+} from '../domain/reminder/notifications';
 import { toZonedInstant } from '../domain/timeZone';
 import { i18n } from '../i18n';
 import type { Clock } from '../interfaces/Clock';
@@ -17,7 +22,18 @@ import type { NotificationPermissionStatus, Notifier } from '../interfaces/Notif
 import { COLORS } from '../theme/colors';
 import { createPressSubscriber } from './notificationPresses';
 
-const CHANNEL_ID = 'daily-reminder';
+interface NotificationContent {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+const CHANNELS = {
+  dailyReminder: { id: 'daily-reminder', nameKey: 'reminder:channelName' },
+  deadline: { id: 'deadline', nameKey: 'checklist:notification.channelName' },
+} as const;
 const GRANTED_STATUSES = [AuthorizationStatus.AUTHORIZED, AuthorizationStatus.PROVISIONAL];
 
 /** Notifee reports the alarm setting as enabled on iOS and before Android 12. */
@@ -25,9 +41,9 @@ function canScheduleExactly(settings: NotificationSettings): boolean {
   return settings.android.alarm === AndroidNotificationSetting.ENABLED;
 }
 
-async function getPermissionStatus(): Promise<NotificationPermissionStatus> {
+async function getPermissionStatus(kind: NotificationKind): Promise<NotificationPermissionStatus> {
   const settings = await notifee.getNotificationSettings();
-  const isChannelBlocked = await notifee.isChannelBlocked(CHANNEL_ID);
+  const isChannelBlocked = await notifee.isChannelBlocked(CHANNELS[kind].id);
   return {
     isGranted: GRANTED_STATUSES.includes(settings.authorizationStatus) && !isChannelBlocked,
     canScheduleExactly: canScheduleExactly(settings),
@@ -41,14 +57,19 @@ async function selectAlarmType(): Promise<AlarmType> {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
-function buildNotification(time: LocalDateTime, eventCount: number): Notification {
+/** Notifee parses the title and the body as HTML on Android. */
+function encodeText(text: string): string {
+  return Platform.OS === 'android' ? escape(text) : text;
+}
+
+function buildNotification({ id, kind, title, body, target }: NotificationContent): Notification {
   return {
-    id: getDailyReminderId(time),
-    title: i18n.t('reminder:notificationTitle'),
-    body: i18n.t('reminder:notificationBody', { eventCount }),
-    data: { date: time.date },
+    id,
+    title: encodeText(title),
+    body: encodeText(body),
+    data: target,
     android: {
-      channelId: CHANNEL_ID,
+      channelId: CHANNELS[kind].id,
       smallIcon: 'ic_notification',
       color: COLORS.light.accent,
       // Without this action, a press does not open the app.
@@ -59,6 +80,22 @@ function buildNotification(time: LocalDateTime, eventCount: number): Notificatio
 }
 
 export function createNotifier(clock: Clock): Notifier {
+  async function createTrigger(time: LocalDateTime, content: NotificationContent): Promise<void> {
+    const { id, nameKey } = CHANNELS[content.kind];
+    await notifee.createChannel({ id, name: i18n.t(nameKey), sound: 'default' });
+    const alarmType = await selectAlarmType();
+    const timestamp = toZonedInstant(time, clock.getTimeZone()).getTime();
+    // Notifee throws for a past timestamp, and `time` can pass during the calls above.
+    if (timestamp <= clock.getCurrentTime().getTime()) {
+      return;
+    }
+    await notifee.createTriggerNotification(buildNotification(content), {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      alarmManager: { type: alarmType },
+    });
+  }
+
   return {
     getPermissionStatus,
     subscribeToPress: createPressSubscriber(),
@@ -67,25 +104,21 @@ export function createNotifier(clock: Clock): Notifier {
     cancelAll: () => notifee.cancelTriggerNotifications(),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
-    async schedule(time, count) {
-      const name = i18n.t('reminder:channelName');
-      await notifee.createChannel({ id: CHANNEL_ID, name, sound: 'default' });
-      const alarmType = await selectAlarmType();
-      const timestamp = toZonedInstant(time, clock.getTimeZone()).getTime();
-      // Notifee throws for a past timestamp, and `time` can pass during the calls above.
-      if (timestamp <= clock.getCurrentTime().getTime()) {
-        return;
-      }
-      await notifee.createTriggerNotification(buildNotification(time, count), {
-        type: TriggerType.TIMESTAMP,
-        timestamp,
-        alarmManager: { type: alarmType },
-      });
-    },
+    schedule: (time, eventCount) =>
+      createTrigger(time, {
+        id: getDailyReminderId(time),
+        kind: 'dailyReminder',
+        title: i18n.t('reminder:notificationTitle'),
+        body: i18n.t('reminder:notificationBody', { eventCount }),
+        target: { date: time.date },
+      }),
 
-    async requestPermission() {
+    scheduleDeadline: ({ date, time, eventId, ...content }) =>
+      createTrigger({ date, time }, { ...content, target: { eventId } }),
+
+    async requestPermission(kind) {
       await notifee.requestPermission();
-      return getPermissionStatus();
+      return getPermissionStatus(kind);
     },
 
     // Notifee's method does nothing on iOS.

@@ -4,11 +4,12 @@ import { useEffect, useState } from 'react';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
 import { useDependencies } from '../context/ServiceProvider';
-import type { LocalDate } from '../domain/dates';
 import type { EditorDraft } from '../domain/events/editorDraft';
+import type { NotificationTarget } from '../domain/reminder/notifications';
 import { useDraftStorage, useResumableDrafts } from '../hooks/editorDrafts';
 import { DraftPromptScreen } from '../screens/startup/DraftPromptScreen';
 import { AppNavigation } from './AppNavigation';
+import { getNotificationRoute } from './getNotificationRoute';
 import type { RootStackParamList } from './routes';
 
 function toEditorParams(resumedDraft: EditorDraft): RootStackParamList['EventEditor'] {
@@ -17,15 +18,15 @@ function toEditorParams(resumedDraft: EditorDraft): RootStackParamList['EventEdi
     : { eventId: resumedDraft.eventId, resumedDraft };
 }
 
-/** The day of a pressed reminder is below the Editors, so that "Continue" shows the draft. */
+/** A pressed notification's screen is below the Editors, so that "Continue" shows the draft. */
 function createInitialState(
   continuedDrafts: readonly EditorDraft[],
-  reminderDate: LocalDate | null,
+  pressedTarget: NotificationTarget | null,
 ): InitialState {
   return {
     routes: [
       { name: 'Home' },
-      ...(reminderDate ? [{ name: 'DaySchedule', params: { date: reminderDate } }] : []),
+      ...(pressedTarget ? [getNotificationRoute(pressedTarget)] : []),
       ...continuedDrafts.map(draft => ({ name: 'EventEditor', params: toEditorParams(draft) })),
     ],
   };
@@ -38,12 +39,12 @@ export function DraftGate() {
   const { discardDraft } = useDraftStorage();
   const [draftIndex, setDraftIndex] = useState(0);
   const [continuedDrafts, setContinuedDrafts] = useState<EditorDraft[]>([]);
-  const [reminderDate, setReminderDate] = useState<LocalDate | null>(null);
+  const [pressedTarget, setPressedTarget] = useState<NotificationTarget | null>(null);
   const promptedDraft = resumableDrafts[draftIndex];
   const isPrompting = promptedDraft !== undefined;
 
   useEffect(
-    () => (isPrompting ? notifier.subscribeToPress(setReminderDate) : undefined),
+    () => (isPrompting ? notifier.subscribeToPress(setPressedTarget) : undefined),
     [isPrompting, notifier],
   );
 
@@ -73,5 +74,5 @@ export function DraftGate() {
       />
     );
   }
-  return <AppNavigation initialState={createInitialState(continuedDrafts, reminderDate)} />;
+  return <AppNavigation initialState={createInitialState(continuedDrafts, pressedTarget)} />;
 }

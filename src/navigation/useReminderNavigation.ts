@@ -1,12 +1,14 @@
-import { useNavigationContainerRef } from '@react-navigation/native';
+import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import { useSheetHost } from '../components/Sheet';
 import { useDependencies } from '../context/ServiceProvider';
+import { getNotificationRoute } from './getNotificationRoute';
 import type { RootStackParamList } from './routes';
 
 /**
- * Returns the `NavigationContainer` props with which a pressed reminder opens its day. The day
+ * Returns the `NavigationContainer` props with which a pressed notification opens its target. That
  * opens above the current screen, so an open form keeps its text. Sheets are drawn above every
  * screen, so those of the covered screen are hidden until it is shown again.
  */
@@ -21,12 +23,17 @@ export function useReminderNavigation() {
     if (!isReady) {
       return undefined;
     }
-    return notifier.subscribeToPress(date => {
+    return notifier.subscribeToPress(target => {
       const route = navigationRef.getCurrentRoute();
+      const { name, params } = getNotificationRoute(target);
+      if (route?.name === name && isEqual(route.params, params)) {
+        return;
+      }
       if (route) {
         hideSheets(route.key);
       }
-      navigationRef.navigate('DaySchedule', { date });
+      // A push, because `navigate` would reuse a current screen of that name, with its sheets hidden.
+      navigationRef.dispatch(StackActions.push(name, params));
     });
   }, [hideSheets, isReady, navigationRef, notifier]);
 

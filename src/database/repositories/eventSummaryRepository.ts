@@ -9,6 +9,7 @@ import { selectEventCosts } from '../eventCosts';
 import type { EventSelection } from '../eventSelection';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
+import { CHECKLIST_SUMMARY_JSON, parseChecklistSummary } from './checklistRepository';
 
 const MAX_ANNIVERSARY_COUNT = 20;
 
@@ -25,6 +26,7 @@ const JOINED_COLUMNS = [
     SELECT 1 FROM recurrence
     WHERE recurrence.id = event.recurrenceId AND finalEventId IS NOT event.id
   )`.as('isRepeating'),
+  CHECKLIST_SUMMARY_JSON.as('checklist'),
 ] as const;
 
 /** Reads the events of `selection`, in its order, with at most two queries. */
@@ -49,6 +51,7 @@ export async function listEventSummaries(
   return events.map(event => ({
     ...event,
     isRepeating: Boolean(event.isRepeating),
+    checklist: parseChecklistSummary(event.checklist),
     costTotals: (costsByEventId[event.id] ?? []).map(cost => omit(cost, ['eventId'])),
   }));
 }

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { CostTotal } from '../budget/costs';
+import type { ChecklistSummary } from '../checklist/deadlines';
 import { countDaysBetween, getYearMonth, type LocalDate, type YearMonth } from '../dates';
 import type { EventList, EventRecord } from '../events/event';
 import {
@@ -41,6 +42,7 @@ export interface EventSummary extends Pick<
   firstTagName: string | null;
   /** The first photo's thumbnail, relative to the photo directory. */
   thumbnailUri: string | null;
+  checklist: ChecklistSummary;
   costTotals: CostTotal[];
 }
 

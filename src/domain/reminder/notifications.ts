@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import type { LocalDateTime } from '../dates';
+import type { LocalDate, LocalDateTime } from '../dates';
 
 /** Android keeps at most 50 pending notifications, and iOS 64. */
 export const MAX_PENDING_NOTIFICATION_COUNT = 48;
@@ -11,8 +11,22 @@ export interface PlannedNotification extends LocalDateTime {
 }
 
 export interface DailyReminder extends PlannedNotification {
+  kind: 'dailyReminder';
   eventCount: number;
 }
+
+/** Announces the deadline of one checklist item. `title` and `body` are plain text. */
+export interface DeadlineNotification extends PlannedNotification {
+  kind: 'deadline';
+  title: string;
+  body: string;
+  eventId: string;
+}
+
+export type NotificationKind = (DailyReminder | DeadlineNotification)['kind'];
+
+/** What a press opens: the schedule of `date`, or an event. */
+export type NotificationTarget = { date: LocalDate } | { eventId: string };
 
 function formatDateTime({ date, time }: LocalDateTime): string {
   return `${date}T${time}`;
@@ -20,6 +34,10 @@ function formatDateTime({ date, time }: LocalDateTime): string {
 
 export function getDailyReminderId(time: LocalDateTime): string {
   return `reminder-${formatDateTime(time)}`;
+}
+
+export function getDeadlineNotificationId(itemId: string, time: LocalDateTime): string {
+  return `deadline-${itemId}-${formatDateTime(time)}`;
 }
 
 /**

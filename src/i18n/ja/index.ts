@@ -1,5 +1,6 @@
 import { about } from './about';
 import { backup } from './backup';
+import { checklist } from './checklist';
 import { common } from './common';
 import { copy } from './copy';
 import { costs } from './costs';
@@ -25,6 +26,7 @@ import { validation } from './validation';
 export const ja = {
   about,
   backup,
+  checklist,
   common,
   copy,
   costs,

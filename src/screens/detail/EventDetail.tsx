@@ -8,6 +8,7 @@ import { isPastEvent } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence } from '../../domain/recurrence/series';
 import { spacing } from '../../theme';
+import { ChecklistSection } from '../checklist/ChecklistSection';
 import { DestinationsCard } from '../destinations/DestinationsCard';
 import { CostSummary } from './CostSummary';
 import { CostTables } from './CostTables';
@@ -55,6 +56,7 @@ export function EventDetail({ event }: EventDetailProps) {
             {isPastWantEvent && <PastEventCard event={event} />}
             <QuickActions event={event} />
             <CostSummary totals={calculateCostTotals(event.budgetItems)} />
+            <ChecklistSection event={event} />
             <CostTables event={event} />
             <DestinationsCard event={event} />
             {event.notes !== '' && <NotesSection notes={event.notes} />}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionTile, type ActionTileProps } from '../../components/ActionTile';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { spacing, useIsCompactLayout } from '../../theme';
+import { ChecklistItemSheet } from '../checklist/ChecklistItemSheet';
 import { AddCostSheet } from '../costs/AddCostSheet';
 import { AddPhotoSheet } from '../photos/AddPhotoSheet';
 
@@ -14,12 +15,17 @@ export interface QuickActionsProps {
 
 /** The tiles that add to the event without the Editor. A compact layout has two in each row. */
 export function QuickActions({ event }: QuickActionsProps) {
-  const { t } = useTranslation(['costs', 'photos']);
+  const { t } = useTranslation(['costs', 'photos', 'checklist']);
   const flexBasis = useIsCompactLayout() ? '40%' : 0;
-  const [openSheet, setOpenSheet] = useState<'cost' | 'photo' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'cost' | 'photo' | 'checklistItem' | null>(null);
   const tiles: ActionTileProps[] = [
     { icon: 'cash-plus', label: t('addCost'), onPress: () => setOpenSheet('cost') },
     { icon: 'camera-outline', label: t('photos:addPhoto'), onPress: () => setOpenSheet('photo') },
+    {
+      icon: 'checkbox-marked-circle-plus-outline',
+      label: t('checklist:add'),
+      onPress: () => setOpenSheet('checklistItem'),
+    },
   ];
 
   function closeSheet() {
@@ -37,6 +43,7 @@ export function QuickActions({ event }: QuickActionsProps) {
       </View>
       {openSheet === 'cost' && <AddCostSheet event={event} onClose={closeSheet} />}
       <AddPhotoSheet event={event} isOpen={openSheet === 'photo'} onClose={closeSheet} />
+      {openSheet === 'checklistItem' && <ChecklistItemSheet event={event} onClose={closeSheet} />}
     </>
   );
 }

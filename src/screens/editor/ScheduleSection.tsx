@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { DatePickerSheet } from '../../components/DatePickerSheet';
+import { FieldChip } from '../../components/FieldChip';
 import { FieldError } from '../../components/FieldError';
 import { Row } from '../../components/Row';
 import { useToday } from '../../context/TodayProvider';
@@ -21,7 +22,6 @@ import { LongEventNotice } from '../recurrence/LongEventNotice';
 import { RepeatSheet } from '../recurrence/RepeatSheet';
 import { useRuleText } from '../recurrence/useRuleText';
 import { useEventForm } from '../shared/useEventForm';
-import { FieldChip } from './FieldChip';
 import { TimeChips } from './TimeChips';
 
 export interface ScheduleSectionProps {

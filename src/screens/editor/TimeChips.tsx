@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldChip } from '../../components/FieldChip';
 import { TimePickerSheet } from '../../components/TimePickerSheet';
 import { useDependencies } from '../../context/ServiceProvider';
 import type { LocalTime } from '../../domain/dates';
@@ -13,7 +14,6 @@ import {
 } from '../../domain/events/eventTimes';
 import { useFormatter } from '../../i18n';
 import { useEventForm } from '../shared/useEventForm';
-import { FieldChip } from './FieldChip';
 
 /** The start time and, once that is set, the end time, with their pickers. */
 export function TimeChips() {

@@ -11,6 +11,7 @@ import { findNextEvent, getDefaultList } from '../../domain/schedule/daySchedule
 import { useDayEvents } from '../../hooks/schedule';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useIsCompactLayout } from '../../theme';
+import { DueItemsSection } from '../checklist/DueItemsSection';
 import { CalendarCard } from './CalendarCard';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { DayEventRow } from './DayEventRow';
@@ -68,6 +69,7 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
               onMonthChange={newMonth => navigation.setParams({ month: newMonth })}
               onSelectDate={newDate => navigation.setParams({ date: newDate })}
             />
+            <DueItemsSection date={date} />
             <DayLabel date={date} />
           </>
         }

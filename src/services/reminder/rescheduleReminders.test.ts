@@ -143,8 +143,8 @@ describe('with a pending notification', () => {
     expect(schedule).toHaveBeenCalledTimes(1);
   });
 
-  test('calls cancelAll only once after the reminder is switched off', async () => {
-    await updateSettings(context.database, { reminderEnabled: false });
+  test('calls cancelAll only once after the permission is revoked', async () => {
+    context.notifier.permissionStatus.isGranted = false;
     const cancelAll = jest.spyOn(context.notifier, 'cancelAll');
 
     await rescheduleReminders(context);

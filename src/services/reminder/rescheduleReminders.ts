@@ -1,52 +1,46 @@
 import { E_CANCELED } from 'async-mutex';
 import { difference, isEqual } from 'es-toolkit';
 
-import { listUpcomingDays } from '../../database/repositories/scheduleRepository';
 import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
-import type { Database } from '../../database/schema';
-import type { LocalDate, LocalTime } from '../../domain/dates';
+import type { LocalDateTime } from '../../domain/dates';
 import {
-  getDailyReminderId,
   isUpcoming,
-  MAX_PENDING_NOTIFICATION_COUNT,
   selectNotifications,
   type DailyReminder,
+  type DeadlineNotification,
 } from '../../domain/reminder/notifications';
 import { toZonedDateTime } from '../../domain/timeZone';
 import { i18n } from '../../i18n';
 import type { Notifier } from '../../interfaces/Notifier';
 import type { ServiceContext } from '../ServiceContext';
+import {
+  listDailyReminders,
+  listDeadlineNotifications,
+  type CandidateContext,
+} from './notificationCandidates';
 import type { RescheduleOutcome } from './ReminderState';
 
-type ReminderContext = Pick<
-  ServiceContext,
-  'database' | 'clock' | 'notifier' | 'reminderState' | 'reportError'
->;
+type ReminderContext = CandidateContext &
+  Pick<ServiceContext, 'notifier' | 'reminderState' | 'reportError'>;
 
-async function listDailyReminders(
-  database: Database,
-  today: LocalDate,
-  time: LocalTime,
-): Promise<DailyReminder[]> {
-  // The extra day replaces today once its reminder has been delivered.
-  const days = await listUpcomingDays(database, today, MAX_PENDING_NOTIFICATION_COUNT + 1);
-  return days.map(({ date, eventCount }) => ({
-    id: getDailyReminderId({ date, time }),
-    date,
-    time,
-    eventCount,
-  }));
+type Notification = DailyReminder | DeadlineNotification;
+
+function scheduleNotification(notifier: Notifier, notification: Notification): Promise<void> {
+  if (notification.kind === 'deadline') {
+    return notifier.scheduleDeadline(notification);
+  }
+  const { date, time, eventCount } = notification;
+  return notifier.schedule({ date, time }, eventCount);
 }
 
 /** Cancels and schedules only the notifications that differ from the pending ones. */
 async function updateNotifications(
-  { database, clock, notifier, reminderState: { scheduledInputsById } }: ReminderContext,
-  reminderTime: LocalTime,
+  { clock, notifier, reminderState: { scheduledInputsById } }: ReminderContext,
+  candidates: readonly Notification[],
+  currentTime: LocalDateTime,
   canScheduleExactly: boolean,
 ): Promise<void> {
   const timeZone = clock.getTimeZone();
-  const currentTime = toZonedDateTime(clock.getCurrentTime(), timeZone);
-  const candidates = await listDailyReminders(database, currentTime.date, reminderTime);
   const pendingIds = await notifier.listPendingIds();
   const notifications = selectNotifications(candidates, pendingIds, currentTime);
 
@@ -56,18 +50,18 @@ async function updateNotifications(
     await notifier.cancel(id);
   }
   for (const notification of notifications) {
-    const { id, date, time, eventCount } = notification;
+    const { id } = notification;
     // These fix the instant, the alarm type and the text when the notification is scheduled.
     const inputs = { notification, timeZone, canScheduleExactly, language: i18n.language };
     const isUnchanged = pendingIds.includes(id) && isEqual(scheduledInputsById.get(id), inputs);
     if (!isUnchanged && isUpcoming(notification, currentTime)) {
-      await notifier.schedule({ date, time }, eventCount);
+      await scheduleNotification(notifier, notification);
       scheduledInputsById.set(id, inputs);
     }
   }
 }
 
-/** A needless `cancelAll` could still be running when the reminder is switched on. */
+/** A needless `cancelAll` could still be running when the permission is granted. */
 async function cancelPendingNotifications(notifier: Notifier): Promise<void> {
   if ((await notifier.listPendingIds()).length > 0) {
     await notifier.cancelAll();
@@ -75,20 +69,37 @@ async function cancelPendingNotifications(notifier: Notifier): Promise<void> {
 }
 
 async function applyReminderSettings(context: ReminderContext): Promise<RescheduleOutcome> {
-  const { database, notifier } = context;
+  const { database, clock, notifier } = context;
   const { reminderEnabled, reminderTime } = await getSettings(database);
-  if (!reminderEnabled) {
+  const reminderPermission = await notifier.getPermissionStatus('dailyReminder');
+  const deadlinePermission = await notifier.getPermissionStatus('deadline');
+
+  if (reminderPermission.isGranted || deadlinePermission.isGranted) {
+    const currentTime = toZonedDateTime(clock.getCurrentTime(), clock.getTimeZone());
+    const candidates: Notification[] = [];
+    if (reminderEnabled && reminderPermission.isGranted) {
+      candidates.push(...(await listDailyReminders(context, currentTime.date, reminderTime)));
+    }
+    if (deadlinePermission.isGranted) {
+      candidates.push(
+        ...(await listDeadlineNotifications(context, currentTime.date, reminderTime)),
+      );
+    }
+    await updateNotifications(
+      context,
+      candidates,
+      currentTime,
+      reminderPermission.canScheduleExactly,
+    );
+  } else {
     await cancelPendingNotifications(notifier);
-    return 'skipped';
   }
-  const { isGranted, canScheduleExactly } = await notifier.getPermissionStatus();
-  if (!isGranted) {
-    await cancelPendingNotifications(notifier);
+
+  if (reminderEnabled && !reminderPermission.isGranted) {
     await updateSettings(database, { reminderEnabled: false });
     return 'permissionDenied';
   }
-  await updateNotifications(context, reminderTime, canScheduleExactly);
-  return 'scheduled';
+  return reminderEnabled ? 'scheduled' : 'skipped';
 }
 
 /**

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../components/Chip';
-import type { IconName } from '../../components/Icon';
+import { Chip } from '../Chip';
+import type { IconName } from '../Icon';
 
 export interface FieldChipProps {
   fieldName: string;

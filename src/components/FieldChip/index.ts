@@ -1,0 +1,1 @@
+export { FieldChip, type FieldChipProps } from './FieldChip';
