@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { hasBudget, isOverBudget, type CostTotal } from '../domain/budget/costs';
+import { hasBudget, hasSpending, isOverBudget, type CostTotal } from '../domain/budget/costs';
 import type { Formatter } from './formatter';
 import { i18n } from './instance';
 
@@ -8,16 +8,19 @@ import { i18n } from './instance';
 export function createCostText({ language, formatMoney }: Formatter) {
   const t = i18n.getFixedT(language);
 
-  /** `€900.00 + ¥85,000`. Amounts of 0 are omitted, so the text can be empty. */
-  function joinAmounts(totals: readonly CostTotal[], field: 'actualMinor' | 'budgetMinor'): string {
-    const amounts = totals.map(total => total[field] && formatMoney(total[field], total.currency));
-    return compact(amounts).join(' + ');
+  /** A blank actual is 0. */
+  function formatActual({ actualMinor, currency, isActualConverted }: CostTotal): string {
+    return formatMoney(actualMinor ?? 0, currency, isActualConverted);
   }
 
-  /** `['¥18,400 spent', '¥37,000 budget']`, without a figure that is 0. */
+  function formatBudget({ budgetMinor, currency, isBudgetConverted }: CostTotal): string {
+    return formatMoney(budgetMinor, currency, isBudgetConverted);
+  }
+
+  /** `['€90.00 + ¥18,400 spent', '¥37,000 budget']`, without a figure that is 0. */
   function formatLabeledTotals(totals: readonly CostTotal[]): string[] {
-    const actuals = joinAmounts(totals, 'actualMinor');
-    const budgets = joinAmounts(totals, 'budgetMinor');
+    const actuals = totals.filter(hasSpending).map(formatActual).join(' + ');
+    const budgets = totals.filter(hasBudget).map(formatBudget).join(' + ');
     return compact([
       actuals && t('spentTotal', { amount: actuals }),
       budgets && t('budgetTotal', { amount: budgets }),
@@ -26,16 +29,16 @@ export function createCostText({ language, formatMoney }: Formatter) {
 
   /** `¥8,500 of ¥8,000 over budget`: the accessible text of a `BudgetSummary`. */
   function describeCost(total: CostTotal): string {
-    const actualText = formatMoney(total.actualMinor ?? 0, total.currency);
+    const actualText = formatActual(total);
     if (!hasBudget(total)) {
       return `${actualText}, ${t('noBudget')}`;
     }
     return compact([
       actualText,
-      t('ofBudget', { budget: formatMoney(total.budgetMinor, total.currency) }),
+      t('ofBudget', { budget: formatBudget(total) }),
       isOverBudget(total) && t('overBudget'),
     ]).join(' ');
   }
 
-  return { formatLabeledTotals, describeCost };
+  return { formatActual, formatBudget, formatLabeledTotals, describeCost };
 }

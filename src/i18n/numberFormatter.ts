@@ -5,8 +5,8 @@ import type { DeviceLocale } from '../interfaces/DeviceLocale';
 export interface NumberFormatter {
   /** `1,234`, or `1.9` with a `fractionDigitCount` of 1. */
   formatNumber: (value: number, fractionDigitCount?: number) => string;
-  /** `¥8,500` */
-  formatMoney: (minor: number, currency: string) => string;
+  /** `¥8,500`, or `≈ ¥8,500` for an amount that an exchange rate converted. */
+  formatMoney: (minor: number, currency: string, isConverted?: boolean) => string;
   /** `+¥1,900`, `−¥1,500` or `¥0` */
   formatSignedMoney: (minor: number, currency: string) => string;
   /** `8,500` */
@@ -50,9 +50,10 @@ export function createNumberFormatter(deviceLocale: DeviceLocale): NumberFormatt
     return prependMinusSign(minor, formatMinorUnits(minor, currency));
   }
 
-  function formatMoney(minor: number, currency: string): string {
+  function formatMoney(minor: number, currency: string, isConverted = false): string {
     const prefix = CURRENCY_SYMBOLS[currency] ?? currency + NO_BREAK_SPACE;
-    return prependMinusSign(minor, prefix + formatMinorUnits(minor, currency));
+    const text = prependMinusSign(minor, prefix + formatMinorUnits(minor, currency));
+    return isConverted ? `≈${NO_BREAK_SPACE}${text}` : text;
   }
 
   return {

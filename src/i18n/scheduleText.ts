@@ -11,14 +11,12 @@ import { i18n } from './instance';
 
 /** The texts of days and times that several screens and the PDF share. */
 export function createScheduleText(formatter: Formatter) {
-  const { language, formatMoney, formatNumber, formatTime, formatTimeRange } = formatter;
+  const { language, formatNumber, formatTime, formatTimeRange } = formatter;
   const t = i18n.getFixedT(language, ['common', 'schedule', 'home']);
 
   /** Omits a currency without a budget. */
   function formatBudgets(totals: readonly CostTotal[]): string[] {
-    return totals
-      .filter(hasBudget)
-      .map(({ budgetMinor, currency }) => formatMoney(budgetMinor, currency));
+    return totals.filter(hasBudget).map(createCostText(formatter).formatBudget);
   }
 
   /** `3 events · ¥13,200 spent · ¥14,000 budget` */

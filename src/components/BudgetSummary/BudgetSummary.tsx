@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasBudget, isOverBudget, type CostTotal } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
+import { createCostText } from '../../i18n/costText';
 import { AppText } from '../AppText';
 
 export interface BudgetSummaryProps {
@@ -23,14 +24,11 @@ export function BudgetSummary({
   otherCurrencyCount = 0,
 }: BudgetSummaryProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
-  const { currency, budgetMinor, actualMinor } = total;
+  const { formatActual, formatBudget } = createCostText(useFormatter());
   const actualText =
-    actualMinor === null && blankActualText
-      ? blankActualText
-      : formatMoney(actualMinor ?? 0, currency);
+    total.actualMinor === null && blankActualText ? blankActualText : formatActual(total);
   const budgetText = hasBudget(total)
-    ? t('ofBudget', { budget: formatMoney(budgetMinor, currency) })
+    ? t('ofBudget', { budget: formatBudget(total) })
     : `· ${t('noBudget')}`;
 
   return (

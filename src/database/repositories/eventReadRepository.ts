@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence, type SavedEvent, type Series } from '../../domain/recurrence/series';
@@ -6,6 +8,7 @@ import { ACTIVITY_COUNT, decodeEventColumns, RECORD_COLUMNS } from '../eventColu
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 import { indexByEvent, readEventItems } from './childRepository';
+import { readRates } from './exchangeRateRepository';
 import { findGenre } from './genreRepository';
 import { listOccurrenceIds } from './occurrenceRepository';
 import { findOccurrenceRule, getRecurrence } from './recurrenceRepository';
@@ -31,12 +34,14 @@ export async function listEventRecords(
     readEventItems(database, eventIds),
   ]);
 
+  const getRates = await readRates(database, compact(events.map(event => event.tripId)));
   const getTags = indexByEvent(tags);
   return events.map(event => ({
     ...event,
     ...decodeEventColumns(event),
     tagNames: getTags(event.id).map(tag => tag.name),
     ...getItems(event.id),
+    savedTrip: event.tripId ? { id: event.tripId, exchangeRates: getRates(event.tripId) } : null,
   }));
 }
 

@@ -23,6 +23,15 @@ export async function listActivityRecords(
   return tripIds.length === 0 ? [] : readActivities(database, tripIds);
 }
 
+/** Reads the events, followed by the activities of those that are trips. */
+export async function listRecordsWithActivities(
+  database: Database,
+  eventIds: readonly string[],
+): Promise<EventRecord[]> {
+  const events = await listEventRecords(database, eventIds);
+  return [...events, ...(await listActivityRecords(database, events))];
+}
+
 async function readActivities(database: Database, tripIds: readonly string[]) {
   const rows = await database
     .selectFrom('event')

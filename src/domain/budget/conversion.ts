@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { calculateCostTotals, isConverted, type CostTotal } from './costs';
+import { calculateCostTotals, hasBudget, hasSpending, isConverted, type CostTotal } from './costs';
 import { findRate, type RateAmounts } from './exchangeRate';
 
 /**
@@ -16,13 +16,14 @@ export function convertAmount(
   return Number((dividend + divisor / 2n) / divisor);
 }
 
-function convertTotal({ budgetMinor, actualMinor }: CostTotal, rate: RateAmounts): CostTotal {
+function convertTotal(total: CostTotal, rate: RateAmounts): CostTotal {
+  const { budgetMinor, actualMinor } = total;
   return {
     currency: rate.targetCurrency,
     budgetMinor: convertAmount(budgetMinor, rate),
     actualMinor: actualMinor === null ? null : convertAmount(actualMinor, rate),
-    isBudgetConverted: budgetMinor > 0,
-    isActualConverted: (actualMinor ?? 0) > 0,
+    isBudgetConverted: hasBudget(total),
+    isActualConverted: hasSpending(total),
   };
 }
 

@@ -77,3 +77,7 @@ export function hasBudget(cost: Cost): boolean {
 export function hasActual(cost: Cost): boolean {
   return cost.actualMinor !== null;
 }
+
+export function hasSpending(cost: Cost): boolean {
+  return (cost.actualMinor ?? 0) > 0;
+}

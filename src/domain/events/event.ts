@@ -99,6 +99,8 @@ export interface EventRecord extends EventContent, RecordFields, EventItems {
   id: string;
   /** Derived when the record is read. An event that has activities is a trip. */
   activityCount: number;
+  /** The trip that `tripId` referred to when the event was read. It is never written. */
+  savedTrip: Pick<EventRecord, 'id' | 'exchangeRates'> | null;
 }
 
 /** Any event but a Someday event. `isDated` narrows to it. */
@@ -116,6 +118,7 @@ export function createEventRecord(id: string, content: EventContent): EventRecor
     isModified: false,
     importKey: null,
     exchangeRates: [],
+    savedTrip: null,
     checklistItems: [],
     attachments: [],
     activityCount: 0,

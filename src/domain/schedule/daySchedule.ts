@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { calculateCostTotals, type CostTotal } from '../budget/costs';
+import { calculateEventTotals } from '../budget/eventTotals';
 import {
   addDaysToDate,
   countDaysBetween,
@@ -49,10 +50,10 @@ export function toDayEvent(event: DatedEvent, genre: Genre | null, date: LocalDa
   };
 }
 
-/** Returns one total for each currency. A multi-day event counts only on its first day. */
+/** Sums the totals of each event's own items. A multi-day event counts only on its first day. */
 export function calculateDayTotals(events: readonly DayEvent[]): CostTotal[] {
   const startingEvents = events.filter(event => event.dayNumber === 1);
-  return calculateCostTotals(startingEvents.flatMap(event => event.budgetItems));
+  return calculateCostTotals(startingEvents.flatMap(event => calculateEventTotals(event)));
 }
 
 /** Finds the first of a day's `events` that starts after `time`. */

@@ -1,5 +1,6 @@
 import { differenceBy, isEqual, keyBy } from 'es-toolkit';
 
+import { copyRatesOfFormerTrip } from '../budget/eventTotals';
 import {
   addDaysToDate,
   countDaysBetween,
@@ -38,7 +39,7 @@ function shiftEvent(event: DatedEvent, dayCount: number): DatedEvent {
 
 /**
  * Returns `events`, with each activity in the list of its trip, followed by the saved activities
- * that change list or dates with their trip.
+ * that change list or dates with their trip. An event that leaves a trip keeps copies of its rates.
  *
  * @throws when a link between an activity and its trip violates an invariant.
  */
@@ -72,7 +73,9 @@ export function planTripChanges(events: readonly EventRecord[], saved: SavedTrip
     },
   );
   return [
-    ...events.map(event => (event.tripId === null ? event : alignWithTrip(event))),
+    ...events
+      .map(copyRatesOfFormerTrip)
+      .map(event => (event.tripId === null ? event : alignWithTrip(event))),
     ...followingActivities,
   ];
 }

@@ -1,5 +1,9 @@
+import { keyBy } from 'es-toolkit';
+
 import { applyChangeSet } from '../../database/repositories/changeSetRepository';
 import { findEventDetails, findSavedEvent } from '../../database/repositories/eventReadRepository';
+import { writeEvents } from '../../database/repositories/eventWriteRepository';
+import { listRecordsWithActivities } from '../../database/repositories/tripRepository';
 import { budgetItemSchema, type BudgetItem } from '../../domain/budget/budgetItem';
 import { applyItemEdit, type ItemEdit } from '../../domain/budget/itemEdit';
 import { listItemsPayableAsBudgeted } from '../../domain/budget/payments';
@@ -21,9 +25,12 @@ export interface BudgetItemEditRequest {
   scope: SeriesScope;
 }
 
+type Actual = Pick<BudgetItem, 'id' | 'actualMinor'>;
+
 export interface ActualsRequest {
+  /** The event that has the items, or its trip. */
   eventId: string;
-  actuals: readonly Pick<BudgetItem, 'id' | 'actualMinor'>[];
+  actuals: readonly Actual[];
 }
 
 export function addBudgetItem(
@@ -53,31 +60,46 @@ export function editBudgetItem(
   });
 }
 
-export function setActuals(
+/**
+ * Passes the items of the event and of its activities to `getActuals`, and stores the result in the
+ * same transaction. Resolves with the changed items as they were before.
+ */
+function updateActuals(
+  { database, clock }: StorageContext,
+  eventId: string,
+  getActuals: (items: BudgetItem[]) => readonly Actual[],
+): Promise<BudgetItem[]> {
+  return database.transaction().execute(async transaction => {
+    const events = await listRecordsWithActivities(transaction, [eventId]);
+    if (events.length === 0) {
+      throw new Error(`eventId ${eventId} does not exist`);
+    }
+    const items = events.flatMap(event => event.budgetItems);
+    const actualsById = keyBy(getActuals(items), actual => actual.id);
+
+    function applyActual(item: BudgetItem): BudgetItem {
+      const actual = actualsById[item.id];
+      return actual ? budgetItemSchema.parse({ ...item, actualMinor: actual.actualMinor }) : item;
+    }
+
+    const changedEvents = events
+      .filter(event => event.budgetItems.some(item => item.id in actualsById))
+      .map(event => ({ ...event, budgetItems: event.budgetItems.map(applyActual) }));
+    await writeEvents(transaction, changedEvents, clock.getCurrentTime());
+    return items.filter(item => item.id in actualsById);
+  });
+}
+
+export async function setActuals(
   context: StorageContext,
   { eventId, actuals }: ActualsRequest,
 ): Promise<void> {
-  return updateEvent(context, eventId, ({ budgetItems }) => ({
-    budgetItems: budgetItems.map(item => {
-      const actual = actuals.find(({ id }) => id === item.id);
-      return actual ? budgetItemSchema.parse({ ...item, actualMinor: actual.actualMinor }) : item;
-    }),
-  }));
+  await updateActuals(context, eventId, () => actuals);
 }
 
-/** Resolves with the changed items as they were before, which `setActuals` can restore. */
-export async function payAsBudgeted(
-  context: StorageContext,
-  eventId: string,
-): Promise<BudgetItem[]> {
-  let unpaidItems: BudgetItem[] = [];
-  await updateEvent(context, eventId, ({ budgetItems }) => {
-    unpaidItems = listItemsPayableAsBudgeted(budgetItems);
-    return {
-      budgetItems: budgetItems.map(item =>
-        unpaidItems.includes(item) ? { ...item, actualMinor: item.budgetMinor } : item,
-      ),
-    };
-  });
-  return unpaidItems;
+/** Pays an event or a whole trip. Passing the result to `setActuals` undoes it. */
+export function payAsBudgeted(context: StorageContext, eventId: string): Promise<BudgetItem[]> {
+  return updateActuals(context, eventId, items =>
+    listItemsPayableAsBudgeted(items).map(item => ({ ...item, actualMinor: item.budgetMinor })),
+  );
 }

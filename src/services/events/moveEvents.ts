@@ -3,13 +3,13 @@ import {
   type EventMoveRequest,
   type MoveSnapshot,
 } from '../../database/repositories/eventMoveRepository';
-import { listEventRecords } from '../../database/repositories/eventReadRepository';
+import { listRecordsWithActivities } from '../../database/repositories/tripRepository';
 import { listItemsPayableAsBudgeted } from '../../domain/budget/payments';
 import type { StorageContext } from '../ServiceContext';
 
 export interface EventMove {
   snapshot: MoveSnapshot;
-  /** Applies only to a request for one event. */
+  /** Applies only to a request for one event or trip. */
   isPayableAsBudgeted: boolean;
 }
 
@@ -25,7 +25,9 @@ export function moveEvents(
       return null;
     }
     const events =
-      list === 'went' && eventIds.length === 1 ? await listEventRecords(transaction, eventIds) : [];
+      list === 'went' && eventIds.length === 1
+        ? await listRecordsWithActivities(transaction, eventIds)
+        : [];
     const payableItems = listItemsPayableAsBudgeted(events.flatMap(event => event.budgetItems));
     return { snapshot, isPayableAsBudgeted: payableItems.length > 0 };
   });

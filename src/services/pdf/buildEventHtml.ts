@@ -1,6 +1,6 @@
 import { compact, sumBy } from 'es-toolkit';
 
-import { calculateCostTotals } from '../../domain/budget/costs';
+import { calculateEventTotals } from '../../domain/budget/eventTotals';
 import { getAddressText } from '../../domain/destinations/addresses';
 import type { Destination } from '../../domain/destinations/destination';
 import type { DayEvent } from '../../domain/schedule/daySchedule';
@@ -31,9 +31,7 @@ function buildDestinationHtml(destination: Destination): Html {
 
 function buildBudgetHtml(event: DayEvent, formatter: Formatter): Html | null {
   const t = i18n.getFixedT(formatter.language, ['pdf', 'common']);
-  const budgets = createScheduleText(formatter).formatBudgets(
-    calculateCostTotals(event.budgetItems),
-  );
+  const budgets = createScheduleText(formatter).formatBudgets(calculateEventTotals(event));
   if (budgets.length === 0) {
     return null;
   }
