@@ -38,6 +38,7 @@ const IMPORTABLE_SCREEN_DIRECTORIES = [
   'genres',
   'tags',
   'photos',
+  'attachments',
   'recurrence',
   'costs',
   'checklist',

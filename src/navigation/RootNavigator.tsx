@@ -5,6 +5,7 @@ import {
 
 import { ScreenFocusProvider } from '../context/ScreenFocusProvider';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { AttachmentViewerScreen } from '../screens/attachments/AttachmentViewerScreen';
 import { CopyScheduleScreen } from '../screens/copy/CopyScheduleScreen';
 import { EventDetailScreen } from '../screens/detail/EventDetailScreen';
 import { EventEditorScreen } from '../screens/editor/EventEditorScreen';
@@ -26,6 +27,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'fade_from_bottom' };
 // From iOS 26 the back swipe starts anywhere by default, which conflicts with panning the content.
 const PANNABLE_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+const VIEWER_OPTIONS: NativeStackNavigationOptions = { ...PANNABLE_OPTIONS, animation: 'fade' };
 
 export function RootNavigator() {
   return (
@@ -36,15 +38,16 @@ export function RootNavigator() {
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} options={FORM_OPTIONS} />
-      <Stack.Screen
-        name="PhotoViewer"
-        component={PhotoViewerScreen}
-        options={{ ...PANNABLE_OPTIONS, animation: 'fade' }}
-      />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={VIEWER_OPTIONS} />
       <Stack.Screen
         name="EventCamera"
         component={EventCameraScreen}
         options={{ animation: 'fade' }}
+      />
+      <Stack.Screen
+        name="AttachmentViewer"
+        component={AttachmentViewerScreen}
+        options={VIEWER_OPTIONS}
       />
       <Stack.Screen name="RouteMap" component={RouteMapScreen} options={PANNABLE_OPTIONS} />
       <Stack.Screen name="DaySchedule" component={DayScheduleScreen} />

@@ -22,6 +22,7 @@ export type RootStackParamList = {
   /** `capacity` is the number of photos that the event can still take. */
   EventCamera: { eventId: string; capacity: number };
   PhotoViewer: { eventId: string; photoIndex: number };
+  AttachmentViewer: { eventId: string; attachmentId: string };
   RouteMap: { eventId: string };
   /** The calendar shows `month`, which defaults to that of the selected `date`. */
   DaySchedule: { date: LocalDate; month?: YearMonth };

@@ -1,10 +1,10 @@
 import { COLORS, TONES } from './colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
-const SURFACES = ['background', 'surface', 'surfaceVariant'];
+const SURFACES = ['background', 'surface', 'surfaceVariant', 'viewerBackground'];
 
 const BACKGROUNDS_BY_FOREGROUND = {
-  textPrimary: [...SURFACES, 'controlTrack', 'accentContainer'],
+  textPrimary: [...SURFACES, 'controlTrack', 'accentContainer', 'viewerControl'],
   textSecondary: [...SURFACES, 'controlTrack', 'mapBackground'],
   textTertiary: SURFACES,
   accent: SURFACES,
@@ -14,8 +14,6 @@ const BACKGROUNDS_BY_FOREGROUND = {
   warning: [...SURFACES, 'warningContainer'],
   onInverseSurface: ['inverseSurface'],
   inverseAccent: ['inverseSurface'],
-  onPhoto: ['viewerBackground', 'viewerControl'],
-  onPhotoSecondary: ['viewerBackground', 'viewerControl'],
 };
 
 /** The relative luminance of WCAG 2. */

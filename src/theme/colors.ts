@@ -1,13 +1,10 @@
 export type ColorScheme = 'light' | 'dark';
 
-/** Photos, the viewer and the camera look the same in both schemes. */
+/** What lies on a photo looks the same in both schemes. */
 const MEDIA_COLORS = {
   transparent: 'transparent',
-  viewerBackground: '#000000',
-  viewerControl: '#2a2f31',
   photoScrim: 'rgba(0, 0, 0, 0.6)',
   onPhoto: '#ffffff',
-  onPhotoSecondary: '#c9cfcc',
 };
 
 const LIGHT_COLORS = {
@@ -33,6 +30,8 @@ const LIGHT_COLORS = {
   onInverseSurface: '#eef2f0',
   inverseAccent: '#5fd3a5',
   scrim: 'rgba(12, 20, 16, 0.5)',
+  viewerBackground: '#ffffff',
+  viewerControl: '#eef2f0',
   mapBackground: '#e5ece5',
   mapGrid: '#d8e1da',
 };
@@ -62,6 +61,8 @@ const DARK_COLORS: Colors = {
   onInverseSurface: '#17201c',
   inverseAccent: '#096b4a',
   scrim: 'rgba(0, 0, 0, 0.66)',
+  viewerBackground: '#000000',
+  viewerControl: '#2a2f31',
   mapBackground: '#161d1d',
   mapGrid: '#222b2b',
 };

@@ -11,7 +11,7 @@ export interface IconButtonProps extends Pick<PressableSurfaceProps, 'isRepeatab
   /** The accessible label. It is not displayed. */
   label: string;
   onPress: () => void;
-  /** `plain` has no circle; `viewer` is for the black photo viewer and camera. */
+  /** `plain` has no circle; `viewer` is for the full-screen viewers and the camera. */
   variant?: IconButtonVariant;
   /** Overrides the icon color of `variant`. */
   color?: ColorName;
@@ -23,7 +23,7 @@ export interface IconButtonProps extends Pick<PressableSurfaceProps, 'isRepeatab
 const VARIANT_COLORS: Record<IconButtonVariant, Record<'fill' | 'border' | 'icon', ColorName>> = {
   surface: { fill: 'surface', border: 'border', icon: 'textPrimary' },
   plain: { fill: 'transparent', border: 'transparent', icon: 'textSecondary' },
-  viewer: { fill: 'viewerControl', border: 'viewerControl', icon: 'onPhoto' },
+  viewer: { fill: 'viewerControl', border: 'viewerControl', icon: 'textPrimary' },
 };
 
 export function IconButton({

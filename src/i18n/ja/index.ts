@@ -1,4 +1,5 @@
 import { about } from './about';
+import { attachments } from './attachments';
 import { backup } from './backup';
 import { checklist } from './checklist';
 import { common } from './common';
@@ -25,6 +26,7 @@ import { validation } from './validation';
 
 export const ja = {
   about,
+  attachments,
   backup,
   checklist,
   common,

@@ -8,6 +8,7 @@ import { isPastEvent } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence } from '../../domain/recurrence/series';
 import { spacing } from '../../theme';
+import { AttachmentsSection } from '../attachments/AttachmentsSection';
 import { ChecklistSection } from '../checklist/ChecklistSection';
 import { DestinationsCard } from '../destinations/DestinationsCard';
 import { CostSummary } from './CostSummary';
@@ -57,6 +58,7 @@ export function EventDetail({ event }: EventDetailProps) {
             <QuickActions event={event} />
             <CostSummary totals={calculateCostTotals(event.budgetItems)} />
             <ChecklistSection event={event} />
+            {event.attachments.length > 0 && <AttachmentsSection event={event} />}
             <CostTables event={event} />
             <DestinationsCard event={event} />
             {event.notes !== '' && <NotesSection notes={event.notes} />}

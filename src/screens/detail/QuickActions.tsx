@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionTile, type ActionTileProps } from '../../components/ActionTile';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { spacing, useIsCompactLayout } from '../../theme';
+import { AttachmentImport } from '../attachments/AttachmentImport';
 import { ChecklistItemSheet } from '../checklist/ChecklistItemSheet';
 import { AddCostSheet } from '../costs/AddCostSheet';
 import { AddPhotoSheet } from '../photos/AddPhotoSheet';
@@ -13,11 +14,13 @@ export interface QuickActionsProps {
   event: EventDetails;
 }
 
+type SheetName = 'cost' | 'photo' | 'checklistItem' | 'attachment';
+
 /** The tiles that add to the event without the Editor. A compact layout has two in each row. */
 export function QuickActions({ event }: QuickActionsProps) {
-  const { t } = useTranslation(['costs', 'photos', 'checklist']);
+  const { t } = useTranslation(['costs', 'photos', 'checklist', 'attachments']);
   const flexBasis = useIsCompactLayout() ? '40%' : 0;
-  const [openSheet, setOpenSheet] = useState<'cost' | 'photo' | 'checklistItem' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const tiles: ActionTileProps[] = [
     { icon: 'cash-plus', label: t('addCost'), onPress: () => setOpenSheet('cost') },
     { icon: 'camera-outline', label: t('photos:addPhoto'), onPress: () => setOpenSheet('photo') },
@@ -25,6 +28,11 @@ export function QuickActions({ event }: QuickActionsProps) {
       icon: 'checkbox-marked-circle-plus-outline',
       label: t('checklist:add'),
       onPress: () => setOpenSheet('checklistItem'),
+    },
+    {
+      icon: 'ticket-outline',
+      label: t('attachments:add'),
+      onPress: () => setOpenSheet('attachment'),
     },
   ];
 
@@ -44,6 +52,11 @@ export function QuickActions({ event }: QuickActionsProps) {
       {openSheet === 'cost' && <AddCostSheet event={event} onClose={closeSheet} />}
       <AddPhotoSheet event={event} isOpen={openSheet === 'photo'} onClose={closeSheet} />
       {openSheet === 'checklistItem' && <ChecklistItemSheet event={event} onClose={closeSheet} />}
+      <AttachmentImport
+        event={event}
+        isSheetOpen={openSheet === 'attachment'}
+        onCloseSheet={closeSheet}
+      />
     </>
   );
 }

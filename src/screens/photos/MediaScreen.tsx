@@ -8,6 +8,8 @@ import { Screen } from '../../components/Screen';
 import { sizes, spacing, ThemeProvider } from '../../theme';
 
 export interface MediaScreenProps {
+  /** The screen is black or white, whatever the appearance setting. The default is `dark`. */
+  colorScheme?: 'light' | 'dark';
   title: string;
   onClose: () => void;
   /** An icon button at the end of the header. */
@@ -15,18 +17,24 @@ export interface MediaScreenProps {
   children: ReactNode;
 }
 
-/** The black screen of the camera and the photo viewer. It is dark in every appearance. */
-export function MediaScreen({ title, onClose, action, children }: MediaScreenProps) {
+/** The frame of the camera and the image viewers. */
+export function MediaScreen({
+  colorScheme = 'dark',
+  title,
+  onClose,
+  action,
+  children,
+}: MediaScreenProps) {
   const { t } = useTranslation();
   return (
-    <ThemeProvider appearance="dark">
+    <ThemeProvider appearance={colorScheme}>
       <Screen background="viewerBackground">
         <View style={styles.header}>
           <IconButton variant="viewer" icon="close" label={t('close')} onPress={onClose} />
           <AppText
             role="heading"
             variant="cardTitle"
-            color="onPhoto"
+            numberOfLines={2}
             align="center"
             style={styles.title}
           >

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fitContainer } from 'react-native-zoom-toolkit';
 
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
+import { PhotoImage } from '../../components/PhotoImage';
 import { useSnackbar } from '../../components/Snackbar';
 import { useEventDetails } from '../../hooks/events';
-import { useSharePhoto } from '../../hooks/photos';
+import { usePhotoUri, useSharePhoto } from '../../hooks/photos';
 import type { RootScreenProps } from '../../navigation/routes';
 import { MediaScreen } from './MediaScreen';
 import { ZoomGallery } from './ZoomGallery';
@@ -15,6 +17,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const { t } = useTranslation('photos');
   const { showSnackbar } = useSnackbar();
   const { data: event, isPending, refetch } = useEventDetails(route.params.eventId);
+  const getPhotoUri = usePhotoUri();
   const shareMutation = useSharePhoto();
   const [photoIndex, setPhotoIndex] = useState(route.params.photoIndex);
   const photo = event?.photos[photoIndex];
@@ -46,9 +49,17 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
       }
     >
       <ZoomGallery
-        photos={event.photos}
+        items={event.photos}
         caption={event.title}
-        photoIndex={photoIndex}
+        index={photoIndex}
+        pagingLabels={{ previous: t('viewer.previous'), next: t('viewer.next') }}
+        renderItem={({ fileUri, width, height }, bounds) => (
+          <PhotoImage
+            hasPlaceholderText
+            uri={getPhotoUri(fileUri)}
+            style={fitContainer(width / height, bounds)}
+          />
+        )}
         onIndexChange={setPhotoIndex}
       />
     </MediaScreen>

@@ -1,43 +1,47 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { PhotoImage } from '../../components/PhotoImage';
 import { useBottomInset } from '../../components/Screen';
-import type { Photo } from '../../domain/photos/photo';
-import { usePhotoUri } from '../../hooks/photos';
 import { spacing } from '../../theme';
 
-export interface ZoomGalleryProps {
-  photos: Photo[];
+export interface ZoomGalleryProps<Item> {
+  items: Item[];
+  index: number;
   caption: string;
-  photoIndex: number;
-  onIndexChange: (photoIndex: number) => void;
+  pagingLabels: { previous: string; next: string };
+  /** The result must fit in `bounds`. */
+  renderItem: (item: Item, bounds: LayoutRectangle) => ReactElement;
+  onIndexChange: (index: number) => void;
 }
 
-/** The current photo and one on each side are decoded. */
-const MOUNTED_PHOTO_COUNT = 3;
+/** The current item and one on each side are decoded. */
+const MOUNTED_ITEM_COUNT = 3;
 
 /** Pages by swipe or button, and zooms by pinch or double tap. */
-export function ZoomGallery({ photos, caption, photoIndex, onIndexChange }: ZoomGalleryProps) {
-  const { t } = useTranslation('photos');
-  const getPhotoUri = usePhotoUri();
+export function ZoomGallery<Item extends { id: string }>({
+  items,
+  index,
+  caption,
+  pagingLabels,
+  renderItem,
+  onIndexChange,
+}: ZoomGalleryProps<Item>) {
   const paddingBottom = useBottomInset();
   const galleryRef = useRef<GalleryRefType>(null);
   const [bounds, setBounds] = useState<LayoutRectangle | null>(null);
 
   function renderPagingButton(direction: 'previous' | 'next', targetIndex: number) {
     return (
-      photos.length > 1 && (
+      items.length > 1 && (
         <IconButton
           isRepeatable
           variant="viewer"
           icon={direction === 'previous' ? 'chevron-left' : 'chevron-right'}
-          label={t(`viewer.${direction}`)}
-          isDisabled={photos[targetIndex] === undefined}
+          label={pagingLabels[direction]}
+          isDisabled={items[targetIndex] === undefined}
           onPress={() => galleryRef.current?.setIndex(targetIndex)}
         />
       )
@@ -46,37 +50,35 @@ export function ZoomGallery({ photos, caption, photoIndex, onIndexChange }: Zoom
 
   return (
     <>
-      <View style={styles.gallery} onLayout={event => setBounds(event.nativeEvent.layout)}>
+      <View
+        testID="zoom-gallery"
+        style={styles.gallery}
+        onLayout={event => setBounds(event.nativeEvent.layout)}
+      >
         {bounds && (
           <Gallery
             ref={galleryRef}
-            data={photos}
-            initialIndex={photoIndex}
-            windowSize={MOUNTED_PHOTO_COUNT}
-            keyExtractor={photo => photo.id}
+            data={items}
+            initialIndex={index}
+            windowSize={MOUNTED_ITEM_COUNT}
+            keyExtractor={item => item.id}
             onIndexChange={onIndexChange}
-            renderItem={({ fileUri, width, height }) => (
-              <PhotoImage
-                hasPlaceholderText
-                uri={getPhotoUri(fileUri)}
-                style={fitContainer(width / height, bounds)}
-              />
-            )}
+            renderItem={item => renderItem(item, bounds)}
           />
         )}
       </View>
       <View style={[styles.footer, { paddingBottom }]}>
-        {renderPagingButton('previous', photoIndex - 1)}
+        {renderPagingButton('previous', index - 1)}
         <AppText
           variant="captionMedium"
-          color="onPhotoSecondary"
+          color="textSecondary"
           align="center"
           numberOfLines={2}
           style={styles.caption}
         >
           {caption}
         </AppText>
-        {renderPagingButton('next', photoIndex + 1)}
+        {renderPagingButton('next', index + 1)}
       </View>
     </>
   );
