@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { hasBudget, hasSpending, isOverBudget, type CostTotal } from '../domain/budget/costs';
+import type { RateAmounts } from '../domain/budget/exchangeRate';
 import type { Formatter } from './formatter';
 import { i18n } from './instance';
 
@@ -40,5 +41,11 @@ export function createCostText({ language, formatMoney }: Formatter) {
     ]).join(' ');
   }
 
-  return { formatActual, formatBudget, formatLabeledTotals, describeCost };
+  /** `¥10,000 = £52.80` */
+  function formatRate(rate: RateAmounts): string {
+    const sourceText = formatMoney(rate.sourceMinor, rate.sourceCurrency);
+    return `${sourceText} = ${formatMoney(rate.targetMinor, rate.targetCurrency)}`;
+  }
+
+  return { formatRate, formatActual, formatBudget, formatLabeledTotals, describeCost };
 }

@@ -2,7 +2,8 @@ import type * as z from 'zod';
 
 import type { DeviceLocale } from '../../interfaces/DeviceLocale';
 import { createId } from '../ids';
-import { amountInputSchema, parseAmountInput, type AmountInput } from './amountInput';
+import { createAmountFieldParser } from './amountFields';
+import { amountInputSchema } from './amountInput';
 import { budgetItemFieldsSchema, type BudgetItem } from './budgetItem';
 
 const formValuesSchema = budgetItemFieldsSchema
@@ -10,7 +11,6 @@ const formValuesSchema = budgetItemFieldsSchema
   .extend({ budgetInput: amountInputSchema, actualInput: amountInputSchema });
 
 export type BudgetItemFormValues = z.infer<typeof formValuesSchema>;
-export type AmountFieldName = 'budgetInput' | 'actualInput';
 
 export interface BudgetItemFormOptions {
   /** Refuses a blank actual, with the message `required`. */
@@ -39,17 +39,10 @@ export function createBudgetItemFormSchema(
 ) {
   return formValuesSchema.transform(
     ({ budgetInput, actualInput, ...item }, context): BudgetItem => {
-      function parseField(fieldName: AmountFieldName, input: AmountInput): number | null {
-        const amount = parseAmountInput(input, item.currency, deviceLocale);
-        if (amount.isValid) {
-          return amount.amountMinor;
-        }
-        context.addIssue({ code: 'custom', path: [fieldName], message: amount.errorCode });
-        return null;
-      }
-
-      const budgetMinor = parseField('budgetInput', budgetInput) ?? 0;
-      const actualMinor = parseField('actualInput', actualInput);
+      const inputs = { budgetInput, actualInput };
+      const { parseField } = createAmountFieldParser(inputs, deviceLocale, context);
+      const budgetMinor = parseField('budgetInput', item.currency) ?? 0;
+      const actualMinor = parseField('actualInput', item.currency);
       if (isActualRequired && actualMinor === null) {
         context.addIssue({ code: 'custom', path: ['actualInput'], message: 'required' });
       }

@@ -81,3 +81,8 @@ export function hasActual(cost: Cost): boolean {
 export function hasSpending(cost: Cost): boolean {
   return (cost.actualMinor ?? 0) > 0;
 }
+
+/** The amount to show where only one fits: the actual, or the budget until something is spent. */
+export function getMainAmount(cost: Cost): number {
+  return hasSpending(cost) ? (cost.actualMinor ?? 0) : cost.budgetMinor;
+}

@@ -2,6 +2,7 @@ export const costs = {
   addCost: 'Add cost',
   amount: 'Amount',
   amountRequired: 'Enter the amount that you paid.',
+  amountNotPositive: 'Enter an amount above 0.',
   currencyLabel: 'Currency, {{currency}}',
   optionalLabel: 'Label (optional)',
   added: 'Added {{amount}}',
@@ -12,4 +13,29 @@ export const costs = {
   paidAsBudgeted: 'Paid as budgeted',
   markedAsPaid_one: '{{count}} item marked as paid',
   markedAsPaid_other: '{{count}} items marked as paid',
+  withoutRate: '{{amounts}} without a rate',
+  rate: {
+    title: 'Exchange rate',
+    tripHint:
+      'Type any two amounts that are worth the same, such as a line of your card statement. The rate applies to this trip.',
+    eventHint:
+      'Type any two amounts that are worth the same, such as a line of your card statement. The rate applies to this event.',
+    totalIn: 'Total in {{currency}}',
+    useLast: 'Use the last rate, {{rate}}',
+    keepApart: 'Keep currencies apart',
+    missing: '{{currency}} has no rate',
+    add: 'Add exchange rate',
+    addLabel: 'Add exchange rate for {{currency}}',
+    editLabel: 'Exchange rate, {{rate}}, {{amounts}}',
+  },
+  monthlyBudget: {
+    title: 'Monthly budget',
+    none: 'None',
+    hint: 'What you can spend on events in a month. Home shows what is left of it, from this month on.',
+    remove: 'Remove monthly budget',
+    planned: '{{amount}}\u00a0planned',
+    notCounted: 'Not counted: {{amounts}}, with no rate to {{currency}}',
+    loadFailed: 'The monthly budget could not be loaded.',
+    legend: 'Monthly budget {{amount}}',
+  },
 } as const;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../components/TextField';
-import type { AmountFieldName } from '../../domain/budget/budgetItemForm';
+import type { AmountFieldName } from '../../domain/budget/amountFields';
 import { useFontScale } from '../../theme';
 import { useAmountField } from './useAmountField';
 
@@ -13,7 +13,7 @@ export interface AmountFieldProps extends TextFieldProps {
 /** At the default font scale. Under large text, each amount therefore gets its own line. */
 const MIN_FIELD_WIDTH = 120;
 
-export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps) {
+export function AmountField({ name, currency, style, ...fieldProps }: AmountFieldProps) {
   const { inputProps, currencySymbol, errorMessage } = useAmountField(name, currency);
   const fontScale = useFontScale();
 
@@ -23,7 +23,7 @@ export function AmountField({ name, currency, ...fieldProps }: AmountFieldProps)
       {...inputProps}
       prefix={currencySymbol}
       error={errorMessage}
-      style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
+      style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }, style]}
     />
   );
 }

@@ -2,8 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AppTextInputProps } from '../../components/AppTextInput';
+import type { AmountFieldName } from '../../domain/budget/amountFields';
+import type { AmountInput } from '../../domain/budget/amountInput';
 import { getMaxAmountMinor } from '../../domain/budget/budgetItem';
-import type { AmountFieldName, BudgetItemFormValues } from '../../domain/budget/budgetItemForm';
 import { getCurrencyExponent } from '../../domain/budget/currencies';
 import { useFormatter } from '../../i18n';
 
@@ -16,13 +17,15 @@ export function useAmountField(name: AmountFieldName, currency: string) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController<BudgetItemFormValues, AmountFieldName>({ name });
+  } = useController<Record<AmountFieldName, AmountInput>, AmountFieldName>({ name });
   const digitCount = getCurrencyExponent(currency);
 
   function getErrorMessage(errorCode: string | undefined): string {
     switch (errorCode) {
       case 'required':
         return t('costs:amountRequired');
+      case 'notPositive':
+        return t('costs:amountNotPositive');
       case 'negative':
         return t('amountError.negative');
       case 'otherCurrency':

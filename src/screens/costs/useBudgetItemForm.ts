@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { useDependencies } from '../../context/ServiceProvider';
-import type { AmountInput } from '../../domain/budget/amountInput';
 import type { BudgetItem } from '../../domain/budget/budgetItem';
 import {
   createBudgetItemFormSchema,
@@ -11,20 +10,16 @@ import {
   type BudgetItemFormValues,
 } from '../../domain/budget/budgetItemForm';
 import { useFormatter, type Formatter } from '../../i18n';
+import { toAmountInput } from './toAmountInput';
 
 function toFormValues(
   { budgetMinor, actualMinor, ...item }: BudgetItem,
-  { formatEditableAmount }: Formatter,
+  formatter: Formatter,
 ): BudgetItemFormValues {
-  function toAmountInput(amountMinor: number | null): AmountInput {
-    const text = amountMinor === null ? '' : formatEditableAmount(amountMinor, item.currency);
-    return { text, typedCurrency: item.currency };
-  }
-
   return {
     ...item,
-    budgetInput: toAmountInput(budgetMinor === 0 ? null : budgetMinor),
-    actualInput: toAmountInput(actualMinor),
+    budgetInput: toAmountInput(budgetMinor === 0 ? null : budgetMinor, item.currency, formatter),
+    actualInput: toAmountInput(actualMinor, item.currency, formatter),
   };
 }
 

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { RowGroup } from '../../components/RowGroup';
 import {
   calculateDifference,
   hasBudget,
+  isConverted,
   isOverBudget,
   type CostTotal,
 } from '../../domain/budget/costs';
@@ -17,6 +19,8 @@ import { spacing } from '../../theme';
 
 export interface CostSummaryProps {
   totals: readonly CostTotal[];
+  /** Rows below the totals. */
+  children?: ReactNode;
 }
 
 interface SummaryRowProps {
@@ -32,15 +36,15 @@ function SummaryRow({ total }: SummaryRowProps) {
 
   function formatBalance(): string {
     const differenceMinor = calculateDifference(total);
-    const amount = formatMoney(Math.abs(differenceMinor), currency);
+    const amount = formatMoney(Math.abs(differenceMinor), currency, isConverted(total));
     return differenceMinor === 0
       ? t('summary.onBudget')
       : t(isOver ? 'summary.over' : 'summary.left', { amount });
   }
 
-  const actualText = formatMoney(actualMinor, currency);
+  const actualText = formatMoney(actualMinor, currency, total.isActualConverted);
   const captionText = hasBudget(total)
-    ? t('common:ofBudget', { budget: formatMoney(budgetMinor, currency) })
+    ? t('common:ofBudget', { budget: formatMoney(budgetMinor, currency, total.isBudgetConverted) })
     : t('summary.spent');
   const balanceText = hasBudget(total) ? formatBalance() : null;
 
@@ -72,12 +76,13 @@ function SummaryRow({ total }: SummaryRowProps) {
 }
 
 /** The actual against the budget, in one row for each currency. */
-export function CostSummary({ totals }: CostSummaryProps) {
+export function CostSummary({ totals, children }: CostSummaryProps) {
   return totals.length === 0 ? null : (
     <RowGroup>
       {totals.map(total => (
         <SummaryRow key={total.currency} total={total} />
       ))}
+      {children}
     </RowGroup>
   );
 }

@@ -13,7 +13,7 @@ export interface CostTablesProps {
   event: EventDetails;
 }
 
-/** One table for each currency, because amounts in different currencies are never added. */
+/** One table for each currency. No exchange rate applies to it. */
 export function CostTables({ event }: CostTablesProps) {
   const { t } = useTranslation('detail');
   const [editedItem, setEditedItem] = useState<BudgetItem | null>(null);

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../context/TodayProvider';
-import { calculateCostTotals } from '../../domain/budget/costs';
 import { isPastEvent } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence } from '../../domain/recurrence/series';
@@ -11,7 +10,7 @@ import { spacing } from '../../theme';
 import { AttachmentsSection } from '../attachments/AttachmentsSection';
 import { ChecklistSection } from '../checklist/ChecklistSection';
 import { DestinationsCard } from '../destinations/DestinationsCard';
-import { CostSummary } from './CostSummary';
+import { CostSummaryCard } from './CostSummaryCard';
 import { CostTables } from './CostTables';
 import { DetailActions } from './DetailActions';
 import { DetailCover } from './DetailCover';
@@ -56,7 +55,7 @@ export function EventDetail({ event }: EventDetailProps) {
             <EventHeading event={event} />
             {isPastWantEvent && <PastEventCard event={event} />}
             <QuickActions event={event} />
-            <CostSummary totals={calculateCostTotals(event.budgetItems)} />
+            <CostSummaryCard event={event} />
             <ChecklistSection event={event} />
             {event.attachments.length > 0 && <AttachmentsSection event={event} />}
             <CostTables event={event} />
