@@ -25,7 +25,8 @@ export type SampleCost = [
 /** An event whose date is `yearOffset` years and `dayOffset` days from today. */
 export interface SampleEvent {
   title: string;
-  dayOffset: number;
+  /** Null for a Someday event. */
+  dayOffset: number | null;
   yearOffset?: number;
   /** Set for a multi-day event. */
   dayCount?: number;

@@ -33,13 +33,16 @@ function toBudgetItem(cost: SampleCost): BudgetItem {
 
 function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, 'list' | 'photos'> {
   const { genre, dayCount, frequency, yearOffset = 0, costs = [], destinations = [] } = event;
-  const date = addMonthsToDate(addDaysToDate(today, event.dayOffset), yearOffset * 12);
+  const date =
+    event.dayOffset === null
+      ? null
+      : addMonthsToDate(addDaysToDate(today, event.dayOffset), yearOffset * 12);
   return {
     title: event.title,
     date,
     startTime: event.startTime ?? null,
     endTime: event.endTime ?? null,
-    endDate: dayCount ? addDaysToDate(date, dayCount - 1) : null,
+    endDate: date && dayCount ? addDaysToDate(date, dayCount - 1) : null,
     notes: event.notes ?? '',
     genreId: genre === USER_GENRE.name ? USER_GENRE.id : getBuiltInGenreId(genre),
     mapDisplay: destinations.length > 1,

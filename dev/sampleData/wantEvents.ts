@@ -65,4 +65,6 @@ export const WANT_EVENTS: SampleEvent[] = [
     ],
     destinations: ['dome'],
   },
+  { title: 'See the northern lights', dayOffset: null, genre: 'Trip', tagNames: ['dream'] },
+  { title: 'The roastery by the canal', dayOffset: null, genre: 'Café', tagNames: ['cafe'] },
 ];

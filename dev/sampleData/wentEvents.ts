@@ -182,7 +182,7 @@ export function listWentEvents(today: LocalDate): SampleEvent[] {
   const referenceOffset = countDaysBetween(today, referenceDate);
   const seasonalEvents = [...DETAILED_EVENTS, ...BRIEF_EVENT_ROWS.map(expandRow)].map(event => ({
     ...event,
-    dayOffset: referenceOffset + event.dayOffset,
+    dayOffset: referenceOffset + (event.dayOffset ?? 0),
   }));
   return [...seasonalEvents, ...ANNIVERSARY_EVENTS];
 }

@@ -1,10 +1,12 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-import { getYearRange } from '../domain/dates';
+import { getYearRange, type LocalDate } from '../domain/dates';
 import { NO_GENRE_ID, type EventFilter } from '../domain/eventList/eventListing';
 import { isGroupedByTrip } from '../domain/eventList/tripGrouping';
 import type { SearchQuery, TagTerm } from '../domain/search';
 import type { Database } from './schema';
+
+export const LAST_DATE = sql<LocalDate>`coalesce(event.endDate, event.date)`;
 
 export type EventSelection = ReturnType<typeof selectEvents>;
 
@@ -55,7 +57,7 @@ export function selectEvents(
   filter: EventFilter,
   { includesActivities = !isGroupedByTrip(filter) } = {},
 ) {
-  const { list, search, genreId, tagIds, year } = filter;
+  const { list, search, genreId, tagIds, year, isSomedayOnly } = filter;
   let query = database.selectFrom('event');
   if (!includesActivities) {
     query = query.where('event.tripId', 'is', null);
@@ -71,6 +73,9 @@ export function selectEvents(
   }
   if (year !== null) {
     query = query.where(buildYearCondition(year, includesActivities));
+  }
+  if (isSomedayOnly) {
+    query = query.where('date', 'is', null);
   }
   if (search !== null) {
     query = query.where(buildSearchCondition(search));

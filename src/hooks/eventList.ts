@@ -7,6 +7,7 @@ import {
 
 import { useIsScreenFocused } from '../context/ScreenFocusProvider';
 import { useServiceContext } from '../context/ServiceProvider';
+import { useToday } from '../context/TodayProvider';
 import {
   findEventLocation,
   getEventPage,
@@ -15,7 +16,13 @@ import {
 import { listAnniversaryEvents } from '../database/repositories/eventSummaryRepository';
 import type { Database } from '../database/schema';
 import type { LocalDate } from '../domain/dates';
-import { getEventOrder, type EventFilter, type EventOrder } from '../domain/eventList/eventListing';
+import {
+  getCollapseDate,
+  getEventOrder,
+  type EventFilter,
+  type EventOrder,
+} from '../domain/eventList/eventListing';
+import type { Settings } from '../domain/settings/settings';
 import { EVENT_PAGES_QUERY_KEY } from './eventPageCache';
 import { useSettings } from './settings';
 import { bindDatabaseToQuery, useDatabaseQuery } from './useDatabaseQuery';
@@ -26,7 +33,22 @@ export type { EventPage } from '../database/repositories/eventListRepository';
 export interface EventListing {
   filter: EventFilter;
   order: EventOrder;
+  collapseDate: LocalDate | null;
   precedingEventId: string | null;
+}
+
+export function createEventListing(
+  filter: EventFilter,
+  settings: Settings,
+  today: LocalDate,
+  precedingEventId: string | null = null,
+): EventListing {
+  return {
+    filter,
+    order: getEventOrder(filter.list, settings),
+    collapseDate: getCollapseDate(filter.list, settings, today),
+    precedingEventId,
+  };
 }
 
 export function createEventPagesKey(listing: EventListing): QueryKey {
@@ -34,11 +56,14 @@ export function createEventPagesKey(listing: EventListing): QueryKey {
 }
 
 export function createEventPagesOptions(database: Database, listing: EventListing) {
-  const { filter, order, precedingEventId } = listing;
+  const { filter, precedingEventId, ...options } = listing;
   return infiniteQueryOptions({
     queryKey: createEventPagesKey(listing),
     queryFn: ({ pageParam, ...queryContext }) =>
-      getEventPage(bindDatabaseToQuery(database, queryContext), filter, { order, ...pageParam }),
+      getEventPage(bindDatabaseToQuery(database, queryContext), filter, {
+        ...options,
+        ...pageParam,
+      }),
     initialPageParam: { precedingEventId, pageSize: PAGE_SIZE },
     getNextPageParam: ({ nextPrecedingEventId }) =>
       nextPrecedingEventId === null
@@ -53,9 +78,9 @@ export function createEventPagesOptions(database: Database, listing: EventListin
  */
 export function useEventPages(filter: EventFilter, precedingEventId: string | null = null) {
   const { database } = useServiceContext();
-  const order = getEventOrder(filter.list, useSettings());
+  const listing = createEventListing(filter, useSettings(), useToday(), precedingEventId);
   return useInfiniteQuery({
-    ...createEventPagesOptions(database, { filter, order, precedingEventId }),
+    ...createEventPagesOptions(database, listing),
     enabled: useIsScreenFocused(),
     placeholderData: keepPreviousData,
     // Each search has its own key, and a cached entry would reload all its rows.
@@ -63,11 +88,13 @@ export function useEventPages(filter: EventFilter, precedingEventId: string | nu
   });
 }
 
-/** The data is null when the event does not match `filter`, and undefined for a null `eventId`. */
+/** The data is null when the event is not listed, and undefined for a null `eventId`. */
 export function useEventLocation(filter: EventFilter, eventId: string | null) {
+  const collapseDate = getCollapseDate(filter.list, useSettings(), useToday());
   return useDatabaseQuery(
-    ['eventLocation', filter, eventId],
-    async database => (eventId === null ? null : findEventLocation(database, filter, eventId)),
+    ['eventLocation', filter, eventId, collapseDate],
+    async database =>
+      eventId === null ? null : findEventLocation(database, filter, eventId, collapseDate),
     { enabled: eventId !== null, gcTime: 0 },
   );
 }

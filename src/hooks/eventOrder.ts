@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { useToday } from '../context/TodayProvider';
 import type { EventPage } from '../database/repositories/eventListRepository';
 import {
   reorderEvent,
@@ -7,13 +8,9 @@ import {
   type OrderSnapshot,
   type ReorderRequest,
 } from '../database/repositories/eventOrderRepository';
-import {
-  getEventOrder,
-  SORT_MODE_SETTINGS,
-  type EventFilter,
-} from '../domain/eventList/eventListing';
+import { SORT_MODE_SETTINGS, type EventFilter } from '../domain/eventList/eventListing';
 import type { Settings } from '../domain/settings/settings';
-import { createEventPagesKey } from './eventList';
+import { createEventListing, createEventPagesKey } from './eventList';
 import { mergePages, type CachedPages } from './eventPageCache';
 import { useSettings } from './settings';
 import { useDatabaseMutation } from './useDatabaseMutation';
@@ -45,14 +42,14 @@ function reorderPage(page: EventPage, request: ReorderRequest): EventPage {
 export function useReorderEvent(filter: EventFilter, precedingEventId: string | null) {
   const queryClient = useQueryClient();
   const currentSettings = useSettings();
+  const today = useToday();
   const { mutateAsync } = useDatabaseMutation(
     ({ database }, { request }: OptimisticReorder) => reorderEvent(database, request),
     { onError: (_error, { rollBack }) => rollBack() },
   );
 
   function createPagesKey(settings: Settings) {
-    const order = getEventOrder(filter.list, settings);
-    return createEventPagesKey({ filter, order, precedingEventId });
+    return createEventPagesKey(createEventListing(filter, settings, today, precedingEventId));
   }
 
   /** The sort mode in `settings` selects the key of the pages, so both are cached together. */

@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import {
   getFilterSummary,
+  getWantContents,
   listFilterTags,
   listMatchingAlternatives,
 } from '../database/repositories/filterRepository';
@@ -34,4 +35,8 @@ export function useMatchingAlternatives(filter: EventFilter, { enabled }: { enab
     database => listMatchingAlternatives(database, filter),
     { enabled, placeholderData: keepPreviousData, gcTime: 0 },
   );
+}
+
+export function useWantContents() {
+  return useDatabaseQuery(['wantContents'], getWantContents);
 }

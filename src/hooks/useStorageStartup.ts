@@ -3,10 +3,11 @@ import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-quer
 import { useServiceContext } from '../context/ServiceProvider';
 import { DamagedDatabaseError, isDamageError } from '../database/damage';
 import { NewerSchemaError } from '../database/migrateDatabase';
-import { EMPTY_FILTER, getEventOrder, INITIAL_LIST } from '../domain/eventList/eventListing';
+import { toLocalDate } from '../domain/dates';
+import { EMPTY_FILTER, INITIAL_LIST } from '../domain/eventList/eventListing';
 import { openStorage } from '../services/openStorage';
 import type { ServiceContext } from '../services/ServiceContext';
-import { createEventPagesOptions } from './eventList';
+import { createEventListing, createEventPagesOptions } from './eventList';
 import { SETTINGS_QUERY_KEY } from './useDatabaseQuery';
 
 export type StartupFailure = 'openFailure' | 'newerSchema' | 'damaged' | 'partlyDamaged';
@@ -21,12 +22,10 @@ async function loadLaunchData(context: ServiceContext, queryClient: QueryClient)
   // No query precedes the writes of a migration, so they need no refresh.
   context.changeTracker.consumeScope();
   queryClient.setQueryData(SETTINGS_QUERY_KEY, settings);
+  const today = toLocalDate(context.clock.getCurrentTime());
+  const listing = createEventListing({ ...EMPTY_FILTER, list: INITIAL_LIST }, settings, today);
   const firstPageOptions = {
-    ...createEventPagesOptions(context.database, {
-      filter: { ...EMPTY_FILTER, list: INITIAL_LIST },
-      order: getEventOrder(INITIAL_LIST, settings),
-      precedingEventId: null,
-    }),
+    ...createEventPagesOptions(context.database, listing),
     gcTime: FIRST_PAGE_GC_TIME_MS,
   };
   await queryClient.infiniteQuery(firstPageOptions).catch((error: unknown) => {

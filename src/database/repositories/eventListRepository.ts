@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 
+import type { LocalDate } from '../../domain/dates';
 import {
   getDateOrder,
   getEventMonth,
@@ -10,6 +11,7 @@ import {
   type MonthSummary,
 } from '../../domain/eventList/eventListing';
 import type { Genre } from '../../domain/genres/genre';
+import { collapseSeries } from '../collapseSeries';
 import { selectEvents, type EventSelection } from '../eventSelection';
 import {
   CURSOR_COLUMNS,
@@ -50,6 +52,8 @@ export interface PageRange {
 export interface PageOptions extends Partial<PageRange> {
   /** Defaults to the date order of the filter's list. */
   order?: EventOrder;
+  /** The result of `getCollapseDate`. */
+  collapseDate?: LocalDate | null;
 }
 
 interface EventLocation {
@@ -75,8 +79,13 @@ export async function getEventPage(
     order = getDateOrder(filter.list),
     precedingEventId = null,
     pageSize = PAGE_SIZE,
+    collapseDate = null,
   } = options;
-  const selection = selectEvents(database, filter);
+  const { selection, hiddenDatesByEventId } = await collapseSeries(
+    database,
+    selectEvents(database, filter),
+    collapseDate,
+  );
   const cursor = precedingEventId === null ? null : await findCursor(selection, precedingEventId);
   if (precedingEventId !== null && cursor === null) {
     return { order, events: [], months: [], nextPrecedingEventId: null };
@@ -90,19 +99,24 @@ export async function getEventPage(
   const months = order === 'custom' ? [] : events.map(getEventMonth);
   return {
     order,
-    events,
+    events: events.map(event => ({ ...event, hiddenDates: hiddenDatesByEventId.get(event.id) })),
     months: await listMonthSummaries(database, filter, months),
     nextPrecedingEventId: events[pageSize - 1]?.id ?? null,
   };
 }
 
-/** Resolves with null when the event does not match `filter`. */
+/** Resolves with null when the event is not listed. */
 export async function findEventLocation(
   database: Database,
   filter: EventFilter,
   eventId: string,
+  collapseDate: LocalDate | null = null,
 ): Promise<EventLocation | null> {
-  const selection = selectEvents(database, filter);
+  const { selection } = await collapseSeries(
+    database,
+    selectEvents(database, filter),
+    collapseDate,
+  );
   const cursor = await findCursor(selection, eventId);
   if (cursor === null) {
     return null;

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { mapValues, orderBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { CostTotal } from '../../domain/budget/costs';
@@ -71,4 +71,20 @@ export async function listMatchingAlternatives(
     })),
   );
   return alternatives.filter(alternative => alternative.eventCount > 0);
+}
+
+/** Tells which of Want's chips would have an effect. */
+export async function getWantContents(database: Database) {
+  // The unary plus excludes `list` from index selection, which leaves eventByOccurrence.
+  const row = await database
+    .selectNoFrom([
+      sql<number>`EXISTS (SELECT 1 FROM event WHERE list = 'want' AND date IS NULL)`.as(
+        'hasSomedayEvents',
+      ),
+      sql<number>`EXISTS (SELECT 1 FROM event WHERE +list = 'want' AND recurrenceId IS NOT NULL)`.as(
+        'hasOccurrences',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  return mapValues(row, Boolean);
 }

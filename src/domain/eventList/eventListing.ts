@@ -10,6 +10,7 @@ import {
   isPastEvent,
   type OptionalEventDates,
 } from '../events/eventDates';
+import type { AnchoredRule } from '../recurrence/rule';
 import type { SearchQuery } from '../search';
 import type { Settings } from '../settings/settings';
 import { filterTags, type TagUsage } from '../tags/tag';
@@ -21,6 +22,7 @@ export interface ChipConditions {
   tagIds: readonly string[];
   /** The year in which an event starts. */
   year: number | null;
+  isSomedayOnly: boolean;
 }
 
 /** An event must meet every condition. */
@@ -32,12 +34,19 @@ export interface EventFilter extends ChipConditions {
 
 export type EventOrder = 'dateAscending' | 'dateDescending' | 'custom';
 
+/** The occurrences that "Next date only" hides after a listed one. */
+export interface HiddenDates {
+  count: number;
+  rule: AnchoredRule;
+}
+
 /** What a card shows of an event. */
 export interface EventSummary extends Pick<
   EventRecord,
   'id' | 'title' | 'list' | 'date' | 'startTime' | 'endDate'
 > {
   isRepeating: boolean;
+  hiddenDates?: HiddenDates;
   genreIconKey: string | null;
   firstTagName: string | null;
   /** The first photo's thumbnail, relative to the photo directory. */
@@ -65,14 +74,24 @@ export const INITIAL_LIST: EventList = 'went';
 
 export const NO_GENRE_ID = 'none';
 
-export const NO_CHIP_CONDITIONS: ChipConditions = { genreId: null, tagIds: [], year: null };
+export const NO_CHIP_CONDITIONS: ChipConditions = {
+  genreId: null,
+  tagIds: [],
+  year: null,
+  isSomedayOnly: false,
+};
 
 export const EMPTY_FILTER: EventFilter = { list: null, search: null, ...NO_CHIP_CONDITIONS };
 
 export const SORT_MODE_SETTINGS = { went: 'wentSortMode', want: 'wantSortMode' } as const;
 
-export function hasChipConditions({ genreId, tagIds, year }: ChipConditions): boolean {
-  return genreId !== null || tagIds.length > 0 || year !== null;
+export function hasChipConditions({
+  genreId,
+  tagIds,
+  year,
+  isSomedayOnly,
+}: ChipConditions): boolean {
+  return genreId !== null || tagIds.length > 0 || year !== null || isSomedayOnly;
 }
 
 /** Whether `filter` can hide events of its list. */
@@ -89,6 +108,15 @@ export function getEventOrder(list: EventList | null, settings: Settings): Event
     return 'custom';
   }
   return getDateOrder(list);
+}
+
+/** Returns the date from which `list` shows one occurrence of each series, or null if it shows all. */
+export function getCollapseDate(
+  list: EventList | null,
+  settings: Settings,
+  today: LocalDate,
+): LocalDate | null {
+  return list === 'want' && settings.isNextDateOnly ? today : null;
 }
 
 /** Returns why events cannot be reordered under `filter`, or null when they can. */

@@ -37,13 +37,18 @@ export const home = {
     emptyMessage: 'Add tags such as “live” or “family” to an event, then filter by them here.',
   },
   filters: { remove: 'Remove the {{name}} filter', noGenre: 'No genre', tags: '{{tagCount}} tags' },
+  nextDateOnly: 'Next date only',
   card: {
+    hiddenDates: '{{dateCount}} more',
     inDays: 'in {{dayCount}} days',
     repeats: 'Repeats',
   },
   past: {
     message: 'Past — move to Went?',
     move: 'Move',
+    moveAll: 'Move all',
+    eventCount_one: '{{count}} event has passed',
+    eventCount_other: '{{count}} events have passed',
     moveLabel: 'Move {{title}} to Went',
     moved: 'Moved “{{title}}” to {{list}}',
   },

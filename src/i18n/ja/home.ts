@@ -42,13 +42,17 @@ export const home: Translation<'home'> = {
     noGenre: 'ジャンルなし',
     tags: 'タグ{{tagCount}}個',
   },
+  nextDateOnly: '次回のみ',
   card: {
+    hiddenDates: 'ほか{{dateCount}}回',
     inDays: 'あと{{dayCount}}日',
     repeats: '繰り返し',
   },
   past: {
     message: '終了済み。「行った」へ？',
     move: '移す',
+    moveAll: 'すべて移す',
+    eventCount_other: '終了済みが{{count}}件あります',
     moveLabel: '{{title}}を「行った」に移す',
     moved: '「{{title}}」を「{{list}}」に移しました',
   },

@@ -32,8 +32,9 @@ function RemovableChip({ label, onPress }: Pick<ChipProps, 'label' | 'onPress'>)
 }
 
 /** The chips wrap instead of scrolling, so that none is off screen. */
-export function ActiveFilters({ filter: { year, genreId, tagIds }, dispatch }: ActiveFiltersProps) {
-  const { t } = useTranslation('home');
+export function ActiveFilters({ filter, dispatch }: ActiveFiltersProps) {
+  const { year, genreId, tagIds, isSomedayOnly } = filter;
+  const { t } = useTranslation(['home', 'common']);
   const { formatGenreName, formatYear } = useFormatter();
   const { data: genres = [] } = useGenresInUse();
   const { data: tags = [] } = useTags();
@@ -42,6 +43,12 @@ export function ActiveFilters({ filter: { year, genreId, tagIds }, dispatch }: A
 
   return (
     <View style={styles.chips}>
+      {isSomedayOnly && (
+        <RemovableChip
+          label={t('common:someday')}
+          onPress={() => dispatch({ kind: 'toggleSomeday' })}
+        />
+      )}
       {year !== null && (
         <RemovableChip label={formatYear(year)} onPress={() => dispatch({ kind: 'clearYear' })} />
       )}

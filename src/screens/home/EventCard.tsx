@@ -8,6 +8,7 @@ import { PressableSurface } from '../../components/PressableSurface';
 import { useToday } from '../../context/TodayProvider';
 import { isPastEvent } from '../../domain/events/eventDates';
 import { motion, radius, shadows, useTheme, useTransitionStyle } from '../../theme';
+import { CardFooter } from './CardFooter';
 import { EventCardContent } from './EventCardContent';
 import { useDoubleTap } from './useDoubleTap';
 import type { EventActions } from './useEventActions';
@@ -71,6 +72,7 @@ export function EventCard(props: EventCardProps) {
       >
         <Card isPadded={false} style={hasPastBanner && styles.cardAboveBanner}>
           <EventCardContent event={event} text={text} />
+          {text.hiddenDates && <CardFooter icon="repeat" {...text.hiddenDates} />}
         </Card>
       </PressableSurface>
       {hasPastBanner && (

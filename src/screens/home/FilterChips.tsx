@@ -11,6 +11,7 @@ import { getGenreAppearance, spacing } from '../../theme';
 import { ActiveFilters } from './ActiveFilters';
 import { SortChip } from './SortChip';
 import { TagFilterChip } from './TagFilterChip';
+import { WantChips } from './WantChips';
 import type { HomeDispatch } from './homeReducer';
 
 export interface FilterChipsProps {
@@ -58,6 +59,7 @@ export function FilterChips({ filter, dispatch }: FilterChipsProps) {
         {list && (
           <SortChip list={list} onSortModeSaved={() => dispatch({ kind: 'showFirstPage' })} />
         )}
+        {list === 'want' && <WantChips isSomedayOnly={filter.isSomedayOnly} dispatch={dispatch} />}
         <TagFilterChip filter={filter} onChange={tagIds => dispatch({ kind: 'setTags', tagIds })} />
         {genres.map(genre => (
           <Chip

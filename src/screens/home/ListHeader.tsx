@@ -13,6 +13,7 @@ import { useSettings } from '../../hooks/settings';
 import { spacing } from '../../theme';
 import { useSaveSettings } from '../shared/useSaveSettings';
 import { OnThisDayCard } from './OnThisDayCard';
+import { PastEventsRow } from './PastEventsRow';
 import { ResultSummary } from './ResultSummary';
 import type { EventActions } from './useEventActions';
 import type { HomeDispatch } from './homeReducer';
@@ -68,6 +69,7 @@ export function ListHeader({ filter, precedingEventId, actions, dispatch }: List
           style={styles.hint}
         />
       )}
+      {filter.list === 'want' && <PastEventsRow />}
     </>
   );
 }

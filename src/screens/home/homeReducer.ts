@@ -34,6 +34,7 @@ export type HomeAction =
   | { kind: 'setAllLists'; isAllLists: boolean }
   | { kind: 'setSearchText'; searchText: string }
   | { kind: 'toggleGenre'; genreId: string }
+  | { kind: 'toggleSomeday' }
   | { kind: 'toggleTag'; tagId: string }
   | { kind: 'setTags'; tagIds: readonly string[] }
   | { kind: 'replaceSearchWithTag'; tagId: string }
@@ -62,12 +63,14 @@ export const INITIAL_HOME_STATE: HomeState = {
 };
 
 export function toEventFilter(state: FilterState): EventFilter {
+  const list = state.isAllLists ? null : state.list;
   return {
-    list: state.isAllLists ? null : state.list,
+    list,
     search: parseSearchQuery(state.searchText),
     genreId: state.genreId,
     tagIds: state.tagIds,
     year: state.year,
+    isSomedayOnly: list === 'want' && state.isSomedayOnly,
   };
 }
 
@@ -93,6 +96,8 @@ export function reduceHomeState(state: HomeState, action: HomeAction): HomeState
       const genreId = action.genreId === state.genreId ? null : action.genreId;
       return { ...state, ...TOP_OF_LIST, genreId };
     }
+    case 'toggleSomeday':
+      return { ...state, ...TOP_OF_LIST, isSomedayOnly: !state.isSomedayOnly };
     case 'toggleTag':
       return { ...state, ...TOP_OF_LIST, tagIds: xor(state.tagIds, [action.tagId]) };
     case 'setTags':

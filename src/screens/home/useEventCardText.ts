@@ -6,6 +6,7 @@ import { type EventSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
 import { createScheduleText } from '../../i18n/scheduleText';
+import { useRuleText } from '../recurrence/useRuleText';
 
 export interface EventCardTextOptions {
   event: EventSummary;
@@ -18,6 +19,7 @@ export interface EventCardText {
   countdown: string | null;
   listName: string | null;
   tag: string | null;
+  hiddenDates: { label: string; value: string } | undefined;
   accessibleLabel: string;
 }
 
@@ -25,6 +27,7 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
   const { event, isYearShown, isListShown } = options;
   const { t } = useTranslation(['home', 'common']);
   const formatter = useFormatter();
+  const { formatRule } = useRuleText();
   const today = useToday();
 
   const isWant = event.list === 'want';
@@ -34,15 +37,21 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
   const countdown = isWant ? createScheduleText(formatter).formatCountdown(event, today) : null;
   const listName = isListShown ? t(`common:list.${event.list}`) : null;
   const tag = event.firstTagName === null ? null : `#${event.firstTagName}`;
+  const hiddenDates = event.hiddenDates && {
+    label: formatRule(event.hiddenDates.rule),
+    value: t('card.hiddenDates', { dateCount: formatter.formatNumber(event.hiddenDates.count) }),
+  };
   const accessibleLabel = compact([
     event.title,
     listName,
     date,
     countdown,
     event.isRepeating && t('card.repeats'),
+    hiddenDates?.label,
+    hiddenDates?.value,
     tag,
     ...event.costTotals.map(createCostText(formatter).describeCost),
   ]).join(', ');
 
-  return { date, countdown, listName, tag, accessibleLabel };
+  return { date, countdown, listName, tag, hiddenDates, accessibleLabel };
 }

@@ -7,6 +7,7 @@ import { createEditorDraftTable } from './editorDraft';
 import { rebuildEventTable } from './event';
 import { createExchangeRateTable } from './exchangeRate';
 import { addMonthlyBudgetColumns } from './monthlyBudget';
+import { addNextDateOnlyColumn } from './nextDateOnly';
 import { migrateSearchText } from './searchText';
 import { migrateSeries } from './series';
 
@@ -21,6 +22,7 @@ const STEPS: readonly Migration[] = [
   createAttachmentTable,
   createExchangeRateTable,
   addMonthlyBudgetColumns,
+  addNextDateOnlyColumn,
 ];
 
 export async function migrateToVersion2(transaction: Database): Promise<void> {

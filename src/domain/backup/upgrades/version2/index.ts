@@ -3,6 +3,7 @@ import { addAttachmentTable } from './attachment';
 import { addChecklistItems } from './checklistItem';
 import { upgradeEvents } from './event';
 import { upgradeMoney } from './money';
+import { addNextDateOnlySetting } from './nextDateOnly';
 import { upgradeSeries } from './series';
 
 /** One step for each table or concern that version 2 changes, in the order in which they run. */
@@ -12,4 +13,5 @@ export const VERSION_2_STEPS: readonly DocumentUpgrade[] = [
   addAttachmentTable,
   addChecklistItems,
   upgradeMoney,
+  addNextDateOnlySetting,
 ];
