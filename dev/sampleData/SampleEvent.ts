@@ -4,6 +4,7 @@ import type { DestinationFields } from '../../src/domain/destinations/destinatio
 import type { EventList } from '../../src/domain/events/event';
 import type { BuiltInGenre } from '../../src/domain/genres/builtInGenres';
 import type { Frequency, RepeatBy } from '../../src/domain/recurrence/rule';
+import type { SampleChecklistItem } from './sampleChecklists';
 import type { DestinationKey } from './sampleDestinations';
 import type { SamplePhotoName } from './samplePhotos';
 
@@ -40,6 +41,7 @@ export interface SampleEvent {
   costs?: SampleCost[];
   destinations?: (DestinationKey | DestinationFields)[];
   photos?: SamplePhotoName[];
+  checklist?: SampleChecklistItem[];
 }
 
 export type SampleEventsByList = Record<EventList, SampleEvent[]>;

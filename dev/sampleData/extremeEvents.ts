@@ -35,6 +35,10 @@ const EXTREME_EVENT: SampleEvent = {
     lng: 139.6 + (index % 3) * 0.08,
   })),
   photos: range(MAX_PHOTO_COUNT / PHOTO_NAMES.length).flatMap(() => PHOTO_NAMES),
+  checklist: [
+    { text: EXTREME_TITLE, dueDayOffset: -400, dueTime: '23:59' },
+    { text: EXTREME_TITLE, dueDayOffset: 0, dueTime: '23:59' },
+  ],
 };
 
 /** Events with long texts, many children and the largest amounts, for checking layouts. */

@@ -20,6 +20,7 @@ import {
 } from '../../test/builders/events';
 import type { PreviewOptions } from '../preview/previewOptions';
 import { EXTREME_EVENTS } from './extremeEvents';
+import { seedSampleChecklist } from './sampleChecklists';
 import { getSampleDestination } from './sampleDestinations';
 import { USER_GENRE, type SampleCost, type SampleEvent } from './SampleEvent';
 import { createPhotoWriter } from './samplePhotos';
@@ -76,7 +77,11 @@ export async function seedSampleEvents(
       const stagedPhotos = await Promise.all((event.photos ?? []).map(writePhoto));
       const photos = stagedPhotos.map(photo => ({ ...photo, isStaged: true }));
       const draft = { ...toDraftFields(event, today), list, photos };
-      await saveEvent(context, { eventId: createId(), draft });
+      const eventId = createId();
+      await saveEvent(context, { eventId, draft });
+      if (event.checklist) {
+        await seedSampleChecklist(context, eventId, event.checklist, today);
+      }
     }
   }
 }

@@ -43,6 +43,11 @@ export const WANT_EVENTS: SampleEvent[] = [
     genre: 'Books',
     tagNames: ['friends'],
     destinations: ['jimbocho'],
+    checklist: [
+      { text: 'Borrow the book', isDone: true },
+      { text: 'Read it' },
+      { text: 'Note three questions' },
+    ],
   },
   {
     title: 'Glazing class',
@@ -52,6 +57,7 @@ export const WANT_EVENTS: SampleEvent[] = [
     tagNames: ['friends'],
     costs: [['ticket', 'Class and firing', 6000, null]],
     destinations: ['shimokita'],
+    checklist: [{ text: 'Reserve a seat', dueDayOffset: 0, dueTime: '18:00' }],
   },
   {
     title: 'Aurora Lane: Tour Final',
@@ -64,6 +70,11 @@ export const WANT_EVENTS: SampleEvent[] = [
       ['goods', '', 6000, null],
     ],
     destinations: ['dome'],
+    checklist: [
+      { text: 'Enter the lottery', isDone: true, dueDayOffset: -5 },
+      { text: 'Pay for the second ticket', dueDayOffset: 1, dueTime: '23:00' },
+      { text: 'Charge the light stick' },
+    ],
   },
   { title: 'See the northern lights', dayOffset: null, genre: 'Trip', tagNames: ['dream'] },
   { title: 'The roastery by the canal', dayOffset: null, genre: 'Café', tagNames: ['cafe'] },
