@@ -4,7 +4,7 @@ import { useServiceContext } from '../context/ServiceProvider';
 import { DamagedDatabaseError, isDamageError } from '../database/damage';
 import { NewerSchemaError } from '../database/migrateDatabase';
 import { toLocalDate } from '../domain/dates';
-import { EMPTY_FILTER, INITIAL_LIST } from '../domain/eventList/eventListing';
+import { EMPTY_FILTER } from '../domain/eventList/eventListing';
 import { openStorage } from '../services/openStorage';
 import type { ServiceContext } from '../services/ServiceContext';
 import { createEventListing, createEventPagesOptions } from './eventList';
@@ -23,7 +23,7 @@ async function loadLaunchData(context: ServiceContext, queryClient: QueryClient)
   context.changeTracker.consumeScope();
   queryClient.setQueryData(SETTINGS_QUERY_KEY, settings);
   const today = toLocalDate(context.clock.getCurrentTime());
-  const listing = createEventListing({ ...EMPTY_FILTER, list: INITIAL_LIST }, settings, today);
+  const listing = createEventListing({ ...EMPTY_FILTER, list: settings.homeList }, settings, today);
   const firstPageOptions = {
     ...createEventPagesOptions(context.database, listing),
     gcTime: FIRST_PAGE_GC_TIME_MS,

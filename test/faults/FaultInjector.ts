@@ -35,7 +35,8 @@ export class FaultInjector {
     return new Proxy(adapter, {
       get: (target, name) => {
         const member: unknown = Reflect.get(target, name);
-        return typeof member === 'function'
+        // getFileUri is synchronous and performs no I/O.
+        return typeof member === 'function' && name !== 'getFileUri'
           ? this.wrapMethod(String(name), (member as IoMethod).bind(target))
           : member;
       },

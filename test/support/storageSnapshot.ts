@@ -38,14 +38,14 @@ export async function readStorageSnapshot({ sqlDriver, fileStorage }: Storage) {
 
 /**
  * The part of the snapshot that a restore reproduces. A restore renames the files and sets
- * `lastBackupAt`, so this has each file's bytes in place of its name, and no `lastBackupAt`.
+ * the backup dates, so this has each file's bytes in place of its name, and neither date.
  */
 export async function readRestorableData(storage: Storage) {
   const { tables, files } = await readStorageSnapshot(storage);
   const { photo = [], attachment = [], settings = [], ...otherTables } = tables;
   return {
     ...otherTables,
-    settings: settings.map(({ lastBackupAt, ...row }) => row),
+    settings: settings.map(({ lastBackupAt, firstUnbackedChangeDate, ...row }) => row),
     photo: photo.map(({ fileUri, thumbnailUri, ...row }) => ({
       ...row,
       fileBytes: files[`photos/${String(fileUri)}`],

@@ -59,6 +59,12 @@ export async function countStoredData(database: Database): Promise<DataCounts> {
     .executeTakeFirstOrThrow();
 }
 
+/** Reads at most `minCount` rows. */
+export async function hasMinEventCount(database: Database, minCount: number): Promise<boolean> {
+  const rows = await database.selectFrom('event').select('id').limit(minCount).execute();
+  return rows.length === minCount;
+}
+
 /** Replaces every row but the settings and the built-in genres. Must run in a transaction. */
 export async function replaceAllTables(
   transaction: Database,

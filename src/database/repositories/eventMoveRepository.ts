@@ -7,6 +7,7 @@ import { ACTIVITY_COUNT } from '../eventColumns';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
+import { recordUnbackedChange } from './settingsRepository';
 
 export interface EventMoveRequest {
   eventIds: readonly string[];
@@ -39,6 +40,7 @@ async function writePositions(
   { list, events }: MoveSnapshot,
   currentTime: Date,
 ): Promise<void> {
+  await recordUnbackedChange(transaction, currentTime);
   await sql`
     UPDATE event SET
       list = ${list},

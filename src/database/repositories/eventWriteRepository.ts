@@ -8,6 +8,7 @@ import { splitIntoBatches, toValueList } from '../batching';
 import { encodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
 import type { Database, EventTable } from '../schema';
 import { deleteChildRows, insertChildRows } from './childRepository';
+import { recordUnbackedChange } from './settingsRepository';
 import { ensureTags } from './tagRepository';
 import { readSavedTrips } from './tripRepository';
 
@@ -24,6 +25,7 @@ export async function writeEvents(
   events: readonly EventRecord[],
   currentTime: Date,
 ): Promise<void> {
+  await recordUnbackedChange(transaction, currentTime);
   const plannedEvents = planTripChanges(events, await readSavedTrips(transaction, events));
   for (const batch of splitIntoBatches(plannedEvents)) {
     const savedRows = await transaction

@@ -1,3 +1,4 @@
+import { toLocalDate } from '../../domain/dates';
 import { settingsSchema, type Settings } from '../../domain/settings/settings';
 import { createBooleanDecoder, encodeBooleans } from '../booleanColumns';
 import type { Database } from '../schema';
@@ -26,4 +27,14 @@ export async function updateSettings(
   changes: Partial<Settings>,
 ): Promise<void> {
   await database.updateTable('settings').set(encodeBooleans(changes)).execute();
+}
+
+/** Sets `firstUnbackedChangeDate` unless an earlier change has set it. */
+export async function recordUnbackedChange(database: Database, currentTime: Date): Promise<void> {
+  await database
+    .updateTable('settings')
+    .set({ firstUnbackedChangeDate: toLocalDate(currentTime) })
+    .where('id', '=', 1)
+    .where('firstUnbackedChangeDate', 'is', null)
+    .execute();
 }

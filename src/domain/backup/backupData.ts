@@ -39,8 +39,15 @@ export const backupRowSchemas = {
 export const backupHeaderSchema = z.object({
   schemaVersion: z.int().min(1),
   exportedAt: timestampSchema,
-  // The server URLs stay with the device, so that no file can redirect its searches.
-  settings: settingsSchema.omit({ addressServerUrl: true, routeServerUrl: true }),
+  settings: settingsSchema.omit({
+    // The server URLs stay with the device, so that no file can redirect its searches.
+    addressServerUrl: true,
+    routeServerUrl: true,
+    // These describe the use of one device.
+    firstUnbackedChangeDate: true,
+    backupPromptDismissedDate: true,
+    homeList: true,
+  }),
 });
 
 export type BackupTableName = keyof typeof backupRowSchemas;

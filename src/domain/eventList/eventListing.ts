@@ -69,9 +69,6 @@ export type Countdown =
 
 const MAX_SUGGESTED_TAG_COUNT = 3;
 
-/** The list that Home shows at launch. */
-export const INITIAL_LIST: EventList = 'went';
-
 export const NO_GENRE_ID = 'none';
 
 export const NO_CHIP_CONDITIONS: ChipConditions = {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { DeviceLocale } from '../../interfaces/DeviceLocale';
 import { currencySchema, FALLBACK_CURRENCY, isCurrencyCode } from '../budget/currencies';
+import { EVENT_LISTS } from '../events/event';
 import { localDateSchema, localTimeSchema, timestampSchema } from '../validation';
 
 export const ROUTE_UNITS = ['km', 'mi'] as const;
@@ -24,6 +25,11 @@ export const settingsSchema = z.object({
   addressSearchCount: z.int().min(0),
   routeUnits: z.enum(ROUTE_UNITS),
   lastBackupAt: timestampSchema.nullable(),
+  /** The date of the first change to an event that no backup contains. */
+  firstUnbackedChangeDate: localDateSchema.nullable(),
+  backupPromptDismissedDate: localDateSchema.nullable(),
+  /** The tab that Home opens at launch. */
+  homeList: z.enum(EVENT_LISTS),
   wentSortMode: z.enum(SORT_MODES),
   wantSortMode: z.enum(SORT_MODES),
   isNextDateOnly: z.boolean(),
@@ -55,6 +61,9 @@ export function createDefaultSettings(locale: DeviceLocale): Settings {
     addressSearchCount: 0,
     routeUnits: locale.usesMetricSystem ? 'km' : 'mi',
     lastBackupAt: null,
+    firstUnbackedChangeDate: null,
+    backupPromptDismissedDate: null,
+    homeList: 'went',
     wentSortMode: 'date',
     wantSortMode: 'date',
     isNextDateOnly: false,

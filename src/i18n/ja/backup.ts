@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 export const backup: Translation<'backup'> = {
   section: 'データ',
   backUp: 'バックアップ',
+  prompt: '1か月以上バックアップしていない変更があります。',
   restore: '復元',
   restoreHint: 'すべてのデータを置き換え',
   restoreFromBackup: 'バックアップから復元',

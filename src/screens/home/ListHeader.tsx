@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { Notice } from '../../components/Notice';
 import { useToday } from '../../context/TodayProvider';
 import {
   findReorderRestriction,
@@ -12,6 +11,7 @@ import {
 import { useSettings } from '../../hooks/settings';
 import { spacing } from '../../theme';
 import { useSaveSettings } from '../shared/useSaveSettings';
+import { HomePrompt } from './HomePrompt';
 import { OnThisDayCard } from './OnThisDayCard';
 import { PastEventsRow } from './PastEventsRow';
 import { ResultSummary } from './ResultSummary';
@@ -27,7 +27,7 @@ export interface ListHeaderProps {
 
 export function ListHeader({ filter, precedingEventId, actions, dispatch }: ListHeaderProps) {
   const { t } = useTranslation('home');
-  const { isGestureHintDismissed, onThisDayDismissedDate } = useSettings();
+  const { onThisDayDismissedDate } = useSettings();
   const saveSettings = useSaveSettings();
   const today = useToday();
 
@@ -61,14 +61,7 @@ export function ListHeader({ filter, precedingEventId, actions, dispatch }: List
           onDismiss={() => saveSettings({ onThisDayDismissedDate: today })}
         />
       )}
-      {!isGestureHintDismissed && (
-        <Notice
-          icon="gesture-double-tap"
-          message={t('gestureHint')}
-          onDismiss={() => saveSettings({ isGestureHintDismissed: true })}
-          style={styles.hint}
-        />
-      )}
+      <HomePrompt />
       {filter.list === 'want' && <PastEventsRow />}
     </>
   );
@@ -82,5 +75,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingTop: spacing.sm,
   },
-  hint: { marginTop: spacing.cardGap },
 });

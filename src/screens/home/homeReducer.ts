@@ -3,7 +3,6 @@ import type { Dispatch } from 'react';
 
 import {
   hasFilterConditions,
-  INITIAL_LIST,
   NO_CHIP_CONDITIONS,
   type ChipConditions,
   type EventFilter,
@@ -55,7 +54,7 @@ const NO_CONDITIONS = { searchText: '', ...NO_CHIP_CONDITIONS };
 const TOP_OF_LIST = { precedingEventId: null, highlightedEventId: null };
 
 export const INITIAL_HOME_STATE: HomeState = {
-  list: INITIAL_LIST,
+  list: 'went',
   isAllLists: false,
   ...NO_CONDITIONS,
   ...TOP_OF_LIST,

@@ -1,9 +1,10 @@
 import { isEqual, uniq } from 'es-toolkit';
-import { useReducer, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 
 import { NO_GENRE_ID } from '../../domain/eventList/eventListing';
 import { useRestoreCount } from '../../hooks/backup';
 import { useGenresInUse } from '../../hooks/genres';
+import { useSettings, useUpdateSettings } from '../../hooks/settings';
 import { useTagMerges, useTags } from '../../hooks/tags';
 import { useDebouncedText } from '../../hooks/useDebouncedText';
 import type { HomeRequest } from '../../navigation/routes';
@@ -19,12 +20,14 @@ function includesId({ data, isStale }: EntityQuery, id: string | null): boolean 
   return isStale || (data?.some(entity => entity.id === id) ?? true);
 }
 
-/** Holds what Home shows, and applies each new `request` once. */
+/** Holds what Home shows, stores its list for the next launch, and applies each new `request` once. */
 export function useHomeState(request: HomeRequest | undefined) {
   const genresQuery = useGenresInUse();
   const tagsQuery = useTags();
   const [mergeTargetIds] = useTagMerges();
-  const [state, dispatch] = useReducer(reduceHomeState, INITIAL_HOME_STATE);
+  const { homeList } = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+  const [state, dispatch] = useReducer(reduceHomeState, { ...INITIAL_HOME_STATE, list: homeList });
   const [appliedRequest, setAppliedRequest] = useState<HomeRequest>();
   const [restoreCount] = useRestoreCount();
   const [appliedRestoreCount, setAppliedRestoreCount] = useState(restoreCount);
@@ -36,6 +39,12 @@ export function useHomeState(request: HomeRequest | undefined) {
       includesId(tagsQuery, tagId) ? tagId : (mergeTargetIds[tagId] ?? tagId),
     ),
   ).filter(tagId => includesId(tagsQuery, tagId));
+
+  useEffect(() => {
+    if (state.list !== homeList) {
+      updateSettings({ homeList: state.list });
+    }
+  }, [state.list, homeList, updateSettings]);
 
   if (request && request !== appliedRequest) {
     setAppliedRequest(request);

@@ -20,7 +20,10 @@ export async function exportBackup(
 ): Promise<boolean> {
   const isExported = await fileExchange[method](file.path, ZIP_MIME_TYPE);
   if (isExported) {
-    await updateSettings(database, { lastBackupAt: file.exportedAt });
+    await updateSettings(database, {
+      lastBackupAt: file.exportedAt,
+      firstUnbackedChangeDate: null,
+    });
   }
   return isExported;
 }

@@ -83,7 +83,11 @@ async function writeRows(
 ): Promise<void> {
   await replaceAllTables(transaction, data, onProgress);
   // The restored archive is itself the latest backup of the restored data.
-  await updateSettings(transaction, { ...data.settings, lastBackupAt: data.exportedAt });
+  await updateSettings(transaction, {
+    ...data.settings,
+    lastBackupAt: data.exportedAt,
+    firstUnbackedChangeDate: null,
+  });
 }
 
 async function replaceData(

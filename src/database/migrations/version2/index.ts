@@ -3,6 +3,7 @@ import type { Migration } from '../Migration';
 import { createAttachmentTable } from './attachment';
 import { rebuildBudgetItemTable } from './budgetItem';
 import { createChecklistItemTable } from './checklistItem';
+import { addDeviceSettings } from './deviceSettings';
 import { createEditorDraftTable } from './editorDraft';
 import { rebuildEventTable } from './event';
 import { createExchangeRateTable } from './exchangeRate';
@@ -23,6 +24,7 @@ const STEPS: readonly Migration[] = [
   createExchangeRateTable,
   addMonthlyBudgetColumns,
   addNextDateOnlyColumn,
+  addDeviceSettings,
 ];
 
 export async function migrateToVersion2(transaction: Database): Promise<void> {

@@ -1,0 +1,60 @@
+import {
+  createSampleArchiveFiles,
+  restoreArchive,
+  writeArchive,
+} from '../../../test/support/backupArchives';
+import { createTestContext } from '../../../test/support/createTestContext';
+import { editEvent, seedEvent } from '../../../test/support/seedData';
+import { getSettings } from '../../database/repositories/settingsRepository';
+import { deleteEvent } from '../events/deleteEvent';
+import { moveEvents } from '../events/moveEvents';
+import { createBackup } from './createBackup';
+import { exportBackup } from './exportBackup';
+
+let context, eventId;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  eventId = await seedEvent(context);
+  context.clock.setCurrentTime('2027-01-20T09:00');
+});
+
+async function backUp() {
+  await exportBackup(context, { file: await createBackup(context, jest.fn()), method: 'saveFile' });
+}
+
+async function readFirstChangeDate() {
+  return (await getSettings(context.database)).firstUnbackedChangeDate;
+}
+
+test('a later change keeps the date of the first', async () => {
+  await editEvent(context, eventId, { title: 'Winter Fest' });
+
+  expect(await readFirstChangeDate()).toBe('2027-01-09');
+});
+
+test('a backup clears the date', async () => {
+  await backUp();
+
+  expect(await readFirstChangeDate()).toBeNull();
+});
+
+test('a restore clears the date', async () => {
+  context.clock.setCurrentTime('2027-01-09T09:00');
+
+  await restoreArchive(context, writeArchive(await createSampleArchiveFiles()));
+
+  expect(await readFirstChangeDate()).toBeNull();
+});
+
+test.each([
+  ['an edit', () => editEvent(context, eventId, { title: 'Winter Fest' })],
+  ['a move', () => moveEvents(context, { eventIds: [eventId], list: 'want' })],
+  ['a deletion', () => deleteEvent(context, { eventId })],
+])('%s after a backup sets the date', async (_name, changeEvent) => {
+  await backUp();
+
+  await changeEvent();
+
+  expect(await readFirstChangeDate()).toBe('2027-01-20');
+});
