@@ -28,7 +28,8 @@ export const WANT_EVENTS: SampleEvent[] = [
     endTime: '21:30',
     genre: 'Jazz',
     tagNames: ['live'],
-    notes: 'Doors open at 19:00. Collect the tickets at the box office.',
+    notes:
+      'Doors open at 19:00. Collect the tickets at the box office: https://example.com/blue-hour',
     costs: [
       ['ticket', '', 6500, 6500],
       ['food', 'Drinks', 2500, null],
