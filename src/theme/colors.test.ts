@@ -9,7 +9,7 @@ const BACKGROUNDS_BY_FOREGROUND = {
   textTertiary: SURFACES,
   accent: SURFACES,
   accentText: [...SURFACES, 'accentContainer'],
-  onAccent: ['accent'],
+  onAccent: ['accent', 'accentControl'],
   error: [...SURFACES, 'errorContainer'],
   warning: [...SURFACES, 'warningContainer'],
   onInverseSurface: ['inverseSurface'],

@@ -20,6 +20,8 @@ const LIGHT_COLORS = {
   textTertiary: '#616b66',
   accent: '#0a7d56',
   onAccent: '#ffffff',
+  /** The fill of a button on `accent`. */
+  accentControl: '#086546',
   accentText: '#096b4a',
   accentContainer: '#d9eee3',
   error: '#b92f27',
@@ -51,6 +53,7 @@ const DARK_COLORS: Colors = {
   textTertiary: '#98a19c',
   accent: '#45c492',
   onAccent: '#06231a',
+  accentControl: '#7fdcb7',
   accentText: '#5fd3a5',
   accentContainer: '#173a2c',
   error: '#ff8f85',

@@ -5,7 +5,7 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { PressableSurface } from '../PressableSurface';
 
-export type ButtonVariant = 'primary' | 'tonal' | 'outline' | 'danger' | 'text';
+export type ButtonVariant = 'primary' | 'tonal' | 'outline' | 'danger' | 'text' | 'onAccent';
 
 export interface ButtonProps {
   label: string;
@@ -28,6 +28,7 @@ const VARIANT_COLORS: Record<ButtonVariant, Record<'fill' | 'border' | 'content'
   outline: { fill: 'surface', border: 'border', content: 'textPrimary' },
   danger: { fill: 'errorContainer', border: 'errorContainer', content: 'error' },
   text: { fill: 'transparent', border: 'transparent', content: 'accentText' },
+  onAccent: { fill: 'accentControl', border: 'accentControl', content: 'onAccent' },
 };
 
 export function Button({

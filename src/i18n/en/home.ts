@@ -66,6 +66,13 @@ export const home = {
     },
   },
   gestureHint: 'Double-tap an event to edit it. Press and hold to drag it to a new place.',
+  upNext: {
+    title: 'Up next',
+    inProgress: 'On now',
+    ticket_one: 'Ticket',
+    ticket_other: 'Tickets',
+    map: 'Map',
+  },
   onThisDay: {
     title: 'On this day',
     dismiss: 'Hide On this day for today',

@@ -10,7 +10,7 @@ export interface OpenInMapsButtonProps {
   destination: Destination;
 }
 
-function toMapsLocation(destination: Destination): MapsLocation {
+export function toMapsLocation(destination: Destination): MapsLocation {
   const { name, query, address } = destination;
   const coordinates = getCoordinates(destination);
   const searchText = address ?? (query || name);

@@ -15,6 +15,7 @@ import { HomePrompt } from './HomePrompt';
 import { OnThisDayCard } from './OnThisDayCard';
 import { PastEventsRow } from './PastEventsRow';
 import { ResultSummary } from './ResultSummary';
+import { UpNext } from './UpNext';
 import type { EventActions } from './useEventActions';
 import type { HomeDispatch } from './homeReducer';
 
@@ -55,6 +56,7 @@ export function ListHeader({ filter, precedingEventId, actions, dispatch }: List
   }
   return (
     <>
+      {filter.list === 'want' && <UpNext onOpenEvent={actions.openEvent} />}
       {filter.list === 'went' && onThisDayDismissedDate !== today && (
         <OnThisDayCard
           onEventPress={eventId => actions.openEvent('EventDetail', eventId)}
