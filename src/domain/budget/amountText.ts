@@ -1,4 +1,4 @@
-import { compact, escapeRegExp, range } from 'es-toolkit';
+import { compact, escapeRegExp, memoize, range } from 'es-toolkit';
 
 import { listCurrencySigns } from './currencies';
 
@@ -30,15 +30,20 @@ function listSignVariants(sign: string, currency: string): string[] {
   return [abbreviation, `${abbreviation}.`];
 }
 
-/** Removes a sign of `currency` from each end of the normalized `text`. */
-export function stripCurrencySigns(text: string, currency: string): string {
+/** Memoized, because a spreadsheet import parses thousands of amounts. */
+const getSignPattern = memoize((currency: string): RegExp => {
   const signs = compact(listCurrencySigns(currency).map(normalizeAmountText));
   const alternatives = signs
     .flatMap(sign => (sign === currency ? sign : listSignVariants(sign, currency)))
     .sort((first, second) => second.length - first.length)
     .map(escapeRegExp)
     .join('|');
-  return text.replace(new RegExp(`^(?:${alternatives})|(?:${alternatives})$`, 'giu'), '').trim();
+  return new RegExp(`^(?:${alternatives})|(?:${alternatives})$`, 'giu');
+});
+
+/** Removes a sign of `currency` from each end of the normalized `text`. */
+export function stripCurrencySigns(text: string, currency: string): string {
+  return text.replace(getSignPattern(currency), '').trim();
 }
 
 export function hasCurrencySymbol(text: string): boolean {

@@ -3,6 +3,7 @@ import { listGenres } from '../../database/repositories/genreRepository';
 import { getCurrencyExponent } from '../../domain/budget/currencies';
 import { BYTE_ORDER_MARK, formatCsvRows } from '../../domain/csv';
 import { toLocalDate } from '../../domain/dates';
+import { formatTagCell } from '../../domain/spreadsheet/tagCell';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 import type { ProgressListener } from '../../interfaces/Archiver';
@@ -53,7 +54,7 @@ export async function writeCostFile(
       title: event.title,
       list: listNames[event.list],
       genre: genreNames.get(event.genreId) ?? '',
-      tags: event.tagNames.join(', '),
+      tags: formatTagCell(event.tagNames),
       category: categoryNames[item.category],
       label: item.label,
       currency: item.currency,

@@ -1,0 +1,33 @@
+import { parseDateCell } from './dateCell';
+
+test.each([
+  '2025-04-03',
+  '2025/4/3',
+  '2025.04.03',
+  '2025年4月3日',
+  '２０２５年４月３日（木）',
+  '2025年4月3日木曜日',
+  '3 Apr 2025',
+  '03-APR-25',
+  '3rd April 2025',
+  'Thursday, April 3, 2025',
+  '2025-04-03T19:30:00',
+  '4/3/2025 7:30 PM',
+])('reads %s as 3 April 2025', cell => {
+  expect(parseDateCell(cell, 'monthFirst')).toBe('2025-04-03');
+});
+
+test.each([
+  ['03.04.25', 'dayFirst', '2025-04-03'],
+  ['03/04/98', 'monthFirst', '1998-03-04'],
+  ['25/4/3', 'yearFirst', '2025-04-03'],
+])('reads %s in the order %s as %s', (cell, order, expectedDate) => {
+  expect(parseDateCell(cell, order)).toBe(expectedDate);
+});
+
+test.each(['2025-02-29', '3 Apr', '4月3日', 'April 2025', '45750', '3-5 Apr 2025', 'Total'])(
+  'reads no date from %s',
+  cell => {
+    expect(parseDateCell(cell, 'dayFirst')).toBeNull();
+  },
+);
