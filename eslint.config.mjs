@@ -45,6 +45,7 @@ const IMPORTABLE_SCREEN_DIRECTORIES = [
   'reminder',
   'exchange',
   'schedule',
+  'trips',
 ];
 
 const SCREEN_DIRECTORIES = readdirSync(`${import.meta.dirname}/src/screens`, {

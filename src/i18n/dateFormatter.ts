@@ -39,6 +39,8 @@ export interface DateFormatter {
   formatYear: (year: number) => string;
   /** `Saturday` */
   formatWeekdayName: (date: LocalDate) => string;
+  /** `Sat 28` */
+  formatWeekdayDay: (date: LocalDate) => string;
   /** `S` */
   formatWeekdayInitial: (date: LocalDate) => string;
   /** `19:30` or `7:30 pm`, by the device's clock setting. */
@@ -162,6 +164,7 @@ export function createDateFormatter(language: Language, deviceLocale: DeviceLoca
     formatMonthName,
     formatYear: year => formatPattern('year', `${year}-01-01`),
     formatWeekdayName: date => formatPattern('longWeekday', date),
+    formatWeekdayDay: date => formatWithWeekday('day', date),
     formatWeekdayInitial: date => formatPattern('narrowWeekday', date),
     formatTime,
     formatTimeRange: (startTime, endTime) =>

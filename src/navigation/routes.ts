@@ -17,13 +17,14 @@ export type RootStackParamList = {
   /** Edits the event with `eventId`, or creates one in `list` on `date` or from a draft. */
   EventEditor:
     | { eventId: string; resumedDraft?: EditorDraft }
-    | { list: EventList; date: LocalDate }
+    | { list: EventList; date: LocalDate; tripId?: string }
     | { resumedDraft: EditorDraft };
   /** `capacity` is the number of photos that the event can still take. */
   EventCamera: { eventId: string; capacity: number };
   PhotoViewer: { eventId: string; photoIndex: number };
   AttachmentViewer: { eventId: string; attachmentId: string };
-  RouteMap: { eventId: string };
+  /** With `tripDate`, the stops are those of the event's activities on that day. */
+  RouteMap: { eventId: string; tripDate?: LocalDate };
   /** The calendar shows `month`, which defaults to that of the selected `date`. */
   DaySchedule: { date: LocalDate; month?: YearMonth };
   CopySchedule: { eventId: string } | { date: LocalDate };

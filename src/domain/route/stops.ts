@@ -12,7 +12,7 @@ export interface Stop {
   coordinates: Coordinates;
 }
 
-type RouteBlocker = 'mapDisplayOff' | 'tooFewStops' | 'tooManyStops';
+export type RouteBlocker = 'mapDisplayOff' | 'tooFewStops' | 'tooManyStops';
 
 export function getCoordinates({
   lat,

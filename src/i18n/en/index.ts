@@ -22,6 +22,7 @@ import { schedule } from './schedule';
 import { settings } from './settings';
 import { startup } from './startup';
 import { tags } from './tags';
+import { trips } from './trips';
 import { validation } from './validation';
 
 export const en = {
@@ -49,5 +50,6 @@ export const en = {
   settings,
   startup,
   tags,
+  trips,
   validation,
 };

@@ -1,3 +1,4 @@
+import { sumBy, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,26 +20,32 @@ import { SourceSection } from './SourceSection';
 import { TargetSection } from './TargetSection';
 import { COPY_MODES, useCopySource, type InitialCopySource } from './useCopySource';
 import { useCopySubmission } from './useCopySubmission';
+import { useJoinedTrips } from './useJoinedTrips';
 
 export interface CopyFormProps {
   initialSource: InitialCopySource;
 }
 
 export function CopyForm({ initialSource }: CopyFormProps) {
-  const { t } = useTranslation(['copy', 'common']);
+  const { t } = useTranslation(['copy', 'common', 'trips']);
   const navigation = useRootNavigation();
   const today = useToday();
   const source = useCopySource(initialSource);
   const { submitCopy, isCopying, hasCopyFailed } = useCopySubmission();
-  const [targetDate, setTargetDate] = useState<LocalDate | null>(
-    getLaterDate(initialSource.date, today),
-  );
+  const defaultDate = getLaterDate(initialSource.date, today);
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(defaultDate);
   const [chosenList, setChosenList] = useState<EventList | null>(null);
 
   const { sourceDate, selectedEvents } = source;
+  const activityCount = sumBy(selectedEvents, event => event.activityCount);
+  // A trip cannot be copied to Someday.
+  const targetDate = activityCount > 0 ? (chosenDate ?? defaultDate) : chosenDate;
+  const joinedTrips = useJoinedTrips(selectedEvents, targetDate);
   const list = targetDate === null ? 'want' : (chosenList ?? getDefaultList(targetDate, today));
   const eventIds = selectedEvents.map(event => event.id);
   const hasSelection = eventIds.length > 0;
+  const isListFixed =
+    targetDate === null || (hasSelection && joinedTrips.length === eventIds.length);
 
   return (
     <Screen>
@@ -53,10 +60,23 @@ export function CopyForm({ initialSource }: CopyFormProps) {
         <SourceSection source={source} />
         <TargetSection
           date={targetDate}
-          list={list}
-          onDateChange={setTargetDate}
+          list={isListFixed ? null : list}
+          canClearDate={activityCount === 0}
+          onDateChange={setChosenDate}
           onListChange={setChosenList}
         />
+        {activityCount > 0 && (
+          <Notice message={t('trips:copy.activities', { count: activityCount })} />
+        )}
+        {uniq(joinedTrips).map(trip => (
+          <Notice
+            key={trip.id}
+            message={t('trips:copy.joinsTrip', {
+              title: trip.title,
+              list: t(`common:list.${trip.list}`),
+            })}
+          />
+        ))}
         {hasSelection && targetDate === sourceDate && <Notice message={t('sameDate')} />}
       </SourceEventList>
       {hasCopyFailed && (

@@ -12,12 +12,20 @@ import { DateRow } from './DateRow';
 export interface TargetSectionProps {
   /** Null copies to Someday, which is always in Want. */
   date: LocalDate | null;
-  list: EventList;
+  /** Null hides the selector. */
+  list: EventList | null;
+  canClearDate: boolean;
   onDateChange: (date: LocalDate | null) => void;
   onListChange: (list: EventList) => void;
 }
 
-export function TargetSection({ date, list, onDateChange, onListChange }: TargetSectionProps) {
+export function TargetSection({
+  date,
+  list,
+  canClearDate,
+  onDateChange,
+  onListChange,
+}: TargetSectionProps) {
   const { t } = useTranslation('copy');
   return (
     <Section label={t('to')} footnote={t('explanation')}>
@@ -28,9 +36,9 @@ export function TargetSection({ date, list, onDateChange, onListChange }: Target
           sheetTitle={t('chooseTargetDate')}
           date={date}
           onChange={onDateChange}
-          onClear={() => onDateChange(null)}
+          onClear={canClearDate ? () => onDateChange(null) : undefined}
         />
-        {date !== null && (
+        {list !== null && (
           <ListSelector
             role="radiogroup"
             value={list}

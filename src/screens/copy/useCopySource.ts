@@ -10,7 +10,10 @@ import { useDayEvents } from '../../hooks/schedule';
 
 export const COPY_MODES = ['event', 'day'] as const;
 
-interface SourceEvent extends Pick<EventRecord, 'id' | 'title' | 'list' | 'date' | 'endDate'> {
+interface SourceEvent extends Pick<
+  EventRecord,
+  'id' | 'title' | 'list' | 'date' | 'endDate' | 'tripId' | 'activityCount'
+> {
   genre: Pick<Genre, 'iconKey'> | null;
 }
 
@@ -41,7 +44,12 @@ export function useCopySource(initialSource: InitialCopySource) {
 
   function selectEvent({ genreIconKey: iconKey, ...event }: EventSummary) {
     setDate(event.date ?? date);
-    setChosenEvent({ ...event, genre: iconKey === null ? null : { iconKey } });
+    setChosenEvent({
+      tripId: null,
+      activityCount: 0,
+      ...event,
+      genre: iconKey === null ? null : { iconKey },
+    });
   }
 
   function selectDate(newDate: LocalDate) {

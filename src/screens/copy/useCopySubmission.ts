@@ -20,13 +20,13 @@ export function useCopySubmission() {
 
   function offerUndo(copies: EventRecord[], request: CopyRequest) {
     const [firstCopy] = copies;
-    const list = t(`common:list.${request.list}`);
+    const isSingleCopy = firstCopy !== undefined && request.eventIds.length === 1;
+    const list = t(`common:list.${(isSingleCopy ? firstCopy : request).list}`);
     const onPress = () => void undoCopy(copies).catch(showUndoFailure);
     showSnackbar({
-      message:
-        firstCopy && copies.length === 1
-          ? t('copiedEvent', { title: firstCopy.title, list })
-          : t('copiedEvents', { eventCount: copies.length, list }),
+      message: isSingleCopy
+        ? t('copiedEvent', { title: firstCopy.title, list })
+        : t('copiedEvents', { eventCount: copies.length, list }),
       action: { label: t('common:undo'), onPress },
     });
   }

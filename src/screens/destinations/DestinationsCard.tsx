@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
@@ -10,8 +9,8 @@ import { listRouteBlockers } from '../../domain/route/stops';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
 import { DestinationRow } from './DestinationRow';
-import { MapDisplayButton } from './MapDisplayButton';
 import { OpenInMapsButton } from './OpenInMapsButton';
+import { RouteBlockers } from './RouteBlockers';
 
 export interface DestinationsCardProps {
   event: EventDetails;
@@ -25,7 +24,6 @@ export function DestinationsCard({ event }: DestinationsCardProps) {
     return null;
   }
   const blockers = listRouteBlockers(event);
-  const needsOnlyMapDisplay = blockers.length === 1 && !event.mapDisplay;
 
   return (
     <Section label={t('title')}>
@@ -46,16 +44,7 @@ export function DestinationsCard({ event }: DestinationsCardProps) {
             isDisabled={blockers.length > 0}
             onPress={() => navigation.navigate('RouteMap', { eventId: event.id })}
           />
-          {blockers.length > 0 && (
-            <View>
-              {blockers.map(blocker => (
-                <AppText key={blocker} variant="caption" color="textTertiary" align="center">
-                  {t(`route:blocker.${blocker}`)}
-                </AppText>
-              ))}
-              {needsOnlyMapDisplay && <MapDisplayButton event={event} />}
-            </View>
-          )}
+          <RouteBlockers event={event} blockers={blockers} />
         </View>
       </RowGroup>
     </Section>

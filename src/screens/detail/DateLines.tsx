@@ -8,6 +8,7 @@ import { countEventDays, type Dated } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { endsAfterMidnight } from '../../domain/events/eventTimes';
 import type { AnchoredRule } from '../../domain/recurrence/rule';
+import { isTrip } from '../../domain/trips/tripLink';
 import { useFormatter } from '../../i18n';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
@@ -20,7 +21,7 @@ export interface DateLinesProps {
 
 /** The date, which opens the Day Schedule, and the rule of a repeating event. */
 export function DateLines({ event }: DateLinesProps) {
-  const { t } = useTranslation('detail');
+  const { t } = useTranslation(['detail', 'trips']);
   const formatter = useFormatter();
   const { formatRule } = useRuleText();
   const navigation = useRootNavigation();
@@ -31,6 +32,7 @@ export function DateLines({ event }: DateLinesProps) {
     formatter.formatDateRangeWithYear(date, endDate),
     times && endsAfterMidnight(event, dayCount) ? t('endsNextDay', { times }) : times,
     dayCount > 1 && t('dayCount', { count: dayCount }),
+    isTrip(event) && t('trips:activityCount', { count: event.activityCount }),
   ]).join(' · ');
 
   function formatRuleWithEnd(rule: AnchoredRule): string {

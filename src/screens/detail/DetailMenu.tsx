@@ -4,24 +4,32 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
+import { countEventDays } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
+import { canHaveActivities } from '../../domain/trips/tripLink';
 import { useRemoveEventRoutes } from '../../navigation/useRemoveEventRoutes';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { useAddToCalendarAction } from '../exchange/useAddToCalendarAction';
 import { DeleteEventSheet } from '../recurrence/DeleteEventSheet';
 import { useListMove } from '../shared/useListMove';
 import { WentDateSheet } from '../shared/WentDateSheet';
+import { ExistingEventsSheet } from '../trips/ExistingEventsSheet';
 
 export interface DetailMenuProps {
   event: EventDetails;
 }
 
 export function DetailMenu({ event }: DetailMenuProps) {
-  const { t } = useTranslation(['detail', 'editor', 'common']);
+  const { t } = useTranslation(['detail', 'editor', 'common', 'trips']);
+  const navigation = useRootNavigation();
   const removeEventRoutes = useRemoveEventRoutes();
   const addToCalendarAction = useAddToCalendarAction(event);
   const moveToList = useListMove();
   const otherList = event.list === 'went' ? 'want' : 'went';
-  const [openSheet, setOpenSheet] = useState<'menu' | 'wentDate' | 'deletion' | null>(null);
+  const trip = canHaveActivities(event) ? event : null;
+  const [openSheet, setOpenSheet] = useState<
+    'menu' | 'wentDate' | 'existingEvents' | 'deletion' | null
+  >(null);
 
   return (
     <>
@@ -35,11 +43,27 @@ export function DetailMenu({ event }: DetailMenuProps) {
         onClose={() => setOpenSheet(null)}
         title={event.title}
         actions={compact([
-          {
+          event.tripId === null && {
             label: t('moveTo', { list: t(`common:list.${otherList}`) }),
             icon: 'swap-horizontal',
             onPress: () =>
               event.date === null ? setOpenSheet('wentDate') : moveToList([event], otherList),
+          },
+          trip &&
+            countEventDays(trip) === 1 && {
+              label: t('trips:addActivity'),
+              icon: 'plus',
+              onPress: () =>
+                navigation.navigate('EventEditor', {
+                  list: trip.list,
+                  date: trip.date,
+                  tripId: trip.id,
+                }),
+            },
+          trip && {
+            label: t('trips:existing.title'),
+            icon: 'playlist-plus',
+            onPress: () => setOpenSheet('existingEvents'),
           },
           addToCalendarAction,
           {
@@ -55,11 +79,14 @@ export function DetailMenu({ event }: DetailMenuProps) {
         onSelect={date => moveToList([event], 'went', date)}
         onClose={() => setOpenSheet(null)}
       />
+      {trip && openSheet === 'existingEvents' && (
+        <ExistingEventsSheet trip={trip} onClose={() => setOpenSheet(null)} />
+      )}
       <DeleteEventSheet
         event={event}
         isOpen={openSheet === 'deletion'}
         onClose={() => setOpenSheet(null)}
-        onDeleted={() => removeEventRoutes(event.id)}
+        onDeleted={() => removeEventRoutes(event)}
       />
     </>
   );

@@ -3,13 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../context/TodayProvider';
-import { isPastEvent } from '../../domain/events/eventDates';
+import { isDated, isPastEvent } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence } from '../../domain/recurrence/series';
 import { spacing } from '../../theme';
 import { AttachmentsSection } from '../attachments/AttachmentsSection';
 import { ChecklistSection } from '../checklist/ChecklistSection';
 import { DestinationsCard } from '../destinations/DestinationsCard';
+import { ActivitiesSection } from '../trips/ActivitiesSection';
+import { TripLink } from '../trips/TripLink';
 import { CostSummaryCard } from './CostSummaryCard';
 import { CostTables } from './CostTables';
 import { DetailActions } from './DetailActions';
@@ -54,10 +56,12 @@ export function EventDetail({ event }: EventDetailProps) {
           <View style={styles.sections}>
             <EventHeading event={event} />
             {isPastWantEvent && <PastEventCard event={event} />}
+            {event.tripId !== null && <TripLink tripId={event.tripId} />}
             <QuickActions event={event} />
             <CostSummaryCard event={event} />
             <ChecklistSection event={event} />
             {event.attachments.length > 0 && <AttachmentsSection event={event} />}
+            {isDated(event) && <ActivitiesSection event={event} />}
             <CostTables event={event} />
             <DestinationsCard event={event} />
             {event.notes !== '' && <NotesSection notes={event.notes} />}

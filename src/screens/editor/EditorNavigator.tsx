@@ -89,7 +89,7 @@ export function EditorNavigator({
                 // A write after the save would store the deleted draft again.
                 onBeforeSave={flushWrite}
                 onSaved={handleSaved}
-                onDeleted={() => removeEventRoutes(eventId)}
+                onDeleted={() => savedEvent && removeEventRoutes(savedEvent)}
               />
             )}
           </Stack.Screen>

@@ -11,13 +11,19 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { EditorNavigator, type EditorNavigatorProps } from './EditorNavigator';
 
-function NewEventEditor({ list, date }: { list: EventList; date: LocalDate }) {
+interface NewEventEditorProps {
+  list: EventList;
+  date: LocalDate;
+  tripId?: string;
+}
+
+function NewEventEditor({ list, date, tripId }: NewEventEditorProps) {
   const [eventId] = useState(createId);
   return (
     <EditorNavigator
       eventId={eventId}
       savedEvent={null}
-      initialDraft={createEmptyDraft(list, date)}
+      initialDraft={{ ...createEmptyDraft(list, date), tripId: tripId ?? null }}
     />
   );
 }
@@ -61,6 +67,6 @@ export function EventEditorScreen({ route: { params } }: RootScreenProps<'EventE
   return 'resumedDraft' in params ? (
     <ResumedNewEventEditor draft={params.resumedDraft} />
   ) : (
-    <NewEventEditor list={params.list} date={params.date} />
+    <NewEventEditor {...params} />
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { ListSelector } from '../../components/ListSelector';
 import type { LocalDate } from '../../domain/dates';
@@ -11,6 +11,7 @@ import { WentDateSheet } from '../shared/WentDateSheet';
 export function ListField() {
   const { control, getValues, setValue } = useEventForm();
   const { field } = useController({ control, name: 'list' });
+  const tripId = useWatch({ control, name: 'tripId' });
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
 
   function selectList(list: EventList) {
@@ -32,6 +33,10 @@ export function ListField() {
     selectList('went');
   }
 
+  // An activity is in the list of its trip.
+  if (tripId !== null) {
+    return null;
+  }
   return (
     <>
       <ListSelector role="radiogroup" value={field.value} onChange={handleChange} />

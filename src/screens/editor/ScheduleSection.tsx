@@ -68,7 +68,9 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
       setPickedEndDate(null);
       endDate.onChange(calculateEndDate(selectedDate, endOffsetDays));
     }
-    if (savedEvent === null && selectedDate > today && !getFieldState('list').isTouched) {
+    const hasDefaultList =
+      savedEvent === null && tripId === null && !getFieldState('list').isTouched;
+    if (hasDefaultList && selectedDate > today) {
       setValue('list', 'want');
     }
     void trigger('recurrence');
@@ -115,13 +117,15 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
               valueText={endDate.value && formatDateWithYear(endDate.value)}
               onPress={() => setOpenSheet('endDate')}
             />
-            <FieldChip
-              icon="repeat"
-              fieldName={t('recurrence:title')}
-              valueText={rule.value && describeRule(rule.value, date.value)}
-              emptyValueText={t('recurrence:never')}
-              onPress={() => setOpenSheet('repeat')}
-            />
+            {tripId === null && (
+              <FieldChip
+                icon="repeat"
+                fieldName={t('recurrence:title')}
+                valueText={rule.value && describeRule(rule.value, date.value)}
+                emptyValueText={t('recurrence:never')}
+                onPress={() => setOpenSheet('repeat')}
+              />
+            )}
           </View>
         )}
       </Card>

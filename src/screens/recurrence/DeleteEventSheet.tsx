@@ -1,12 +1,15 @@
 import { compact, noop } from 'es-toolkit';
 import type { TFunction } from 'i18next';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { RetryNotice } from '../../components/RetryNotice';
+import { SheetRowGroup } from '../../components/Sheet';
 import { useSnackbar } from '../../components/Snackbar';
+import { SwitchRow } from '../../components/SwitchRow';
 import type { DeletionSummary } from '../../domain/events/changeSummary';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import type { SeriesScope } from '../../domain/recurrence/series';
@@ -22,7 +25,7 @@ export interface DeleteEventSheetProps {
   onDeleted: () => void;
 }
 
-const NAMESPACES = ['editor', 'recurrence', 'common'] as const;
+const NAMESPACES = ['editor', 'recurrence', 'common', 'trips'] as const;
 
 type Translate = TFunction<typeof NAMESPACES>;
 
@@ -68,7 +71,14 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
   const { formatRuleSentence } = useRuleText();
   const preview = useEventDeletionPreview({ eventId: event.id, scope: 'allFuture' });
   const deleteMutation = useDeleteEvent();
+  const [keepsActivities, setKeepsActivities] = useState(false);
   const isSeries = event.recurrence !== null;
+  const futureActivityCount = isSeries ? (preview.data?.activityCount ?? 0) : 0;
+
+  function listActivityConsequences(count: number): Consequence[] {
+    const text = t(keepsActivities ? 'trips:deletion.kept' : 'trips:deletion.deleted', { count });
+    return count === 0 ? [] : [{ icon: 'format-list-bulleted', text, isWarning: !keepsActivities }];
+  }
 
   function handleDeleted(deletedCount: number) {
     onClose();
@@ -86,7 +96,7 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
       isDisabled: eventCount === 0 || (deleteMutation.isPending && !isLoading),
       onPress: () =>
         deleteMutation.mutate(
-          { eventId: event.id, scope },
+          { eventId: event.id, scope, keepsActivities },
           { onSuccess: () => handleDeleted(eventCount) },
         ),
     };
@@ -109,12 +119,29 @@ function OpenDeleteEventSheet({ event, onClose, onDeleted }: DeleteEventSheetPro
       message={event.recurrence ? formatRuleSentence(event.recurrence) : t('deletion.irreversible')}
       actions={actions}
     >
-      <ConsequenceList consequences={listOwnConsequences(event, t)} />
+      <ConsequenceList
+        consequences={[
+          ...listOwnConsequences(event, t),
+          ...listActivityConsequences(event.activityCount),
+        ]}
+      />
       {isSeries && preview.data && (
         <ConsequenceList
           label={t('recurrence:scope.allFuture')}
-          consequences={listFutureConsequences(preview.data, t)}
+          consequences={[
+            ...listFutureConsequences(preview.data, t),
+            ...listActivityConsequences(futureActivityCount),
+          ]}
         />
+      )}
+      {(event.activityCount > 0 || futureActivityCount > 0) && (
+        <SheetRowGroup>
+          <SwitchRow
+            title={t('trips:deletion.keep')}
+            isOn={keepsActivities}
+            onChange={setKeepsActivities}
+          />
+        </SheetRowGroup>
       )}
       {isSeries && preview.isError && (
         <RetryNotice message={t('recurrence:countFailed')} onRetry={preview.refetch} />

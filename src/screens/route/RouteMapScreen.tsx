@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEntryAd } from '../../hooks/ads';
-import { useEventDetails } from '../../hooks/events';
+import { useRouteDestinations } from '../../hooks/route';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EventPlaceholder } from '../shared/EventPlaceholder';
 import { RouteMap } from './RouteMap';
 
-/** Requires an event without route blockers; `DestinationsCard` opens it for no other. */
-export function RouteMapScreen({ navigation, route }: RootScreenProps<'RouteMap'>) {
+/** Requires an event or a trip's day without route blockers; Detail opens it for no other. */
+export function RouteMapScreen({ navigation, route: { params } }: RootScreenProps<'RouteMap'>) {
   const { t } = useTranslation('route');
-  const { data: event, status, refetch } = useEventDetails(route.params.eventId);
+  const {
+    data: destinations,
+    status,
+    refetch,
+  } = useRouteDestinations(params.eventId, params.tripDate);
   const { hasAdEnded } = useEntryAd();
 
-  if (!hasAdEnded || !event) {
+  if (!hasAdEnded || !destinations) {
     return (
       <EventPlaceholder
         title={t('title')}
@@ -21,5 +25,5 @@ export function RouteMapScreen({ navigation, route }: RootScreenProps<'RouteMap'
       />
     );
   }
-  return <RouteMap destinations={event.destinations} onBack={() => navigation.goBack()} />;
+  return <RouteMap destinations={destinations} onBack={() => navigation.goBack()} />;
 }

@@ -21,7 +21,7 @@ export interface DayEventRowProps {
 export const TIME_COLUMN_WIDTH = 59;
 
 /** Names the first destination, or the genre of an event without destinations. */
-function useEventDescription({ destinations, genre }: DayEvent): string | null {
+export function useEventDescription({ destinations, genre }: DayEvent): string | null {
   const { t } = useTranslation('schedule');
   const { formatGenreName } = useFormatter();
   const name = destinations[0]?.name;
@@ -32,9 +32,18 @@ function useEventDescription({ destinations, genre }: DayEvent): string | null {
   return otherCount > 0 ? t('moreDestinations', { name, otherCount }) : name;
 }
 
+export function TimeColumn({ event }: Pick<DayEventRowProps, 'event'>) {
+  const { formatTimeLines } = createScheduleText(useFormatter());
+  return (
+    <AppText aria-hidden variant="mono" color="textSecondary" style={styles.time}>
+      {formatTimeLines(event).join('\n')}
+    </AppText>
+  );
+}
+
 export function DayEventRow({ event, onPress }: DayEventRowProps) {
   const { t } = useTranslation();
-  const { formatTimeLines, formatTimeOnDay, formatDayNumber } = createScheduleText(useFormatter());
+  const { formatTimeOnDay, formatDayNumber } = createScheduleText(useFormatter());
   const description = useEventDescription(event);
   const hasTimeColumn = !useIsCompactLayout();
   const time = formatTimeOnDay(event);
@@ -42,11 +51,7 @@ export function DayEventRow({ event, onPress }: DayEventRowProps) {
 
   return (
     <View testID="day-event" style={styles.row}>
-      {hasTimeColumn && (
-        <AppText aria-hidden variant="mono" color="textSecondary" style={styles.time}>
-          {formatTimeLines(event).join('\n')}
-        </AppText>
-      )}
+      {hasTimeColumn && <TimeColumn event={event} />}
       <Card isPadded={false} style={styles.card}>
         <Row
           aria-label={[event.title, time, ...details, t(`list.${event.list}`)].join(', ')}

@@ -1,0 +1,114 @@
+import { compact, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { OptionSheet } from '../../components/OptionSheet';
+import { RetryNotice } from '../../components/RetryNotice';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import type { LocalDate } from '../../domain/dates';
+import type { EventRecord } from '../../domain/events/event';
+import type { EventDetails } from '../../domain/events/eventDraft';
+import { canBecomeActivity, isEnclosingEvent } from '../../domain/trips/tripLink';
+import { useDayEvents } from '../../hooks/schedule';
+import { useTrip } from '../../hooks/trips';
+import { useFormatter } from '../../i18n';
+import { useEventForm } from '../shared/useEventForm';
+
+export interface TripFieldProps {
+  eventId: string;
+  savedEvent: EventDetails | null;
+}
+
+function TripPicker({ eventId, date }: { eventId: string; date: LocalDate }) {
+  const { t } = useTranslation(['trips', 'common']);
+  const { formatDateRangeWithYear } = useFormatter();
+  const { control, getValues, setValue } = useEventForm();
+  const [tripId, endDate] = useWatch({ control, name: ['tripId', 'endDate'] });
+  const { data: dayEvents = [] } = useDayEvents(date);
+  const { data: currentTrip, isError, refetch } = useTrip(tripId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [unconfirmedTrip, setUnconfirmedTrip] = useState<EventRecord | null>(null);
+
+  const enclosingEvents = dayEvents.filter(
+    event => event.id !== eventId && isEnclosingEvent(event, { date, endDate }),
+  );
+  const trips = uniqBy(compact([...enclosingEvents, currentTrip]), trip => trip.id);
+  const findTrip = (id: string | null) => trips.find(trip => trip.id === id);
+  const formatList = ({ list }: EventRecord) => t(`common:list.${list}`);
+
+  function joinTrip({ id, list }: EventRecord) {
+    setUnconfirmedTrip(null);
+    setValue('tripId', id);
+    setValue('list', list);
+  }
+
+  function handleSelect(selectedId: string | null) {
+    const trip = findTrip(selectedId);
+    if (!trip) {
+      setValue('tripId', null);
+    } else if (trip.list === getValues('list')) {
+      joinTrip(trip);
+    } else {
+      setUnconfirmedTrip(trip);
+    }
+  }
+
+  if (isError) {
+    return <RetryNotice message={t('field.loadFailed')} onRetry={refetch} />;
+  }
+  if (tripId === null && trips.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="bag-suitcase-outline"
+          title={t('field.title')}
+          value={tripId === null ? t('common:none') : findTrip(tripId)?.title}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      <OptionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('field.title')}
+        options={[
+          { value: null, label: t('common:none') },
+          ...trips.map(trip => ({
+            value: trip.id,
+            label: trip.title,
+            subtitle: `${formatDateRangeWithYear(trip.date, trip.endDate)} · ${formatList(trip)}`,
+          })),
+        ]}
+        value={tripId}
+        onSelect={handleSelect}
+      />
+      {unconfirmedTrip && (
+        <ConfirmationSheet
+          isOpen
+          onClose={() => setUnconfirmedTrip(null)}
+          title={t('listChange.title', { list: formatList(unconfirmedTrip) })}
+          message={t('listChange.thisEvent', {
+            title: unconfirmedTrip.title,
+            list: formatList(unconfirmedTrip),
+          })}
+          actions={[{ label: t('listChange.confirm'), onPress: () => joinTrip(unconfirmedTrip) }]}
+        />
+      )}
+    </>
+  );
+}
+
+/** "Part of", for an activity and for an event that can become one. */
+export function TripField({ eventId, savedEvent }: TripFieldProps) {
+  const { control } = useEventForm();
+  const [date, rule, tripId] = useWatch({ control, name: ['date', 'recurrence', 'tripId'] });
+  const canJoin = rule === null && (savedEvent === null || canBecomeActivity(savedEvent));
+  return date !== null && (tripId !== null || canJoin) ? (
+    <TripPicker eventId={eventId} date={date} />
+  ) : null;
+}

@@ -1,0 +1,60 @@
+import { compact } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { GenreIcon } from '../../components/GenreIcon';
+import { Row } from '../../components/Row';
+import { calculateCostTotals } from '../../domain/budget/costs';
+import type { DayEvent } from '../../domain/schedule/daySchedule';
+import { useFormatter } from '../../i18n';
+import { createCostText } from '../../i18n/costText';
+import { createScheduleText } from '../../i18n/scheduleText';
+import { spacing, useIsCompactLayout } from '../../theme';
+import { TimeColumn, useEventDescription } from '../schedule/DayEventRow';
+
+export interface ActivityRowProps {
+  activity: DayEvent;
+  onPress: () => void;
+}
+
+/** Each amount is the actual, or the budget in a lighter color while nothing is paid. */
+export function ActivityRow({ activity, onPress }: ActivityRowProps) {
+  const formatter = useFormatter();
+  const { formatTimeOnDay, formatDayNumber } = createScheduleText(formatter);
+  const description = useEventDescription(activity);
+  const hasTimeColumn = !useIsCompactLayout();
+  const time = formatTimeOnDay(activity);
+  const details = compact([formatDayNumber(activity), description]);
+  const totals = activity.dayNumber === 1 ? calculateCostTotals(activity.budgetItems) : [];
+  const totalTexts = createCostText(formatter).formatLabeledTotals(totals);
+
+  return (
+    <Row
+      aria-label={[activity.title, time, ...details, ...totalTexts].join(', ')}
+      title={activity.title}
+      subtitle={(hasTimeColumn ? details : [time, ...details]).join(' · ')}
+      maxLineCount={2}
+      leading={
+        <View style={styles.leading}>
+          {hasTimeColumn && <TimeColumn event={activity} />}
+          <GenreIcon iconKey={activity.genre?.iconKey ?? null} />
+        </View>
+      }
+      trailing={totals.map(({ currency, budgetMinor, actualMinor }) => (
+        <AppText
+          key={currency}
+          variant="mono"
+          color={actualMinor === null ? 'textTertiary' : 'textPrimary'}
+          align="right"
+        >
+          {formatter.formatMoney(actualMinor ?? budgetMinor, currency)}
+        </AppText>
+      ))}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+});
