@@ -8,7 +8,7 @@ export interface NumberFormatter {
   /** `¥8,500`, or `≈ ¥8,500` for an amount that an exchange rate converted. */
   formatMoney: (minor: number, currency: string, isConverted?: boolean) => string;
   /** `+¥1,900`, `−¥1,500` or `¥0` */
-  formatSignedMoney: (minor: number, currency: string) => string;
+  formatSignedMoney: (minor: number, currency: string, isConverted?: boolean) => string;
   /** `8,500` */
   formatAmount: (minor: number, currency: string) => string;
   /** `+1,900`, `−1,500` or `0` */
@@ -28,6 +28,10 @@ function prependMinusSign(value: number, text: string): string {
 
 function prependPlusSign(value: number, text: string): string {
   return value > 0 ? `+${text}` : text;
+}
+
+function prependConversionSign(isConverted: boolean, text: string): string {
+  return isConverted ? `≈${NO_BREAK_SPACE}${text}` : text;
 }
 
 export function createNumberFormatter(deviceLocale: DeviceLocale): NumberFormatter {
@@ -50,17 +54,18 @@ export function createNumberFormatter(deviceLocale: DeviceLocale): NumberFormatt
     return prependMinusSign(minor, formatMinorUnits(minor, currency));
   }
 
-  function formatMoney(minor: number, currency: string, isConverted = false): string {
+  function formatExactMoney(minor: number, currency: string): string {
     const prefix = CURRENCY_SYMBOLS[currency] ?? currency + NO_BREAK_SPACE;
-    const text = prependMinusSign(minor, prefix + formatMinorUnits(minor, currency));
-    return isConverted ? `≈${NO_BREAK_SPACE}${text}` : text;
+    return prependMinusSign(minor, prefix + formatMinorUnits(minor, currency));
   }
 
   return {
     formatNumber: (value, fractionDigitCount = 0) =>
       prependMinusSign(value, formatMagnitude(value, fractionDigitCount)),
-    formatMoney,
-    formatSignedMoney: (minor, currency) => prependPlusSign(minor, formatMoney(minor, currency)),
+    formatMoney: (minor, currency, isConverted = false) =>
+      prependConversionSign(isConverted, formatExactMoney(minor, currency)),
+    formatSignedMoney: (minor, currency, isConverted = false) =>
+      prependConversionSign(isConverted, prependPlusSign(minor, formatExactMoney(minor, currency))),
     formatAmount,
     formatSignedAmount: (minor, currency) => prependPlusSign(minor, formatAmount(minor, currency)),
     formatEditableAmount: (minor, currency) => formatMinorUnits(minor, currency, ''),

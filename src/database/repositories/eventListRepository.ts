@@ -10,6 +10,7 @@ import {
   type EventSummary,
   type MonthSummary,
 } from '../../domain/eventList/eventListing';
+import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
 import type { Genre } from '../../domain/genres/genre';
 import { collapseSeries } from '../collapseSeries';
 import { selectEvents, type EventSelection } from '../eventSelection';
@@ -94,7 +95,7 @@ export async function getEventPage(
   const events = await readAfterCursor(
     selection,
     { sortKey: SORT_KEYS[order], cursor, limit: pageSize },
-    range => listEventSummaries(database, range),
+    range => listEventSummaries(database, range, { isGroupedByTrip: isGroupedByTrip(filter) }),
   );
   const months = order === 'custom' ? [] : events.map(getEventMonth);
   return {

@@ -1,11 +1,12 @@
-import { groupBy, omit } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import { calculateCostTotals } from '../../domain/budget/costs';
 import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { isDated, type Dated } from '../../domain/events/eventDates';
 import { toValueList } from '../batching';
-import { selectEventCosts } from '../eventCosts';
+import { listCostSums } from '../eventCosts';
 import type { EventSelection } from '../eventSelection';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
@@ -29,10 +30,11 @@ const JOINED_COLUMNS = [
   CHECKLIST_SUMMARY_JSON.as('checklist'),
 ] as const;
 
-/** Reads the events of `selection`, in its order, with at most two queries. */
+/** Reads the events of `selection`, in its order, with at most three queries. */
 export async function listEventSummaries(
   database: Database,
   selection: EventSelection,
+  { isGroupedByTrip = true } = {},
 ): Promise<EventSummary[]> {
   const events = await selection
     .select(['id', 'title', 'list', 'date', 'startTime', 'endDate'])
@@ -43,16 +45,16 @@ export async function listEventSummaries(
   }
   const eventIds = toValueList(events.map(event => event.id));
   const listedEvents = database.selectFrom('event').where('event.id', 'in', eventIds);
-  const costs = await selectEventCosts(database, listedEvents)
-    .select(['eventId', 'currency', 'budgetMinor', 'actualMinor'])
-    .orderBy('firstItemOrder')
-    .execute();
-  const costsByEventId = groupBy(costs, cost => cost.eventId);
+  const costs = await listCostSums(database, listedEvents, {
+    groupKey: sql<string>`event.id`,
+    isGroupedByTrip,
+  });
+  const costsByEventId = groupBy(costs, cost => String(cost.groupKey));
   return events.map(event => ({
     ...event,
     isRepeating: Boolean(event.isRepeating),
     checklist: parseChecklistSummary(event.checklist),
-    costTotals: (costsByEventId[event.id] ?? []).map(cost => omit(cost, ['eventId'])),
+    costTotals: calculateCostTotals(costsByEventId[event.id] ?? []),
   }));
 }
 

@@ -2,14 +2,16 @@ import { mapValues, orderBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { CostTotal } from '../../domain/budget/costs';
+import { calculateListTotals } from '../../domain/budget/costSums';
 import type { EventFilter } from '../../domain/eventList/eventListing';
 import {
   listFilterAlternatives,
   type MatchingAlternative,
 } from '../../domain/eventList/filterAlternatives';
+import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
 import type { TagUsage } from '../../domain/tags/tag';
 import { toValueList } from '../batching';
-import { selectListTotals } from '../eventCosts';
+import { listCostSums } from '../eventCosts';
 import { selectEvents } from '../eventSelection';
 import type { Database } from '../schema';
 import { listTags } from './tagRepository';
@@ -26,10 +28,10 @@ export async function getFilterSummary(
   database: Database,
   filter: EventFilter,
 ): Promise<{ eventCount: number; totals: CostTotal[] }> {
-  return {
-    eventCount: await countEvents(database, filter),
-    totals: await selectListTotals(database, selectEvents(database, filter)).execute(),
-  };
+  const sums = await listCostSums(database, selectEvents(database, filter), {
+    isGroupedByTrip: isGroupedByTrip(filter),
+  });
+  return { eventCount: await countEvents(database, filter), totals: calculateListTotals(sums) };
 }
 
 async function countEventsByTagId(database: Database, filter: EventFilter) {

@@ -1,30 +1,36 @@
-import { compact, omit } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import { calculateListTotals } from '../../domain/budget/costSums';
 import { getMonthRange, type YearMonth } from '../../domain/dates';
 import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
+import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
 import { toValueList } from '../batching';
-import { selectListTotals } from '../eventCosts';
+import { listCostSums } from '../eventCosts';
 import { selectEvents, type EventSelection } from '../eventSelection';
 import type { Database } from '../schema';
 
-const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`.as('month');
+const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`;
 const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
 
 async function summarizeByMonth(
   database: Database,
   selection: EventSelection,
+  filter: EventFilter,
 ): Promise<MonthSummary[]> {
-  const counts = await selection.select([MONTH, EVENT_COUNT]).groupBy('month').execute();
-  const totals = await selectListTotals(database, selection)
-    .select(MONTH)
+  const counts = await selection
+    .select([MONTH.as('month'), EVENT_COUNT])
     .groupBy('month')
     .execute();
+  const sums = await listCostSums(database, selection, {
+    groupKey: MONTH,
+    isGroupedByTrip: isGroupedByTrip(filter),
+  });
 
   return counts.map(({ month, eventCount }) => ({
     month,
     eventCount,
-    totals: totals.filter(total => total.month === month).map(total => omit(total, ['month'])),
+    totals: calculateListTotals(sums.filter(sum => sum.groupKey === month)),
   }));
 }
 
@@ -42,7 +48,7 @@ function selectMonths(
   return selection
     .where('date', '>=', getMonthRange(firstMonth).firstDate)
     .where('date', '<=', getMonthRange(lastMonth).lastDate)
-    .where(MONTH.expression, 'in', toValueList(months));
+    .where(MONTH, 'in', toValueList(months));
 }
 
 /** Summarizes each of `months` whole. A null month stands for the Someday events. */
@@ -56,6 +62,8 @@ export async function listMonthSummaries(
     selectMonths(selection, compact(months)),
     months.includes(null) && selection.where('date', 'is', null),
   ]);
-  const summaries = await Promise.all(ranges.map(range => summarizeByMonth(database, range)));
+  const summaries = await Promise.all(
+    ranges.map(range => summarizeByMonth(database, range, filter)),
+  );
   return summaries.flat();
 }

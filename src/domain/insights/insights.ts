@@ -1,12 +1,13 @@
 import { range } from 'es-toolkit';
 
 import type { BudgetCategory } from '../budget/budgetItem';
+import { hasSpending, type CostTotal } from '../budget/costs';
 import { getYearRange, MAX_DATE, MIN_DATE, MONTH_NUMBERS, type DateRange } from '../dates';
 import type { Genre } from '../genres/genre';
 import type { Tag } from '../tags/tag';
 import { sumTotals, type Totals } from './totals';
 
-/** A calendar year, or every date. An event belongs to the period of its start date. */
+/** A calendar year, or every date. An event or a whole trip belongs to the period of its first day. */
 export type InsightsPeriod = number | 'allTime';
 
 export interface IntervalTotals extends Totals {
@@ -14,7 +15,8 @@ export interface IntervalTotals extends Totals {
   intervalNumber: number;
 }
 
-export type GroupTotals = Pick<Totals, 'eventCount' | 'actualMinor'>;
+export type GroupSpending = Pick<Totals, 'actualMinor' | 'isActualConverted'>;
+export type GroupTotals = GroupSpending & Pick<Totals, 'eventCount'>;
 
 export interface GenreTotals extends GroupTotals {
   /** Null for the events without a genre. */
@@ -23,9 +25,8 @@ export interface GenreTotals extends GroupTotals {
 
 export type TagTotals = Tag & GroupTotals;
 
-export interface CategoryTotals {
+export interface CategoryTotals extends GroupSpending {
   category: BudgetCategory;
-  actualMinor: number;
 }
 
 export interface DestinationRanking {
@@ -38,12 +39,6 @@ export interface YearUsage {
   wentEventCount: number;
 }
 
-export interface CurrencyUsage {
-  currency: string;
-  /** The sum of the actuals of Went events. */
-  spentMinor: number;
-}
-
 /** Every figure but `wantTotals` covers Went events only. */
 export interface Insights {
   period: InsightsPeriod;
@@ -52,8 +47,12 @@ export interface Insights {
   /** Whether no year has a Went event. */
   isWentListEmpty: boolean;
   currency: string;
-  /** The currencies of the period's budget items, the most used first. */
+  /** The currencies of the period's totals, the most used first. */
   currencies: string[];
+  /** The Went actuals and Want budgets that no rate converts to `currency`. */
+  uncountedTotals: CostTotal[];
+  /** Null unless the chart has spending by month, in the currency of the monthly budget. */
+  monthlyBudgetMinor: number | null;
   wentTotals: Totals;
   wantTotals: Totals;
   /** Null for `allTime`, and when the year before has no Went events. */
@@ -82,11 +81,11 @@ export function chooseDefaultYear(usages: readonly YearUsage[], currentYear: num
  * spending, or among all when none has any: `defaultCurrency`, or else the first of `usages`.
  */
 export function chooseCurrency(
-  usages: readonly CurrencyUsage[],
+  usages: readonly CostTotal[],
   selectedCurrency: string | null,
   defaultCurrency: string,
 ): string {
-  const spendingUsages = usages.filter(usage => usage.spentMinor > 0);
+  const spendingUsages = usages.filter(hasSpending);
   const candidates = spendingUsages.length > 0 ? spendingUsages : usages;
   const chosenUsage =
     usages.find(usage => usage.currency === selectedCurrency) ??

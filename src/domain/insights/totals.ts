@@ -1,9 +1,15 @@
 import { sumBy } from 'es-toolkit';
 
-import { getBudgetVerdict, type BudgetVerdict, type Cost } from '../budget/costs';
+import {
+  getBudgetVerdict,
+  mergeConversionFlags,
+  type BudgetVerdict,
+  type ConversionFlags,
+} from '../budget/costs';
+import type { CostSum } from '../budget/costSums';
 
-/** `eventCount` covers every event. The amounts cover the budget items of one currency. */
-export interface Totals {
+/** `eventCount` covers every event. The amounts are in, or converted to, one currency. */
+export interface Totals extends ConversionFlags {
   eventCount: number;
   budgetMinor: number;
   actualMinor: number;
@@ -13,8 +19,7 @@ export interface Totals {
   uncomparedBudgetMinor: number;
 }
 
-/** Each of `costs` is one event's total, or the sum of events that all have or all lack a verdict. */
-export function calculateTotals(eventCount: number, costs: readonly Cost[]): Totals {
+export function calculateTotals(eventCount: number, costs: readonly CostSum[]): Totals {
   const uncomparedCosts = costs.filter(cost => getBudgetVerdict(cost) === null);
   return {
     eventCount,
@@ -22,17 +27,20 @@ export function calculateTotals(eventCount: number, costs: readonly Cost[]): Tot
     actualMinor: sumBy(costs, cost => cost.actualMinor ?? 0),
     uncomparedActualMinor: sumBy(uncomparedCosts, cost => cost.actualMinor ?? 0),
     uncomparedBudgetMinor: sumBy(uncomparedCosts, cost => cost.budgetMinor),
+    ...mergeConversionFlags(costs),
   };
 }
 
 export function sumTotals(addends: readonly Totals[]): Totals {
-  const sumField = (field: keyof Totals) => sumBy(addends, totals => totals[field]);
+  const sumField = (field: Exclude<keyof Totals, keyof ConversionFlags>) =>
+    sumBy(addends, totals => totals[field]);
   return {
     eventCount: sumField('eventCount'),
     budgetMinor: sumField('budgetMinor'),
     actualMinor: sumField('actualMinor'),
     uncomparedActualMinor: sumField('uncomparedActualMinor'),
     uncomparedBudgetMinor: sumField('uncomparedBudgetMinor'),
+    ...mergeConversionFlags(addends),
   };
 }
 
@@ -45,6 +53,7 @@ export function getComparedCost(totals: Totals) {
   return {
     budgetMinor: totals.budgetMinor - totals.uncomparedBudgetMinor,
     actualMinor: totals.actualMinor - totals.uncomparedActualMinor,
+    ...mergeConversionFlags([totals]),
   };
 }
 

@@ -14,6 +14,7 @@ export const costs = {
   markedAsPaid_one: '{{count}} item marked as paid',
   markedAsPaid_other: '{{count}} items marked as paid',
   withoutRate: '{{amounts}} without a rate',
+  notCounted: 'Not counted: {{amounts}}, with no rate to {{currency}}',
   rate: {
     title: 'Exchange rate',
     tripHint:
@@ -34,7 +35,6 @@ export const costs = {
     hint: 'What you can spend on events in a month. Home shows what is left of it, from this month on.',
     remove: 'Remove monthly budget',
     planned: '{{amount}}\u00a0planned',
-    notCounted: 'Not counted: {{amounts}}, with no rate to {{currency}}',
     loadFailed: 'The monthly budget could not be loaded.',
     legend: 'Monthly budget {{amount}}',
   },

@@ -15,6 +15,7 @@ export const costs: Translation<'costs'> = {
   paidAsBudgeted: '予算どおり支払い',
   markedAsPaid_other: '{{count}}件を支払い済みにしました',
   withoutRate: 'レート未設定 {{amounts}}',
+  notCounted: '{{currency}}へのレートがないため対象外：{{amounts}}',
   rate: {
     title: '為替レート',
     tripHint:
@@ -35,7 +36,6 @@ export const costs: Translation<'costs'> = {
     hint: '1か月にイベントに使える金額です。今月以降の残りがホームに表示されます。',
     remove: '月の予算を削除',
     planned: '予定\u00a0{{amount}}',
-    notCounted: '{{currency}}へのレートがないため対象外：{{amounts}}',
     loadFailed: '月の予算を読み込めませんでした。',
     legend: '月の予算 {{amount}}',
   },

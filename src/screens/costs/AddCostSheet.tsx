@@ -1,7 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../components/Chip';
 import { CurrencySheet } from '../../components/CurrencySheet';
 import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
@@ -13,7 +12,7 @@ import { useSettings } from '../../hooks/settings';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { useFormatter } from '../../i18n';
 import { CategoryField } from './CategoryField';
-import { PaymentField } from './PaymentField';
+import { LargeAmountField } from './LargeAmountField';
 import { useBudgetItemForm } from './useBudgetItemForm';
 
 export interface AddCostSheetProps {
@@ -53,16 +52,10 @@ export function AddCostSheet({ event, onClose }: AddCostSheetProps) {
         onClose={onClose}
       >
         <FormProvider {...form}>
-          <PaymentField
+          <LargeAmountField
+            name="actualInput"
             currency={currency}
-            trailing={
-              <Chip
-                label={currency}
-                aria-label={t('currencyLabel', { currency })}
-                trailingIcon="menu-down"
-                onPress={openCurrencySheet}
-              />
-            }
+            onCurrencyPress={openCurrencySheet}
             onSubmit={handleSave}
           />
           <CategoryField />

@@ -6,7 +6,7 @@ import type { BudgetItem } from '../../domain/budget/budgetItem';
 import { hasBudget } from '../../domain/budget/costs';
 import { useSetActuals } from '../../hooks/costs';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
-import { PaymentField } from './PaymentField';
+import { LargeAmountField } from './LargeAmountField';
 import { useBudgetItemForm } from './useBudgetItemForm';
 
 export interface PaymentSheetProps {
@@ -39,7 +39,7 @@ export function PaymentSheet({ eventId, item, onClose }: PaymentSheetProps) {
       onClose={onClose}
     >
       <FormProvider {...form}>
-        <PaymentField currency={item.currency} onSubmit={handleSave} />
+        <LargeAmountField name="actualInput" currency={item.currency} onSubmit={handleSave} />
       </FormProvider>
     </FormSheet>
   );

@@ -4,10 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useToday } from '../../context/TodayProvider';
+import { getMonthlyBudget } from '../../domain/budget/monthlyBudget';
+import { getYearMonth } from '../../domain/dates';
 import type { MonthSummary } from '../../domain/eventList/eventListing';
+import { useSettings } from '../../hooks/settings';
 import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
 import { sizes, spacing } from '../../theme';
+import { MonthlyBudgetBar } from './MonthlyBudgetBar';
 
 export interface MonthHeaderProps {
   summary: MonthSummary;
@@ -18,6 +23,8 @@ export interface MonthHeaderProps {
 export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const currentMonth = getYearMonth(useToday());
+  const budget = getMonthlyBudget(useSettings());
   const monthName =
     summary.month === null ? t('someday') : formatter.formatMonthYear(summary.month);
   const countText = t('eventCount', { count: summary.eventCount });
@@ -36,7 +43,7 @@ export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
     </>
   );
 
-  return onPress ? (
+  const header = onPress ? (
     <PressableSurface
       aria-label={[monthName, ...figures].join(', ')}
       onPress={onPress}
@@ -46,6 +53,15 @@ export function MonthHeader({ summary, onPress }: MonthHeaderProps) {
     </PressableSurface>
   ) : (
     <View style={styles.header}>{content}</View>
+  );
+
+  return (
+    <>
+      {header}
+      {budget && summary.month !== null && summary.month >= currentMonth && (
+        <MonthlyBudgetBar budget={budget} month={summary.month} />
+      )}
+    </>
   );
 }
 

@@ -24,6 +24,11 @@ function toBarHeight(fraction: number): number {
   return fraction > 0 ? Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT) : 0;
 }
 
+/** Returns the distance from the top of the chart to the top of a bar. */
+export function getBarTop(fraction: number): number {
+  return CHART_HEIGHT - toBarHeight(fraction);
+}
+
 function getRectGeometry(width: number, height: number) {
   return { y: CHART_HEIGHT - height, width, height, rx: Math.min(CORNER_RADIUS, height / 2) };
 }

@@ -7,6 +7,7 @@ import { getTotalsVerdict, hasAmounts } from '../../domain/insights/totals';
 import { sizes, spacing } from '../../theme';
 import { Bar } from './Bar';
 import type { InsightsProps } from './InsightsProps';
+import { MonthlyBudgetLine } from './MonthlyBudgetLine';
 import { useChartText } from './useChartText';
 
 const MONTH_BAR_WIDTH = 18;
@@ -27,9 +28,10 @@ export interface BarChartProps extends InsightsProps {
 export function BarChart({ insights, selectedNumber, onSelect }: BarChartProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { formatAxisLabel, describeInterval } = useChartText(insights);
-  const { period, intervals, wentTotals } = insights;
+  const { period, intervals, wentTotals, monthlyBudgetMinor } = insights;
   const valueField = hasAmounts(wentTotals) ? 'actualMinor' : 'eventCount';
   const maxValue = Math.max(
+    monthlyBudgetMinor ?? 0,
     ...intervals.flatMap(interval => [interval[valueField], interval.budgetMinor]),
   );
 
@@ -69,6 +71,9 @@ export function BarChart({ insights, selectedNumber, onSelect }: BarChartProps) 
           </PressableSurface>
         );
       })}
+      {monthlyBudgetMinor !== null && (
+        <MonthlyBudgetLine fraction={monthlyBudgetMinor / maxValue} />
+      )}
     </ScrollView>
   );
 }

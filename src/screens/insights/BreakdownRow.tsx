@@ -6,14 +6,14 @@ import { AppText } from '../../components/AppText';
 import { IconTile, type IconTileProps } from '../../components/IconTile';
 import { PressableSurface } from '../../components/PressableSurface';
 import { ProgressBar } from '../../components/ProgressBar';
+import type { GroupSpending } from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 
-export interface BreakdownEntry {
+export interface BreakdownEntry extends GroupSpending {
   id: string;
   name: string;
   appearance: Pick<IconTileProps, 'icon' | 'tone'>;
-  actualMinor: number;
   eventCount?: number;
   onPress?: () => void;
 }
@@ -31,7 +31,9 @@ export function BreakdownRow({ entry, largestEntry, currency }: BreakdownRowProp
   const { name, appearance, actualMinor, eventCount, onPress } = entry;
   const hasSpending = largestEntry.actualMinor > 0;
   const barField = hasSpending ? 'actualMinor' : 'eventCount';
-  const amountText = hasSpending ? formatMoney(actualMinor, currency) : null;
+  const amountText = hasSpending
+    ? formatMoney(actualMinor, currency, entry.isActualConverted)
+    : null;
   const label = compact([
     name,
     eventCount && t('eventCount', { count: eventCount }),

@@ -34,12 +34,12 @@ export function Breakdowns({ insights }: InsightsProps) {
     };
   }
 
-  function toCategoryEntry({ category, actualMinor }: CategoryTotals): BreakdownEntry {
+  function toCategoryEntry({ category, ...spending }: CategoryTotals): BreakdownEntry {
     return {
+      ...spending,
       id: category,
       name: t(`common:budgetCategory.${category}`),
       appearance: BUDGET_CATEGORY_APPEARANCES[category],
-      actualMinor,
     };
   }
 

@@ -5,19 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { hasAmounts } from '../../domain/insights/totals';
+import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 import { BarChart } from './BarChart';
 import { BudgetStatusBadge } from './BudgetStatusBadge';
-import { ChartLegend } from './ChartLegend';
+import { ChartLegend, LegendItem } from './ChartLegend';
 import type { InsightsProps } from './InsightsProps';
 import { IntervalFigures } from './IntervalFigures';
 import { useChartText } from './useChartText';
 
 export function ChartCard({ insights }: InsightsProps) {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'costs']);
+  const { formatMoney } = useFormatter();
   const { formatUncomparedAmounts } = useChartText(insights);
   const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
-  const { period, intervals, wentTotals } = insights;
+  const { period, intervals, wentTotals, currency, monthlyBudgetMinor } = insights;
   const selectedInterval = intervals.find(interval => interval.intervalNumber === selectedNumber);
   const intervalUnit = period === 'allTime' ? 'year' : 'month';
   const titleKey = hasAmounts(wentTotals) ? 'spendingTitle' : 'eventsTitle';
@@ -36,6 +38,18 @@ export function ChartCard({ insights }: InsightsProps) {
       ) : (
         <View style={styles.footer}>
           <ChartLegend insights={insights} />
+          {monthlyBudgetMinor !== null && (
+            <View style={styles.lineLegend}>
+              <LegendItem
+                name="minus"
+                size={16}
+                color="textSecondary"
+                label={t('costs:monthlyBudget.legend', {
+                  amount: formatMoney(monthlyBudgetMinor, currency),
+                })}
+              />
+            </View>
+          )}
           {formatUncomparedAmounts(wentTotals).map(text => (
             <AppText key={text} variant="caption" color="textTertiary" align="center">
               {t('chart.notCompared', { text })}
@@ -50,6 +64,7 @@ export function ChartCard({ insights }: InsightsProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   footer: { gap: spacing.xs },
+  lineLegend: { alignItems: 'center' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

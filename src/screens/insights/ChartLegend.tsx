@@ -7,7 +7,7 @@ import { getTotalsVerdict, hasAmounts } from '../../domain/insights/totals';
 import { spacing } from '../../theme';
 import type { InsightsProps } from './InsightsProps';
 
-function LegendItem({ label, ...iconProps }: IconProps & { label: string }) {
+export function LegendItem({ label, ...iconProps }: IconProps & { label: string }) {
   return (
     <View style={styles.item}>
       <Icon size={11} {...iconProps} />

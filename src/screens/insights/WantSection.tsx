@@ -20,8 +20,14 @@ export function WantSection({ insights: { wantTotals, currency } }: InsightsProp
     >
       <FigureRow
         figures={[
-          { label: t('want.budgeted'), value: formatMoney(wantTotals.budgetMinor, currency) },
-          { label: t('want.paid'), value: formatMoney(wantTotals.actualMinor, currency) },
+          {
+            label: t('want.budgeted'),
+            value: formatMoney(wantTotals.budgetMinor, currency, wantTotals.isBudgetConverted),
+          },
+          {
+            label: t('want.paid'),
+            value: formatMoney(wantTotals.actualMinor, currency, wantTotals.isActualConverted),
+          },
         ]}
       />
     </Section>

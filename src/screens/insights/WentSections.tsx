@@ -29,7 +29,10 @@ export function WentSections({ insights }: InsightsProps) {
             label: t('figures.destinations', { count: distinctCount }),
             value: formatNumber(distinctCount),
           },
-          { label: t('spent'), value: formatMoney(wentTotals.actualMinor, currency) },
+          {
+            label: t('spent'),
+            value: formatMoney(wentTotals.actualMinor, currency, wentTotals.isActualConverted),
+          },
         ]}
       />
       <ChartCard insights={insights} />

@@ -6,16 +6,17 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useToday } from '../../context/TodayProvider';
+import { mergeConversionFlags } from '../../domain/budget/costs';
 import { getYear } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
 import type { InsightsProps } from './InsightsProps';
 
 interface ChangeRowProps {
   title: string;
-  value: number;
-  previousValue: number;
-  previousYearText: string;
-  formatValue: (value: number) => string;
+  change: number;
+  /** The text of `change`, with its sign. */
+  signedChangeText: string;
+  subtitle: string;
 }
 
 function getTrendIcon(change: number): IconName {
@@ -25,15 +26,9 @@ function getTrendIcon(change: number): IconName {
   return change > 0 ? 'trending-up' : 'trending-down';
 }
 
-function ChangeRow({ title, value, previousValue, previousYearText, formatValue }: ChangeRowProps) {
+function ChangeRow({ title, change, signedChangeText, subtitle }: ChangeRowProps) {
   const { t } = useTranslation('insights');
-  const change = value - previousValue;
-  const plusSign = change > 0 ? '+' : '';
-  const changeText = change === 0 ? t('comparison.noChange') : plusSign + formatValue(change);
-  const subtitle = t('comparison.previousValue', {
-    value: formatValue(previousValue),
-    year: previousYearText,
-  });
+  const changeText = change === 0 ? t('comparison.noChange') : signedChangeText;
 
   return (
     <Row
@@ -51,13 +46,18 @@ function ChangeRow({ title, value, previousValue, previousYearText, formatValue 
 
 export function YearComparison({ insights }: InsightsProps) {
   const { t } = useTranslation('insights');
-  const { formatMoney, formatNumber, formatYear } = useFormatter();
+  const { formatMoney, formatSignedMoney, formatNumber, formatYear } = useFormatter();
   const isCurrentYear = insights.period === getYear(useToday());
   const { wentTotals, previousYear, currency } = insights;
   if (!previousYear) {
     return null;
   }
   const year = formatYear(previousYear.year);
+  const previous = previousYear.totals;
+  const countChange = wentTotals.eventCount - previous.eventCount;
+  const spendingChange = wentTotals.actualMinor - previous.actualMinor;
+  const { isActualConverted } = mergeConversionFlags([wentTotals, previous]);
+  const previousSpending = formatMoney(previous.actualMinor, currency, previous.isActualConverted);
 
   return (
     <Section
@@ -67,18 +67,19 @@ export function YearComparison({ insights }: InsightsProps) {
       <RowGroup>
         <ChangeRow
           title={t('events')}
-          value={wentTotals.eventCount}
-          previousValue={previousYear.totals.eventCount}
-          previousYearText={year}
-          formatValue={formatNumber}
+          change={countChange}
+          signedChangeText={(countChange > 0 ? '+' : '') + formatNumber(countChange)}
+          subtitle={t('comparison.previousValue', {
+            value: formatNumber(previous.eventCount),
+            year,
+          })}
         />
-        {(wentTotals.actualMinor > 0 || previousYear.totals.actualMinor > 0) && (
+        {(wentTotals.actualMinor > 0 || previous.actualMinor > 0) && (
           <ChangeRow
             title={t('spent')}
-            value={wentTotals.actualMinor}
-            previousValue={previousYear.totals.actualMinor}
-            previousYearText={year}
-            formatValue={minor => formatMoney(minor, currency)}
+            change={spendingChange}
+            signedChangeText={formatSignedMoney(spendingChange, currency, isActualConverted)}
+            subtitle={t('comparison.previousValue', { value: previousSpending, year })}
           />
         )}
       </RowGroup>

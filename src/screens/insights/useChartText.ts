@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { isConverted } from '../../domain/budget/costs';
 import type { Insights, IntervalTotals } from '../../domain/insights/insights';
 import { getComparedCost, getTotalsVerdict, type Totals } from '../../domain/insights/totals';
 import { useFormatter } from '../../i18n';
@@ -26,24 +27,27 @@ export function useChartText({ period, currency }: Insights) {
     const verdict = getTotalsVerdict(totals);
     return (
       verdict &&
-      t(`budgetStatus.${verdict.status}`, { amount: formatMoney(verdict.amountMinor, currency) })
+      t(`budgetStatus.${verdict.status}`, {
+        amount: formatMoney(verdict.amountMinor, currency, isConverted(totals)),
+      })
     );
   }
 
   /** Names the amounts that the verdict excludes. */
-  function formatUncomparedAmounts({ uncomparedActualMinor, uncomparedBudgetMinor }: Totals) {
+  function formatUncomparedAmounts(totals: Totals) {
+    const { uncomparedActualMinor, uncomparedBudgetMinor } = totals;
+    const actual = formatMoney(uncomparedActualMinor, currency, totals.isActualConverted);
+    const budget = formatMoney(uncomparedBudgetMinor, currency, totals.isBudgetConverted);
     return compact([
-      uncomparedActualMinor > 0 &&
-        t('chart.withoutBudget', { amount: formatMoney(uncomparedActualMinor, currency) }),
-      uncomparedBudgetMinor > 0 &&
-        t('chart.withoutActual', { amount: formatMoney(uncomparedBudgetMinor, currency) }),
+      uncomparedActualMinor > 0 && t('chart.withoutBudget', { amount: actual }),
+      uncomparedBudgetMinor > 0 && t('chart.withoutActual', { amount: budget }),
     ]);
   }
 
   function describeInterval(interval: IntervalTotals): string {
     const { actualMinor, budgetMinor } = getComparedCost(interval);
-    const actual = formatMoney(actualMinor, currency);
-    const budget = formatMoney(budgetMinor, currency);
+    const actual = formatMoney(actualMinor, currency, interval.isActualConverted);
+    const budget = formatMoney(budgetMinor, currency, interval.isBudgetConverted);
     const statusText = formatBudgetStatus(interval);
     return compact([
       formatIntervalName(interval),

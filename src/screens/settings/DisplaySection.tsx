@@ -14,6 +14,7 @@ import {
 } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings';
 import { useSaveSettings } from '../shared/useSaveSettings';
+import { MonthlyBudgetRow } from './MonthlyBudgetRow';
 import { OptionRow } from './OptionRow';
 
 const APPEARANCE_ICONS: Record<Settings['appearance'], IconName> = {
@@ -37,6 +38,7 @@ export function DisplaySection() {
           value={settings.currency}
           onPress={() => setIsCurrencySheetOpen(true)}
         />
+        <MonthlyBudgetRow />
         <OptionRow
           icon="ruler"
           title={t('distance.title')}

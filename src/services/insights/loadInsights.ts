@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import {
   listCategoryTotals,
-  listCurrencyUsages,
+  listCurrencyTotals,
   listGenreTotals,
   listIntervalTotals,
   listTagTotals,
@@ -19,7 +19,7 @@ import {
   type Insights,
   type InsightsPeriod,
 } from '../../domain/insights/insights';
-import { sumTotals } from '../../domain/insights/totals';
+import { hasAmounts, sumTotals } from '../../domain/insights/totals';
 import type { ServiceContext } from '../ServiceContext';
 
 /** What the user has selected. Null selects the default. */
@@ -48,10 +48,13 @@ export async function loadInsights(
   const settings = await getSettings(database);
   const yearUsages = await listYearUsages(database);
   const period = selection.period ?? chooseDefaultYear(yearUsages, currentYear);
-  const currencyUsages = await listCurrencyUsages(database, period);
-  const currency = chooseCurrency(currencyUsages, selection.currency, settings.currency);
+  const currencyTotals = await listCurrencyTotals(database, period);
+  const currency = chooseCurrency(currencyTotals, selection.currency, settings.currency);
   const scope = { period, currency };
   const intervals = await listIntervalTotals(database, scope);
+  const wentTotals = sumTotals(intervals);
+  const hasBudgetLine =
+    period !== 'allTime' && currency === settings.monthlyBudgetCurrency && hasAmounts(wentTotals);
 
   return {
     ...scope,
@@ -59,8 +62,10 @@ export async function loadInsights(
       (left, right) => right - left,
     ),
     isWentListEmpty: yearUsages.every(usage => usage.wentEventCount === 0),
-    currencies: currencyUsages.map(usage => usage.currency),
-    wentTotals: sumTotals(intervals),
+    currencies: currencyTotals.map(total => total.currency),
+    uncountedTotals: currencyTotals.filter(total => total.currency !== currency),
+    monthlyBudgetMinor: hasBudgetLine ? settings.monthlyBudgetMinor : null,
+    wentTotals,
     wantTotals: sumTotals(await listIntervalTotals(database, scope, 'want')),
     previousYear: await loadPreviousYear(database, scope),
     intervals: addEmptyIntervals(intervals, period),

@@ -1,29 +1,36 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { AppTextInput, useInputFocus } from '../../components/AppTextInput';
+import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
+import type { AmountFieldName } from '../../domain/budget/amountFields';
 import { useFormatter } from '../../i18n';
 import { typography } from '../../theme';
 import { useAmountField } from './useAmountField';
 
-export interface PaymentFieldProps {
+export interface LargeAmountFieldProps {
+  name: AmountFieldName;
   currency: string;
-  /** Shown inside the frame, after the amount. */
-  trailing?: ReactNode;
+  /** Adds a chip with the currency, after the amount. */
+  onCurrencyPress?: () => void;
   onSubmit: () => void;
 }
 
 /** The amount is large already. Above this scale, few digits would fit. */
 const AMOUNT_MAX_FONT_SCALE = 1.3;
 
-/** The form's actual, as a large input that takes the focus on mount. */
-export function PaymentField({ currency, trailing, onSubmit }: PaymentFieldProps) {
+/** An amount of the form, as a large input that takes the focus on mount. */
+export function LargeAmountField({
+  name,
+  currency,
+  onCurrencyPress,
+  onSubmit,
+}: LargeAmountFieldProps) {
   const { t } = useTranslation('costs');
   const { formatEditableAmount } = useFormatter();
-  const { inputProps, currencySymbol, errorMessage } = useAmountField('actualInput', currency);
+  const { inputProps, currencySymbol, errorMessage } = useAmountField(name, currency);
   const { isFocused, focusHandlers } = useInputFocus({});
 
   return (
@@ -43,7 +50,14 @@ export function PaymentField({ currency, trailing, onSubmit }: PaymentFieldProps
         onSubmitEditing={onSubmit}
         style={styles.input}
       />
-      {trailing}
+      {onCurrencyPress && (
+        <Chip
+          label={currency}
+          aria-label={t('currencyLabel', { currency })}
+          trailingIcon="menu-down"
+          onPress={onCurrencyPress}
+        />
+      )}
     </Field>
   );
 }
