@@ -41,6 +41,8 @@ export interface SampleEvent {
   costs?: SampleCost[];
   destinations?: (DestinationKey | DestinationFields)[];
   photos?: SamplePhotoName[];
+  /** Each seat gets an attachment with that name. */
+  seats?: string[];
   checklist?: SampleChecklistItem[];
 }
 

@@ -20,6 +20,7 @@ import {
 } from '../../test/builders/events';
 import type { PreviewOptions } from '../preview/previewOptions';
 import { EXTREME_EVENTS } from './extremeEvents';
+import { seedSampleAttachments } from './sampleAttachments';
 import { seedSampleChecklist } from './sampleChecklists';
 import { getSampleDestination } from './sampleDestinations';
 import { USER_GENRE, type SampleCost, type SampleEvent } from './SampleEvent';
@@ -79,6 +80,7 @@ export async function seedSampleEvents(
       const draft = { ...toDraftFields(event, today), list, photos };
       const eventId = createId();
       await saveEvent(context, { eventId, draft });
+      await seedSampleAttachments(context, eventId, event.title, event.seats ?? []);
       if (event.checklist) {
         await seedSampleChecklist(context, eventId, event.checklist, today);
       }

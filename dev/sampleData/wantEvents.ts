@@ -35,6 +35,7 @@ export const WANT_EVENTS: SampleEvent[] = [
       ['food', 'Drinks', 2500, null],
     ],
     destinations: ['kannai'],
+    seats: ['Table 4 seat A', 'Table 4 seat B'],
   },
   {
     title: 'Book club',

@@ -52,21 +52,21 @@ test('recovery: a database that does not open, and its photos', async ({ page })
   await tapButton(page, translate('recovery:reset.confirm'));
   await openSettings(page);
   await captureWhenVisible(
-    getRow(page, translate('recovery:photos.title')),
+    getRow(page, translate('recovery:files.title')),
     'recovery-settings-photos',
   );
 
-  await tapRow(page, translate('recovery:photos.title'));
-  await captureWhenVisible(getSheet(page, translate('recovery:photos.title')), 'recovery-photos');
+  await tapRow(page, translate('recovery:files.title'));
+  await captureWhenVisible(getSheet(page, translate('recovery:files.title')), 'recovery-photos');
 
   await tapButton(page, translate('common:delete'));
   await captureWhenVisible(
-    page.getByText(translate('recovery:photos.deleteMessage')),
+    page.getByText(translate('recovery:files.deleteMessage')),
     'recovery-photos-delete',
   );
 
   await tapButton(page, translate('common:cancel'));
-  await tapRow(page, translate('recovery:photos.title'));
+  await tapRow(page, translate('recovery:files.title'));
   await page.evaluate(() => {
     window.previewDependencies.fileStorage.getFreeSpace = () => Promise.resolve(0);
   });

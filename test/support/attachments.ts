@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import type { Attachment } from '../../src/domain/attachments/attachment';
 import type { SelectedFile } from '../../src/interfaces/AttachmentPicker';
 import { addAttachment } from '../../src/services/attachments/addAttachments';
@@ -30,8 +32,10 @@ export async function seedAttachment(
   context: StorageContext,
   eventId: string,
   options?: SelectedFileOptions,
-): Promise<Attachment | undefined> {
+): Promise<Attachment> {
   const target = { eventId, defaultName: 'Ticket' };
   await addAttachment(context, target, buildSelectedFile(context, options));
-  return (await readEvent(context, eventId)).attachments.at(-1);
+  const attachment = (await readEvent(context, eventId)).attachments.at(-1);
+  assert(attachment, `eventId ${eventId} has no attachment`);
+  return attachment;
 }

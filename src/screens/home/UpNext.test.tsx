@@ -95,7 +95,7 @@ test('is hidden during a search', async () => {
 test('is hidden under a genre filter', async () => {
   await openWantList();
 
-  await pressButton(/^Concert/);
+  await pressControl('checkbox', 'Concert');
 
   await findCard('Blue Hour Trio');
   expect(screen.queryByTestId('up-next')).toBeNull();

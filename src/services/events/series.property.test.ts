@@ -294,6 +294,7 @@ describe('in random histories of edits, deletions, clock advances and relaunches
         wentCount: removedEvents.filter(event => event.list === 'went').length,
         actualCount: removedEvents.flatMap(event => event.budgetItems).filter(isPaid).length,
         photoCount: removedEvents.flatMap(event => event.photos).length,
+        attachmentCount: removedEvents.flatMap(event => event.attachments).length,
         checklistItemCount: removedEvents.flatMap(event => event.checklistItems).length,
         ownEditCount: removedEvents.filter(event => event.isModified).length,
       });
