@@ -43,6 +43,7 @@ const IMPORTABLE_SCREEN_DIRECTORIES = [
   'costs',
   'checklist',
   'reminder',
+  'import',
   'exchange',
   'schedule',
   'trips',

@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 
 import { code as findIso4217Entry } from 'currency-codes';
 import { compact, mapValues, pickBy, uniq, without } from 'es-toolkit';
+import { get } from 'es-toolkit/compat';
 
 const require = createRequire(import.meta.url);
 
@@ -16,6 +17,7 @@ const WEEKDAY_CODES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
 const { availableLocales } = require('cldr-core/availableLocales.json');
 const { currencyData } = require('cldr-core/supplemental/currencyData.json').supplemental;
+const { metaZones } = require('cldr-core/supplemental/metaZones.json').supplemental;
 const { weekData } = require('cldr-core/supplemental/weekData.json').supplemental;
 
 function readCurrencies(locale) {
@@ -68,6 +70,30 @@ function extractFirstWeekdays() {
   return mapValues(firstDays, weekdayCode => WEEKDAY_CODES.indexOf(weekdayCode));
 }
 
+/** Lists the ids in a tree of zones, such as `America/Indiana/Knox`, whose leaves are arrays. */
+function listZoneIds(tree) {
+  return Object.entries(tree).flatMap(([name, child]) =>
+    Array.isArray(child) ? name : listZoneIds(child).map(childId => `${name}/${childId}`),
+  );
+}
+
+/** CLDR omits a city whose name follows from the id. */
+function readZoneCity(zoneId, language) {
+  const { main } = require(`cldr-dates-full/main/${language}/timeZoneNames.json`);
+  const segments = zoneId.split('/');
+  const zone = get(main[language].dates.timeZoneNames.zone, segments);
+  return zone?.exemplarCity ?? segments.at(-1).replaceAll('_', ' ');
+}
+
+function extractZoneCities() {
+  const zoneIds = listZoneIds(metaZones.metazoneInfo.timezone).filter(
+    zoneId => zoneId.includes('/') && !zoneId.startsWith('Etc/'),
+  );
+  const readNames = zoneId =>
+    Object.fromEntries(APP_LANGUAGES.map(language => [language, readZoneCity(zoneId, language)]));
+  return Object.fromEntries(zoneIds.map(zoneId => [zoneId, readNames(zoneId)]));
+}
+
 function writeJson(fileName, value) {
   writeFileSync(`${OUTPUT_DIRECTORY}/${fileName}`, JSON.stringify(value));
 }
@@ -80,4 +106,5 @@ writeJson(
   Object.fromEntries(currencyCodes.map(code => [code, extractCurrency(code)])),
 );
 writeJson('firstWeekdays.json', extractFirstWeekdays());
+writeJson('zoneCities.json', extractZoneCities());
 copyFileSync(require.resolve('cldr-core/LICENSE'), `${OUTPUT_DIRECTORY}/LICENSE`);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { EVENT_FIELD_NAMES, recordFieldsSchema, type EventRecord } from '../domain/events/event';
+import type { ImportSnapshot } from '../domain/import/importSnapshot';
 import { buildEventSearchText } from '../domain/search';
 import type { EventTable } from './schema';
 
@@ -11,19 +12,28 @@ export const ACTIVITY_COUNT = sql<number>`(
   SELECT count(*) FROM event AS activity WHERE activity.tripId = event.id
 )`.as('activityCount');
 
-type BooleanColumn = 'mapDisplay' | 'isModified';
+type EncodedColumn = 'mapDisplay' | 'isModified' | 'importSnapshot';
 
-export function decodeEventColumns(row: Pick<EventTable, BooleanColumn>) {
-  return { mapDisplay: Boolean(row.mapDisplay), isModified: Boolean(row.isModified) };
+export function decodeImportSnapshot(json: string | null): ImportSnapshot | null {
+  return json === null ? null : (JSON.parse(json) as ImportSnapshot);
+}
+
+export function decodeEventColumns(row: Pick<EventTable, EncodedColumn>) {
+  return {
+    mapDisplay: Boolean(row.mapDisplay),
+    isModified: Boolean(row.isModified),
+    importSnapshot: decodeImportSnapshot(row.importSnapshot),
+  };
 }
 
 /** Returns the columns that are converted or derived from the fields of `event`. */
 export function encodeEventColumns(
-  event: Pick<EventRecord, 'title' | 'notes' | 'destinations' | 'checklistItems' | BooleanColumn>,
+  event: Pick<EventRecord, 'title' | 'notes' | 'destinations' | 'checklistItems' | EncodedColumn>,
 ) {
   return {
     mapDisplay: Number(event.mapDisplay),
     isModified: Number(event.isModified),
+    importSnapshot: event.importSnapshot && JSON.stringify(event.importSnapshot),
     searchText: buildEventSearchText([
       event.title,
       event.notes,

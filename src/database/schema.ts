@@ -8,12 +8,16 @@ import type { Settings } from '../domain/settings/settings';
 import type { Tag } from '../domain/tags/tag';
 import type { WithIntegerBooleans } from './booleanColumns';
 
-export interface EventTable extends WithIntegerBooleans<EventFields & RecordFields> {
+export interface EventTable extends WithIntegerBooleans<
+  EventFields & Omit<RecordFields, 'importSnapshot'>
+> {
   /** The rowid. It orders events by creation, even when their `createdAt` is equal. */
   creationIndex: GeneratedAlways<number>;
   id: string;
   sortOrder: number;
   parentEventId: string | null;
+  /** JSON. */
+  importSnapshot: string | null;
   createdAt: string;
   updatedAt: string;
   /** `startTime`, or '' without one. Page cursors compare it, which NULL would prevent. */

@@ -1,45 +1,79 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
-import type { EventRecord } from '../domain/events/event';
-import type { ImportCandidate } from '../domain/ics/importPreview';
 import type { ProgressListener } from '../interfaces/Archiver';
 import type { PickedFile } from '../interfaces/FileExchange';
-import { importEvents } from '../services/exchange/importEvents';
+import {
+  importEvents,
+  type ImportRequest,
+  type ImportResult,
+} from '../services/import/importEvents';
+import type { CalendarOptions } from '../services/import/previewCalendar';
+import { readImportFile } from '../services/import/readImportFile';
+import { undoImport } from '../services/import/undoImport';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
+
+export type { ImportResult };
 
 /** Opens the file picker. The data is null after a cancellation. */
 export function usePickCalendarFile() {
   return useServiceMutation(({ fileExchange }) => fileExchange.pickFile('calendar'));
 }
 
-/** Reads `file` once, because reading deletes it. Unmounting aborts the work. */
-export function useImportPreview(file: PickedFile, onProgress: ProgressListener) {
+/** Reads the bytes of `file` once, because reading deletes it, and keeps them until unmounting. */
+export function useImportFile(file: PickedFile) {
   const context = useServiceContext();
   return useQuery({
-    queryKey: ['importPreview', useId(), file.path],
-    queryFn: async ({ signal }) => {
-      // The dynamic import keeps ical.js from being evaluated at launch.
-      const { previewImport } = await import('../services/exchange/previewImport');
-      return previewImport(context, file, onProgress, signal);
-    },
+    queryKey: ['importFile', useId(), file.path],
+    queryFn: () => readImportFile(context, file),
     gcTime: 0,
   });
 }
 
+/** Keeps the former preview while changed `options` are applied. Unmounting aborts the work. */
+export function useCalendarPreview(
+  file: PickedFile,
+  options: CalendarOptions,
+  onProgress: ProgressListener,
+) {
+  const context = useServiceContext();
+  const { data: bytes, error: fileError } = useImportFile(file);
+  const { data, error, isPending, isPlaceholderData } = useQuery({
+    queryKey: ['calendarPreview', useId(), file.path, options],
+    queryFn: bytes
+      ? async ({ signal }) => {
+          // The dynamic import keeps the parsers and the encodings from being evaluated at launch.
+          const { previewCalendar } = await import('../services/import/previewCalendar');
+          return previewCalendar(context, { ...options, bytes }, onProgress, signal);
+        }
+      : skipToken,
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    gcTime: 0,
+  });
+  return {
+    preview: data,
+    error: fileError ?? error,
+    isReading: !fileError && (isPending || isPlaceholderData),
+  };
+}
+
 interface ImportListeners {
   onProgress: ProgressListener;
-  onSuccess: (addedEvents: EventRecord[]) => void;
-  onError: () => void;
+  onSuccess: (result: ImportResult) => void;
+  onError: (error: Error) => void;
 }
 
 /** The listeners are called even if the component has unmounted. */
 export function useImportEvents({ onProgress, ...listeners }: ImportListeners) {
   return useDatabaseMutation(
-    (context, candidates: readonly ImportCandidate[]) =>
-      importEvents(context, candidates, onProgress),
+    (context, request: ImportRequest) => importEvents(context, request, onProgress),
     listeners,
   );
+}
+
+export function useUndoImport() {
+  return useDatabaseMutation(undoImport);
 }

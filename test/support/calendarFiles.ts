@@ -1,17 +1,27 @@
-import { noop } from 'es-toolkit';
+import { noop, sortBy } from 'es-toolkit';
 
 import { parseCalendar } from '../../src/domain/ics/parseCalendar';
-import { importEvents } from '../../src/services/exchange/importEvents';
-import { previewImport } from '../../src/services/exchange/previewImport';
+import { formatZoneLabel } from '../../src/i18n/zoneText';
+import { importEvents } from '../../src/services/import/importEvents';
+import { previewCalendar, type CalendarOptions } from '../../src/services/import/previewCalendar';
 import { buildCalendarText } from '../builders/calendars';
 import type { TestContext } from './createTestContext';
 
-/** Parses a calendar that consists of `parts`, on 2027-01-09. */
+/** Parses `text` on 2027-01-09. `events` has the content of the candidates, in date order. */
+export async function parseCalendarText(text: string) {
+  const calendar = await parseCalendar(text, {
+    today: '2027-01-09',
+    deviceZoneId: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    utcZone: null,
+    formatZoneLabel: zoneId => formatZoneLabel(zoneId, 'en'),
+    reportProgress: () => Promise.resolve(),
+  });
+  const events = calendar.candidates.map(candidate => candidate.content);
+  return { ...calendar, events: sortBy(events, ['date', 'startTime']) };
+}
+
 export function parseParts(...parts: string[]) {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return parseCalendar(buildCalendarText(...parts), '2027-01-09', timeZone, () =>
-    Promise.resolve(),
-  );
+  return parseCalendarText(buildCalendarText(...parts));
 }
 
 export async function writeCalendarText({ fileStorage }: TestContext, text: string) {
@@ -20,12 +30,22 @@ export async function writeCalendarText({ fileStorage }: TestContext, text: stri
   return file;
 }
 
-export async function previewCalendarText(context: TestContext, text: string) {
-  return previewImport(context, await writeCalendarText(context, text), noop);
+export function previewCalendarText(
+  context: TestContext,
+  content: string | Buffer,
+  options: Partial<CalendarOptions> = {},
+) {
+  const bytes = new Uint8Array(Buffer.from(content));
+  const request = { bytes, encoding: 'UTF-8', utcZone: null, language: 'en', ...options } as const;
+  return previewCalendar(context, request, noop);
 }
 
-/** Imports every event that the preview offers, and resolves with the added events. */
-export async function importCalendarText(context: TestContext, text: string) {
-  const { candidates } = await previewCalendarText(context, text);
-  return importEvents(context, candidates, noop);
+/** Imports everything that the preview offers, selected or not. */
+export async function importCalendarText(
+  context: TestContext,
+  text: string,
+  options?: Partial<CalendarOptions>,
+) {
+  const { candidates } = await previewCalendarText(context, text, options);
+  return importEvents(context, { candidates, genreId: null }, noop);
 }

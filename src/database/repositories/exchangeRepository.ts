@@ -1,6 +1,5 @@
 import { groupBy } from 'es-toolkit';
 
-import { toValueList } from '../batching';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 
@@ -45,17 +44,3 @@ export async function listCostEvents(database: Database) {
 }
 
 export type CostEvent = Awaited<ReturnType<typeof listCostEvents>>[number];
-
-/** Returns those of `values` that an event has in `column`. */
-export async function findStoredValues(
-  database: Database,
-  column: 'id' | 'importKey',
-  values: readonly string[],
-): Promise<Set<string | null>> {
-  const rows = await database
-    .selectFrom('event')
-    .select(column)
-    .where(column, 'in', toValueList(values))
-    .execute();
-  return new Set(rows.map(row => row[column]));
-}

@@ -7,7 +7,7 @@ import { BackupError } from './BackupError';
 export const DATA_FILE_NAME = 'data.json';
 export const PHOTO_DIRECTORY_NAME = 'photos';
 /** A restore parses `data.json` in memory. This is about 50,000 events. */
-const MAX_DATA_FILE_BYTES = 128 * 1024 ** 2;
+export const MAX_DATA_FILE_BYTES = 128 * 1024 ** 2;
 
 /** The entries that a restore extracts. Any others, such as `__MACOSX`, are ignored. */
 export interface ArchiveLayout {

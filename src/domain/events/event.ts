@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { BudgetItem } from '../budget/budgetItem';
 import type { LocalDate } from '../dates';
 import type { Destination } from '../destinations/destination';
+import { importSnapshotSchema } from '../import/importSnapshot';
 import type { Photo } from '../photos/photo';
 import {
   idSchema,
@@ -78,6 +79,8 @@ export const recordFieldsSchema = z.object({
   isModified: z.boolean(),
   /** Identifies the calendar entry that the event was imported from. */
   importKey: z.string().nullable(),
+  /** Null unless version 2 or later imported the event from a calendar. */
+  importSnapshot: importSnapshotSchema.nullable(),
 });
 
 export const EVENT_FIELD_NAMES = eventFieldsSchema.keyof().options;
@@ -117,6 +120,7 @@ export function createEventRecord(id: string, content: EventContent): EventRecor
     occurrenceDate: null,
     isModified: false,
     importKey: null,
+    importSnapshot: null,
     exchangeRates: [],
     savedTrip: null,
     checklistItems: [],

@@ -1,13 +1,13 @@
 import { uniqBy } from 'es-toolkit';
 import ICAL from 'ical.js';
 
+import type { IssueReason } from '../import/issues';
 import { truncateText } from '../text';
-import { parseComponent } from './calendarText';
 import { readCalendarTimes, UTC_ZONE_ID, type CalendarTime } from './calendarTime';
-import { readEntryContent, readText } from './entryContent';
-import type { EntryContent, IssueReason } from './importPreview';
+import { readEntryContent, readText, type EntryContent } from './entryContent';
+import { parseEventComponent } from './eventLines';
 import { isSupportedRule } from './ruleCorrections';
-import { getDisplayedWallMs, type ZoneConverter } from './timeZones';
+import { getDisplayedWallMs, type CalendarZones, type ZoneConverter } from './timeZones';
 
 /** Bounds the import key, which every occurrence stores. */
 const MAX_UID_LENGTH = 1000;
@@ -16,7 +16,10 @@ const MAX_UID_LENGTH = 1000;
 export interface CalendarEntry {
   /** Empty without a UID. */
   uid: string;
+  /** The revision number, which is 0 without a SEQUENCE. */
+  sequence: number;
   content: EntryContent;
+  zoneLabel: string | undefined;
   truncationReasons: IssueReason[];
   isCancelled: boolean;
   start: CalendarTime;
@@ -67,23 +70,27 @@ function readRules(component: ICAL.Component): ICAL.Recur[] {
 }
 
 /** Throws when `eventText` is malformed or has no valid start. */
-export function parseCalendarEntry(eventText: string, convertZone: ZoneConverter): CalendarEntry {
-  const component = parseComponent(eventText);
+export function parseCalendarEntry(eventText: string, zones: CalendarZones): CalendarEntry {
+  const component = parseEventComponent(eventText);
   const [recurrenceId = null] = readCalendarTimes(component, 'recurrence-id');
-  const [start = recurrenceId] = readCalendarTimes(component, 'dtstart');
-  if (!start) {
+  const [dtstart = recurrenceId] = readCalendarTimes(component, 'dtstart');
+  if (!dtstart) {
     throw new RangeError('VEVENT has neither DTSTART nor RECURRENCE-ID');
   }
   const range = component.getFirstProperty('recurrence-id')?.getFirstParameter('range');
   // Outlook writes an all-day event with midnight times and this property.
   const isMarkedAllDay =
     readText(component, 'x-microsoft-cdo-alldayevent').toUpperCase() === 'TRUE';
+  const start = { ...dtstart, isAllDay: dtstart.isAllDay || isMarkedAllDay };
+  const zoneLabel = zones.getZoneLabel(start);
   return {
-    ...readEntryContent(component),
+    ...readEntryContent(component, zoneLabel),
+    zoneLabel,
     uid: truncateText(readText(component, 'uid'), MAX_UID_LENGTH),
+    sequence: Number(component.getFirstPropertyValue('sequence')) || 0,
     isCancelled: readText(component, 'status').toUpperCase() === 'CANCELLED',
-    start: { ...start, isAllDay: start.isAllDay || isMarkedAllDay },
-    durationMs: readDurationMs(component, start, convertZone),
+    start,
+    durationMs: readDurationMs(component, start, zones.convertZone),
     rules: readRules(component),
     additionalStarts: readCalendarTimes(component, 'rdate'),
     excludedStarts: readCalendarTimes(component, 'exdate'),

@@ -4,6 +4,14 @@ import type { LocalDate, LocalTime } from '../dates';
 
 export const UTC_ZONE_ID = 'UTC';
 
+const UTC_ALIAS_PATTERN =
+  /^(?:(?:.*\/)?(?:UTC|UCT|GMT[+-]?0?|Universal|Zulu|Z)|(?:\(UTC\) )?Coordinated Universal Time)$/i;
+
+/** Whether `zoneId` is a name of UTC, such as `Etc/UTC`. It says nothing about where an event is. */
+export function isUtcAlias(zoneId: string): boolean {
+  return UTC_ALIAS_PATTERN.test(zoneId);
+}
+
 export interface CalendarTime {
   /** What a clock in the zone shows, as the epoch milliseconds of that reading in UTC. */
   wallMs: number;
@@ -44,7 +52,8 @@ export function parseCalendarTime(value: string, zoneId: string | null = null): 
   if (time === undefined) {
     return { wallMs, isAllDay: true, zoneId: null };
   }
-  return { wallMs, isAllDay: false, zoneId: utcSuffix ? UTC_ZONE_ID : zoneId };
+  const isUtc = Boolean(utcSuffix) || isUtcAlias(zoneId ?? '');
+  return { wallMs, isAllDay: false, zoneId: isUtc ? UTC_ZONE_ID : zoneId };
 }
 
 /** Reads every value of every property called `name`. A period is read as its start. */

@@ -2,13 +2,26 @@ import { compact } from 'es-toolkit';
 import type ICAL from 'ical.js';
 import * as z from 'zod';
 
-import { MAX_DESTINATION_NAME_LENGTH, MAX_QUERY_LENGTH } from '../destinations/destination';
-import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../events/event';
+import {
+  MAX_DESTINATION_NAME_LENGTH,
+  MAX_QUERY_LENGTH,
+  type DestinationFields,
+} from '../destinations/destination';
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, type EventContent } from '../events/event';
+import type { IssueReason } from '../import/issues';
 import { latitudeSchema, longitudeSchema } from '../route/coordinates';
 import { cleanTagName, deduplicateTagNames, MAX_TAG_NAME_LENGTH } from '../tags/tag';
 import { truncateText } from '../text';
 import { textSchema } from '../validation';
-import type { EntryContent, IssueReason } from './importPreview';
+import { convertHtml } from './convertHtml';
+
+/** What the occurrences of a calendar entry share. `title` is empty without a SUMMARY. */
+export interface EntryContent extends Pick<EventContent, 'title' | 'notes' | 'tagNames'> {
+  destination: DestinationFields | null;
+}
+
+/** Leaves room for the description in the notes. */
+const MAX_URL_LENGTH = 2500;
 
 // ical.js reads a value that is not a number as 0, and some apps write 0;0 for no position.
 const geoSchema = z
@@ -32,8 +45,18 @@ function readCategories(component: ICAL.Component): string[] {
   return compact(values.map(value => cleanTagName(textSchema.parse(value))));
 }
 
+function readCoordinates(component: ICAL.Component): number[] {
+  const positions = component
+    .getAllProperties('geo')
+    .map(property => geoSchema.safeParse(property.getFirstValue()).data);
+  return compact(positions)[0] ?? [];
+}
+
 /** Reads the texts of a VEVENT, truncated to the limits of their fields. */
-export function readEntryContent(component: ICAL.Component): {
+export function readEntryContent(
+  component: ICAL.Component,
+  zoneLabel = '',
+): {
   content: EntryContent;
   truncationReasons: IssueReason[];
 } {
@@ -47,10 +70,21 @@ export function readEntryContent(component: ICAL.Component): {
     return truncatedText.trimEnd();
   }
 
+  /** The URL and the zone each get a line after the description, which is truncated to fit them. */
+  function readNotes(): string {
+    const description = textSchema.parse(convertHtml(readText(component, 'description')));
+    const url = limitLength(readText(component, 'url'), MAX_URL_LENGTH, 'notesTooLong');
+    const addedLines = compact([url, zoneLabel]).filter(line => !description.includes(line));
+    const suffix = addedLines.map(line => `\n${line}`).join('');
+    const maxLength = MAX_NOTES_LENGTH - suffix.length;
+    return (limitLength(description, maxLength, 'notesTooLong') + suffix).trim();
+  }
+
   function readDestination(): EntryContent['destination'] {
-    const geo = component.getFirstPropertyValue('geo');
-    const coordinates = (geo ? geoSchema.safeParse(geo).data : undefined) ?? [];
-    const locationText = joinLines(readText(component, 'location'), ', ') || coordinates.join(', ');
+    const coordinates = readCoordinates(component);
+    // `parseEventComponent` writes the title of Apple's structured location as X-TITLE.
+    const location = readText(component, 'location') || readText(component, 'x-title');
+    const locationText = joinLines(location, ', ') || coordinates.join(', ');
     if (locationText === '') {
       return null;
     }
@@ -62,7 +96,7 @@ export function readEntryContent(component: ICAL.Component): {
   const summary = joinLines(readText(component, 'summary'), ' ');
   const content = {
     title: limitLength(summary, MAX_TITLE_LENGTH, 'titleTooLong'),
-    notes: limitLength(readText(component, 'description'), MAX_NOTES_LENGTH, 'notesTooLong'),
+    notes: readNotes(),
     tagNames: deduplicateTagNames(
       readCategories(component).map(name => limitLength(name, MAX_TAG_NAME_LENGTH, 'tagTooLong')),
     ),

@@ -3,7 +3,6 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { CalendarEntry } from './calendarEntry';
 import { formatWallDateTime, getWallDate, type CalendarTime } from './calendarTime';
 import { expandRule, type ExpansionContext } from './expandRule';
-import { assertEventCount } from './importPreview';
 import type { ZoneConverter } from './timeZones';
 
 export interface OverrideEntry extends CalendarEntry {
@@ -67,7 +66,7 @@ export async function expandEntry(
   function getTimeKey(time: CalendarTime): string {
     return time.isAllDay || start.isAllDay
       ? getWallDate(time.wallMs)
-      : formatWallDateTime(context.convertZone(time, start.zoneId));
+      : formatWallDateTime(context.zones.convertZone(time, start.zoneId));
   }
 
   const replacedStarts = overrides.map(override => override.recurrenceId);
@@ -76,14 +75,14 @@ export async function expandEntry(
   const isIncluded = (time: CalendarTime) =>
     !excludedKeys.has(getTimeKey(time)) && !excludedKeys.has(getWallDate(time.wallMs));
 
+  context.budget.consumeIterations(entry.additionalStarts.length);
   let starts = uniqBy([start, ...entry.additionalStarts].filter(isIncluded), getTimeKey);
   let isLimited = false;
   for (const rule of entry.rules) {
     const expansion = await expandRule(rule, start, context);
     starts = uniqBy([...starts, ...expansion.starts.filter(isIncluded)], getTimeKey);
     isLimited ||= expansion.isLimited;
-    assertEventCount(starts.length);
   }
-  const occurrences = applyFutureOverrides(entry, starts, overrides, context.convertZone);
+  const occurrences = applyFutureOverrides(entry, starts, overrides, context.zones.convertZone);
   return { occurrences, isLimited };
 }

@@ -1,18 +1,42 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from 'date-fns/constants';
 import ICAL from 'ical.js';
 
 import type { LocalDate } from '../dates';
-import { formatWallDateTime, parseCalendarTime, type CalendarTime } from './calendarTime';
+import {
+  formatWallDateTime,
+  getWallTime,
+  parseCalendarTime,
+  type CalendarTime,
+} from './calendarTime';
+import { EntryError } from './EntryError';
+import type { IterationBudget } from './IterationBudget';
 import { isRuleDate } from './ruleCorrections';
-import type { ZoneConverter } from './timeZones';
+import type { CalendarZones } from './timeZones';
 
-const MAX_ITERATION_COUNT = 20_000;
-const MAX_ICALENDAR_YEAR = 9999;
+const MAX_RULE_ITERATION_COUNT = 20_000;
+/** Skipping this many days takes about as long as checking one date. */
+const DAYS_PER_ITERATION = 30;
+
+const PERIOD_DURATIONS_MS: Record<string, number> = {
+  SECONDLY: 1000,
+  MINUTELY: millisecondsInMinute,
+  HOURLY: millisecondsInHour,
+  DAILY: millisecondsInDay,
+  WEEKLY: millisecondsInWeek,
+  MONTHLY: 31 * millisecondsInDay,
+  YEARLY: 366 * millisecondsInDay,
+};
 
 export interface ExpansionContext {
   /** The last date on which a rule generates an occurrence. */
   lastDate: LocalDate;
-  convertZone: ZoneConverter;
+  zones: CalendarZones;
+  budget: IterationBudget;
   /** Awaited after each occurrence, so that the caller can yield to the event loop. */
   yieldControl: () => Promise<void>;
 }
@@ -23,47 +47,85 @@ interface RuleExpansion {
   isLimited: boolean;
 }
 
-export class IterationLimitError extends Error {
-  override name = 'IterationLimitError';
-
-  constructor(rule: ICAL.Recur) {
-    super(`rule ${rule.toString()} needs more than ${MAX_ITERATION_COUNT} iterations`);
-  }
+/** Returns a lower bound, which ignores the BY parts of `rule`. */
+export function estimateIterationCount(
+  { freq, interval, count, until }: ICAL.Recur,
+  start: CalendarTime,
+  lastDate: LocalDate,
+): number {
+  const endMs = Math.min(Date.parse(lastDate), (until?.toUnixTime() ?? Infinity) * 1000);
+  const periodMs = (PERIOD_DURATIONS_MS[freq] ?? Infinity) * interval;
+  const periodCount = (endMs - start.wallMs) / periodMs;
+  return Math.min(Math.max(periodCount, 0), count ?? Infinity);
 }
 
-/** The base class loops infinitely on a date that never occurs, such as February 30. */
-class BoundedRuleIterator extends ICAL.RecurIterator {
-  private iterationCount = 0;
-  private readonly matchesRule: (time: ICAL.Time) => boolean;
+/**
+ * ical.js loops infinitely on a date that never occurs, such as February 30, so every step counts
+ * against the limits of the rule and of the file. The subclass is local, because the constructor of
+ * its base class already iterates, before an instance field could be set.
+ */
+function createBoundedIterator(
+  options: { rule: ICAL.Recur; dtstart: ICAL.Time },
+  matchesRule: (time: ICAL.Time) => boolean,
+  budget: IterationBudget,
+): ICAL.RecurIterator {
+  let ruleIterationCount = 0;
 
-  constructor(rule: ICAL.Recur, dtstart: ICAL.Time, matchesRule: (time: ICAL.Time) => boolean) {
-    super({ rule, dtstart });
-    this.matchesRule = matchesRule;
-  }
-
-  /** Called for each candidate. Accepting one after UNTIL makes `next` end the iteration. */
-  override check_contracting_rules(): boolean {
-    this.iterationCount += 1;
-    if (this.iterationCount > MAX_ITERATION_COUNT) {
-      throw new IterationLimitError(this.rule);
+  function countIterations(iterationCount: number): void {
+    ruleIterationCount += iterationCount;
+    if (ruleIterationCount > MAX_RULE_ITERATION_COUNT) {
+      throw new EntryError('ruleTooLong');
     }
-    const isAfterUntil = this.rule.until !== null && this.last.compare(this.rule.until) > 0;
-    return isAfterUntil || (super.check_contracting_rules() && this.matchesRule(this.last));
+    budget.consumeIterations(iterationCount);
   }
 
-  /** Bounds the constructor's search for a fifth weekday that the interval never reaches. */
-  override increment_month(): void {
-    if (this.last.year > MAX_ICALENDAR_YEAR) {
-      throw new IterationLimitError(this.rule);
+  class BoundedIterator extends ICAL.RecurIterator {
+    /** Called for each candidate. Accepting one after UNTIL makes `next` end the iteration. */
+    override check_contracting_rules(): boolean {
+      countIterations(1);
+      const isAfterUntil = this.rule.until !== null && this.last.compare(this.rule.until) > 0;
+      return isAfterUntil || (super.check_contracting_rules() && matchesRule(this.last));
     }
-    super.increment_month();
+
+    override increment_year(yearCount: number): void {
+      countIterations(1);
+      super.increment_year(yearCount);
+    }
+
+    /** ical.js advances through an interval one day at a time. */
+    override increment_monthday(dayCount: number): void {
+      countIterations(Math.floor(dayCount / DAYS_PER_ITERATION));
+      super.increment_monthday(dayCount);
+    }
+
+    /** Bounds the search for a fifth weekday that the interval never reaches. */
+    override increment_month(): void {
+      countIterations(options.rule.freq === 'MONTHLY' ? 1 : 0);
+      super.increment_month();
+    }
   }
+  return new BoundedIterator(options);
 }
 
-/** Returns the last second that the jCal date or date-time `value` includes, in `zoneId`. */
-function getInclusiveEndMs(value: string, zoneId: string | null, convertZone: ZoneConverter) {
-  const time = parseCalendarTime(value);
-  return time.isAllDay ? time.wallMs + millisecondsInDay - 1000 : convertZone(time, zoneId);
+/**
+ * Returns the last second that `until` includes, in the wall time of `start`. The UTC value of an
+ * all-day rule is the start or the end of a day in the author's zone, whatever the device's is.
+ */
+function getUntilMs(until: CalendarTime, start: CalendarTime, zones: CalendarZones): number {
+  if (until.isAllDay) {
+    return until.wallMs + millisecondsInDay - 1000;
+  }
+  if (!start.isAllDay || until.zoneId === null) {
+    return zones.convertZone(until, start.zoneId);
+  }
+  const authorZoneId = start.zoneId ?? zones.fileZoneId;
+  if (authorZoneId !== null) {
+    return zones.convertZone(until, authorZoneId);
+  }
+  const nearestMidnightMs = Math.round((until.wallMs - 1) / millisecondsInDay) * millisecondsInDay;
+  // 23:59 has the minute 59 or 29 in UTC.
+  const isEndOfDay = /[25]9$/.test(getWallTime(until.wallMs));
+  return nearestMidnightMs - (isEndOfDay ? 1000 : 0);
 }
 
 function toFloatingTime(wallMs: number): ICAL.Time {
@@ -74,15 +136,14 @@ function toFloatingTime(wallMs: number): ICAL.Time {
 export async function expandRule(
   rule: ICAL.Recur,
   start: CalendarTime,
-  { lastDate, convertZone, yieldControl }: ExpansionContext,
+  { lastDate, zones, budget, yieldControl }: ExpansionContext,
 ): Promise<RuleExpansion> {
-  // ical.js advances through an interval one unit at a time.
-  if (rule.interval > MAX_ITERATION_COUNT) {
-    throw new IterationLimitError(rule);
+  if (estimateIterationCount(rule, start, lastDate) > MAX_RULE_ITERATION_COUNT) {
+    throw new EntryError('ruleTooLong');
   }
-  const limitMs = getInclusiveEndMs(lastDate, start.zoneId, convertZone);
+  const limitMs = getUntilMs(parseCalendarTime(lastDate), start, zones);
   const untilMs = rule.until
-    ? getInclusiveEndMs(rule.until.toString(), start.zoneId, convertZone)
+    ? getUntilMs(parseCalendarTime(rule.until.toString()), start, zones)
     : Infinity;
   const boundedRule = rule.clone();
   boundedRule.until = toFloatingTime(Math.min(untilMs, limitMs));
@@ -92,7 +153,7 @@ export async function expandRule(
   }
   const dtstart = toFloatingTime(start.wallMs);
   const matchesRule = (time: ICAL.Time) => isRuleDate(rule, dtstart, time);
-  const iterator = new BoundedRuleIterator(boundedRule, dtstart, matchesRule);
+  const iterator = createBoundedIterator({ rule: boundedRule, dtstart }, matchesRule, budget);
 
   const starts: CalendarTime[] = [];
   for (let time = iterator.next(); !iterator.completed; time = iterator.next()) {

@@ -1,57 +1,67 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { compact } from 'es-toolkit';
 
 import { MAX_DATE, MIN_DATE, type LocalDate } from '../dates';
 import { isPastEvent } from '../events/eventDates';
-import { formatWallDateTime, getWallDate, getWallTime } from './calendarTime';
+import type { ImportCandidate, ImportOrigin, ImportRepeat } from '../import/candidate';
+import { formatWallDateTime, UTC_ZONE_ID } from './calendarTime';
+import { createSchedule } from './eventSchedule';
 import { parseEventUid } from './eventUid';
 import type { EntryOccurrence } from './expandEntry';
-import type { ImportCandidate } from './importPreview';
-import { getDisplayedWallMs, type ZoneConverter } from './timeZones';
+import { formatContentKey, formatUidKey, type EntryIdentity } from './importKey';
+import { getDisplayedWallMs, type CalendarZones } from './timeZones';
 
 const MIN_WALL_MS = Date.parse(MIN_DATE);
-const MAX_WALL_MS = Date.parse(MAX_DATE) + millisecondsInDay - 1;
+const MAX_END_MS = Date.parse(MAX_DATE) + millisecondsInDay;
+
+export interface CalendarCandidate extends ImportCandidate {
+  origin: ImportOrigin;
+  identity: EntryIdentity;
+}
 
 interface CandidateOptions {
   today: LocalDate;
-  convertZone: ZoneConverter;
-  /** False when the UID is missing, or when unrelated events of the file share it. */
+  zones: CalendarZones;
   hasUniqueUid: boolean;
-}
-
-/**
- * Uses only values as the file has them, so the key does not depend on the device's zone or
- * language. Keys are stored, so a change to their format would import events a second time.
- */
-function createImportKey({ entry, originalStart }: EntryOccurrence, hasUniqueUid: boolean): string {
-  const { title, destination } = entry.content;
-  const contentParts = hasUniqueUid ? [] : [title, destination?.name ?? ''];
-  return JSON.stringify([entry.uid, formatWallDateTime(originalStart.wallMs), ...contentParts]);
+  repeat: ImportRepeat | undefined;
 }
 
 /** Returns null when the occurrence is outside the range `MIN_DATE` to `MAX_DATE`. */
 export function createImportCandidate(
-  occurrence: EntryOccurrence,
-  { today, convertZone, hasUniqueUid }: CandidateOptions,
-): ImportCandidate | null {
-  const { entry, start, originalStart } = occurrence;
-  const startMs = getDisplayedWallMs(start, convertZone);
-  // The end is exclusive, so an event that ends at midnight does not include the next day.
-  const lastMs = startMs + Math.max(entry.durationMs - 1, 0);
-  if (startMs < MIN_WALL_MS || lastMs > MAX_WALL_MS) {
+  { entry, start, originalStart }: EntryOccurrence,
+  { today, zones, hasUniqueUid, repeat }: CandidateOptions,
+): CalendarCandidate | null {
+  const startMs = getDisplayedWallMs(start, zones.convertZone);
+  const endMs = startMs + Math.max(entry.durationMs, 1);
+  if (startMs < MIN_WALL_MS || endMs > MAX_END_MS) {
     return null;
   }
-  const date = getWallDate(startMs);
-  const lastDate = getWallDate(lastMs);
-  const endDate = lastDate === date ? null : lastDate;
-  return {
-    ...entry.content,
-    date,
-    endDate,
-    startTime: start.isAllDay ? null : getWallTime(startMs),
-    list: isPastEvent({ date, endDate }, today) ? 'went' : 'want',
-    importKey: createImportKey(occurrence, hasUniqueUid),
+  const { title, notes, tagNames, destination } = entry.content;
+  const values = { title, ...createSchedule(startMs, endMs, start.isAllDay) };
+  const destinations = compact([destination]);
+  const identity = {
+    uid: entry.uid,
+    originalStart: formatWallDateTime(originalStart.wallMs),
+    hasUniqueUid,
+    isRevision: entry.sequence > 0,
     // If another app added a rule to an exported event, only its first occurrence came from Wend.
     exportedEventId: originalStart === entry.start ? parseEventUid(entry.uid) : null,
-    isRecurring: entry.rules.length > 0 || entry.recurrenceId !== null,
+  };
+  const key = hasUniqueUid
+    ? formatUidKey(identity)
+    : formatContentKey(identity, { title, destinations });
+  const list = isPastEvent(values, today) ? 'went' : 'want';
+  const utcZone = start.zoneId === UTC_ZONE_ID ? zones.defaultZoneId : null;
+  return {
+    key,
+    content: { ...values, list, notes, genreId: null, tagNames, destinations, budgetItems: [] },
+    isInitiallySelected: !repeat?.isOpenEnded,
+    origin: {
+      importKey: key,
+      importSnapshot: { ...values, utcZone, isOccurrence: Boolean(repeat ?? entry.recurrenceId) },
+    },
+    repeat,
+    zoneLabel: entry.zoneLabel,
+    identity,
   };
 }

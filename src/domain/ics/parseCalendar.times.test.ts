@@ -10,21 +10,21 @@ describe.each(TEST_TIME_ZONES)('on a device in %s', timeZone => {
     'DTSTART;TZID=Europe/Berlin:20270601T003000',
     'DTSTART;TZID="Eastern Standard Time":20270601T003000',
   ])('keeps the wall time of %s', async line => {
-    const { candidates } = await parseParts(buildEventText(line));
+    const { events } = await parseParts(buildEventText(line));
 
-    expect(candidates).toMatchObject([{ date: '2027-06-01', startTime: '00:30' }]);
+    expect(events).toMatchObject([{ date: '2027-06-01', startTime: '00:30' }]);
   });
 
   test.each([
     ['20270102T020000Z', '2027-01-01', '21:00'],
     ['20270702T040000Z', '2027-07-02', '00:00'],
   ])('converts %s to X-WR-TIMEZONE', async (value, date, startTime) => {
-    const { candidates } = await parseParts(
+    const { events } = await parseParts(
       'X-WR-TIMEZONE:America/New_York',
       buildEventText(`DTSTART:${value}`),
     );
 
-    expect(candidates).toMatchObject([{ date, startTime }]);
+    expect(events).toMatchObject([{ date, startTime }]);
   });
 });
 
@@ -34,18 +34,18 @@ test.each([
 ])('converts UTC to the device zone %s', async (timeZone, date, startTime) => {
   setTimeZone(timeZone);
 
-  const { candidates } = await parseParts(buildEventText('DTSTART:20270601T180000Z'));
+  const { events } = await parseParts(buildEventText('DTSTART:20270601T180000Z'));
 
-  expect(candidates).toMatchObject([{ date, startTime }]);
+  expect(events).toMatchObject([{ date, startTime }]);
 });
 
 test('uses the device zone when X-WR-TIMEZONE is unknown', async () => {
-  const { candidates } = await parseParts(
+  const { events } = await parseParts(
     'X-WR-TIMEZONE:Unknown/Zone',
     buildEventText('DTSTART:20270601T000000Z'),
   );
 
-  expect(candidates).toMatchObject([{ startTime: '09:00' }]);
+  expect(events).toMatchObject([{ startTime: '09:00' }]);
 });
 
 test.each([
@@ -58,9 +58,9 @@ test.each([
   ['DTSTART:20270501T200000', 'DTEND:20270503T100000', '2027-05-03'],
   ['DTSTART:20270501T200000', 'DTEND:20270430T100000', null],
 ])('reads %s with %s as endDate %s', async (startLine, endLine, endDate) => {
-  const { candidates } = await parseParts(buildEventText(startLine, endLine));
+  const { events } = await parseParts(buildEventText(startLine, endLine));
 
-  expect(candidates).toMatchObject([{ date: '2027-05-01', endDate }]);
+  expect(events).toMatchObject([{ date: '2027-05-01', endDate }]);
 });
 
 test.each([
@@ -68,22 +68,22 @@ test.each([
   ['is today', 'want', ['DTSTART:20270109T060000']],
   ['is in progress', 'want', ['DTSTART:20270107', 'DTEND:20270110']],
 ])('puts an event that %s in %s', async (_description, list, lines) => {
-  const { candidates } = await parseParts(buildEventText(...lines));
+  const { events } = await parseParts(buildEventText(...lines));
 
-  expect(candidates).toMatchObject([{ list }]);
+  expect(events).toMatchObject([{ list }]);
 });
 
 test.each([
   ['DTSTART;TZID=America/New_York:20270301T190000', 'DTEND:20270302T020000Z'],
   ['DTSTART:20270301T110000Z', 'DTEND;TZID=Pacific/Auckland:20270302T020000'],
 ])('keeps the two hours from %s to %s on one day', async (start, end) => {
-  const { candidates } = await parseParts(buildEventText(start, end));
+  const { events } = await parseParts(buildEventText(start, end));
 
-  expect(candidates).toMatchObject([{ date: '2027-03-01', endDate: null }]);
+  expect(events).toMatchObject([{ date: '2027-03-01', endDate: null }]);
 });
 
 test('gives no start time to an event that Outlook marks as all-day', async () => {
-  const { candidates } = await parseParts(
+  const { events } = await parseParts(
     buildEventText(
       'DTSTART;TZID=Tokyo Standard Time:20270601T000000',
       'DTEND;TZID=Tokyo Standard Time:20270602T000000',
@@ -91,5 +91,5 @@ test('gives no start time to an event that Outlook marks as all-day', async () =
     ),
   );
 
-  expect(candidates).toMatchObject([{ date: '2027-06-01', startTime: null, endDate: null }]);
+  expect(events).toMatchObject([{ date: '2027-06-01', startTime: null, endDate: null }]);
 });

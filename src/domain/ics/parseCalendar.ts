@@ -1,67 +1,61 @@
-import { AbortError, sortBy } from 'es-toolkit';
+import { AbortError, sortBy, sumBy } from 'es-toolkit';
 
 import { addMonthsToDate, type LocalDate } from '../dates';
 import { MAX_TITLE_LENGTH } from '../events/event';
+import type { ImportIssue } from '../import/issues';
 import { truncateText } from '../text';
 import { parseCalendarEntry, type CalendarEntry } from './calendarEntry';
 import { findRawValue, splitCalendar } from './calendarText';
-import { expandEntry, isOverride, type OverrideEntry } from './expandEntry';
-import { IterationLimitError, type ExpansionContext } from './expandRule';
-import { createImportCandidate } from './importCandidate';
-import {
-  assertEventCount,
-  CalendarFileError,
-  type ImportCandidate,
-  type ImportIssue,
-  type ImportPreview,
-} from './importPreview';
-import { createZoneConverter } from './timeZones';
+import { EntryError } from './EntryError';
+import { expandEntry } from './expandEntry';
+import { estimateIterationCount, type ExpansionContext } from './expandRule';
+import { groupEntries, type GroupedEntry } from './groupEntries';
+import { createImportCandidate, type CalendarCandidate } from './importCandidate';
+import { IterationBudget } from './IterationBudget';
+import { createCalendarZones, type ZoneOptions } from './timeZones';
 
 const EXPANSION_MONTH_COUNT = 12;
 
-/** The entries that have one UID. */
-interface UidGroup {
-  baseEntries: CalendarEntry[];
-  overrides: OverrideEntry[];
+export interface ParseOptions extends ZoneOptions {
+  today: LocalDate;
+  /** Awaited after each small step, so it can yield to the event loop, or reject with `AbortError`. */
+  reportProgress: (fraction: number) => Promise<void>;
 }
 
-/** Adds `entry` to the group of its UID. An entry without a UID gets a group of its own. */
-function addToGroup(groupsByUid: Map<string, UidGroup>, entry: CalendarEntry): UidGroup {
-  const group = groupsByUid.get(entry.uid) ?? { baseEntries: [], overrides: [] };
-  if (entry.uid !== '') {
-    groupsByUid.set(entry.uid, group);
-  }
-  if (isOverride(entry)) {
-    group.overrides.push(entry);
-  } else {
-    group.baseEntries.push(entry);
-  }
-  return group;
+export interface ParsedCalendar {
+  /** In no particular order. */
+  candidates: CalendarCandidate[];
+  issues: ImportIssue[];
+  /** The zone to which UTC times were converted. */
+  utcZone: string;
+  /** Whether the file ends before its END:VCALENDAR. */
+  isTruncated: boolean;
 }
 
-/** Rethrows the errors that end the whole import. */
+/** Rethrows the error that ends the whole import. */
 function toImportIssue(error: unknown, title: string): ImportIssue {
-  if (error instanceof CalendarFileError || error instanceof AbortError) {
+  if (error instanceof AbortError) {
     throw error;
   }
-  const reason = error instanceof IterationLimitError ? 'ruleTooLong' : 'unreadable';
+  const reason = error instanceof EntryError ? error.reason : 'unreadable';
   return { reason, title: truncateText(title, MAX_TITLE_LENGTH) };
 }
 
 async function convertEntry(
-  entry: CalendarEntry,
-  { baseEntries, overrides }: UidGroup,
+  { entry, overrides, hasUniqueUid, isSuperseded, isSeriesCancelled, repeat }: GroupedEntry,
   context: ExpansionContext & { today: LocalDate; isCancellation: boolean },
-): Promise<(ImportCandidate | ImportIssue)[]> {
+): Promise<(CalendarCandidate | ImportIssue)[]> {
   const { title } = entry.content;
-  const isSeriesCancelled = baseEntries.length === 1 && baseEntries[0]?.isCancelled;
+  if (isSuperseded) {
+    return [{ reason: 'superseded', title }];
+  }
   if (context.isCancellation || entry.isCancelled || isSeriesCancelled) {
     return [{ reason: 'cancelled', title }];
   }
 
   const { occurrences, isLimited } = await expandEntry(entry, overrides, context);
-  const options = { ...context, hasUniqueUid: entry.uid !== '' && baseEntries.length <= 1 };
-  const results = occurrences.map((occurrence): ImportCandidate | ImportIssue =>
+  const options = { ...context, hasUniqueUid, repeat };
+  const results = occurrences.map((occurrence): CalendarCandidate | ImportIssue =>
     occurrence.entry.isCancelled
       ? { reason: 'cancelled', title }
       : (createImportCandidate(occurrence, options) ?? { reason: 'dateOutOfRange', title }),
@@ -70,59 +64,59 @@ async function convertEntry(
   return [...results, ...reasons.map(reason => ({ reason, title }))];
 }
 
-/**
- * Converts the text of an iCalendar file to single events. `reportProgress` is awaited after each
- * small step, so it can yield to the event loop, or reject with an `AbortError`.
- */
+/** The shortest rules come first, so that the file's budget is spent on as many as possible. */
+function sortByCost(entries: readonly GroupedEntry[], lastDate: LocalDate) {
+  const costedEntries = entries.map(groupedEntry => {
+    const { rules, start } = groupedEntry.entry;
+    const cost = sumBy(rules, rule => estimateIterationCount(rule, start, lastDate));
+    return { ...groupedEntry, cost };
+  });
+  return sortBy(costedEntries, ['cost']);
+}
+
+/** Converts the text of an iCalendar file to single events. */
 export async function parseCalendar(
   fileText: string,
-  today: LocalDate,
-  deviceZoneName: string,
-  reportProgress: (fraction: number) => Promise<void>,
-): Promise<ImportPreview> {
+  { today, reportProgress, ...zoneOptions }: ParseOptions,
+): Promise<ParsedCalendar> {
   const parts = splitCalendar(fileText);
-  const { eventTexts, isCancellation } = parts;
-  assertEventCount(eventTexts.filter(text => !/\nSTATUS:CANCELLED/i.test(text)).length);
-  const convertZone = createZoneConverter(parts, deviceZoneName);
+  const { eventTexts, isCancellation, isTruncated } = parts;
+  const zones = createCalendarZones(parts, zoneOptions, today);
   const lastDate = addMonthsToDate(today, EXPANSION_MONTH_COUNT);
   const issues: ImportIssue[] = [];
 
-  // An override can precede its recurring event, so all entries are grouped before any expansion.
-  const groupsByUid = new Map<string, UidGroup>();
-  const entries: { entry: CalendarEntry; group: UidGroup }[] = [];
+  const entries: CalendarEntry[] = [];
   for (const [index, eventText] of eventTexts.entries()) {
     try {
-      const entry = parseCalendarEntry(eventText, convertZone);
-      entries.push({ entry, group: addToGroup(groupsByUid, entry) });
+      entries.push(parseCalendarEntry(eventText, zones));
     } catch (error) {
       issues.push(toImportIssue(error, findRawValue(eventText, 'SUMMARY') ?? ''));
     }
     await reportProgress(index / eventTexts.length / 2);
   }
 
-  const candidatesByKey = new Map<string, ImportCandidate>();
-  for (const [index, { entry, group }] of entries.entries()) {
+  // An override can precede its recurring event, so all entries are grouped before any expansion.
+  const groupedEntries = sortByCost(groupEntries(entries, zones.convertZone), lastDate);
+  const budget = new IterationBudget();
+  const candidatesByKey = new Map<string, CalendarCandidate>();
+  for (const [index, groupedEntry] of groupedEntries.entries()) {
     const yieldControl = () => reportProgress((1 + index / entries.length) / 2);
-    const context = { today, lastDate, isCancellation, convertZone, yieldControl };
-    const results = await convertEntry(entry, group, context).catch((error: unknown) => [
-      toImportIssue(error, entry.content.title),
+    const context = { today, lastDate, isCancellation, zones, budget, yieldControl };
+    const results = await convertEntry(groupedEntry, context).catch((error: unknown) => [
+      toImportIssue(error, groupedEntry.entry.content.title),
     ]);
     for (const result of results) {
       if ('reason' in result) {
         issues.push(result);
-      } else if (candidatesByKey.has(result.importKey)) {
-        issues.push({ reason: 'duplicate', title: result.title });
+      } else if (candidatesByKey.has(result.key)) {
+        issues.push({ reason: 'duplicate', title: result.content.title });
       } else {
-        candidatesByKey.set(result.importKey, result);
+        candidatesByKey.set(result.key, result);
       }
     }
-    assertEventCount(candidatesByKey.size);
     await yieldControl();
   }
 
-  const candidates = sortBy(
-    [...candidatesByKey.values()],
-    ['date', event => event.startTime ?? ''],
-  );
-  return { candidates, issues };
+  const candidates = [...candidatesByKey.values()];
+  return { candidates, issues, utcZone: zones.defaultZoneId, isTruncated };
 }

@@ -1,13 +1,33 @@
 import { attempt, compact, memoize } from 'es-toolkit';
 import ICAL from 'ical.js';
 
-import { MAX_DATE } from '../dates';
+import { MAX_DATE, type LocalDate } from '../dates';
+import { truncateText } from '../text';
 import { getIanaZone, invertConversion, type TimeZone } from '../timeZone';
-import { parseComponent, type CalendarParts } from './calendarText';
-import { formatWallDateTime, UTC_ZONE_ID, type CalendarTime } from './calendarTime';
+import type { CalendarParts } from './calendarText';
+import { formatWallDateTime, isUtcAlias, UTC_ZONE_ID, type CalendarTime } from './calendarTime';
 
 /** Returns the wall time of `time` in another zone. A null `targetZoneId` is the default zone. */
 export type ZoneConverter = (time: CalendarTime, targetZoneId: string | null) => number;
+
+export interface ZoneOptions {
+  deviceZoneId: string;
+  /** The user's choice of the zone for UTC times. */
+  utcZone: string | null;
+  formatZoneLabel: (zoneId: string) => string;
+}
+
+export interface CalendarZones {
+  /** The zone in which UTC times are shown. */
+  defaultZoneId: string;
+  /** The zone in which the file was written, if it names one. */
+  fileZoneId: string | null;
+  convertZone: ZoneConverter;
+  /** Names the zone in which `time` is shown, unless the device's clock shows the same. */
+  getZoneLabel: (time: CalendarTime) => string | undefined;
+}
+
+const MAX_ZONE_ID_LENGTH = 100;
 
 const UTC_ZONE: TimeZone = { toWallMs: utcMs => utcMs, toUtcMs: wallMs => wallMs };
 
@@ -21,7 +41,7 @@ function isTransitionRule(rule: unknown): boolean {
 }
 
 function parseZoneDefinition(timeZoneText: string): [zoneId: string, zone: TimeZone] {
-  const component = parseComponent(timeZoneText);
+  const component = ICAL.Component.fromString(timeZoneText.replace(/[ \t]+$/gm, ''));
   const definition = new ICAL.Timezone(component);
   const rules = component.getAllSubcomponents().map(child => child.getFirstPropertyValue('rrule'));
   if (!compact(rules).every(isTransitionRule)) {
@@ -36,14 +56,21 @@ function parseZoneDefinition(timeZoneText: string): [zoneId: string, zone: TimeZ
   return [definition.tzid, { toUtcMs, toWallMs: invertConversion(toUtcMs) }];
 }
 
+/** Compares January and July of the year of `today`, which covers daylight saving. */
+function hasSameOffsets(zone: TimeZone, otherZone: TimeZone, today: LocalDate): boolean {
+  const samples = ['01', '07'].map(month => Date.parse(`${today.slice(0, 4)}-${month}-15`));
+  return samples.every(utcMs => zone.toWallMs(utcMs) === otherZone.toWallMs(utcMs));
+}
+
 /**
  * A zone id is an IANA name or names one of the file's VTIMEZONE components. Any other id, and a
- * floating time, has the default zone: X-WR-TIMEZONE, else that of the device.
+ * floating time, has the default zone: `utcZone`, else X-WR-TIMEZONE, else that of the device.
  */
-export function createZoneConverter(
+export function createCalendarZones(
   { timeZoneTexts, timeZoneId }: CalendarParts,
-  deviceZoneName: string,
-): ZoneConverter {
+  { deviceZoneId, utcZone, formatZoneLabel }: ZoneOptions,
+  today: LocalDate,
+): CalendarZones {
   const definedZones = new Map(
     compact(timeZoneTexts.map(text => attempt(() => parseZoneDefinition(text))[1])),
   );
@@ -57,13 +84,29 @@ export function createZoneConverter(
     const [, ianaZone] = attempt(() => getIanaZone(zoneId));
     return ianaZone ?? definedZones.get(zoneId);
   });
+  const isLocalZone = (zoneId: string | null) => findZone(zoneId) && !isUtcAlias(zoneId ?? '');
+  const defaultZoneId = [utcZone, timeZoneId].find(isLocalZone) ?? deviceZoneId;
+  const deviceZone = getIanaZone(deviceZoneId);
   const getZone = (zoneId: string | null) =>
-    findZone(zoneId) ?? findZone(timeZoneId) ?? getIanaZone(deviceZoneName);
+    findZone(zoneId) ?? findZone(defaultZoneId) ?? deviceZone;
 
-  return ({ wallMs, zoneId }, targetZoneId) =>
-    zoneId === null || zoneId === targetZoneId
-      ? wallMs
-      : getZone(targetZoneId).toWallMs(getZone(zoneId).toUtcMs(wallMs));
+  const getLabel = memoize((zoneId: string) => {
+    const zone = findZone(zoneId);
+    return zone && hasSameOffsets(zone, deviceZone, today)
+      ? undefined
+      : formatZoneLabel(truncateText(zoneId, MAX_ZONE_ID_LENGTH));
+  });
+
+  return {
+    defaultZoneId,
+    fileZoneId: [timeZoneId, ...definedZones.keys()].find(isLocalZone) ?? null,
+    convertZone: ({ wallMs, zoneId }, targetZoneId) =>
+      zoneId === null || zoneId === targetZoneId
+        ? wallMs
+        : getZone(targetZoneId).toWallMs(getZone(zoneId).toUtcMs(wallMs)),
+    getZoneLabel: ({ zoneId, isAllDay }) =>
+      zoneId && !isAllDay ? getLabel(zoneId === UTC_ZONE_ID ? defaultZoneId : zoneId) : undefined,
+  };
 }
 
 /** A UTC time is shown in the default zone. Every other time keeps its wall time. */

@@ -1,4 +1,4 @@
-/** The first is the default. The user chooses another, because Wend does not detect encodings. */
-export const TEXT_ENCODINGS = ['UTF-8', 'Shift_JIS', 'Windows-1252', 'UTF-16'] as const;
+/** What the user can choose for a file that is not UTF-8. Wend does not detect encodings. */
+export const ALTERNATIVE_ENCODINGS = ['Shift_JIS', 'Windows-1252', 'UTF-16'] as const;
 
-export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
+export type TextEncoding = 'UTF-8' | (typeof ALTERNATIVE_ENCODINGS)[number];

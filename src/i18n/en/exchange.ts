@@ -54,30 +54,73 @@ export const exchange = {
     hint: 'Add events from an .ics file',
     pickFailed: 'That file could not be opened. Download it to this phone, then try again.',
     title: 'Import',
-    from: 'From',
-    reading: 'Reading the calendar',
-    newCount_one: '{{formattedCount}} new event',
-    newCount_other: '{{formattedCount}} new events',
+    reading: 'Reading the file',
+    search: 'Search this file',
+    noMatch: { title: 'No event matches', message: 'Search for a title, a place or a tag.' },
+    truncated:
+      'This file is cut off, so its last events are missing. Export or download it again to get them all.',
     skipped: '{{formattedCount}} skipped',
     shortened: '{{formattedCount}} shortened',
     moreCount: 'and {{formattedCount}} more',
-    listLabel: {
-      want: 'Want · {{formattedCount}} upcoming',
-      went: 'Went · {{formattedCount}} past',
+    rowNumber: 'Row {{rowNumber}}',
+    section: { new: 'New', changed: 'Changed', repeating: 'Repeating' },
+    selectAll: { label: 'All', description: 'Select all in {{groupName}}' },
+    selectNone: { label: 'None', description: 'Select none in {{groupName}}' },
+    showAll: 'Show all {{formattedCount}}',
+    allDay: 'All day',
+    formerTitle: 'Was “{{title}}”',
+    keepsOwnData: 'keeps photos and costs',
+    everyDate: 'Every date of {{title}}',
+    dateCount_one: '{{formattedCount}} date',
+    dateCount_other: '{{formattedCount}} dates',
+    partialDateCount_one: '{{selectedCount}} of {{formattedCount}} date',
+    partialDateCount_other: '{{selectedCount}} of {{formattedCount}} dates',
+    period: '{{firstMonth}} to {{lastMonth}}',
+    openPeriod: { went: 'since {{year}}', want: 'no end date' },
+    genre: 'Genre for new events',
+    noGenre: 'None',
+    submit: {
+      add_one: 'Add {{formattedCount}} event',
+      add_other: 'Add {{formattedCount}} events',
+      update_one: 'Update {{formattedCount}} event',
+      update_other: 'Update {{formattedCount}} events',
+      addAndUpdate: 'Add {{addCount}}, update {{updateCount}}',
     },
-    selectAll: 'Select all',
-    selectNone: 'Select none',
-    selectList: { label: 'All', description: 'Select all for {{list}}' },
-    deselectList: { label: 'None', description: 'Select none for {{list}}' },
-    submit_one: 'Add {{formattedCount}} event',
-    submit_other: 'Add {{formattedCount}} events',
-    submitEmpty: 'Select events to add',
-    adding: 'Adding the events',
+    submitEmpty: 'Select events to import',
+    adding: 'Importing the events',
     addedEvent: 'Added “{{title}}”',
-    added_one: 'Added {{formattedCount}} event',
-    added_other: 'Added {{formattedCount}} events',
+    result: {
+      add_one: 'Added {{formattedCount}} event',
+      add_other: 'Added {{formattedCount}} events',
+      update_one: 'Updated {{formattedCount}} event',
+      update_other: 'Updated {{formattedCount}} events',
+      addAndUpdate: 'Added {{addCount}}, updated {{updateCount}}',
+    },
+    undoing: 'Undoing the import…',
+    undone: 'Import undone',
+    undoFailed: 'The import could not be undone.',
+    tooManySelected: 'Wend can import up to 20,000 events at a time. Select fewer.',
+    dataTooLarge:
+      'Nothing was added: these events would make your data too large to back up. Select fewer.',
     addFailed: 'No events were added. Check that your phone has free space, then try again.',
     chooseAnother: 'Choose another file',
+  },
+  zone: {
+    label: '{{city}} time',
+    title: 'Times in UTC',
+    shownIn: 'Shown in {{zoneLabel}}',
+    sheetTitle: 'Time zone',
+    search: 'Search cities',
+    noMatch: 'No city matches',
+    noMatchHint: 'Try the capital, or the largest city nearby.',
+  },
+  encoding: {
+    title: 'Text encoding',
+    hint: {
+      Shift_JIS: 'Japanese Windows and Excel',
+      'Windows-1252': 'Western European Windows and Excel',
+      'UTF-16': 'Saved as “Unicode” text',
+    },
   },
   outcome: {
     noEvents: {
@@ -94,17 +137,24 @@ export const exchange = {
     },
     notCalendar: {
       title: 'This is not a calendar file',
-      message:
-        'Choose an .ics file as your calendar app exported it (UTF-8). If it came in a zip file, unzip it first.',
+      message: 'Choose an .ics file as your calendar app exported it.',
     },
     fileTooLarge: {
       title: 'This file is too large',
       message: 'Wend can import up to 20 MB at a time. Export fewer calendars or a shorter period.',
     },
-    tooManyEvents: {
-      title: 'This file has too many events',
+    invalidEncoding: {
+      title: 'This file is not {{encoding}}',
       message:
-        'Wend can import up to 20,000 events at a time, repeats included. Export fewer calendars or a shorter period.',
+        'Choose the text encoding that it was saved with. You can check the result before anything is added.',
+    },
+    zipArchive: {
+      title: 'This is a zip file',
+      message: 'Unzip it first, then choose the file inside.',
+    },
+    fileTruncated: {
+      title: 'This file is cut off',
+      message: 'It ends before its first event is complete. Export or download it again.',
     },
     readFailed: {
       title: 'This file could not be read',
@@ -117,7 +167,14 @@ export const exchange = {
       message: 'Imported earlier, or exported from Wend.',
     },
     duplicate: { title: 'Listed twice', message: 'Only the first copy in the file is used.' },
+    superseded: { title: 'Older version', message: 'The file has a newer version, which is used.' },
     cancelled: { title: 'Cancelled', message: 'Marked as cancelled in the calendar.' },
+    incomplete: { title: 'Cut off', message: 'The end of the entry is missing from the file.' },
+    quotedPrintable: {
+      title: 'Quoted-printable text',
+      message:
+        'The text is in an old email encoding that Wend does not read. Export the calendar again as iCalendar (.ics), not vCalendar (.vcs).',
+    },
     unreadable: {
       title: 'Could not be read',
       message:
@@ -130,6 +187,11 @@ export const exchange = {
     ruleTooLong: {
       title: 'Repeats too often',
       message: 'The repeat has more than 20,000 dates to check.',
+    },
+    tooManyRepeats: {
+      title: 'Too many repeats',
+      message:
+        'The file has more repeats than Wend can check at once, so the longest are left out. Export them separately.',
     },
     ruleLimited: {
       title: 'Long repeat',

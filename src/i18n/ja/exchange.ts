@@ -54,27 +54,67 @@ export const exchange: Translation<'exchange'> = {
     hint: '.icsファイルから追加',
     pickFailed: 'ファイルを開けませんでした。端末にダウンロードしてから、もう一度お試しください。',
     title: '取り込み',
-    from: '取り込み元',
-    reading: 'カレンダーを読み込み中',
-    newCount_other: '新しいイベント{{formattedCount}}件',
+    reading: 'ファイルを読み込み中',
+    search: 'このファイルを検索',
+    noMatch: { title: '見つかりませんでした', message: 'タイトル、場所、タグで検索できます。' },
+    truncated:
+      'ファイルが途中で切れているため、最後のイベントが欠けています。もう一度書き出すか、ダウンロードしてください。',
     skipped: '{{formattedCount}}件をスキップ',
     shortened: '{{formattedCount}}件を短縮',
     moreCount: 'ほか{{formattedCount}}件',
-    listLabel: {
-      want: '「行きたい」へ · {{formattedCount}}件',
-      went: '「行った」へ · {{formattedCount}}件',
+    rowNumber: '{{rowNumber}}行目',
+    section: { new: '新規', changed: '変更あり', repeating: '繰り返し' },
+    selectAll: { label: '全選択', description: '「{{groupName}}」を全選択' },
+    selectNone: { label: '全解除', description: '「{{groupName}}」を全解除' },
+    showAll: '{{formattedCount}}件すべてを表示',
+    allDay: '終日',
+    formerTitle: '変更前「{{title}}」',
+    keepsOwnData: '写真と費用はそのまま',
+    everyDate: '「{{title}}」のすべての日付',
+    dateCount_other: '{{formattedCount}}回',
+    partialDateCount_other: '{{formattedCount}}回中{{selectedCount}}回',
+    period: '{{firstMonth}}〜{{lastMonth}}',
+    openPeriod: { went: '{{year}}年から', want: '終了日なし' },
+    genre: '新しいイベントのジャンル',
+    noGenre: 'なし',
+    submit: {
+      add_other: '{{formattedCount}}件のイベントを追加',
+      update_other: '{{formattedCount}}件のイベントを更新',
+      addAndUpdate: '{{addCount}}件を追加、{{updateCount}}件を更新',
     },
-    selectAll: '全選択',
-    selectNone: '全解除',
-    selectList: { label: '選択', description: '「{{list}}」をすべて選択' },
-    deselectList: { label: '解除', description: '「{{list}}」の選択をすべて解除' },
-    submit_other: '{{formattedCount}}件のイベントを追加',
-    submitEmpty: '追加するイベントを選択',
-    adding: 'イベントを追加中',
+    submitEmpty: '取り込むイベントを選択',
+    adding: 'イベントを取り込み中',
     addedEvent: '「{{title}}」を追加しました',
-    added_other: '{{formattedCount}}件のイベントを追加しました',
+    result: {
+      add_other: '{{formattedCount}}件のイベントを追加しました',
+      update_other: '{{formattedCount}}件のイベントを更新しました',
+      addAndUpdate: '{{addCount}}件を追加、{{updateCount}}件を更新しました',
+    },
+    undoing: '取り込みを元に戻しています…',
+    undone: '取り込みを元に戻しました',
+    undoFailed: '取り込みを元に戻せませんでした。',
+    tooManySelected: '一度に取り込めるのは20,000件までです。選択を減らしてください。',
+    dataTooLarge:
+      'データが大きくなりすぎてバックアップできなくなるため、追加しませんでした。選択を減らしてください。',
     addFailed: 'イベントを追加できませんでした。端末の空き容量を確認して、もう一度お試しください。',
     chooseAnother: '別のファイルを選ぶ',
+  },
+  zone: {
+    label: '{{city}}時間',
+    title: 'UTCの時刻',
+    shownIn: '{{zoneLabel}}で表示',
+    sheetTitle: 'タイムゾーン',
+    search: '都市を検索',
+    noMatch: '都市が見つかりません',
+    noMatchHint: '首都や近くの大都市で検索してください。',
+  },
+  encoding: {
+    title: '文字コード',
+    hint: {
+      Shift_JIS: '日本語版のWindowsやExcel',
+      'Windows-1252': '欧米版のWindowsやExcel',
+      'UTF-16': '「Unicode」テキスト',
+    },
   },
   outcome: {
     noEvents: {
@@ -91,18 +131,26 @@ export const exchange: Translation<'exchange'> = {
     },
     notCalendar: {
       title: 'カレンダーではありません',
-      message:
-        'カレンダーアプリが書き出した.icsファイル（UTF-8）を選んでください。zipファイルは先に展開してください。',
+      message: 'カレンダーアプリが書き出した.icsファイルを選んでください。',
     },
     fileTooLarge: {
       title: 'ファイルが大きすぎます',
       message:
         '一度に取り込めるのは20 MBまでです。カレンダーの数や期間を減らして書き出してください。',
     },
-    tooManyEvents: {
-      title: 'イベントが多すぎます',
+    invalidEncoding: {
+      title: '{{encoding}}ではありません',
       message:
-        '一度に取り込めるのは、繰り返しを含めて20,000件までです。カレンダーの数や期間を減らして書き出してください。',
+        'ファイルを保存したときの文字コードを選んでください。追加する前に結果を確認できます。',
+    },
+    zipArchive: {
+      title: 'zipファイルです',
+      message: '先に展開して、中のファイルを選んでください。',
+    },
+    fileTruncated: {
+      title: '途中で切れています',
+      message:
+        '最初のイベントの途中でファイルが終わっています。もう一度書き出すか、ダウンロードしてください。',
     },
     readFailed: {
       title: '読み込めませんでした',
@@ -115,7 +163,14 @@ export const exchange: Translation<'exchange'> = {
       message: '以前に取り込んだか、Wendから書き出したイベントです。',
     },
     duplicate: { title: '重複', message: 'ファイル内の最初の1件だけを使います。' },
+    superseded: { title: '古い版', message: 'ファイル内の新しい版を使います。' },
     cancelled: { title: 'キャンセル', message: 'キャンセル済みの予定です。' },
+    incomplete: { title: '途中で切れた予定', message: '予定の終わりがファイルにありません。' },
+    quotedPrintable: {
+      title: 'Quoted-printable形式',
+      message:
+        '対応していない古いメール用の形式です。vCalendar（.vcs）ではなく、iCalendar（.ics）で書き出してください。',
+    },
     unreadable: {
       title: '読み取り不可',
       message: 'データや日付が正しくないか、対応していない繰り返しです。',
@@ -124,6 +179,10 @@ export const exchange: Translation<'exchange'> = {
     ruleTooLong: {
       title: '多すぎる繰り返し',
       message: '確認する日時が20,000件を超えています。',
+    },
+    tooManyRepeats: {
+      title: '繰り返しの合計が上限超過',
+      message: '一度に確認できる量を超えたため、長いものを除きました。分けて書き出してください。',
     },
     ruleLimited: {
       title: '長い繰り返し',

@@ -1,48 +1,59 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { useImportPreview } from '../../hooks/imports';
+import { Notice } from '../../components/Notice';
+import type { TextEncoding } from '../../domain/import/encodings';
+import { useCalendarPreview } from '../../hooks/imports';
 import { useProgress } from '../../hooks/useProgress';
+import { useFormatter } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ImportForm } from './ImportForm';
-import { getImportOutcome, OUTCOME_ICONS } from './importOutcome';
-import { ImportProgress } from './ImportProgress';
-import { ImportSource } from './ImportSource';
+import { EncodingRow } from '../import/EncodingOptions';
+import { ImportForm } from '../import/ImportForm';
+import { getImportOutcome } from '../import/importOutcome';
+import { ImportStatus } from '../import/ImportStatus';
 import { useCalendarPicker } from './useCalendarPicker';
+import { UtcZoneRow } from './UtcZoneRow';
 
 export function CalendarImportScreen({ navigation, route }: RootScreenProps<'CalendarImport'>) {
   const { t } = useTranslation('exchange');
+  const { language } = useFormatter();
   const { file } = route.params;
+  const [encoding, setEncoding] = useState<TextEncoding>('UTF-8');
+  const [utcZone, setUtcZone] = useState<string | null>(null);
   const [progress, reportProgress] = useProgress();
-  const { data: preview, error, isPending } = useImportPreview(file, reportProgress);
-  const { pickFile, isPicking } = useCalendarPicker(nextFile =>
+  const options = { encoding, utcZone, language };
+  const { preview, error, isReading } = useCalendarPreview(file, options, reportProgress);
+  const filePicker = useCalendarPicker(nextFile =>
     navigation.replace('CalendarImport', { file: nextFile }),
+  );
+  const encodingProps = { encoding, onEncodingChange: setEncoding };
+  const truncationNotice = preview?.isTruncated && (
+    <Notice variant="warning" message={t('import.truncated')} />
   );
 
   if (preview && preview.candidates.length > 0) {
-    return <ImportForm fileName={file.name} preview={preview} />;
+    return (
+      <ImportForm
+        fileName={file.name}
+        preview={preview}
+        readingProgress={isReading ? progress : undefined}
+      >
+        {truncationNotice}
+        <EncodingRow {...encodingProps} />
+        {preview.utcZone !== null && <UtcZoneRow zoneId={preview.utcZone} onChange={setUtcZone} />}
+      </ImportForm>
+    );
   }
-
-  const outcome = getImportOutcome(preview, error);
   return (
-    <Screen>
-      <ScreenHeader title={t('import.title')} onClose={() => navigation.goBack()} />
-      <ScreenScrollView>
-        <ImportSource fileName={file.name} preview={preview} />
-        {isPending ? (
-          <ImportProgress step="reading" progress={progress} />
-        ) : (
-          <EmptyState
-            {...OUTCOME_ICONS[outcome]}
-            title={t(`outcome.${outcome}.title`)}
-            message={t(`outcome.${outcome}.message`)}
-            action={{ label: t('import.chooseAnother'), isLoading: isPicking, onPress: pickFile }}
-          />
-        )}
-      </ScreenScrollView>
-    </Screen>
+    <ImportStatus
+      {...encodingProps}
+      fileName={file.name}
+      outcome={isReading ? null : getImportOutcome(preview, error)}
+      progress={progress}
+      issues={preview?.issues}
+      filePicker={filePicker}
+    >
+      {truncationNotice}
+    </ImportStatus>
   );
 }

@@ -122,7 +122,7 @@ test('export then import keeps the title, dates, time, notes and tags', async ()
       const { event, text } = await exportEvent({ ...fields, endDate });
       await deleteEvents(context.database, [event.id]);
 
-      const [{ id }] = await importCalendarText(context, text);
+      const [{ id }] = (await importCalendarText(context, text)).addedEvents;
 
       expect(pick(await readEvent(context, id), keys)).toEqual(pick(event, keys));
     }),

@@ -24,6 +24,7 @@ const DEFINITION = `(
   updatedAt TEXT NOT NULL,
   title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 100),
   searchText TEXT NOT NULL,
+  importSnapshot TEXT,
   notes TEXT NOT NULL CHECK (length(notes) <= 5000),
   CHECK (date IS NOT NULL OR list = 'want'),
   CHECK (date IS NOT NULL OR coalesce(startTime, endDate, recurrenceId, tripId) IS NULL),

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { BackupDocument } from '../DocumentUpgrade';
 
 const NEW_TEMPLATE_FIELDS = { endTime: null };
-const NEW_EVENT_FIELDS = { endTime: null, tripId: null };
+const NEW_EVENT_FIELDS = { endTime: null, tripId: null, importSnapshot: null };
 
 const tableSchema = z.array(z.looseObject({}));
 const tablesSchema = z.object({ recurrences: tableSchema, events: tableSchema });

@@ -1,23 +1,28 @@
 import type { IconTileProps } from '../../components/IconTile';
-import { CalendarFileError, type ImportPreview } from '../../domain/ics/importPreview';
+import type { ImportPreview } from '../../domain/import/candidate';
+import { ImportError } from '../../domain/import/ImportError';
 
 /** Has a key for each reason why a file offers no event to add. */
 export const OUTCOME_ICONS = {
   noEvents: { icon: 'calendar-blank-outline', tone: 'blue' },
   nothingNew: { icon: 'calendar-check-outline', tone: 'green' },
   allSkipped: { icon: 'calendar-remove-outline', tone: 'amber' },
+  invalidEncoding: { icon: 'translate', tone: 'amber' },
   notCalendar: { icon: 'file-question-outline', tone: 'rose' },
+  zipArchive: { icon: 'folder-zip-outline', tone: 'rose' },
   fileTooLarge: { icon: 'file-alert-outline', tone: 'rose' },
-  tooManyEvents: { icon: 'calendar-multiple', tone: 'rose' },
+  fileTruncated: { icon: 'content-cut', tone: 'rose' },
   readFailed: { icon: 'alert-circle-outline', tone: 'rose' },
 } satisfies Record<string, IconTileProps>;
+
+export type ImportOutcome = keyof typeof OUTCOME_ICONS;
 
 export function getImportOutcome(
   preview: ImportPreview | undefined,
   error: Error | null,
-): keyof typeof OUTCOME_ICONS {
+): ImportOutcome {
   if (!preview) {
-    return error instanceof CalendarFileError ? error.code : 'readFailed';
+    return error instanceof ImportError ? error.code : 'readFailed';
   }
   if (preview.issues.length === 0) {
     return 'noEvents';

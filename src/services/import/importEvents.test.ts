@@ -5,7 +5,7 @@ import { importCalendarText, previewCalendarText } from '../../../test/support/c
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { editEvent, readAllEvents, seedEvent } from '../../../test/support/seedData';
 import { setTimeZone } from '../../../test/support/timeZones';
-import { writeCalendarFile } from './calendarFiles';
+import { writeCalendarFile } from '../exchange/calendarFiles';
 import { importEvents } from './importEvents';
 
 const START = 'DTSTART:20270301T200000Z';
@@ -19,13 +19,17 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
+async function addEvents(text: string) {
+  return (await importCalendarText(context, text)).addedEvents;
+}
+
 async function exportCalendarText() {
   const { path } = await writeCalendarFile(context, noop);
   return context.fileStorage.readText(path);
 }
 
 test('stores an event with its tag and destination', async () => {
-  await importCalendarText(context, concertText);
+  await addEvents(concertText);
 
   expect(await readAllEvents(context)).toMatchObject([
     { title: 'Concert', list: 'want', tagNames: ['live'], destinations: [{ name: 'Hall' }] },
@@ -33,7 +37,7 @@ test('stores an event with its tag and destination', async () => {
 });
 
 test('names an event without a summary', async () => {
-  const events = await importCalendarText(context, buildCalendarText(buildEventText(START)));
+  const events = await addEvents(buildCalendarText(buildEventText(START)));
 
   expect(events).toMatchObject([{ title: 'Untitled event' }]);
 });
@@ -41,18 +45,20 @@ test('names an event without a summary', async () => {
 test('adds nothing when a later batch fails', async () => {
   const event = buildEventText('DTSTART:20250101', 'RRULE:FREQ=DAILY;COUNT=501');
   const { candidates } = await previewCalendarText(context, buildCalendarText(event));
-  candidates[500].date = 'invalid';
+  candidates[500].content.date = 'invalid';
 
-  await expect(importEvents(context, candidates, noop)).rejects.toThrow();
+  await expect(importEvents(context, { candidates, genreId: null }, noop)).rejects.toThrow();
 
   expect(await readAllEvents(context)).toEqual([]);
 });
 
 test('adds nothing when the same preview is submitted again', async () => {
   const { candidates } = await previewCalendarText(context, concertText);
-  await importEvents(context, candidates, noop);
+  await importEvents(context, { candidates, genreId: null }, noop);
 
-  expect(await importEvents(context, candidates, noop)).toEqual([]);
+  const { addedEvents } = await importEvents(context, { candidates, genreId: null }, noop);
+
+  expect(addedEvents).toEqual([]);
 });
 
 describe('a second import adds nothing', () => {
@@ -66,40 +72,40 @@ describe('a second import adds nothing', () => {
   ])('for %s', async (_description, eventTexts) => {
     const text = buildCalendarText(...eventTexts);
 
-    expect(await importCalendarText(context, text)).toHaveLength(2);
-    expect(await importCalendarText(context, text)).toEqual([]);
+    expect(await addEvents(text)).toHaveLength(2);
+    expect(await addEvents(text)).toEqual([]);
   });
 
   test('after the device changes zone', async () => {
-    await importCalendarText(context, concertText);
+    await addEvents(concertText);
     setTimeZone('America/Los_Angeles');
 
-    expect(await importCalendarText(context, concertText)).toEqual([]);
+    expect(await addEvents(concertText)).toEqual([]);
   });
 
   test('after the user edits the event', async () => {
-    const [{ id }] = await importCalendarText(context, concertText);
+    const [{ id }] = await addEvents(concertText);
     await editEvent(context, id, { title: 'Renamed', date: '2027-04-01' });
 
-    expect(await importCalendarText(context, concertText)).toEqual([]);
+    expect(await addEvents(concertText)).toEqual([]);
   });
 
   test('for the export of an event that was created in the app', async () => {
     await seedEvent(context);
 
-    expect(await importCalendarText(context, await exportCalendarText())).toEqual([]);
+    expect(await addEvents(await exportCalendarText())).toEqual([]);
   });
 
   test('for the export of an imported event', async () => {
-    await importCalendarText(context, concertText);
+    await addEvents(concertText);
 
-    expect(await importCalendarText(context, await exportCalendarText())).toEqual([]);
+    expect(await addEvents(await exportCalendarText())).toEqual([]);
   });
 });
 
 test('adds an event from another file that reuses a UID on another date', async () => {
-  await importCalendarText(context, concertText);
+  await addEvents(concertText);
   const text = buildCalendarText(buildEventText('UID:1', 'DTSTART:20270601', 'SUMMARY:Play'));
 
-  expect(await importCalendarText(context, text)).toMatchObject([{ title: 'Play' }]);
+  expect(await addEvents(text)).toMatchObject([{ title: 'Play' }]);
 });

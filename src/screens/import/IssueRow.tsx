@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,22 +7,30 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Sheet, SheetRowGroup } from '../../components/Sheet';
-import type { IssueGroup, IssueSummary } from '../../domain/ics/summarizeIssues';
+import type { ImportIssue, IssueGroup, IssueSummary } from '../../domain/import/issues';
 import { useFormatter } from '../../i18n';
 import { useCountValues } from '../../i18n/useCountValues';
 import { spacing } from '../../theme';
 
 const MAX_LISTED_TITLE_COUNT = 10;
+/** Higher, because the user needs each number to correct the row. */
+const MAX_LISTED_ROW_COUNT = 200;
 
 export interface IssueRowProps {
   summary: IssueSummary;
 }
 
-function IssueDetails({ reason, eventCount, titles }: IssueGroup) {
+function IssueDetails({ reason, eventCount, distinctIssues }: IssueGroup) {
   const { t } = useTranslation('exchange');
   const { formatNumber } = useFormatter();
   const getCountValues = useCountValues();
-  const unlistedCount = titles.length - MAX_LISTED_TITLE_COUNT;
+  const listedCount = distinctIssues[0]?.rowNumber ? MAX_LISTED_ROW_COUNT : MAX_LISTED_TITLE_COUNT;
+  const unlistedCount = distinctIssues.length - listedCount;
+
+  function formatIssue({ rowNumber, title }: ImportIssue): string {
+    const rowLabel = rowNumber && t('import.rowNumber', { rowNumber });
+    return compact([rowLabel, title]).join(' · ') || t('untitled');
+  }
 
   return (
     <SheetRowGroup>
@@ -36,9 +45,14 @@ function IssueDetails({ reason, eventCount, titles }: IssueGroup) {
         }
       />
       <View style={styles.titles}>
-        {titles.slice(0, MAX_LISTED_TITLE_COUNT).map(title => (
-          <AppText key={title} variant="value" color="textSecondary" numberOfLines={2}>
-            {title || t('untitled')}
+        {distinctIssues.slice(0, listedCount).map(issue => (
+          <AppText
+            key={issue.rowNumber ?? issue.title}
+            variant="value"
+            color="textSecondary"
+            numberOfLines={2}
+          >
+            {formatIssue(issue)}
           </AppText>
         ))}
         {unlistedCount > 0 && (

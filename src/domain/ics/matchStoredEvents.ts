@@ -1,0 +1,74 @@
+import { groupBy } from 'es-toolkit';
+
+import type { StoredImport } from '../import/importSnapshot';
+import { normalizeSearchText } from '../search';
+import type { CalendarCandidate } from './importCandidate';
+import { formatContentKey, formatKeyPrefix, parseUidKey } from './importKey';
+
+/** Lists the stored events that can be `candidate`. The last one that is still free is taken. */
+type MatchRule = (candidate: CalendarCandidate) => readonly StoredImport[] | undefined;
+
+function containsWordOf(text: string, otherText: string): boolean {
+  const words = normalizeSearchText(otherText).split(/\s+/);
+  return words.some(word => normalizeSearchText(text).includes(word));
+}
+
+/**
+ * Some ticket sites give every file the same UID. An unrevised entry on another day, whose title
+ * has nothing in common with the imported one, must not overwrite that event.
+ */
+function isSameSingleEvent({ identity, content }: CalendarCandidate, event: StoredImport): boolean {
+  const { title } = event.importSnapshot ?? event;
+  const isRelated = containsWordOf(title, content.title) || containsWordOf(content.title, title);
+  return !event.importSnapshot?.isOccurrence && (identity.isRevision || isRelated);
+}
+
+/** The rules are in descending order of certainty. */
+function createMatchRules(events: readonly StoredImport[]): MatchRule[] {
+  const parseKey = (event: StoredImport) => parseUidKey(event.importKey ?? '');
+  const eventsById = new Map(events.map(event => [event.id, [event]]));
+  const eventsByKey = groupBy(events, event => event.importKey ?? '');
+  const eventsByUid = groupBy(events, event => parseKey(event)?.prefix ?? '');
+  const eventsByUidAndDate = groupBy(events, event => {
+    const key = parseKey(event);
+    return key ? key.prefix + key.originalDate : '';
+  });
+
+  return [
+    ({ identity }) => eventsById.get(identity.exportedEventId ?? ''),
+    ({ key }) => eventsByKey[key],
+    // The UID can have been shared in the file of the earlier import.
+    ({ identity, content }) => eventsByKey[formatContentKey(identity, content)],
+    ({ identity: { uid, originalStart, hasUniqueUid } }) =>
+      hasUniqueUid ? eventsByUidAndDate[formatKeyPrefix(uid) + originalStart.slice(0, 10)] : [],
+    candidate => {
+      const { identity, origin } = candidate;
+      const isSingleEvent = identity.hasUniqueUid && !origin.importSnapshot.isOccurrence;
+      const uidEvents = isSingleEvent ? eventsByUid[formatKeyPrefix(identity.uid)] : [];
+      return uidEvents?.filter(event => isSameSingleEvent(candidate, event));
+    },
+  ];
+}
+
+/** Pairs each candidate with at most one of `events`, which must be in creation order. */
+export function matchStoredEvents(
+  candidates: readonly CalendarCandidate[],
+  events: readonly StoredImport[],
+): Map<CalendarCandidate, StoredImport> {
+  const matches = new Map<CalendarCandidate, StoredImport>();
+  const freeEvents = new Set(events);
+  for (const listEvents of createMatchRules(events)) {
+    for (const candidate of candidates) {
+      if (freeEvents.size > 0 && !matches.has(candidate)) {
+        const event = listEvents(candidate)
+          ?.filter(listedEvent => freeEvents.has(listedEvent))
+          .at(-1);
+        if (event) {
+          matches.set(candidate, event);
+          freeEvents.delete(event);
+        }
+      }
+    }
+  }
+  return matches;
+}

@@ -1,0 +1,84 @@
+import { groupBy, partition, sortBy, uniq } from 'es-toolkit';
+
+import { MAX_DATE } from '../dates';
+import { createTextMatcher } from '../search';
+import type { ImportCandidate } from './candidate';
+
+const SECTION_KEYS = ['new', 'changed', 'repeating'] as const;
+
+export type SectionKey = (typeof SECTION_KEYS)[number];
+
+/** One candidate, or the dates of one repeating entry in ascending order. */
+export type PreviewRow = readonly [ImportCandidate, ...ImportCandidate[]];
+
+export interface PreviewSection {
+  key: SectionKey;
+  rows: PreviewRow[];
+}
+
+function getSectionKey({ update, repeat }: ImportCandidate): SectionKey {
+  if (update) {
+    return 'changed';
+  }
+  return repeat ? 'repeating' : 'new';
+}
+
+export function getRowKey({ key, repeat }: ImportCandidate): string {
+  return repeat?.key ?? key;
+}
+
+/** Want precedes Went, and each starts with the date that is nearest to today. */
+function createRows(candidates: readonly ImportCandidate[]): PreviewRow[] {
+  const sortedEntries = sortBy(
+    candidates.map(candidate => {
+      const { date, startTime } = candidate.content;
+      return { candidate, sortKey: `${date ?? MAX_DATE} ${startTime ?? ''}` };
+    }),
+    ['sortKey'],
+  );
+  const rowsByKey = new Map<string, [...PreviewRow]>();
+  for (const { candidate } of sortedEntries) {
+    const row = rowsByKey.get(getRowKey(candidate));
+    if (row) {
+      row.push(candidate);
+    } else {
+      rowsByKey.set(getRowKey(candidate), [candidate]);
+    }
+  }
+  const [wantRows, wentRows] = partition(
+    [...rowsByKey.values()],
+    ([candidate]) => candidate.content.list === 'want',
+  );
+  return [...wantRows, ...wentRows.reverse()];
+}
+
+/** Omits empty sections. */
+export function createPreviewSections(candidates: readonly ImportCandidate[]): PreviewSection[] {
+  const candidatesBySection = groupBy(candidates, getSectionKey);
+  return SECTION_KEYS.filter(key => key in candidatesBySection).map(key => ({
+    key,
+    rows: createRows(candidatesBySection[key]),
+  }));
+}
+
+function getSearchText({ content }: ImportCandidate): string {
+  const destinationNames = content.destinations.map(destination => destination.name);
+  return [content.title, ...destinationNames, ...content.tagNames].join('\n');
+}
+
+/** Keeps the rows in which a title, a destination or a tag matches `searchText`. */
+export function filterPreviewSections(
+  sections: readonly PreviewSection[],
+  searchText: string,
+): readonly PreviewSection[] {
+  if (searchText.trim() === '') {
+    return sections;
+  }
+  const matchesSearch = createTextMatcher(searchText);
+  return sections
+    .map(({ key, rows }) => ({
+      key,
+      rows: rows.filter(row => uniq(row.map(getSearchText)).some(matchesSearch)),
+    }))
+    .filter(section => section.rows.length > 0);
+}
