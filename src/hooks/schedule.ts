@@ -12,6 +12,8 @@ import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServiceMutation, type ServiceMutationOptions } from './useServiceMutation';
 
+export type { PdfSubject } from '../services/pdf/shareSchedulePdf';
+
 /** While another `date` loads, the data is the previous day's and `isPlaceholderData` is true. */
 export function useDayEvents(date: LocalDate) {
   return useDatabaseQuery(['dayEvents', date], database => listDayEvents(database, date), {

@@ -49,6 +49,8 @@ export const trips = {
     sheetTitle: 'Export a PDF',
     wholeTrip: 'Whole trip',
     heading: 'Trip',
+    emptyDay: 'No activities',
+    noRate: 'No exchange rate for {{currencies}}',
     total: 'Total for the trip',
   },
 } as const;

@@ -44,6 +44,8 @@ export const trips: Translation<'trips'> = {
     sheetTitle: 'PDFを書き出す',
     wholeTrip: '旅行全体',
     heading: '旅のしおり',
+    emptyDay: 'アクティビティなし',
+    noRate: '{{currencies}}の為替レートは未設定です',
     total: '旅行の合計',
   },
 };

@@ -1,30 +1,41 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-import type { LocalDate } from '../../domain/dates';
+import type { DatedEvent } from '../../domain/events/event';
+import { isDated } from '../../domain/events/eventDates';
 import type { EventDetails } from '../../domain/events/eventDraft';
+import { isTrip } from '../../domain/trips/tripLink';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
 import { usePdfExport } from '../schedule/usePdfExport';
+import { TripPdfSheet } from '../trips/TripPdfSheet';
 
 export interface DetailActionsProps {
   event: EventDetails;
 }
 
-function PdfButton({ date }: { date: LocalDate }) {
+function PdfButton({ event }: { event: DatedEvent }) {
   const { t } = useTranslation('pdf');
-  const { exportPdf, isExporting } = usePdfExport(date);
+  const { exportPdf, isExporting } = usePdfExport();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Button
-      variant="outline"
-      icon="file-pdf-box"
-      label={t('action')}
-      isLoading={isExporting}
-      onPress={exportPdf}
-      style={styles.secondary}
-    />
+    <>
+      {' '}
+      <Button
+        variant="outline"
+        icon="file-pdf-box"
+        label={t('action')}
+        isLoading={isExporting}
+        onPress={() => (isTrip(event) ? setIsSheetOpen(true) : exportPdf({ date: event.date }))}
+        style={styles.secondary}
+      />
+      {isSheetOpen && (
+        <TripPdfSheet trip={event} onSelect={exportPdf} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
   );
 }
 
@@ -40,7 +51,7 @@ export function DetailActions({ event }: DetailActionsProps) {
         onPress={() => navigation.navigate('CopySchedule', { eventId: event.id })}
         style={styles.secondary}
       />
-      {event.date !== null && <PdfButton date={event.date} />}
+      {isDated(event) && <PdfButton event={event} />}
       <Button
         icon="pencil-outline"
         label={t('common:edit')}

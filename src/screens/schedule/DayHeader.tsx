@@ -24,7 +24,7 @@ export function DayHeader({ date, events }: DayHeaderProps) {
   const isCompact = useIsCompactLayout();
   const lineHeight = typography.mono.lineHeight * useFontScale();
   const navigation = useRootNavigation();
-  const { exportPdf, isExporting } = usePdfExport(date);
+  const { exportPdf, isExporting } = usePdfExport();
   const { formatDaySummary } = createScheduleText(formatter);
   const hasEvents = events !== undefined && events.length > 0;
   // The second line is reserved below the header, so that the calendar stays still between days.
@@ -54,7 +54,7 @@ export function DayHeader({ date, events }: DayHeaderProps) {
               label={t('pdf:action')}
               isDisabled={!hasEvents}
               isLoading={isExporting}
-              onPress={exportPdf}
+              onPress={() => exportPdf({ date })}
             />
           </>
         }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDate } from '../../domain/dates';
-import { useShareSchedulePdf } from '../../hooks/schedule';
+import { useShareSchedulePdf, type PdfSubject } from '../../hooks/schedule';
 import { useFormatter } from '../../i18n';
 import { useShareAction } from '../shared/useShareAction';
 
-/** Shares the PDF of `date`, and reports the result in a snackbar. */
-export function usePdfExport(date: LocalDate) {
+/** Shares a PDF, and reports the result in a snackbar. */
+export function usePdfExport() {
   const { t } = useTranslation('pdf');
   const formatter = useFormatter();
   const { shareFile, isSharing } = useShareAction(useShareSchedulePdf(), {
@@ -14,5 +13,8 @@ export function usePdfExport(date: LocalDate) {
     failure: t('failed'),
   });
 
-  return { exportPdf: () => shareFile({ date, formatter }), isExporting: isSharing };
+  return {
+    exportPdf: (subject: PdfSubject) => shareFile({ ...subject, formatter }),
+    isExporting: isSharing,
+  };
 }

@@ -1,9 +1,12 @@
 import { compact, sumBy } from 'es-toolkit';
 
 import { calculateEventTotals } from '../../domain/budget/eventTotals';
+import type { ChecklistItem } from '../../domain/checklist/checklistItem';
 import { getAddressText } from '../../domain/destinations/addresses';
 import type { Destination } from '../../domain/destinations/destination';
+import type { EventRecord } from '../../domain/events/event';
 import type { DayEvent } from '../../domain/schedule/daySchedule';
+import { isTrip } from '../../domain/trips/tripLink';
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 import { createScheduleText } from '../../i18n/scheduleText';
@@ -15,17 +18,38 @@ const CHARACTERS_PER_LINE = 40;
 /** About a third of a page. A longer event may span pages instead of leaving a large gap. */
 const MAX_UNBROKEN_LINE_COUNT = 18;
 
-function estimateLineCount({ notes, destinations }: DayEvent): number {
-  const noteLineCount = sumBy(notes.split('\n'), line =>
+/** Only a trip and its activities print their open checklist items. */
+function listPrintedItems(event: EventRecord): ChecklistItem[] {
+  return isTrip(event) || event.tripId !== null
+    ? event.checklistItems.filter(item => !item.isDone)
+    : [];
+}
+
+function estimateLineCount(event: DayEvent): number {
+  const noteLineCount = sumBy(event.notes.split('\n'), line =>
     Math.ceil((line.length + 1) / CHARACTERS_PER_LINE),
   );
-  return noteLineCount + destinations.length * 2;
+  return noteLineCount + event.destinations.length * 2 + listPrintedItems(event).length;
 }
 
 function buildDestinationHtml(destination: Destination): Html {
   return html`<li>
     <h3>${destination.name}</h3>
     <p class="caption">${getAddressText(destination)}</p>
+  </li>`;
+}
+
+function buildChecklistItemHtml(
+  { text, dueDate, dueTime }: ChecklistItem,
+  formatter: Formatter,
+): Html {
+  const t = i18n.getFixedT(formatter.language, 'checklist');
+  const deadline = compact([
+    dueDate && formatter.formatMonthDayYear(dueDate),
+    dueTime && formatter.formatTime(dueTime),
+  ]).join(' ');
+  return html`<li>
+    ${text} <span class="mono caption">${deadline && t('due', { deadline })}</span>
   </li>`;
 }
 
@@ -39,8 +63,27 @@ function buildBudgetHtml(event: DayEvent, formatter: Formatter): Html | null {
   return html`<p class="caption">${label} <b class="mono amount">${budgets.join(' · ')}</b></p>`;
 }
 
+/** The destinations, the open to-dos and the notes. */
+export function buildEventBodyHtml(event: EventRecord, formatter: Formatter): Html {
+  const destinations = event.destinations.map(buildDestinationHtml);
+  const items = listPrintedItems(event).map(item => buildChecklistItemHtml(item, formatter));
+  return html`${
+    destinations.length > 0 &&
+    html`<ol>
+      ${destinations}
+    </ol>`
+  }
+  ${
+    items.length > 0 &&
+    html`<ul>
+      ${items}
+    </ul>`
+  }
+  ${event.notes !== '' && html`<p class="notes" dir="auto">${event.notes}</p>`}`;
+}
+
 export function buildEventHtml(event: DayEvent, formatter: Formatter): Html {
-  const { title, genre, destinations, notes } = event;
+  const { title, genre } = event;
   const { formatTimeLines, formatDayNumber } = createScheduleText(formatter);
   const { tone } = getGenreAppearance(genre?.iconKey ?? null);
   const badges = compact([genre && formatter.formatGenreName(genre), formatDayNumber(event)]);
@@ -55,12 +98,6 @@ export function buildEventHtml(event: DayEvent, formatter: Formatter): Html {
         ${buildBudgetHtml(event, formatter)}
       </div>
     </div>
-    ${
-      destinations.length > 0 &&
-      html`<ol>
-        ${destinations.map(buildDestinationHtml)}
-      </ol>`
-    }
-    ${notes !== '' && html`<p class="notes" dir="auto">${notes}</p>`}
+    ${buildEventBodyHtml(event, formatter)}
   </article>`;
 }

@@ -3,9 +3,9 @@ import { calculateDayTotals, type DayEvent } from '../../domain/schedule/daySche
 import type { Formatter } from '../../i18n/formatter';
 import { i18n } from '../../i18n/instance';
 import { createScheduleText } from '../../i18n/scheduleText';
+import { buildDocumentHtml } from './buildDocumentHtml';
 import { buildEventHtml } from './buildEventHtml';
 import { html, type Html } from './html';
-import { STYLE_ELEMENT } from './styleElement';
 
 function buildFooterHtml(events: readonly DayEvent[], formatter: Formatter): Html | null {
   const t = i18n.getFixedT(formatter.language, 'pdf');
@@ -31,27 +31,15 @@ export function buildScheduleHtml(
   events: readonly DayEvent[],
   formatter: Formatter,
 ): string {
-  const t = i18n.getFixedT(formatter.language, ['pdf', 'common']);
+  const t = i18n.getFixedT(formatter.language, 'pdf');
   const fullDate = formatter.formatFullDate(date);
-
-  return html`<!doctype html>
-    <html lang="${formatter.language}">
-      <head>
-        <meta charset="utf-8" />
-        <title>${t('documentTitle', { date: fullDate })}</title>
-        ${STYLE_ELEMENT}
-      </head>
-      <body>
-        <header>
-          <div class="split">
-            <p class="mono label">${t('heading')}</p>
-            <b class="brand">${t('common:appName')}<span class="accent">.</span></b>
-          </div>
-          <h1>${fullDate}<span class="accent">.</span></h1>
-          <p class="mono summary">${createScheduleText(formatter).formatDaySummary(events)}</p>
-        </header>
-        ${events.map(event => buildEventHtml(event, formatter))}
-        ${buildFooterHtml(events, formatter)}
-      </body>
-    </html>`.markup;
+  const header = {
+    documentTitle: t('documentTitle', { date: fullDate }),
+    label: t('heading'),
+    title: fullDate,
+    summary: createScheduleText(formatter).formatDaySummary(events),
+  };
+  const articles = events.map(event => buildEventHtml(event, formatter));
+  const footer = buildFooterHtml(events, formatter);
+  return buildDocumentHtml(formatter.language, header, html`${articles} ${footer}`);
 }

@@ -48,7 +48,7 @@ const layoutRules = `
     margin-bottom: 22pt; padding: 18pt 22pt 20pt;
     border-radius: 18pt; background: ${colors.background};
   }
-  header .label { color: ${colors.accentText}; text-transform: lowercase; }
+  .label { color: ${colors.accentText}; text-transform: lowercase; }
   header .brand { font-size: 13pt; letter-spacing: -0.3pt; }
   header .summary { color: ${colors.textSecondary}; }
   h1 { margin: 14pt 0 6pt; font-size: 27pt; line-height: 1.15; letter-spacing: -0.7pt; }
@@ -85,6 +85,12 @@ const layoutRules = `
     font-size: 8pt; font-weight: 700; line-height: 15pt; text-align: center;
     color: ${colors.onAccent}; background: ${colors.accent};
   }
+  ul { margin-top: 8pt; list-style: none; }
+  ul li::before {
+    content: ''; width: 10pt; height: 10pt; margin: 1.5pt 0 0 -20.5pt;
+    border: 1pt solid ${colors.textTertiary}; background: none;
+  }
+  ul .caption { margin-left: 4pt; }
   h3 { font-size: inherit; font-weight: 600; }
   .notes {
     margin-top: 9pt; padding: 9pt 12pt; border-radius: 10pt;
@@ -92,6 +98,13 @@ const layoutRules = `
     font-size: 10pt; color: ${colors.textSecondary}; background: ${colors.surfaceVariant};
     -webkit-box-decoration-break: clone; box-decoration-break: clone;
   }
+
+  .overview { margin: -8pt 22pt 18pt; }
+  .day { padding: 10pt 0 12pt; border-top: 1pt solid ${colors.border}; break-inside: avoid; }
+  .day.filled { break-after: avoid; }
+  .day h3 { flex-shrink: 0; font-size: 12pt; }
+  .day .label { margin-right: 6pt; }
+  .day .caption { text-align: right; }
 
   footer {
     padding: 14pt 22pt; border-radius: 18pt; break-inside: avoid; break-before: avoid;
