@@ -5,6 +5,7 @@ import {
   captureScreen,
   captureWhenVisible,
   getButton,
+  getRow,
   getSheet,
   openApp,
   openDetail,
@@ -35,8 +36,11 @@ async function clearDate(page: Page, captureName: string) {
 test('Next date only and Someday in Want', async ({ page }) => {
   await page.getByRole('checkbox', { name: translate('home:nextDateOnly') }).tap();
   await page.getByText(SOMEDAY_TITLE).waitFor();
-  await getCards(page).last().scrollIntoViewIfNeeded();
+  await getRow(page, 'Book club').scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-next-date-only');
+
+  await getCards(page).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-someday-section');
 
   await page.getByRole('checkbox', { name: translate('common:someday') }).tap();
   await captureWhenVisible(page.getByTestId('result-summary'), 'home-someday');

@@ -4,6 +4,7 @@ import type { LocalDate } from '../../domain/dates';
 import type { EventList, EventRecord } from '../../domain/events/event';
 import { toValueList } from '../batching';
 import { ACTIVITY_COUNT } from '../eventColumns';
+import { LAST_DATE } from '../eventSelection';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
@@ -139,7 +140,7 @@ export function listPastEvents(
     .select(['id', 'title'])
     .where('list', '=', 'want')
     .where('date', '<', today)
-    .where(({ fn }) => fn.coalesce('endDate', 'date'), '<', today)
+    .where(LAST_DATE, '<', today)
     .where('tripId', 'is', null)
     .execute();
 }

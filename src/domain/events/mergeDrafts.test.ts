@@ -30,3 +30,15 @@ test('does not combine an edited date with a saved end date', () => {
 
   expect(draft).toMatchObject({ date: '2027-02-01', endDate: null });
 });
+
+test('does not combine a removed date with a saved start time', () => {
+  const draft = mergeChanges({ startTime: '19:00' }, { list: 'want', date: null });
+
+  expect(draft).toMatchObject({ list: 'want', date: null, startTime: null });
+});
+
+test('does not combine an edited start time with a saved null date', () => {
+  const draft = mergeChanges({ list: 'want', date: null }, { startTime: '19:00' });
+
+  expect(draft).toMatchObject({ date: '2027-01-09', startTime: '19:00' });
+});
