@@ -7,6 +7,7 @@ import {
 import { moveEvents } from '../../src/services/events/moveEvents';
 import { addPhotos } from '../../src/services/photos/addPhotos';
 import { buildBudgetItem, buildRule } from '../builders/events';
+import { NodeFileStorage } from '../fakes/NodeFileStorage';
 import { launchContext } from '../support/createTestContext';
 import { readEvent, seedEvent, stagePhoto } from '../support/seedData';
 import { FAULT_MODES } from './FaultInjector';
@@ -23,9 +24,17 @@ async function seedSeries(dependencies) {
   return { eventId, item };
 }
 
-const OPERATIONS = {
-  'adding a cost': (context, { eventId }) =>
-    addBudgetItem(context, { eventId, item: buildBudgetItem({ actualMinor: 650 }) }),
+/** `addPhotos` reports a failed import in its result. */
+async function addPhotoOrReject(context, { eventId }) {
+  const sourceUris = ['fake://library/1.jpg'];
+  const { failedCount } = await addPhotos(context, { eventId, sourceUris, capacity: 19 });
+  if (failedCount > 0) {
+    throw new Error(`failedCount is ${failedCount}`);
+  }
+}
+
+/** The commit is the last I/O call of each, so every fault rejects. */
+const TRANSACTIONS = {
   'recording a payment': (context, { eventId, item }) =>
     setActuals(context, { eventId, actuals: [{ id: item.id, actualMinor: 8500 }] }),
   'editing an item for All future': (context, { eventId, item }) => {
@@ -35,14 +44,6 @@ const OPERATIONS = {
   'paying as budgeted': (context, { eventId }) => payAsBudgeted(context, eventId),
   'moving to the other list': (context, { eventId }) =>
     moveEvents(context, { eventIds: [eventId], list: 'want' }),
-  'adding a photo': async (context, { eventId }) => {
-    const sourceUris = ['fake://library/1.jpg'];
-    const { failedCount } = await addPhotos(context, { eventId, sourceUris, capacity: 19 });
-    // addPhotos reports a failed import in its result.
-    if (failedCount > 0) {
-      throw new Error(`failedCount is ${failedCount}`);
-    }
-  },
 };
 
 // Each test runs its operation once for each I/O call.
@@ -51,8 +52,30 @@ jest.setTimeout(180_000);
 afterEach(() => jest.restoreAllMocks());
 
 describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
-  test.each(Object.entries(OPERATIONS))('%s is atomic', async (_name, runOperation) => {
+  test.each(Object.entries(TRANSACTIONS))('%s is atomic', async (_name, runOperation) => {
     const outcomes = await runFaultTrials(mode, { arrangeState: seedSeries, runOperation });
+
+    expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+  });
+
+  test('adding a cost is atomic', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: seedSeries,
+      runOperation: (context, { eventId }) =>
+        addBudgetItem(context, { eventId, item: buildBudgetItem({ actualMinor: 650 }) }),
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
+  });
+
+  test('adding a photo is atomic', async () => {
+    // A fake thumbnail contains its source URI, which must not name the trial's own directory.
+    jest.spyOn(NodeFileStorage.prototype, 'getFileUri').mockReturnValue('fake://resized.jpg');
+
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: seedSeries,
+      runOperation: addPhotoOrReject,
+    });
 
     expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
