@@ -6,7 +6,6 @@ import {
   getButton,
   openApp,
   openDetail,
-  scrollToSection,
   selectDay,
   selectList,
   tapButton,
@@ -31,7 +30,6 @@ test('the checklist in Detail', async ({ page }) => {
   await openWantDetail(page, TITLE);
   await captureScreen(page, 'checklist');
   await tapButton(page, translate('checklist:reorder'));
-  await scrollToSection(page, translate('checklist:section'));
   await captureScreen(page, 'checklist-reorder');
   await tapButton(page, translate('checklist:finishReordering'));
   await tapRow(page, 'Pay for the second ticket');

@@ -8,7 +8,7 @@ import { spacing, type ColorName } from '../../theme';
 export interface CardFooterProps {
   icon: IconName;
   label: string;
-  value: string;
+  value?: string;
   color?: ColorName;
 }
 
@@ -23,9 +23,11 @@ export function CardFooter({ icon, label, value, color = 'textSecondary' }: Card
           <AppText variant="captionMedium" color={color} numberOfLines={2} style={styles.label}>
             {label}
           </AppText>
-          <AppText variant="mono" color={color}>
-            {value}
-          </AppText>
+          {value !== undefined && (
+            <AppText variant="mono" color={color}>
+              {value}
+            </AppText>
+          )}
         </View>
       </View>
     </>

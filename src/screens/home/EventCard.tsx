@@ -72,6 +72,7 @@ export function EventCard(props: EventCardProps) {
       >
         <Card isPadded={false} style={hasPastBanner && styles.cardAboveBanner}>
           <EventCardContent event={event} text={text} />
+          {text.checklist && <CardFooter {...text.checklist} />}
           {text.hiddenDates && <CardFooter icon="repeat" {...text.hiddenDates} />}
         </Card>
       </PressableSurface>

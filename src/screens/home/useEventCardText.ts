@@ -7,6 +7,8 @@ import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
 import { createScheduleText } from '../../i18n/scheduleText';
 import { useRuleText } from '../recurrence/useRuleText';
+import type { CardFooterProps } from './CardFooter';
+import { useChecklistFooter } from './useChecklistFooter';
 
 export interface EventCardTextOptions {
   event: EventSummary;
@@ -20,6 +22,7 @@ export interface EventCardText {
   listName: string | null;
   tag: string | null;
   hiddenDates: { label: string; value: string } | undefined;
+  checklist: CardFooterProps | null;
   accessibleLabel: string;
 }
 
@@ -29,6 +32,7 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
   const formatter = useFormatter();
   const { formatRule } = useRuleText();
   const today = useToday();
+  const checklist = useChecklistFooter(event.checklist);
 
   const isWant = event.list === 'want';
   const formatDates = isYearShown ? formatter.formatDateRangeWithYear : formatter.formatDateRange;
@@ -51,7 +55,9 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
     hiddenDates?.value,
     tag,
     ...event.costTotals.map(createCostText(formatter).describeCost),
+    checklist?.label,
+    checklist?.value,
   ]).join(', ');
 
-  return { date, countdown, listName, tag, hiddenDates, accessibleLabel };
+  return { date, countdown, listName, tag, hiddenDates, checklist, accessibleLabel };
 }

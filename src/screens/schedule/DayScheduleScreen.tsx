@@ -35,14 +35,14 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
     pending: <LoadingState />,
     error: <ErrorState onRetry={refetch} />,
     success: (
-      <>
+      <View style={styles.emptyDay}>
         {timeLine}
         <EmptyState
           icon={isCompact ? undefined : 'calendar-plus-outline'}
           title={t(`empty.${list}.title`)}
           message={t(`empty.${list}.message`)}
         />
-      </>
+      </View>
     ),
   };
 
@@ -87,5 +87,6 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.cardGap, paddingHorizontal: spacing.screenMargin },
+  emptyDay: { flexGrow: 1 },
   item: { gap: spacing.cardGap },
 });

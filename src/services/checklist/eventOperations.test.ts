@@ -53,6 +53,19 @@ describe('an event with a checklist', () => {
     ]);
   });
 
+  test('is copied to Someday without due dates', async () => {
+    const request = {
+      eventIds: [eventId],
+      sourceDate: '2027-01-30',
+      targetDate: null,
+      list: 'want',
+    };
+
+    const [copy] = await copyEvents(context, request);
+
+    expect(await readChecklist(context, copy.id)).toMatchObject([{ dueDate: null, dueTime: null }]);
+  });
+
   test('matches a search for the text of an item', async () => {
     const titles = await readListedTitles(context, {
       list: 'want',
