@@ -35,7 +35,7 @@ async function addFiles(page: Page, files: ChosenFiles): Promise<void> {
 }
 
 function openTickets(page: Page): Promise<void> {
-  return tapButton(page, translate('home:upNext.ticket', { count: 2 }));
+  return tapButton(page, translate('home:upNext.ticket'));
 }
 
 test('attachments: Up next and the viewer', async ({ page }) => {

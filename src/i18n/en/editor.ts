@@ -57,6 +57,8 @@ export const editor = {
     irreversible: 'This cannot be undone.',
     photos_one: 'Its photo is deleted with it.',
     photos_other: 'Its {{count}} photos are deleted with it.',
+    attachments_one: 'Its ticket is deleted with it.',
+    attachments_other: 'Its {{count}} tickets are deleted with it.',
     failed: 'This could not be deleted. Nothing was changed. Try again.',
     done: 'Deleted “{{title}}”',
     doneSeries: 'Deleted {{eventCount}} dates of “{{title}}”',

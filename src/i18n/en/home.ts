@@ -69,8 +69,7 @@ export const home = {
   upNext: {
     title: 'Up next',
     inProgress: 'On now',
-    ticket_one: 'Ticket',
-    ticket_other: 'Tickets',
+    ticket: 'Ticket',
     map: 'Map',
   },
   onThisDay: {

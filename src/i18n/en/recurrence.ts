@@ -69,6 +69,8 @@ export const recurrence = {
     actuals_other: 'Deletes {{count}} actual costs',
     photos_one: 'Deletes {{count}} photo',
     photos_other: 'Deletes {{count}} photos',
+    attachments_one: 'Deletes {{count}} ticket',
+    attachments_other: 'Deletes {{count}} tickets',
     ownEdits_one: 'Deletes your own edits to {{count}} event',
     ownEdits_other: 'Deletes your own edits to {{count}} events',
   },

@@ -35,8 +35,8 @@ export const trips = {
   },
   deletion: {
     keep: 'Keep the activities',
-    deleted_one: '{{count}} activity is deleted too, with its photos and costs.',
-    deleted_other: '{{count}} activities are deleted too, with their photos and costs.',
+    deleted_one: '{{count}} activity is deleted too, with its photos, tickets and costs.',
+    deleted_other: '{{count}} activities are deleted too, with their photos, tickets and costs.',
     kept_one: '{{count}} activity stays as a separate event.',
     kept_other: '{{count}} activities stay as separate events.',
   },

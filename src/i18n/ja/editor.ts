@@ -58,6 +58,7 @@ export const editor: Translation<'editor'> = {
     title: '「{{title}}」を削除しますか？',
     irreversible: 'この操作は元に戻せません。',
     photos_other: '写真{{count}}枚も一緒に削除されます。',
+    attachments_other: 'チケット{{count}}枚も一緒に削除されます。',
     failed: '削除できませんでした。データは変更されていません。もう一度お試しください。',
     done: '「{{title}}」を削除しました',
     doneSeries: '「{{title}}」を{{eventCount}}件削除しました',

@@ -73,7 +73,7 @@ export const home: Translation<'home'> = {
     },
   },
   gestureHint: 'ダブルタップで編集、長押しで並べ替えができます。',
-  upNext: { title: '次の予定', inProgress: '開催中', ticket_other: 'チケット', map: '地図' },
+  upNext: { title: '次の予定', inProgress: '開催中', ticket: 'チケット', map: '地図' },
   onThisDay: {
     title: 'この日の思い出',
     dismiss: '今日は「この日の思い出」を表示しない',

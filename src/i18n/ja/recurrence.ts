@@ -59,6 +59,7 @@ export const recurrence: Translation<'recurrence'> = {
     lastEvent: 'この予定を削除して繰り返しを終了します',
     actuals_other: '実費{{count}}件を削除します',
     photos_other: '写真{{count}}枚を削除します',
+    attachments_other: 'チケット{{count}}枚を削除します',
     ownEdits_other: '予定{{count}}件の個別の編集を削除します',
   },
   catchUp: {

@@ -32,7 +32,7 @@ export const trips: Translation<'trips'> = {
   },
   deletion: {
     keep: 'アクティビティを残す',
-    deleted_other: 'アクティビティ{{count}}件も、写真や費用と一緒に削除されます。',
+    deleted_other: 'アクティビティ{{count}}件も、写真、チケット、費用と一緒に削除されます。',
     kept_other: 'アクティビティ{{count}}件は個別のイベントとして残ります。',
   },
   copy: {

@@ -10,6 +10,9 @@ import { MediaScreen } from '../photos/MediaScreen';
 import { ZoomGallery } from '../photos/ZoomGallery';
 import { AttachmentImage } from './AttachmentImage';
 
+/** A double tap fills the screen with a code that has a third of the image's width. */
+const MAX_ZOOM_SCALE = 3;
+
 /** Pages through the image attachments of an event. It is always white, so that a code scans. */
 export function AttachmentViewerScreen({ navigation, route }: RootScreenProps<'AttachmentViewer'>) {
   const { eventId, attachmentId } = route.params;
@@ -30,6 +33,7 @@ export function AttachmentViewerScreen({ navigation, route }: RootScreenProps<'A
         items={images}
         index={index}
         caption={images.length > 1 ? t('viewer.position', position) : event.title}
+        maxScale={MAX_ZOOM_SCALE}
         pagingLabels={{ previous: t('viewer.previous'), next: t('viewer.next') }}
         renderItem={(image, bounds) => <AttachmentImage attachment={image} bounds={bounds} />}
         onIndexChange={setPagedIndex}

@@ -101,22 +101,22 @@ test('is hidden under a genre filter', async () => {
   expect(screen.queryByTestId('up-next')).toBeNull();
 });
 
-test('Tickets opens the first of several images at once', async () => {
+test('Ticket opens the first of several images at once', async () => {
   await seedAttachment(context, eventId);
   await seedAttachment(context, eventId, { name: 'Seat 12B.png' });
   await openWantList();
 
-  await pressButton('Tickets');
+  await pressButton('Ticket');
 
   expect(await screen.findByRole('heading', { name: 'Seat 12A' })).toBeOnTheScreen();
 });
 
-test('Tickets offers a choice between an image and a PDF', async () => {
+test('Ticket offers a choice between an image and a PDF', async () => {
   await seedAttachment(context, eventId);
   await seedAttachment(context, eventId, PDF_FILE);
   await openWantList();
 
-  await pressButton('Tickets');
+  await pressButton('Ticket');
   await pressButton(/^Hotel booking, PDF/);
 
   await waitFor(() =>

@@ -6,6 +6,7 @@ import { Sheet, SheetRowGroup } from '../../components/Sheet';
 import { isPdf, type Attachment } from '../../domain/attachments/attachment';
 import type { Destination } from '../../domain/destinations/destination';
 import type { DayEvent } from '../../domain/schedule/daySchedule';
+import { spacing } from '../../theme';
 import { AttachmentRow } from '../attachments/AttachmentRow';
 import { useOpenAttachment } from '../attachments/useOpenAttachment';
 import { DestinationRow } from '../destinations/DestinationRow';
@@ -17,7 +18,11 @@ export interface UpNextButtonsProps {
   onAddCost: () => void;
 }
 
-const BUTTON_PROPS = { variant: 'onAccent', size: 'compact' } as const;
+const BUTTON_PROPS = {
+  variant: 'onAccent',
+  size: 'compact',
+  style: { flexGrow: 1, paddingHorizontal: spacing.sm },
+} as const;
 
 /** Ticket and Map open their target at once, or a sheet when the user has to choose one. */
 export function UpNextButtons({ event, onAddCost }: UpNextButtonsProps) {
@@ -51,7 +56,7 @@ export function UpNextButtons({ event, onAddCost }: UpNextButtonsProps) {
         <Button
           {...BUTTON_PROPS}
           icon="ticket-outline"
-          label={t('upNext.ticket', { count: attachments.length })}
+          label={t('upNext.ticket')}
           onPress={() =>
             needsAttachmentChoice ? setOpenSheet('attachments') : selectAttachment(firstAttachment)
           }

@@ -11,6 +11,8 @@ export interface ZoomGalleryProps<Item> {
   items: Item[];
   index: number;
   caption: string;
+  /** The limit of a pinch, and the result of a double tap. */
+  maxScale?: number;
   pagingLabels: { previous: string; next: string };
   /** The result must fit in `bounds`. */
   renderItem: (item: Item, bounds: LayoutRectangle) => ReactElement;
@@ -25,6 +27,7 @@ export function ZoomGallery<Item extends { id: string }>({
   items,
   index,
   caption,
+  maxScale,
   pagingLabels,
   renderItem,
   onIndexChange,
@@ -60,6 +63,7 @@ export function ZoomGallery<Item extends { id: string }>({
             ref={galleryRef}
             data={items}
             initialIndex={index}
+            maxScale={maxScale}
             windowSize={MOUNTED_ITEM_COUNT}
             keyExtractor={item => item.id}
             onIndexChange={onIndexChange}

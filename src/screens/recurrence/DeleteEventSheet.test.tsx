@@ -7,6 +7,7 @@ import {
   openSavedEvent,
   waitForEditorToClose,
 } from '../../../test/screens/editorActions';
+import { seedAttachment } from '../../../test/support/attachments';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { editEvent, readAllEvents, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import * as changeSetRepository from '../../database/repositories/changeSetRepository';
@@ -14,7 +15,8 @@ import * as changeSetRepository from '../../database/repositories/changeSetRepos
 describe('a single event', () => {
   async function openEvent() {
     const context = await createTestContext();
-    await seedEvent(context, { photos: [await stagePhoto(context), await stagePhoto(context)] });
+    const photos = [await stagePhoto(context), await stagePhoto(context)];
+    await seedAttachment(context, await seedEvent(context, { photos }));
     await openSavedEvent(context);
     return context;
   }
@@ -25,13 +27,14 @@ describe('a single event', () => {
     expect(screen.queryByRole('button', { name: 'Delete event' })).not.toBeOnTheScreen();
   });
 
-  test('is named in the confirmation, with its photo count', async () => {
+  test('is named in the confirmation, with its photo and ticket counts', async () => {
     await openEvent();
 
     await pressButton('Delete event');
 
     expect(await screen.findByRole('heading', { name: 'Delete “Summer Fest”?' })).toBeOnTheScreen();
     expect(screen.getByText('Its 2 photos are deleted with it.')).toBeOnTheScreen();
+    expect(screen.getByText('Its ticket is deleted with it.')).toBeOnTheScreen();
   });
 
   test('is deleted without a question about unsaved changes', async () => {
@@ -74,16 +77,18 @@ describe('the second of four occurrences', () => {
     await seedEvent(context, { list: 'want', date: '2027-03-01', recurrence });
     const occurrences = await readAllEvents(context);
     await editEvent(context, occurrences[3].id, { photos: [await stagePhoto(context)] });
+    await seedAttachment(context, occurrences[2].id);
     await openSavedEvent(context, { list: 'Want', cardIndex: 1 });
     await pressButton('Delete event');
     return context;
   }
 
-  test('states how many events and photos All future deletes', async () => {
+  test('states how many events, photos and tickets All future deletes', async () => {
     await openConfirmation();
 
     expect(await screen.findByText('Deletes this event and the 2 after it')).toBeOnTheScreen();
     expect(screen.getByText('Deletes 1 photo')).toBeOnTheScreen();
+    expect(screen.getByText('Deletes 1 ticket')).toBeOnTheScreen();
   });
 
   test.each([

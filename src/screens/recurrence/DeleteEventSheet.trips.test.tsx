@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 test('counts the activities of a trip', async () => {
-  await expectText('2 activities are deleted too, with their photos and costs.');
+  await expectText('2 activities are deleted too, with their photos, tickets and costs.');
 });
 
 test('keeps the activities as cards on request', async () => {

@@ -29,14 +29,22 @@ const NAMESPACES = ['editor', 'recurrence', 'common', 'trips'] as const;
 
 type Translate = TFunction<typeof NAMESPACES>;
 
-function listOwnConsequences({ photos }: EventDetails, t: Translate): Consequence[] {
-  return photos.length === 0
-    ? []
-    : [{ icon: 'image-outline', text: t('deletion.photos', { count: photos.length }) }];
+function listOwnConsequences(event: EventDetails, t: Translate): Consequence[] {
+  const { photos, attachments } = event;
+  return compact<Consequence | false>([
+    photos.length > 0 && {
+      icon: 'image-outline',
+      text: t('deletion.photos', { count: photos.length }),
+    },
+    attachments.length > 0 && {
+      icon: 'ticket-outline',
+      text: t('deletion.attachments', { count: attachments.length }),
+    },
+  ]);
 }
 
 function listFutureConsequences(summary: DeletionSummary, t: Translate): Consequence[] {
-  const { eventCount, wentCount, actualCount, photoCount, ownEditCount } = summary;
+  const { eventCount, wentCount, actualCount, photoCount, attachmentCount, ownEditCount } = summary;
   const warnings = compact<Consequence | false>([
     wentCount > 0 && {
       icon: 'check-circle-outline',
@@ -49,6 +57,10 @@ function listFutureConsequences(summary: DeletionSummary, t: Translate): Consequ
     photoCount > 0 && {
       icon: 'image-multiple-outline',
       text: t('recurrence:deletion.photos', { count: photoCount }),
+    },
+    attachmentCount > 0 && {
+      icon: 'ticket-outline',
+      text: t('recurrence:deletion.attachments', { count: attachmentCount }),
     },
     ownEditCount > 0 && {
       icon: 'pencil-outline',
