@@ -3,7 +3,11 @@ import type { BrowserFileStorage } from './BrowserFileStorage';
 import { chooseFiles } from './chooseFiles';
 import { getFileName } from './paths';
 
-const EXTENSIONS: Record<PickedFileKind, string> = { backup: '.zip', calendar: '.ics' };
+const EXTENSIONS: Record<PickedFileKind, string> = {
+  backup: '.zip',
+  calendar: '.ics',
+  spreadsheet: '.csv,.tsv,.txt',
+};
 
 /** Sharing and saving both download the file. */
 export function createBrowserFileExchange(fileStorage: BrowserFileStorage): FileExchange {

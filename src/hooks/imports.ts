@@ -3,7 +3,7 @@ import { useId } from 'react';
 
 import { useServiceContext } from '../context/ServiceProvider';
 import type { ProgressListener } from '../interfaces/Archiver';
-import type { PickedFile } from '../interfaces/FileExchange';
+import type { ImportFileKind, PickedFile } from '../interfaces/FileExchange';
 import {
   importEvents,
   type ImportRequest,
@@ -18,8 +18,8 @@ import { useServiceMutation } from './useServiceMutation';
 export type { ImportResult };
 
 /** Opens the file picker. The data is null after a cancellation. */
-export function usePickCalendarFile() {
-  return useServiceMutation(({ fileExchange }) => fileExchange.pickFile('calendar'));
+export function usePickImportFile(kind: ImportFileKind) {
+  return useServiceMutation(({ fileExchange }) => fileExchange.pickFile(kind));
 }
 
 /** Reads the bytes of `file` once, because reading deletes it, and keeps them until unmounting. */

@@ -1,4 +1,6 @@
-export type PickedFileKind = 'backup' | 'calendar';
+export type ImportFileKind = 'calendar' | 'spreadsheet';
+
+export type PickedFileKind = 'backup' | ImportFileKind;
 
 export type ExportMethod = 'saveFile' | 'shareFile';
 

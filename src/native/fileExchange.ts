@@ -8,6 +8,7 @@ import { convertPathToUri } from './fileUri';
 const LOCAL_COPY_NAMES: Record<PickedFileKind, string> = {
   backup: 'restore.zip',
   calendar: 'import.ics',
+  spreadsheet: 'import.csv',
 };
 
 export const fileExchange: FileExchange = {
@@ -41,7 +42,7 @@ export const fileExchange: FileExchange = {
   },
 
   async pickFile(kind) {
-    // Document providers label zip and calendar files inconsistently, so no type is excluded.
+    // Document providers label zip, calendar and CSV files inconsistently, so no type is excluded.
     const documents = await catchCancellation(pick({ type: types.allFiles }));
     if (documents === null) {
       return null;

@@ -18,6 +18,7 @@ import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { RouteMapScreen } from '../screens/route/RouteMapScreen';
 import { DayScheduleScreen } from '../screens/schedule/DayScheduleScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SpreadsheetImportScreen } from '../screens/spreadsheet/SpreadsheetImportScreen';
 import { ManageTagsScreen } from '../screens/tags/ManageTagsScreen';
 import type { RootStackParamList } from './routes';
 
@@ -57,6 +58,7 @@ export function RootNavigator() {
       <Stack.Screen name="ManageGenres" component={ManageGenresScreen} />
       <Stack.Screen name="ManageTags" component={ManageTagsScreen} />
       <Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
+      <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );

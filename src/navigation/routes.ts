@@ -33,6 +33,7 @@ export type RootStackParamList = {
   ManageGenres: undefined;
   ManageTags: undefined;
   CalendarImport: { file: PickedFile };
+  SpreadsheetImport: { file: PickedFile };
   About: undefined;
 };
 
@@ -43,6 +44,12 @@ export type EditorStackParamList = {
   /** A null `destinationId` adds a destination. */
   DestinationEditor: { destinationId: string | null };
   Camera: undefined;
+};
+
+/** The steps inside `SpreadsheetImport`. */
+export type SpreadsheetStackParamList = {
+  Columns: undefined;
+  Preview: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

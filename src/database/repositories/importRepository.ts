@@ -75,3 +75,8 @@ export async function estimateDataFileBytes(database: Database): Promise<number>
     await Promise.all(BACKUP_TABLE_NAMES.map(table => estimateTableBytes(database, table))),
   );
 }
+
+/** Lists every event, because titles are compared after a normalization that SQLite does not have. */
+export function listDatesAndTitles(database: Database) {
+  return database.selectFrom('event').select(['date', 'title']).execute();
+}

@@ -13,7 +13,7 @@ export const BUDGET_CATEGORIES = [
 ] as const;
 /** In major units, as typed. */
 const MAX_AMOUNT = 99_999_999;
-const MAX_LABEL_LENGTH = 100;
+export const MAX_LABEL_LENGTH = 100;
 
 const amountSchema = z.int().min(0);
 

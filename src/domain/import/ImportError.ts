@@ -1,5 +1,12 @@
 export type ImportErrorCode =
-  'fileTooLarge' | 'zipArchive' | 'invalidEncoding' | 'notCalendar' | 'fileTruncated';
+  | 'fileTooLarge'
+  | 'zipArchive'
+  | 'invalidEncoding'
+  | 'notCalendar'
+  | 'fileTruncated'
+  | 'notSpreadsheet'
+  | 'noRows'
+  | 'tableTooLarge';
 
 /** The whole file was refused. */
 export class ImportError extends Error {

@@ -13,8 +13,26 @@ export const ISSUE_REASONS = {
     'dateOutOfRange',
     'ruleTooLong',
     'tooManyRepeats',
+    'missingTitle',
+    'invalidDate',
+    'endDateBeforeDate',
+    'invalidTime',
+    'invalidAmount',
+    'negativeAmount',
+    'invalidDecimals',
+    'amountTooLarge',
+    'invalidCurrency',
+    'extraCells',
+    'unmatchedQuote',
   ],
-  shortened: ['ruleLimited', 'titleTooLong', 'notesTooLong', 'tagTooLong', 'locationTooLong'],
+  shortened: [
+    'ruleLimited',
+    'titleTooLong',
+    'notesTooLong',
+    'tagTooLong',
+    'labelTooLong',
+    'locationTooLong',
+  ],
 } as const;
 
 export type IssueKind = keyof typeof ISSUE_REASONS;

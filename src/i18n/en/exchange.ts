@@ -139,9 +139,22 @@ export const exchange = {
       title: 'This is not a calendar file',
       message: 'Choose an .ics file as your calendar app exported it.',
     },
+    notSpreadsheet: {
+      title: 'This is not a CSV file',
+      message:
+        'In Excel, Numbers or Google Sheets, export the sheet as CSV, then choose that file.',
+    },
+    noRows: {
+      title: 'This spreadsheet is empty',
+      message: 'The file has no rows to import. Check that you exported the right sheet.',
+    },
+    tableTooLarge: {
+      title: 'This spreadsheet is too large',
+      message: 'Wend can read up to 200,000 rows and 200 columns. Export a part of the sheet.',
+    },
     fileTooLarge: {
       title: 'This file is too large',
-      message: 'Wend can import up to 20 MB at a time. Export fewer calendars or a shorter period.',
+      message: 'Wend can import up to 20 MB at a time. Export fewer events, such as one year.',
     },
     invalidEncoding: {
       title: 'This file is not {{encoding}}',
@@ -164,7 +177,7 @@ export const exchange = {
   reason: {
     alreadyImported: {
       title: 'Already in Wend',
-      message: 'Imported earlier, or exported from Wend.',
+      message: 'These are not added a second time.',
     },
     duplicate: { title: 'Listed twice', message: 'Only the first copy in the file is used.' },
     superseded: { title: 'Older version', message: 'The file has a newer version, which is used.' },
@@ -193,6 +206,43 @@ export const exchange = {
       message:
         'The file has more repeats than Wend can check at once, so the longest are left out. Export them separately.',
     },
+    missingTitle: { title: 'No title', message: 'Every event needs a title.' },
+    invalidDate: {
+      title: 'Not a date',
+      message: 'Write the date with its year, such as 2025-04-03, or leave it empty.',
+    },
+    endDateBeforeDate: {
+      title: 'Ends before it starts',
+      message: 'The end date is before the date.',
+    },
+    invalidTime: { title: 'Not a time', message: 'Write the time as 19:30 or 7:30 PM.' },
+    invalidAmount: {
+      title: 'Not an amount',
+      message: 'Write one number, such as 8,500, without other words.',
+    },
+    negativeAmount: {
+      title: 'Negative amount',
+      message: 'Wend does not keep refunds. Subtract each from the cost that it belongs to.',
+    },
+    invalidDecimals: {
+      title: 'Too many decimal places',
+      message:
+        'The amount does not fit its currency. Check the currency, and the commas and points.',
+    },
+    amountTooLarge: { title: 'Amount too large', message: 'An amount can be up to 99,999,999.' },
+    invalidCurrency: {
+      title: 'Unclear currency',
+      message: 'Give each row one currency, as a code such as JPY or EUR.',
+    },
+    extraCells: {
+      title: 'More cells than columns',
+      message: 'Put quotation marks around a value that has a comma, such as "8,500".',
+    },
+    unmatchedQuote: {
+      title: 'Unclosed quotation mark',
+      message:
+        'The rows after it can be missing too. Remove the mark, or save the sheet again as CSV.',
+    },
     ruleLimited: {
       title: 'Long repeat',
       message: 'Added up to 12 months ahead. Import the file again later for more.',
@@ -200,6 +250,7 @@ export const exchange = {
     titleTooLong: { title: 'Long title', message: 'The first 100 characters are kept.' },
     notesTooLong: { title: 'Long notes', message: 'The first 5,000 characters are kept.' },
     tagTooLong: { title: 'Long tag', message: 'The first 30 characters are kept.' },
+    labelTooLong: { title: 'Long cost label', message: 'The first 100 characters are kept.' },
     locationTooLong: { title: 'Long location', message: 'The first 200 characters are kept.' },
   },
 } as const;

@@ -133,10 +133,22 @@ export const exchange: Translation<'exchange'> = {
       title: 'カレンダーではありません',
       message: 'カレンダーアプリが書き出した.icsファイルを選んでください。',
     },
+    notSpreadsheet: {
+      title: 'CSVではありません',
+      message:
+        'Excel、Numbers、GoogleスプレッドシートでCSVとして書き出し、そのファイルを選んでください。',
+    },
+    noRows: {
+      title: 'この表は空です',
+      message: '取り込める行がありません。書き出したシートが正しいか確認してください。',
+    },
+    tableTooLarge: {
+      title: '表が大きすぎます',
+      message: '読み込めるのは200,000行、200列までです。シートの一部を書き出してください。',
+    },
     fileTooLarge: {
       title: 'ファイルが大きすぎます',
-      message:
-        '一度に取り込めるのは20 MBまでです。カレンダーの数や期間を減らして書き出してください。',
+      message: '一度に取り込めるのは20 MBまでです。1年分など、期間を区切って書き出してください。',
     },
     invalidEncoding: {
       title: '{{encoding}}ではありません',
@@ -160,7 +172,7 @@ export const exchange: Translation<'exchange'> = {
   reason: {
     alreadyImported: {
       title: '登録済み',
-      message: '以前に取り込んだか、Wendから書き出したイベントです。',
+      message: '同じイベントは重ねて追加しません。',
     },
     duplicate: { title: '重複', message: 'ファイル内の最初の1件だけを使います。' },
     superseded: { title: '古い版', message: 'ファイル内の新しい版を使います。' },
@@ -184,6 +196,38 @@ export const exchange: Translation<'exchange'> = {
       title: '繰り返しの合計が上限超過',
       message: '一度に確認できる量を超えたため、長いものを除きました。分けて書き出してください。',
     },
+    missingTitle: { title: 'タイトルなし', message: 'イベントにはタイトルが必要です。' },
+    invalidDate: {
+      title: '読めない日付',
+      message: '2025/4/3のように年から書くか、空欄にしてください。',
+    },
+    endDateBeforeDate: {
+      title: '開始日より前の終了日',
+      message: '終了日は開始日以降にしてください。',
+    },
+    invalidTime: { title: '読めない時刻', message: '19:30のように書いてください。' },
+    invalidAmount: { title: '読めない金額', message: '8,500のように数値を1つだけ書いてください。' },
+    negativeAmount: {
+      title: 'マイナスの金額',
+      message: '返金は記録できません。元の費用から差し引いてください。',
+    },
+    invalidDecimals: {
+      title: '多すぎる小数の桁',
+      message: '金額が通貨に合いません。通貨と、カンマや小数点を確認してください。',
+    },
+    amountTooLarge: { title: '大きすぎる金額', message: '金額は99,999,999までです。' },
+    invalidCurrency: {
+      title: '不明な通貨',
+      message: '通貨は1行に1つ、JPYやEURなどのコードで書いてください。',
+    },
+    extraCells: {
+      title: '列より多いセル',
+      message: 'カンマを含む値は"8,500"のように引用符で囲んでください。',
+    },
+    unmatchedQuote: {
+      title: '閉じていない引用符',
+      message: '後ろの行も欠けることがあります。引用符を消すか、CSVとして保存し直してください。',
+    },
     ruleLimited: {
       title: '長い繰り返し',
       message: '12か月先まで追加します。続きは後日もう一度取り込んでください。',
@@ -191,6 +235,7 @@ export const exchange: Translation<'exchange'> = {
     titleTooLong: { title: '長いタイトル', message: '先頭の100文字を残します。' },
     notesTooLong: { title: '長いメモ', message: '先頭の5,000文字を残します。' },
     tagTooLong: { title: '長いタグ', message: '先頭の30文字を残します。' },
+    labelTooLong: { title: '長い項目名', message: '先頭の100文字を残します。' },
     locationTooLong: { title: '長い場所名', message: '先頭の200文字を残します。' },
   },
 };

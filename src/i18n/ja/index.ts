@@ -20,6 +20,7 @@ import { reminder } from './reminder';
 import { route } from './route';
 import { schedule } from './schedule';
 import { settings } from './settings';
+import { spreadsheet } from './spreadsheet';
 import { startup } from './startup';
 import { tags } from './tags';
 import { trips } from './trips';
@@ -48,6 +49,7 @@ export const ja = {
   route,
   schedule,
   settings,
+  spreadsheet,
   startup,
   tags,
   trips,

@@ -11,7 +11,7 @@ import { EncodingRow } from '../import/EncodingOptions';
 import { ImportForm } from '../import/ImportForm';
 import { getImportOutcome } from '../import/importOutcome';
 import { ImportStatus } from '../import/ImportStatus';
-import { useCalendarPicker } from './useCalendarPicker';
+import { useImportPicker } from '../import/useImportPicker';
 import { UtcZoneRow } from './UtcZoneRow';
 
 export function CalendarImportScreen({ navigation, route }: RootScreenProps<'CalendarImport'>) {
@@ -23,7 +23,7 @@ export function CalendarImportScreen({ navigation, route }: RootScreenProps<'Cal
   const [progress, reportProgress] = useProgress();
   const options = { encoding, utcZone, language };
   const { preview, error, isReading } = useCalendarPreview(file, options, reportProgress);
-  const filePicker = useCalendarPicker(nextFile =>
+  const filePicker = useImportPicker('calendar', nextFile =>
     navigation.replace('CalendarImport', { file: nextFile }),
   );
   const encodingProps = { encoding, onEncodingChange: setEncoding };

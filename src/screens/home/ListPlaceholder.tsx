@@ -13,6 +13,7 @@ import {
 import { useEventPages } from '../../hooks/eventList';
 import { spacing } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
+import { ImportButtons } from '../exchange/ImportButtons';
 import { EmptyIllustration } from './EmptyIllustration';
 import { NoMatchState } from './NoMatchState';
 import type { EventRows } from './useEventRows';
@@ -25,7 +26,7 @@ interface FilterProps {
 
 export type ListPlaceholderProps = FilterProps & Pick<EventRows, 'query'>;
 
-/** Offers a restore only when both lists are empty, so that one empty list suggests no data loss. */
+/** Offers imports and a restore only without any event, so that one empty list suggests no data loss. */
 function EmptyListAction({ filter, dispatch }: FilterProps) {
   const { t } = useTranslation(['home', 'common']);
   const { data, isPending } = useEventPages(EMPTY_FILTER);
@@ -40,7 +41,10 @@ function EmptyListAction({ filter, dispatch }: FilterProps) {
       onPress={() => dispatch({ kind: 'selectList', list: otherList })}
     />
   ) : (
-    <RestoreButton />
+    <View style={styles.sources}>
+      <ImportButtons />
+      <RestoreButton />
+    </View>
   );
 }
 
@@ -77,5 +81,6 @@ export function ListPlaceholder({ filter, query, dispatch }: ListPlaceholderProp
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', marginHorizontal: -spacing.screenMargin },
+  sources: { gap: spacing.sm },
   actions: { alignItems: 'center', gap: spacing.xs, marginTop: -spacing.md },
 });

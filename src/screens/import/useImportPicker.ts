@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { usePickCalendarFile } from '../../hooks/imports';
-import type { PickedFile } from '../../interfaces/FileExchange';
+import { usePickImportFile } from '../../hooks/imports';
+import type { ImportFileKind, PickedFile } from '../../interfaces/FileExchange';
 
-export function useCalendarPicker(onPicked: (file: PickedFile) => void) {
+export function useImportPicker(kind: ImportFileKind, onPicked: (file: PickedFile) => void) {
   const { t } = useTranslation('exchange');
   const { showSnackbar } = useSnackbar();
-  const { mutate, isPending } = usePickCalendarFile();
+  const { mutate, isPending } = usePickImportFile(kind);
 
   function pickFile() {
     mutate(undefined, {

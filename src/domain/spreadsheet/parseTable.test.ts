@@ -1,0 +1,78 @@
+import { parseTable } from './parseTable';
+
+function readCells(text: string) {
+  const { columns, rows } = parseTable(text);
+  return [
+    columns.map(column => column.name),
+    ...rows.map(row => columns.map(column => row.cells[column.index])),
+  ];
+}
+
+test.each([
+  ['commas', 'Title,Paid\nJazz,"19,99"\nOpera,5\n'],
+  ['semicolons', 'Title;Paid\nJazz;19,99\nOpera;5\n'],
+  ['tabs', 'Title\tPaid\nJazz\t19,99\nOpera\t5\n'],
+  ['mixed line ends', 'Title,Paid\r\nJazz,"19,99"\rOpera,5\n'],
+  ['empty rows', '\nTitle,Paid\n\nJazz,"19,99"\n,\n  \nOpera,5\n,\n'],
+  ['an empty last column', 'Title,Paid,\nJazz,"19,99",\nOpera,5,\n'],
+  ['a space after each delimiter', 'Title, Paid\nJazz, "19,99"\nOpera, 5\n'],
+  ['a title above the header', 'Gigs, plays, films\n\nTitle;Paid\nJazz;19,99\nOpera;5\n'],
+  ['a title that is a column name', 'Event,\nTitle,Paid\nJazz,"19,99"\nOpera,5\n'],
+  ['details above the header', 'Date:,2025-01-01\nTitle,Paid\nJazz,"19,99"\nOpera,5\n'],
+  ['the sep line of Excel', 'sep=;\nTitle;Paid\nJazz;19,99\nOpera;5\n'],
+])('reads the same table from a file with %s', (_description, text) => {
+  expect(readCells(text)).toEqual([
+    ['Title', 'Paid'],
+    ['Jazz', '19,99'],
+    ['Opera', '5'],
+  ]);
+});
+
+test('finds a header of unknown names below a title', () => {
+  expect(readCells('Konzerte;;\nWann;Was;Preis\n3.4.2025;Jazz;19,99')).toEqual([
+    ['Wann', 'Was', 'Preis'],
+    ['3.4.2025', 'Jazz', '19,99'],
+  ]);
+});
+
+test('keeps a first row that has a date as data', () => {
+  expect(readCells('2025-04-03,Jazz\n2025-05-01,Opera')).toEqual([
+    ['', ''],
+    ['2025-04-03', 'Jazz'],
+    ['2025-05-01', 'Opera'],
+  ]);
+});
+
+test('keeps the first line of a plain list as data', () => {
+  expect(readCells('Jazz\nOpera')).toEqual([[''], ['Jazz'], ['Opera']]);
+});
+
+test('numbers rows as a spreadsheet does', () => {
+  const { rows } = parseTable('Outings\n\nTitle,Notes\nJazz,"two\nlines"\n\nOpera,');
+
+  expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
+});
+
+test('takes the first value of a column as its sample', () => {
+  const { columns } = parseTable('Title,Notes,Tags\nJazz,,\nOpera,Row 3,');
+
+  expect(columns.map(column => column.sample)).toEqual(['Jazz', 'Row 3', undefined]);
+});
+
+test.each([
+  ["'=LOVE", '=LOVE'],
+  ["''=LOVE", "'=LOVE"],
+  ["'90s night", "'90s night"],
+])('reads the cell %s as %s', (cell, expectedText) => {
+  expect(parseTable(`Title\n${cell}`).rows[0].cells).toEqual([expectedText]);
+});
+
+test.each([
+  ['an empty file', '', 'noRows'],
+  ['a header without rows', 'Date,Title\n,\n', 'noRows'],
+  ['a calendar', 'BEGIN:VCALENDAR\nEND:VCALENDAR', 'notSpreadsheet'],
+  ['201 columns', 'a,'.repeat(201), 'tableTooLarge'],
+  ['200,001 rows', 'a\n'.repeat(200_001), 'tableTooLarge'],
+])('refuses %s', (_description, text, expectedCode) => {
+  expect(() => parseTable(text)).toThrow(expectedCode);
+});

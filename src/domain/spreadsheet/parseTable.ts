@@ -1,0 +1,117 @@
+import { compact, maxBy, range } from 'es-toolkit';
+import Papa from 'papaparse';
+
+import { unescapeFormula } from '../csv';
+import { ImportError } from '../import/ImportError';
+import { matchColumns } from './columns';
+import { getCell, type Table, type TableRow } from './table';
+
+const DELIMITERS = [',', ';', '\t'];
+const MAX_ROW_COUNT = 200_000;
+const MAX_COLUMN_COUNT = 200;
+/** The header is searched for in this many rows. */
+const LEADING_ROW_COUNT = 30;
+/** An amount or a numeric date, which a header does not have. */
+const NUMERIC_CELL_PATTERN = /^\p{Sc}?\d[\d\s.,/年月日-]*$/u;
+
+function countKnownNames(cells: readonly string[]): number {
+  const columns = cells.slice(0, MAX_COLUMN_COUNT).map((name, index) => ({ name, index }));
+  return Object.keys(matchColumns(columns)).length;
+}
+
+/** Returns the index after the last cell that is not empty. */
+function getRowWidth(cells: readonly string[]): number {
+  return cells.findLastIndex(cell => cell !== '') + 1;
+}
+
+/**
+ * Prefers the delimiter that separates known column names, because a title row or decimal commas
+ * mislead papaparse, which compares the lengths of rows.
+ */
+function findDelimiter(text: string): string {
+  const config = { preview: LEADING_ROW_COUNT, skipEmptyLines: true, fastMode: false };
+  const headerDelimiter = DELIMITERS.find(delimiter => {
+    const { data } = Papa.parse<string[]>(text, { ...config, delimiter });
+    return data.some(cells => countKnownNames(cells) > 1);
+  });
+  return (
+    headerDelimiter ?? Papa.parse(text, { ...config, delimitersToGuess: DELIMITERS }).meta.delimiter
+  );
+}
+
+/** papaparse recognizes a quoted cell only if the quote directly follows the delimiter. */
+function trimQuotedCells(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|${delimiter}) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
+}
+
+function parseRows(text: string): TableRow[] {
+  const delimiter = findDelimiter(text);
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
+    delimiter,
+    // The fast mode splits the whole text before the first step, which could refuse it.
+    fastMode: false,
+    step: ({ data, errors }) => {
+      rowNumber += 1;
+      const cells = data.map(cell => unescapeFormula(cell.trim()));
+      const width = getRowWidth(cells);
+      if (width > 0) {
+        rows.push({ rowNumber, cells, syntaxError: errors[0] && 'unmatchedQuote' });
+      }
+      if (rows.length > MAX_ROW_COUNT || width > MAX_COLUMN_COUNT) {
+        throw new ImportError('tableTooLarge');
+      }
+    },
+  });
+  return rows;
+}
+
+/**
+ * Returns the row with the most known column names. Without one, the first row that is wider than
+ * a title is the header, unless it looks like data.
+ */
+function findHeader(rows: readonly TableRow[]): TableRow | undefined {
+  const leadingRows = rows.slice(0, LEADING_ROW_COUNT);
+  const maxValueCount = Math.max(...leadingRows.map(row => compact(row.cells).length));
+  const namedRow = maxBy(leadingRows, row => countKnownNames(row.cells));
+  if (namedRow && countKnownNames(namedRow.cells) >= Math.min(2, maxValueCount)) {
+    return namedRow;
+  }
+  const wideRow = leadingRows.find(
+    row => compact(row.cells).length > Math.max(1, maxValueCount / 2),
+  );
+  return wideRow?.cells.some(cell => NUMERIC_CELL_PATTERN.test(cell)) ? undefined : wideRow;
+}
+
+function listRowsBelow(rows: readonly TableRow[], header: TableRow): TableRow[] {
+  return rows
+    .filter(row => row.rowNumber > header.rowNumber)
+    .map(row =>
+      getRowWidth(row.cells) > header.cells.length ? { ...row, syntaxError: 'extraCells' } : row,
+    );
+}
+
+/**
+ * Parses CSV or TSV text, and drops the rows above its header.
+ *
+ * @throws ImportError for a calendar file, or a table that has no rows or exceeds a limit.
+ */
+export function parseTable(text: string): Table {
+  if (/^\s*BEGIN:VCALENDAR/i.test(text)) {
+    throw new ImportError('notSpreadsheet');
+  }
+  const allRows = parseRows(text.replace(/\r\n?/g, '\n'));
+  const header = findHeader(allRows);
+  const rows = header ? listRowsBelow(allRows, header) : allRows;
+  if (rows.length === 0) {
+    throw new ImportError('noRows');
+  }
+  const width = allRows.reduce((maxWidth, row) => Math.max(maxWidth, getRowWidth(row.cells)), 0);
+  const columns = range(Math.min(width, header?.cells.length ?? width)).map(index => ({
+    index,
+    name: header ? getCell(header, index) : '',
+    sample: rows.find(row => !row.syntaxError && getCell(row, index) !== '')?.cells[index],
+  }));
+  return { columns: columns.filter(({ name, sample }) => name !== '' || sample), rows };
+}

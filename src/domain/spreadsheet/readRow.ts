@@ -1,0 +1,185 @@
+import { compact, memoize } from 'es-toolkit';
+
+import type { BudgetCategory } from '../budget/budgetItem';
+import type { AmountErrorCode } from '../budget/parseAmount';
+import type { LocalDate, LocalTime } from '../dates';
+import type { EventFields, EventList } from '../events/event';
+import type { ImportContent } from '../import/candidate';
+import type { IssueReason } from '../import/issues';
+import { localDateSchema, textSchema } from '../validation';
+import { findCurrency, parseAmountCell, type AmountFormat } from './amountCell';
+import type { ColumnField, ColumnIndexes } from './columns';
+import { parseDateCell, splitDateTime, type DateOrder } from './dateCell';
+import type { NameLookup } from './nameLookup';
+import { getCell, type TableRow } from './table';
+import { parseTagCell } from './tagCell';
+import { parseTimeCell, splitTimeRange } from './timeCell';
+
+/** Finds a value by its name in any of the app's languages. */
+export interface ValueLookups {
+  findList: NameLookup<EventList>;
+  findCategory: NameLookup<BudgetCategory>;
+  findGenre: NameLookup<{ id: string }>;
+}
+
+export interface RowFormat extends AmountFormat, ValueLookups {
+  columnIndexes: ColumnIndexes;
+  dateOrder: DateOrder;
+  /** For a row that names no currency. */
+  defaultCurrency: string;
+}
+
+type Schedule = Pick<EventFields, 'date' | 'endDate' | 'startTime' | 'endTime'>;
+
+/** What one row says about its event. The texts can exceed the limits of their fields. */
+export interface RowValues
+  extends
+    Schedule,
+    Pick<ImportContent, 'title' | 'notes' | 'genreId' | 'tagNames' | 'budgetItems'> {
+  rowNumber: number;
+  list: EventList | undefined;
+  destinationName: string;
+}
+
+type CellReader = (field: ColumnField) => string;
+
+export class RowError extends Error {
+  override name = 'RowError';
+  readonly reason: IssueReason;
+
+  constructor(reason: IssueReason) {
+    super(`spreadsheet row refused with reason ${reason}`);
+    this.reason = reason;
+  }
+}
+
+const AMOUNT_ERROR_REASONS: Record<AmountErrorCode, IssueReason> = {
+  notANumber: 'invalidAmount',
+  negative: 'negativeAmount',
+  otherCurrency: 'invalidCurrency',
+  misplacedSeparator: 'invalidDecimals',
+  tooManyDecimals: 'invalidDecimals',
+  tooLarge: 'amountTooLarge',
+};
+
+function joinLines(text: string): string {
+  return compact(text.split('\n').map(line => line.trim())).join(' ');
+}
+
+function readDate(cell: string, dateOrder: DateOrder): LocalDate | null {
+  if (cell === '') {
+    return null;
+  }
+  const date = parseDateCell(cell, dateOrder);
+  if (date === null) {
+    throw new RowError('invalidDate');
+  }
+  if (!localDateSchema.safeParse(date).success) {
+    throw new RowError('dateOutOfRange');
+  }
+  return date;
+}
+
+function readTime(cell: string): LocalTime | null {
+  if (cell === '') {
+    return null;
+  }
+  const time = parseTimeCell(cell);
+  if (time === null) {
+    throw new RowError('invalidTime');
+  }
+  return time;
+}
+
+/** A time can also follow its date, and the start time's cell can hold a range. */
+function readSchedule(readCell: CellReader, dateOrder: DateOrder): Schedule {
+  const date = readDate(readCell('date'), dateOrder);
+  if (date === null) {
+    return { date, endDate: null, startTime: null, endTime: null };
+  }
+  const endDate = readDate(readCell('endDate'), dateOrder);
+  if (endDate !== null && endDate < date) {
+    throw new RowError('endDateBeforeDate');
+  }
+  const { startText, endText } = splitTimeRange(readCell('startTime'));
+  const startTime = readTime(startText || splitDateTime(readCell('date')).timeText);
+  const endTime =
+    startTime &&
+    readTime(readCell('endTime') || endText || splitDateTime(readCell('endDate')).timeText);
+  return { date, endDate: endDate === date ? null : endDate, startTime, endTime };
+}
+
+function readCurrency(readCell: CellReader, defaultCurrency: string): string {
+  if (readCell('currency') === '') {
+    return (
+      findCurrency(readCell('actual'), defaultCurrency) ??
+      findCurrency(readCell('budget'), defaultCurrency) ??
+      defaultCurrency
+    );
+  }
+  const currency = findCurrency(readCell('currency'), defaultCurrency);
+  if (currency === undefined) {
+    throw new RowError('invalidCurrency');
+  }
+  return currency;
+}
+
+function readAmount(cell: string, currency: string, format: AmountFormat): number | null {
+  const amount = parseAmountCell(cell, currency, format);
+  if (!amount.isValid) {
+    throw new RowError(AMOUNT_ERROR_REASONS[amount.errorCode]);
+  }
+  return amount.amountMinor;
+}
+
+/** Returns one item, or none for a row without an amount. An unknown category can be the label. */
+function readBudgetItems(readCell: CellReader, format: RowFormat): RowValues['budgetItems'] {
+  if (readCell('budget') === '' && readCell('actual') === '') {
+    return [];
+  }
+  const currency = readCurrency(readCell, format.defaultCurrency);
+  const budgetMinor = readAmount(readCell('budget'), currency, format);
+  const actualMinor = readAmount(readCell('actual'), currency, format);
+  if (budgetMinor === null && actualMinor === null) {
+    return [];
+  }
+  const category = format.findCategory(readCell('category'));
+  const label = joinLines(readCell('label') || (category ? '' : readCell('category')));
+  return [
+    { category: category ?? 'other', label, budgetMinor: budgetMinor ?? 0, actualMinor, currency },
+  ];
+}
+
+function createCellReader(row: TableRow, columnIndexes: ColumnIndexes): CellReader {
+  return memoize((field: ColumnField) => {
+    const cell = getCell(row, columnIndexes[field]);
+    return cell && textSchema.parse(cell);
+  });
+}
+
+/**
+ * A genre that Wend does not have becomes a tag.
+ *
+ * @throws RowError when the row has no title, or a cell that its field cannot hold.
+ */
+export function readRow(row: TableRow, format: RowFormat): RowValues {
+  if (row.syntaxError) {
+    throw new RowError(row.syntaxError);
+  }
+  const readCell = createCellReader(row, format.columnIndexes);
+  if (readCell('title') === '') {
+    throw new RowError('missingTitle');
+  }
+  const genre = format.findGenre(readCell('genre'));
+  return {
+    ...readSchedule(readCell, format.dateOrder),
+    rowNumber: row.rowNumber,
+    title: joinLines(readCell('title')),
+    list: format.findList(readCell('list')),
+    genreId: genre?.id ?? null,
+    tagNames: [readCell('tags'), genre ? '' : readCell('genre')].flatMap(parseTagCell),
+    destinationName: joinLines(readCell('destination')),
+    notes: readCell('notes'),
+    budgetItems: readBudgetItems(readCell, format),
+  };
+}
