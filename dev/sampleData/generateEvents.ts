@@ -11,6 +11,7 @@ import {
 } from '../../src/domain/events/event';
 import { BUILT_IN_GENRES } from '../../src/domain/genres/builtInGenres';
 import { createPhotoFileNames, type Photo } from '../../src/domain/photos/photo';
+import { buildExchangeRate } from '../../test/builders/rates';
 import { DESTINATION_KEYS, getSampleDestination } from './sampleDestinations';
 import { SeededRandom } from './SeededRandom';
 
@@ -18,6 +19,13 @@ import { SeededRandom } from './SeededRandom';
 const DAYS_PER_EVENT = 0.75;
 const LATEST_DAY_OFFSET = 120;
 const MIN_NOTES_LENGTH = 180;
+/** One in this many events with a cost in euros has a rate. */
+const RATE_INTERVAL = 10;
+const EURO_RATE = buildExchangeRate({
+  sourceCurrency: 'EUR',
+  targetCurrency: 'JPY',
+  targetMinor: 16400,
+});
 
 const ENGLISH_TEXT = {
   titlePrefixes: ['Aurora Lane', 'Blue Hour', 'Harbour', 'Midsummer', 'Riverside', 'Café Étoile'],
@@ -117,6 +125,12 @@ export function generateEvents({ eventCount, seed, today }: GenerationOptions): 
   return range(eventCount).map(index => {
     const date = addDaysToDate(today, LATEST_DAY_OFFSET - Math.floor(index * DAYS_PER_EVENT));
     const content = generateEventContent(random, date < today ? 'went' : 'want', date);
-    return { ...createEventRecord(random.generateId(), content), date };
+    const hasRate =
+      index % RATE_INTERVAL === 0 && content.budgetItems.some(item => item.currency === 'EUR');
+    return {
+      ...createEventRecord(random.generateId(), content),
+      date,
+      exchangeRates: hasRate ? [EURO_RATE] : [],
+    };
   });
 }

@@ -1,3 +1,4 @@
+import { updateSettings } from '../../src/database/repositories/settingsRepository';
 import type { ExchangeRate } from '../../src/domain/budget/exchangeRate';
 import type { EventDraft } from '../../src/domain/events/eventDraft';
 import { saveExchangeRate } from '../../src/services/costs/exchangeRates';
@@ -39,4 +40,9 @@ export async function seedTwoCurrencyTrip(
     budgetItems: [buildBudgetItem({ budgetMinor: 0, actualMinor: 168650 })],
   });
   return { tripId, poundActivityId, yenActivityId };
+}
+
+/** Sets a monthly budget of ¥100,000. */
+export function seedMonthlyBudget({ database }: StorageContext): Promise<void> {
+  return updateSettings(database, { monthlyBudgetMinor: 100000, monthlyBudgetCurrency: 'JPY' });
 }

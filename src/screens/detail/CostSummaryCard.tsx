@@ -5,19 +5,22 @@ import { calculateCostTotals } from '../../domain/budget/costs';
 import { calculateEventTotals, getAppliedRates } from '../../domain/budget/eventTotals';
 import { findRate } from '../../domain/budget/exchangeRate';
 import type { EventRecord } from '../../domain/events/event';
+import { isTrip } from '../../domain/trips/tripLink';
 import { useSettings } from '../../hooks/settings';
+import { useActivities } from '../../hooks/trips';
 import { RateRow } from '../costs/RateRow';
 import { RateSheet } from '../costs/RateSheet';
 import { CostSummary } from './CostSummary';
 
 export interface CostSummaryCardProps {
   event: EventRecord;
-  /** Those of `event`, if it is a trip. */
-  activities?: readonly EventRecord[];
 }
 
-/** The totals of an event or a whole trip, with a row for the rate of each foreign currency. */
-export function CostSummaryCard({ event, activities = [] }: CostSummaryCardProps) {
+interface TotalsWithRatesProps extends CostSummaryCardProps {
+  activities: readonly EventRecord[];
+}
+
+function TotalsWithRates({ event, activities }: TotalsWithRatesProps) {
   const { currency: defaultCurrency } = useSettings();
   const [editedCurrency, setEditedCurrency] = useState<string | null>(null);
   const rates = getAppliedRates(event);
@@ -59,5 +62,20 @@ export function CostSummaryCard({ event, activities = [] }: CostSummaryCardProps
         />
       )}
     </>
+  );
+}
+
+/** `ActivitiesSection` shows the loading and error states of the same query. */
+function TripTotals({ event }: CostSummaryCardProps) {
+  const { data: activities } = useActivities(event.id);
+  return activities ? <TotalsWithRates event={event} activities={activities} /> : null;
+}
+
+/** The totals of an event or a whole trip, with a row for the rate of each foreign currency. */
+export function CostSummaryCard({ event }: CostSummaryCardProps) {
+  return isTrip(event) ? (
+    <TripTotals event={event} />
+  ) : (
+    <TotalsWithRates event={event} activities={[]} />
   );
 }

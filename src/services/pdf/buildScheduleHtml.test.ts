@@ -5,6 +5,7 @@ import {
   buildDestination,
   getBuiltInGenreId,
 } from '../../../test/builders/events';
+import { buildExchangeRate } from '../../../test/builders/rates';
 import { buildDayEvent } from '../../../test/builders/schedule';
 import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
 import { createFormatter } from '../../i18n/formatter';
@@ -112,4 +113,16 @@ test('is written in the language of the formatter', () => {
 
   expect(markup).toContain('<html lang="ja">');
   expect(markup).toContain('<title>2027年1月9日(土)の予定</title>');
+});
+
+test('converts a budget that has a rate, and names one that has none', () => {
+  const event = buildDayEvent({
+    budgetItems: [
+      buildBudgetItem({ budgetMinor: 20000 }),
+      buildBudgetItem({ budgetMinor: 4500, currency: 'EUR' }),
+    ],
+    exchangeRates: [buildExchangeRate()],
+  });
+
+  expect(buildText([event])).toContain('≈\u00a0£105.60 + €45.00\u00a0budget');
 });
