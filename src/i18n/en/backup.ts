@@ -2,6 +2,7 @@ export const backup = {
   section: 'Your data',
   backUp: 'Back up',
   prompt: 'Some changes have had no backup for a month.',
+  promptAction: 'Back up',
   restore: 'Restore',
   restoreHint: 'Replaces everything on this phone',
   restoreFromBackup: 'Restore from a backup',

@@ -4,6 +4,7 @@ export const backup: Translation<'backup'> = {
   section: 'データ',
   backUp: 'バックアップ',
   prompt: '1か月以上バックアップしていない変更があります。',
+  promptAction: '作成',
   restore: '復元',
   restoreHint: 'すべてのデータを置き換え',
   restoreFromBackup: 'バックアップから復元',

@@ -12,7 +12,7 @@ export const costs: Translation<'costs'> = {
   payLabel: '{{name}}の支払いを記録',
   paymentTitle: '「{{name}}」の支払額',
   removeTitle: '「{{name}}」を削除しますか？',
-  paidAsBudgeted: '予算どおり支払い',
+  paidAsBudgeted: '予算額で支払う',
   markedAsPaid_other: '{{count}}件を支払い済みにしました',
   withoutRate: 'レート未設定 {{amounts}}',
   notCounted: '{{currency}}へのレートがないため対象外：{{amounts}}',

@@ -24,7 +24,7 @@ function BackupPrompt() {
         variant="warning"
         icon="tray-arrow-up"
         message={t('prompt')}
-        action={{ label: t('backUp'), onPress: backupFlow.startBackup }}
+        action={{ label: t('promptAction'), onPress: backupFlow.startBackup }}
         onDismiss={() => saveSettings({ backupPromptDismissedDate: today })}
         style={styles.notice}
       />
