@@ -7,8 +7,8 @@ const CITY_NAMES_BY_ZONE = new Map<string, CityNames>(Object.entries(zoneCitiesJ
 /** The IANA zones that the user can choose. Hermes has no `Intl.supportedValuesOf`. */
 export const ZONE_IDS = [...CITY_NAMES_BY_ZONE.keys()];
 
-/** An id that CLDR lacks, such as a Windows zone name, is named by its last segment. */
+/** An id that CLDR lacks is named by its last segment, and a Windows zone by its whole name. */
 export function getZoneCity(zoneId: string, language: keyof CityNames): string {
-  const lastSegment = zoneId.slice(zoneId.lastIndexOf('/') + 1);
+  const lastSegment = zoneId.replace(/^\S*\//, '');
   return CITY_NAMES_BY_ZONE.get(zoneId)?.[language] ?? lastSegment.replaceAll('_', ' ');
 }

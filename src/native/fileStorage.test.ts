@@ -1,4 +1,4 @@
-import { copyFile, exists, getFSInfo, moveFile, stat, unlink } from 'react-native-fs';
+import { copyFile, exists, getFSInfo, moveFile, readFile, stat, unlink } from 'react-native-fs';
 
 import { fileStorage } from './fileStorage';
 
@@ -7,6 +7,7 @@ jest.mock('react-native-fs', () => ({
   exists: jest.fn(),
   getFSInfo: jest.fn(),
   moveFile: jest.fn(),
+  readFile: jest.fn(),
   stat: jest.fn(),
   TemporaryDirectoryPath: '/container/tmp/',
   unlink: jest.fn(),
@@ -36,6 +37,12 @@ function mockFiles(files) {
 
 test('removes the trailing slash from the temporary directory', () => {
   expect(fileStorage.temporaryDirectory).toBe('/container/tmp');
+});
+
+test('reads bytes that are not UTF-8', async () => {
+  readFile.mockImplementation(async (_path, encoding) => Buffer.of(0x89, 0xd4).toString(encoding));
+
+  expect(await fileStorage.readBytes('/source')).toEqual(Uint8Array.of(0x89, 0xd4));
 });
 
 test('replaces an existing target when copying', async () => {

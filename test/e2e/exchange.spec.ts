@@ -4,6 +4,14 @@ import { chooseCalendarFile, downloadExport } from './pages/exchangePage';
 import { getCard } from './pages/homePage';
 import { expect, getButton, getHeading, openApp, tapButton, test } from './support';
 
+/** A string that only the source of each library contains. */
+const LIBRARY_MARKERS = {
+  papaparse: 'BAD_DELIMITERS',
+  'ical.js': 'RecurIterator',
+  'html-to-text': 'BlockTextBuilder',
+  '@kayahr/text-encoding': 'ShiftJISDecoder',
+};
+
 test('imports a ticket, and finds nothing new in the export of it', async ({ page }) => {
   const settingsButton = getButton(page, 'Settings');
   const importButton = getButton(page, /^Import calendar/);
@@ -23,7 +31,7 @@ test('imports a ticket, and finds nothing new in the export of it', async ({ pag
   await expect(getHeading(page, 'Nothing new to add')).toBeVisible();
 });
 
-test('loads papaparse and ical.js only when an export needs them', async ({ page }) => {
+test('loads each file library only when an export or an import needs it', async ({ page }) => {
   const scripts: Promise<string>[] = [];
   page.on('response', response => {
     if (response.request().resourceType() === 'script') {
@@ -32,16 +40,20 @@ test('loads papaparse and ical.js only when an export needs them', async ({ page
   });
   async function getLoadedLibraries() {
     const source = (await Promise.all(scripts)).join('');
-    return { papaparse: source.includes('BAD_DELIMITERS'), ical: source.includes('RecurIterator') };
+    return Object.keys(LIBRARY_MARKERS).filter(name => source.includes(LIBRARY_MARKERS[name]));
   }
 
   await openApp(page, { data: 'sample' });
   await tapButton(page, 'Settings');
-  expect(await getLoadedLibraries()).toEqual({ papaparse: false, ical: false });
+  expect(await getLoadedLibraries()).toEqual([]);
 
   expect(await downloadExport(page, 'Export costs')).toMatch(/^\uFEFFdate,title,/);
-  expect(await getLoadedLibraries()).toEqual({ papaparse: true, ical: false });
+  expect(await getLoadedLibraries()).toEqual(['papaparse']);
 
-  await downloadExport(page, 'Export calendar');
-  expect(await getLoadedLibraries()).toEqual({ papaparse: true, ical: true });
+  const calendarText = await downloadExport(page, 'Export calendar');
+  expect(await getLoadedLibraries()).toEqual(['papaparse', 'ical.js']);
+
+  await chooseCalendarFile(getButton(page, /^Import calendar/), calendarText);
+  await expect(getHeading(page, 'Nothing new to add')).toBeVisible();
+  expect(await getLoadedLibraries()).toEqual(Object.keys(LIBRARY_MARKERS));
 });

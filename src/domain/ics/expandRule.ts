@@ -19,8 +19,9 @@ import { isRuleDate } from './ruleCorrections';
 import type { CalendarZones } from './timeZones';
 
 const MAX_RULE_ITERATION_COUNT = 20_000;
-/** Skipping this many days takes about as long as checking one date. */
-const DAYS_PER_ITERATION = 30;
+/** This many of each smaller step take about as long as generating one date. */
+const DAYS_PER_ITERATION = 10;
+const WEEKDAY_CHECKS_PER_ITERATION = 4;
 
 const PERIOD_DURATIONS_MS: Record<string, number> = {
   SECONDLY: 1000,
@@ -102,6 +103,19 @@ function createBoundedIterator(
     override increment_month(): void {
       countIterations(options.rule.freq === 'MONTHLY' ? 1 : 0);
       super.increment_month();
+    }
+
+    /** A monthly rule checks every day of the month against every BYDAY value. */
+    override ruleDayOfWeek(...parameters: Parameters<ICAL.RecurIterator['ruleDayOfWeek']>) {
+      budget.consumeIterations(1 / WEEKDAY_CHECKS_PER_ITERATION);
+      return super.ruleDayOfWeek(...parameters) as number[];
+    }
+
+    /** A yearly rule lists every matching weekday of the year before it filters them. */
+    override expand_by_day(year: number) {
+      const days = super.expand_by_day(year);
+      budget.consumeIterations(days.length / WEEKDAY_CHECKS_PER_ITERATION);
+      return days;
     }
   }
   return new BoundedIterator(options);

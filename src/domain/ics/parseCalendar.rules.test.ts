@@ -1,5 +1,6 @@
 import { buildEventText } from '../../../test/builders/calendars';
 import { parseParts } from '../../../test/support/calendarFiles';
+import { setTimeZone } from '../../../test/support/timeZones';
 
 const BERLIN_START = 'DTSTART;TZID=Europe/Berlin:20270322T003000';
 const WEEKLY_LINES = ['UID:club', 'SUMMARY:Club', BERLIN_START, 'RRULE:FREQ=WEEKLY;COUNT=3'];
@@ -158,4 +159,38 @@ test.each([
 
   expect(events).toHaveLength(3);
   expect(issues).toEqual([{ reason: 'ruleTooLong', title: 'Endless' }]);
+});
+
+test.each(['-1', '0'])('ignores COUNT=%s', async count => {
+  const rule = `RRULE:FREQ=WEEKLY;UNTIL=20270321;COUNT=${count}`;
+
+  const dates = await listDates(buildEventText('DTSTART:20270306', rule));
+
+  expect(dates).toEqual(['2027-03-06', '2027-03-13', '2027-03-20']);
+});
+
+describe.each(['America/New_York', 'Asia/Tokyo'])('an all-day rule on a device in %s', timeZone => {
+  const berlinText = buildZoneText().replace('Custom Time', 'Berlin').replaceAll('-0500', '+0100');
+
+  test.each([
+    ['midnight in its VTIMEZONE', '20270312T230000Z', [berlinText]],
+    ['midnight in an unnamed zone', '20270312T150000Z', []],
+    ['the end of a day in an unnamed zone', '20270320T035959Z', []],
+    ['the end of a day in UTC', '20270319T235959Z', []],
+  ])('ends at a UTC UNTIL that is %s', async (_description, until, zoneTexts) => {
+    setTimeZone(timeZone);
+    const event = buildEventText('DTSTART;VALUE=DATE:20270306', `RRULE:FREQ=WEEKLY;UNTIL=${until}`);
+
+    expect(await listDates(...zoneTexts, event)).toEqual(['2027-03-06', '2027-03-13']);
+  });
+});
+
+test.each([
+  ['FREQ=YEARLY', false],
+  ['FREQ=YEARLY;COUNT=3', true],
+  ['FREQ=YEARLY;UNTIL=20300101', true],
+])('gives the rule %s isInitiallySelected %s', async (rule, isInitiallySelected) => {
+  const { candidates } = await parseParts(buildEventText(BERLIN_START, `RRULE:${rule}`));
+
+  expect(candidates).toMatchObject([{ isInitiallySelected }]);
 });

@@ -109,3 +109,7 @@ test('accepts a calendar without events', async () => {
 test('refuses text that is not a calendar', async () => {
   await expect(parseCalendarText('date,title')).rejects.toMatchObject({ code: 'notCalendar' });
 });
+
+test('reports a file that ends between two events as truncated', async () => {
+  expect((await parseCalendarText(`BEGIN:VCALENDAR\n${validEvent}\nBEG`)).isTruncated).toBe(true);
+});

@@ -93,3 +93,50 @@ test('gives no start time to an event that Outlook marks as all-day', async () =
 
   expect(events).toMatchObject([{ date: '2027-06-01', startTime: null, endDate: null }]);
 });
+
+test.each([
+  ['X-WR-TIMEZONE:UTC', 'DTSTART:20270306T230000Z'],
+  ['X-WR-TIMEZONE:Etc/GMT', 'DTSTART:20270306T230000Z'],
+  ['CALSCALE:GREGORIAN', 'DTSTART;TZID=Etc/UTC:20270306T230000'],
+  ['CALSCALE:GREGORIAN', 'DTSTART;TZID="tzone://Microsoft/Utc":20270306T230000'],
+])('converts to the device zone with %s and %s', async (calendarLine, startLine) => {
+  const { events } = await parseParts(calendarLine, buildEventText(startLine));
+
+  expect(events).toMatchObject([{ date: '2027-03-07', startTime: '08:00', notes: '' }]);
+});
+
+test.each([
+  ['America/New_York', 'New York time'],
+  ['Eastern Standard Time', 'Eastern Standard Time'],
+  ['US/Pacific', 'Pacific time'],
+  ['GMT +0100 / GMT +0200', 'GMT +0100 / GMT +0200 time'],
+  ['Asia/Tokyo', undefined],
+  ['Japan', undefined],
+])('labels TZID=%s as %s in the preview and the notes', async (zoneId, zoneLabel) => {
+  const { candidates } = await parseParts(buildEventText(`DTSTART;TZID=${zoneId}:20270306T200000`));
+
+  expect(candidates).toMatchObject([
+    { zoneLabel, content: { startTime: '20:00', notes: zoneLabel ?? '' } },
+  ]);
+});
+
+test.each([
+  ['DTEND:20270306T233000', null, '23:30'],
+  ['DTEND:20270307T010000', null, '01:00'],
+  ['DURATION:PT2H', null, '00:00'],
+  ['DTEND:20270306T220000', null, null],
+  ['DTEND:20270307T220000', '2027-03-07', '22:00'],
+  ['DTEND:20270309T000000', '2027-03-08', null],
+])('reads 22:00 with %s as endDate %s and endTime %s', async (endLine, endDate, endTime) => {
+  const { events } = await parseParts(buildEventText('DTSTART:20270306T220000', endLine));
+
+  expect(events).toMatchObject([{ date: '2027-03-06', endDate, endTime }]);
+});
+
+test('reads VALUE=DATE with a midnight time as all-day', async () => {
+  const { events } = await parseParts(
+    buildEventText('DTSTART;VALUE=DATE:20270306T000000', 'DTEND;VALUE=DATE:20270307T000000Z'),
+  );
+
+  expect(events).toMatchObject([{ date: '2027-03-06', startTime: null, endDate: null }]);
+});

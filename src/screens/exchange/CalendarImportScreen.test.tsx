@@ -1,4 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { writeFileSync } from 'node:fs';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { buildCalendarText, buildEventText } from '../../../test/builders/calendars';
@@ -103,6 +106,7 @@ test.each([
   ['This calendar is empty', buildCalendarText()],
   ['No events can be added', buildCalendarText(cancelledEvent)],
   ['This is not a calendar file', 'date,title'],
+  ['This file is cut off', calendarText.slice(0, 60)],
 ])('offers another file after "%s"', async (name, text) => {
   await openImport(text);
   await screen.findByRole('heading', { name });
@@ -119,4 +123,110 @@ test('reports a file that the picker cannot copy', async () => {
   await openImport();
 
   expect(await screen.findByText(/^That file could not be opened/)).toBeOnTheScreen();
+});
+
+test('removes the added events with Undo', async () => {
+  await openImport();
+  await pressButton('Add 2 events');
+  await findCard('Concert');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Import undone')).toBeOnTheScreen();
+  expect(await readAllEvents(context)).toEqual([]);
+});
+
+test('shows only the rows that match the search', async () => {
+  await openImport();
+
+  fireEvent.changeText(await screen.findByLabelText('Search this file'), 'BALL');
+
+  await waitFor(() => expect(screen.queryByText('Concert')).toBeNull());
+  expect(screen.getByRole('checkbox', { name: /^Ballet/ })).toBeOnTheScreen();
+});
+
+test('gives the new events the chosen genre', async () => {
+  await openImport();
+  await pressButton('Genre for new events, None');
+
+  await pressControl('radio', 'Concert');
+  await pressButton('Add 2 events');
+
+  await screen.findByText('Added 2 events');
+  const events = await readAllEvents(context);
+  expect(events.map(event => event.genre.name)).toEqual(['Concert', 'Concert']);
+});
+
+test('expands a long section', async () => {
+  const entries = range(11).map(index => buildEventText(`SUMMARY:${index}`, 'DTSTART:20270301'));
+  await openImport(buildCalendarText(...entries));
+
+  await pressButton('Show all 11');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(11);
+});
+
+test('shows a changed entry as an update', async () => {
+  const buildGig = (time: string) =>
+    buildEventText('UID:gig', 'SUMMARY:Gig', `DTSTART:20270306T${time}00`);
+  await runWithRealTimers(() => importCalendarText(context, buildCalendarText(buildGig('1900'))));
+
+  await openImport(buildCalendarText(buildGig('1930'), buildEventText('DTSTART:20270401')));
+
+  expect(await screen.findByText('19:00 → 19:30 · keeps photos and costs')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add 1, update 1' })).toBeEnabled();
+});
+
+describe('a repeating entry', () => {
+  const choirText = buildCalendarText(
+    buildEventText('SUMMARY:Choir', 'DTSTART:20270115', 'RRULE:FREQ=MONTHLY;COUNT=3'),
+  );
+
+  test('is one row, which opens its dates', async () => {
+    await openImport(choirText);
+
+    await pressButton('Choir, 3 dates · Jan 2027 to Mar 2027');
+    await pressControl('checkbox', 'Mon 15 Feb 2027');
+
+    expect(await screen.findByText('2 of 3 dates')).toBeOnTheScreen();
+  });
+
+  test('has a checkbox for all of its dates', async () => {
+    await openImport(choirText.replace(';COUNT=3', ''));
+
+    await pressControl('checkbox', 'Every date of Choir');
+
+    expect(screen.getByRole('button', { name: 'Add 12 events' })).toBeEnabled();
+  });
+});
+
+test('converts UTC times to the chosen zone, and keeps the selection', async () => {
+  await openImport(buildCalendarText(buildEventText('SUMMARY:Hotel', 'DTSTART:20270501T190000Z')));
+  await pressControl('checkbox', 'Hotel, Sun 2 May 2027 · 04:00');
+
+  await pressButton('Times in UTC, Shown in Tokyo time');
+  await pressControl('radio', /^New York/);
+
+  const name = 'Hotel, Sat 1 May 2027 · 15:00 New York time';
+  expect(await screen.findByRole('checkbox', { name })).not.toBeChecked();
+});
+
+test('warns that a truncated file lacks events', async () => {
+  await openImport(calendarText.slice(0, calendarText.length / 2));
+
+  expect(await screen.findByText(/^This file is cut off, so its last/)).toBeOnTheScreen();
+});
+
+test('reads a file that is not UTF-8 in the chosen encoding', async () => {
+  await renderApp(context);
+  await selectFile('');
+  const bytes = Buffer.from(calendarText.replace('Concert', 'Café'), 'latin1');
+  writeFileSync(context.fileExchange.selectedPath, bytes);
+  await pressButton('Settings');
+  await pressButton(/^Import calendar/);
+  await screen.findByRole('heading', { name: 'This file is not UTF-8' });
+
+  await pressButton(/^Windows-1252/);
+
+  expect(await screen.findByText('Café')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { importCalendarText, previewCalendarText } from '../../../test/support/c
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { editEvent, readAllEvents, seedEvent } from '../../../test/support/seedData';
 import { setTimeZone } from '../../../test/support/timeZones';
+import { BUILT_IN_GENRES } from '../../domain/genres/builtInGenres';
 import { writeCalendarFile } from '../exchange/calendarFiles';
 import { importEvents } from './importEvents';
 
@@ -40,6 +41,20 @@ test('names an event without a summary', async () => {
   const events = await addEvents(buildCalendarText(buildEventText(START)));
 
   expect(events).toMatchObject([{ title: 'Untitled event' }]);
+});
+
+test('gives the chosen genre only to a candidate without its own', async () => {
+  const [ownGenre, chosenGenre] = BUILT_IN_GENRES;
+  const text = buildCalendarText(buildEventText(START, 'RRULE:FREQ=DAILY;COUNT=2'));
+  const { candidates } = await previewCalendarText(context, text);
+  candidates[0].content.genreId = ownGenre.id;
+
+  await importEvents(context, { candidates, genreId: chosenGenre.id }, noop);
+
+  expect(await readAllEvents(context)).toMatchObject([
+    { genreId: ownGenre.id },
+    { genreId: chosenGenre.id },
+  ]);
 });
 
 test('adds nothing when a later batch fails', async () => {
