@@ -10,6 +10,11 @@ import { sumTotals, type Totals } from './totals';
 /** A calendar year, or every date. An event or a whole trip belongs to the period of its first day. */
 export type InsightsPeriod = number | 'allTime';
 
+export interface InsightsScope {
+  period: InsightsPeriod;
+  currency: string;
+}
+
 export interface IntervalTotals extends Totals {
   /** A month from 1 to 12 when the period is a year, and a year when it is `allTime`. */
   intervalNumber: number;

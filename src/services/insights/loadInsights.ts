@@ -2,14 +2,11 @@ import { uniq } from 'es-toolkit';
 
 import {
   listCategoryTotals,
-  listCurrencyTotals,
   listGenreTotals,
-  listIntervalTotals,
   listTagTotals,
-  listYearUsages,
   rankDestinations,
-  type InsightsScope,
-} from '../../database/repositories/insightsRepository';
+} from '../../database/repositories/breakdownRepository';
+import { listYearUsages, readPeriodCosts } from '../../database/repositories/insightsRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
 import {
@@ -18,7 +15,12 @@ import {
   chooseDefaultYear,
   type Insights,
   type InsightsPeriod,
+  type InsightsScope,
 } from '../../domain/insights/insights';
+import {
+  calculateCurrencyTotals,
+  calculateIntervalTotals,
+} from '../../domain/insights/periodCosts';
 import { hasAmounts, sumTotals } from '../../domain/insights/totals';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -36,7 +38,8 @@ async function loadPreviousYear(
     return null;
   }
   const year = period - 1;
-  const totals = sumTotals(await listIntervalTotals(database, { period: year, currency }));
+  const costs = await readPeriodCosts(database, year);
+  const totals = sumTotals(calculateIntervalTotals(costs, 'went', currency));
   return totals.eventCount > 0 ? { year, totals } : null;
 }
 
@@ -48,10 +51,11 @@ export async function loadInsights(
   const settings = await getSettings(database);
   const yearUsages = await listYearUsages(database);
   const period = selection.period ?? chooseDefaultYear(yearUsages, currentYear);
-  const currencyTotals = await listCurrencyTotals(database, period);
+  const costs = await readPeriodCosts(database, period);
+  const currencyTotals = calculateCurrencyTotals(costs);
   const currency = chooseCurrency(currencyTotals, selection.currency, settings.currency);
   const scope = { period, currency };
-  const intervals = await listIntervalTotals(database, scope);
+  const intervals = calculateIntervalTotals(costs, 'went', currency);
   const wentTotals = sumTotals(intervals);
   const hasBudgetLine =
     period !== 'allTime' && currency === settings.monthlyBudgetCurrency && hasAmounts(wentTotals);
@@ -66,7 +70,7 @@ export async function loadInsights(
     uncountedTotals: currencyTotals.filter(total => total.currency !== currency),
     monthlyBudgetMinor: hasBudgetLine ? settings.monthlyBudgetMinor : null,
     wentTotals,
-    wantTotals: sumTotals(await listIntervalTotals(database, scope, 'want')),
+    wantTotals: sumTotals(calculateIntervalTotals(costs, 'want', currency)),
     previousYear: await loadPreviousYear(database, scope),
     intervals: addEmptyIntervals(intervals, period),
     genres: await listGenreTotals(database, scope),

@@ -1,0 +1,132 @@
+import {
+  buildBudgetItem,
+  buildDestination,
+  getBuiltInGenreId,
+} from '../../../test/builders/events';
+import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { explainQueries } from '../../../test/support/queryInspection';
+import { seedEvent } from '../../../test/support/seedData';
+import {
+  listCategoryTotals,
+  listGenreTotals,
+  listTagTotals,
+  rankDestinations,
+} from './breakdownRepository';
+
+const SCOPE = { period: 2027, currency: 'JPY' };
+const CONCERT_ID = getBuiltInGenreId('Concert');
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+describe('breakdowns', () => {
+  beforeEach(async () => {
+    await seedEvent(context, {
+      genreId: CONCERT_ID,
+      tagNames: ['live', 'friends'],
+      budgetItems: [
+        buildBudgetItem({ category: 'ticket', actualMinor: 8500 }),
+        buildBudgetItem({ category: 'food', actualMinor: 1500 }),
+        buildBudgetItem({ category: 'transport', actualMinor: null }),
+        buildBudgetItem({ category: 'goods', actualMinor: 4500, currency: 'EUR' }),
+      ],
+    });
+    await seedEvent(context, { genreId: CONCERT_ID, tagNames: ['live'] });
+    await seedEvent(context, {
+      tagNames: ['live'],
+      budgetItems: [buildBudgetItem({ category: 'food', actualMinor: 1500 })],
+    });
+    for (const excludedFields of [{ list: 'want' }, { date: '2026-12-31' }] as const) {
+      await seedEvent(context, {
+        ...excludedFields,
+        genreId: CONCERT_ID,
+        tagNames: ['live'],
+        budgetItems: [buildBudgetItem({ actualMinor: 70000 })],
+      });
+    }
+  });
+
+  test('counts an event with several tags and items once in its genre', async () => {
+    expect(await listGenreTotals(context.database, SCOPE)).toEqual([
+      {
+        genre: { id: CONCERT_ID, name: 'Concert', iconKey: 'music' },
+        eventCount: 2,
+        actualMinor: 10000,
+      },
+      { genre: null, eventCount: 1, actualMinor: 1500 },
+    ]);
+  });
+
+  test('counts an event with several items once in each of its tags', async () => {
+    expect(await listTagTotals(context.database, SCOPE)).toMatchObject([
+      { name: 'live', eventCount: 3, actualMinor: 11500 },
+      { name: 'friends', eventCount: 1, actualMinor: 10000 },
+    ]);
+  });
+
+  test('lists only the categories with spending in the currency', async () => {
+    expect(await listCategoryTotals(context.database, SCOPE)).toEqual([
+      { category: 'ticket', actualMinor: 8500 },
+      { category: 'food', actualMinor: 3000 },
+    ]);
+  });
+
+  test.each([listGenreTotals, listTagTotals, listCategoryTotals])(
+    '%p reads no rows outside the period',
+    async listTotals => {
+      const steps = await explainQueries(context.sqlDriver, () =>
+        listTotals(context.database, SCOPE),
+      );
+
+      expect(steps.join('\n')).not.toMatch(/^SCAN (event|eventTag|budgetItem)\b/m);
+    },
+  );
+});
+
+describe('rankDestinations', () => {
+  function seedVisit(names: string[], overrides = {}) {
+    return seedEvent(context, {
+      destinations: names.map(name => buildDestination({ name })),
+      ...overrides,
+    });
+  }
+
+  test('merges names that differ in case, width or accents', async () => {
+    await seedVisit(['Cafe Luna']);
+    await seedVisit(['café luna']);
+    await seedVisit(['ＣＡＦＥ ＬＵＮＡ']);
+
+    expect(await rankDestinations(context.database, 2027)).toEqual({
+      distinctCount: 1,
+      mostVisited: [{ name: 'Cafe Luna', eventCount: 3 }],
+    });
+  });
+
+  test('counts a destination once in an event that lists it twice', async () => {
+    await seedVisit(['Hotel', 'Museum', 'Hotel']);
+    await seedVisit(['Museum']);
+
+    expect((await rankDestinations(context.database, 2027)).mostVisited).toEqual([
+      { name: 'Museum', eventCount: 2 },
+      { name: 'Hotel', eventCount: 1 },
+    ]);
+  });
+
+  test('counts the destinations past the five that it ranks', async () => {
+    await seedVisit(['A', 'B', 'C', 'D', 'E', 'F', 'G']);
+
+    const { distinctCount, mostVisited } = await rankDestinations(context.database, 2027);
+
+    expect(distinctCount).toBe(7);
+    expect(mostVisited).toHaveLength(5);
+  });
+
+  test('ignores the destinations of Want events', async () => {
+    await seedVisit(['Museum'], { list: 'want' });
+
+    expect((await rankDestinations(context.database, 2027)).distinctCount).toBe(0);
+  });
+});

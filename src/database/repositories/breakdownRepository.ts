@@ -1,0 +1,175 @@
+import { orderBy, sumBy } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
+
+import { BUDGET_CATEGORIES } from '../../domain/budget/budgetItem';
+import { mergeConversionFlags } from '../../domain/budget/costs';
+import {
+  getPeriodRange,
+  type CategoryTotals,
+  type DestinationRanking,
+  type GenreTotals,
+  type GroupSpending,
+  type InsightsPeriod,
+  type InsightsScope,
+  type TagTotals,
+} from '../../domain/insights/insights';
+import { listCostSums, RATE_OWNER_ID, selectCountedEvents } from '../eventCosts';
+import type { EventSelection } from '../eventSelection';
+import type { Database } from '../schema';
+
+// A breakdown uses each event's own items and needs no verdict. Plain sums therefore cover the
+// events without rates, at a third of the time of `listCostSums`, which covers the others.
+
+const MAX_RANKED_DESTINATION_COUNT = 5;
+
+/** A join with a child table repeats each event. */
+const DISTINCT_EVENT_COUNT = sql<number>`count(DISTINCT event.creationIndex)`;
+
+/** Selects the Went events of `period`, with the activities of its trips on any date. */
+function selectWentEvents(database: Database, period: InsightsPeriod) {
+  if (period === 'allTime') {
+    return database.selectFrom('event').where('list', '=', 'went');
+  }
+  const events = selectCountedEvents(database, getPeriodRange(period)).where('list', '=', 'went');
+  const activities = database.selectFrom('event').where('tripId', 'in', events.select('id'));
+  const rowIds = events.select('creationIndex').unionAll(activities.select('creationIndex'));
+  return database.selectFrom('event').where('event.creationIndex', 'in', rowIds);
+}
+
+/**
+ * Selects the event count, and the spending of the events without rates. The caller adds the
+ * grouping. `wentEvent` is materialized, so that an event's items are summed once for all its tags.
+ */
+function selectGroupTotals(database: Database, { period, currency }: InsightsScope) {
+  const eventActual = sql`iif(${RATE_OWNER_ID} IS NOT NULL, 0, (
+    SELECT sum(actualMinor) FROM budgetItem
+    WHERE budgetItem.eventId = event.id AND currency = ${currency}
+  ))`;
+  const eventActuals = selectWentEvents(database, period).select([
+    'id',
+    'genreId',
+    eventActual.as('eventActualMinor'),
+  ]);
+  return database
+    .with(
+      cte => cte('wentEvent').materialized(),
+      () => eventActuals,
+    )
+    .selectFrom('wentEvent')
+    .select([
+      sql<number>`count(*)`.as('eventCount'),
+      sql<number>`coalesce(sum(eventActualMinor), 0)`.as('actualMinor'),
+    ])
+    .orderBy('eventCount', 'desc');
+}
+
+/** Resolves with a function that adds the spending of a group's events with rates to `actualMinor`. */
+async function readConvertedSpending(
+  database: Database,
+  selection: EventSelection,
+  groupKey: RawBuilder<string | null>,
+  currency: string,
+): Promise<(key: string | null, actualMinor: number) => GroupSpending> {
+  const eventsWithRates = selection.where(RATE_OWNER_ID, 'is not', null);
+  const sums = await listCostSums(database, eventsWithRates, { groupKey, isGroupedByTrip: false });
+  return (key, actualMinor) => {
+    const addends = sums.filter(sum => sum.groupKey === key && sum.currency === currency);
+    return {
+      actualMinor: actualMinor + sumBy(addends, addend => addend.actualMinor ?? 0),
+      isActualConverted: mergeConversionFlags(addends).isActualConverted,
+    };
+  };
+}
+
+/** Puts the highest spending first, and keeps the order of equal groups. */
+function sortBySpending<Group extends GroupSpending>(groups: readonly Group[]): Group[] {
+  return orderBy(groups, ['actualMinor'], ['desc']);
+}
+
+export async function listGenreTotals(
+  database: Database,
+  scope: InsightsScope,
+): Promise<GenreTotals[]> {
+  const rows = await selectGroupTotals(database, scope)
+    .leftJoin('genre', 'genre.id', 'genreId')
+    .select(['genre.id', 'name', 'iconKey'])
+    .groupBy('genre.id')
+    .orderBy('name')
+    .execute();
+  const events = selectWentEvents(database, scope.period);
+  const addSpending = await readConvertedSpending(database, events, sql`genreId`, scope.currency);
+  return sortBySpending(
+    rows.map(({ id, name, iconKey, eventCount, actualMinor }) => ({
+      genre: id && name && iconKey ? { id, name, iconKey } : null,
+      eventCount,
+      ...addSpending(id, actualMinor),
+    })),
+  );
+}
+
+/** An event counts in full toward each of its tags. */
+export async function listTagTotals(
+  database: Database,
+  scope: InsightsScope,
+): Promise<TagTotals[]> {
+  const tags = await selectGroupTotals(database, scope)
+    .innerJoin('eventTag', 'eventId', 'wentEvent.id')
+    .innerJoin('tag', 'tag.id', 'tagId')
+    .select(['tag.id', 'name'])
+    .groupBy('tag.id')
+    .orderBy('nameKey')
+    .execute();
+  const events = selectWentEvents(database, scope.period).innerJoin(
+    'eventTag',
+    'eventTag.eventId',
+    'event.id',
+  );
+  const addSpending = await readConvertedSpending(database, events, sql`tagId`, scope.currency);
+  return sortBySpending(tags.map(tag => ({ ...tag, ...addSpending(tag.id, tag.actualMinor) })));
+}
+
+/** Lists the categories with spending, the highest first. */
+export async function listCategoryTotals(
+  database: Database,
+  { period, currency }: InsightsScope,
+): Promise<CategoryTotals[]> {
+  const events = selectWentEvents(database, period);
+  const rows = await events
+    .where(RATE_OWNER_ID, 'is', null)
+    .innerJoin('budgetItem', 'eventId', 'event.id')
+    .where('currency', '=', currency)
+    .select(['category', sql<number | null>`sum(actualMinor)`.as('actualMinor')])
+    .groupBy('category')
+    .execute();
+  const addSpending = await readConvertedSpending(database, events, sql`category`, currency);
+  const totals = BUDGET_CATEGORIES.map(category => {
+    const actualMinor = rows.find(row => row.category === category)?.actualMinor ?? 0;
+    return { category, ...addSpending(category, actualMinor) };
+  });
+  return sortBySpending(totals.filter(total => total.actualMinor > 0));
+}
+
+/** Destinations are equal when their normalized names are, because an address is optional. */
+export async function rankDestinations(
+  database: Database,
+  period: InsightsPeriod,
+): Promise<DestinationRanking> {
+  const rows = await selectWentEvents(database, period)
+    .innerJoin('destination', 'eventId', 'event.id')
+    .select([
+      sql<string>`min(name)`.as('name'),
+      DISTINCT_EVENT_COUNT.as('eventCount'),
+      // The window covers every group, including those past the limit.
+      sql<number>`count(*) OVER ()`.as('distinctCount'),
+    ])
+    .groupBy('destination.searchText')
+    .orderBy('eventCount', 'desc')
+    .orderBy(sql`max(event.date)`, 'desc')
+    .orderBy('name')
+    .limit(MAX_RANKED_DESTINATION_COUNT)
+    .execute();
+  return {
+    distinctCount: rows[0]?.distinctCount ?? 0,
+    mostVisited: rows.map(({ name, eventCount }) => ({ name, eventCount })),
+  };
+}
