@@ -14,6 +14,8 @@ export const checklist = {
   removeDueTime: 'Remove due time',
   delete: 'Delete to-do',
   deleted: 'Deleted “{{text}}”',
+  seriesDeletion_one: 'Deletes {{count}} to-do',
+  seriesDeletion_other: 'Deletes {{count}} to-dos',
   reorder: 'Reorder to-dos',
   finishReordering: 'Finish reordering',
   moveUp: 'Move {{text}} up',

@@ -14,7 +14,8 @@ export const copy = {
   selectAll: 'Select all',
   deselectAll: 'Deselect all',
   emptyDay: 'This day has no events. Choose another day.',
-  explanation: 'Notes, tags, budgets and destinations are copied. Photos and actual costs are not.',
+  explanation:
+    'Notes, tags, budgets, destinations and to-dos are copied. Photos and actual costs are not.',
   sameDate: 'The date is the same, so “(copy)” is added to the title.',
   submitEmpty: 'Nothing to copy',
   submit_one: 'Copy {{count}} event',

@@ -15,6 +15,7 @@ export const checklist: Translation<'checklist'> = {
   removeDueTime: '時刻を削除',
   delete: 'やることを削除',
   deleted: '「{{text}}」を削除しました',
+  seriesDeletion_other: 'やること{{count}}件を削除します',
   reorder: 'やることを並べ替える',
   finishReordering: '並べ替えを終了',
   moveUp: '{{text}}を上へ移動',
@@ -32,7 +33,7 @@ export const checklist: Translation<'checklist'> = {
     hourBefore: '1時間前に通知します。',
     atReminderTime: '当日の{{time}}に通知します。',
     tooLate: '通知する時刻を過ぎているため、通知しません。',
-    blocked: '通知が許可されていません',
+    blocked: '通知がオフです',
     allow: '許可する',
   },
 };

@@ -16,7 +16,7 @@ export const copy: Translation<'copy'> = {
   selectAll: 'すべて選択',
   deselectAll: 'すべて解除',
   emptyDay: 'この日にはイベントがありません。別の日を選んでください。',
-  explanation: 'メモ、タグ、予算、目的地をコピーします。写真と実費はコピーされません。',
+  explanation: 'メモ、タグ、予算、目的地、やることをコピーします。写真と実費はコピーされません。',
   sameDate: '同じ日付のため、タイトルに「（コピー）」が付きます。',
   submitEmpty: 'コピーするイベントがありません',
   submit_other: '{{count}}件をコピー',

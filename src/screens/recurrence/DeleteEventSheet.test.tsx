@@ -8,6 +8,7 @@ import {
   waitForEditorToClose,
 } from '../../../test/screens/editorActions';
 import { seedAttachment } from '../../../test/support/attachments';
+import { seedEventWithChecklist } from '../../../test/support/checklists';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { editEvent, readAllEvents, seedEvent, stagePhoto } from '../../../test/support/seedData';
 import * as changeSetRepository from '../../database/repositories/changeSetRepository';
@@ -110,4 +111,19 @@ describe('the second of four occurrences', () => {
 
     expect(await screen.findByRole('status')).toHaveTextContent('Deleted 3 dates of “Summer Fest”');
   });
+});
+
+test('counts the checklist items that All future deletes', async () => {
+  const context = await createTestContext();
+  const recurrence = buildRule({ until: '2027-02-06' });
+  await seedEventWithChecklist(context, [{}, {}], {
+    title: 'Summer Fest',
+    list: 'went',
+    recurrence,
+  });
+  await openSavedEvent(context);
+
+  await pressButton('Delete event');
+
+  expect(await screen.findByText('Deletes 2 to-dos')).toBeOnTheScreen();
 });

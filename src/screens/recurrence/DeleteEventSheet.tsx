@@ -25,7 +25,7 @@ export interface DeleteEventSheetProps {
   onDeleted: () => void;
 }
 
-const NAMESPACES = ['editor', 'recurrence', 'common', 'trips'] as const;
+const NAMESPACES = ['editor', 'recurrence', 'common', 'checklist', 'trips'] as const;
 
 type Translate = TFunction<typeof NAMESPACES>;
 
@@ -61,6 +61,10 @@ function listFutureConsequences(summary: DeletionSummary, t: Translate): Consequ
     attachmentCount > 0 && {
       icon: 'ticket-outline',
       text: t('recurrence:deletion.attachments', { count: attachmentCount }),
+    },
+    summary.checklistItemCount > 0 && {
+      icon: 'checkbox-marked-circle-outline',
+      text: t('checklist:seriesDeletion', { count: summary.checklistItemCount }),
     },
     ownEditCount > 0 && {
       icon: 'pencil-outline',

@@ -110,7 +110,7 @@ describe('rescheduling', () => {
 describe('a pressed notification', () => {
   test('opens its day when it launched the app', async () => {
     jest.spyOn(context.notifier, 'subscribeToPress').mockImplementationOnce(listener => {
-      listener('2027-01-20');
+      listener({ date: '2027-01-20' });
       return jest.fn();
     });
 
