@@ -2,16 +2,13 @@ import { compact } from 'es-toolkit';
 import type ICAL from 'ical.js';
 import * as z from 'zod';
 
-import {
-  MAX_DESTINATION_NAME_LENGTH,
-  MAX_QUERY_LENGTH,
-  type DestinationFields,
-} from '../destinations/destination';
-import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, type EventContent } from '../events/event';
+import { MAX_QUERY_LENGTH, type DestinationFields } from '../destinations/destination';
+import { MAX_NOTES_LENGTH, type EventContent } from '../events/event';
 import type { IssueReason } from '../import/issues';
+import { TextLimiter } from '../import/TextLimiter';
 import { latitudeSchema, longitudeSchema } from '../route/coordinates';
-import { cleanTagName, deduplicateTagNames, MAX_TAG_NAME_LENGTH } from '../tags/tag';
-import { truncateText } from '../text';
+import { cleanTagName, deduplicateTagNames } from '../tags/tag';
+import { joinLines, truncateText } from '../text';
 import { textSchema } from '../validation';
 import { convertHtml } from './convertHtml';
 
@@ -32,10 +29,6 @@ const geoSchema = z
 export function readText(component: ICAL.Component, name: string): string {
   const value = component.getFirstPropertyValue(name);
   return typeof value === 'string' ? textSchema.parse(value) : '';
-}
-
-function joinLines(text: string, separator: string): string {
-  return compact(text.split('\n').map(line => line.trim())).join(separator);
 }
 
 function readCategories(component: ICAL.Component): string[] {
@@ -60,24 +53,16 @@ export function readEntryContent(
   content: EntryContent;
   truncationReasons: IssueReason[];
 } {
-  const reasons = new Set<IssueReason>();
-
-  function limitLength(text: string, maxLength: number, reason: IssueReason): string {
-    const truncatedText = truncateText(text, maxLength);
-    if (truncatedText !== text) {
-      reasons.add(reason);
-    }
-    return truncatedText.trimEnd();
-  }
+  const limiter = new TextLimiter();
 
   /** The URL and the zone each get a line after the description, which is truncated to fit them. */
   function readNotes(): string {
     const description = textSchema.parse(convertHtml(readText(component, 'description')));
-    const url = limitLength(readText(component, 'url'), MAX_URL_LENGTH, 'notesTooLong');
+    const url = limiter.limitText('notes', readText(component, 'url'), MAX_URL_LENGTH);
     const addedLines = compact([url, zoneLabel]).filter(line => !description.includes(line));
     const suffix = addedLines.map(line => `\n${line}`).join('');
     const maxLength = MAX_NOTES_LENGTH - suffix.length;
-    return (limitLength(description, maxLength, 'notesTooLong') + suffix).trim();
+    return (limiter.limitText('notes', description, maxLength) + suffix).trim();
   }
 
   function readDestination(): EntryContent['destination'] {
@@ -88,19 +73,19 @@ export function readEntryContent(
     if (locationText === '') {
       return null;
     }
-    const name = limitLength(locationText, MAX_DESTINATION_NAME_LENGTH, 'locationTooLong');
+    const name = limiter.limitText('location', locationText);
     const [lat = null, lng = null] = coordinates;
     return { name, query: truncateText(name, MAX_QUERY_LENGTH), address: null, lat, lng };
   }
 
   const summary = joinLines(readText(component, 'summary'), ' ');
   const content = {
-    title: limitLength(summary, MAX_TITLE_LENGTH, 'titleTooLong'),
+    title: limiter.limitText('title', summary),
     notes: readNotes(),
     tagNames: deduplicateTagNames(
-      readCategories(component).map(name => limitLength(name, MAX_TAG_NAME_LENGTH, 'tagTooLong')),
+      readCategories(component).map(name => limiter.limitText('tag', name)),
     ),
     destination: readDestination(),
   };
-  return { content, truncationReasons: [...reasons] };
+  return { content, truncationReasons: [...limiter.reasons] };
 }

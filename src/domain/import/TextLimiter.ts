@@ -17,8 +17,8 @@ const MAX_LENGTHS = {
 export class TextLimiter {
   readonly reasons = new Set<IssueReason>();
 
-  limitText(field: keyof typeof MAX_LENGTHS, text: string): string {
-    const truncatedText = truncateText(text, MAX_LENGTHS[field]);
+  limitText(field: keyof typeof MAX_LENGTHS, text: string, maxLength = MAX_LENGTHS[field]): string {
+    const truncatedText = truncateText(text, maxLength);
     if (truncatedText !== text) {
       this.reasons.add(`${field}TooLong`);
     }

@@ -35,11 +35,11 @@ test('finds a header of unknown names below a title', () => {
   ]);
 });
 
-test('keeps a first row that has a date as data', () => {
-  expect(readCells('2025-04-03,Jazz\n2025-05-01,Opera')).toEqual([
+test.each(['2025-04-03', '3 Apr 2025', '¥8500'])('keeps a first row that has %s as data', cell => {
+  expect(readCells(`${cell},Jazz\n${cell},Opera`)).toEqual([
     ['', ''],
-    ['2025-04-03', 'Jazz'],
-    ['2025-05-01', 'Opera'],
+    [cell, 'Jazz'],
+    [cell, 'Opera'],
   ]);
 });
 

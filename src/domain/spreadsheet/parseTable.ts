@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { unescapeFormula } from '../csv';
 import { ImportError } from '../import/ImportError';
 import { matchColumns } from './columns';
+import { DATE_ORDERS, parseDateCell } from './dateCell';
 import { getCell, type Table, type TableRow } from './table';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -11,12 +12,15 @@ const MAX_ROW_COUNT = 200_000;
 const MAX_COLUMN_COUNT = 200;
 /** The header is searched for in this many rows. */
 const LEADING_ROW_COUNT = 30;
-/** An amount or a numeric date, which a header does not have. */
-const NUMERIC_CELL_PATTERN = /^\p{Sc}?\d[\d\s.,/年月日-]*$/u;
+const AMOUNT_PATTERN = /^\p{Sc}?\d[\d\s.,]*[\p{Sc}円]?$/u;
 
 function countKnownNames(cells: readonly string[]): number {
   const columns = cells.slice(0, MAX_COLUMN_COUNT).map((name, index) => ({ name, index }));
   return Object.keys(matchColumns(columns)).length;
+}
+
+function isDateOrAmount(cell: string): boolean {
+  return AMOUNT_PATTERN.test(cell) || DATE_ORDERS.some(order => parseDateCell(cell, order));
 }
 
 /** Returns the index after the last cell that is not empty. */
@@ -81,7 +85,7 @@ function findHeader(rows: readonly TableRow[]): TableRow | undefined {
   const wideRow = leadingRows.find(
     row => compact(row.cells).length > Math.max(1, maxValueCount / 2),
   );
-  return wideRow?.cells.some(cell => NUMERIC_CELL_PATTERN.test(cell)) ? undefined : wideRow;
+  return wideRow?.cells.some(isDateOrAmount) ? undefined : wideRow;
 }
 
 function listRowsBelow(rows: readonly TableRow[], header: TableRow): TableRow[] {

@@ -1,4 +1,4 @@
-import { compact, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import type { BudgetCategory } from '../budget/budgetItem';
 import type { AmountErrorCode } from '../budget/parseAmount';
@@ -6,6 +6,7 @@ import type { LocalDate, LocalTime } from '../dates';
 import type { EventFields, EventList } from '../events/event';
 import type { ImportContent } from '../import/candidate';
 import type { IssueReason } from '../import/issues';
+import { joinLines } from '../text';
 import { localDateSchema, textSchema } from '../validation';
 import { findCurrency, parseAmountCell, type AmountFormat } from './amountCell';
 import type { ColumnField, ColumnIndexes } from './columns';
@@ -61,10 +62,6 @@ const AMOUNT_ERROR_REASONS: Record<AmountErrorCode, IssueReason> = {
   tooManyDecimals: 'invalidDecimals',
   tooLarge: 'amountTooLarge',
 };
-
-function joinLines(text: string): string {
-  return compact(text.split('\n').map(line => line.trim())).join(' ');
-}
 
 function readDate(cell: string, dateOrder: DateOrder): LocalDate | null {
   if (cell === '') {
@@ -144,7 +141,7 @@ function readBudgetItems(readCell: CellReader, format: RowFormat): RowValues['bu
     return [];
   }
   const category = format.findCategory(readCell('category'));
-  const label = joinLines(readCell('label') || (category ? '' : readCell('category')));
+  const label = joinLines(readCell('label') || (category ? '' : readCell('category')), ' ');
   return [
     { category: category ?? 'other', label, budgetMinor: budgetMinor ?? 0, actualMinor, currency },
   ];
@@ -174,11 +171,11 @@ export function readRow(row: TableRow, format: RowFormat): RowValues {
   return {
     ...readSchedule(readCell, format.dateOrder),
     rowNumber: row.rowNumber,
-    title: joinLines(readCell('title')),
+    title: joinLines(readCell('title'), ' '),
     list: format.findList(readCell('list')),
     genreId: genre?.id ?? null,
     tagNames: [readCell('tags'), genre ? '' : readCell('genre')].flatMap(parseTagCell),
-    destinationName: joinLines(readCell('destination')),
+    destinationName: joinLines(readCell('destination'), ', '),
     notes: readCell('notes'),
     budgetItems: readBudgetItems(readCell, format),
   };

@@ -1,11 +1,13 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { calculateCostTotals } from '../../domain/budget/costs';
 import type { LocalDate } from '../../domain/dates';
 import type { ImportCandidate } from '../../domain/import/candidate';
 import type { ImportedValues } from '../../domain/import/importSnapshot';
 import type { PreviewRow } from '../../domain/import/previewSections';
 import { useFormatter } from '../../i18n';
+import { createCostText } from '../../i18n/costText';
 import { useCountValues } from '../../i18n/useCountValues';
 
 function joinDetails(details: readonly (string | null | undefined)[]): string {
@@ -16,6 +18,7 @@ function joinDetails(details: readonly (string | null | undefined)[]): string {
 export function useCandidateText() {
   const { t } = useTranslation('exchange');
   const formatter = useFormatter();
+  const { formatLabeledTotals } = createCostText(formatter);
   const getCountValues = useCountValues();
 
   function formatDates({ date, endDate }: ImportedValues): string {
@@ -45,9 +48,11 @@ export function useCandidateText() {
   }
 
   function formatEventSubtitle(candidate: ImportCandidate): string {
-    return candidate.update
+    const { content, update } = candidate;
+    const costs = formatLabeledTotals(calculateCostTotals(content.budgetItems));
+    return update
       ? joinDetails([formatDetails(candidate), t('import.keepsOwnData')])
-      : joinDetails([formatDates(candidate.content), formatDetails(candidate)]);
+      : joinDetails([formatDates(content), formatDetails(candidate), ...costs]);
   }
 
   function formatOccurrenceSubtitle(candidate: ImportCandidate): string {

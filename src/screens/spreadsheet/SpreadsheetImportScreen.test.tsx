@@ -100,6 +100,14 @@ test('imports amounts in the currency that the user chooses', async () => {
   ]);
 });
 
+test('shows the total of each event in the preview', async () => {
+  await openImport(`${SPREADSHEET_TEXT}03/04/2025,Jazz night,1800,`);
+
+  await pressButton('Preview 1 event');
+
+  await expectText('Thu 3 Apr 2025 · ¥8,300 spent');
+});
+
 test('lists a refund with its row number and the reason', async () => {
   await openImport(`${SPREADSHEET_TEXT}13/04/2025,Opera,-500,`);
 
