@@ -112,7 +112,7 @@ test('scrolls while a card is held at the top edge', async ({ page }) => {
   await scrollToCenter(cards.nth(6));
 
   const touch = await startLongPress(cards.nth(6));
-  await touch.moveTo(page.getByRole('searchbox'));
+  await touch.moveTo(page.getByRole('tablist'));
   await expect(getHeading(page, 'On this day')).toBeInViewport();
   await touch.release();
 

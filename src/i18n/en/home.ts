@@ -8,6 +8,7 @@ export const home = {
     settings: 'Settings',
   },
   search: {
+    open: 'Search',
     label: 'Search events',
     placeholder: 'Search events or #tags',
     allLists: 'All',

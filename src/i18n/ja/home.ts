@@ -10,6 +10,7 @@ export const home: Translation<'home'> = {
     settings: '設定',
   },
   search: {
+    open: '検索',
     label: 'イベントを検索',
     placeholder: 'イベントや#タグを検索',
     allLists: 'すべて',

@@ -9,10 +9,14 @@ import type { EventRowData } from './eventRows';
 import { ListFooter } from './ListFooter';
 import { ListHeader } from './ListHeader';
 import { ListPlaceholder } from './ListPlaceholder';
+import { useDragListOffset } from './useDragListOffset';
 import { useEventActions } from './useEventActions';
+import type { HeaderCollapse } from './useHeaderCollapse';
 import { useListPosition, type ListPositionOptions } from './useListPosition';
 
-export type EventCardListProps = ListPositionOptions;
+export interface EventCardListProps extends ListPositionOptions {
+  collapse: HeaderCollapse;
+}
 
 /** Exceeds the scroll view's touch slop, so that a swipe scrolls while no card is dragged. */
 const IDLE_ACTIVATION_DISTANCE = 20;
@@ -29,6 +33,8 @@ export function EventCardList(props: EventCardListProps) {
   const { state, filter, eventRows, dispatch } = props;
   const { listRef, handleViewableItemsChanged, handleScrollToIndexFailed } = useListPosition(props);
   const actions = useEventActions(filter, eventRows);
+  const { scrollOffset, collapsibleHeight: paddingTop } = props.collapse;
+  const handleAnimatedValues = useDragListOffset(scrollOffset);
   const paddingBottom = useSnackbarInset();
   const { highlightedEventId, isAllLists, precedingEventId } = state;
   const { cardDrag } = eventRows;
@@ -65,6 +71,7 @@ export function EventCardList(props: EventCardListProps) {
       renderItem={renderRow}
       activationDistance={cardDrag.activeDrag ? 1 : IDLE_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
+      onAnimValInit={handleAnimatedValues}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={cardDrag.handleTargetChange}
       onDragEnd={cardDrag.handleDragEnd}
@@ -89,9 +96,10 @@ export function EventCardList(props: EventCardListProps) {
         <ListPlaceholder filter={filter} query={eventRows.query} dispatch={dispatch} />
       }
       ListFooterComponent={hasRows ? <ListFooter query={eventRows.query} /> : null}
-      containerStyle={styles.fill}
+      scrollIndicatorInsets={{ top: paddingTop }}
+      containerStyle={[styles.fill, { marginTop: -paddingTop }]}
       style={styles.fill}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
     />
   );
 }

@@ -26,3 +26,8 @@ export async function expectCardTitles(page: Page, expectedTitles: string[]): Pr
 export function searchEvents(page: Page, query: string): Promise<void> {
   return page.getByRole('searchbox', { name: 'Search events' }).fill(query);
 }
+
+/** A negative `distance` scrolls up. */
+export function scrollList(page: Page, distance: number): Promise<void> {
+  return page.getByTestId('event-list').evaluate((list, top) => list.scrollBy({ top }), distance);
+}
