@@ -5,6 +5,7 @@ import {
   setActuals,
 } from '../../src/services/costs/budgetItems';
 import { moveEvents } from '../../src/services/events/moveEvents';
+import { rescheduleEvent } from '../../src/services/events/rescheduleEvent';
 import { addPhotos } from '../../src/services/photos/addPhotos';
 import { buildBudgetItem, buildRule } from '../builders/events';
 import { NodeFileStorage } from '../fakes/NodeFileStorage';
@@ -56,6 +57,16 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
     const outcomes = await runFaultTrials(mode, { arrangeState: seedSeries, runOperation });
 
     expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+  });
+
+  test('setting a new date is atomic', async () => {
+    const outcomes = await runFaultTrials(mode, {
+      arrangeState: seedSeries,
+      runOperation: (context, { eventId }) =>
+        rescheduleEvent(context, { eventId, date: '2027-02-01' }),
+    });
+
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
   test('adding a cost is atomic', async () => {

@@ -14,7 +14,7 @@ export const detail: Translation<'detail'> = {
   repeatsUntil: '{{date}}まで',
   repeatsWithoutEnd: '終了日なし',
   reschedule: {
-    pastMessage: '日付が過ぎました。まだ行きたいですか？',
+    pastMessage: '予定の日付が過ぎています',
     newDate: '日付を変更',
     chooseDate: '日付を選ぶ',
     saved: '「{{title}}」を「{{date}}」に変更しました',
