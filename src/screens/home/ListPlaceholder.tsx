@@ -11,7 +11,7 @@ import {
   type EventFilter,
 } from '../../domain/eventList/eventListing';
 import { useEventPages } from '../../hooks/eventList';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactLayout } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
 import { ImportButtons } from '../exchange/ImportButtons';
 import { EmptyIllustration } from './EmptyIllustration';
@@ -51,6 +51,7 @@ function EmptyListAction({ filter, dispatch }: FilterProps) {
 /** What the list shows while it has no rows. */
 export function ListPlaceholder({ filter, query, dispatch }: ListPlaceholderProps) {
   const { t } = useTranslation('home');
+  const isCompact = useIsCompactLayout();
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
   }
@@ -67,7 +68,8 @@ export function ListPlaceholder({ filter, query, dispatch }: ListPlaceholderProp
     <View style={styles.empty}>
       <View>
         <EmptyState
-          illustration={<EmptyIllustration />}
+          // In a compact layout, the illustration would push the actions under the "+" button.
+          illustration={!isCompact && <EmptyIllustration />}
           title={t('empty.title')}
           message={t(`empty.message.${filter.list ?? 'went'}`)}
         />

@@ -25,6 +25,9 @@ export interface ColumnsScreenProps
   onMappingChange: (changes: Partial<ColumnMapping>) => void;
 }
 
+/** More columns would push the date question off a small screen, so it then precedes them. */
+const VISIBLE_COLUMN_COUNT = 5;
+
 export function ColumnsScreen({
   fileName,
   spreadsheet: { table, suggestedMapping },
@@ -41,6 +44,14 @@ export function ColumnsScreen({
   const { data: preview } = query;
   const hasTitleColumn = 'title' in columnIndexes;
   const hasAmountColumn = 'budget' in columnIndexes || 'actual' in columnIndexes;
+  const hasManyColumns = table.columns.length > VISIBLE_COLUMN_COUNT;
+  const dateOrderSection = preview?.dateAmbiguity && (
+    <DateOrderSection
+      {...preview.dateAmbiguity}
+      value={(query.isFetching && chosenDateOrder) || preview.dateOrder}
+      onChange={order => onMappingChange({ chosenDateOrder: order })}
+    />
+  );
 
   return (
     <Screen>
@@ -53,18 +64,13 @@ export function ColumnsScreen({
         <AppText variant="value" color="textTertiary" style={styles.introduction}>
           {t('title' in suggestedMapping.columnIndexes ? 'matched' : 'unmatched')}
         </AppText>
+        {hasManyColumns && dateOrderSection}
         <ColumnList
           columns={table.columns}
           columnIndexes={columnIndexes}
           onChange={indexes => onMappingChange({ columnIndexes: indexes })}
         />
-        {preview?.dateAmbiguity && (
-          <DateOrderSection
-            {...preview.dateAmbiguity}
-            value={(query.isFetching && chosenDateOrder) || preview.dateOrder}
-            onChange={order => onMappingChange({ chosenDateOrder: order })}
-          />
-        )}
+        {!hasManyColumns && dateOrderSection}
         <FileSummary issues={hasTitleColumn && preview ? preview.issues : []}>
           {hasAmountColumn && (
             <CurrencyRow
