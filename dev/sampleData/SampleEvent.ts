@@ -1,4 +1,5 @@
 import type { BudgetCategory } from '../../src/domain/budget/budgetItem';
+import type { RateAmounts } from '../../src/domain/budget/exchangeRate';
 import type { LocalTime } from '../../src/domain/dates';
 import type { DestinationFields } from '../../src/domain/destinations/destination';
 import type { EventList } from '../../src/domain/events/event';
@@ -44,6 +45,8 @@ export interface SampleEvent {
   /** Each seat gets an attachment with that name. */
   seats?: string[];
   checklist?: SampleChecklistItem[];
+  rate?: RateAmounts;
+  activities?: SampleEvent[];
 }
 
 export type SampleEventsByList = Record<EventList, SampleEvent[]>;

@@ -6,9 +6,10 @@ import {
   toLocalDate,
   type LocalDate,
 } from '../../src/domain/dates';
-import { EVENT_LISTS } from '../../src/domain/events/event';
+import { EVENT_LISTS, type EventList } from '../../src/domain/events/event';
 import type { EventDraft } from '../../src/domain/events/eventDraft';
 import { createId } from '../../src/domain/ids';
+import { saveExchangeRate } from '../../src/services/costs/exchangeRates';
 import { saveEvent } from '../../src/services/events/saveEvent';
 import { getStagedPhotoDirectory } from '../../src/services/photos/photoPaths';
 import type { ServiceContext } from '../../src/services/ServiceContext';
@@ -33,7 +34,10 @@ function toBudgetItem(cost: SampleCost): BudgetItem {
   return buildBudgetItem({ category, label, budgetMinor, actualMinor, currency });
 }
 
-function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, 'list' | 'photos'> {
+function toDraftFields(
+  event: SampleEvent,
+  today: LocalDate,
+): Omit<EventDraft, 'list' | 'tripId' | 'photos'> {
   const { genre, dayCount, frequency, yearOffset = 0, costs = [], destinations = [] } = event;
   const date =
     event.dayOffset === null
@@ -47,8 +51,7 @@ function toDraftFields(event: SampleEvent, today: LocalDate): Omit<EventDraft, '
     endDate: date && dayCount ? addDaysToDate(date, dayCount - 1) : null,
     notes: event.notes ?? '',
     genreId: genre === USER_GENRE.name ? USER_GENRE.id : getBuiltInGenreId(genre),
-    mapDisplay: destinations.length > 1,
-    tripId: null,
+    mapDisplay: destinations.length > 1 || event.activities !== undefined,
     tagNames: event.tagNames,
     budgetItems: costs.map(toBudgetItem),
     destinations: destinations.map(destination =>
@@ -73,17 +76,27 @@ export async function seedSampleEvents(
   const writePhoto = await createPhotoWriter(context, getStagedPhotoDirectory(context.fileStorage));
   await writeUserGenre(context.database, USER_GENRE);
 
+  async function saveSampleEvent(event: SampleEvent, list: EventList, tripId: string | null) {
+    const stagedPhotos = await Promise.all((event.photos ?? []).map(writePhoto));
+    const photos = stagedPhotos.map(photo => ({ ...photo, isStaged: true }));
+    const draft = { ...toDraftFields(event, today), list, tripId, photos };
+    const eventId = createId();
+    await saveEvent(context, { eventId, draft });
+    await seedSampleAttachments(context, eventId, event.title, event.seats ?? []);
+    if (event.checklist) {
+      await seedSampleChecklist(context, eventId, event.checklist, today);
+    }
+    if (event.rate) {
+      await saveExchangeRate(context, { eventId, rate: event.rate });
+    }
+    for (const activity of event.activities ?? []) {
+      await saveSampleEvent(activity, list, eventId);
+    }
+  }
+
   for (const list of EVENT_LISTS) {
     for (const event of eventsByList[list]) {
-      const stagedPhotos = await Promise.all((event.photos ?? []).map(writePhoto));
-      const photos = stagedPhotos.map(photo => ({ ...photo, isStaged: true }));
-      const draft = { ...toDraftFields(event, today), list, photos };
-      const eventId = createId();
-      await saveEvent(context, { eventId, draft });
-      await seedSampleAttachments(context, eventId, event.title, event.seats ?? []);
-      if (event.checklist) {
-        await seedSampleChecklist(context, eventId, event.checklist, today);
-      }
+      await saveSampleEvent(event, list, null);
     }
   }
 }

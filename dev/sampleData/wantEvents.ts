@@ -1,4 +1,5 @@
 import type { SampleEvent } from './SampleEvent';
+import { SAMPLE_TRIP } from './sampleTrip';
 
 export const WANT_EVENTS: SampleEvent[] = [
   { title: 'Woodblock print show', dayOffset: -3, genre: 'Art', tagNames: ['art'] },
@@ -80,4 +81,5 @@ export const WANT_EVENTS: SampleEvent[] = [
   },
   { title: 'See the northern lights', dayOffset: null, genre: 'Trip', tagNames: ['dream'] },
   { title: 'The roastery by the canal', dayOffset: null, genre: 'Café', tagNames: ['cafe'] },
+  SAMPLE_TRIP,
 ];

@@ -12,6 +12,10 @@ export const ACTIVITY_COUNT = sql<number>`(
   SELECT count(*) FROM event AS activity WHERE activity.tripId = event.id
 )`.as('activityCount');
 
+export const TRIP_TITLE = sql<string | null>`(
+  SELECT title FROM event AS trip WHERE trip.id = event.tripId
+)`.as('tripTitle');
+
 type EncodedColumn = 'mapDisplay' | 'isModified' | 'importSnapshot';
 
 export function decodeImportSnapshot(json: string | null): ImportSnapshot | null {

@@ -1,4 +1,5 @@
 import { getBuiltInGenreId } from '../../test/builders/events';
+import { seedChecklist } from '../../test/support/checklists';
 import { createTestContext } from '../../test/support/createTestContext';
 import { buildFilter, readAllPages, readListedTitles } from '../../test/support/eventListing';
 import { seedActivity, seedTrip } from '../../test/support/trips';
@@ -9,15 +10,21 @@ import { listTags } from './repositories/tagRepository';
 const genreId = getBuiltInGenreId('Concert');
 
 let context;
+let tripId;
+let activityId;
 
 beforeEach(async () => {
   context = await createTestContext();
-  const tripId = await seedTrip(context, {
+  tripId = await seedTrip(context, {
     list: 'went',
     date: '2026-12-30',
     endDate: '2027-01-03',
   });
-  await seedActivity(context, tripId, { date: '2027-01-02', genreId, tagNames: ['tea'] });
+  activityId = await seedActivity(context, tripId, {
+    date: '2027-01-02',
+    genreId,
+    tagNames: ['tea'],
+  });
 });
 
 test('lists a trip without its activities', async () => {
@@ -57,4 +64,16 @@ test.each([
   [2027, []],
 ])('the year %i selects an activity by the date of its trip', async (year, expectedTitles) => {
   expect(await readListedTitles(context, { genreId, year })).toEqual(expectedTitles);
+});
+
+test.each([
+  ['', 'Reserve'],
+  ['kyoto', 'Pack'],
+])('under the search %j, the next deadline of a trip is %s', async (searchText, expectedText) => {
+  await seedChecklist(context, tripId, [{ text: 'Pack', dueDate: '2026-12-29' }]);
+  await seedChecklist(context, activityId, [{ text: 'Reserve', dueDate: '2026-12-01' }]);
+
+  const [page] = await readAllPages(context, { search: parseSearchQuery(searchText) });
+
+  expect(page.events[0].checklist.nextDeadline.text).toBe(expectedText);
 });

@@ -7,7 +7,7 @@ import type { PickedFile } from '../interfaces/FileExchange';
 
 /** What Home shows when another screen returns to it. */
 export type HomeRequest =
-  | { kind: 'showEvent'; eventId: string; list: EventList }
+  | { kind: 'showEvent'; eventId: string; list: EventList; tripId?: string | null }
   | { kind: 'filterByGenre'; genreId: string; year?: number }
   | { kind: 'filterByTag'; tagId: string; year?: number; isAllLists?: boolean };
 

@@ -6,20 +6,25 @@ import type { Occurrence } from '../../domain/recurrence/series';
 import type { WithIntegerBooleans } from '../booleanColumns';
 import type { Database } from '../schema';
 
-/** The `ChecklistSummary` of each selected `event` row, as JSON. */
-export const CHECKLIST_SUMMARY_JSON = sql<string>`(
-  SELECT json_object(
-    'itemCount', count(*),
-    'doneCount', count(*) FILTER (WHERE isDone),
-    'nextDeadline', json((
-      SELECT json_object('text', text, 'dueDate', dueDate, 'dueTime', dueTime)
-      FROM checklistItem
-      WHERE eventId = event.id AND NOT isDone AND dueDate IS NOT NULL
-      ORDER BY dueDate, dueTime NULLS LAST, "order" LIMIT 1
-    ))
-  )
-  FROM checklistItem WHERE eventId = event.id
-)`;
+/** The `ChecklistSummary` of each selected `event` row, as JSON. The counts omit activities. */
+export function buildChecklistSummaryJson(includesActivityDeadlines: boolean) {
+  const deadlineEventIds = includesActivityDeadlines
+    ? sql`SELECT id FROM event AS owner WHERE owner.id = event.id OR owner.tripId = event.id`
+    : sql`event.id`;
+  return sql<string>`(
+    SELECT json_object(
+      'itemCount', count(*),
+      'doneCount', count(*) FILTER (WHERE isDone),
+      'nextDeadline', json((
+        SELECT json_object('text', text, 'dueDate', dueDate, 'dueTime', dueTime)
+        FROM checklistItem
+        WHERE eventId IN (${deadlineEventIds}) AND NOT isDone AND dueDate IS NOT NULL
+        ORDER BY dueDate, dueTime NULLS LAST, "order" LIMIT 1
+      ))
+    )
+    FROM checklistItem WHERE eventId = event.id
+  )`;
+}
 
 export function parseChecklistSummary(json: string): ChecklistSummary {
   return JSON.parse(json) as ChecklistSummary;

@@ -6,11 +6,12 @@ import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { isDated, type Dated } from '../../domain/events/eventDates';
 import { toValueList } from '../batching';
+import { ACTIVITY_COUNT, TRIP_TITLE } from '../eventColumns';
 import { listCostSums } from '../eventCosts';
 import type { EventSelection } from '../eventSelection';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
-import { CHECKLIST_SUMMARY_JSON, parseChecklistSummary } from './checklistRepository';
+import { buildChecklistSummaryJson, parseChecklistSummary } from './checklistRepository';
 
 const MAX_ANNIVERSARY_COUNT = 20;
 
@@ -27,7 +28,8 @@ const JOINED_COLUMNS = [
     SELECT 1 FROM recurrence
     WHERE recurrence.id = event.recurrenceId AND finalEventId IS NOT event.id
   )`.as('isRepeating'),
-  CHECKLIST_SUMMARY_JSON.as('checklist'),
+  ACTIVITY_COUNT,
+  TRIP_TITLE,
 ] as const;
 
 /** Reads the events of `selection`, in its order, with at most three queries. */
@@ -37,8 +39,9 @@ export async function listEventSummaries(
   { isGroupedByTrip = true } = {},
 ): Promise<EventSummary[]> {
   const events = await selection
-    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate'])
+    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate', 'tripId'])
     .select(JOINED_COLUMNS)
+    .select(buildChecklistSummaryJson(isGroupedByTrip).as('checklist'))
     .execute();
   if (events.length === 0) {
     return [];

@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
+import { TRIP_TITLE } from '../eventColumns';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 
@@ -19,7 +20,9 @@ export async function listDatedEventIds(database: Database): Promise<string[]> {
 /** Lists the events that have budget items in ascending date order, with one scan of each table. */
 export async function listCostEvents(database: Database) {
   const [events, budgetItems, tags] = await Promise.all([
-    selectEventsByDate(database).select(['id', 'date', 'title', 'list', 'genreId']).execute(),
+    selectEventsByDate(database)
+      .select(['id', 'date', 'title', 'list', 'genreId', TRIP_TITLE])
+      .execute(),
     database
       .selectFrom('budgetItem')
       .select(['eventId', 'category', 'label', 'currency', 'budgetMinor', 'actualMinor'])

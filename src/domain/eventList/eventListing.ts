@@ -43,10 +43,11 @@ export interface HiddenDates {
 /** What a card shows of an event. */
 export interface EventSummary extends Pick<
   EventRecord,
-  'id' | 'title' | 'list' | 'date' | 'startTime' | 'endDate'
+  'id' | 'title' | 'list' | 'date' | 'startTime' | 'endDate' | 'tripId' | 'activityCount'
 > {
   isRepeating: boolean;
   hiddenDates?: HiddenDates;
+  tripTitle: string | null;
   genreIconKey: string | null;
   firstTagName: string | null;
   /** The first photo's thumbnail, relative to the photo directory. */

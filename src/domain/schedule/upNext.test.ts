@@ -83,3 +83,18 @@ describe('an event of several days', () => {
     expect(selectTitle('09:00', festival)).toBeUndefined();
   });
 });
+
+test.each([
+  ['09:00', 'Matinee'],
+  ['15:00', 'Festival'],
+])('at %s during a trip, selects %s', (time, expectedTitle) => {
+  const trip = buildDayEvent({
+    title: 'Festival',
+    list: 'want',
+    startTime: '08:00',
+    endTime: '22:00',
+  });
+  const activity = buildDayEvent({ ...MATINEE, list: 'want', tripId: trip.id });
+
+  expect(selectUpNextEvent([trip, activity], time).title).toBe(expectedTitle);
+});

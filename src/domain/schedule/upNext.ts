@@ -24,15 +24,7 @@ function findEventInProgress(events: readonly DayEvent[], time: LocalTime): DayE
   return runningEvents.find(event => event.timeOnDay === runningEvents.at(-1)?.timeOnDay);
 }
 
-/**
- * Selects the Want event that Up next shows: the timed one in progress, or else the next timed one,
- * or else the shortest of those that fill the day. `dayEvents` must be in time order.
- */
-export function selectUpNextEvent(
-  dayEvents: readonly DayEvent[],
-  time: LocalTime,
-): DayEvent | undefined {
-  const events = dayEvents.filter(event => event.list === 'want');
+function findCurrentEvent(events: readonly DayEvent[], time: LocalTime): DayEvent | undefined {
   const allDayEvents = events.filter(
     event => (event.timeOnDay === null || event.dayCount > 1) && !hasEnded(event, time),
   );
@@ -41,4 +33,19 @@ export function selectUpNextEvent(
     findNextEvent(events, time) ??
     minBy(allDayEvents, event => event.dayCount)
   );
+}
+
+/**
+ * Selects the Want event that Up next shows: the timed one in progress, or else the next timed one,
+ * or else the shortest of those that fill the day. A trip is replaced by the activity that the same
+ * rule selects, if any. `dayEvents` must be in time order.
+ */
+export function selectUpNextEvent(
+  dayEvents: readonly DayEvent[],
+  time: LocalTime,
+): DayEvent | undefined {
+  const events = dayEvents.filter(event => event.list === 'want');
+  const event = findCurrentEvent(events, time);
+  const activities = events.filter(({ tripId }) => tripId === event?.id);
+  return findCurrentEvent(activities, time) ?? event;
 }

@@ -48,6 +48,7 @@ export const exchange = {
     currency: 'currency',
     budget: 'budget',
     actual: 'actual',
+    trip: 'trip',
   },
   import: {
     action: 'Import calendar',

@@ -48,6 +48,7 @@ export const exchange: Translation<'exchange'> = {
     currency: '通貨',
     budget: '予算',
     actual: '実費',
+    trip: '旅行',
   },
   import: {
     action: 'カレンダーを取り込む',

@@ -44,12 +44,7 @@ export function useCopySource(initialSource: InitialCopySource) {
 
   function selectEvent({ genreIconKey: iconKey, ...event }: EventSummary) {
     setDate(event.date ?? date);
-    setChosenEvent({
-      tripId: null,
-      activityCount: 0,
-      ...event,
-      genre: iconKey === null ? null : { iconKey },
-    });
+    setChosenEvent({ ...event, genre: iconKey === null ? null : { iconKey } });
   }
 
   function selectDate(newDate: LocalDate) {

@@ -65,10 +65,10 @@ export function EditorNavigator({
     }
   }, [form, resumedDraft]);
 
-  function handleSaved({ list }: EventDraft) {
+  function handleSaved({ list, tripId }: EventDraft) {
     const state = navigation.getState();
     if (state.routes.at(-2)?.name === 'Home') {
-      navigation.popTo('Home', { request: { kind: 'showEvent', eventId, list } });
+      navigation.popTo('Home', { request: { kind: 'showEvent', eventId, list, tripId } });
     } else {
       // goBack would close the top screen, which can be the day that a reminder has opened.
       navigation.dispatch({ ...StackActions.pop(), source: route.key, target: state.key });

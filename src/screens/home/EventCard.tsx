@@ -30,7 +30,7 @@ export function EventCard(props: EventCardProps) {
   const today = useToday();
   const text = useEventCardText(props);
   const transition = useTransitionStyle('transform', motion.controlMs);
-  const hasPastBanner = event.list === 'want' && isPastEvent(event, today);
+  const hasPastBanner = event.list === 'want' && event.tripId === null && isPastEvent(event, today);
 
   const openDetail = () => actions.openEvent('EventDetail', event.id);
   const openEditor = () => actions.openEvent('EventEditor', event.id);
@@ -72,8 +72,9 @@ export function EventCard(props: EventCardProps) {
       >
         <Card isPadded={false} style={hasPastBanner && styles.cardAboveBanner}>
           <EventCardContent event={event} text={text} />
-          {text.checklist && <CardFooter {...text.checklist} />}
-          {text.hiddenDates && <CardFooter icon="repeat" {...text.hiddenDates} />}
+          {text.footers.map(footer => (
+            <CardFooter key={footer.icon} {...footer} />
+          ))}
         </Card>
       </PressableSurface>
       {hasPastBanner && (

@@ -8,6 +8,7 @@ import { GenreIcon } from '../../components/GenreIcon';
 import { Icon } from '../../components/Icon';
 import { PhotoImage } from '../../components/PhotoImage';
 import type { EventSummary } from '../../domain/eventList/eventListing';
+import { isTrip } from '../../domain/trips/tripLink';
 import { usePhotoUri } from '../../hooks/photos';
 import { radius, spacing, useIsCompactLayout } from '../../theme';
 import type { EventCardText } from './useEventCardText';
@@ -42,7 +43,12 @@ function EventMetadata({ event, text, badge }: EventMetadataProps) {
         )}
         {text.tag !== null && <Badge variant="neutral" label={text.tag} />}
       </View>
-      <EventCosts totals={event.costTotals} hasProgressBars style={styles.costs} />
+      <EventCosts
+        totals={event.costTotals}
+        isTrip={isTrip(event)}
+        hasProgressBars
+        style={styles.costs}
+      />
     </View>
   );
 }

@@ -46,3 +46,12 @@ test('reportHighlightNotFound clears the highlight when there is no condition', 
 
   expect(state.highlightedEventId).toBeNull();
 });
+
+test('reportHighlightNotFound highlights the trip of an activity', () => {
+  const request = { kind: 'showEvent', eventId: 'activity', list: 'want', tripId: 'trip' };
+  const state = reduceHomeState(INITIAL_HOME_STATE, request);
+
+  expect(reduceHomeState(state, { kind: 'reportHighlightNotFound' }).highlightedEventId).toBe(
+    'trip',
+  );
+});

@@ -23,6 +23,8 @@ export interface HomeState extends FilterState {
   precedingEventId: string | null;
   /** The event to scroll to and outline. */
   highlightedEventId: string | null;
+  /** The trip of the highlighted event, which replaces it when it has no card. */
+  highlightedTripId: string | null;
   /** Each increment scrolls the list to its top. */
   scrollResetCount: number;
 }
@@ -51,7 +53,7 @@ export type HomeDispatch = Dispatch<HomeAction>;
 
 const NO_CONDITIONS = { searchText: '', ...NO_CHIP_CONDITIONS };
 
-const TOP_OF_LIST = { precedingEventId: null, highlightedEventId: null };
+const TOP_OF_LIST = { precedingEventId: null, highlightedEventId: null, highlightedTripId: null };
 
 export const INITIAL_HOME_STATE: HomeState = {
   list: 'went',
@@ -77,7 +79,12 @@ export function toEventFilter(state: FilterState): EventFilter {
 export function reduceHomeState(state: HomeState, action: HomeAction): HomeState {
   switch (action.kind) {
     case 'showEvent':
-      return { ...state, list: action.list, highlightedEventId: action.eventId };
+      return {
+        ...state,
+        list: action.list,
+        highlightedEventId: action.eventId,
+        highlightedTripId: action.tripId ?? null,
+      };
     case 'filterByGenre':
       return { ...INITIAL_HOME_STATE, genreId: action.genreId, year: action.year ?? null };
     case 'filterByTag': {
@@ -123,11 +130,14 @@ export function reduceHomeState(state: HomeState, action: HomeAction): HomeState
     case 'startListAfter':
       return { ...state, precedingEventId: action.precedingEventId };
     case 'reportHighlightNotFound':
+      if (state.highlightedTripId !== null) {
+        return { ...state, highlightedEventId: state.highlightedTripId, highlightedTripId: null };
+      }
       // Either the conditions exclude the event, or it has been deleted.
       return hasFilterConditions(toEventFilter(state))
         ? { ...state, ...NO_CONDITIONS, isAllLists: false, precedingEventId: null }
         : { ...state, highlightedEventId: null };
     case 'clearHighlight':
-      return { ...state, highlightedEventId: null };
+      return { ...state, highlightedEventId: null, highlightedTripId: null };
   }
 }

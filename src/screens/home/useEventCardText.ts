@@ -6,9 +6,8 @@ import { type EventSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
 import { createScheduleText } from '../../i18n/scheduleText';
-import { useRuleText } from '../recurrence/useRuleText';
 import type { CardFooterProps } from './CardFooter';
-import { useChecklistFooter } from './useChecklistFooter';
+import { useCardFooters } from './useCardFooters';
 
 export interface EventCardTextOptions {
   event: EventSummary;
@@ -21,8 +20,7 @@ export interface EventCardText {
   countdown: string | null;
   listName: string | null;
   tag: string | null;
-  hiddenDates: { label: string; value: string } | undefined;
-  checklist: CardFooterProps | null;
+  footers: CardFooterProps[];
   accessibleLabel: string;
 }
 
@@ -30,9 +28,8 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
   const { event, isYearShown, isListShown } = options;
   const { t } = useTranslation(['home', 'common']);
   const formatter = useFormatter();
-  const { formatRule } = useRuleText();
   const today = useToday();
-  const checklist = useChecklistFooter(event.checklist);
+  const footers = useCardFooters(event);
 
   const isWant = event.list === 'want';
   const formatDates = isYearShown ? formatter.formatDateRangeWithYear : formatter.formatDateRange;
@@ -41,23 +38,16 @@ export function useEventCardText(options: EventCardTextOptions): EventCardText {
   const countdown = isWant ? createScheduleText(formatter).formatCountdown(event, today) : null;
   const listName = isListShown ? t(`common:list.${event.list}`) : null;
   const tag = event.firstTagName === null ? null : `#${event.firstTagName}`;
-  const hiddenDates = event.hiddenDates && {
-    label: formatRule(event.hiddenDates.rule),
-    value: t('card.hiddenDates', { dateCount: formatter.formatNumber(event.hiddenDates.count) }),
-  };
   const accessibleLabel = compact([
     event.title,
     listName,
     date,
     countdown,
     event.isRepeating && t('card.repeats'),
-    hiddenDates?.label,
-    hiddenDates?.value,
     tag,
     ...event.costTotals.map(createCostText(formatter).describeCost),
-    checklist?.label,
-    checklist?.value,
+    ...footers.flatMap(({ label, value }) => [label, value]),
   ]).join(', ');
 
-  return { date, countdown, listName, tag, hiddenDates, checklist, accessibleLabel };
+  return { date, countdown, listName, tag, footers, accessibleLabel };
 }

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -19,12 +20,19 @@ export interface ActivityRowProps {
 
 /** Each amount is the actual, or the budget in a lighter color while nothing is paid. */
 export function ActivityRow({ activity, onPress }: ActivityRowProps) {
+  const { t } = useTranslation('checklist');
   const formatter = useFormatter();
   const { formatTimeOnDay, formatDayNumber } = createScheduleText(formatter);
   const description = useEventDescription(activity);
   const hasTimeColumn = !useIsCompactLayout();
   const time = formatTimeOnDay(activity);
-  const details = compact([formatDayNumber(activity), description]);
+  const itemCount = activity.checklistItems.length;
+  const doneCount = activity.checklistItems.filter(item => item.isDone).length;
+  const details = compact([
+    formatDayNumber(activity),
+    description,
+    doneCount < itemCount && t('cardProgress', { doneCount, count: itemCount }),
+  ]);
   const totals = activity.dayNumber === 1 ? calculateCostTotals(activity.budgetItems) : [];
   const totalTexts = createCostText(formatter).formatLabeledTotals(totals);
 

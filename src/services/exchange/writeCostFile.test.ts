@@ -5,6 +5,7 @@ import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/event
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
 import { seedEvent } from '../../../test/support/seedData';
+import { seedActivity, seedTrip } from '../../../test/support/trips';
 import { createFormatter } from '../../i18n/formatter';
 import type { Language } from '../../i18n/resources';
 import { writeCostFile } from './writeCostFile';
@@ -37,9 +38,9 @@ test('writes a byte order mark, a header and a row for each budget item', async 
   });
 
   expect((await exportText()).split('\r\n')).toEqual([
-    '\uFEFFdate,title,list,genre,tags,category,label,currency,budget,actual',
-    '2027-01-09,Summer Fest,Went,Concert,"live, 夏",Ticket,"Seat ""A""",JPY,8000,8500',
-    '2027-01-09,Summer Fest,Went,Concert,"live, 夏",Food,,JPY,0,',
+    '\uFEFFdate,title,list,genre,tags,category,label,currency,budget,actual,trip',
+    '2027-01-09,Summer Fest,Went,Concert,"live, 夏",Ticket,"Seat ""A""",JPY,8000,8500,',
+    '2027-01-09,Summer Fest,Went,Concert,"live, 夏",Food,,JPY,0,,',
     '',
   ]);
 });
@@ -64,6 +65,12 @@ test.each(['=1+1', '+81', '-2', '@SUM(A1)', '＝1+1', '＋1', '－1', '＠A1', '
     expect(await exportRows()).toMatchObject([{ title: cell, tags: cell, label: cell }]);
   },
 );
+
+test('names the trip of an activity', async () => {
+  await seedActivity(context, await seedTrip(context), { budgetItems: [buildBudgetItem()] });
+
+  expect(await exportRows()).toMatchObject([{ title: 'Tea ceremony', trip: 'Spring in Kyoto' }]);
+});
 
 test('orders rows by date', async () => {
   await seedEvent(context, { date: '2027-02-01', budgetItems: [buildBudgetItem()] });

@@ -25,6 +25,7 @@ const COLUMNS = [
   'currency',
   'budget',
   'actual',
+  'trip',
 ] as const;
 
 /** Returns major units with a decimal point and no grouping, or an empty cell for null. */
@@ -60,6 +61,7 @@ export async function writeCostFile(
       currency: item.currency,
       budget: formatDecimalAmount(item.budgetMinor, item.currency),
       actual: formatDecimalAmount(item.actualMinor, item.currency),
+      trip: event.tripTitle ?? '',
     };
     return COLUMNS.map(column => cells[column]);
   }

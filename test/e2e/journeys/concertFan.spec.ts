@@ -126,13 +126,13 @@ test('a concert fan logs a year of shows in yen', async ({ page }) => {
     const csv = await downloadExport(page, 'Export costs');
 
     expect(csv.trim().split('\r\n')).toEqual([
-      'date,title,list,genre,tags,category,label,currency,budget,actual',
-      '2026-03-14,Aurora Lane: Spring Tour,Went,Concert,"aurora, arena",Ticket,,JPY,9800,9800',
-      '2026-03-14,Aurora Lane: Spring Tour,Went,Concert,"aurora, arena",Goods,Tour T-shirt,JPY,3000,4500',
-      '2026-03-15,Aurora Lane: Final Night,Went,Concert,"aurora, arena",Ticket,,JPY,9800,11000',
-      '2026-03-15,Aurora Lane: Final Night,Went,Concert,"aurora, arena",Goods,Tour T-shirt,JPY,3000,',
-      '2026-08-15,Seaside Sonic,Went,Festival,"outdoor, aurora",Ticket,,JPY,20000,18500',
-      '2026-12-28,Blue Hour Trio,Went,Jazz,,Ticket,,JPY,0,6500',
+      'date,title,list,genre,tags,category,label,currency,budget,actual,trip',
+      '2026-03-14,Aurora Lane: Spring Tour,Went,Concert,"aurora, arena",Ticket,,JPY,9800,9800,',
+      '2026-03-14,Aurora Lane: Spring Tour,Went,Concert,"aurora, arena",Goods,Tour T-shirt,JPY,3000,4500,',
+      '2026-03-15,Aurora Lane: Final Night,Went,Concert,"aurora, arena",Ticket,,JPY,9800,11000,',
+      '2026-03-15,Aurora Lane: Final Night,Went,Concert,"aurora, arena",Goods,Tour T-shirt,JPY,3000,,',
+      '2026-08-15,Seaside Sonic,Went,Festival,"outdoor, aurora",Ticket,,JPY,20000,18500,',
+      '2026-12-28,Blue Hour Trio,Went,Jazz,,Ticket,,JPY,0,6500,',
     ]);
   });
 });
