@@ -6,6 +6,7 @@ import { listControlFaults } from '../../test/screens/controlFaults';
 import { pressButton } from '../../test/screens/controls';
 import { PARK, STATION } from '../../test/screens/destinationActions';
 import { renderApp } from '../../test/screens/renderApp';
+import { seedAttachment } from '../../test/support/attachments';
 import { writeCalendarText } from '../../test/support/calendarFiles';
 import { createTestContext, type TestContext } from '../../test/support/createTestContext';
 import { seedGenre } from '../../test/support/genresAndTags';
@@ -21,6 +22,8 @@ const PATHS_BY_ROUTE = {
   Home: [],
   EventDetail: DETAIL_PATH,
   PhotoViewer: [...DETAIL_PATH, 'Photo 2 of 2'],
+  EventCamera: [...DETAIL_PATH, 'Add photo', 'Camera'],
+  AttachmentViewer: [...DETAIL_PATH, 'Seat 12A, Image'],
   RouteMap: [...DETAIL_PATH, 'Show Route Map'],
   EventEditor: EDITOR_PATH,
   GenrePicker: [...EDITOR_PATH, 'Pottery, Genre'],
@@ -33,6 +36,7 @@ const PATHS_BY_ROUTE = {
   ManageGenres: ['Settings', /^Genres, /],
   ManageTags: ['Settings', /^Tags, /],
   CalendarImport: ['Settings', /^Import calendar/],
+  SpreadsheetImport: ['Settings', /^Import spreadsheet/],
   About: ['Settings', /^About Wend/],
 };
 
@@ -41,6 +45,8 @@ const PATHS_BY_SHEET = {
   'sort order': [/^Order: /],
   'event menu': [...DETAIL_PATH, 'More actions'],
   'event deletion': [...DETAIL_PATH, 'More actions', 'Delete event'],
+  'attachment source': [...DETAIL_PATH, 'Add ticket'],
+  'attachment name': [...DETAIL_PATH, 'Options for Seat 12A', 'Rename'],
   date: ['Add event', /^Date, /],
   month: ['Add event', /^Date, /, /choose a month$/],
   time: ['Add event', /^Start time, /],
@@ -66,7 +72,7 @@ beforeEach(async () => {
   await updateSettings(context.database, { reminderEnabled: true });
   await seedEvent(context, { title: 'Sailing', date: '2025-01-09' });
   await seedEvent(context, { title: 'Prints', list: 'want', date: '2027-01-08' });
-  await seedEvent(context, {
+  const eventId = await seedEvent(context, {
     genreId: await seedGenre(context, 'Pottery'),
     tagNames: ['live', 'friends'],
     photos: [await stagePhoto(context), await stagePhoto(context)],
@@ -78,6 +84,7 @@ beforeEach(async () => {
     mapDisplay: true,
     recurrence: buildRule({ freq: 'yearly' }),
   });
+  await seedAttachment(context, eventId);
   const calendarText = buildCalendarText(buildEventText('SUMMARY:Ballet', 'DTSTART:20270301'));
   context.fileExchange.selectedPath = (await writeCalendarText(context, calendarText)).path;
   await renderApp(context);
