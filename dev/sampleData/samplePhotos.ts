@@ -1,12 +1,8 @@
 import { memoize } from 'es-toolkit';
 
 import { createId } from '../../src/domain/ids';
-import {
-  createPhotoFileNames,
-  PHOTO_MAX_EDGE_PX,
-  THUMBNAIL_MAX_EDGE_PX,
-  type Photo,
-} from '../../src/domain/photos/photo';
+import { calculateLongEdge, THUMBNAIL_SHORT_EDGE_PX } from '../../src/domain/photos/imageSize';
+import { createPhotoFileNames, PHOTO_MAX_EDGE_PX, type Photo } from '../../src/domain/photos/photo';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import autumn from './photos/autumn.jpg';
 import coffee from './photos/coffee.jpg';
@@ -32,15 +28,14 @@ export async function createPhotoWriter(
   directory: string,
 ): Promise<(name: SamplePhotoName) => Promise<Photo>> {
   await fileStorage.createDirectory(directory);
-  const resizePhoto = memoize((name: SamplePhotoName) =>
-    Promise.all([
-      imageResizer.resizeImage(PHOTO_URLS[name], PHOTO_MAX_EDGE_PX),
-      imageResizer.resizeImage(PHOTO_URLS[name], THUMBNAIL_MAX_EDGE_PX),
-    ]),
-  );
+  const resizePhoto = memoize(async (name: SamplePhotoName) => {
+    const image = await imageResizer.resizeImage(PHOTO_URLS[name], PHOTO_MAX_EDGE_PX);
+    const longEdgePx = calculateLongEdge(image, THUMBNAIL_SHORT_EDGE_PX);
+    return { ...image, thumbnail: await imageResizer.resizeImage(PHOTO_URLS[name], longEdgePx) };
+  });
 
   return async name => {
-    const [{ path, width, height }, thumbnail] = await resizePhoto(name);
+    const { path, width, height, thumbnail } = await resizePhoto(name);
     const id = createId();
     const photo = { id, ...createPhotoFileNames(id), width, height };
     await fileStorage.copyFile(path, `${directory}/${photo.fileUri}`);

@@ -8,7 +8,7 @@ export interface ResizedImage {
 export interface ImageResizer {
   /**
    * Applies EXIF orientation, strips metadata and scales the long edge down to `maxEdgePx`. Never
-   * upscales. Rejects when the source is unreadable.
+   * upscales. Transparency becomes white. Rejects when the source is unreadable.
    */
   resizeImage(sourceUri: string, maxEdgePx: number): Promise<ResizedImage>;
 }

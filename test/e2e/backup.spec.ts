@@ -61,7 +61,7 @@ test('acceptance 12: a backup restores five events, their photos and their order
   await expect(newInstall.getByText('Restored 5 events')).toBeVisible();
   await restartApp(newInstall);
   await expectCardTitles(newInstall, expectedTitles);
-  await expect(getCards(newInstall).locator('img').first()).toHaveJSProperty('naturalWidth', 480);
+  await expect(getCards(newInstall).locator('img').first()).toHaveJSProperty('naturalWidth', 560);
   const restoredRows = readArchivedRows((await downloadBackup(newInstall)).content);
   expect(restoredRows.photos).toHaveLength(5);
   expect(restoredRows).toEqual(readArchivedRows(backup.content));

@@ -17,7 +17,7 @@ test('a restart in the middle of an edit keeps the text and the photo', async ({
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Meet at the ga');
   await expect(getButton(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty(
     'naturalWidth',
-    480,
+    560,
   );
 });
 
@@ -26,5 +26,5 @@ test('the launch after saving a continued draft shows its event', async ({ page 
 
   await restartApp(page);
 
-  await expect(getCard(page, 'Summer Fest').locator('img')).toHaveJSProperty('naturalWidth', 480);
+  await expect(getCard(page, 'Summer Fest').locator('img')).toHaveJSProperty('naturalWidth', 560);
 });

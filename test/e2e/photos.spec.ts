@@ -50,6 +50,20 @@ test('a 4000×3000 JPEG with orientation 6 becomes an upright 1536×2048', async
   await expect(image).toHaveJSProperty('naturalHeight', 2048);
 });
 
+test('a transparent PNG gets a white background', async ({ page }) => {
+  await pickFromLibrary(page, 'test/fixtures/transparent.png');
+
+  const image = await saveAndOpenViewer(page);
+
+  const pixel = await image.evaluate(async element => {
+    await element.decode();
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.drawImage(element, 0, 0);
+    return [...context.getImageData(0, 0, 1, 1).data];
+  });
+  expect(pixel).toEqual([255, 255, 255, 255]);
+});
+
 test('a shared photo has no EXIF metadata', async ({ page }) => {
   await pickFromLibrary(page, 'test/fixtures/orientation6.jpg');
   await saveAndOpenViewer(page);

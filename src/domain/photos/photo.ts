@@ -4,7 +4,6 @@ import { idSchema } from '../validation';
 
 export const MAX_PHOTO_COUNT = 20;
 export const PHOTO_MAX_EDGE_PX = 2048;
-export const THUMBNAIL_MAX_EDGE_PX = 480;
 
 /** A name directly inside the photo directory, whose own path changes when iOS updates the app. */
 export const storedFileNameSchema = z.string().regex(/^[\w-][\w.-]*$/);

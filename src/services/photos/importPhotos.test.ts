@@ -32,11 +32,26 @@ test('stages an image with a long edge of 2048 px', async () => {
   expect(photos).toMatchObject([{ width: 2048, height: 1536, isStaged: true }]);
 });
 
-test('stages a thumbnail with a long edge of 480 px', async () => {
+test.each([
+  ['a photo', { width: 4000, height: 3000 }, '560x420'],
+  ['a panorama', { width: 12000, height: 3000 }, '1680x420'],
+  ['a long screenshot', { width: 1000, height: 8000 }, '420x3360'],
+  ['an image 20 times as high as wide', { width: 1000, height: 20000 }, '205x4096'],
+])('sizes the thumbnail of %s', async (_name, sourceSize, expectedSize) => {
+  context.imageResizer.sourceSize = sourceSize;
+
   const { photos } = await runImport(['a']);
 
   const path = getStagedPhotoPath(context.fileStorage, photos[0].thumbnailUri);
-  expect(await context.fileStorage.readText(path)).toMatch(/ 480x360$/);
+  expect(await context.fileStorage.readText(path)).toContain(` ${expectedSize}`);
+});
+
+test('scales a thumbnail that is larger than the stored photo from the source', async () => {
+  context.imageResizer.sourceSize = { width: 1000, height: 8000 };
+
+  await runImport(['a']);
+
+  expect(context.imageResizer.requests[1].sourceUri).toBe('a');
 });
 
 test('names the files relative to their directory', async () => {

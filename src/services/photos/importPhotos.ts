@@ -1,10 +1,10 @@
 import { AbortError } from 'es-toolkit';
 
 import { createId } from '../../domain/ids';
+import { calculateLongEdge, THUMBNAIL_SHORT_EDGE_PX } from '../../domain/photos/imageSize';
 import {
   createPhotoFileNames,
   PHOTO_MAX_EDGE_PX,
-  THUMBNAIL_MAX_EDGE_PX,
   type PhotoDraft,
   type PhotoImportReport,
 } from '../../domain/photos/photo';
@@ -57,9 +57,11 @@ async function stageImage(
   const size = await stageResizedImage(context, sourceUri, PHOTO_MAX_EDGE_PX, fileUri);
   const photo = { id, fileUri, thumbnailUri, ...size, isStaged: true };
   try {
-    // The resized image decodes faster than the source.
+    const longEdgePx = calculateLongEdge(size, THUMBNAIL_SHORT_EDGE_PX);
     const resizedUri = fileStorage.getFileUri(getStagedPhotoPath(fileStorage, fileUri));
-    await stageResizedImage(context, resizedUri, THUMBNAIL_MAX_EDGE_PX, thumbnailUri);
+    // The resized image decodes faster, but that of a panorama is smaller than its thumbnail.
+    const inputUri = longEdgePx > PHOTO_MAX_EDGE_PX ? sourceUri : resizedUri;
+    await stageResizedImage(context, inputUri, longEdgePx, thumbnailUri);
     if (signal?.aborted) {
       throw new AbortError(`the import of sourceUri ${sourceUri} was aborted`);
     }

@@ -11,6 +11,7 @@ import { listFileNames } from '../listFileNames';
 import { moveToRecoveryDirectory, recoverVersion1Directories } from '../recovery/recoveryDirectory';
 import type { ServiceContext, StorageContext } from '../ServiceContext';
 import { getPhotoDirectory, getPhotoPath, getStagedPhotoPath } from './photoPaths';
+import { deleteTileImages } from './tileImages';
 
 function listStagedFileNames(photos: readonly PhotoDraft[]): string[] {
   return photos.filter(photo => photo.isStaged).flatMap(getPhotoFileNames);
@@ -48,6 +49,7 @@ export async function deletePhotoFiles(
   fileNames: readonly string[],
   onProgress?: ProgressListener,
 ): Promise<void> {
+  await deleteTileImages(fileStorage, fileNames);
   await mapWithProgress(
     fileNames,
     fileName => fileStorage.deletePath(getPhotoPath(fileStorage, fileName)),
