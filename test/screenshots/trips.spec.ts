@@ -11,7 +11,9 @@ import {
   getRow,
   openApp,
   openDetail,
+  openNewEvent,
   selectList,
+  selectOption,
   tapButton,
   tapRow,
   test,
@@ -57,6 +59,14 @@ test('adding existing events', async ({ page }) => {
   await tapButton(page, translate('trips:existing.title'));
   await tapButton(page, translate('copy:selectAll'));
   await captureScreen(page, 'trip-existing');
+});
+
+test('joining a trip of the other list', async ({ page }) => {
+  await selectList(page, 'went');
+  await openNewEvent(page);
+  await tapRow(page, translate('trips:field.title'));
+  await selectOption(page, /^Weekend in Yokohama/);
+  await captureScreen(page, 'trip-list-change');
 });
 
 test('no existing event to add', async ({ page }) => {

@@ -52,11 +52,11 @@ test('omits an event that is not an activity', async () => {
   expect(await buildText(await seedTrip(context))).not.toContain('Summer Fest');
 });
 
-test('prints an activity of several days once', async () => {
+test('lists an activity on each of its days, with its notes on the first', async () => {
   const tripId = await seedTrip(context);
-  await seedActivity(context, tripId, { title: 'Ryokan', endDate: '2027-04-04' });
+  await seedActivity(context, tripId, { title: 'Ryokan', endDate: '2027-04-03', notes: 'Room 4' });
 
-  expect((await buildText(tripId)).match(/Ryokan/g)).toHaveLength(1);
+  expect((await buildText(tripId)).match(/Ryokan|Room 4/g)).toEqual(['Ryokan', 'Room 4', 'Ryokan']);
 });
 
 test('lists only the open to-dos of the trip and its activities', async () => {

@@ -4,7 +4,7 @@ import { hasBudget, isOverBudget, type CostTotal } from '../../domain/budget/cos
 import { calculateEventTotals } from '../../domain/budget/eventTotals';
 import type { LocalDate } from '../../domain/dates';
 import type { DatedEvent } from '../../domain/events/event';
-import { calculateDayTotals } from '../../domain/schedule/daySchedule';
+import { calculateDayTotals, type DayEvent } from '../../domain/schedule/daySchedule';
 import { listDayActivities, listTripDates, type Activity } from '../../domain/trips/tripDays';
 import { createCostText } from '../../i18n/costText';
 import type { Formatter } from '../../i18n/formatter';
@@ -20,10 +20,16 @@ interface TripContent {
   formatter: Formatter;
 }
 
-/** An activity of several days is printed once, on its first day. */
+/** After its first day, an activity prints only its heading. */
+function omitRepeatedDetails(event: DayEvent): DayEvent {
+  return event.dayNumber === 1
+    ? event
+    : { ...event, notes: '', destinations: [], checklistItems: [], budgetItems: [] };
+}
+
 function buildDayHtml({ trip, activities, formatter }: TripContent, date: LocalDate): Html {
   const t = i18n.getFixedT(formatter.language, 'trips');
-  const events = listDayActivities(activities, date).filter(event => event.dayNumber === 1);
+  const events = listDayActivities(activities, date).map(omitRepeatedDetails);
   const totals = createCostText(formatter).formatLabeledTotals(calculateDayTotals(events));
   return html`<section>
     <div class="split day ${events.length > 0 && 'filled'}">

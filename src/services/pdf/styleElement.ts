@@ -99,7 +99,7 @@ const layoutRules = `
     -webkit-box-decoration-break: clone; box-decoration-break: clone;
   }
 
-  .overview { margin: -8pt 22pt 18pt; }
+  .overview { margin: -8pt 0 18pt; }
   .day { padding: 10pt 0 12pt; border-top: 1pt solid ${colors.border}; break-inside: avoid; }
   .day.filled { break-after: avoid; }
   .day h3 { flex-shrink: 0; font-size: 12pt; }

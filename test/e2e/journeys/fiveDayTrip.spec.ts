@@ -2,8 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { downloadBackup, restoreBackup } from '../pages/backupPage';
 import { addDestination, startAdCounter } from '../pages/destinationPage';
-import { addBudgetItem, createEvent, fillEvent, saveEvent, tapDay } from '../pages/editorPage';
-import { getCard } from '../pages/homePage';
+import {
+  addBudgetItem,
+  createEvent,
+  fillEvent,
+  fillField,
+  saveEvent,
+  tapDay,
+} from '../pages/editorPage';
+import { getCard, getCards } from '../pages/homePage';
 import { getDayEvents } from '../pages/schedulePage';
 import {
   downloadFile,
@@ -13,6 +20,7 @@ import {
   getGroup,
   getHeading,
   openApp,
+  selectOption,
   selectTab,
   tapElement,
   tapButton,
@@ -30,6 +38,8 @@ const QUERIES = [
   'Tokyo Skytree',
 ];
 
+const TOTAL_PATTERN = /≈\s€1,290\.90\s+of\s≈\s€1,543\.13/;
+
 async function expectTripDetail(page: Page) {
   await expect(
     getGroup(page, 'Total, budget 900.00, actual 849.90, difference −50.10'),
@@ -40,7 +50,7 @@ async function expectTripDetail(page: Page) {
   await expect(getButton(page, / in the maps app$/)).toHaveCount(8);
 }
 
-test('a traveller plans five days with two currencies and eight destinations', async ({
+test('a traveller plans five days with activities, two currencies and eight destinations', async ({
   browser,
   page,
 }) => {
@@ -136,21 +146,68 @@ test('a traveller plans five days with two currencies and eight destinations', a
     ]);
   });
 
-  await test.step('exports day 3 as a PDF', async () => {
-    const pdf = await downloadFile(getButton(page, 'PDF'));
+  await test.step('makes the dinner an activity', async () => {
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Add existing events');
+    await tapButton(page, 'Select all');
+    await tapButton(page, 'Add 1 event');
+    await selectOption(page, 'Saturday 3 April 2027');
+
+    await expect(getButton(page, /^Sushi counter, 19:00, /)).toBeVisible();
+  });
+
+  await test.step('adds an activity with two addresses to day 3', async () => {
+    await tapButton(page, 'Add activity');
+    await fillEvent(page, {
+      title: 'Guided walk',
+      startTime: '13:00',
+      budgetItems: [{ currency: 'JPY', budget: '8000', actual: '8000' }],
+    });
+    await addDestination(page, 'Tokyo Station');
+    await addDestination(page, 'Yoyogi Park');
+    await saveEvent(page);
+
+    await expect(getButton(page, /^(Guided walk|Sushi counter), /)).toHaveText([
+      /Guided walk/,
+      /Sushi counter/,
+    ]);
+  });
+
+  await test.step('opens the route of day 3', async () => {
+    await tapButton(page, 'Route');
+
+    await expect(page.getByLabel('Stop 2, Yoyogi Park')).toBeVisible();
+  });
+
+  await test.step('types a rate and sees one total', async () => {
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Add exchange rate for JPY');
+    await fillField(page, 'Japanese Yen', '10000');
+    await fillField(page, 'Euro', '61.25');
+    await tapButton(page, 'Save');
+
+    await expect(getGroup(page, TOTAL_PATTERN)).toBeVisible();
+  });
+
+  await test.step('exports the whole trip as one PDF', async () => {
+    await tapButton(page, 'PDF');
+    const pdf = await downloadFile(getButton(page, /^Whole trip, /));
 
     const text = extractPdfText(pdf.content);
-    expect(pdf.name).toBe('schedule-2027-04-03.pdf');
+    expect(pdf.name).toBe('trip-2027-04-01.pdf');
     expect(text).toMatch(
-      /Five days in Tokyo.*Shibuya Station.*Meiji Jingu.*19:00\s+Sushi counter/s,
+      /Shibuya Station.*Meiji Jingu.*Saturday 3 April.*Guided walk.*Sushi counter/s,
     );
-    expect(text).toContain('Day 3 of 5');
-    expect(text).toMatch(/Budget for the day\s+¥12,000/);
+    expect(text).toMatch(TOTAL_PATTERN);
+  });
+
+  await test.step('sees one card with that total', async () => {
+    await tapButton(page, 'Back');
+
+    await expect(getCards(page)).toHaveText([TOTAL_PATTERN]);
   });
 
   const backup = await test.step('backs up before leaving', async () => {
-    await tapButton(page, 'Back');
-    await tapButton(page, 'Back');
     const file = await downloadBackup(page);
 
     expect(file.name).toBe('wend-backup-2027-03-01.zip');
@@ -163,11 +220,13 @@ test('a traveller plans five days with two currencies and eight destinations', a
     await openApp(otherPhone, { currentTime: '2027-04-03T08:00' });
     await restoreBackup(otherPhone, backup.content);
 
-    await expect(otherPhone.getByText('Restored 2 events')).toBeVisible();
+    await expect(otherPhone.getByText('Restored 3 events')).toBeVisible();
     await tapButton(otherPhone, 'See your Want events');
     await expect(getCard(otherPhone, 'Five days in Tokyo')).toContainText('Day 3 of 5');
     await tapElement(getCard(otherPhone, 'Five days in Tokyo'));
     await expectTripDetail(otherPhone);
+    await expect(getGroup(otherPhone, TOTAL_PATTERN)).toBeVisible();
+    await expect(getButton(otherPhone, /^Sushi counter, 19:00, /)).toBeVisible();
     await otherPhone.close();
   });
 });
