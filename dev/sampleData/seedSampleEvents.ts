@@ -1,4 +1,5 @@
 import { writeUserGenre } from '../../src/database/repositories/genreRepository';
+import { updateSettings } from '../../src/database/repositories/settingsRepository';
 import type { BudgetItem } from '../../src/domain/budget/budgetItem';
 import {
   addDaysToDate,
@@ -75,6 +76,10 @@ export async function seedSampleEvents(
     dataSet === 'extreme' ? EXTREME_EVENTS : { went: listWentEvents(today), want: WANT_EVENTS };
   const writePhoto = await createPhotoWriter(context, getStagedPhotoDirectory(context.fileStorage));
   await writeUserGenre(context.database, USER_GENRE);
+  await updateSettings(context.database, {
+    monthlyBudgetMinor: 100000,
+    monthlyBudgetCurrency: 'JPY',
+  });
 
   async function saveSampleEvent(event: SampleEvent, list: EventList, tripId: string | null) {
     const stagedPhotos = await Promise.all((event.photos ?? []).map(writePhoto));

@@ -14,11 +14,16 @@ const EVENT_MONTH = sql<number>`CAST(substr(date, 6, 2) AS INTEGER)`;
 
 /** Lists the years in which a trip or a single event of either list starts. */
 export function listYearUsages(database: Database): Promise<YearUsage[]> {
+  // Indexes cover this condition. `tripId IS NULL` would read every row.
+  const activities = database
+    .selectFrom('event')
+    .select('creationIndex')
+    .where('tripId', 'is not', null);
   return database
     .selectFrom('event')
     .select([EVENT_YEAR.as('year'), sql<number>`sum(list = 'went')`.as('wentEventCount')])
     .where('date', 'is not', null)
-    .where('tripId', 'is', null)
+    .where('creationIndex', 'not in', activities)
     .groupBy('year')
     .execute();
 }
