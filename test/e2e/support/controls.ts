@@ -8,7 +8,7 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 }
 
 /** A figure or a table row, which a screen reader reads as one element. */
-export function getGroup(page: Page, name: string): Locator {
+export function getGroup(page: Page, name: string | RegExp): Locator {
   return page.getByRole('group', { name, exact: true });
 }
 
