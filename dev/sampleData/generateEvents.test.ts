@@ -33,6 +33,14 @@ describe('generateEvents', () => {
     expect(meanBy(events, event => event[field].length)).toBeCloseTo(expectedLength, 0);
   });
 
+  test.each([
+    [20, 'trips', event => event.activityCount > 0],
+    [80, 'activities', event => event.tripId !== null],
+    [100, 'events with to-dos', event => event.checklistItems.length > 0],
+  ])('generates %i %s', (expectedCount, _description, isCounted) => {
+    expect(events.filter(isCounted)).toHaveLength(expectedCount);
+  });
+
   test('shares no file name between photos', () => {
     const fileNames = events.flatMap(event => event.photos).flatMap(getPhotoFileNames);
 

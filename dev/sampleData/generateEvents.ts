@@ -1,6 +1,7 @@
-import { range, uniq } from 'es-toolkit';
+import { chunk, range, uniq } from 'es-toolkit';
 
 import { BUDGET_CATEGORIES, type BudgetItem } from '../../src/domain/budget/budgetItem';
+import type { ChecklistItem } from '../../src/domain/checklist/checklistItem';
 import { addDaysToDate, type LocalDate } from '../../src/domain/dates';
 import type { Destination } from '../../src/domain/destinations/destination';
 import {
@@ -19,6 +20,12 @@ import { SeededRandom } from './SeededRandom';
 const DAYS_PER_EVENT = 0.75;
 const LATEST_DAY_OFFSET = 120;
 const MIN_NOTES_LENGTH = 180;
+/** One event in this many has to-dos. */
+const CHECKLIST_INTERVAL = 10;
+const CHECKLIST_TEXTS = ['Book the seats', 'Pay the balance', 'Print the voucher'];
+/** One event in this many is a trip. */
+const TRIP_INTERVAL = 50;
+const ACTIVITIES_PER_TRIP = 4;
 /** One in this many events with a cost in euros has a rate. */
 const RATE_INTERVAL = 10;
 const EURO_RATE = buildExchangeRate({
@@ -90,6 +97,37 @@ function generateNotes(random: SeededRandom, sentences: readonly string[]): stri
   return notes;
 }
 
+function generateChecklist(
+  random: SeededRandom,
+  date: LocalDate,
+  today: LocalDate,
+): ChecklistItem[] {
+  return CHECKLIST_TEXTS.map(text => {
+    const dueDate = addDaysToDate(date, -random.generateInteger(1, 30));
+    return { id: random.generateId(), text, isDone: dueDate < today, dueDate, dueTime: null };
+  });
+}
+
+/** Makes the last event of a whole block a trip, with the events before it as activities. */
+function linkTrip(block: DatedEvent[]): DatedEvent[] {
+  const trip = block[TRIP_INTERVAL - 1];
+  const activities = block.slice(-ACTIVITIES_PER_TRIP - 1, -1);
+  const [latestActivity] = activities;
+  if (!trip || latestActivity?.list !== trip.list) {
+    return block;
+  }
+  return [
+    ...block.slice(0, -ACTIVITIES_PER_TRIP - 1),
+    ...activities.map(activity => ({ ...activity, tripId: trip.id, exchangeRates: [] })),
+    {
+      ...trip,
+      endDate: latestActivity.date,
+      activityCount: activities.length,
+      exchangeRates: [EURO_RATE],
+    },
+  ];
+}
+
 /** The photo rows have no files. */
 export function generateEventContent(
   random: SeededRandom,
@@ -118,11 +156,11 @@ export function generateEventContent(
 
 /**
  * Generates events in descending date order: Want from `today` on, and Went before it. With equal
- * seeds, a smaller result is a prefix of a larger one.
+ * seeds, a result of whole blocks of `TRIP_INTERVAL` events is a prefix of a larger one.
  */
 export function generateEvents({ eventCount, seed, today }: GenerationOptions): DatedEvent[] {
   const random = new SeededRandom(seed);
-  return range(eventCount).map(index => {
+  const events = range(eventCount).map(index => {
     const date = addDaysToDate(today, LATEST_DAY_OFFSET - Math.floor(index * DAYS_PER_EVENT));
     const content = generateEventContent(random, date < today ? 'went' : 'want', date);
     const hasRate =
@@ -131,6 +169,9 @@ export function generateEvents({ eventCount, seed, today }: GenerationOptions): 
       ...createEventRecord(random.generateId(), content),
       date,
       exchangeRates: hasRate ? [EURO_RATE] : [],
+      checklistItems:
+        index % CHECKLIST_INTERVAL === 0 ? generateChecklist(random, date, today) : [],
     };
   });
+  return chunk(events, TRIP_INTERVAL).flatMap(linkTrip);
 }
