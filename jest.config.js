@@ -7,6 +7,8 @@ const UNTRANSPILED_PACKAGES = [
   '@kayahr',
   '@notifee',
   '@rnmapbox',
+  'd3-[^/]*',
+  'internmap',
   'react-error-boundary',
   'standard-navigation',
 ];
