@@ -47,6 +47,7 @@ const IMPORTABLE_SCREEN_DIRECTORIES = [
   'exchange',
   'schedule',
   'trips',
+  'home',
 ];
 
 const SCREEN_DIRECTORIES = readdirSync(`${import.meta.dirname}/src/screens`, {

@@ -9,6 +9,8 @@ import { rescheduleEvent, undoReschedule } from '../services/events/rescheduleEv
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
+export type { EventMove } from '../services/events/moveEvents';
+
 /** The Want events whose last day is before `today`. */
 export function usePastEvents(today: LocalDate) {
   return useDatabaseQuery(['pastEvents', today], database => listPastEvents(database, today));

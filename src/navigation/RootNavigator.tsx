@@ -17,6 +17,7 @@ import { EventCameraScreen } from '../screens/photos/EventCameraScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { RouteMapScreen } from '../screens/route/RouteMapScreen';
 import { DayScheduleScreen } from '../screens/schedule/DayScheduleScreen';
+import { SelectionScreen } from '../screens/selection/SelectionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SpreadsheetImportScreen } from '../screens/spreadsheet/SpreadsheetImportScreen';
 import { ManageTagsScreen } from '../screens/tags/ManageTagsScreen';
@@ -37,6 +38,7 @@ export function RootNavigator() {
       screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
     >
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Selection" component={SelectionScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={VIEWER_OPTIONS} />

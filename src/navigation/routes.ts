@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocalDate, YearMonth } from '../domain/dates';
+import type { EventFilter } from '../domain/eventList/eventListing';
 import type { EditorDraft } from '../domain/events/editorDraft';
 import type { EventList } from '../domain/events/event';
 import type { PickedFile } from '../interfaces/FileExchange';
@@ -13,6 +14,7 @@ export type HomeRequest =
 
 export type RootStackParamList = {
   Home: { request?: HomeRequest } | undefined;
+  Selection: { filter: EventFilter };
   EventDetail: { eventId: string };
   /** Edits the event with `eventId`, or creates one in `list` on `date` or from a draft. */
   EventEditor:

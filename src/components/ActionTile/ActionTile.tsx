@@ -8,26 +8,31 @@ import { PressableSurface } from '../PressableSurface';
 export interface ActionTileProps {
   icon: IconName;
   label: string;
+  isDestructive?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** A tonal button with its icon above its label. It fills its container. */
-export function ActionTile({ icon, label, isDisabled = false, onPress }: ActionTileProps) {
+export function ActionTile({
+  icon,
+  label,
+  isDestructive = false,
+  isDisabled = false,
+  onPress,
+}: ActionTileProps) {
   const { colors } = useTheme();
+  const fillColor = isDestructive ? 'errorContainer' : 'accentContainer';
+  const contentColor = isDestructive ? 'error' : 'accentText';
   return (
     <PressableSurface
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        styles.tile,
-        { backgroundColor: colors.accentContainer },
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.tile, { backgroundColor: colors[fillColor] }, isDisabled && styles.disabled]}
     >
-      <Icon name={icon} size={22} color="accentText" />
-      <AppText variant="captionStrong" color="accentText" align="center">
+      <Icon name={icon} size={22} color={contentColor} />
+      <AppText variant="captionStrong" color={contentColor} align="center">
         {label}
       </AppText>
     </PressableSurface>

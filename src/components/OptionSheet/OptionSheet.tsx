@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { RowProps } from '../Row';
 import { SelectionRow } from '../SelectionRow';
 import { Sheet, SheetRowGroup, type SheetProps } from '../Sheet';
@@ -12,6 +14,8 @@ export interface OptionSheetProps<Value> extends Pick<SheetProps, 'isOpen' | 'on
   value: Value;
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
+  /** Content below the options. */
+  children?: ReactNode;
 }
 
 /** A single choice from a short list. */
@@ -19,6 +23,7 @@ export function OptionSheet<Value extends string | number | null>({
   options,
   value: selectedValue,
   onSelect,
+  children,
   ...sheetProps
 }: OptionSheetProps<Value>) {
   function handleSelect(value: Value) {
@@ -39,6 +44,7 @@ export function OptionSheet<Value extends string | number | null>({
           />
         ))}
       </SheetRowGroup>
+      {children}
     </Sheet>
   );
 }

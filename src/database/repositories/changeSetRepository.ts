@@ -13,6 +13,15 @@ function listIds(events: readonly EventRecord[]): string[] {
   return events.map(event => event.id);
 }
 
+/** Must follow each change to the occurrences of a series. */
+export async function restoreSeriesInvariants(
+  transaction: Database,
+  recurrenceId: string,
+): Promise<void> {
+  await assignParentEvent(transaction, recurrenceId);
+  await deleteRecurrenceIfExhausted(transaction, recurrenceId);
+}
+
 /** Writes a planned change and restores the invariants of the series that it touches. */
 export async function applyChangeSet(
   transaction: Database,
@@ -27,7 +36,6 @@ export async function applyChangeSet(
   await deleteEvents(transaction, listIds(deletedEvents));
   await writeEvents(transaction, [...updatedEvents, ...createdEvents], currentTime);
   if (recurrence) {
-    await assignParentEvent(transaction, recurrence.id);
-    await deleteRecurrenceIfExhausted(transaction, recurrence.id);
+    await restoreSeriesInvariants(transaction, recurrence.id);
   }
 }

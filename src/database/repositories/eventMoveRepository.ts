@@ -1,3 +1,4 @@
+import { partition, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { LocalDate } from '../../domain/dates';
@@ -21,6 +22,18 @@ export interface EventMoveRequest {
 export interface MoveSnapshot {
   list: EventList;
   events: Pick<EventTable, 'id' | 'date' | 'sortOrder'>[];
+}
+
+/** What a move without a `date` would do. */
+export interface MovePreview {
+  list: EventList;
+  /** The events that move, without their activities. */
+  events: Pick<EventRecord, 'id' | 'title'>[];
+  activityCount: number;
+  /** The activities that are skipped, because their trip does not move. */
+  loneActivityCount: number;
+  /** The Someday events, which are skipped. */
+  somedayCount: number;
 }
 
 /** Omits activities, which move only with their trip. */
@@ -112,6 +125,33 @@ export async function moveEventsToList(
   }));
   await writePositions(transaction, { list, events: movedEvents }, currentTime);
   return { list: list === 'went' ? 'want' : 'went', events };
+}
+
+export async function previewEventMove(
+  database: Database,
+  eventIds: readonly string[],
+  list: EventList,
+): Promise<MovePreview> {
+  const candidates = await selectEventsOutsideList(database, eventIds, list)
+    .select(['id', 'title', 'date', ACTIVITY_COUNT])
+    .execute();
+  const [somedayEvents, events] = partition(candidates, event => event.date === null);
+  const idList = toValueList(eventIds);
+  const { loneActivityCount } = await database
+    .selectFrom('event')
+    .select(({ fn }) => fn.countAll<number>().as('loneActivityCount'))
+    .where('id', 'in', idList)
+    .where('list', '!=', list)
+    .where('tripId', 'is not', null)
+    .where('tripId', 'not in', idList)
+    .executeTakeFirstOrThrow();
+  return {
+    list,
+    events,
+    activityCount: sumBy(events, event => event.activityCount),
+    loneActivityCount,
+    somedayCount: somedayEvents.length,
+  };
 }
 
 /** Returns each event to its former position, unless it is deleted or back in that list. */

@@ -13,13 +13,25 @@ import {
 import type { EventRecord } from './event';
 import { createChangeSet, type EventChangeSet } from './eventChangeSet';
 
-function excludeOccurrence(recurrence: Recurrence, { date, occurrenceDate }: Occurrence) {
+type OccurrenceDates = Pick<Occurrence, 'date' | 'occurrenceDate'>;
+
+function getExcludedDate(recurrence: Recurrence, { date, occurrenceDate }: OccurrenceDates) {
   // An event of a former frequency fills its period on another day than the rule's.
-  const excludedDate =
-    occurrenceDate !== null && occurrenceDate >= recurrence.startDate
-      ? alignDateToRule(recurrence, occurrenceDate)
-      : (occurrenceDate ?? date);
-  return { ...recurrence, excludedDates: union(recurrence.excludedDates, [excludedDate]) };
+  return occurrenceDate !== null && occurrenceDate >= recurrence.startDate
+    ? alignDateToRule(recurrence, occurrenceDate)
+    : (occurrenceDate ?? date);
+}
+
+export function excludeOccurrences(
+  recurrence: Recurrence,
+  occurrences: readonly OccurrenceDates[],
+): Recurrence {
+  const dates = occurrences.map(occurrence => getExcludedDate(recurrence, occurrence));
+  return { ...recurrence, excludedDates: union(recurrence.excludedDates, dates) };
+}
+
+export function detachFromTrip(activity: EventRecord): EventRecord {
+  return { ...activity, tripId: null };
 }
 
 /** A date that is deleted for This one never returns. All future only ends the series. */
@@ -31,7 +43,7 @@ export function planEventDeletion(
     return createChangeSet({ deletedEvents: [event] });
   }
   if (scope === 'thisOne') {
-    const recurrence = excludeOccurrence(series.recurrence, event);
+    const recurrence = excludeOccurrences(series.recurrence, [event]);
     return createChangeSet({ recurrence, deletedEvents: [event] });
   }
 
@@ -52,6 +64,6 @@ export function planActivityDeletion(
   if (!keepsActivities) {
     return { ...changeSet, deletedEvents: [...deletedEvents, ...remainingActivities] };
   }
-  const keptEvents = remainingActivities.map(activity => ({ ...activity, tripId: null }));
+  const keptEvents = remainingActivities.map(detachFromTrip);
   return { ...changeSet, updatedEvents: [...updatedEvents, ...keptEvents] };
 }

@@ -19,6 +19,7 @@ import { recurrence } from './recurrence';
 import { reminder } from './reminder';
 import { route } from './route';
 import { schedule } from './schedule';
+import { selection } from './selection';
 import { settings } from './settings';
 import { spreadsheet } from './spreadsheet';
 import { startup } from './startup';
@@ -48,6 +49,7 @@ export const en = {
   reminder,
   route,
   schedule,
+  selection,
   settings,
   spreadsheet,
   startup,

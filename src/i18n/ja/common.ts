@@ -49,7 +49,7 @@ export const common: Translation<'common'> = {
   changeTime: '時刻を変更',
   loading: '読み込み中',
   eventCount_other: '{{count}}件',
-  movedEvents_other: '{{count}}件を「{{list}}」に移しました',
+  movedEvents_other: '{{formattedCount}}件を「{{list}}」に移しました',
   dayOfTotal: '{{day}}日目（全{{total}}日）',
   photoUnavailable: '写真を表示できません',
   repeatEvery: { weekly: '毎週', monthly: '毎月', yearly: '毎年' },

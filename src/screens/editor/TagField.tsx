@@ -10,7 +10,7 @@ import { appendTagText, tagTextSchema } from '../../domain/events/eventForm';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import { sizes } from '../../theme';
 import { useEventForm } from '../shared/useEventForm';
-import { TagSuggestions } from './TagSuggestions';
+import { TagSuggestions } from '../tags/TagSuggestions';
 
 export function TagField() {
   const { t } = useTranslation('editor');

@@ -56,9 +56,7 @@ export function FilterChips({ filter, dispatch }: FilterChipsProps) {
             onPress={() => dispatch({ kind: 'replaceSearchWithTag', tagId: id })}
           />
         ))}
-        {list && (
-          <SortChip list={list} onSortModeSaved={() => dispatch({ kind: 'showFirstPage' })} />
-        )}
+        <SortChip filter={filter} onSortModeSaved={() => dispatch({ kind: 'showFirstPage' })} />
         {list === 'want' && <WantChips isSomedayOnly={filter.isSomedayOnly} dispatch={dispatch} />}
         <TagFilterChip filter={filter} onChange={tagIds => dispatch({ kind: 'setTags', tagIds })} />
         {genres.map(genre => (

@@ -10,6 +10,8 @@ import { recordStatements } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 import { HomeScreen } from './HomeScreen';
 
+const PAGE_STATEMENT = /"firstTagName".* where .*"list" = .* limit/s;
+
 let context;
 
 beforeEach(async () => {
@@ -26,8 +28,7 @@ function getLoadedTitles() {
 
 async function countPageReads(runOperation) {
   const statements = await recordStatements(context.sqlDriver, runOperation);
-  return statements.filter(({ sql }) => /"firstTagName".* where "list" = .* limit/s.test(sql))
-    .length;
+  return statements.filter(({ sql }) => PAGE_STATEMENT.test(sql)).length;
 }
 
 describe('with 130 past events in Want', () => {
@@ -52,16 +53,18 @@ describe('with 130 past events in Want', () => {
     await findCard('Event 0');
   });
 
-  test('dismissing the gesture hint uses only the settings table', async () => {
+  test('dismissing the gesture hint reads only the settings and the deadlines to notify', async () => {
     await loadPages(4);
 
     const statements = await recordStatements(context.sqlDriver, () => pressButton('Close'));
 
-    // The second read belongs to the reminder.
+    // The last three reads belong to rescheduleReminders.
     expect(statements.map(({ sql }) => sql)).toEqual([
       'update "settings" set "isGestureHintDismissed" = ?',
       'select * from "settings"',
       'select * from "settings"',
+      expect.stringMatching(/^select "dueDate" from "checklistItem"/),
+      expect.stringMatching(/^select "checklistItem"."id", .* where "dueDate" between/),
     ]);
   });
 

@@ -3,26 +3,39 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
-import { SORT_MODE_SETTINGS } from '../../domain/eventList/eventListing';
-import type { EventList } from '../../domain/events/event';
+import { Row } from '../../components/Row';
+import { SheetRowGroup } from '../../components/Sheet';
+import { SORT_MODE_SETTINGS, type EventFilter } from '../../domain/eventList/eventListing';
 import type { SortMode } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings';
+import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { useSaveSettings } from '../shared/useSaveSettings';
 
 export interface SortChipProps {
-  list: EventList;
+  filter: EventFilter;
   onSortModeSaved: () => void;
 }
 
-export function SortChip({ list, onSortModeSaved }: SortChipProps) {
-  const { t } = useTranslation('home');
+/** Under "All", the order is always by date. */
+export function SortChip({ filter, onSortModeSaved }: SortChipProps) {
+  const { t } = useTranslation(['home', 'selection']);
+  const navigation = useRootNavigation();
   const saveSettings = useSaveSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sortMode = useSettings()[SORT_MODE_SETTINGS[list]];
+  const settings = useSettings();
+  const { list } = filter;
+  const sortMode = list === null ? 'date' : settings[SORT_MODE_SETTINGS[list]];
   const label = t(`sort.chip.${sortMode}`);
 
   function handleSelect(selectedMode: SortMode) {
-    saveSettings({ [SORT_MODE_SETTINGS[list]]: selectedMode }, onSortModeSaved);
+    if (list !== null) {
+      saveSettings({ [SORT_MODE_SETTINGS[list]]: selectedMode }, onSortModeSaved);
+    }
+  }
+
+  function openSelection() {
+    setIsSheetOpen(false);
+    navigation.navigate('Selection', { filter });
   }
 
   return (
@@ -45,16 +58,28 @@ export function SortChip({ list, onSortModeSaved }: SortChipProps) {
             value: 'date',
             icon: 'calendar-blank-outline',
             label: t('sort.date'),
-            subtitle: t(`sort.dateDescription.${list}`),
+            subtitle: t(`sort.dateDescription.${list ?? 'went'}`),
           },
           {
             value: 'custom',
             icon: 'drag',
             label: t('sort.custom'),
-            subtitle: t('sort.customDescription'),
+            subtitle: t(list === null ? 'reorder.restriction.allLists' : 'sort.customDescription'),
+            isDisabled: list === null,
           },
         ]}
-      />
+      >
+        <SheetRowGroup>
+          <Row
+            icon="checkbox-multiple-marked-circle-outline"
+            title={t('selection:open')}
+            subtitle={t('selection:openDescription')}
+            aria-label={t('selection:open')}
+            accessibilityHint={t('selection:openDescription')}
+            onPress={openSelection}
+          />
+        </SheetRowGroup>
+      </OptionSheet>
     </>
   );
 }

@@ -1,11 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
-
 import type { EventFilter } from '../../domain/eventList/eventListing';
-import { useEventPages } from '../../hooks/eventList';
-import { buildEventRows } from './eventRows';
 import type { HomeDispatch } from './homeReducer';
 import { useCardDrag } from './useCardDrag';
 import { useEventReordering } from './useEventReordering';
+import { usePagedRows } from './usePagedRows';
 
 export type EventRows = ReturnType<typeof useEventRows>;
 
@@ -15,27 +12,8 @@ export function useEventRows(
   precedingEventId: string | null,
   dispatch: HomeDispatch,
 ) {
-  const query = useEventPages(filter, precedingEventId);
-  const [rowCountAtEnd, setRowCountAtEnd] = useState(0);
-
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const rows = useMemo(() => buildEventRows(data?.pages ?? []), [data]);
+  const pagedRows = usePagedRows(filter, precedingEventId);
   const moveEvent = useEventReordering(filter, precedingEventId, dispatch);
-  const cardDrag = useCardDrag(rows, moveEvent);
-
-  // The next page waits for a refresh, which fetchNextPage would cancel.
-  const isNextPageDue = rowCountAtEnd === rows.length && hasNextPage && !isFetching && !isError;
-  useEffect(() => {
-    if (isNextPageDue) {
-      void fetchNextPage();
-    }
-  }, [isNextPageDue, fetchNextPage]);
-
-  return {
-    query,
-    rows,
-    moveEvent,
-    cardDrag,
-    handleEndReached: () => setRowCountAtEnd(rows.length),
-  };
+  const cardDrag = useCardDrag(pagedRows.rows, moveEvent);
+  return { ...pagedRows, moveEvent, cardDrag };
 }

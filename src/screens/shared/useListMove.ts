@@ -5,7 +5,9 @@ import { useSnackbar } from '../../components/Snackbar';
 import type { LocalDate } from '../../domain/dates';
 import type { EventList, EventRecord } from '../../domain/events/event';
 import { usePayAsBudgeted, useSetActuals } from '../../hooks/costs';
-import { useMoveEvents, useUndoMove } from '../../hooks/eventMoves';
+import { useMoveEvents, useUndoMove, type EventMove } from '../../hooks/eventMoves';
+import { useCountValues } from '../../i18n/useCountValues';
+import { useSaveErrorSnackbar } from './useSaveErrorSnackbar';
 
 type MovedEvent = Pick<EventRecord, 'id' | 'title'>;
 
@@ -13,20 +15,17 @@ type MovedEvent = Pick<EventRecord, 'id' | 'title'>;
 type MoveToList = (events: readonly MovedEvent[], list: EventList, date?: LocalDate) => void;
 
 /**
- * Returns a stable function that moves events to `list`. Its snackbar offers Undo, and
- * "Paid as budgeted" where that applies. Both work after the calling screen has closed.
+ * Returns a function that confirms a move. Its snackbar offers Undo, and "Paid as budgeted" where
+ * that applies. Both work after the calling screen has closed.
  */
-export function useListMove(): MoveToList {
+export function useMoveSnackbar() {
   const { t } = useTranslation(['common', 'home', 'costs']);
   const { showSnackbar } = useSnackbar();
-  const { mutateAsync: moveEvents } = useMoveEvents();
+  const showSaveError = useSaveErrorSnackbar();
+  const toCountValues = useCountValues();
   const { mutateAsync: undoMove } = useUndoMove();
   const { mutateAsync: payAsBudgeted } = usePayAsBudgeted();
   const { mutateAsync: setActuals } = useSetActuals();
-
-  function showSaveError() {
-    showSnackbar({ message: t('error.save') });
-  }
 
   function createAction(label: string, changeData: () => Promise<void>) {
     return { label, onPress: () => void changeData().catch(showSaveError) };
@@ -40,12 +39,7 @@ export function useListMove(): MoveToList {
     });
   }
 
-  async function moveAndOfferUndo(
-    events: readonly MovedEvent[],
-    list: EventList,
-    date?: LocalDate,
-  ) {
-    const move = await moveEvents({ eventIds: events.map(event => event.id), list, date });
+  return (move: EventMove | null, events: readonly MovedEvent[], list: EventList) => {
     const [firstEvent] = events;
     if (!move || !firstEvent) {
       return;
@@ -55,15 +49,24 @@ export function useListMove(): MoveToList {
       message:
         events.length === 1
           ? t('home:past.moved', { title: firstEvent.title, list: listName })
-          : t('movedEvents', { count: move.snapshot.events.length, list: listName }),
+          : t('movedEvents', { ...toCountValues(move.snapshot.events.length), list: listName }),
       action: createAction(t('undo'), () => undoMove(move.snapshot)),
       secondaryAction: move.isPayableAsBudgeted
         ? createAction(t('costs:paidAsBudgeted'), () => payAndOfferUndo(firstEvent.id))
         : undefined,
     });
-  }
+  };
+}
+
+/** Returns a stable function that moves events to `list`, and reports the result in a snackbar. */
+export function useListMove(): MoveToList {
+  const { mutateAsync: moveEvents } = useMoveEvents();
+  const showMoveSnackbar = useMoveSnackbar();
+  const showSaveError = useSaveErrorSnackbar();
 
   return useLatestCallback<MoveToList>((events, list, date) => {
-    moveAndOfferUndo(events, list, date).catch(showSaveError);
+    moveEvents({ eventIds: events.map(event => event.id), list, date })
+      .then(move => showMoveSnackbar(move, events, list))
+      .catch(showSaveError);
   });
 }
