@@ -31,8 +31,9 @@ export function DateLines({ event }: DateLinesProps) {
   const dateText = compact([
     formatter.formatDateRangeWithYear(date, endDate),
     times && endsAfterMidnight(event, dayCount) ? t('endsNextDay', { times }) : times,
-    dayCount > 1 && t('dayCount', { count: dayCount }),
-    isTrip(event) && t('trips:activityCount', { count: event.activityCount }),
+    isTrip(event)
+      ? t('trips:activityCount', { count: event.activityCount })
+      : dayCount > 1 && t('dayCount', { count: dayCount }),
   ]).join(' · ');
 
   function formatRuleWithEnd(rule: AnchoredRule): string {
