@@ -103,6 +103,7 @@ test('a backup of seedEveryTable omits only derived and device-specific columns'
     'settings.homeList',
     'settings.id',
     'settings.routeServerUrl',
+    'settings.wentLayout',
     'tag.nameKey',
     'tag.searchText',
   ]);

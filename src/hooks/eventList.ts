@@ -19,10 +19,11 @@ import type { LocalDate } from '../domain/dates';
 import {
   getCollapseDate,
   getEventOrder,
+  getListLayout,
   type EventFilter,
   type EventOrder,
 } from '../domain/eventList/eventListing';
-import type { Settings } from '../domain/settings/settings';
+import type { ListLayout, Settings } from '../domain/settings/settings';
 import { EVENT_PAGES_QUERY_KEY } from './eventPageCache';
 import { useSettings } from './settings';
 import { bindDatabaseToQuery, useDatabaseQuery } from './useDatabaseQuery';
@@ -33,6 +34,7 @@ export type { EventPage } from '../database/repositories/eventListRepository';
 export interface EventListing {
   filter: EventFilter;
   order: EventOrder;
+  layout: ListLayout;
   collapseDate: LocalDate | null;
   precedingEventId: string | null;
 }
@@ -46,6 +48,7 @@ export function createEventListing(
   return {
     filter,
     order: getEventOrder(filter.list, settings),
+    layout: getListLayout(filter.list, settings),
     collapseDate: getCollapseDate(filter.list, settings, today),
     precedingEventId,
   };

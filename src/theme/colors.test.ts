@@ -1,4 +1,5 @@
 import { COLORS, TONES } from './colors';
+import { opacity } from './metrics';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const SURFACES = ['background', 'surface', 'surfaceVariant', 'viewerBackground'];
@@ -43,4 +44,12 @@ describe.each(['light', 'dark'])('%s scheme', scheme => {
   test.each(Object.entries(TONES[scheme]))('the %s tone meets WCAG AA', (_name, tone) => {
     expect(calculateContrast(tone.icon, tone.container)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
+});
+
+test('a caption on a white photo meets WCAG AA', () => {
+  const channel = Math.round(255 * (1 - opacity.captionScrim)).toString(16);
+
+  const contrast = calculateContrast(COLORS.light.onPhoto, `#${channel.repeat(3)}`);
+
+  expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });

@@ -4,6 +4,8 @@ export type ColorScheme = 'light' | 'dark';
 const MEDIA_COLORS = {
   transparent: 'transparent',
   photoScrim: 'rgba(0, 0, 0, 0.6)',
+  /** Drawn at `opacity.captionScrim`, because a gradient stop ignores a color's alpha. */
+  captionScrim: '#000000',
   onPhoto: '#ffffff',
 };
 

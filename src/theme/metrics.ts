@@ -44,4 +44,5 @@ export const motion = {
 export const opacity = {
   pressed: 0.85,
   disabled: 0.4,
+  captionScrim: 0.55,
 } as const;

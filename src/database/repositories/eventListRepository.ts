@@ -12,6 +12,7 @@ import {
 } from '../../domain/eventList/eventListing';
 import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
 import type { Genre } from '../../domain/genres/genre';
+import type { ListLayout } from '../../domain/settings/settings';
 import { collapseSeries } from '../collapseSeries';
 import { selectEvents, type EventSelection } from '../eventSelection';
 import {
@@ -23,6 +24,7 @@ import {
 } from '../eventSorting';
 import type { Database } from '../schema';
 import { listEventSummaries } from './eventSummaryRepository';
+import { getEventTiles } from './eventTileRepository';
 import { GENRE_EVENT_COUNT } from './genreRepository';
 import { listMonthSummaries } from './monthSummaryRepository';
 import { getSettings } from './settingsRepository';
@@ -55,6 +57,7 @@ export interface PageOptions extends Partial<PageRange> {
   order?: EventOrder;
   /** The result of `getCollapseDate`. */
   collapseDate?: LocalDate | null;
+  layout?: ListLayout;
 }
 
 interface EventLocation {
@@ -81,6 +84,7 @@ export async function getEventPage(
     precedingEventId = null,
     pageSize = PAGE_SIZE,
     collapseDate = null,
+    layout = 'cards',
   } = options;
   const { selection, hiddenDatesByEventId } = await collapseSeries(
     database,
@@ -97,10 +101,15 @@ export async function getEventPage(
     { sortKey: SORT_KEYS[order], cursor, limit: pageSize },
     range => listEventSummaries(database, range, { isGroupedByTrip: isGroupedByTrip(filter) }),
   );
+  const tiles = layout === 'grid' ? await getEventTiles(database, selection, events) : null;
   const months = order === 'custom' ? [] : events.map(getEventMonth);
   return {
     order,
-    events: events.map(event => ({ ...event, hiddenDates: hiddenDatesByEventId.get(event.id) })),
+    events: events.map(event => ({
+      ...event,
+      hiddenDates: hiddenDatesByEventId.get(event.id),
+      tile: tiles?.get(event.id),
+    })),
     months: await listMonthSummaries(database, filter, months),
     nextPrecedingEventId: events[pageSize - 1]?.id ?? null,
   };

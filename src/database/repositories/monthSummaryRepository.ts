@@ -10,7 +10,7 @@ import { listCostSums } from '../eventCosts';
 import { selectEvents, type EventSelection } from '../eventSelection';
 import type { Database } from '../schema';
 
-const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`;
+export const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`;
 const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
 
 async function summarizeByMonth(
@@ -35,7 +35,7 @@ async function summarizeByMonth(
 }
 
 /** Returns null for empty `months`. */
-function selectMonths(
+export function selectMonths(
   selection: EventSelection,
   months: readonly YearMonth[],
 ): EventSelection | null {

@@ -47,6 +47,7 @@ export const backupHeaderSchema = z.object({
     firstUnbackedChangeDate: true,
     backupPromptDismissedDate: true,
     homeList: true,
+    wentLayout: true,
   }),
 });
 

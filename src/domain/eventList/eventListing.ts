@@ -10,9 +10,10 @@ import {
   isPastEvent,
   type OptionalEventDates,
 } from '../events/eventDates';
+import type { Photo } from '../photos/photo';
 import type { AnchoredRule } from '../recurrence/rule';
 import type { SearchQuery } from '../search';
-import type { Settings } from '../settings/settings';
+import type { ListLayout, Settings, SortMode } from '../settings/settings';
 import { filterTags, type TagUsage } from '../tags/tag';
 
 /** The conditions that Home shows as removable chips. */
@@ -40,6 +41,13 @@ export interface HiddenDates {
   rule: AnchoredRule;
 }
 
+/** What the photo grid shows of an event. */
+export interface EventTile {
+  cover: Photo | null;
+  /** Whether the event has the most photos of its month. */
+  isLarge: boolean;
+}
+
 /** What a card shows of an event. */
 export interface EventSummary extends Pick<
   EventRecord,
@@ -47,6 +55,8 @@ export interface EventSummary extends Pick<
 > {
   isRepeating: boolean;
   hiddenDates?: HiddenDates;
+  /** Set only in a page of the photo grid. */
+  tile?: EventTile;
   tripTitle: string | null;
   genreIconKey: string | null;
   firstTagName: string | null;
@@ -101,11 +111,19 @@ export function getDateOrder(list: EventList | null): EventOrder {
   return list === 'want' ? 'dateAscending' : 'dateDescending';
 }
 
+export function getListLayout(list: EventList | null, settings: Settings): ListLayout {
+  return list === 'went' ? settings.wentLayout : 'cards';
+}
+
+/** Only the cards of one list can have a custom order. */
+export function getSortMode(list: EventList | null, settings: Settings): SortMode {
+  return list === null || getListLayout(list, settings) === 'grid'
+    ? 'date'
+    : settings[SORT_MODE_SETTINGS[list]];
+}
+
 export function getEventOrder(list: EventList | null, settings: Settings): EventOrder {
-  if (list !== null && settings[SORT_MODE_SETTINGS[list]] === 'custom') {
-    return 'custom';
-  }
-  return getDateOrder(list);
+  return getSortMode(list, settings) === 'custom' ? 'custom' : getDateOrder(list);
 }
 
 /** Returns the date from which `list` shows one occurrence of each series, or null if it shows all. */

@@ -7,6 +7,7 @@ import { localDateSchema, localTimeSchema, timestampSchema } from '../validation
 
 export const ROUTE_UNITS = ['km', 'mi'] as const;
 const SORT_MODES = ['date', 'custom'] as const;
+const LIST_LAYOUTS = ['cards', 'grid'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_SETTINGS = ['system', 'en', 'ja'] as const;
 
@@ -30,6 +31,7 @@ export const settingsSchema = z.object({
   backupPromptDismissedDate: localDateSchema.nullable(),
   /** The tab that Home opens at launch. */
   homeList: z.enum(EVENT_LISTS),
+  wentLayout: z.enum(LIST_LAYOUTS),
   wentSortMode: z.enum(SORT_MODES),
   wantSortMode: z.enum(SORT_MODES),
   isNextDateOnly: z.boolean(),
@@ -45,6 +47,7 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type RouteUnits = (typeof ROUTE_UNITS)[number];
 export type SortMode = (typeof SORT_MODES)[number];
+export type ListLayout = (typeof LIST_LAYOUTS)[number];
 export type ServerSettingName = keyof typeof DEFAULT_SERVER_URLS;
 
 export function getServerUrl(settings: Settings, settingName: ServerSettingName): string {
@@ -64,6 +67,7 @@ export function createDefaultSettings(locale: DeviceLocale): Settings {
     firstUnbackedChangeDate: null,
     backupPromptDismissedDate: null,
     homeList: 'went',
+    wentLayout: 'cards',
     wentSortMode: 'date',
     wantSortMode: 'date',
     isNextDateOnly: false,

@@ -38,6 +38,7 @@ export const home = {
     emptyMessage: 'Add tags such as “live” or “family” to an event, then filter by them here.',
   },
   filters: { remove: 'Remove the {{name}} filter', noGenre: 'No genre', tags: '{{tagCount}} tags' },
+  photoGrid: 'Photo grid',
   nextDateOnly: 'Next date only',
   card: {
     hiddenDates: '{{dateCount}} more',
@@ -61,6 +62,7 @@ export const home = {
     movedBelow: 'Moved below {{title}}',
     failed: 'The new order could not be saved. Check that your phone has free space.',
     restriction: {
+      grid: 'Turn off Photo grid to reorder events',
       search: 'Clear the search to reorder events',
       filter: 'Clear the filters to reorder events',
       allLists: 'Turn off “All” to reorder events',

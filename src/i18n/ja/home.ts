@@ -43,6 +43,7 @@ export const home: Translation<'home'> = {
     noGenre: 'ジャンルなし',
     tags: 'タグ{{tagCount}}個',
   },
+  photoGrid: '写真グリッド',
   nextDateOnly: '次回のみ',
   card: {
     hiddenDates: 'ほか{{dateCount}}回',
@@ -68,6 +69,7 @@ export const home: Translation<'home'> = {
     movedBelow: '{{title}}の下に移動しました',
     failed: '並び順を保存できませんでした。端末の空き容量を確認してください。',
     restriction: {
+      grid: '並べ替えるには写真グリッドをオフにしてください',
       search: '検索中は並べ替えできません',
       filter: '絞り込み中は並べ替えできません',
       allLists: '並べ替えるには「すべて」をオフにしてください',

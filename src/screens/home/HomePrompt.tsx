@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
 import { useToday } from '../../context/TodayProvider';
+import { getListLayout } from '../../domain/eventList/eventListing';
 import { useIsBackupPromptShown } from '../../hooks/backupPrompt';
 import { useSettings } from '../../hooks/settings';
 import { spacing } from '../../theme';
@@ -48,7 +49,7 @@ function GestureHint() {
 
 /** At most one prompt or hint. The backup prompt has priority. */
 export function HomePrompt() {
-  const { isGestureHintDismissed } = useSettings();
+  const settings = useSettings();
   const isBackupPromptShown = useIsBackupPromptShown();
 
   if (isBackupPromptShown === undefined) {
@@ -57,7 +58,9 @@ export function HomePrompt() {
   if (isBackupPromptShown) {
     return <BackupPrompt />;
   }
-  return isGestureHintDismissed ? null : <GestureHint />;
+  // The hint describes a drag, which the grid does not have.
+  const isGrid = getListLayout(settings.homeList, settings) === 'grid';
+  return settings.isGestureHintDismissed || isGrid ? null : <GestureHint />;
 }
 
 const styles = StyleSheet.create({

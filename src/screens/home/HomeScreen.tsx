@@ -7,6 +7,7 @@ import { hasFilterConditions } from '../../domain/eventList/eventListing';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EventCardList } from './EventCardList';
 import { HomeControls } from './HomeControls';
+import { PhotoGrid } from './PhotoGrid';
 import { ReorderSheet } from './ReorderSheet';
 import { useEventRows } from './useEventRows';
 import { useHeaderCollapse } from './useHeaderCollapse';
@@ -22,12 +23,14 @@ export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
   // An expanded header would cover the edge at which a drag scrolls the list.
   const unfilteredMode = eventRows.cardDrag.activeDrag ? 'collapsed' : 'auto';
   const collapse = useHeaderCollapse(isFiltered ? 'expanded' : unfilteredMode);
+  // The rows decide, because those of the previous layout stay until the new ones have loaded.
+  const EventList = eventRows.rows[0]?.event.tile ? PhotoGrid : EventCardList;
   const sharedProps = { state, filter, dispatch, collapse };
 
   return (
     <Screen>
       <HomeControls {...sharedProps} hasChips={hasChips} />
-      <EventCardList {...sharedProps} eventRows={eventRows} />
+      <EventList {...sharedProps} eventRows={eventRows} />
       <ReorderSheet eventRows={eventRows} precedingEventId={state.precedingEventId} />
       <AddButton
         label={t('addEvent')}

@@ -4,7 +4,6 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useEventLocation } from '../../hooks/eventList';
-import type { EventRowData } from './eventRows';
 import type { EventRows } from './useEventRows';
 import type { HomeDispatch, HomeState } from './homeReducer';
 
@@ -47,14 +46,13 @@ function useHighlightedPage({ state, filter, eventRows, dispatch }: ListPosition
   }, [location, precedingEventId, rowCount, isPastEnd, fetchNextPage, dispatch]);
 }
 
-/** Scrolls to the top for each new filter, and brings the highlighted event into view. */
-export function useListPosition(options: ListPositionOptions) {
-  const { state, filter, eventRows, dispatch } = options;
-  const { highlightedEventId, precedingEventId, scrollResetCount } = state;
-  const listRef = useRef<FlatList<EventRowData>>(null);
+/** Scrolls to the top for each new filter, and brings the row `highlightedIndex` into view. */
+export function useListPosition<Row>(options: ListPositionOptions, highlightedIndex: number) {
+  const { state, filter, dispatch } = options;
+  const { precedingEventId, scrollResetCount } = state;
+  const listRef = useRef<FlatList<Row>>(null);
   const visibleIndicesRef = useRef<(number | null)[]>([]);
   const [failedScrollCount, setFailedScrollCount] = useState(0);
-  const highlightedIndex = eventRows.rows.findIndex(row => row.event.id === highlightedEventId);
   const listKey = JSON.stringify([filter, precedingEventId, scrollResetCount]);
 
   useHighlightedPage(options);

@@ -12,6 +12,8 @@ export function addDeviceSettings(transaction: Database): Promise<void> {
   return executeStatements(transaction, [
     `ALTER TABLE settings
       ADD COLUMN homeList TEXT NOT NULL DEFAULT 'went' CHECK (homeList IN ('went', 'want'))`,
+    `ALTER TABLE settings
+      ADD COLUMN wentLayout TEXT NOT NULL DEFAULT 'cards' CHECK (wentLayout IN ('cards', 'grid'))`,
     'ALTER TABLE settings ADD COLUMN backupPromptDismissedDate TEXT',
     'ALTER TABLE settings ADD COLUMN firstUnbackedChangeDate TEXT',
     INITIALIZE_FIRST_CHANGE_DATE,
