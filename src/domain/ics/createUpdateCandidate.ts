@@ -4,6 +4,7 @@ import { applyFileEdit } from '../import/applyFileEdit';
 import type { ImportCandidate } from '../import/candidate';
 import {
   IMPORTED_FIELD_NAMES,
+  importSnapshotSchema,
   type ImportedValues,
   type ImportSnapshot,
   type StoredImport,
@@ -20,8 +21,10 @@ function convertToStoredZone(snapshot: ImportSnapshot, storedZone: string | null
   }
   const convertTime = (wallMs: number) =>
     getIanaZone(storedZone).toWallMs(getIanaZone(utcZone).toUtcMs(wallMs));
-  // `getIanaZone` throws for a zone that only a file defines.
-  const [, convertedSnapshot] = attempt(() => convertSchedule(snapshot, convertTime));
+  // This fails for a zone that only a file defines, and for a date that leaves the valid range.
+  const [, convertedSnapshot] = attempt(() =>
+    importSnapshotSchema.parse(convertSchedule(snapshot, convertTime)),
+  );
   return convertedSnapshot ? { ...convertedSnapshot, utcZone: storedZone } : snapshot;
 }
 

@@ -28,11 +28,11 @@ interface PropertyLine {
   text: string;
 }
 
-/** Returns null for text after a raw line break, even if it is "Doors: 18:00" or "Status: full". */
-function getPropertyName(line: string, isAfterText: boolean): string | null {
+/** Returns null for text after a raw line break, which in a description can be "Doors: 18:00". */
+function getPropertyName(line: string, isAfterDescription: boolean): string | null {
   const [, rawName, space] = /^([\w-]+)[:;]( ?)/.exec(line) ?? [];
   const name = rawName?.toUpperCase() ?? null;
-  if (name === null || !isAfterText) {
+  if (name === null || !isAfterDescription) {
     return name;
   }
   const isKnown =
@@ -46,12 +46,11 @@ function splitProperties(eventText: string): PropertyLine[] {
   const properties: PropertyLine[] = [];
   for (const line of eventText.replace(ALARM_PATTERN, '').split('\n')) {
     const previous = properties.at(-1);
-    const isAfterText = TEXT_PROPERTIES.has(previous?.name ?? '');
-    const name = getPropertyName(line, isAfterText);
+    const name = getPropertyName(line, previous?.name === 'DESCRIPTION');
     if (name !== null) {
       properties.push({ name, text: line });
     } else if (previous) {
-      previous.text += (isAfterText ? '\\n' : '\n') + line;
+      previous.text += (TEXT_PROPERTIES.has(previous.name) ? '\\n' : '\n') + line;
     }
   }
   return properties;

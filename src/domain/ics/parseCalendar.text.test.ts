@@ -55,6 +55,10 @@ test('ignores a malformed property that it does not read', async () => {
   expect((await parseEvent('ATTENDEE;CN="Guest', 'SUMMARY:Gig')).title).toBe('Gig');
 });
 
+test('does not append an unknown property to the title', async () => {
+  expect((await parseEvent('SUMMARY:Gig', 'BOOKING:123')).title).toBe('Gig');
+});
+
 describe('a URL', () => {
   const URL_LINE = 'URL;VALUE=URI:https://example.com/t';
 

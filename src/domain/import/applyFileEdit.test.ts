@@ -53,6 +53,12 @@ test.each([
     expected: { startTime: '21:30', endTime: '23:30' },
   },
   {
+    description: "keeps the user's endTime after midnight",
+    userEdit: { endTime: '01:00' },
+    fileEdit: { startTime: '19:30' },
+    expected: { startTime: '19:30', endTime: '01:00' },
+  },
+  {
     description: 'clears endTime when the entry becomes all-day',
     userEdit: { endTime: '21:00' },
     fileEdit: { startTime: null },

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 
 import { calculateEndDate, countEventDays, getEndOffsetDays } from '../events/eventDates';
-import { calculateEndTime, endsAfterMidnight } from '../events/eventTimes';
+import { calculateEndTime, endsAfterMidnight, type EventTimes } from '../events/eventTimes';
 import type { Edit } from '../threeWayMerge';
 import { IMPORTED_FIELD_NAMES, type ImportedValues } from './importSnapshot';
 
@@ -23,12 +23,13 @@ function mergeDates(event: ImportedValues, edit: FileEdit) {
   return { date, endDate: calculateEndDate(date, endOffsetDays) };
 }
 
+/** If a time from each side would put the end before the start, the event keeps its duration. */
 function mergeTimes(event: ImportedValues, edit: FileEdit, dayCount: number) {
   const startTime = mergeField('startTime', event, edit);
-  const endTime = startTime && mergeField('endTime', event, edit);
-  const isOwnEndTimePassed =
-    endTime !== edit.after.endTime && endsAfterMidnight({ startTime, endTime }, dayCount);
-  return { startTime, endTime: isOwnEndTimePassed ? calculateEndTime(event, startTime) : endTime };
+  const times = { startTime, endTime: startTime && mergeField('endTime', event, edit) };
+  const isOvernight = (values: EventTimes) => endsAfterMidnight(values, dayCount);
+  const isReversed = isOvernight(times) && !isOvernight(event) && !isOvernight(edit.after);
+  return isReversed ? { startTime, endTime: calculateEndTime(event, startTime) } : times;
 }
 
 /** Returns the values of `event`, with only those replaced that the file has changed. */

@@ -77,6 +77,7 @@ export const exchange = {
     partialDateCount_one: '{{selectedCount}} of {{formattedCount}} date',
     partialDateCount_other: '{{selectedCount}} of {{formattedCount}} dates',
     period: '{{firstMonth}} to {{lastMonth}}',
+    periodInYear: '{{firstMonth}} to {{lastMonth}} {{year}}',
     openPeriod: { went: 'since {{year}}', want: 'no end date' },
     genre: 'Genre for new events',
     noGenre: 'None',

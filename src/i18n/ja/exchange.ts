@@ -75,6 +75,7 @@ export const exchange: Translation<'exchange'> = {
     dateCount_other: '{{formattedCount}}回',
     partialDateCount_other: '{{formattedCount}}回中{{selectedCount}}回',
     period: '{{firstMonth}}〜{{lastMonth}}',
+    periodInYear: '{{year}}年{{firstMonth}}〜{{lastMonth}}',
     openPeriod: { went: '{{year}}年から', want: '終了日なし' },
     genre: '新しいイベントのジャンル',
     noGenre: 'なし',

@@ -185,7 +185,7 @@ describe('a repeating entry', () => {
   test('is one row, which opens its dates', async () => {
     await openImport(choirText);
 
-    await pressButton('Choir, 3 dates · Jan 2027 to Mar 2027');
+    await pressButton('Choir, 3 dates · Jan to Mar 2027');
     await pressControl('checkbox', 'Mon 15 Feb 2027');
 
     expect(await screen.findByText('2 of 3 dates')).toBeOnTheScreen();

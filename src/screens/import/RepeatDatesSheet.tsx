@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Sheet, SheetList } from '../../components/Sheet';
 import type { PreviewRow } from '../../domain/import/previewSections';
 import { useFormatter } from '../../i18n';
 import { useCountValues } from '../../i18n/useCountValues';
+import { spacing } from '../../theme';
 import { CandidateRow } from './CandidateRow';
 import { SelectionLabel } from './SelectionLabel';
 import type { CandidateSelection } from './useCandidateSelection';
@@ -29,12 +31,14 @@ export function RepeatDatesSheet({ row, selection, ...sheetProps }: RepeatDatesS
 
   return (
     <Sheet {...sheetProps} hasList>
-      <SelectionLabel
-        label={t('import.partialDateCount', { ...getCountValues(row.length), selectedCount })}
-        groupName={sheetProps.title}
-        candidates={row}
-        selection={selection}
-      />
+      <View style={styles.label}>
+        <SelectionLabel
+          label={t('import.partialDateCount', { ...getCountValues(row.length), selectedCount })}
+          groupName={sheetProps.title}
+          candidates={row}
+          selection={selection}
+        />
+      </View>
       <SheetList
         data={row}
         keyExtractor={candidate => candidate.key}
@@ -51,3 +55,7 @@ export function RepeatDatesSheet({ row, selection, ...sheetProps }: RepeatDatesS
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: spacing.cardPadding },
+});

@@ -66,6 +66,16 @@ export function useCandidateText() {
     if (lastDate.startsWith(firstDate.slice(0, 7))) {
       return lastMonth;
     }
+    const year = firstDate.slice(0, 4);
+    if (lastDate.startsWith(year)) {
+      const formatMonth = (date: LocalDate) =>
+        formatter.formatMonthName(Number(date.slice(5, 7)), 'short');
+      return t('import.periodInYear', {
+        year,
+        firstMonth: formatMonth(firstDate),
+        lastMonth: formatMonth(lastDate),
+      });
+    }
     const firstMonth = formatter.formatShortMonthYear(firstDate.slice(0, 7));
     return t('import.period', { firstMonth, lastMonth });
   }

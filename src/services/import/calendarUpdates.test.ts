@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { buildCalendarText, buildEventText } from '../../../test/builders/calendars';
 import { buildBudgetItem, buildRule } from '../../../test/builders/events';
+import { readArchive, restoreArchive, writeArchive } from '../../../test/support/backupArchives';
 import { importCalendarText, previewCalendarText } from '../../../test/support/calendarFiles';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { explainQueries } from '../../../test/support/queryInspection';
@@ -13,6 +14,7 @@ import {
   stagePhoto,
 } from '../../../test/support/seedData';
 import { seedActivity, seedTrip } from '../../../test/support/trips';
+import { createBackup } from '../backup/createBackup';
 import { updateEvent } from '../events/updateEvent';
 import { writeCalendarFile } from '../exchange/calendarFiles';
 import { listPhotoFiles } from '../photos/photoFiles';
@@ -119,6 +121,17 @@ describe('a changed single entry', () => {
     ]);
   });
 
+  test('is still a selected update after a backup and a restore', async () => {
+    await seedImportedGig();
+    const { path } = await createBackup(context, noop);
+
+    await restoreArchive(context, writeArchive(readArchive(path)));
+
+    expect(await listCandidates(buildGigText(LATER_DATE))).toMatchObject([
+      { update: expect.any(Object), isInitiallySelected: true },
+    ]);
+  });
+
   test('is found without a scan of the events', async () => {
     const steps = await explainQueries(context.sqlDriver, () =>
       listCandidates(buildGigText(START)),
@@ -176,7 +189,7 @@ describe('an event that version 1 imported', () => {
 
   test('is an unselected update after a change', async () => {
     expect(await listCandidates(buildGigText(LATER_DATE))).toMatchObject([
-      { update: {}, isInitiallySelected: false, content: { date: '2027-03-13' } },
+      { update: expect.any(Object), isInitiallySelected: false, content: { date: '2027-03-13' } },
     ]);
   });
 });
