@@ -23,6 +23,7 @@ import {
 } from './support';
 import { SCREENSHOT_LANGUAGE } from './support/settings';
 
+const BUDGET_TITLE = translate('costs:monthlyBudget.title');
 const TRIP_TITLE = 'Spring in Seoul';
 const TRIP_ID = `(SELECT id FROM event WHERE title = '${TRIP_TITLE}')`;
 
@@ -37,6 +38,11 @@ async function closeTripWithDollarCost(page: Page) {
 
 test('exchange rate', async ({ page }) => {
   test.slow();
+  await executeSql(
+    page,
+    `INSERT INTO exchangeRate SELECT id, 0, 'KRW', 10000, 'JPY', 1120, '2026-05-01T00:00:00.000Z'
+     FROM event WHERE list = 'went' LIMIT 1`,
+  );
   await selectList(page, 'want');
   await openDetail(page, TRIP_TITLE);
   const rateRow = page.getByText('₩10,000 = ¥1,080');
@@ -49,11 +55,6 @@ test('exchange rate', async ({ page }) => {
   const addLabel = translate('costs:rate.addLabel', { currency: 'KRW' });
   await captureWhenVisible(getButton(page, addLabel), 'rate-detail-without-rate');
 
-  await executeSql(
-    page,
-    `INSERT INTO exchangeRate SELECT id, 0, 'KRW', 10000, 'JPY', 1120, '2026-05-01T00:00:00.000Z'
-     FROM event WHERE list = 'went' LIMIT 1`,
-  );
   await tapButton(page, addLabel);
   await captureWhenVisible(getSheet(page), 'rate-sheet-new');
   await fillField(page, getCurrencyName('KRW', SCREENSHOT_LANGUAGE), '1.5');
@@ -70,17 +71,17 @@ test('converted totals', async ({ page }) => {
   await captureAllPages(page, 'rate-insights');
 });
 
-test('monthly budget', async ({ page }) => {
-  test.slow();
-  const title = translate('costs:monthlyBudget.title');
+test('monthly budget on Home', async ({ page }) => {
   await selectList(page, 'want');
-  const februaryBudget = page.getByRole('group', { name: title }).nth(1);
+  const februaryBudget = page.getByRole('group', { name: BUDGET_TITLE }).nth(1);
   await februaryBudget.evaluate(element => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'monthly-budget-home');
+});
 
+test('monthly budget in Settings', async ({ page }) => {
   await openSettings(page);
-  await getRow(page, title).scrollIntoViewIfNeeded();
+  await getRow(page, BUDGET_TITLE).scrollIntoViewIfNeeded();
   await captureScreen(page, 'monthly-budget-row');
-  await tapRow(page, title);
+  await tapRow(page, BUDGET_TITLE);
   await captureWhenVisible(getSheet(page), 'monthly-budget-sheet');
 });

@@ -22,7 +22,7 @@ export const costs = {
     eventHint:
       'Type any two amounts that are worth the same, such as a line of your card statement. The rate applies to this event.',
     totalIn: 'Total in {{currency}}',
-    useLast: 'Use the last rate, {{rate}}',
+    useLast: 'Last rate: {{rate}}',
     keepApart: 'Keep currencies apart',
     missing: '{{currency}} has no rate',
     add: 'Add exchange rate',

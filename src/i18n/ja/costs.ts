@@ -23,7 +23,7 @@ export const costs: Translation<'costs'> = {
     eventHint:
       'カードの明細などを見て、同じ価値の金額を2つ入力してください。レートはこのイベントに適用されます。',
     totalIn: '{{currency}}で合計',
-    useLast: '前回のレートを使う、{{rate}}',
+    useLast: '前回：{{rate}}',
     keepApart: '通貨ごとに分けておく',
     missing: '{{currency}}はレート未設定',
     add: '為替レートを追加',

@@ -89,7 +89,7 @@ describe('a trip in two currencies', () => {
     await seedRate(context, await seedEvent(context, { date: '2025-04-01' }));
     await openNewRate();
 
-    await pressButton('Use the last rate, ¥10,000 = £52.80');
+    await pressButton('Last rate: ¥10,000 = £52.80');
     await pressButton('Save');
 
     await expectSummary(CONVERTED_SUMMARY);

@@ -92,8 +92,7 @@ export function RateSheet({ event, initialPair, unconvertedTotals, onClose }: Ra
             <Chip
               isMultiline
               icon="history"
-              label={formatRate(lastRate)}
-              aria-label={t('rate.useLast', { rate: formatRate(lastRate) })}
+              label={t('rate.useLast', { rate: formatRate(lastRate) })}
               onPress={() => setRate(lastRate)}
             />
           )}
