@@ -47,6 +47,7 @@ const IMPORTABLE_SCREEN_DIRECTORIES = [
   'exchange',
   'schedule',
   'trips',
+  'places',
   'home',
 ];
 

@@ -17,6 +17,7 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/(android|ios|bench)/'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts', '<rootDir>/test/setup/failOnConsole.ts'],
   testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };
 

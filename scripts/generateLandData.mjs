@@ -1,7 +1,6 @@
 // Writes the land polygons of world-atlas, each with its bounding box, for the map in Places.
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 
-import { geoBounds } from 'd3-geo';
 import { feature } from 'topojson-client';
 
 const INPUT_DIRECTORY = 'node_modules/world-atlas';
@@ -9,11 +8,28 @@ const OUTPUT_DIRECTORY = 'src/domain/places/worldAtlas';
 
 const topology = JSON.parse(readFileSync(`${INPUT_DIRECTORY}/land-50m.json`, 'utf8'));
 
+/** Shifts each longitude to within 180° of the one before it. */
+function unwrapLongitudes(ring) {
+  let unwrappedLng = ring[0][0];
+  return ring.map(([lng]) => {
+    unwrappedLng = lng + 360 * Math.round((unwrappedLng - lng) / 360);
+    return unwrappedLng;
+  });
+}
+
 /** The east edge of a polygon that crosses the antimeridian exceeds 180. */
 function createPolygon(arcs) {
   const polygon = { type: 'Polygon', arcs };
-  const [[west, south], [east, north]] = geoBounds(feature(topology, polygon));
-  const bbox = [west, south, east < west ? east + 360 : east, north];
+  const rings = feature(topology, polygon).geometry.coordinates;
+  const longitudes = unwrapLongitudes(rings[0]);
+  const latitudes = rings.flat().map(([, lat]) => lat);
+  const offset = Math.min(...longitudes) < -180 ? 360 : 0;
+  const bbox = [
+    Math.min(...longitudes) + offset,
+    Math.min(...latitudes),
+    Math.max(...longitudes) + offset,
+    Math.max(...latitudes),
+  ];
   return { ...polygon, bbox: bbox.map(degrees => Number(degrees.toFixed(2))) };
 }
 

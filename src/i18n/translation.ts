@@ -1,12 +1,12 @@
 import type { en } from './en';
 
-type WithoutSingularForms<Messages> = {
-  [Key in keyof Messages as Exclude<Key, `${string}_one`>]: Messages[Key] extends string
-    ? string
-    : WithoutSingularForms<Messages[Key]>;
+type WithOtherFormOnly<Messages> = {
+  [
+    Key in keyof Messages as Exclude<Key, `${string}_${'one' | 'two' | 'few'}`>
+  ]: Messages[Key] extends string ? string : WithOtherFormOnly<Messages[Key]>;
 };
 
-/** The keys of an English namespace, less the `_one` plural forms, which Japanese lacks. */
-export type Translation<Namespace extends keyof typeof en> = WithoutSingularForms<
+/** The keys of an English namespace, less the plural forms that Japanese lacks. */
+export type Translation<Namespace extends keyof typeof en> = WithOtherFormOnly<
   (typeof en)[Namespace]
 >;

@@ -15,6 +15,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { EventCameraScreen } from '../screens/photos/EventCameraScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
+import { PlacesScreen } from '../screens/places/PlacesScreen';
+import { PlaceVisitsScreen } from '../screens/places/PlaceVisitsScreen';
 import { RouteMapScreen } from '../screens/route/RouteMapScreen';
 import { DayScheduleScreen } from '../screens/schedule/DayScheduleScreen';
 import { SelectionScreen } from '../screens/selection/SelectionScreen';
@@ -56,6 +58,8 @@ export function RootNavigator() {
       <Stack.Screen name="DaySchedule" component={DayScheduleScreen} />
       <Stack.Screen name="CopySchedule" component={CopyScheduleScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="Insights" component={InsightsScreen} />
+      <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="PlaceVisits" component={PlaceVisitsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="ManageGenres" component={ManageGenresScreen} />
       <Stack.Screen name="ManageTags" component={ManageTagsScreen} />

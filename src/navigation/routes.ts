@@ -4,6 +4,8 @@ import type { LocalDate, YearMonth } from '../domain/dates';
 import type { EventFilter } from '../domain/eventList/eventListing';
 import type { EditorDraft } from '../domain/events/editorDraft';
 import type { EventList } from '../domain/events/event';
+import type { InsightsPeriod } from '../domain/insights/insights';
+import type { PlaceKey } from '../domain/places/place';
 import type { PickedFile } from '../interfaces/FileExchange';
 
 /** What Home shows when another screen returns to it. */
@@ -31,6 +33,8 @@ export type RootStackParamList = {
   DaySchedule: { date: LocalDate; month?: YearMonth };
   CopySchedule: { eventId: string } | { date: LocalDate };
   Insights: undefined;
+  Places: { period: InsightsPeriod };
+  PlaceVisits: { placeKey: PlaceKey; name: string; period: InsightsPeriod };
   Settings: undefined;
   ManageGenres: undefined;
   ManageTags: undefined;

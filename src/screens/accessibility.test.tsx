@@ -32,6 +32,8 @@ const PATHS_BY_ROUTE = {
   DaySchedule: ['Calendar'],
   CopySchedule: ['Calendar', 'Copy this day'],
   Insights: ['Insights'],
+  Places: ['Insights', 'Places'],
+  PlaceVisits: ['Insights', /^Yoyogi Park, /],
   Settings: ['Settings'],
   ManageGenres: ['Settings', /^Genres, /],
   ManageTags: ['Settings', /^Tags, /],

@@ -46,7 +46,7 @@ test('Insights with the sample data', async ({ page }) => {
   await scrollToSection(page, translate('insights:byCategory'));
   await captureScreen(page, 'insights-breakdowns');
 
-  await scrollToSection(page, translate('insights:mostVisited'));
+  await scrollToSection(page, translate('places:mostVisited'));
   await captureScreen(page, 'insights-comparison');
 
   await selectPeriod(page, '2027');

@@ -11,6 +11,8 @@ import { IconTile } from '../IconTile';
 export interface RowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Precedes `subtitle`, in the accent color. */
+  subtitlePrefix?: string;
   /** Truncates `title` and `subtitle`. Use it only where `onPress` shows their full text. */
   maxLineCount?: number;
   /** Shown after the title, or below it when both do not fit on one line. */
@@ -35,6 +37,7 @@ export interface RowProps extends AccessibilityProps {
 export function Row({
   title,
   subtitle,
+  subtitlePrefix,
   maxLineCount,
   value,
   icon,
@@ -72,6 +75,14 @@ export function Row({
           </AppText>
           {subtitle ? (
             <AppText variant="caption" color="textTertiary" numberOfLines={maxLineCount}>
+              {subtitlePrefix ? (
+                <>
+                  <AppText variant="captionStrong" color="accentText">
+                    {subtitlePrefix}
+                  </AppText>
+                  {' · '}
+                </>
+              ) : null}
               {subtitle}
             </AppText>
           ) : null}
@@ -94,7 +105,7 @@ export function Row({
       {onPress ? (
         <GuardedPressable
           role="button"
-          aria-label={compact([title, subtitle, valueText]).join(', ')}
+          aria-label={compact([title, subtitlePrefix, subtitle, valueText]).join(', ')}
           {...accessibilityProps}
           disabled={isDisabled}
           onPress={() => onPress()}

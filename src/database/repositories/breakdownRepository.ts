@@ -6,7 +6,6 @@ import { mergeConversionFlags } from '../../domain/budget/costs';
 import {
   getPeriodRange,
   type CategoryTotals,
-  type DestinationRanking,
   type GenreTotals,
   type GroupSpending,
   type InsightsPeriod,
@@ -20,13 +19,8 @@ import type { Database } from '../schema';
 // A breakdown uses each event's own items and needs no verdict. Plain sums therefore cover the
 // events without rates, at a third of the time of `listCostSums`, which covers the others.
 
-const MAX_RANKED_DESTINATION_COUNT = 5;
-
-/** A join with a child table repeats each event. */
-const DISTINCT_EVENT_COUNT = sql<number>`count(DISTINCT event.creationIndex)`;
-
 /** Selects the Went events of `period`, with the activities of its trips on any date. */
-function selectWentEvents(database: Database, period: InsightsPeriod) {
+export function selectWentEvents(database: Database, period: InsightsPeriod) {
   if (period === 'allTime') {
     return database.selectFrom('event').where('list', '=', 'went');
   }
@@ -147,29 +141,4 @@ export async function listCategoryTotals(
     return { category, ...addSpending(category, actualMinor) };
   });
   return sortBySpending(totals.filter(total => total.actualMinor > 0));
-}
-
-/** Destinations are equal when their normalized names are, because an address is optional. */
-export async function rankDestinations(
-  database: Database,
-  period: InsightsPeriod,
-): Promise<DestinationRanking> {
-  const rows = await selectWentEvents(database, period)
-    .innerJoin('destination', 'eventId', 'event.id')
-    .select([
-      sql<string>`min(name)`.as('name'),
-      DISTINCT_EVENT_COUNT.as('eventCount'),
-      // The window covers every group, including those past the limit.
-      sql<number>`count(*) OVER ()`.as('distinctCount'),
-    ])
-    .groupBy('destination.searchText')
-    .orderBy('eventCount', 'desc')
-    .orderBy(sql`max(event.date)`, 'desc')
-    .orderBy('name')
-    .limit(MAX_RANKED_DESTINATION_COUNT)
-    .execute();
-  return {
-    distinctCount: rows[0]?.distinctCount ?? 0,
-    mostVisited: rows.map(({ name, eventCount }) => ({ name, eventCount })),
-  };
 }

@@ -4,6 +4,7 @@ import type { BudgetCategory } from '../budget/budgetItem';
 import { hasSpending, type CostTotal } from '../budget/costs';
 import { getYearRange, MAX_DATE, MIN_DATE, MONTH_NUMBERS, type DateRange } from '../dates';
 import type { Genre } from '../genres/genre';
+import type { Place } from '../places/place';
 import type { Tag } from '../tags/tag';
 import { sumTotals, type Totals } from './totals';
 
@@ -34,11 +35,6 @@ export interface CategoryTotals extends GroupSpending {
   category: BudgetCategory;
 }
 
-export interface DestinationRanking {
-  distinctCount: number;
-  mostVisited: { name: string; eventCount: number }[];
-}
-
 export interface YearUsage {
   year: number;
   wentEventCount: number;
@@ -66,7 +62,8 @@ export interface Insights {
   genres: GenreTotals[];
   categories: CategoryTotals[];
   tags: TagTotals[];
-  destinations: DestinationRanking;
+  /** The most visited first. */
+  places: Place[];
 }
 
 export function getPeriodRange(period: InsightsPeriod): DateRange {

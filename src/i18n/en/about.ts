@@ -32,6 +32,7 @@ export const about = {
     routes: 'Driving and walking routes',
     routeServer: 'Runs the default route server',
     mapTiles: 'Map display, © Mapbox',
+    coastlines: 'Coastlines, public domain, through world-atlas',
     localeData: 'Currency and calendar data, Unicode License v3',
     font: 'Typeface, SIL Open Font License 1.1',
     icons: 'By Pictogrammers, Apache License 2.0',

@@ -14,6 +14,7 @@ import { home } from './home';
 import { insights } from './insights';
 import { pdf } from './pdf';
 import { photos } from './photos';
+import { places } from './places';
 import { recovery } from './recovery';
 import { recurrence } from './recurrence';
 import { reminder } from './reminder';
@@ -44,6 +45,7 @@ export const en = {
   insights,
   pdf,
   photos,
+  places,
   recovery,
   recurrence,
   reminder,

@@ -40,9 +40,6 @@ export const insights = {
   tagFootnote: 'An event with several tags counts under each of them.',
   showMore: 'Show more',
   showMoreLabel: 'Show more, {{section}}',
-  mostVisited: 'Most visited',
-  visitCount_one: '{{count}} visit',
-  visitCount_other: '{{count}} visits',
   want: {
     title: 'Still in Want',
     budgeted: 'Budgeted',

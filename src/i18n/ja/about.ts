@@ -34,6 +34,7 @@ export const about: Translation<'about'> = {
     routes: '車と徒歩のルート',
     routeServer: '初期設定のルートサーバーを運営',
     mapTiles: '地図の表示、© Mapbox',
+    coastlines: '海岸線、パブリックドメイン（world-atlas経由）',
     localeData: '通貨とカレンダーのデータ、Unicode License v3',
     font: '書体、SIL Open Font License 1.1',
     icons: 'Pictogrammers、Apache License 2.0',

@@ -37,8 +37,6 @@ export const insights: Translation<'insights'> = {
   tagFootnote: '複数のタグがあるイベントは、それぞれのタグで集計されます。',
   showMore: 'もっと見る',
   showMoreLabel: 'もっと見る、{{section}}',
-  mostVisited: 'よく行った場所',
-  visitCount_other: '{{count}}回',
   want: {
     title: '行きたいイベント',
     budgeted: '予算',

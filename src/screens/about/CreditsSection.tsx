@@ -12,6 +12,7 @@ const CREDITS = [
   { key: 'routes', name: 'OSRM', url: 'https://project-osrm.org' },
   { key: 'routeServer', name: 'FOSSGIS', url: 'https://routing.openstreetmap.de/about.html' },
   { key: 'mapTiles', name: 'Mapbox', url: 'https://www.mapbox.com/about/maps' },
+  { key: 'coastlines', name: 'Natural Earth', url: 'https://www.naturalearthdata.com' },
   { key: 'localeData', name: 'Unicode CLDR', url: 'https://cldr.unicode.org' },
   { key: 'font', name: 'Bricolage Grotesque', url: 'https://github.com/ateliertriay/bricolage' },
   { key: 'font', name: 'JetBrains Mono', url: 'https://github.com/JetBrains/JetBrainsMono' },

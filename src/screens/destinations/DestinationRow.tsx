@@ -6,7 +6,7 @@ import { useLocationText } from './useLocationText';
 
 export interface DestinationRowProps extends Pick<
   RowProps,
-  'subtitle' | 'maxLineCount' | 'actions' | 'onPress'
+  'subtitle' | 'subtitlePrefix' | 'maxLineCount' | 'actions' | 'onPress'
 > {
   destination: Destination;
   /** Zero-based, among all the event's destinations. */

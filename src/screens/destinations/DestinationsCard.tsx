@@ -6,6 +6,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { listRouteBlockers } from '../../domain/route/stops';
+import { useVisitOrdinals } from '../../hooks/places';
+import { useCountValues } from '../../i18n/useCountValues';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
 import { DestinationRow } from './DestinationRow';
@@ -18,12 +20,21 @@ export interface DestinationsCardProps {
 
 /** The destinations section of Event Detail. It renders nothing for an event that has none. */
 export function DestinationsCard({ event }: DestinationsCardProps) {
-  const { t } = useTranslation(['destinations', 'route']);
+  const { t } = useTranslation(['destinations', 'route', 'places']);
   const navigation = useRootNavigation();
+  const getCountValues = useCountValues();
+  const { data: ordinals } = useVisitOrdinals(event);
   if (event.destinations.length === 0) {
     return null;
   }
   const blockers = listRouteBlockers(event);
+
+  function formatVisitOrdinal(destinationId: string): string | undefined {
+    const ordinal = ordinals?.find(entry => entry.destinationId === destinationId)?.ordinal ?? 0;
+    return ordinal > 1
+      ? t('places:visit', { ...getCountValues(ordinal), ordinal: true })
+      : undefined;
+  }
 
   return (
     <Section label={t('title')}>
@@ -33,6 +44,7 @@ export function DestinationsCard({ event }: DestinationsCardProps) {
             key={destination.id}
             destination={destination}
             index={index}
+            subtitlePrefix={formatVisitOrdinal(destination.id)}
             actions={<OpenInMapsButton destination={destination} />}
           />
         ))}

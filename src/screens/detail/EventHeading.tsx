@@ -53,7 +53,7 @@ export function EventHeading({ event }: EventHeadingProps) {
         </View>
         {isDated(event) ? <DateLines event={event} /> : <SomedayLine event={event} />}
       </View>
-      {tagNames.length > 0 && <TagLinks tagNames={tagNames} />}
+      {tagNames.length > 0 && <TagLinks event={event} />}
     </View>
   );
 }

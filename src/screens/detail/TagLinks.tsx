@@ -1,18 +1,32 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import type { EventDetails } from '../../domain/events/eventDraft';
+import { useTagOrdinals } from '../../hooks/places';
 import { useTagsByName } from '../../hooks/tags';
+import { useCountValues } from '../../i18n/useCountValues';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
 import { spacing } from '../../theme';
 
 export interface TagLinksProps {
-  tagNames: readonly string[];
+  event: EventDetails;
 }
 
 /** Each tag opens its events of both lists on Home. */
-export function TagLinks({ tagNames }: TagLinksProps) {
+export function TagLinks({ event }: TagLinksProps) {
+  const { t } = useTranslation('places');
+  const getCountValues = useCountValues();
   const navigation = useRootNavigation();
-  const { data: tags } = useTagsByName(tagNames);
+  const { data: tags } = useTagsByName(event.tagNames);
+  const { data: ordinals } = useTagOrdinals(event);
+
+  function formatLabel(name: string): string {
+    const ordinal = ordinals?.find(entry => entry.tagName === name)?.ordinal ?? 0;
+    return ordinal > 1
+      ? `#${name} · ${t('time', { ...getCountValues(ordinal), ordinal: true })}`
+      : `#${name}`;
+  }
 
   function openTag(name: string) {
     const tagId = tags?.find(tag => tag.name === name)?.id;
@@ -23,8 +37,8 @@ export function TagLinks({ tagNames }: TagLinksProps) {
 
   return (
     <View style={styles.tags}>
-      {tagNames.map(name => (
-        <Chip key={name} label={`#${name}`} onPress={() => openTag(name)} />
+      {event.tagNames.map(name => (
+        <Chip key={name} label={formatLabel(name)} isMultiline onPress={() => openTag(name)} />
       ))}
     </View>
   );

@@ -11,9 +11,9 @@ import { useInsights } from '../../hooks/insights';
 import { useSessionState } from '../../hooks/useSessionState';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CostExportSection } from '../exchange/CostExportSection';
+import { PeriodSelector } from '../shared/PeriodSelector';
 import { CurrencySelector } from './CurrencySelector';
 import { InsightsEmptyState } from './InsightsEmptyState';
-import { PeriodSelector } from './PeriodSelector';
 import { WantSection } from './WantSection';
 import { WentSections } from './WentSections';
 
@@ -28,7 +28,11 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
       <ScreenHeader
         title={t('title')}
         onBack={() => navigation.goBack()}
-        trailing={insights && <PeriodSelector insights={insights} onSelect={setPeriod} />}
+        trailing={
+          insights && (
+            <PeriodSelector period={insights.period} years={insights.years} onSelect={setPeriod} />
+          )
+        }
       />
       {status === 'pending' && <LoadingState />}
       {status === 'error' && <ErrorState onRetry={refetch} />}

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { FigureRow } from '../../components/FigureRow';
-import { NumberBadge } from '../../components/NumberBadge';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { useFormatter } from '../../i18n';
+import { PlacesSection } from '../places/PlacesSection';
 import { Breakdowns } from './Breakdowns';
 import { ChartCard } from './ChartCard';
 import type { InsightsProps } from './InsightsProps';
@@ -14,8 +11,7 @@ import { YearComparison } from './YearComparison';
 export function WentSections({ insights }: InsightsProps) {
   const { t } = useTranslation('insights');
   const { formatMoney, formatNumber } = useFormatter();
-  const { wentTotals, currency } = insights;
-  const { distinctCount, mostVisited } = insights.destinations;
+  const { wentTotals, currency, places, period } = insights;
 
   return (
     <>
@@ -26,8 +22,8 @@ export function WentSections({ insights }: InsightsProps) {
             value: formatNumber(wentTotals.eventCount),
           },
           {
-            label: t('figures.destinations', { count: distinctCount }),
-            value: formatNumber(distinctCount),
+            label: t('figures.destinations', { count: places.length }),
+            value: formatNumber(places.length),
           },
           {
             label: t('spent'),
@@ -37,23 +33,7 @@ export function WentSections({ insights }: InsightsProps) {
       />
       <ChartCard insights={insights} />
       <Breakdowns insights={insights} />
-      {mostVisited.length > 0 && (
-        <Section label={t('mostVisited')}>
-          <RowGroup>
-            {mostVisited.map(({ name, eventCount }, index) => (
-              <Row
-                key={name}
-                accessible
-                leading={
-                  <NumberBadge number={index + 1} variant={index === 0 ? 'filled' : 'muted'} />
-                }
-                title={name}
-                value={t('visitCount', { count: eventCount })}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      {places.length > 0 && <PlacesSection places={places} period={period} />}
       <YearComparison insights={insights} />
     </>
   );

@@ -56,7 +56,7 @@ describe('period', () => {
       genres: [],
       categories: [],
       tags: [],
-      destinations: { distinctCount: 0, mostVisited: [] },
+      places: [],
     });
   });
 

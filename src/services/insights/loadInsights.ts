@@ -4,9 +4,9 @@ import {
   listCategoryTotals,
   listGenreTotals,
   listTagTotals,
-  rankDestinations,
 } from '../../database/repositories/breakdownRepository';
 import { listYearUsages, readPeriodCosts } from '../../database/repositories/insightsRepository';
+import { listPlaces } from '../../database/repositories/placeRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
 import {
@@ -76,6 +76,6 @@ export async function loadInsights(
     genres: await listGenreTotals(database, scope),
     categories: await listCategoryTotals(database, scope),
     tags: await listTagTotals(database, scope),
-    destinations: await rankDestinations(database, period),
+    places: await listPlaces(database, period),
   };
 }

@@ -5,27 +5,28 @@ import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
 import type { InsightsPeriod } from '../../domain/insights/insights';
 import { useFormatter } from '../../i18n';
-import type { InsightsProps } from './InsightsProps';
 
-export interface PeriodSelectorProps extends InsightsProps {
+export interface PeriodSelectorProps {
+  period: InsightsPeriod;
+  years: readonly number[];
   onSelect: (period: InsightsPeriod) => void;
 }
 
-export function PeriodSelector({ insights, onSelect }: PeriodSelectorProps) {
+export function PeriodSelector({ period, years, onSelect }: PeriodSelectorProps) {
   const { t } = useTranslation('insights');
   const { formatYear } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const periods: InsightsPeriod[] = ['allTime', ...insights.years];
+  const periods: InsightsPeriod[] = ['allTime', ...years];
 
-  function formatPeriod(period: InsightsPeriod): string {
-    return period === 'allTime' ? t('allTime') : formatYear(period);
+  function formatPeriod(value: InsightsPeriod): string {
+    return value === 'allTime' ? t('allTime') : formatYear(value);
   }
 
   return (
     <>
       <Chip
-        label={formatPeriod(insights.period)}
-        aria-label={t('periodButton', { period: formatPeriod(insights.period) })}
+        label={formatPeriod(period)}
+        aria-label={t('periodButton', { period: formatPeriod(period) })}
         trailingIcon="menu-down"
         onPress={() => setIsSheetOpen(true)}
       />
@@ -33,8 +34,8 @@ export function PeriodSelector({ insights, onSelect }: PeriodSelectorProps) {
         title={t('period')}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        options={periods.map(period => ({ value: period, label: formatPeriod(period) }))}
-        value={insights.period}
+        options={periods.map(value => ({ value, label: formatPeriod(value) }))}
+        value={period}
         onSelect={onSelect}
       />
     </>

@@ -1,0 +1,33 @@
+export const places = {
+  title: 'Places',
+  placeCount_one: '{{formattedCount}} place',
+  placeCount_other: '{{formattedCount}} places',
+  visitCount_one: '{{formattedCount}} visit',
+  visitCount_other: '{{formattedCount}} visits',
+  mostVisited: 'Most visited',
+  lastVisit: 'Last on {{date}}',
+  markerLabel: '{{visits}} to {{names}}',
+  nameWithOthers: '{{name}} and {{formattedCount}} more',
+  showAll: 'Show all places',
+  unlocatedCount: '{{formattedCount}} not on the map',
+  noCoordinates:
+    'To see a place on a map, edit its event and search for the destination’s address.',
+  empty: {
+    title: 'No places yet',
+    yearTitle: 'No places in {{year}}',
+    message: 'Add a destination to an event you went to, and it appears here.',
+  },
+  visits: {
+    title: 'Visits',
+    emptyTitle: 'No visits left',
+    emptyMessage: 'No Went event of this period has {{name}} as a destination.',
+  },
+  visit_ordinal_one: '{{formattedCount}}st visit',
+  visit_ordinal_two: '{{formattedCount}}nd visit',
+  visit_ordinal_few: '{{formattedCount}}rd visit',
+  visit_ordinal_other: '{{formattedCount}}th visit',
+  time_ordinal_one: '{{formattedCount}}st time',
+  time_ordinal_two: '{{formattedCount}}nd time',
+  time_ordinal_few: '{{formattedCount}}rd time',
+  time_ordinal_other: '{{formattedCount}}th time',
+} as const;

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { countVisits, type Place } from '../../domain/places/place';
+import { useCountValues } from '../../i18n/useCountValues';
+
+/** Returns a function that formats `24 places · 47 visits`. */
+export function usePlacesSummary() {
+  const { t } = useTranslation('places');
+  const getCountValues = useCountValues();
+  return (places: readonly Place[]) =>
+    [
+      t('placeCount', getCountValues(places.length)),
+      t('visitCount', getCountValues(countVisits(places))),
+    ].join(' · ');
+}
