@@ -22,6 +22,11 @@ const DESTINATION_ROWS = {
   chuzenji: ['Lake Chuzenji', 'Chugushi, Nikko, Tochigi', 36.7394, 139.4936],
   odori: ['Odori Park', 'Odori Nishi, Chuo, Sapporo', 43.0599, 141.3475],
   fushimi: ['Fushimi Inari', 'Fukakusa, Fushimi, Kyoto', 34.9671, 135.7727],
+  nishiki: ['Nishiki Market', 'Nakauoyacho, Nakagyo, Kyoto', 35.005, 135.7649],
+  osakaHall: ['Osaka-jo Hall', 'Osakajo 3, Chuo, Osaka', 34.6896, 135.5301],
+  kenrokuen: ['Kenrokuen', 'Kenrokumachi, Kanazawa, Ishikawa', 36.5621, 136.6627],
+  jozenji: ['Jozenji Avenue', 'Kokubuncho, Aoba, Sendai', 38.2655, 140.8672],
+  marineMesse: ['Marine Messe', 'Okihamamachi, Hakata, Fukuoka', 33.6075, 130.4017],
   alfama: ['Alfama', 'Santa Maria Maior, Lisbon', 38.7114, -9.1301],
   belem: ['Belém Tower', 'Avenida Brasília, Lisbon', 38.6916, -9.216],
 } satisfies Record<string, [name: string, address: string, lat: number, lng: number]>;
