@@ -72,8 +72,11 @@ test('import: preview, reasons, success and nothing new', async ({ page }) => {
   );
 
   await tapButton(page, translate('exchange:import.selectAll.description', { groupName }));
-  await getSubmitButton(page, 4).tap();
-  await captureWhenVisible(getCard(page, 'Cherry blossoms in Kyoto'), 'exchange-added');
+  const name = translate('exchange:import.everyDate', { title: '夏祭り 🏮' });
+  await page.getByRole('checkbox', { name }).tap();
+  await getSubmitButton(page, 6).tap();
+  await getCard(page, 'Midnight Radio at the Dome').waitFor();
+  await captureScreen(page, 'exchange-added');
 
   await waitForSnackbarTimeout(page);
   await openImport(page, seasonText);
