@@ -25,7 +25,10 @@ export async function insertRows<Table extends keyof DatabaseSchema>(
   for (const batch of splitIntoBatches<Record<string, unknown>>(rows)) {
     const placeholders = batch.map(() => rowPlaceholder).join(', ');
     const statement = `insert into "${table}" (${columnList}) values ${placeholders}`;
-    const parameters = batch.flatMap(row => columns.map(column => row[column]));
+    const parameters: unknown[] = [];
+    for (const row of batch) {
+      parameters.push(...columns.map(column => row[column]));
+    }
     await database.executeQuery(CompiledQuery.raw(statement, parameters));
   }
 }

@@ -11,9 +11,13 @@ export function encodeBooleans<Entity extends object>(entity: Entity): WithInteg
   return row as WithIntegerBooleans<Entity>;
 }
 
+export function listBooleanFields(schema: z.ZodObject): string[] {
+  return Object.keys(pickBy(schema.shape, field => field instanceof z.ZodBoolean));
+}
+
 /** Returns the inverse of `encodeBooleans` for the rows of `schema`. */
 export function createBooleanDecoder<Schema extends z.ZodObject>(schema: Schema) {
-  const columns = Object.keys(pickBy(schema.shape, field => field instanceof z.ZodBoolean));
+  const columns = listBooleanFields(schema);
   return (row: Record<string, unknown>) =>
     ({ ...row, ...mapValues(pick(row, columns), Boolean) }) as z.infer<Schema>;
 }

@@ -12,13 +12,17 @@ export interface ArchiveEntry {
 /** Receives the completed fraction of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-/** Zip files, handled by path so that their bytes stay outside JavaScript on a phone. */
+/**
+ * Zip files, handled by path so that their bytes stay outside JavaScript on a phone. After `signal`
+ * aborts, a method either completes or rejects and leaves partial files.
+ */
 export interface Archiver {
   /** Puts the contents of `sourceDirectory` at the archive root. Replaces `archivePath`. */
   createArchive(
     sourceDirectory: string,
     archivePath: string,
     onProgress: ProgressListener,
+    signal?: AbortSignal,
   ): Promise<void>;
   /** Rejects when the file is not a readable zip archive. */
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
@@ -31,5 +35,6 @@ export interface Archiver {
     entryPaths: readonly string[],
     targetDirectory: string,
     onProgress: ProgressListener,
+    signal?: AbortSignal,
   ): Promise<void>;
 }

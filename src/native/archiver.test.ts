@@ -93,3 +93,20 @@ test('extracts only the selected entries', async () => {
     entries: ['data.json', 'photos'],
   });
 });
+
+test('passes the abort signal to zip', async () => {
+  const { signal } = new AbortController();
+  zip.mockResolvedValue('/backup.zip');
+
+  await archiver.createArchive('/staging', '/backup.zip', jest.fn(), signal);
+
+  expect(zip.mock.calls[0][2].signal).toBe(signal);
+});
+
+test('passes the abort signal to unzip', async () => {
+  const { signal } = new AbortController();
+
+  await archiver.extractEntries('/backup.zip', ['data.json'], '/staging', jest.fn(), signal);
+
+  expect(unzip.mock.calls[0][2].signal).toBe(signal);
+});

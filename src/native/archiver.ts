@@ -25,12 +25,13 @@ export function createArchiver(
   fileStorage: Pick<FileStorage, 'deletePath' | 'pathExists' | 'getFileSize'>,
 ): Archiver {
   return {
-    async createArchive(sourceDirectory, archivePath, onProgress) {
+    async createArchive(sourceDirectory, archivePath, onProgress, signal) {
       // Android adds to an existing archive instead of replacing it.
       await fileStorage.deletePath(archivePath);
       const sourceBytes = await getDirectorySize(sourceDirectory);
       // Most bytes are JPEG data, which a higher compression level does not shrink.
-      const completion = zip(sourceDirectory, archivePath, BEST_SPEED).then(() => 'completed');
+      const options = { compressionLevel: BEST_SPEED, signal };
+      const completion = zip(sourceDirectory, archivePath, options).then(() => 'completed');
       // Android's progress events count a subdirectory as one step, so this polls the file's size.
       while ((await Promise.race([completion, delay(POLL_INTERVAL_MS)])) !== 'completed') {
         if (await fileStorage.pathExists(archivePath)) {
@@ -45,11 +46,11 @@ export function createArchiver(
       return entries.map(entry => ({ ...entry, path: getExtractedPath(entry.path) }));
     },
 
-    async extractEntries(archivePath, entryPaths, targetDirectory, onProgress) {
+    async extractEntries(archivePath, entryPaths, targetDirectory, onProgress, signal) {
       // Progress events are global, which suffices because archive operations never overlap.
       const subscription = subscribe(({ progress }) => onProgress(progress));
       try {
-        await unzip(archivePath, targetDirectory, { entries: [...entryPaths] });
+        await unzip(archivePath, targetDirectory, { entries: [...entryPaths], signal });
       } finally {
         subscription.remove();
       }

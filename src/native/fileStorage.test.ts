@@ -1,8 +1,18 @@
-import { copyFile, exists, getFSInfo, moveFile, readFile, stat, unlink } from 'react-native-fs';
+import {
+  appendFile,
+  copyFile,
+  exists,
+  getFSInfo,
+  moveFile,
+  readFile,
+  stat,
+  unlink,
+} from 'react-native-fs';
 
 import { fileStorage } from './fileStorage';
 
 jest.mock('react-native-fs', () => ({
+  appendFile: jest.fn(),
   copyFile: jest.fn(),
   exists: jest.fn(),
   getFSInfo: jest.fn(),
@@ -34,6 +44,18 @@ function mockFiles(files) {
   });
   return files;
 }
+
+test('appends a long text as UTF-8, in parts', async () => {
+  const text = 'a夏🎆'.repeat(30_000);
+
+  await fileStorage.appendText('/data.json', text);
+
+  const parts = appendFile.mock.calls.map(([, content, encoding]) =>
+    Buffer.from(content, encoding),
+  );
+  expect(parts).toHaveLength(2);
+  expect(Buffer.concat(parts).toString()).toBe(text);
+});
 
 test('removes the trailing slash from the temporary directory', () => {
   expect(fileStorage.temporaryDirectory).toBe('/container/tmp');

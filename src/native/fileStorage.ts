@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { trimEnd } from 'es-toolkit';
 import { Platform } from 'react-native';
 import {
@@ -23,7 +23,23 @@ import type { FileStorage } from '../interfaces/FileStorage';
 import { convertPathToUri } from './fileUri';
 
 const TEXT_PART_BYTES = 8 * 1024 ** 2;
+const APPENDED_PART_BYTES = 192 * 1024;
 const MAX_CONTINUATION_BYTES = 3;
+
+/** Hermes has this global, but React Native's types omit it. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
+/**
+ * The library takes Base64, which JavaScript encodes, so each part is a separate call. Its own
+ * `utf8` encoding takes four times as long.
+ */
+async function appendText(path: string, text: string): Promise<void> {
+  const bytes = new TextEncoder().encode(text);
+  for (let offset = 0; offset < bytes.length; offset += APPENDED_PART_BYTES) {
+    const part = bytes.subarray(offset, offset + APPENDED_PART_BYTES);
+    await appendFile(path, fromByteArray(part), 'base64');
+  }
+}
 
 async function deletePath(path: string): Promise<void> {
   if (await exists(path)) {
@@ -92,7 +108,7 @@ export const fileStorage: FileStorage = {
   listDirectory: directory => readdir(directory),
   readBytes: async path => toByteArray(await readFile(path, 'base64')),
   writeText: (path, text) => writeFile(path, text, 'utf8'),
-  appendText: (path, text) => appendFile(path, text, 'utf8'),
+  appendText,
   deletePath,
   getFileUri: convertPathToUri,
 

@@ -84,6 +84,11 @@ export function parseDataFile(files: ArchiveFiles): BackupData {
   return JSON.parse(files['data.json'] ?? '') as BackupData;
 }
 
+/** Creates a backup, and resolves with its `data.json`. */
+export async function readBackupData(context: ServiceContext): Promise<BackupData> {
+  return parseDataFile(readArchive((await createBackup(context, noop)).path));
+}
+
 export function editDataFile(
   files: ArchiveFiles,
   editData: (data: BackupData) => unknown,

@@ -38,14 +38,27 @@ export async function readStorageSnapshot({ sqlDriver, fileStorage }: Storage) {
 
 /**
  * The part of the snapshot that a restore reproduces. A restore renames the files and sets
- * the backup dates, so this has each file's bytes in place of its name, and neither date.
+ * the backup dates, so this has each file's bytes in place of its name, and neither date. The
+ * server URLs stay with the device.
  */
 export async function readRestorableData(storage: Storage) {
   const { tables, files } = await readStorageSnapshot(storage);
-  const { photo = [], attachment = [], settings = [], ...otherTables } = tables;
+  const {
+    event = [],
+    recurrence = [],
+    photo = [],
+    attachment = [],
+    settings = [],
+    ...otherTables
+  } = tables;
   return {
     ...otherTables,
-    settings: settings.map(({ lastBackupAt, firstUnbackedChangeDate, ...row }) => row),
+    // A restore keeps the order of `creationIndex`, and closes its gaps.
+    event: event.map(({ creationIndex, ...row }) => row),
+    recurrence: recurrence.map(row => ({ ...row, template: JSON.parse(String(row.template)) })),
+    settings: settings.map(
+      ({ lastBackupAt, firstUnbackedChangeDate, addressServerUrl, routeServerUrl, ...row }) => row,
+    ),
     photo: photo.map(({ fileUri, thumbnailUri, ...row }) => ({
       ...row,
       fileBytes: files[`photos/${String(fileUri)}`],

@@ -1,49 +1,20 @@
 import { groupBy } from 'es-toolkit';
 import { sql, type Insertable } from 'kysely';
 
-import {
-  backupRowSchemas,
-  countRows,
-  selectUserGenres,
-  type BackupRow,
-  type BackupTables,
-} from '../../domain/backup/backupData';
+import { countRows, selectUserGenres, type BackupTables } from '../../domain/backup/backupData';
 import type { DataCounts } from '../../domain/backup/summary';
 import { CHILD_TABLE_NAMES, type ChildRow } from '../../domain/events/childTables';
 import { createBatchRunner } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { insertRows } from '../batching';
-import { decodeEventColumns, encodeEventColumns } from '../eventColumns';
+import { encodeEventColumns } from '../eventColumns';
 import type { Database, DatabaseSchema } from '../schema';
-import { deleteChildRows, insertChildRows, readChildRows } from './childRepository';
-import { toGenre } from './genreRepository';
-import { toRecurrence, toRecurrenceRow } from './recurrenceRepository';
+import { deleteChildRows, insertChildRows } from './childRepository';
+import { toRecurrenceRow } from './recurrenceRepository';
 import { toTagRow } from './tagRepository';
 
 /** A table precedes those that it refers to, so that no deletion cascades. */
 const CLEARED_TABLES = ['editorDraft', 'event', 'recurrence', 'tag'] as const;
-
-/** Reads every row without its derived columns. The transaction makes them one snapshot. */
-export async function readAllTables(transaction: Database): Promise<BackupTables> {
-  const genres = await transaction.selectFrom('genre').selectAll().execute();
-  const recurrences = await transaction.selectFrom('recurrence').selectAll().execute();
-  return {
-    genres: genres.map(toGenre),
-    tags: await transaction.selectFrom('tag').select(['id', 'name']).execute(),
-    recurrences: recurrences.map(toRecurrence),
-    events: await readEvents(transaction),
-    ...(await readChildRows(transaction, CHILD_TABLE_NAMES)),
-  };
-}
-
-async function readEvents(database: Database): Promise<BackupRow<'events'>[]> {
-  const rows = await database
-    .selectFrom('event')
-    .select(backupRowSchemas.events.keyof().options)
-    .orderBy('creationIndex')
-    .execute();
-  return rows.map(row => ({ ...row, ...decodeEventColumns(row) }));
-}
 
 export async function countStoredData(database: Database): Promise<DataCounts> {
   const rowCount = database.fn.countAll<number>().as('rowCount');

@@ -31,21 +31,21 @@ const ROW_ENCODERS: {
   checklistItems: encodeBooleans,
 };
 
-/** Reads the rows of `eventIds`, or of all events, without their derived columns. */
+/** Reads the rows of `eventIds` without their derived columns. */
 export async function readChildRows<Table extends ChildTableName>(
   database: Database,
   tables: readonly Table[],
-  eventIds?: readonly string[],
+  eventIds: readonly string[],
 ): Promise<Pick<ChildRows, Table>> {
   async function readTableEntry(table: ChildTableName) {
     const { sqlName, rowSchema } = CHILD_TABLES[table];
-    const allRows = database
+    const rows = await database
       .selectFrom(sqlName)
       .select(rowSchema.keyof().options)
+      .where('eventId', 'in', toValueList(eventIds))
       .orderBy('eventId')
-      .orderBy('order');
-    const query = eventIds ? allRows.where('eventId', 'in', toValueList(eventIds)) : allRows;
-    const rows = await query.execute();
+      .orderBy('order')
+      .execute();
     return [table, rows.map(createBooleanDecoder(rowSchema))];
   }
 

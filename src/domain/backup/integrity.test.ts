@@ -1,8 +1,8 @@
 import { buildRule } from '../../../test/builders/events';
+import { readBackupData } from '../../../test/support/backupArchives';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { seedEvent } from '../../../test/support/seedData';
 import { seedActivity, seedTrip } from '../../../test/support/trips';
-import { readAllTables } from '../../database/repositories/backupRepository';
 import { BackupError } from './BackupError';
 import { assertIntegrity } from './integrity';
 
@@ -12,7 +12,7 @@ async function createTripTables() {
   const context = await createTestContext();
   await seedActivity(context, await seedTrip(context));
   await seedEvent(context, { list: 'want', recurrence: buildRule({ until: '2027-01-16' }) });
-  const tables = await readAllTables(context.database);
+  const tables = await readBackupData(context);
   const [trip, activity, occurrence] = tables.events;
   return { tables, trip, activity, occurrence };
 }
@@ -21,33 +21,33 @@ test('accepts an activity of an occurrence', async () => {
   const { tables, activity, occurrence } = await createTripTables();
   activity.tripId = occurrence.id;
 
-  expect(() => assertIntegrity(tables)).not.toThrow();
+  await expect(assertIntegrity(tables)).resolves.toBeUndefined();
 });
 
 test('refuses an activity of an activity', async () => {
   const { tables, trip, occurrence } = await createTripTables();
   trip.tripId = occurrence.id;
 
-  expect(() => assertIntegrity(tables)).toThrow(INVALID_LINK);
+  await expect(assertIntegrity(tables)).rejects.toThrow(INVALID_LINK);
 });
 
 test('refuses an activity that is its own trip', async () => {
   const { tables, activity } = await createTripTables();
   activity.tripId = activity.id;
 
-  expect(() => assertIntegrity(tables)).toThrow(INVALID_LINK);
+  await expect(assertIntegrity(tables)).rejects.toThrow(INVALID_LINK);
 });
 
 test('refuses an activity in another list than its trip', async () => {
   const { tables, activity } = await createTripTables();
   activity.list = 'went';
 
-  expect(() => assertIntegrity(tables)).toThrow(INVALID_LINK);
+  await expect(assertIntegrity(tables)).rejects.toThrow(INVALID_LINK);
 });
 
 test('refuses an activity that belongs to a series', async () => {
   const { tables, activity, occurrence } = await createTripTables();
   activity.recurrenceId = occurrence.recurrenceId;
 
-  expect(() => assertIntegrity(tables)).toThrow(INVALID_LINK);
+  await expect(assertIntegrity(tables)).rejects.toThrow(INVALID_LINK);
 });

@@ -2,6 +2,7 @@ import { last } from 'es-toolkit';
 
 import { CHILD_TABLE_NAMES, CHILD_TABLES } from '../events/childTables';
 import { BUILT_IN_GENRES } from '../genres/builtInGenres';
+import { createYielder } from '../progress';
 import { getTagKey } from '../tags/tag';
 import { findLinkViolation } from '../trips/tripLink';
 import type { BackupRow, BackupTableName, BackupTables } from './backupData';
@@ -14,12 +15,15 @@ function collectIds(rows: readonly { id: string }[]): Set<string> {
   return new Set(rows.map(row => row.id));
 }
 
-function assertUniqueKeys(tables: BackupTables): void {
-  function assertUniqueKey<Table extends BackupTableName>(
+async function assertUniqueKeys(tables: BackupTables): Promise<void> {
+  const yieldIfDue = createYielder();
+
+  async function assertUniqueKey<Table extends BackupTableName>(
     table: Table,
     field: string,
     getKey: KeySelector<Table>,
-  ): void {
+  ): Promise<void> {
+    await yieldIfDue();
     const seenKeys = new Set<string | null>();
     tables[table].forEach((row, index) => {
       const key = getKey(row);
@@ -31,28 +35,31 @@ function assertUniqueKeys(tables: BackupTables): void {
   }
 
   for (const table of ['genres', 'tags', 'recurrences', 'events'] as const) {
-    assertUniqueKey(table, 'id', row => row.id);
+    await assertUniqueKey(table, 'id', row => row.id);
   }
   for (const table of CHILD_TABLE_NAMES) {
     for (const fields of CHILD_TABLES[table].uniqueKeys) {
-      assertUniqueKey(table, last(fields), (row: Record<string, unknown>) =>
+      await assertUniqueKey(table, last(fields), (row: Record<string, unknown>) =>
         fields.map(field => row[field]).join(' '),
       );
     }
   }
-  assertUniqueKey('tags', 'name', tag => getTagKey(tag.name));
-  assertUniqueKey('events', 'occurrenceDate', ({ recurrenceId, occurrenceDate }) =>
+  await assertUniqueKey('tags', 'name', tag => getTagKey(tag.name));
+  await assertUniqueKey('events', 'occurrenceDate', ({ recurrenceId, occurrenceDate }) =>
     occurrenceDate === null ? null : [recurrenceId, occurrenceDate].join(' '),
   );
 }
 
-function assertReferences(tables: BackupTables): void {
-  function assertReference<Table extends BackupTableName>(
+async function assertReferences(tables: BackupTables): Promise<void> {
+  const yieldIfDue = createYielder();
+
+  async function assertReference<Table extends BackupTableName>(
     table: Table,
     field: string,
     targetIds: ReadonlySet<string>,
     getKey: KeySelector<Table>,
-  ): void {
+  ): Promise<void> {
+    await yieldIfDue();
     const index = tables[table].map(getKey).findIndex(id => id !== null && !targetIds.has(id));
     if (index >= 0) {
       throw new BackupError({ code: 'danglingReference', location: `${table}[${index}].${field}` });
@@ -63,14 +70,14 @@ function assertReferences(tables: BackupTables): void {
   const recurrenceIds = collectIds(tables.recurrences);
   const eventIds = collectIds(tables.events);
 
-  assertReference('recurrences', 'template.genreId', genreIds, row => row.template.genreId);
-  assertReference('events', 'genreId', genreIds, event => event.genreId);
-  assertReference('events', 'recurrenceId', recurrenceIds, event => event.recurrenceId);
-  assertReference('events', 'parentEventId', eventIds, event => event.parentEventId);
-  assertReference('events', 'tripId', eventIds, event => event.tripId);
-  assertReference('eventTags', 'tagId', collectIds(tables.tags), row => row.tagId);
+  await assertReference('recurrences', 'template.genreId', genreIds, row => row.template.genreId);
+  await assertReference('events', 'genreId', genreIds, event => event.genreId);
+  await assertReference('events', 'recurrenceId', recurrenceIds, event => event.recurrenceId);
+  await assertReference('events', 'parentEventId', eventIds, event => event.parentEventId);
+  await assertReference('events', 'tripId', eventIds, event => event.tripId);
+  await assertReference('eventTags', 'tagId', collectIds(tables.tags), row => row.tagId);
   for (const table of CHILD_TABLE_NAMES) {
-    assertReference(table, 'eventId', eventIds, row => row.eventId);
+    await assertReference(table, 'eventId', eventIds, row => row.eventId);
   }
 }
 
@@ -98,9 +105,9 @@ function assertOneTargetCurrency({ exchangeRates }: BackupTables): void {
 }
 
 /** Checks the constraints that span rows: keys, references, and the invariants of trips and rates. */
-export function assertIntegrity(tables: BackupTables): void {
-  assertUniqueKeys(tables);
-  assertReferences(tables);
+export async function assertIntegrity(tables: BackupTables): Promise<void> {
+  await assertUniqueKeys(tables);
+  await assertReferences(tables);
   assertTripLinks(tables);
   assertOneTargetCurrency(tables);
 }

@@ -66,23 +66,23 @@ export async function parseBackupData(
   const versionedDocument = parseValue(versionedDocumentSchema, document);
   const { schemaVersion, exportedAt, settings, ...tables } = parseValue(
     documentSchema,
-    upgradeDocument(versionedDocument, versionedDocument.schemaVersion),
+    await upgradeDocument(versionedDocument, versionedDocument.schemaVersion),
   );
   const runInBatches = createBatchRunner(countRows(tables), onProgress);
 
   for (const table of BACKUP_TABLE_NAMES) {
+    // The same rules as one function, which zod generates. It reports the same issues.
+    const rowSchema = z.compile(backupRowSchemas[table]);
     const parsedRows: unknown[] = [];
     await runInBatches(tables[table], batch => {
       for (const row of batch) {
-        parsedRows.push(
-          parseValue<unknown>(backupRowSchemas[table], row, [table, parsedRows.length]),
-        );
+        parsedRows.push(parseValue<unknown>(rowSchema, row, [table, parsedRows.length]));
       }
     });
     tables[table] = parsedRows;
   }
 
   const data = { schemaVersion, exportedAt, settings, ...(tables as BackupTables) };
-  assertIntegrity(data);
+  await assertIntegrity(data);
   return data;
 }

@@ -1,3 +1,4 @@
+import type { FileTableName } from '../events/childFiles';
 import { selectUserGenres, type BackupData } from './backupData';
 
 export const COUNTED_ENTITIES = ['events', 'photos', 'attachments', 'tags', 'userGenres'] as const;
@@ -26,12 +27,26 @@ export function listMainEntities(counts: DataCounts) {
   return (['events', 'photos', 'attachments'] as const).filter(name => isCountShown(name, counts));
 }
 
+export function countMissingFiles(
+  fileUris: Record<FileTableName, readonly string[]>,
+  archivedFileNames: Iterable<string>,
+): Pick<BackupSummary, 'missingPhotoCount' | 'missingAttachmentCount'> {
+  const availableNames = new Set(archivedFileNames);
+  const isFileMissing = (fileUri: string) => !availableNames.has(fileUri);
+  return {
+    missingPhotoCount: fileUris.photos.filter(isFileMissing).length,
+    missingAttachmentCount: fileUris.attachments.filter(isFileMissing).length,
+  };
+}
+
 export function summarizeBackup(
   { exportedAt, events, photos, attachments, tags, genres }: BackupData,
   archivedFileNames: Iterable<string>,
 ): BackupSummary {
-  const availableNames = new Set(archivedFileNames);
-  const isFileMissing = (row: { fileUri: string }) => !availableNames.has(row.fileUri);
+  const fileUris = {
+    photos: photos.map(row => row.fileUri),
+    attachments: attachments.map(row => row.fileUri),
+  };
   return {
     exportedAt,
     counts: {
@@ -41,7 +56,6 @@ export function summarizeBackup(
       tags: tags.length,
       userGenres: selectUserGenres(genres).length,
     },
-    missingPhotoCount: photos.filter(isFileMissing).length,
-    missingAttachmentCount: attachments.filter(isFileMissing).length,
+    ...countMissingFiles(fileUris, archivedFileNames),
   };
 }

@@ -1,3 +1,4 @@
+import { createYielder } from '../progress';
 import type { BackupDocument } from './upgrades/DocumentUpgrade';
 import { VERSION_2_STEPS } from './upgrades/version2';
 
@@ -8,10 +9,15 @@ const UPGRADES = [VERSION_2_STEPS];
 export const BACKUP_FORMAT_VERSION = UPGRADES.length + 1;
 
 /** Converts a `document` of `schemaVersion` to the structure of `BACKUP_FORMAT_VERSION`. */
-export function upgradeDocument(document: BackupDocument, schemaVersion: number): BackupDocument {
-  const pendingSteps = UPGRADES.slice(schemaVersion - 1).flat();
-  return {
-    ...pendingSteps.reduce((result, runStep) => runStep(result), document),
-    schemaVersion: BACKUP_FORMAT_VERSION,
-  };
+export async function upgradeDocument(
+  document: BackupDocument,
+  schemaVersion: number,
+): Promise<BackupDocument> {
+  const yieldIfDue = createYielder();
+  let result = document;
+  for (const runStep of UPGRADES.slice(schemaVersion - 1).flat()) {
+    result = runStep(result);
+    await yieldIfDue();
+  }
+  return { ...result, schemaVersion: BACKUP_FORMAT_VERSION };
 }

@@ -1,22 +1,23 @@
 import { intersection, sum } from 'es-toolkit';
 
 import { isDamageError } from '../../database/damage';
-import { readAllTables } from '../../database/repositories/backupRepository';
-import { getSettings } from '../../database/repositories/settingsRepository';
+import { listFileUris } from '../../database/repositories/backupJsonRepository';
+import { countStoredData } from '../../database/repositories/backupRepository';
+import { listReferencedFileNames } from '../../database/repositories/childRepository';
 import {
-  assertDataFileSize,
   DATA_FILE_NAME,
   getBackupFileName,
   PHOTO_DIRECTORY_NAME,
   type BackupPurpose,
 } from '../../domain/backup/archiveLayout';
-import type { BackupData } from '../../domain/backup/backupData';
 import { BackupError } from '../../domain/backup/BackupError';
-import { parseBackupData } from '../../domain/backup/parseBackupData';
-import { summarizeBackup, type BackupSummary } from '../../domain/backup/summary';
-import { BACKUP_FORMAT_VERSION } from '../../domain/backup/upgradeDocument';
-import { listOwnedFileNames } from '../../domain/events/childFiles';
-import { mapWithProgress, scaleProgress } from '../../domain/progress';
+import { countMissingFiles, type BackupSummary } from '../../domain/backup/summary';
+import {
+  addAbortCheck,
+  mapWithProgress,
+  scaleProgress,
+  throwIfAborted,
+} from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { listPhotoFiles } from '../photos/photoFiles';
 import { getPhotoPath } from '../photos/photoPaths';
@@ -31,23 +32,30 @@ export interface BackupFile extends BackupSummary {
   sizeBytes: number;
 }
 
-/** Applies the checks of a restore, so that no archive is written that a restore would refuse. */
-async function readSnapshot(
-  { database, clock }: StorageContext,
+/** Writes `data.json`, and resolves with the counts and file names of the same transaction. */
+function writeSnapshot(
+  { database, fileStorage, clock }: StorageContext,
+  path: string,
   onProgress: ProgressListener,
-): Promise<BackupData> {
-  const snapshot = await database
+) {
+  return database
     .transaction()
-    .execute(async transaction => ({
-      schemaVersion: BACKUP_FORMAT_VERSION,
-      exportedAt: clock.getCurrentTime().toISOString(),
-      settings: await getSettings(transaction),
-      ...(await readAllTables(transaction)),
-    }))
+    .execute(async transaction => {
+      const exportedAt = clock.getCurrentTime().toISOString();
+      await writeDataFile(transaction, fileStorage, { path, exportedAt }, onProgress);
+      return {
+        exportedAt,
+        counts: await countStoredData(transaction),
+        referencedNames: await listReferencedFileNames(transaction),
+        fileUris: {
+          photos: await listFileUris(transaction, 'photos'),
+          attachments: await listFileUris(transaction, 'attachments'),
+        },
+      };
+    })
     .catch((error: unknown) => {
       throw isDamageError(error) ? new BackupError({ code: 'databaseDamaged' }) : error;
     });
-  return parseBackupData(snapshot, onProgress);
 }
 
 async function writeArchiveContents(
@@ -60,12 +68,13 @@ async function writeArchiveContents(
   const photoDirectory = `${contentDirectory}/${PHOTO_DIRECTORY_NAME}`;
   await fileStorage.createDirectory(photoDirectory);
 
-  const data = await readSnapshot(context, scaleProgress(onProgress, 0, 0.3));
-  await writeDataFile(fileStorage, dataPath, data, scaleProgress(onProgress, 0.3, 0.5));
+  const { exportedAt, counts, referencedNames, fileUris } = await writeSnapshot(
+    context,
+    dataPath,
+    scaleProgress(onProgress, 0, 0.5),
+  );
   const dataBytes = await fileStorage.getFileSize(dataPath);
-  assertDataFileSize(dataBytes);
 
-  const referencedNames = listOwnedFileNames(data);
   const storedNames = intersection(await listPhotoFiles(fileStorage), referencedNames);
   const photoSizes = await mapWithProgress(
     storedNames,
@@ -80,14 +89,18 @@ async function writeArchiveContents(
     name => fileStorage.copyFile(getPhotoPath(fileStorage, name), `${photoDirectory}/${name}`),
     scaleProgress(onProgress, 0.6, 1),
   );
-  return summarizeBackup(data, fileNames);
+  return { exportedAt, counts, ...countMissingFiles(fileUris, fileNames) };
 }
 
-/** Writes an archive of all data. A photo file that is missing or empty is left out. */
+/**
+ * Writes an archive of all data. A photo file that is missing or empty is left out. After `signal`
+ * aborts, it rejects and leaves no file.
+ */
 export function createBackup(
   context: StorageContext & Pick<ServiceContext, 'archiver'>,
   onProgress: ProgressListener,
   purpose: BackupPurpose = 'regular',
+  signal?: AbortSignal,
 ): Promise<BackupFile> {
   const { fileStorage, archiver } = context;
 
@@ -96,13 +109,14 @@ export function createBackup(
     const summary = await writeArchiveContents(
       context,
       contentDirectory,
-      scaleProgress(onProgress, 0, 0.5),
+      scaleProgress(addAbortCheck(onProgress, signal), 0, 0.5),
     );
 
     const name = getBackupFileName(new Date(summary.exportedAt), purpose);
     const path = `${stagingDirectory}/${name}`;
-    await archiver.createArchive(contentDirectory, path, scaleProgress(onProgress, 0.5, 1));
+    await archiver.createArchive(contentDirectory, path, scaleProgress(onProgress, 0.5, 1), signal);
     await fileStorage.deletePath(contentDirectory);
+    throwIfAborted(signal);
     return { ...summary, path, name, sizeBytes: await fileStorage.getFileSize(path) };
   });
 }

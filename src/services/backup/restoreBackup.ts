@@ -8,7 +8,12 @@ import type { BackupData, BackupRow } from '../../domain/backup/backupData';
 import type { FileTableName } from '../../domain/events/childFiles';
 import { createId } from '../../domain/ids';
 import { createPhotoFileNames } from '../../domain/photos/photo';
-import { mapWithProgress, scaleProgress } from '../../domain/progress';
+import {
+  addAbortCheck,
+  createYielder,
+  mapWithProgress,
+  scaleProgress,
+} from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { FileStorage } from '../../interfaces/FileStorage';
 import { extendOpenEndedSeries } from '../events/extendOpenEndedSeries';
@@ -27,6 +32,15 @@ import type { StorageContext } from '../ServiceContext';
 import { discardStagedFiles } from './backupStorage';
 import type { StagedRestore } from './stageRestore';
 
+/** The progress at which a restore commits. A later abort has no effect. */
+export const RESTORE_COMMIT_PROGRESS = 0.9;
+
+/** The listeners of the steps before and after the commit. */
+interface RestoreListeners {
+  onWriteProgress: ProgressListener;
+  onCleanupProgress: ProgressListener;
+}
+
 /**
  * Moves the staged files into the photo directory, and resolves with the data that refers to them.
  * Every row gets new names, even if its files are missing, so that it shares a file with no other.
@@ -37,6 +51,7 @@ async function installFiles(
   onProgress: ProgressListener,
 ): Promise<BackupData> {
   const installedPathsByName = new Map<string, string>();
+  const yieldIfDue = createYielder();
 
   async function installFile(archivedName: string, newName: string): Promise<void> {
     const stagedPath = photoPathsByName.get(archivedName);
@@ -51,6 +66,8 @@ async function installFiles(
   }
 
   async function installPhoto(photo: BackupRow<'photos'>): Promise<BackupRow<'photos'>> {
+    // A photo without files makes no file system call, which would yield.
+    await yieldIfDue();
     const newNames = createPhotoFileNames(createId());
     const hasThumbnail = photoPathsByName.has(photo.thumbnailUri);
     await installFile(photo.fileUri, newNames.fileUri);
@@ -88,25 +105,27 @@ async function writeRows(
     lastBackupAt: data.exportedAt,
     firstUnbackedChangeDate: null,
   });
+  // The last abort check before the commit.
+  onProgress(1);
 }
 
 async function replaceData(
   context: StorageContext,
   staged: StagedRestore,
-  onProgress: ProgressListener,
+  { onWriteProgress, onCleanupProgress }: RestoreListeners,
 ): Promise<void> {
   const { database, fileStorage } = context;
   // Afterwards, each file without a row belongs to the replaced data or to a failed restore.
   await recoverUnreferencedFiles(context);
   try {
-    const data = await installFiles(fileStorage, staged, scaleProgress(onProgress, 0, 0.3));
+    const data = await installFiles(fileStorage, staged, scaleProgress(onWriteProgress, 0, 0.3));
     await database
       .transaction()
-      .execute(transaction => writeRows(transaction, data, scaleProgress(onProgress, 0.3, 0.9)));
+      .execute(transaction => writeRows(transaction, data, scaleProgress(onWriteProgress, 0.3, 1)));
   } finally {
     // The transaction has already ended, and the next launch recovers any file that remains.
     await listUnreferencedFiles(context)
-      .then(names => deletePhotoFiles(fileStorage, names, scaleProgress(onProgress, 0.9, 1)))
+      .then(names => deletePhotoFiles(fileStorage, names, onCleanupProgress))
       .catch(context.reportError);
   }
 }
@@ -115,14 +134,14 @@ async function replaceData(
 async function replaceDamagedData(
   context: ReplacementContext,
   staged: StagedRestore,
-  onProgress: ProgressListener,
+  { onWriteProgress, onCleanupProgress }: RestoreListeners,
 ): Promise<void> {
   const { fileStorage, reportError } = context;
   const oldNames = await listPhotoFiles(fileStorage);
   try {
-    const data = await installFiles(fileStorage, staged, scaleProgress(onProgress, 0, 0.3));
+    const data = await installFiles(fileStorage, staged, scaleProgress(onWriteProgress, 0, 0.3));
     await replaceDamagedDatabase(context, transaction =>
-      writeRows(transaction, data, scaleProgress(onProgress, 0.3, 0.9)),
+      writeRows(transaction, data, scaleProgress(onWriteProgress, 0.3, 1)),
     );
   } catch (error) {
     await listPhotoFiles(fileStorage)
@@ -131,25 +150,31 @@ async function replaceDamagedData(
     throw error;
   }
   const backedUpNames = intersection(oldNames, [...staged.photoPathsByName.keys()]);
-  await deletePhotoFiles(fileStorage, backedUpNames, scaleProgress(onProgress, 0.9, 1))
+  await deletePhotoFiles(fileStorage, backedUpNames, onCleanupProgress)
     .then(() => recoverUnreferencedFiles(context))
     .catch(reportError);
 }
 
 /**
  * Replaces all data. No current file changes before the transaction commits, so an interruption
- * leaves the old data or the new. A rejection always means that the old data is intact.
+ * leaves the old data or the new. A rejection, as after `signal` aborts, always means that the old
+ * data is intact.
  */
 export async function restoreBackup(
   context: ReplacementContext,
   staged: StagedRestore,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<void> {
+  const listeners = {
+    onWriteProgress: scaleProgress(addAbortCheck(onProgress, signal), 0, RESTORE_COMMIT_PROGRESS),
+    onCleanupProgress: scaleProgress(onProgress, RESTORE_COMMIT_PROGRESS, 1),
+  };
   try {
     await context.storageMutex.runExclusive(() =>
       staged.currentCounts === null
-        ? replaceDamagedData(context, staged, onProgress)
-        : replaceData(context, staged, onProgress),
+        ? replaceDamagedData(context, staged, listeners)
+        : replaceData(context, staged, listeners),
     );
   } finally {
     await discardStagedFiles(context, 'restore');

@@ -7,7 +7,7 @@ import type { BackupData } from '../../domain/backup/backupData';
 import { BackupError } from '../../domain/backup/BackupError';
 import { parseBackupData } from '../../domain/backup/parseBackupData';
 import { summarizeBackup, type BackupSummary, type DataCounts } from '../../domain/backup/summary';
-import { scaleProgress } from '../../domain/progress';
+import { addAbortCheck, scaleProgress, throwIfAborted } from '../../domain/progress';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { PickedFile } from '../../interfaces/FileExchange';
 import type { ServiceContext } from '../ServiceContext';
@@ -34,6 +34,7 @@ async function extractArchive(
   file: PickedFile,
   targetDirectory: string,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<ArchiveLayout> {
   const archiveEntries = await archiver.listEntries(file.path).catch((error: unknown) => {
     reportError(error);
@@ -47,8 +48,9 @@ async function extractArchive(
 
   const entryPaths = [layout.dataEntry.path, layout.photoDirectory];
   await archiver
-    .extractEntries(file.path, entryPaths, targetDirectory, onProgress)
+    .extractEntries(file.path, entryPaths, targetDirectory, onProgress, signal)
     .catch((error: unknown) => {
+      throwIfAborted(signal);
       reportError(error);
       throw new BackupError({ code: 'damaged' });
     });
@@ -57,12 +59,13 @@ async function extractArchive(
 
 /**
  * Extracts and validates `file`, then deletes it. No stored data changes.
- * @throws BackupError when the file cannot be restored.
+ * @throws BackupError when the file cannot be restored, and AbortError after `signal` aborts.
  */
 export async function stageRestore(
   context: RestoreContext,
   file: PickedFile,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<StagedRestore> {
   const { database, fileStorage } = context;
   try {
@@ -76,12 +79,13 @@ export async function stageRestore(
         archive,
         contentDirectory,
         scaleProgress(onProgress, 0, 0.6),
+        signal,
       );
       await fileStorage.deletePath(archive.path);
 
       const data = await parseBackupData(
         await readDataFile(fileStorage, `${contentDirectory}/${layout.dataEntry.path}`),
-        scaleProgress(onProgress, 0.6, 1),
+        scaleProgress(addAbortCheck(onProgress, signal), 0.6, 1),
       );
       const photoPathsByName = new Map(
         [...layout.photoEntriesByName].map(([name, { path }]) => [
@@ -89,12 +93,16 @@ export async function stageRestore(
           `${contentDirectory}/${path}`,
         ]),
       );
+      const currentCounts = (await isDatabaseDamaged(database))
+        ? null
+        : await countStoredData(database);
+      throwIfAborted(signal);
       return {
         ...summarizeBackup(data, photoPathsByName.keys()),
         fileName: file.name,
         data,
         photoPathsByName,
-        currentCounts: (await isDatabaseDamaged(database)) ? null : await countStoredData(database),
+        currentCounts,
       };
     });
   } catch (error) {

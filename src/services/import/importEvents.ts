@@ -1,11 +1,9 @@
 import { compact, sumBy, zip } from 'es-toolkit';
 
+import { measureBackupRows } from '../../database/repositories/backupJsonRepository';
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
 import { writeEvents } from '../../database/repositories/eventWriteRepository';
-import {
-  estimateDataFileBytes,
-  findStoredImportKeys,
-} from '../../database/repositories/importRepository';
+import { findStoredImportKeys } from '../../database/repositories/importRepository';
 import type { Database } from '../../database/schema';
 import type { EventRecord } from '../../domain/events/event';
 import { applyFileEdit } from '../../domain/import/applyFileEdit';
@@ -54,7 +52,7 @@ async function planAdditions(
   // Ascending ids append to each index, instead of rewriting its pages in every batch.
   const eventIds = newCandidates.map(createId).sort();
   const addedEvents: EventRecord[] = [];
-  let estimatedBytes = await estimateDataFileBytes(database);
+  let estimatedBytes = (await measureBackupRows(database)).sizeBytes;
   const runInBatches = createBatchRunner(newCandidates.length, onProgress);
   await runInBatches(zip(eventIds, newCandidates), batch => {
     const events = batch.map(([id, candidate]) => createImportedEvent(id, candidate, defaults));

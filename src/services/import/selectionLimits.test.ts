@@ -1,11 +1,11 @@
 import { noop, range, sumBy } from 'es-toolkit';
 
 import { buildCalendarText, buildEventText } from '../../../test/builders/calendars';
+import { readBackupData } from '../../../test/support/backupArchives';
 import { importCalendarText, previewCalendarText } from '../../../test/support/calendarFiles';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { failStatement } from '../../../test/support/queryInspection';
-import { readAllTables } from '../../database/repositories/backupRepository';
-import { estimateDataFileBytes } from '../../database/repositories/importRepository';
+import { measureBackupRows } from '../../database/repositories/backupJsonRepository';
 import { estimateEventBytes } from '../../domain/import/selectionLimits';
 import { importEvents } from './importEvents';
 
@@ -43,15 +43,15 @@ describe('the estimate of the size of data.json', () => {
   );
 
   async function measureTableBytes() {
-    return Buffer.byteLength(JSON.stringify(await readAllTables(context.database)));
+    return Buffer.byteLength(JSON.stringify(await readBackupData(context)));
   }
 
   test('is within 5% for stored data', async () => {
     await importCalendarText(context, text);
 
-    const ratio = (await estimateDataFileBytes(context.database)) / (await measureTableBytes());
+    const { sizeBytes } = await measureBackupRows(context.database);
 
-    expect(ratio).toBeCloseTo(1, 1);
+    expect(sizeBytes / (await measureTableBytes())).toBeCloseTo(1, 1);
   });
 
   test('is an upper bound for new events', async () => {

@@ -1,10 +1,9 @@
+import { readBackupData } from '../../../../test/support/backupArchives';
 import { createTestContext } from '../../../../test/support/createTestContext';
 import { createVersion1Driver } from '../../../../test/support/version1Database';
-import { readAllTables } from '../../repositories/backupRepository';
 
 async function readMigratedTables() {
-  const { database } = await createTestContext({ sqlDriver: createVersion1Driver() });
-  return readAllTables(database);
+  return readBackupData(await createTestContext({ sqlDriver: createVersion1Driver() }));
 }
 
 test('gives each event of version 1 a null endTime', async () => {
