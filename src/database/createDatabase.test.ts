@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 
+import { SqlJsDriver } from '../../test/fakes/SqlJsDriver';
 import { createTestContext } from '../../test/support/createTestContext';
 import { failStatement } from '../../test/support/queryInspection';
+import { createDatabase } from './createDatabase';
 import { getSettings, updateSettings } from './repositories/settingsRepository';
 
 const TEMP_STORE_MEMORY = 2;
@@ -39,6 +41,16 @@ test('keeps temporary data in memory on a reopened connection', async () => {
   await Promise.allSettled([failAfterUpdate(database)]);
 
   expect(await readTempStore(database)).toBe(TEMP_STORE_MEMORY);
+});
+
+test('requests full synchronization with the write-ahead log', async () => {
+  const sqlDriver = new SqlJsDriver();
+  const executeSql = jest.spyOn(sqlDriver, 'execute');
+
+  await sql`SELECT 1`.execute(createDatabase(sqlDriver));
+
+  expect(executeSql).toHaveBeenCalledWith('PRAGMA synchronous = FULL', []);
+  expect(executeSql).toHaveBeenCalledWith('PRAGMA journal_mode = WAL', []);
 });
 
 test('hides the writes of a failing transaction from a concurrent query', async () => {

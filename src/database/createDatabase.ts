@@ -16,12 +16,31 @@ import type { StatementListener } from './statementTracking';
 /** With 10,000 events, a search or Insights reads more pages than the default of 2,000 KiB holds. */
 const MAX_PAGE_CACHE_KIB = 24_000;
 
+/** A restore grows the log to the size of the database. */
+const MAX_IDLE_LOG_BYTES = 4_000_000;
+
+const CONNECTION_PRAGMAS = [
+  'foreign_keys = ON',
+  // Android 8 to 12 give SQLite no writable temporary directory, so a statement whose journal or
+  // sort spills to a file would fail with a disk I/O error.
+  'temp_store = MEMORY',
+  `cache_size = -${MAX_PAGE_CACHE_KIB}`,
+  // Under WAL the phone's build defaults to NORMAL, with which a power loss can undo a commit.
+  'synchronous = FULL',
+];
+
+/** A commit syncs one file instead of two. */
+const WAL_PRAGMAS = ['journal_mode = WAL', `journal_size_limit = ${MAX_IDLE_LOG_BYTES}`];
+
 /** Serializes queries and transactions on the only connection. */
 class SingleConnectionDriver implements Driver, DatabaseConnection {
   private readonly mutex = new Mutex();
   private isOpen = false;
 
-  constructor(private readonly connection: SqlConnection) {}
+  constructor(
+    private readonly connection: SqlConnection,
+    private readonly pragmas: readonly string[],
+  ) {}
 
   init(): Promise<void> {
     return Promise.resolve();
@@ -88,11 +107,9 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   private async reopenConnection(): Promise<void> {
     await this.connection.close();
     await this.connection.open();
-    await this.connection.execute('PRAGMA foreign_keys = ON', []);
-    // Android 8 to 12 give SQLite no writable temporary directory, so a statement whose journal or
-    // sort spills to a file would fail with a disk I/O error.
-    await this.connection.execute('PRAGMA temp_store = MEMORY', []);
-    await this.connection.execute(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`, []);
+    for (const pragma of this.pragmas) {
+      await this.connection.execute(`PRAGMA ${pragma}`, []);
+    }
     this.isOpen = true;
   }
 }
@@ -122,12 +139,14 @@ export function createDatabase(
   sqlDriver: SqlDriver,
   onStatement?: StatementListener,
 ): RootDatabase {
-  const driver = new SingleConnectionDriver(sqlDriver);
+  const driver = new SingleConnectionDriver(sqlDriver, [...CONNECTION_PRAGMAS, ...WAL_PRAGMAS]);
 
   async function replaceFile(writeData: (newDatabase: Database) => Promise<void>): Promise<void> {
     const replacement = await sqlDriver.createReplacement();
+    // Without WAL every commit is in the one file that commitReplacement renames.
+    const replacementDriver = new SingleConnectionDriver(replacement, CONNECTION_PRAGMAS);
     try {
-      await writeData(createKysely(new SingleConnectionDriver(replacement), onStatement));
+      await writeData(createKysely(replacementDriver, onStatement));
     } finally {
       await replacement.close();
     }

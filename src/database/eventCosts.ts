@@ -21,7 +21,7 @@ const IS_OWN_OR_ACTIVITY_ITEM = sql<SqlBool>`budgetItem.eventId IN (
 )`;
 
 /** The id of the event or of its trip, or null if that has no rate. */
-export const RATE_OWNER_ID = sql<string | null>`(
+const RATE_OWNER_ID = sql<string | null>`(
   SELECT eventId FROM exchangeRate WHERE eventId = coalesce(event.tripId, event.id)
 )`;
 

@@ -21,6 +21,8 @@ test.each([
   ['FETE', { title: 'Fête du café' }],
   ['encore', { notes: 'Two Encores' }],
   ['budokan', { destinations: [buildDestination({ name: 'Nippon Budokan' })] }],
+  ['[live]', { title: 'Encore [Live]' }],
+  ['m*a*s*h?', { title: 'M*A*S*H?' }],
   ['100%', { title: '100% Orange' }],
   ['rock\'n\'roll "live"', { title: 'Rock\'n\'roll "Live"' }],
   ['＃ＬＩＶＥ', { tagNames: ['live'] }],
@@ -52,6 +54,9 @@ test.each([
 test.each([
   ['ハス', { title: 'バスツアー' }],
   ['%', { title: 'Summer Fest' }],
+  ['s*r', { title: 'Summer Fest' }],
+  ['s?mmer', { title: 'Summer Fest' }],
+  ['[s]ummer', { title: 'Summer Fest' }],
   ['s_mmer', { title: 'Summer Fest' }],
   ['#live', { title: 'Live', notes: '#live' }],
   ['live', { tagNames: ['live'] }],

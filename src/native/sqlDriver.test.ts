@@ -78,6 +78,18 @@ describe('with a damaged file, its journal and a replacement', () => {
     await fileStorage.writeText(`${documentsDirectory}/wend-replacement.sqlite`, 'new');
   });
 
+  test('keeps the write-ahead log with the damaged file and apart from the replacement', async () => {
+    await fileStorage.writeText(`${fileStorage.documentsDirectory}/wend.sqlite-wal`, 'log');
+    await createDriver().commitReplacement();
+
+    await openDriver();
+
+    const fileNames = Object.keys(readFileTree(fileStorage.documentsDirectory));
+    expect(fileNames.filter(name => name.endsWith('-wal'))).toEqual([
+      expect.stringMatching(/^wend-damaged-\d+\.sqlite-wal$/),
+    ]);
+  });
+
   test('opens a committed replacement, also in a later process, and keeps the damaged file', async () => {
     await createDriver().commitReplacement();
 

@@ -6,6 +6,7 @@ import type { SqlConnection, SqlDriver, SqlRow } from '../interfaces/SqlDriver';
 
 const DATABASE_NAME = 'wend.sqlite';
 const REPLACEMENT_NAME = 'wend-replacement.sqlite';
+const JOURNAL_SUFFIXES = ['-journal', '-wal', '-shm'];
 
 /**
  * Every statement goes through `executeAsync`. The library's `execute` throws while a query is
@@ -51,7 +52,9 @@ export function createSqlDriver(fileStorage: FileStorage, clock: Clock): SqlDriv
     async open() {
       if (await isReplacementCommitted()) {
         // SQLite would apply a journal of the damaged file to the replacement.
-        await fileStorage.deletePath(`${databasePath}-journal`);
+        for (const suffix of JOURNAL_SUFFIXES) {
+          await fileStorage.deletePath(databasePath + suffix);
+        }
         await fileStorage.movePath(replacementPath, databasePath);
       }
       await connection.open();
@@ -65,8 +68,12 @@ export function createSqlDriver(fileStorage: FileStorage, clock: Clock): SqlDriv
 
     // One rename is atomic and two are not, so `open` does the second.
     async commitReplacement() {
-      const damagedName = `wend-damaged-${clock.getCurrentTime().getTime()}.sqlite`;
-      await fileStorage.movePath(databasePath, `${documentsDirectory}/${damagedName}`);
+      const damagedPath = `${documentsDirectory}/wend-damaged-${clock.getCurrentTime().getTime()}.sqlite`;
+      // The log can hold commits that closing a damaged file has not transferred to it.
+      if (await fileStorage.pathExists(`${databasePath}-wal`)) {
+        await fileStorage.copyFile(`${databasePath}-wal`, `${damagedPath}-wal`);
+      }
+      await fileStorage.movePath(databasePath, damagedPath);
     },
   };
 }

@@ -1,8 +1,8 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { groupBy, orderBy, sumBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 
 import { BUDGET_CATEGORIES } from '../../domain/budget/budgetItem';
-import { mergeConversionFlags } from '../../domain/budget/costs';
+import { convertAmount } from '../../domain/budget/conversion';
 import {
   getPeriodRange,
   type CategoryTotals,
@@ -12,12 +12,12 @@ import {
   type InsightsScope,
   type TagTotals,
 } from '../../domain/insights/insights';
-import { listCostSums, RATE_OWNER_ID, selectCountedEvents } from '../eventCosts';
+import { selectCountedEvents } from '../eventCosts';
 import type { EventSelection } from '../eventSelection';
 import type { Database } from '../schema';
 
-// A breakdown uses each event's own items and needs no verdict. Plain sums therefore cover the
-// events without rates, at a third of the time of `listCostSums`, which covers the others.
+// A breakdown uses each event's own items and needs no verdict. It is therefore a plain sum of one
+// currency, corrected by the few items that a rate converts.
 
 /** Selects the Went events of `period`, with the activities of its trips on any date. */
 export function selectWentEvents(database: Database, period: InsightsPeriod) {
@@ -31,14 +31,14 @@ export function selectWentEvents(database: Database, period: InsightsPeriod) {
 }
 
 /**
- * Selects the event count, and the spending of the events without rates. The caller adds the
- * grouping. `wentEvent` is materialized, so that an event's items are summed once for all its tags.
+ * Selects the event count, and the unconverted spending. The caller adds the grouping.
+ * `wentEvent` is materialized, so that an event's items are summed once for all its tags.
  */
 function selectGroupTotals(database: Database, { period, currency }: InsightsScope) {
-  const eventActual = sql`iif(${RATE_OWNER_ID} IS NOT NULL, 0, (
+  const eventActual = sql`(
     SELECT sum(actualMinor) FROM budgetItem
     WHERE budgetItem.eventId = event.id AND currency = ${currency}
-  ))`;
+  )`;
   const eventActuals = selectWentEvents(database, period).select([
     'id',
     'genreId',
@@ -57,20 +57,39 @@ function selectGroupTotals(database: Database, { period, currency }: InsightsSco
     .orderBy('eventCount', 'desc');
 }
 
-/** Resolves with a function that adds the spending of a group's events with rates to `actualMinor`. */
-async function readConvertedSpending(
-  database: Database,
+const RATED_EVENT_IDS = sql<string>`(
+  SELECT eventId FROM exchangeRate
+  UNION ALL SELECT id FROM event WHERE tripId IN (SELECT eventId FROM exchangeRate)
+)`;
+
+/** Resolves with a function that applies the rates from and to `currency` to a group's plain sum. */
+async function readConversions(
   selection: EventSelection,
   groupKey: RawBuilder<string | null>,
   currency: string,
 ): Promise<(key: string | null, actualMinor: number) => GroupSpending> {
-  const eventsWithRates = selection.where(RATE_OWNER_ID, 'is not', null);
-  const sums = await listCostSums(database, eventsWithRates, { groupKey, isGroupedByTrip: false });
+  const totals = await selection
+    .where('event.id', 'in', RATED_EVENT_IDS)
+    .innerJoin('budgetItem', 'budgetItem.eventId', 'event.id')
+    .innerJoin('exchangeRate', 'sourceCurrency', 'currency')
+    .where('exchangeRate.eventId', '=', sql<string>`coalesce(event.tripId, event.id)`)
+    .where('actualMinor', '>', 0)
+    .select(['sourceCurrency', 'sourceMinor', 'targetCurrency', 'targetMinor'])
+    .select([groupKey.as('groupKey'), sql<number>`sum(actualMinor)`.as('actualMinor')])
+    .groupBy(['event.id', 'groupKey', 'sourceCurrency'])
+    .execute();
+  const totalsByKey = groupBy(totals, total => String(total.groupKey));
+
   return (key, actualMinor) => {
-    const addends = sums.filter(sum => sum.groupKey === key && sum.currency === currency);
+    const groupTotals = totalsByKey[String(key)] ?? [];
+    const outgoingTotals = groupTotals.filter(total => total.sourceCurrency === currency);
+    const incomingTotals = groupTotals.filter(total => total.targetCurrency === currency);
     return {
-      actualMinor: actualMinor + sumBy(addends, addend => addend.actualMinor ?? 0),
-      isActualConverted: mergeConversionFlags(addends).isActualConverted,
+      actualMinor:
+        actualMinor -
+        sumBy(outgoingTotals, total => total.actualMinor) +
+        sumBy(incomingTotals, total => convertAmount(total.actualMinor, total)),
+      ...(incomingTotals.length > 0 && { isActualConverted: true }),
     };
   };
 }
@@ -91,12 +110,12 @@ export async function listGenreTotals(
     .orderBy('name')
     .execute();
   const events = selectWentEvents(database, scope.period);
-  const addSpending = await readConvertedSpending(database, events, sql`genreId`, scope.currency);
+  const convertSpending = await readConversions(events, sql`genreId`, scope.currency);
   return sortBySpending(
     rows.map(({ id, name, iconKey, eventCount, actualMinor }) => ({
       genre: id && name && iconKey ? { id, name, iconKey } : null,
       eventCount,
-      ...addSpending(id, actualMinor),
+      ...convertSpending(id, actualMinor),
     })),
   );
 }
@@ -118,8 +137,8 @@ export async function listTagTotals(
     'eventTag.eventId',
     'event.id',
   );
-  const addSpending = await readConvertedSpending(database, events, sql`tagId`, scope.currency);
-  return sortBySpending(tags.map(tag => ({ ...tag, ...addSpending(tag.id, tag.actualMinor) })));
+  const convertSpending = await readConversions(events, sql`tagId`, scope.currency);
+  return sortBySpending(tags.map(tag => ({ ...tag, ...convertSpending(tag.id, tag.actualMinor) })));
 }
 
 /** Lists the categories with spending, the highest first. */
@@ -129,16 +148,15 @@ export async function listCategoryTotals(
 ): Promise<CategoryTotals[]> {
   const events = selectWentEvents(database, period);
   const rows = await events
-    .where(RATE_OWNER_ID, 'is', null)
     .innerJoin('budgetItem', 'eventId', 'event.id')
     .where('currency', '=', currency)
     .select(['category', sql<number | null>`sum(actualMinor)`.as('actualMinor')])
     .groupBy('category')
     .execute();
-  const addSpending = await readConvertedSpending(database, events, sql`category`, currency);
+  const convertSpending = await readConversions(events, sql`category`, currency);
   const totals = BUDGET_CATEGORIES.map(category => {
     const actualMinor = rows.find(row => row.category === category)?.actualMinor ?? 0;
-    return { category, ...addSpending(category, actualMinor) };
+    return { category, ...convertSpending(category, actualMinor) };
   });
   return sortBySpending(totals.filter(total => total.actualMinor > 0));
 }

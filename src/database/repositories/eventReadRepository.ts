@@ -19,11 +19,14 @@ export async function listEventRecords(
   eventIds: readonly string[],
 ): Promise<EventRecord[]> {
   const idList = toValueList(eventIds);
-  const [events, tags, getItems] = await Promise.all([
-    sortEvents(database.selectFrom('event'), SORT_KEYS.dateAscending)
-      .select(['id', ...RECORD_COLUMNS, ACTIVITY_COUNT])
-      .where('id', 'in', idList)
-      .execute(),
+  const events = await sortEvents(database.selectFrom('event'), SORT_KEYS.dateAscending)
+    .select(['id', ...RECORD_COLUMNS, ACTIVITY_COUNT])
+    .where('id', 'in', idList)
+    .execute();
+  if (events.length === 0) {
+    return [];
+  }
+  const [tags, getItems] = await Promise.all([
     database
       .selectFrom('eventTag')
       .innerJoin('tag', 'tag.id', 'eventTag.tagId')

@@ -12,6 +12,7 @@ import type { Database } from '../schema';
 
 export const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`;
 const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
+const EVENT_IDS_JSON = sql<string>`json_group_array(event.id)`.as('eventIdsJson');
 
 async function summarizeByMonth(
   database: Database,
@@ -19,10 +20,13 @@ async function summarizeByMonth(
   filter: EventFilter,
 ): Promise<MonthSummary[]> {
   const counts = await selection
-    .select([MONTH.as('month'), EVENT_COUNT])
+    .select([MONTH.as('month'), EVENT_COUNT, EVENT_IDS_JSON])
     .groupBy('month')
     .execute();
-  const sums = await listCostSums(database, selection, {
+  // Selecting by id saves a second scan of the months, which a search would otherwise need.
+  const eventIds = counts.flatMap(count => JSON.parse(count.eventIdsJson) as string[]);
+  const countedEvents = database.selectFrom('event').where('event.id', 'in', toValueList(eventIds));
+  const sums = await listCostSums(database, countedEvents, {
     groupKey: MONTH,
     isGroupedByTrip: isGroupedByTrip(filter),
   });

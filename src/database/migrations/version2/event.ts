@@ -37,6 +37,10 @@ export async function rebuildEventTable(transaction: Database): Promise<void> {
   await rebuildTable(transaction, { tableName: 'event', definition: DEFINITION });
   await executeStatements(transaction, [
     "UPDATE recurrence SET template = json_set(template, '$.endTime', NULL)",
+    // A search and Insights read a whole list, and find these columns without a table lookup.
+    'DROP INDEX eventByListAndDate',
+    `CREATE INDEX eventByListAndDate
+      ON event (list, date, timeKey, creationIndex, tripId, id, genreId, searchText)`,
     'CREATE INDEX eventByTrip ON event (tripId, date, timeKey) WHERE tripId IS NOT NULL',
   ]);
 }
