@@ -58,6 +58,14 @@ const DETAILED_EVENTS: SampleEvent[] = [
     photos: ['theatre'],
   },
   {
+    title: 'River fireworks',
+    dayOffset: -84,
+    genre: 'Fireworks',
+    tagNames: ['family'],
+    photos: ['fireworks', 'autumn', 'coffee'],
+  },
+  { title: 'Poetry evening', dayOffset: -87, genre: 'Books', tagNames: ['friends'] },
+  {
     title: 'Sunrise on Mt. Takao',
     dayOffset: -91,
     startTime: '04:30',
@@ -67,6 +75,8 @@ const DETAILED_EVENTS: SampleEvent[] = [
     destinations: ['takao'],
     photos: ['mountains'],
   },
+  { title: 'Late jazz set', dayOffset: -98, genre: 'Jazz', tagNames: [], photos: ['jazz'] },
+  { title: 'Last swim', dayOffset: -99, genre: 'Beach', tagNames: ['family'], photos: ['seaside'] },
   {
     title: '隅田川花火大会',
     dayOffset: -168,

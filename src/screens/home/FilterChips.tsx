@@ -9,6 +9,7 @@ import { useTags } from '../../hooks/tags';
 import { useFormatter } from '../../i18n';
 import { getGenreAppearance, spacing } from '../../theme';
 import { ActiveFilters } from './ActiveFilters';
+import { PhotoGridChip } from './PhotoGridChip';
 import { SortChip } from './SortChip';
 import { TagFilterChip } from './TagFilterChip';
 import { WantChips } from './WantChips';
@@ -57,6 +58,9 @@ export function FilterChips({ filter, dispatch }: FilterChipsProps) {
           />
         ))}
         <SortChip filter={filter} onSortModeSaved={() => dispatch({ kind: 'showFirstPage' })} />
+        {list === 'went' && (
+          <PhotoGridChip onLayoutSaved={() => dispatch({ kind: 'showFirstPage' })} />
+        )}
         {list === 'want' && <WantChips isSomedayOnly={filter.isSomedayOnly} dispatch={dispatch} />}
         <TagFilterChip filter={filter} onChange={tagIds => dispatch({ kind: 'setTags', tagIds })} />
         {genres.map(genre => (

@@ -5,7 +5,11 @@ import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Row } from '../../components/Row';
 import { SheetRowGroup } from '../../components/Sheet';
-import { SORT_MODE_SETTINGS, type EventFilter } from '../../domain/eventList/eventListing';
+import {
+  getSortMode,
+  SORT_MODE_SETTINGS,
+  type EventFilter,
+} from '../../domain/eventList/eventListing';
 import type { SortMode } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/settings';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
@@ -24,11 +28,13 @@ export function SortChip({ filter, onSortModeSaved }: SortChipProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const settings = useSettings();
   const { list } = filter;
-  const sortMode = list === null ? 'date' : settings[SORT_MODE_SETTINGS[list]];
+  const sortMode = getSortMode(list, settings);
   const label = t(`sort.chip.${sortMode}`);
 
   function handleSelect(selectedMode: SortMode) {
-    if (list !== null) {
+    if (list === 'went' && selectedMode === 'custom') {
+      saveSettings({ wentSortMode: 'custom', wentLayout: 'cards' }, onSortModeSaved);
+    } else if (list !== null) {
       saveSettings({ [SORT_MODE_SETTINGS[list]]: selectedMode }, onSortModeSaved);
     }
   }
