@@ -5,7 +5,7 @@ import { kebabCase } from 'es-toolkit';
 
 import { buildCalendarText, buildEventText } from '../builders/calendars';
 import { chooseCalendarFile } from '../e2e/pages/exchangePage';
-import { getCard } from '../e2e/pages/homePage';
+import { getCard, scrollList } from '../e2e/pages/homePage';
 import {
   captureScreen,
   captureWhenVisible,
@@ -79,6 +79,8 @@ test('import: preview, reasons, success and nothing new', async ({ page }) => {
   await captureScreen(page, 'exchange-added');
 
   await waitForSnackbarTimeout(page);
+  // On a small screen, showing the added event scrolls Home's header out of view.
+  await scrollList(page, -1000);
   await openImport(page, seasonText);
   await captureWhenVisible(
     page.getByText(translate('exchange:outcome.nothingNew.title')),
