@@ -17,9 +17,11 @@ import { HomeScreen } from './home/HomeScreen';
 // A path is the sequence of buttons to press, starting on Home.
 const DETAIL_PATH = [/^Summer Fest, /];
 const EDITOR_PATH = [...DETAIL_PATH, 'Edit'];
+const SELECTION_PATH = [/^Order: /, 'Select', 'Select all'];
 
 const PATHS_BY_ROUTE = {
   Home: [],
+  Selection: SELECTION_PATH,
   EventDetail: DETAIL_PATH,
   PhotoViewer: [...DETAIL_PATH, 'Photo 2 of 2'],
   EventCamera: [...DETAIL_PATH, 'Add photo', 'Camera'],
@@ -45,6 +47,9 @@ const PATHS_BY_ROUTE = {
 const PATHS_BY_SHEET = {
   'tag filter': ['Tags'],
   'sort order': [/^Order: /],
+  'selection move': [...SELECTION_PATH, 'Move'],
+  'selection tag': [...SELECTION_PATH, 'Tag'],
+  'selection deletion': [...SELECTION_PATH, 'Delete'],
   'event menu': [...DETAIL_PATH, 'More actions'],
   'event deletion': [...DETAIL_PATH, 'More actions', 'Delete event'],
   'attachment source': [...DETAIL_PATH, 'Add ticket'],
