@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { scrollList } from '../e2e/pages/homePage';
+import { tapControl } from '../e2e/support/gestures';
 import {
   captureScreen,
   captureWhenVisible,
@@ -8,7 +9,6 @@ import {
   getButton,
   openApp,
   selectList,
-  tapControl,
   test,
   translate,
 } from './support';
