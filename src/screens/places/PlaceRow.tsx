@@ -10,6 +10,7 @@ import type { Place } from '../../domain/places/place';
 import { useFormatter } from '../../i18n';
 import { useCountValues } from '../../i18n/useCountValues';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
+import { useIsCompactLayout } from '../../theme';
 import { VisitThumbnail } from './VisitThumbnail';
 
 export interface PlaceRowProps {
@@ -23,6 +24,7 @@ export const PlaceRow = memo(function PlaceRow({ place, period }: PlaceRowProps)
   const { formatMonthDayYear } = useFormatter();
   const getCountValues = useCountValues();
   const navigation = useRootNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const { key, name } = place;
   const subtitleLines = compact([
     place.isNameAmbiguous &&
@@ -30,6 +32,11 @@ export const PlaceRow = memo(function PlaceRow({ place, period }: PlaceRowProps)
     t('lastVisit', { date: formatMonthDayYear(place.lastVisitDate) }),
   ]);
   const visitCountText = t('visitCount', getCountValues(place.visitCount));
+  const visitCountLabel = (
+    <AppText variant="mono" color="textSecondary">
+      {visitCountText}
+    </AppText>
+  );
 
   return (
     <Row
@@ -37,11 +44,9 @@ export const PlaceRow = memo(function PlaceRow({ place, period }: PlaceRowProps)
       leading={<VisitThumbnail image={place} />}
       title={name}
       subtitle={subtitleLines.join('\n')}
-      value={
-        <AppText variant="mono" color="textSecondary">
-          {visitCountText}
-        </AppText>
-      }
+      value={isCompactLayout && visitCountLabel}
+      trailing={!isCompactLayout && visitCountLabel}
+      hasChevron
       onPress={() => navigation.navigate('PlaceVisits', { placeKey: key, name, period })}
     />
   );
