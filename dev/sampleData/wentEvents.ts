@@ -64,7 +64,6 @@ const DETAILED_EVENTS: SampleEvent[] = [
     tagNames: ['family'],
     photos: ['fireworks', 'autumn', 'coffee'],
   },
-  { title: 'Poetry evening', dayOffset: -87, genre: 'Books', tagNames: ['friends'] },
   {
     title: 'Sunrise on Mt. Takao',
     dayOffset: -91,
@@ -75,6 +74,7 @@ const DETAILED_EVENTS: SampleEvent[] = [
     destinations: ['takao'],
     photos: ['mountains'],
   },
+  { title: 'Poetry evening', dayOffset: -94, genre: 'Books', tagNames: ['friends'] },
   { title: 'Late jazz set', dayOffset: -98, genre: 'Jazz', tagNames: [], photos: ['jazz'] },
   { title: 'Last swim', dayOffset: -99, genre: 'Beach', tagNames: ['family'], photos: ['seaside'] },
   {
