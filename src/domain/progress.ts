@@ -75,11 +75,12 @@ export async function mapWithProgress<Item, Result>(
 export function createBatchRunner(
   totalRowCount: number,
   onProgress: ProgressListener,
+  rowsPerBatch = ROWS_PER_BATCH,
 ): BatchRunner {
   const yieldIfDue = createYielder();
   let completedRowCount = 0;
   return async (rows, processBatch) => {
-    for (const batch of chunk(rows, ROWS_PER_BATCH)) {
+    for (const batch of chunk(rows, rowsPerBatch)) {
       await processBatch(batch);
       completedRowCount += batch.length;
       onProgress(completedRowCount / totalRowCount);

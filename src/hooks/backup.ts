@@ -7,9 +7,12 @@ import { exportBackup } from '../services/backup/exportBackup';
 import { restoreBackup } from '../services/backup/restoreBackup';
 import { stageRestore, type StagedRestore } from '../services/backup/stageRestore';
 import { usePublishDatabaseReplacement } from './recovery';
+import { useCancellation } from './useCancellation';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
 import { useSessionState } from './useSessionState';
+
+export { RESTORE_COMMIT_PROGRESS } from '../services/backup/restoreBackup';
 
 export interface RestoreResult {
   eventCount: number;
@@ -18,19 +21,27 @@ export interface RestoreResult {
 }
 
 export function useCreateBackup(onProgress: ProgressListener, purpose?: BackupPurpose) {
-  return useServiceMutation(context => createBackup(context, onProgress, purpose));
+  const { runWithSignal, ...cancellation } = useCancellation();
+  const mutation = useServiceMutation(context =>
+    runWithSignal(signal => createBackup(context, onProgress, purpose, signal)),
+  );
+  return { ...mutation, ...cancellation };
 }
 
 export function useExportBackup() {
   return useDatabaseMutation(exportBackup);
 }
 
-/** Opens the file picker and validates the chosen file. The data is null after a cancellation. */
+/** Opens the file picker and validates the chosen file. The data is null without a choice. */
 export function useStageRestore(onProgress: ProgressListener) {
-  return useServiceMutation(async context => {
-    const file = await context.fileExchange.pickFile('backup');
-    return file && stageRestore(context, file, onProgress);
-  });
+  const { runWithSignal, ...cancellation } = useCancellation();
+  const mutation = useServiceMutation(context =>
+    runWithSignal(async signal => {
+      const file = await context.fileExchange.pickFile('backup');
+      return file && stageRestore(context, file, onProgress, signal);
+    }),
+  );
+  return { ...mutation, ...cancellation };
 }
 
 /** The number of restores since launch. A screen resets its state when it changes. */
@@ -45,9 +56,10 @@ export function useRestoreBackup(
 ) {
   const [restoreCount, setRestoreCount] = useRestoreCount();
   const publishDatabaseReplacement = usePublishDatabaseReplacement();
-  return useDatabaseMutation(
+  const { runWithSignal, ...cancellation } = useCancellation();
+  const mutation = useDatabaseMutation(
     async (context, staged: StagedRestore): Promise<RestoreResult> => {
-      await restoreBackup(context, staged, onProgress);
+      await runWithSignal(signal => restoreBackup(context, staged, onProgress, signal));
       const { language, reminderEnabled } = staged.data.settings;
       // A new phone lacks the permission, without which the reschedule turns the reminder off.
       const permission = reminderEnabled
@@ -69,6 +81,7 @@ export function useRestoreBackup(
       },
     },
   );
+  return { ...mutation, ...cancellation };
 }
 
 export function useDiscardStagedFiles(operation: StagedOperation) {

@@ -12,6 +12,7 @@ import {
 import type { CalendarOptions } from '../services/import/previewCalendar';
 import { readImportFile } from '../services/import/readImportFile';
 import { undoImport } from '../services/import/undoImport';
+import { useCancellation } from './useCancellation';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useServiceMutation } from './useServiceMutation';
 
@@ -68,10 +69,13 @@ interface ImportListeners {
 
 /** The listeners are called even if the component has unmounted. */
 export function useImportEvents({ onProgress, ...listeners }: ImportListeners) {
-  return useDatabaseMutation(
-    (context, request: ImportRequest) => importEvents(context, request, onProgress),
+  const { runWithSignal, ...cancellation } = useCancellation();
+  const mutation = useDatabaseMutation(
+    (context, request: ImportRequest) =>
+      runWithSignal(signal => importEvents(context, request, onProgress, signal)),
     listeners,
   );
+  return { ...mutation, ...cancellation };
 }
 
 export function useUndoImport() {

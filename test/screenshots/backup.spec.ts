@@ -53,6 +53,9 @@ test('backup: ready, saved and out of space', async ({ page }) => {
   await suspendFreeSpaceCheck(page);
   await tapButton(page, translate('common:tryAgain'));
   await captureWhenVisible(page.getByText('30%'), 'backup-progress');
+
+  await tapButton(page, translate('common:cancel'));
+  await captureWhenVisible(page.getByText('30%'), 'backup-cancelling');
 });
 
 test('restore: refused files and confirmation', async ({ page }) => {

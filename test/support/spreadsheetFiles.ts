@@ -7,12 +7,12 @@ import { previewSpreadsheet } from '../../src/services/import/previewSpreadsheet
 import type { TestContext } from './createTestContext';
 
 /** Previews `text` with the suggested mapping and `overrides`. The home currency is JPY. */
-export function previewSpreadsheetText(
+export async function previewSpreadsheetText(
   context: TestContext,
   text: string,
   overrides: Partial<ColumnMapping> = {},
 ) {
-  const { table, suggestedMapping } = parseSpreadsheet(
+  const { table, suggestedMapping } = await parseSpreadsheet(
     new TextEncoder().encode(text),
     'UTF-8',
     'JPY',

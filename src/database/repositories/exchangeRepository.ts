@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
+import { toValueList } from '../batching';
 import { TRIP_TITLE } from '../eventColumns';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
@@ -17,15 +18,27 @@ export async function listDatedEventIds(database: Database): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
-/** Lists the events that have budget items in ascending date order, with one scan of each table. */
-export async function listCostEvents(database: Database) {
+/** Lists the ids of the events that have budget items, in ascending date order. */
+export async function listCostEventIds(database: Database): Promise<string[]> {
+  const rows = await selectEventsByDate(database)
+    .select('id')
+    .where('id', 'in', database.selectFrom('budgetItem').select('eventId'))
+    .execute();
+  return rows.map(row => row.id);
+}
+
+/** Lists those of `eventIds` that have budget items, in ascending date order. */
+export async function listCostEvents(database: Database, eventIds: readonly string[]) {
+  const idList = toValueList(eventIds);
   const [events, budgetItems, tags] = await Promise.all([
     selectEventsByDate(database)
       .select(['id', 'date', 'title', 'list', 'genreId', TRIP_TITLE])
+      .where('id', 'in', idList)
       .execute(),
     database
       .selectFrom('budgetItem')
       .select(['eventId', 'category', 'label', 'currency', 'budgetMinor', 'actualMinor'])
+      .where('eventId', 'in', idList)
       .orderBy('eventId')
       .orderBy('order')
       .execute(),
@@ -33,6 +46,7 @@ export async function listCostEvents(database: Database) {
       .selectFrom('eventTag')
       .innerJoin('tag', 'tag.id', 'eventTag.tagId')
       .select(['eventId', 'name'])
+      .where('eventId', 'in', idList)
       .orderBy('eventId')
       .orderBy('order')
       .execute(),

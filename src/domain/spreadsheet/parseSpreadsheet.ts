@@ -10,12 +10,12 @@ import { parseTable } from './parseTable';
  *
  * @throws ImportError when `bytes` are not a table in `encoding`.
  */
-export function parseSpreadsheet(
+export async function parseSpreadsheet(
   bytes: Uint8Array,
   encoding: TextEncoding,
   homeCurrency: string,
-): Spreadsheet {
-  const table = parseTable(decodeText(bytes, encoding));
+): Promise<Spreadsheet> {
+  const table = parseTable(await decodeText(bytes, encoding));
   const columnIndexes = matchColumns(table.columns);
   const [defaultCurrency = homeCurrency] = table.columns
     .filter(({ index }) => index === columnIndexes.budget || index === columnIndexes.actual)

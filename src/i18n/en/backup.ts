@@ -39,7 +39,6 @@ export const backup = {
   exported: { saveFile: 'Backup saved', shareFile: 'Backup shared' },
   backupFailed: {
     title: 'No backup was made',
-    invalidData: 'An entry on this phone is not valid, so a backup made now could not be restored.',
   },
   checking: {
     title: 'Checking the backup',

@@ -35,7 +35,6 @@ export const backup: Translation<'backup'> = {
   exported: { saveFile: 'バックアップを保存しました', shareFile: 'バックアップを共有しました' },
   backupFailed: {
     title: '作成できませんでした',
-    invalidData: 'この端末に正しくないデータがあるため、あとで復元できるバックアップを作れません。',
   },
   checking: {
     title: 'バックアップを確認中',

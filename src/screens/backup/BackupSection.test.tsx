@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { pressButton } from '../../../test/screens/controls';
 import { openSettings } from '../../../test/screens/settingsActions';
@@ -42,6 +43,22 @@ test('shows the progress of the archive', async () => {
 
   const expectedBar = { name: 'Creating your backup', value: { now: 75 } };
   expect(await screen.findByRole('progressbar', expectedBar)).toBeOnTheScreen();
+});
+
+test('Cancel stops a running backup and deletes its files', async () => {
+  jest
+    .spyOn(context.archiver, 'createArchive')
+    .mockImplementation((_source, _path, _onProgress, signal) => delay(3_600_000, { signal }));
+  await startBackup();
+  await screen.findByRole('progressbar', { value: { now: 50 } });
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(screen.queryByText('Creating your backup')).toBeNull());
+  expect(screen.queryByText('No backup was made')).toBeNull();
+  expect(Object.keys(readFileTree(context.fileStorage.cacheDirectory)).join()).not.toMatch(
+    /backup/,
+  );
 });
 
 test.each([

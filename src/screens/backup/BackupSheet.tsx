@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
@@ -22,14 +23,13 @@ export function BackupSheet({ flow }: BackupSheetProps) {
       isOpen
       title={state.step === 'failed' ? t('backupFailed.title') : t(`${state.step}.title`)}
       hasCloseButton={state.step !== 'creating'}
-      onClose={cancelBackup}
+      onClose={state.step === 'creating' ? noop : cancelBackup}
     >
-      {state.step === 'creating' && <ProgressStep {...state} />}
+      {state.step === 'creating' && <ProgressStep {...state} onCancel={cancelBackup} />}
       {state.step === 'ready' && <ExportStep {...state} onExport={exportFile} />}
       {state.step === 'failed' && (
         <FailureStep
           failure={state.failure}
-          message={'location' in state.failure ? t('backupFailed.invalidData') : undefined}
           retryLabel={t('common:tryAgain')}
           onRetry={startBackup}
         />

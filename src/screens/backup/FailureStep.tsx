@@ -11,13 +11,11 @@ import { radius, spacing, useTheme } from '../../theme';
 
 export interface FailureStepProps {
   failure: BackupFailure;
-  /** Replaces the message of `failure`. */
-  message?: string;
   retryLabel: string;
   onRetry: () => void;
 }
 
-export function FailureStep({ failure, message, retryLabel, onRetry }: FailureStepProps) {
+export function FailureStep({ failure, retryLabel, onRetry }: FailureStepProps) {
   const { t } = useTranslation('backup');
   const { colors } = useTheme();
   const formatFileSize = useFileSizeFormatter();
@@ -28,7 +26,7 @@ export function FailureStep({ failure, message, retryLabel, onRetry }: FailureSt
 
   return (
     <>
-      <Notice variant="error" message={message ?? failureMessage} />
+      <Notice variant="error" message={failureMessage} />
       {'location' in failure && (
         <View style={[styles.location, { backgroundColor: colors.surfaceVariant }]}>
           <AppText selectable numberOfLines={3} variant="mono" color="textSecondary">

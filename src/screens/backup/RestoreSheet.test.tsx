@@ -188,7 +188,7 @@ describe('in Settings', () => {
     await expectCardTitles(['Summer Fest']);
   });
 
-  test('a running restore cannot be dismissed', async () => {
+  test('a committed restore cannot be dismissed or cancelled', async () => {
     await chooseFile();
     await screen.findByRole('heading', { name: 'Restore this backup?' });
     // Suspends the last step, which deletes the old photo files.
@@ -200,6 +200,25 @@ describe('in Settings', () => {
     await performAction(() => fireEvent(progressBar, 'accessibilityEscape'));
 
     expect(screen.getByRole('progressbar', expectedBar)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
+
+  test('Cancel stops a running restore and keeps the data', async () => {
+    await chooseFile();
+    await screen.findByRole('heading', { name: 'Restore this backup?' });
+    let resumeRestore;
+    jest
+      .spyOn(context.fileStorage, 'movePath')
+      .mockReturnValueOnce(new Promise(resolve => (resumeRestore = resolve)));
+    await pressButton('Replace everything');
+    await screen.findByRole('progressbar', { name: 'Restoring your backup' });
+
+    await pressButton('Cancel');
+    await performAction(() => resumeRestore());
+    await waitForSheetExit();
+
+    expect(screen.queryByRole('button', { name: 'Choose a file' })).toBeNull();
+    expect(await readAllEvents(context)).toMatchObject([{ title: 'Current' }]);
   });
 
   test('a double press restores once', async () => {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -43,9 +44,9 @@ function OpenRestoreSheet({
           : t(`${state.step}.title`)
       }
       hasCloseButton={state.step === 'failed'}
-      onClose={cancelRestore}
+      onClose={'progress' in state ? noop : cancelRestore}
     >
-      {'progress' in state && <ProgressStep {...state} />}
+      {'progress' in state && <ProgressStep {...state} onCancel={cancelRestore} />}
       {state.step === 'confirming' && (
         <ConfirmationStep
           staged={state.staged}

@@ -1,3 +1,5 @@
+import { AbortError } from 'es-toolkit';
+
 import type { BackupPurpose } from '../../domain/backup/archiveLayout';
 import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
 import { useCreateBackup, useDiscardStagedFiles, useExportBackup } from '../../hooks/backup';
@@ -8,7 +10,7 @@ import type { BackupExportRequest } from '../../services/backup/exportBackup';
 
 type BackupState =
   | { step: 'idle' }
-  | { step: 'creating'; progress: number }
+  | { step: 'creating'; progress: number; isCancelling: boolean }
   | {
       step: 'ready';
       file: BackupFile;
@@ -21,7 +23,7 @@ export interface BackupFlow {
   state: BackupState;
   startBackup: () => void;
   exportFile: (request: BackupExportRequest) => void;
-  /** Does nothing while the archive is being written or exported. */
+  /** Stops or discards the backup. Does nothing while the archive is being exported. */
   cancelBackup: () => void;
 }
 
@@ -39,9 +41,11 @@ export function useBackupFlow(
       case 'idle':
         return { step: 'idle' };
       case 'pending':
-        return { step: 'creating', progress };
+        return { step: 'creating', progress, isCancelling: createMutation.isCancelling };
       case 'error':
-        return { step: 'failed', failure: toBackupFailure(createMutation.error) };
+        return createMutation.error instanceof AbortError
+          ? { step: 'idle' }
+          : { step: 'failed', failure: toBackupFailure(createMutation.error) };
       case 'success':
         return {
           step: 'ready',
@@ -70,7 +74,9 @@ export function useBackupFlow(
   }
 
   function cancelBackup() {
-    if (!createMutation.isPending && !exportMutation.isPending) {
+    if (createMutation.isPending) {
+      createMutation.cancelOperation();
+    } else if (!exportMutation.isPending) {
       createMutation.reset();
       discardMutation.mutate();
     }

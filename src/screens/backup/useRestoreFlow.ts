@@ -1,14 +1,25 @@
+import { AbortError } from 'es-toolkit';
 import { useRef } from 'react';
 
 import { toBackupFailure, type BackupFailure } from '../../domain/backup/BackupError';
-import { useDiscardStagedFiles, useRestoreBackup, useStageRestore } from '../../hooks/backup';
+import {
+  RESTORE_COMMIT_PROGRESS,
+  useDiscardStagedFiles,
+  useRestoreBackup,
+  useStageRestore,
+} from '../../hooks/backup';
 import { useProgress } from '../../hooks/useProgress';
 import type { StagedRestore } from '../../services/backup/stageRestore';
 import { useRestoreSnackbar } from './useRestoreSnackbar';
 
 export type RestoreState =
   | { step: 'idle' }
-  | { step: 'checking' | 'restoring'; progress: number }
+  | {
+      step: 'checking' | 'restoring';
+      progress: number;
+      isCancelling: boolean;
+      isCommitting?: boolean;
+    }
   | { step: 'confirming'; staged: StagedRestore }
   | { step: 'failed'; failure: BackupFailure };
 
@@ -16,7 +27,7 @@ export interface RestoreFlow {
   state: RestoreState;
   chooseFile: () => void;
   confirmRestore: (staged: StagedRestore) => void;
-  /** Does nothing while the file is being checked or restored. */
+  /** Has no effect on a restore that has started its commit. */
   cancelRestore: () => void;
 }
 
@@ -31,13 +42,20 @@ export function useRestoreFlow(): RestoreFlow {
   function getState(): RestoreState {
     const error = stageMutation.error ?? restoreMutation.error;
     if (error) {
-      return { step: 'failed', failure: toBackupFailure(error) };
+      return error instanceof AbortError
+        ? { step: 'idle' }
+        : { step: 'failed', failure: toBackupFailure(error) };
     }
     if (stageMutation.isPending) {
-      return { step: 'checking', progress };
+      return { step: 'checking', progress, isCancelling: stageMutation.isCancelling };
     }
     if (restoreMutation.isPending) {
-      return { step: 'restoring', progress };
+      return {
+        step: 'restoring',
+        progress,
+        isCancelling: restoreMutation.isCancelling,
+        isCommitting: progress >= RESTORE_COMMIT_PROGRESS,
+      };
     }
     return stageMutation.data
       ? { step: 'confirming', staged: stageMutation.data }
@@ -66,7 +84,11 @@ export function useRestoreFlow(): RestoreFlow {
   }
 
   function cancelRestore() {
-    if (!stageMutation.isPending && !restoreMutation.isPending) {
+    if (stageMutation.isPending) {
+      stageMutation.cancelOperation();
+    } else if (restoreMutation.isPending) {
+      restoreMutation.cancelOperation();
+    } else {
       resetFlow();
       discardMutation.mutate();
     }

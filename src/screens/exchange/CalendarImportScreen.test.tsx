@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { buildCalendarText, buildEventText } from '../../../test/builders/calendars';
-import { pressButton, pressControl } from '../../../test/screens/controls';
+import { performAction, pressButton, pressControl } from '../../../test/screens/controls';
 import { findCard } from '../../../test/screens/homeActions';
 import { runWithRealTimers } from '../../../test/screens/realTimers';
 import { renderApp } from '../../../test/screens/renderApp';
@@ -44,6 +44,24 @@ test('adds the events and shows the upcoming one on Home', async () => {
 
   expect(await screen.findByText('Added 2 events')).toBeOnTheScreen();
   expect(await findCard('Concert')).toBeOnTheScreen();
+});
+
+test('Cancel stops a running import and returns to the selection', async () => {
+  await openImport();
+  await screen.findByRole('button', { name: 'Add 2 events' });
+  let resumeImport;
+  jest.spyOn(context.sqlDriver, 'execute').mockImplementationOnce(async (...parameters) => {
+    await new Promise(resolve => (resumeImport = resolve));
+    return context.sqlDriver.execute(...parameters);
+  });
+  await pressButton('Add 2 events');
+
+  await pressButton('Cancel');
+  await performAction(() => resumeImport());
+
+  expect(await screen.findByRole('button', { name: 'Add 2 events' })).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(await readAllEvents(context)).toEqual([]);
 });
 
 test('omits a deselected event', async () => {

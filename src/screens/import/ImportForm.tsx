@@ -47,7 +47,8 @@ export function ImportForm({
   const [genre, setGenre] = useState<Genre | null>(null);
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedText(typedText).trim();
-  const { submitImport, progress, isImporting, failure } = useImportSubmission();
+  const { submitImport, progress, isImporting, cancelImport, isCancelling, failure } =
+    useImportSubmission();
 
   const allSections = useMemo(() => createPreviewSections(candidates), [candidates]);
   const sections = useMemo(
@@ -93,6 +94,8 @@ export function ImportForm({
           <ImportProgress
             step={isImporting ? 'adding' : 'reading'}
             progress={readingProgress ?? progress}
+            isCancelling={isCancelling}
+            onCancel={isImporting ? cancelImport : undefined}
           />
         ) : (
           <SubmitButton

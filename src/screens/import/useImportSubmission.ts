@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { AbortError, sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/Snackbar';
@@ -18,6 +18,9 @@ function findNearestEvent(events: readonly EventRecord[]): EventRecord | undefin
 }
 
 function getFailure(error: Error) {
+  if (error instanceof AbortError) {
+    return null;
+  }
   return error instanceof SelectionLimitError ? error.code : ('addFailed' as const);
 }
 
@@ -51,13 +54,14 @@ export function useImportSubmission() {
       : formatCounts(addedEvents.length, formerEvents.length);
   }
 
-  const { mutate, isPending, error } = useImportEvents({
+  const { mutate, isPending, error, isCancelling, cancelOperation } = useImportEvents({
     onProgress: reportProgress,
     onSuccess: result => offerUndo(formatResult(result), result),
     onError: importError => {
       reportProgress(0);
-      if (!navigation.isFocused()) {
-        showSnackbar({ message: t(`import.${getFailure(importError)}`) });
+      const failure = getFailure(importError);
+      if (failure && !navigation.isFocused()) {
+        showSnackbar({ message: t(`import.${failure}`) });
       }
     },
   });
@@ -69,5 +73,12 @@ export function useImportSubmission() {
     });
   });
 
-  return { submitImport, progress, isImporting: isPending, failure: error && getFailure(error) };
+  return {
+    submitImport,
+    progress,
+    isImporting: isPending,
+    cancelImport: cancelOperation,
+    isCancelling,
+    failure: error && getFailure(error),
+  };
 }

@@ -1,4 +1,8 @@
-import { listCostEvents, type CostEvent } from '../../database/repositories/exchangeRepository';
+import {
+  listCostEventIds,
+  listCostEvents,
+  type CostEvent,
+} from '../../database/repositories/exchangeRepository';
 import { listGenres } from '../../database/repositories/genreRepository';
 import { getCurrencyExponent } from '../../domain/budget/currencies';
 import { BYTE_ORDER_MARK, formatCsvRows } from '../../domain/csv';
@@ -67,12 +71,16 @@ export async function writeCostFile(
   }
 
   const headerRow = COLUMNS.map(column => t(`exchange:column.${column}`));
-  const format: ExportFormat<CostEvent> = {
+  const format: ExportFormat<string> = {
     name: `wend-costs-${toLocalDate(clock.getCurrentTime())}.csv`,
     mimeType: 'text/csv',
     header: BYTE_ORDER_MARK + formatCsvRows([headerRow]),
-    formatEvents: events =>
-      formatCsvRows(events.flatMap(event => event.budgetItems.map(item => createRow(event, item)))),
+    formatEvents: async eventIds => {
+      const events = await listCostEvents(database, eventIds);
+      return formatCsvRows(
+        events.flatMap(event => event.budgetItems.map(item => createRow(event, item))),
+      );
+    },
   };
-  return writeExportFile(context, await listCostEvents(database), format, onProgress);
+  return writeExportFile(context, await listCostEventIds(database), format, onProgress);
 }

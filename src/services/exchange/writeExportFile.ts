@@ -3,6 +3,8 @@ import type { ProgressListener } from '../../interfaces/Archiver';
 import { prepareExportPath } from '../exportFiles';
 import type { ServiceContext } from '../ServiceContext';
 
+const EVENTS_PER_BATCH = 100;
+
 export type ExportContext = Pick<ServiceContext, 'database' | 'fileStorage' | 'clock'>;
 
 export interface ExportFile {
@@ -26,7 +28,7 @@ export async function writeExportFile<Event>(
   onProgress: ProgressListener,
 ): Promise<ExportFile> {
   const path = await prepareExportPath(fileStorage, name);
-  const runInBatches = createBatchRunner(events.length, onProgress);
+  const runInBatches = createBatchRunner(events.length, onProgress, EVENTS_PER_BATCH);
   await fileStorage.writeText(path, header);
   await runInBatches(events, async batch => {
     await fileStorage.appendText(path, await formatEvents(batch));

@@ -1,4 +1,4 @@
-import { compact, sumBy, zip } from 'es-toolkit';
+import { compact, sortBy, sumBy, zip } from 'es-toolkit';
 
 import { measureBackupRows } from '../../database/repositories/backupJsonRepository';
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
@@ -14,7 +14,12 @@ import {
   estimateEventBytes,
 } from '../../domain/import/selectionLimits';
 import { createId } from '../../domain/ids';
-import { createBatchRunner, scaleProgress } from '../../domain/progress';
+import {
+  addAbortCheck,
+  createBatchRunner,
+  scaleProgress,
+  throwIfAborted,
+} from '../../domain/progress';
 import { isOccurrence } from '../../domain/recurrence/series';
 import { i18n } from '../../i18n/instance';
 import type { ProgressListener } from '../../interfaces/Archiver';
@@ -64,7 +69,7 @@ async function planAdditions(
 }
 
 /** An event keeps its list. In a series, an update is a This one edit. */
-async function planUpdates(database: Database, candidates: readonly ImportCandidate[]) {
+async function planUpdateBatch(database: Database, candidates: readonly ImportCandidate[]) {
   const eventIds = compact(candidates.map(({ update }) => update?.eventId));
   const formerEvents = await listEventRecords(database, eventIds);
   const eventsById = new Map(formerEvents.map(event => [event.id, event]));
@@ -79,8 +84,25 @@ async function planUpdates(database: Database, candidates: readonly ImportCandid
   return { formerEvents, updatedEvents };
 }
 
+async function planUpdates(
+  database: Database,
+  candidates: readonly ImportCandidate[],
+  onProgress: ProgressListener,
+) {
+  const changedCandidates = candidates.filter(({ update }) => update);
+  const formerEvents: EventRecord[] = [];
+  const updatedEvents: EventRecord[] = [];
+  const runInBatches = createBatchRunner(changedCandidates.length, onProgress);
+  await runInBatches(changedCandidates, async batch => {
+    const plan = await planUpdateBatch(database, batch);
+    formerEvents.push(...plan.formerEvents);
+    updatedEvents.push(...plan.updatedEvents);
+  });
+  return { formerEvents, updatedEvents };
+}
+
 /**
- * Adds and updates the events in one transaction.
+ * Adds and updates the events in one transaction, which an abort of `signal` rolls back.
  *
  * @throws SelectionLimitError before anything is written.
  */
@@ -88,20 +110,27 @@ export async function importEvents(
   { database, clock }: Pick<ServiceContext, 'database' | 'clock'>,
   request: ImportRequest,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<ImportResult> {
   assertSelectedCount(request.candidates.length);
+  const reportProgress = addAbortCheck(onProgress, signal);
   return database.transaction().execute(async transaction => {
     const currentTime = clock.getCurrentTime();
     const addedEvents = await planAdditions(
       transaction,
       request,
-      scaleProgress(onProgress, 0, 0.2),
+      scaleProgress(reportProgress, 0, 0.15),
     );
-    const { formerEvents, updatedEvents } = await planUpdates(transaction, request.candidates);
-    // One call, so that an updated activity is not also shifted with its updated trip.
-    await writeEvents(transaction, updatedEvents, currentTime);
-    const runInBatches = createBatchRunner(addedEvents.length, scaleProgress(onProgress, 0.2, 1));
-    await runInBatches(addedEvents, batch => writeEvents(transaction, batch, currentTime));
+    const { formerEvents, updatedEvents } = await planUpdates(
+      transaction,
+      request.candidates,
+      scaleProgress(reportProgress, 0.15, 0.2),
+    );
+    // Activities are written last, so that an updated one is not also shifted with its updated trip.
+    const events = [...sortBy(updatedEvents, [event => event.tripId !== null]), ...addedEvents];
+    const runInBatches = createBatchRunner(events.length, scaleProgress(reportProgress, 0.2, 1));
+    await runInBatches(events, batch => writeEvents(transaction, batch, currentTime));
+    throwIfAborted(signal);
     return { addedEvents, formerEvents };
   });
 }

@@ -114,8 +114,6 @@ test('stops in the middle of a rule when it is aborted', async () => {
   const bytes = Buffer.from(monthlyText);
   const request = { bytes, encoding: 'UTF-8', utcZone: null, language: 'en' };
   const controller = new AbortController();
-  let timeMs = context.clock.getCurrentTime().getTime();
-  jest.spyOn(context.clock, 'getCurrentTime').mockImplementation(() => new Date((timeMs += 100)));
   const abortDuringExpansion = (fraction: number) => fraction >= 0.5 && controller.abort();
 
   await expect(

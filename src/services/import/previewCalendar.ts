@@ -12,6 +12,7 @@ import type { ImportCandidate, ImportPreview } from '../../domain/import/candida
 import { decodeText } from '../../domain/import/decodeText';
 import type { TextEncoding } from '../../domain/import/encodings';
 import { ISSUE_REASONS, type ImportIssue } from '../../domain/import/issues';
+import { createYielder } from '../../domain/progress';
 import type { Formatter } from '../../i18n/formatter';
 import { formatZoneLabel } from '../../i18n/zoneText';
 import type { ProgressListener } from '../../interfaces/Archiver';
@@ -30,9 +31,11 @@ export interface CalendarPreview extends ImportPreview, Pick<ParsedCalendar, 'is
   utcZone: string | null;
 }
 
-function decodeCalendar(bytes: Uint8Array, encoding: TextEncoding): string {
+async function decodeCalendar(bytes: Uint8Array, encoding: TextEncoding): Promise<string> {
   // With `stream`, a file that ends inside a character is reported as truncated, not as invalid.
-  return decodeText(encoding === 'UTF-16' ? bytes : unfoldBytes(bytes), encoding, { stream: true });
+  return decodeText(encoding === 'UTF-16' ? bytes : await unfoldBytes(bytes), encoding, {
+    stream: true,
+  });
 }
 
 /** Turns each candidate that is stored into an update, or else into an issue. */
@@ -50,7 +53,9 @@ async function compareWithStoredEvents(
 
   const candidates: ImportCandidate[] = [];
   const storedIssues: ImportIssue[] = [];
+  const yieldIfDue = createYielder();
   for (const calendarCandidate of calendar.candidates) {
+    await yieldIfDue();
     const event = matches.get(calendarCandidate);
     const candidate = event ? createUpdateCandidate(calendarCandidate, event) : calendarCandidate;
     if (candidate) {
@@ -76,12 +81,12 @@ export async function previewCalendar(
   onProgress: ProgressListener,
   signal?: AbortSignal,
 ): Promise<CalendarPreview> {
-  const calendar = await parseCalendar(decodeCalendar(bytes, encoding), {
+  const calendar = await parseCalendar(await decodeCalendar(bytes, encoding), {
     today: toLocalDate(clock.getCurrentTime()),
     deviceZoneId: clock.getTimeZone(),
     utcZone,
     formatZoneLabel: zoneId => formatZoneLabel(zoneId, language),
-    reportProgress: createProgressReporter(clock, onProgress, signal),
+    reportProgress: createProgressReporter(onProgress, signal),
   });
   const preview = await compareWithStoredEvents(database, calendar);
   const hasUtcTimes = preview.candidates.some(

@@ -51,7 +51,7 @@ export async function previewSpreadsheet(
       today: toLocalDate(clock.getCurrentTime()),
       storedKeys: new Set(storedEvents.map(getEventKey)),
     },
-    createProgressReporter(clock, onProgress, signal),
+    createProgressReporter(onProgress, signal),
   );
   return { ...preview, dateOrder, dateAmbiguity };
 }
