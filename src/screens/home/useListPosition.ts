@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ViewToken } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
@@ -79,10 +79,14 @@ export function useListPosition<Row>(options: ListPositionOptions, highlightedIn
     return () => clearTimeout(timer);
   }, [highlightedIndex, failedScrollCount, listKey, dispatch]);
 
-  function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken[] }) {
-    // The first and the last row can be partly hidden.
-    visibleIndicesRef.current = viewableItems.slice(1, -1).map(item => item.index);
-  }
+  // FlatList requires an `onViewableItemsChanged` that keeps its identity.
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      // The first and the last row can be partly hidden.
+      visibleIndicesRef.current = viewableItems.slice(1, -1).map(item => item.index);
+    },
+    [],
+  );
 
   /** Scrolls to an estimate, which renders the row, and schedules another attempt. */
   function handleScrollToIndexFailed(failure: { index: number; averageItemLength: number }) {
