@@ -2,6 +2,7 @@ import { buildBudgetItem, buildRule, getBuiltInGenreId } from '../../../test/bui
 import { createTestContext } from '../../../test/support/createTestContext';
 import { explainQueries } from '../../../test/support/queryInspection';
 import { editEvent, seedEvent, stagePhoto } from '../../../test/support/seedData';
+import { seedActivity, seedTrip } from '../../../test/support/trips';
 import { listAnniversaryEvents, listEventSummaries } from './eventSummaryRepository';
 
 let context;
@@ -97,6 +98,13 @@ describe('listAnniversaryEvents', () => {
     await seedEvent(context, overrides);
 
     expect(await listTitles()).toEqual([]);
+  });
+
+  test('lists a trip without its activities', async () => {
+    const tripId = await seedTrip(context, { list: 'went', date: '2026-01-09', endDate: null });
+    await seedActivity(context, tripId);
+
+    expect(await listTitles()).toEqual(['Spring in Kyoto']);
   });
 
   test('seeks through the month and day index', async () => {

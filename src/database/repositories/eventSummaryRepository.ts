@@ -61,7 +61,10 @@ export async function listEventSummaries(
   }));
 }
 
-/** Lists the Went events that started on today's month and day in earlier years, newest first. */
+/**
+ * Lists the trips and single events in Went that started on today's month and day in earlier years,
+ * newest first.
+ */
 export async function listAnniversaryEvents(
   database: Database,
   today: LocalDate,
@@ -72,6 +75,7 @@ export async function listAnniversaryEvents(
     .where(sql`substr(date, 6)`, '=', sql`substr(${today}, 6)`)
     .where(sql`+date`, '<', today)
     .where(sql`+list`, '=', 'went')
+    .where('tripId', 'is', null)
     .limit(MAX_ANNIVERSARY_COUNT);
   const sorted = sortEvents(selection, SORT_KEYS.dateDescending);
   return (await listEventSummaries(database, sorted)).filter(isDated);

@@ -4,6 +4,7 @@ import { toEventDraft, type EventDetails, type EventDraft } from '../events/even
 import { getAvailableScopes } from '../recurrence/classifyEdit';
 import type { SeriesScope } from '../recurrence/series';
 import type { BudgetItem } from './budgetItem';
+import { hasBudget } from './costs';
 
 export interface ItemEdit {
   before: BudgetItem;
@@ -20,8 +21,9 @@ export function applyItemEdit(event: EventDetails, { before, after }: ItemEdit):
   return { ...toEventDraft(event), budgetItems };
 }
 
-/** Returns no scope for an actual, or for an item that only this occurrence has. */
+/** Returns no scope for an actual, or for an unbudgeted cost that was added to this occurrence. */
 export function listItemEditScopes(event: EventDetails, edit: ItemEdit): SeriesScope[] {
-  const isRepeatingItem = edit.before.templateItemId !== null;
-  return isRepeatingItem ? getAvailableScopes(event, applyItemEdit(event, edit)) : [];
+  // An item has no templateItemId in the occurrence to which the user added it, even for All future.
+  const canRepeat = edit.before.templateItemId !== null || hasBudget(edit.before);
+  return canRepeat ? getAvailableScopes(event, applyItemEdit(event, edit)) : [];
 }

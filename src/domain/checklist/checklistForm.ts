@@ -30,5 +30,4 @@ export function createChecklistFormSchema(maxItemCount: number) {
 }
 
 type ChecklistFormSchema = ReturnType<typeof createChecklistFormSchema>;
-export type ChecklistFormValues = z.input<ChecklistFormSchema>;
 export type ChecklistFormOutput = z.output<ChecklistFormSchema>;

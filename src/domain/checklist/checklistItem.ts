@@ -9,7 +9,7 @@ import {
 } from '../validation';
 
 export const MAX_CHECKLIST_ITEM_COUNT = 200;
-export const MAX_CHECKLIST_TEXT_LENGTH = 100;
+const MAX_CHECKLIST_TEXT_LENGTH = 100;
 
 export const checklistTextSchema = textSchema
   .min(1, createErrorParams('checklistTextRequired'))

@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 
 import { calculateEndDate, countEventDays, getEndOffsetDays } from '../events/eventDates';
 import { calculateEndTime, endsAfterMidnight, type EventTimes } from '../events/eventTimes';
-import type { Edit } from '../threeWayMerge';
+import { mergeValue, selectField, type Edit } from '../threeWayMerge';
 import { IMPORTED_FIELD_NAMES, type ImportedValues } from './importSnapshot';
 
 type FileEdit = Edit<ImportedValues>;
@@ -10,9 +10,9 @@ type FileEdit = Edit<ImportedValues>;
 function mergeField<Name extends keyof ImportedValues>(
   name: Name,
   event: ImportedValues,
-  { before, after }: FileEdit,
+  edit: FileEdit,
 ): ImportedValues[Name] {
-  return before[name] === after[name] ? event[name] : after[name];
+  return mergeValue(event[name], selectField(edit, name));
 }
 
 /** Merges the duration instead of `endDate`, which could otherwise precede the merged `date`. */

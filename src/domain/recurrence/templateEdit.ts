@@ -39,8 +39,13 @@ function listChangedItems({ before, after }: TemplateEdit): TemplateItem[] {
 export function applyEditToTemplate(target: EventTemplate, edit: TemplateEdit): EventTemplate {
   const itemsEdit = selectField(edit, 'budgetItems');
   const destinationsEdit = selectField(edit, 'destinations');
+  const editedIdsById = matchEditedItems(target.budgetItems, edit);
+  const items = target.budgetItems.map(item => ({
+    ...item,
+    id: editedIdsById.get(item.id) ?? item.id,
+  }));
   // A changed item that the target lacks counts as an addition.
-  const missingItems = differenceBy(listChangedItems(edit), target.budgetItems, getItemId);
+  const missingItems = differenceBy(listChangedItems(edit), items, getItemId);
   const before = differenceBy(itemsEdit.before, missingItems, getItemId);
   return {
     ...target,
@@ -48,7 +53,7 @@ export function applyEditToTemplate(target: EventTemplate, edit: TemplateEdit): 
     endTime: mergeEndTime(target, edit),
     tagNames: mergeLists(target.tagNames, selectField(edit, 'tagNames'), getTagKey),
     destinations: mergeLists(target.destinations, destinationsEdit, getDestinationKey),
-    budgetItems: mergeLists(target.budgetItems, { ...itemsEdit, before }, getItemId).map(item =>
+    budgetItems: mergeLists(items, { ...itemsEdit, before }, getItemId).map(item =>
       mergeItemFields(item, itemsEdit),
     ),
   };
@@ -93,11 +98,13 @@ export function applyEditToEvent<Event extends EventContent>(
   event: Event,
   edit: TemplateEdit,
 ): Event {
-  const savedItems = linkMatchingItems(event.budgetItems, edit);
-  const { endOffsetDays, budgetItems, destinations, ...fields } = applyEditToTemplate(
-    createTemplate({ ...event, budgetItems: savedItems }),
-    edit,
-  );
+  const target = createTemplate(event);
+  const { endOffsetDays, budgetItems, destinations, ...fields } = applyEditToTemplate(target, edit);
+  const editedIdsById = matchEditedItems(target.budgetItems, edit);
+  const savedItems = event.budgetItems.map(item => ({
+    ...item,
+    templateItemId: editedIdsById.get(getTemplateItemId(item)) ?? item.templateItemId,
+  }));
   return {
     ...event,
     ...fields,
@@ -111,21 +118,21 @@ export function applyEditToEvent<Event extends EventContent>(
 }
 
 /**
- * Where the edit adds or changes an item that the occurrence has as its own, by category and label,
- * links the existing item to the edited one instead of duplicating it.
+ * Where `edit` adds or changes an item that `items` has only under another id, by category and
+ * label, maps that id to the edited item's, so that the merge does not duplicate the item.
  */
-function linkMatchingItems(items: readonly BudgetItem[], edit: TemplateEdit): BudgetItem[] {
-  const afterIds = new Set(edit.after.budgetItems.map(getItemId));
-  const unlinkedItems = new Set(listChangedItems(edit));
-
-  return items.map(item => {
-    const match = [...unlinkedItems].find(editedItem => isSameExpense(editedItem, item));
-    if (!match || afterIds.has(getTemplateItemId(item))) {
-      return item;
+function matchEditedItems(items: readonly TemplateItem[], edit: TemplateEdit): Map<string, string> {
+  const unlinkedItems = differenceBy(items, edit.after.budgetItems, getItemId);
+  const editedIdsById = new Map<string, string>();
+  for (const editedItem of differenceBy(listChangedItems(edit), items, getItemId)) {
+    const match = unlinkedItems.find(
+      item => !editedIdsById.has(item.id) && isSameExpense(item, editedItem),
+    );
+    if (match) {
+      editedIdsById.set(match.id, editedItem.id);
     }
-    unlinkedItems.delete(match);
-    return { ...item, templateItemId: match.id };
-  });
+  }
+  return editedIdsById;
 }
 
 function isSameExpense(first: TemplateItem, second: TemplateItem): boolean {

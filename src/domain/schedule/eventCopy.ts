@@ -1,5 +1,5 @@
 import { copyChecklistItems } from '../checklist/copyChecklistItems';
-import { addDaysToDate, countDaysBetween, getLaterDate, MIN_DATE, type LocalDate } from '../dates';
+import { addDaysToDate, clampDate, countDaysBetween, type LocalDate } from '../dates';
 import {
   createEventRecord,
   MAX_TITLE_LENGTH,
@@ -31,13 +31,13 @@ function calculateCopyDate(date: LocalDate | null, { sourceDate, targetDate }: C
   if (date === null || sourceDate === null || targetDate === null) {
     return targetDate;
   }
-  // A multi-day event can start before targetDate, and so before MIN_DATE.
-  return getLaterDate(addDaysToDate(date, countDaysBetween(sourceDate, targetDate)), MIN_DATE);
+  // A multi-day event can start before targetDate, and an activity after it.
+  return clampDate(addDaysToDate(date, countDaysBetween(sourceDate, targetDate)));
 }
 
 /**
- * Copies everything but photos, actuals and the series. `titleSuffix` is appended only when the
- * date is unchanged.
+ * Copies everything but photos, attachments, actuals, rates and the series. `titleSuffix` is
+ * appended only when the date is unchanged.
  */
 function createEventCopy(
   event: EventRecord,

@@ -1,14 +1,7 @@
 import { differenceBy, isEqual, keyBy } from 'es-toolkit';
 
 import { copyRatesOfFormerTrip } from '../budget/eventTotals';
-import {
-  addDaysToDate,
-  countDaysBetween,
-  getEarlierDate,
-  getLaterDate,
-  MAX_DATE,
-  MIN_DATE,
-} from '../dates';
+import { addDaysToDate, clampDate, countDaysBetween } from '../dates';
 import type { DatedEvent, EventRecord } from '../events/event';
 import { calculateEndDate, getEndOffsetDays, isDated } from '../events/eventDates';
 import type { Edit } from '../threeWayMerge';
@@ -32,19 +25,20 @@ function calculateShiftDays({ before, after }: Edit<EventRecord>): number {
 }
 
 function shiftEvent(event: DatedEvent, dayCount: number): DatedEvent {
-  const shiftedDate = addDaysToDate(event.date, dayCount);
-  const date = getEarlierDate(getLaterDate(shiftedDate, MIN_DATE), MAX_DATE);
+  const date = clampDate(addDaysToDate(event.date, dayCount));
   return { ...event, date, endDate: calculateEndDate(date, getEndOffsetDays(event)) };
 }
 
 /**
- * Returns `events`, with each activity in the list of its trip, followed by the saved activities
- * that change list or dates with their trip. An event that leaves a trip keeps copies of its rates.
+ * Returns `events`, followed by the saved activities that change with their trip. An activity takes
+ * the list of its trip, and its date shift unless `events` gives it a new date. An event that leaves
+ * a trip keeps copies of its rates.
  *
  * @throws when a link between an activity and its trip violates an invariant.
  */
 export function planTripChanges(events: readonly EventRecord[], saved: SavedTrips): EventRecord[] {
   const savedTripsById = keyBy(saved.trips, trip => trip.id);
+  const savedActivitiesById = keyBy(saved.activities, activity => activity.id);
   const eventsById = keyBy(events, event => event.id);
 
   function getTripEdit({ id, tripId }: EventRecord): Edit<EventRecord> {
@@ -56,8 +50,11 @@ export function planTripChanges(events: readonly EventRecord[], saved: SavedTrip
   }
 
   function alignWithTrip(event: EventRecord): EventRecord {
-    const trip = getTripEdit(event).after;
-    const activity = { ...event, list: trip.list };
+    const tripEdit = getTripEdit(event);
+    const trip = tripEdit.after;
+    const hasSavedDate = isDated(event) && event.date === savedActivitiesById[event.id]?.date;
+    const shiftedEvent = hasSavedDate ? shiftEvent(event, calculateShiftDays(tripEdit)) : event;
+    const activity = { ...shiftedEvent, list: trip.list };
     const violation = findLinkViolation(activity, trip);
     if (violation) {
       throw new Error(`event ${event.id} cannot have tripId ${trip.id}: ${violation}`);
@@ -65,13 +62,9 @@ export function planTripChanges(events: readonly EventRecord[], saved: SavedTrip
     return activity;
   }
 
-  const followingActivities = differenceBy(saved.activities, events, event => event.id).flatMap(
-    savedActivity => {
-      const shiftDays = calculateShiftDays(getTripEdit(savedActivity));
-      const activity = alignWithTrip(shiftEvent(savedActivity, shiftDays));
-      return isEqual(activity, savedActivity) ? [] : activity;
-    },
-  );
+  const followingActivities = differenceBy(saved.activities, events, event => event.id)
+    .map(alignWithTrip)
+    .filter(activity => !isEqual(activity, savedActivitiesById[activity.id]));
   return [
     ...events
       .map(copyRatesOfFormerTrip)

@@ -8,20 +8,18 @@ import type { LocalDate } from '../../domain/dates';
 import type { EventRecord } from '../../domain/events/event';
 import { useRescheduleEvent, useUndoReschedule } from '../../hooks/eventMoves';
 import { useFormatter } from '../../i18n';
+import { useSaveErrorSnackbar } from '../shared/useSaveErrorSnackbar';
 
 /** Saves another date for `event`, or none, and offers Undo. */
 export function useRescheduling(event: EventRecord) {
   const { t } = useTranslation(['detail', 'common']);
   const { formatDateWithYear } = useFormatter();
   const { showSnackbar } = useSnackbar();
+  const showSaveError = useSaveErrorSnackbar();
   const today = useToday();
   const { mutateAsync: rescheduleEvent } = useRescheduleEvent();
   const { mutateAsync: undoReschedule } = useUndoReschedule();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function showSaveError() {
-    showSnackbar({ message: t('common:error.save') });
-  }
 
   async function saveAndOfferUndo(date: LocalDate | null) {
     await rescheduleEvent({ eventId: event.id, date });

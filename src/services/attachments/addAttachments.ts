@@ -54,22 +54,27 @@ export async function addAttachment(
   try {
     const sizeBytes = await fileStorage.getFileSize(localPath);
     assertSizeLimit(sizeBytes);
-    await updateEvent(context, eventId, async ({ attachments }) => {
-      if (attachments.length >= MAX_ATTACHMENT_COUNT) {
-        throw new AttachmentError('tooMany', `eventId ${eventId} has the most attachments allowed`);
-      }
-      const id = createId();
-      const attachment = attachmentSchema.parse({
-        id,
-        name: createAttachmentName(file.name, defaultName, attachments),
-        fileUri: createAttachmentFileName(id, mimeType),
-        mimeType,
-        sizeBytes,
-      });
-      await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
-      await fileStorage.movePath(localPath, getPhotoPath(fileStorage, attachment.fileUri));
-      return { attachments: [...attachments, attachment] };
-    });
+    const id = createId();
+    const fileUri = createAttachmentFileName(id, mimeType);
+    await updateEvent(
+      context,
+      eventId,
+      ({ attachments }) => {
+        if (attachments.length >= MAX_ATTACHMENT_COUNT) {
+          throw new AttachmentError(
+            'tooMany',
+            `eventId ${eventId} has the most attachments allowed`,
+          );
+        }
+        const name = createAttachmentName(file.name, defaultName, attachments);
+        const attachment = attachmentSchema.parse({ id, name, fileUri, mimeType, sizeBytes });
+        return { attachments: [...attachments, attachment] };
+      },
+      async () => {
+        await fileStorage.createDirectory(getPhotoDirectory(fileStorage));
+        await fileStorage.movePath(localPath, getPhotoPath(fileStorage, fileUri));
+      },
+    );
   } finally {
     await fileStorage.deletePath(localPath).catch(reportError);
   }

@@ -1,5 +1,6 @@
 import { buildBudgetItem } from '../../../test/builders/events';
 import { createTuesdayFixture } from '../../../test/support/seriesFixture';
+import { listItemEditScopes } from '../../domain/budget/itemEdit';
 import { addBudgetItem, editBudgetItem, payAsBudgeted, setActuals } from './budgetItems';
 
 const DATE = '2027-02-23';
@@ -60,6 +61,16 @@ describe('editBudgetItem', () => {
     expect(await readAmounts('budgetMinor')).toEqual([[2000], [2500, 0], [2500]]);
   });
 
+  test('applies All future beside a later cost with the same category and label', async () => {
+    const { category, label } = lesson;
+    const item = buildBudgetItem({ category, label, budgetMinor: 0, actualMinor: 650 });
+    await addBudgetItem(context, { eventId: (await series.readOccurrence('2027-03-02')).id, item });
+
+    await raiseBudget('allFuture');
+
+    expect(await readAmounts('budgetMinor')).toEqual([[2000], [2500], [2500, 0]]);
+  });
+
   test('keeps an item that is added concurrently', async () => {
     await Promise.all([addSnack(), raiseBudget('thisOne')]);
 
@@ -96,5 +107,26 @@ describe('payAsBudgeted', () => {
     await setActuals(context, { eventId, actuals: unpaidItems });
 
     expect(await readAmounts('actualMinor')).toEqual([[null], [null], [null]]);
+  });
+});
+
+describe('listItemEditScopes', () => {
+  async function listScopesOfLastItem() {
+    const event = await series.readOccurrence(DATE);
+    const item = event.budgetItems.at(-1);
+    return listItemEditScopes(event, { before: item, after: { ...item, label: 'Renamed' } });
+  }
+
+  test('offers both scopes on the occurrence from which an item was added for All future', async () => {
+    const fare = buildBudgetItem({ category: 'transport', budgetMinor: 400 });
+    await series.editOccurrence(DATE, 'allFuture', { budgetItems: [lesson, fare] });
+
+    expect(await listScopesOfLastItem()).toEqual(['thisOne', 'allFuture']);
+  });
+
+  test('offers no scope for a cost of this date', async () => {
+    await addSnack();
+
+    expect(await listScopesOfLastItem()).toEqual([]);
   });
 });

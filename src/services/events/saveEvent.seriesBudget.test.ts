@@ -129,3 +129,13 @@ test('an All future change does not duplicate an item that a later event added b
 
   expect(await readItems(LATER_DATE)).toMatchObject([{ budgetMinor: 2500 }]);
 });
+
+test('an item that is added for All future from two dates is generated once', async () => {
+  series = await createSeriesFixture();
+  await series.editOccurrence(LATER_DATE, 'allFuture', { budgetItems: [buildBudgetItem()] });
+  await replaceFutureItems([buildBudgetItem({ budgetMinor: 2500 })]);
+
+  await series.changeRule(EDITED_DATE, { until: '2027-04-05' });
+
+  expect(await readItems('2027-04-05')).toMatchObject([{ budgetMinor: 2500 }]);
+});

@@ -291,6 +291,7 @@ describe('in random histories of edits, deletions, clock advances and relaunches
     for (const { deletionSummary, removedEvents } of steps.filter(step => step.deletionSummary)) {
       expect(deletionSummary).toEqual({
         eventCount: removedEvents.length,
+        activityCount: 0,
         wentCount: removedEvents.filter(event => event.list === 'went').length,
         actualCount: removedEvents.flatMap(event => event.budgetItems).filter(isPaid).length,
         photoCount: removedEvents.flatMap(event => event.photos).length,

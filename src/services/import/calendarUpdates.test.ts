@@ -6,6 +6,7 @@ import { readArchive, restoreArchive, writeArchive } from '../../../test/support
 import { importCalendarText, previewCalendarText } from '../../../test/support/calendarFiles';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
 import { explainQueries } from '../../../test/support/queryInspection';
+import { seedRate } from '../../../test/support/rates';
 import {
   editEvent,
   readAllEvents,
@@ -240,6 +241,25 @@ describe('an update', () => {
     expect((await readEvent(context, activityId)).date).toBe('2027-03-13');
   });
 
+  test('of a trip moves an activity that the same file only renames', async () => {
+    const buildDinnerText = title => buildEventText('UID:dinner', START, `SUMMARY:${title}`);
+    const tripId = await seedImportedGig();
+    const dinnerImport = await importCalendarText(
+      context,
+      buildCalendarText(buildDinnerText('Dinner')),
+    );
+    const activityId = dinnerImport.addedEvents[0].id;
+    await editEvent(context, activityId, { tripId });
+    const tripText = buildEventText('UID:gig', 'SUMMARY:Gig', LATER_DATE);
+
+    await importCalendarText(context, buildCalendarText(tripText, buildDinnerText('Late dinner')));
+
+    expect(await readEvent(context, activityId)).toMatchObject({
+      title: 'Late dinner',
+      date: '2027-03-13',
+    });
+  });
+
   test('of an activity keeps its trip and its list', async () => {
     const eventId = await seedImportedGig();
     const tripId = await seedTrip(context);
@@ -292,6 +312,19 @@ describe('undoImport', () => {
       startTime: '19:00',
       notes: 'Gate 2',
     });
+  });
+
+  test('keeps an activity that an added event has gained, with a copy of the rate', async () => {
+    const result = await importGig(START);
+    const tripId = result.addedEvents[0].id;
+    await seedActivity(context, tripId, { budgetItems: [buildBudgetItem()] });
+    await seedRate(context, tripId);
+
+    await undoImport(context, result);
+
+    expect(await readAllEvents(context)).toMatchObject([
+      { tripId: null, exchangeRates: [{ sourceCurrency: 'JPY' }] },
+    ]);
   });
 
   test('deletes the files of a photo that an added event has gained', async () => {

@@ -39,6 +39,12 @@ test('copies an activity once when it is selected with its trip', async () => {
   ]);
 });
 
+test('clamps the copy of an activity to the last supported date', async () => {
+  const copies = await copyTo('2199-12-31', [tripId]);
+
+  expect(copies.map(copy => copy.date)).toEqual(['2199-12-31', '2199-12-31', '2199-12-31']);
+});
+
 test('an activity copied to a day of its trip joins it, in its list', async () => {
   expect(await copyTo('2027-04-06', [activityId])).toMatchObject([{ tripId, list: 'want' }]);
 });
