@@ -35,11 +35,12 @@ function StartedApp() {
 function StartupGate() {
   const { isStarted, failure, retryStartup, ignoreDamage } = useStorageStartup();
   const settings = useCachedSettings();
+  const { reportError } = useDependencies();
 
   return (
     <ThemeProvider appearance={settings?.appearance ?? 'system'}>
       <LocalizationProvider languageSetting={settings?.language ?? 'system'}>
-        <ErrorBoundary>
+        <ErrorBoundary onError={reportError}>
           <TodayProvider>
             <SnackbarProvider>
               <SheetProvider>

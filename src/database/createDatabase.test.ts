@@ -53,6 +53,15 @@ test('requests full synchronization with the write-ahead log', async () => {
   expect(executeSql).toHaveBeenCalledWith('PRAGMA journal_mode = WAL', []);
 });
 
+test('requests exclusive locking before any other statement', async () => {
+  const sqlDriver = new SqlJsDriver();
+  const executeSql = jest.spyOn(sqlDriver, 'execute');
+
+  await sql`SELECT 1`.execute(createDatabase(sqlDriver));
+
+  expect(executeSql).toHaveBeenNthCalledWith(1, 'PRAGMA locking_mode = EXCLUSIVE', []);
+});
+
 test('hides the writes of a failing transaction from a concurrent query', async () => {
   const { database } = await createTestContext();
 

@@ -20,6 +20,9 @@ const MAX_PAGE_CACHE_KIB = 24_000;
 const MAX_IDLE_LOG_BYTES = 4_000_000;
 
 const CONNECTION_PRAGMAS = [
+  // Keeps the WAL index in memory, if it precedes the first read. Otherwise each launch must write
+  // a -shm file, and with a full disk the database could not even be read.
+  'locking_mode = EXCLUSIVE',
   'foreign_keys = ON',
   // Android 8 to 12 give SQLite no writable temporary directory, so a statement whose journal or
   // sort spills to a file would fail with a disk I/O error.

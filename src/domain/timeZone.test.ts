@@ -19,3 +19,16 @@ test.each([
 ])('moves the skipped 02:30 to 03:30 in %s', (zoneName, date, expectedInstant) => {
   expect(toZonedInstant({ date, time: '02:30' }, zoneName).toISOString()).toBe(expectedInstant);
 });
+
+test('reads the formatted hour 24 as the first hour of the same day', () => {
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementationOnce(
+      (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+    );
+
+  const dateTime = toZonedDateTime(new Date('2027-01-15T15:30:00Z'), 'Asia/Seoul');
+
+  expect(dateTime).toEqual({ date: '2027-01-16', time: '00:30' });
+});

@@ -2,6 +2,8 @@ import { memoize } from 'es-toolkit';
 
 import type { LocalDateTime } from './dates';
 
+const HOURS_PER_DAY = 24;
+
 type Conversion = (timeMs: number) => number;
 
 /** A wall time is what a clock in the zone shows, as the epoch milliseconds of that reading in UTC. */
@@ -32,8 +34,9 @@ function createIanaZone(zoneName: string): TimeZone {
   function toWallMs(utcMs: number): number {
     // Hermes on iOS mislabels the result of formatToParts, so the en-US field order is used.
     const fields = format.format(utcMs).split(/\D+/).map(Number);
-    const [month = NaN, day, year = NaN, hour, minute, second] = fields;
-    return Date.UTC(year, month - 1, day, hour, minute, second);
+    const [month = NaN, day, year = NaN, hour = NaN, minute, second] = fields;
+    // Hermes on Android requests the hours 1 to 24 from ICU, also for the hourCycle h23.
+    return Date.UTC(year, month - 1, day, hour % HOURS_PER_DAY, minute, second);
   }
   return { toWallMs, toUtcMs: invertConversion(toWallMs) };
 }

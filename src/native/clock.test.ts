@@ -32,3 +32,15 @@ test('looks up one UTC offset after the time zone changes', () => {
 
   expect(getTimezoneOffset).toHaveBeenCalledTimes(1);
 });
+
+test('constructs a default formatter once for each time zone that it returns', () => {
+  const constructFormatter = jest.spyOn(Intl, 'DateTimeFormat');
+  const clock = createSystemClock();
+
+  clock.getTimeZone();
+  getTimeZone.mockReturnValue('Asia/Kolkata');
+  clock.getTimeZone();
+
+  expect(clock.getTimeZone()).toBe('Asia/Kolkata');
+  expect(constructFormatter.mock.calls).toEqual([[], []]);
+});

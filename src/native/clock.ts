@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { getTimeZone } from 'react-native-localize';
 
 import type { Clock } from '../interfaces/Clock';
@@ -13,11 +14,21 @@ function refreshUtcOffset(): void {
   UNCACHED_INSTANT.getTimezoneOffset();
 }
 
+/**
+ * Hermes on iOS rejects some names that a device reports, such as `Asia/Kolkata` and `US/Pacific`,
+ * until a formatter has had that zone as its default. Returns `deviceZoneName`.
+ */
+function registerDeviceZone(deviceZoneName: string): string {
+  new Intl.DateTimeFormat();
+  return deviceZoneName;
+}
+
 export function createSystemClock(): Clock {
+  const registerZoneOnce = memoize(registerDeviceZone);
   let lastTimeZone = getTimeZone();
 
   return {
-    getTimeZone,
+    getTimeZone: () => registerZoneOnce(getTimeZone()),
     getCurrentTime() {
       const timeZone = getTimeZone();
       if (timeZone !== lastTimeZone) {

@@ -4,7 +4,7 @@ import type { Clock } from '../interfaces/Clock';
 import type { FileStorage } from '../interfaces/FileStorage';
 import type { SqlConnection, SqlDriver, SqlRow } from '../interfaces/SqlDriver';
 
-const DATABASE_NAME = 'wend.sqlite';
+export const DATABASE_NAME = 'wend.sqlite';
 const REPLACEMENT_NAME = 'wend-replacement.sqlite';
 const JOURNAL_SUFFIXES = ['-journal', '-wal', '-shm'];
 

@@ -4,9 +4,28 @@ import { renderComponent } from '../../../test/screens/renderComponent';
 import { AppText } from '../AppText';
 import { ErrorBoundary } from './ErrorBoundary';
 
-test('renders its children again after Try again', () => {
+beforeEach(() => {
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
+});
+
+test('passes a render error to onError', () => {
+  const error = new Error('render failed');
+  const onError = jest.fn();
+  function Content() {
+    throw error;
+  }
+
+  renderComponent(
+    <ErrorBoundary onError={onError}>
+      <Content />
+    </ErrorBoundary>,
+  );
+
+  expect(onError.mock.lastCall[0]).toBe(error);
+});
+
+test('renders its children again after Try again', () => {
   let shouldThrow = true;
   function Content() {
     if (shouldThrow) {
@@ -15,7 +34,7 @@ test('renders its children again after Try again', () => {
     return <AppText>Recovered</AppText>;
   }
   renderComponent(
-    <ErrorBoundary>
+    <ErrorBoundary onError={jest.fn()}>
       <Content />
     </ErrorBoundary>,
   );

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../ScreenHeader';
 
 export interface ErrorBoundaryProps {
   children: ReactNode;
+  onError: (error: unknown) => void;
 }
 
 function RenderErrorScreen({ resetErrorBoundary }: FallbackProps) {
@@ -26,6 +27,10 @@ function RenderErrorScreen({ resetErrorBoundary }: FallbackProps) {
 }
 
 /** Replaces `children` with an error screen when they throw. It requires a `SafeAreaProvider`. */
-export function ErrorBoundary({ children }: ErrorBoundaryProps) {
-  return <ReactErrorBoundary FallbackComponent={RenderErrorScreen}>{children}</ReactErrorBoundary>;
+export function ErrorBoundary({ children, onError }: ErrorBoundaryProps) {
+  return (
+    <ReactErrorBoundary FallbackComponent={RenderErrorScreen} onError={onError}>
+      {children}
+    </ReactErrorBoundary>
+  );
 }

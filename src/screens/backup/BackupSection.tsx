@@ -4,8 +4,10 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useSnackbar } from '../../components/Snackbar';
+import { useDependencies } from '../../context/ServiceProvider';
 import { useToday } from '../../context/TodayProvider';
-import { countDaysBetween, toLocalDate } from '../../domain/dates';
+import { countDaysBetween } from '../../domain/dates';
+import { toZonedDateTime } from '../../domain/timeZone';
 import { useSettings } from '../../hooks/settings';
 import { BackupSheet } from './BackupSheet';
 import { RecoveredPhotosCard } from './RecoveredPhotosCard';
@@ -16,12 +18,14 @@ import { useRestoreFlow } from './useRestoreFlow';
 function useLastBackupText(): string {
   const { t } = useTranslation('backup');
   const { lastBackupAt } = useSettings();
+  const { clock } = useDependencies();
   const today = useToday();
   if (lastBackupAt === null) {
     return t('lastBackup.never');
   }
+  const backupTime = toZonedDateTime(new Date(lastBackupAt), clock.getTimeZone());
   // The age is negative for a backup from a device whose clock was ahead.
-  const ageDays = countDaysBetween(toLocalDate(new Date(lastBackupAt)), today);
+  const ageDays = countDaysBetween(backupTime.date, today);
   return ageDays > 0 ? t('lastBackup.daysAgo', { count: ageDays }) : t('lastBackup.today');
 }
 

@@ -6,8 +6,9 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { SheetRowGroup } from '../../components/Sheet';
+import { useDependencies } from '../../context/ServiceProvider';
 import { hasUserData, listMainEntities } from '../../domain/backup/summary';
-import { toLocalDate, toLocalTime } from '../../domain/dates';
+import { toZonedDateTime } from '../../domain/timeZone';
 import { useFormatter } from '../../i18n';
 import type { StagedRestore } from '../../services/backup/stageRestore';
 import { spacing } from '../../theme';
@@ -39,8 +40,9 @@ export function ConfirmationStep({
 }: ConfirmationStepProps) {
   const { t } = useTranslation(['backup', 'common']);
   const { formatDateWithYear, formatTime, formatNumber } = useFormatter();
+  const { clock } = useDependencies();
   const { fileName, counts, currentCounts } = staged;
-  const exportTime = new Date(staged.exportedAt);
+  const exportTime = toZonedDateTime(new Date(staged.exportedAt), clock.getTimeZone());
   const replacesData = currentCounts !== null && hasUserData(currentCounts);
   // A backup of a damaged database succeeds when only its indexes are affected.
   const mayHaveData = replacesData || currentCounts === null;
@@ -52,7 +54,7 @@ export function ConfirmationStep({
         <Row
           icon="folder-zip-outline"
           tone="amber"
-          title={`${formatDateWithYear(toLocalDate(exportTime))} · ${formatTime(toLocalTime(exportTime))}`}
+          title={`${formatDateWithYear(exportTime.date)} · ${formatTime(exportTime.time)}`}
           subtitle={fileName}
         />
         {currentCounts ? (
