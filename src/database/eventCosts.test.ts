@@ -166,7 +166,7 @@ describe('an activity after the first month of its trip', () => {
     expect(await readInsights('JPY', 2024)).toMatchObject({
       years: [2027, 2024],
       categories: [{ actualMinor: 9000 }],
-      destinations: { mostVisited: [{ name: 'Gion' }] },
+      places: [{ name: 'Gion' }],
     });
   });
 });

@@ -57,7 +57,7 @@ export async function getEventTiles(
   events: readonly EventSummary[],
 ): Promise<Map<string, EventTile>> {
   const monthSelection = selectMonths(selection, compact(events.map(getEventMonth)));
-  const featuredEvents = monthSelection ? await listFeaturedEvents(database, monthSelection) : [];
+  const featuredEvents = await listFeaturedEvents(database, monthSelection);
   const featuredIds = new Set(featuredEvents.map(event => event.id));
   const eventIds = events.map(event => event.id);
 

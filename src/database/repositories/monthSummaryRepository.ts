@@ -1,8 +1,8 @@
-import { compact } from 'es-toolkit';
-import { sql } from 'kysely';
+import { compact, uniq } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
 
 import { calculateListTotals } from '../../domain/budget/costSums';
-import { getMonthRange, type YearMonth } from '../../domain/dates';
+import type { YearMonth } from '../../domain/dates';
 import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
 import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
 import { toValueList } from '../batching';
@@ -38,21 +38,17 @@ async function summarizeByMonth(
   }));
 }
 
-/** Returns null for empty `months`. */
+/** The matches of a search can be years apart, so each month is its own index range. */
 export function selectMonths(
   selection: EventSelection,
   months: readonly YearMonth[],
-): EventSelection | null {
-  const sortedMonths = [...months].sort();
-  const [firstMonth, lastMonth] = [sortedMonths.at(0), sortedMonths.at(-1)];
-  if (firstMonth === undefined || lastMonth === undefined) {
-    return null;
-  }
-  // The matches of a search can be years apart. The index alone excludes the months between them.
-  return selection
-    .where('date', '>=', getMonthRange(firstMonth).firstDate)
-    .where('date', '<=', getMonthRange(lastMonth).lastDate)
-    .where(MONTH, 'in', toValueList(months));
+): EventSelection {
+  const listedMonths = sql<{ value: YearMonth }>`${toValueList(uniq(months))}`.as('listedMonth');
+  return selection.innerJoin(listedMonths, join =>
+    join.on(
+      sql<SqlBool>`event.date BETWEEN listedMonth.value || '-01' AND listedMonth.value || '-31'`,
+    ),
+  );
 }
 
 /** Summarizes each of `months` whole. A null month stands for the Someday events. */
@@ -62,8 +58,9 @@ export async function listMonthSummaries(
   months: readonly (YearMonth | null)[],
 ): Promise<MonthSummary[]> {
   const selection = selectEvents(database, filter);
+  const datedMonths = compact(months);
   const ranges = compact([
-    selectMonths(selection, compact(months)),
+    datedMonths.length > 0 && selectMonths(selection, datedMonths),
     months.includes(null) && selection.where('date', 'is', null),
   ]);
   const summaries = await Promise.all(
