@@ -45,9 +45,13 @@ function selectEventsOutsideList(database: Database, eventIds: readonly string[]
     .where('tripId', 'is', null);
 }
 
+const CAN_CLEAR_DATE = sql`(
+  coalesce(startTime, endDate, recurrenceId) IS NULL AND ${ACTIVITY_COUNT.expression} = 0
+)`;
+
 /**
- * Writes `date` only if it is null on either side, so that an Undo keeps a later change of date. A
- * trip keeps its date, and its activities get its list.
+ * Writes `date` only if it is null on either side, so that an Undo keeps a later change of date. An
+ * activity gets the list and the `sortOrder` of its trip.
  */
 async function writePositions(
   transaction: Database,
@@ -60,7 +64,7 @@ async function writePositions(
       list = ${list},
       sortOrder = moved.value ->> 'sortOrder',
       date = iif(
-        moved.value ->> 'date' IS NULL AND ${ACTIVITY_COUNT.expression} = 0,
+        moved.value ->> 'date' IS NULL AND ${CAN_CLEAR_DATE},
         NULL,
         coalesce(date, moved.value ->> 'date')
       ),
@@ -70,7 +74,11 @@ async function writePositions(
   `.execute(transaction);
   await transaction
     .updateTable('event')
-    .set({ list, updatedAt: currentTime.toISOString() })
+    .set({
+      list,
+      sortOrder: sql`(SELECT sortOrder FROM event AS trip WHERE trip.id = event.tripId)`,
+      updatedAt: currentTime.toISOString(),
+    })
     .where('tripId', 'in', toValueList(events.map(event => event.id)))
     .execute();
 }

@@ -64,7 +64,7 @@ function buildRangeCondition(list: EventList, { source, target }: SortOrderMove)
     AND sortOrder BETWEEN ${Math.min(source, target)} AND ${Math.max(source, target)}`;
 }
 
-/** The schema allows equal values, so a restored backup can contain them. */
+/** A moved trip shares its value with its activities, and a restored backup can have equal ones. */
 async function hasDuplicateSortOrders(transaction: Database, eventMove: EventMove) {
   const move = await getSortOrderMove(transaction, eventMove);
   const { rows } = await sql`

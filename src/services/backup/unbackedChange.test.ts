@@ -4,18 +4,24 @@ import {
   writeArchive,
 } from '../../../test/support/backupArchives';
 import { createTestContext } from '../../../test/support/createTestContext';
+import { readTagId, seedGenre } from '../../../test/support/genresAndTags';
 import { editEvent, seedEvent } from '../../../test/support/seedData';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import { deleteEvent } from '../events/deleteEvent';
 import { moveEvents } from '../events/moveEvents';
+import { deleteGenre } from '../genres/userGenres';
+import { deleteTag } from '../tags/deleteTag';
+import { renameTag } from '../tags/renameTag';
 import { createBackup } from './createBackup';
 import { exportBackup } from './exportBackup';
 
-let context, eventId;
+let context, eventId, genreId, tagId;
 
 beforeEach(async () => {
   context = await createTestContext();
-  eventId = await seedEvent(context);
+  eventId = await seedEvent(context, { tagNames: ['live'] });
+  genreId = await seedGenre(context, 'Rakugo night');
+  tagId = await readTagId(context, 'live');
   context.clock.setCurrentTime('2027-01-20T09:00');
 });
 
@@ -51,10 +57,14 @@ test.each([
   ['an edit', () => editEvent(context, eventId, { title: 'Winter Fest' })],
   ['a move', () => moveEvents(context, { eventIds: [eventId], list: 'want' })],
   ['a deletion', () => deleteEvent(context, { eventId })],
-])('%s after a backup sets the date', async (_name, changeEvent) => {
+  ['a renamed tag', () => renameTag(context, { tagId, name: 'gig' })],
+  ['a deleted tag', () => deleteTag(context, tagId)],
+  ['a new genre', () => seedGenre(context, 'Pottery night')],
+  ['a deleted genre', () => deleteGenre(context, genreId)],
+])('%s after a backup sets the date', async (_name, changeData) => {
   await backUp();
 
-  await changeEvent();
+  await changeData();
 
   expect(await readFirstChangeDate()).toBe('2027-01-20');
 });

@@ -1,5 +1,6 @@
 import { deleteGenreRow, writeUserGenre } from '../../database/repositories/genreRepository';
 import { updateTemplates } from '../../database/repositories/recurrenceRepository';
+import { recordUnbackedChange } from '../../database/repositories/settingsRepository';
 import { findBuiltInGenre, genreDraftSchema, type GenreDraft } from '../../domain/genres/genre';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -11,20 +12,24 @@ function assertUserGenre(genreId: string): void {
 
 /** Creates the user genre with `draft.id`, or updates it. */
 export async function saveGenre(
-  { database }: Pick<ServiceContext, 'database'>,
+  { database, clock }: Pick<ServiceContext, 'database' | 'clock'>,
   draft: GenreDraft,
 ): Promise<void> {
   assertUserGenre(draft.id);
-  await writeUserGenre(database, genreDraftSchema.parse(draft));
+  await database.transaction().execute(async transaction => {
+    await recordUnbackedChange(transaction, clock.getCurrentTime());
+    await writeUserGenre(transaction, genreDraftSchema.parse(draft));
+  });
 }
 
 /** Removes a user genre from its events and from series templates. The events are kept. */
 export async function deleteGenre(
-  { database }: Pick<ServiceContext, 'database'>,
+  { database, clock }: Pick<ServiceContext, 'database' | 'clock'>,
   genreId: string,
 ): Promise<void> {
   assertUserGenre(genreId);
   await database.transaction().execute(async transaction => {
+    await recordUnbackedChange(transaction, clock.getCurrentTime());
     await deleteGenreRow(transaction, genreId);
     await updateTemplates(transaction, template =>
       template.genreId === genreId ? { ...template, genreId: null } : template,

@@ -1,4 +1,5 @@
 import { updateTemplates } from '../../database/repositories/recurrenceRepository';
+import { recordUnbackedChange } from '../../database/repositories/settingsRepository';
 import {
   copyTagAssignments,
   deleteTagRow,
@@ -27,11 +28,12 @@ function renameInTemplates(transaction: Database, oldName: string, newName: stri
  * Resolves with the id of the tag that has `name`.
  */
 export async function renameTag(
-  { database }: Pick<ServiceContext, 'database'>,
+  { database, clock }: Pick<ServiceContext, 'database' | 'clock'>,
   { tagId, name }: TagRenameRequest,
 ): Promise<string> {
   const newName = tagNameSchema.parse(name);
   return database.transaction().execute(async transaction => {
+    await recordUnbackedChange(transaction, clock.getCurrentTime());
     const tag = await getTag(transaction, tagId);
     const existingTag = await findTagByName(transaction, newName);
     if (existingTag && existingTag.id !== tagId) {

@@ -2,6 +2,7 @@ import { buildRule } from '../../../test/builders/events';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { editEvent, readAllEvents, readEvent, seedEvent } from '../../../test/support/seedData';
 import { seedActivity, seedTrip } from '../../../test/support/trips';
+import { SORT_KEYS, sortEvents } from '../../database/eventSorting';
 import { undoEventMove } from '../../database/repositories/eventMoveRepository';
 import { moveEvents } from '../events/moveEvents';
 import { updateEvent } from '../events/updateEvent';
@@ -64,19 +65,25 @@ describe('no Someday', () => {
     ).rejects.toThrow('date must be set');
   });
 
-  test('undoing the move of a Someday event keeps its date once it is a trip', async () => {
-    const eventId = await seedEvent(context, { list: 'want', date: null });
-    const { snapshot } = await moveEvents(context, {
-      eventIds: [eventId],
-      list: 'went',
-      date: '2027-01-08',
-    });
-    await seedActivity(context, eventId);
+  test.each([
+    ['an activity', eventId => seedActivity(context, eventId)],
+    ['a start time', eventId => editEvent(context, eventId, { startTime: '19:00' })],
+  ])(
+    'undoing the move of a Someday event keeps its date once it has %s',
+    async (_name, changeEvent) => {
+      const eventId = await seedEvent(context, { list: 'want', date: null });
+      const { snapshot } = await moveEvents(context, {
+        eventIds: [eventId],
+        list: 'went',
+        date: '2027-01-08',
+      });
+      await changeEvent(eventId);
 
-    await undoEventMove(context.database, snapshot, context.clock.getCurrentTime());
+      await undoEventMove(context.database, snapshot, context.clock.getCurrentTime());
 
-    expect(await readEvent(context, eventId)).toMatchObject({ list: 'want', date: '2027-01-08' });
-  });
+      expect(await readEvent(context, eventId)).toMatchObject({ list: 'want', date: '2027-01-08' });
+    },
+  );
 });
 
 describe('same list', () => {
@@ -104,6 +111,18 @@ describe('same list', () => {
     await moveEvents(context, { eventIds: [tripId], list: 'went' });
 
     expect(await readEvent(context, activityId)).toMatchObject({ list: 'went' });
+  });
+
+  test('a move of a trip appends its activities to the custom order', async () => {
+    for (const title of ['First', 'Second', 'Third']) {
+      await seedEvent(context, { title, list: 'went' });
+    }
+
+    await moveEvents(context, { eventIds: [tripId], list: 'went' });
+
+    const events = sortEvents(context.database.selectFrom('event'), SORT_KEYS.custom);
+    const rows = await events.select('id').execute();
+    expect(rows.slice(3)).toEqual([{ id: tripId }, { id: activityId }]);
   });
 
   test('undoing the move of a trip returns its activities', async () => {
