@@ -1,3 +1,4 @@
+import { IANA_NAMES_BY_CLDR_ID } from './renamedZones';
 import { toZonedDateTime, toZonedInstant } from './timeZone';
 
 test.each([
@@ -31,4 +32,22 @@ test('reads the formatted hour 24 as the first hour of the same day', () => {
   const dateTime = toZonedDateTime(new Date('2027-01-15T15:30:00Z'), 'Asia/Seoul');
 
   expect(dateTime).toEqual({ date: '2027-01-16', time: '00:30' });
+});
+
+test.each([
+  ['Asia/Kolkata', '17:30'],
+  ['Asia/Saigon', '19:00'],
+])('uses the alias of %s when the system rejects that name', (zoneName, expectedTime) => {
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => {
+    throw new RangeError('Incorrect timeZone information provided');
+  });
+
+  expect(toZonedDateTime(new Date('2027-01-15T12:00:00Z'), zoneName).time).toBe(expectedTime);
+});
+
+test.each(Object.entries(IANA_NAMES_BY_CLDR_ID))('%s is the zone %s', (cldrId, ianaName) => {
+  const resolveZone = timeZone =>
+    new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+
+  expect(resolveZone(ianaName)).toBe(resolveZone(cldrId));
 });

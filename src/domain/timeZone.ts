@@ -1,6 +1,7 @@
-import { memoize } from 'es-toolkit';
+import { attempt, memoize } from 'es-toolkit';
 
 import type { LocalDateTime } from './dates';
+import { ZONE_ALIASES } from './renamedZones';
 
 const HOURS_PER_DAY = 24;
 
@@ -41,8 +42,14 @@ function createIanaZone(zoneName: string): TimeZone {
   return { toWallMs, toUtcMs: invertConversion(toWallMs) };
 }
 
-/** Throws when `zoneName` is not an IANA name. */
-export const getIanaZone = memoize(createIanaZone);
+/**
+ * Throws when `zoneName` is not an IANA name. Hermes accepts only the names that the system lists,
+ * which can be either one of a renamed zone.
+ */
+export const getIanaZone = memoize((zoneName: string): TimeZone => {
+  const [, zone] = attempt(() => createIanaZone(zoneName));
+  return zone ?? createIanaZone(ZONE_ALIASES.get(zoneName) ?? zoneName);
+});
 
 export function toZonedDateTime(instant: Date, zoneName: string): LocalDateTime {
   const wallTime = new Date(getIanaZone(zoneName).toWallMs(instant.getTime())).toISOString();
