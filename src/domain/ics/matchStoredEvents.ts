@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
 import type { StoredImport } from '../import/importSnapshot';
+import { createYielder } from '../progress';
 import { normalizeSearchText } from '../search';
 import type { CalendarCandidate } from './importCandidate';
 import { formatContentKey, formatKeyPrefix, parseUidKey } from './importKey';
@@ -51,13 +52,16 @@ function createMatchRules(events: readonly StoredImport[]): MatchRule[] {
 }
 
 /** Pairs each candidate with at most one of `events`, which must be in creation order. */
-export function matchStoredEvents(
+export async function matchStoredEvents(
   candidates: readonly CalendarCandidate[],
   events: readonly StoredImport[],
-): Map<CalendarCandidate, StoredImport> {
+): Promise<Map<CalendarCandidate, StoredImport>> {
+  const yieldIfDue = createYielder();
+  await yieldIfDue();
   const matches = new Map<CalendarCandidate, StoredImport>();
   const freeEvents = new Set(events);
   for (const listEvents of createMatchRules(events)) {
+    await yieldIfDue();
     for (const candidate of candidates) {
       if (freeEvents.size > 0 && !matches.has(candidate)) {
         const event = listEvents(candidate)

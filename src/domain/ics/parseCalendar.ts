@@ -96,10 +96,11 @@ export async function parseCalendar(
   }
 
   // An override can precede its recurring event, so all entries are grouped before any expansion.
-  const groupedEntries = sortByCost(groupEntries(entries, zones.convertZone), lastDate);
+  const groupedEntries = groupEntries(entries, zones.convertZone);
+  await reportProgress(0.5);
   const budget = new IterationBudget();
   const candidatesByKey = new Map<string, CalendarCandidate>();
-  for (const [index, groupedEntry] of groupedEntries.entries()) {
+  for (const [index, groupedEntry] of sortByCost(groupedEntries, lastDate).entries()) {
     const yieldControl = () => reportProgress((1 + index / entries.length) / 2);
     const context = { today, lastDate, isCancellation, zones, budget, yieldControl };
     const results = await convertEntry(groupedEntry, context).catch((error: unknown) => [

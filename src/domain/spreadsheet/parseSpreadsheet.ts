@@ -15,7 +15,7 @@ export async function parseSpreadsheet(
   encoding: TextEncoding,
   homeCurrency: string,
 ): Promise<Spreadsheet> {
-  const table = parseTable(await decodeText(bytes, encoding));
+  const table = await parseTable(await decodeText(bytes, encoding));
   const columnIndexes = matchColumns(table.columns);
   const [defaultCurrency = homeCurrency] = table.columns
     .filter(({ index }) => index === columnIndexes.budget || index === columnIndexes.actual)

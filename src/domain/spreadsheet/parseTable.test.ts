@@ -1,7 +1,9 @@
+import { range } from 'es-toolkit';
+
 import { parseTable } from './parseTable';
 
-function readCells(text: string) {
-  const { columns, rows } = parseTable(text);
+async function readCells(text: string) {
+  const { columns, rows } = await parseTable(text);
   return [
     columns.map(column => column.name),
     ...rows.map(row => columns.map(column => row.cells[column.index])),
@@ -20,41 +22,44 @@ test.each([
   ['a title that is a column name', 'Event,\nTitle,Paid\nJazz,"19,99"\nOpera,5\n'],
   ['details above the header', 'Date:,2025-01-01\nTitle,Paid\nJazz,"19,99"\nOpera,5\n'],
   ['the sep line of Excel', 'sep=;\nTitle;Paid\nJazz;19,99\nOpera;5\n'],
-])('reads the same table from a file with %s', (_description, text) => {
-  expect(readCells(text)).toEqual([
+])('reads the same table from a file with %s', async (_description, text) => {
+  expect(await readCells(text)).toEqual([
     ['Title', 'Paid'],
     ['Jazz', '19,99'],
     ['Opera', '5'],
   ]);
 });
 
-test('finds a header of unknown names below a title', () => {
-  expect(readCells('Konzerte;;\nWann;Was;Preis\n3.4.2025;Jazz;19,99')).toEqual([
+test('finds a header of unknown names below a title', async () => {
+  expect(await readCells('Konzerte;;\nWann;Was;Preis\n3.4.2025;Jazz;19,99')).toEqual([
     ['Wann', 'Was', 'Preis'],
     ['3.4.2025', 'Jazz', '19,99'],
   ]);
 });
 
-test.each(['2025-04-03', '3 Apr 2025', '¥8500'])('keeps a first row that has %s as data', cell => {
-  expect(readCells(`${cell},Jazz\n${cell},Opera`)).toEqual([
-    ['', ''],
-    [cell, 'Jazz'],
-    [cell, 'Opera'],
-  ]);
+test.each(['2025-04-03', '3 Apr 2025', '¥8500'])(
+  'keeps a first row that has %s as data',
+  async cell => {
+    expect(await readCells(`${cell},Jazz\n${cell},Opera`)).toEqual([
+      ['', ''],
+      [cell, 'Jazz'],
+      [cell, 'Opera'],
+    ]);
+  },
+);
+
+test('keeps the first line of a plain list as data', async () => {
+  expect(await readCells('Jazz\nOpera')).toEqual([[''], ['Jazz'], ['Opera']]);
 });
 
-test('keeps the first line of a plain list as data', () => {
-  expect(readCells('Jazz\nOpera')).toEqual([[''], ['Jazz'], ['Opera']]);
-});
-
-test('numbers rows as a spreadsheet does', () => {
-  const { rows } = parseTable('Outings\n\nTitle,Notes\nJazz,"two\nlines"\n\nOpera,');
+test('numbers rows as a spreadsheet does', async () => {
+  const { rows } = await parseTable('Outings\n\nTitle,Notes\nJazz,"two\nlines"\n\nOpera,');
 
   expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
 });
 
-test('takes the first value of a column as its sample', () => {
-  const { columns } = parseTable('Title,Notes,Tags\nJazz,,\nOpera,Row 3,');
+test('takes the first value of a column as its sample', async () => {
+  const { columns } = await parseTable('Title,Notes,Tags\nJazz,,\nOpera,Row 3,');
 
   expect(columns.map(column => column.sample)).toEqual(['Jazz', 'Row 3', undefined]);
 });
@@ -63,8 +68,8 @@ test.each([
   ["'=LOVE", '=LOVE'],
   ["''=LOVE", "'=LOVE"],
   ["'90s night", "'90s night"],
-])('reads the cell %s as %s', (cell, expectedText) => {
-  expect(parseTable(`Title\n${cell}`).rows[0].cells).toEqual([expectedText]);
+])('reads the cell %s as %s', async (cell, expectedText) => {
+  expect((await parseTable(`Title\n${cell}`)).rows[0].cells).toEqual([expectedText]);
 });
 
 test.each([
@@ -73,6 +78,15 @@ test.each([
   ['a calendar', 'BEGIN:VCALENDAR\nEND:VCALENDAR', 'notSpreadsheet'],
   ['201 columns', 'a,'.repeat(201), 'tableTooLarge'],
   ['200,001 rows', 'a\n'.repeat(200_001), 'tableTooLarge'],
-])('refuses %s', (_description, text, expectedCode) => {
-  expect(() => parseTable(text)).toThrow(expectedCode);
+])('refuses %s', async (_description, text, expectedCode) => {
+  await expect(parseTable(text)).rejects.toThrow(expectedCode);
+});
+
+test.each([999, 1000, 2500])('reads each of %d rows once, across batches', async rowCount => {
+  const expectedRows = range(rowCount).map(index => [`Gig ${index}`, 'two\nlines']);
+  const lines = expectedRows.map(([title, notes]) => `${title},"${notes}"`);
+
+  const { rows } = await parseTable(['Title,Notes', ...lines].join('\n'));
+
+  expect(rows.map(row => row.cells)).toEqual(expectedRows);
 });

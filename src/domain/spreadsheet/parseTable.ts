@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { unescapeFormula } from '../csv';
 import { ImportError } from '../import/ImportError';
+import { createYielder } from '../progress';
 import { matchColumns } from './columns';
 import { DATE_ORDERS, parseDateCell } from './dateCell';
 import { getCell, type Table, type TableRow } from './table';
@@ -10,6 +11,7 @@ import { getCell, type Table, type TableRow } from './table';
 const DELIMITERS = [',', ';', '\t'];
 const MAX_ROW_COUNT = 200_000;
 const MAX_COLUMN_COUNT = 200;
+const ROWS_PER_BATCH = 1000;
 /** The header is searched for in this many rows. */
 const LEADING_ROW_COUNT = 30;
 const AMOUNT_PATTERN = /^\p{Sc}?\d[\d\s.,]*[\p{Sc}円]?$/u;
@@ -48,25 +50,35 @@ function trimQuotedCells(text: string, delimiter: string): string {
   return text.replace(new RegExp(`(^|${delimiter}) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
 }
 
-function parseRows(text: string): TableRow[] {
+async function parseRows(text: string): Promise<TableRow[]> {
   const delimiter = findDelimiter(text);
+  const yieldIfDue = createYielder();
   const rows: TableRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
-    delimiter,
-    // The fast mode splits the whole text before the first step, which could refuse it.
-    fastMode: false,
-    step: ({ data, errors }) => {
-      rowNumber += 1;
-      const cells = data.map(cell => unescapeFormula(cell.trim()));
-      const width = getRowWidth(cells);
-      if (width > 0) {
-        rows.push({ rowNumber, cells, syntaxError: errors[0] && 'unmatchedQuote' });
-      }
-      if (rows.length > MAX_ROW_COUNT || width > MAX_COLUMN_COUNT) {
-        throw new ImportError('tableTooLarge');
-      }
-    },
+  await new Promise((resolve, reject) => {
+    Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
+      delimiter,
+      // The fast mode splits the whole text before the first step, which could refuse it.
+      fastMode: false,
+      step: ({ data, errors }, parser) => {
+        rowNumber += 1;
+        const cells = data.map(cell => unescapeFormula(cell.trim()));
+        const width = getRowWidth(cells);
+        if (width > 0) {
+          rows.push({ rowNumber, cells, syntaxError: errors[0] && 'unmatchedQuote' });
+        }
+        if (rows.length > MAX_ROW_COUNT || width > MAX_COLUMN_COUNT) {
+          throw new ImportError('tableTooLarge');
+        }
+        if (rowNumber % ROWS_PER_BATCH === 0) {
+          parser.pause();
+          yieldIfDue()
+            .then(() => parser.resume())
+            .catch(reject);
+        }
+      },
+      complete: resolve,
+    });
   });
   return rows;
 }
@@ -101,11 +113,11 @@ function listRowsBelow(rows: readonly TableRow[], header: TableRow): TableRow[] 
  *
  * @throws ImportError for a calendar file, or a table that has no rows or exceeds a limit.
  */
-export function parseTable(text: string): Table {
+export async function parseTable(text: string): Promise<Table> {
   if (/^\s*BEGIN:VCALENDAR/i.test(text)) {
     throw new ImportError('notSpreadsheet');
   }
-  const allRows = parseRows(text.replace(/\r\n?/g, '\n'));
+  const allRows = await parseRows(text.replace(/\r\n?/g, '\n'));
   const header = findHeader(allRows);
   const rows = header ? listRowsBelow(allRows, header) : allRows;
   if (rows.length === 0) {

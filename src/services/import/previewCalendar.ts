@@ -49,7 +49,7 @@ async function compareWithStoredEvents(
     uniq(identities.map(identity => identity.uid)).map(formatKeyPrefix),
     compact(identities.map(identity => identity.exportedEventId)),
   );
-  const matches = matchStoredEvents(calendar.candidates, storedEvents);
+  const matches = await matchStoredEvents(calendar.candidates, storedEvents);
 
   const candidates: ImportCandidate[] = [];
   const storedIssues: ImportIssue[] = [];

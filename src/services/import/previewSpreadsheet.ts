@@ -32,13 +32,16 @@ export async function previewSpreadsheet(
   onProgress: ProgressListener,
   signal?: AbortSignal,
 ): Promise<SpreadsheetPreview> {
+  const reportProgress = createProgressReporter(onProgress, signal);
   const deviceLocale = getDeviceLocale();
   const { dateOrder, dateAmbiguity } = resolveDateOrder(
     listColumnValues(table, [columnIndexes.date, columnIndexes.endDate]),
     compact([chosenDateOrder, ...listRegionalDateOrders(deviceLocale.languageTag)]),
   );
+  await reportProgress(0);
   const amountCells = listColumnValues(table, [columnIndexes.budget, columnIndexes.actual]);
-  const storedEvents = await listDatesAndTitles(database);
+  const fileSeparators = detectSeparators(amountCells);
+  const storedKeys = new Set((await listDatesAndTitles(database)).map(getEventKey));
   const preview = await convertRows(
     table.rows,
     {
@@ -46,12 +49,12 @@ export async function previewSpreadsheet(
       columnIndexes,
       dateOrder,
       defaultCurrency,
-      fileSeparators: detectSeparators(amountCells),
+      fileSeparators,
       deviceSeparators: deviceLocale,
       today: toLocalDate(clock.getCurrentTime()),
-      storedKeys: new Set(storedEvents.map(getEventKey)),
+      storedKeys,
     },
-    createProgressReporter(onProgress, signal),
+    reportProgress,
   );
   return { ...preview, dateOrder, dateAmbiguity };
 }
