@@ -228,7 +228,8 @@ describe('in Settings', () => {
     await pressButtonTwice('Replace everything');
     await waitForSheetExit();
 
-    expect(moveSpy).toHaveBeenCalledTimes(4);
+    // The backup has two photos, their thumbnails and one attachment.
+    expect(moveSpy).toHaveBeenCalledTimes(5);
   });
 
   test('cancelling the file picker returns to Settings', async () => {
