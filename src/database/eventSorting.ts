@@ -43,7 +43,8 @@ export function reverseSortKey({ columns, direction, nullDates }: SortKey): Sort
 /** Returns the terms of an ORDER BY clause. */
 export function buildOrderTerms({ columns, direction, nullDates }: SortKey) {
   const terms = columns.map(column => {
-    const modifiers = column === 'date' ? `${direction} nulls ${nullDates}` : direction;
+    const modifiers =
+      column === 'date' && nullDates ? `${direction} nulls ${nullDates}` : direction;
     return sql`${sql.ref(column)} ${sql.raw(modifiers)}`;
   });
   return sql.join(terms);

@@ -14,7 +14,7 @@ const polygons = topology.objects.land.geometries as LandPolygon[];
 /** Closes Antarctica along the pole, and removes the jumps of other rings at the antimeridian. */
 function toPlanarRing(ring: Ring, [west, south, east]: GeoBounds): Ring {
   if (east - west === 360) {
-    return ring.toSpliced(-1, 0, [east, south], [west, south]);
+    return [...ring.slice(0, -1), [east, south], [west, south], ...ring.slice(-1)];
   }
   const minLng = (west + east) / 2 - 180;
   return ring.map(([lng, lat]) => [lng < minLng ? lng + 360 : lng, lat]);

@@ -1,4 +1,4 @@
-import { compact, maxBy, range } from 'es-toolkit';
+import { compact, dropRightWhile, maxBy, range } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { unescapeFormula } from '../csv';
@@ -27,7 +27,7 @@ function isDateOrAmount(cell: string): boolean {
 
 /** Returns the index after the last cell that is not empty. */
 function getRowWidth(cells: readonly string[]): number {
-  return cells.findLastIndex(cell => cell !== '') + 1;
+  return dropRightWhile(cells, cell => cell === '').length;
 }
 
 /**

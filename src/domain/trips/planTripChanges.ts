@@ -44,7 +44,7 @@ export function planTripChanges(events: readonly EventRecord[], saved: SavedTrip
   function getTripEdit({ id, tripId }: EventRecord): Edit<EventRecord> {
     const after = tripId && (eventsById[tripId] ?? savedTripsById[tripId]);
     if (!after) {
-      throw new Error(`tripId ${tripId} of event ${id} does not exist`);
+      throw new Error(`tripId ${String(tripId)} of event ${id} does not exist`);
     }
     return { before: savedTripsById[after.id] ?? after, after };
   }

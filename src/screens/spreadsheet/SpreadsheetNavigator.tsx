@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import { useState } from 'react';
 
 import { useSpreadsheetPreview } from '../../hooks/spreadsheets';
@@ -12,6 +15,8 @@ export type SpreadsheetNavigatorProps = Pick<
   'fileName' | 'spreadsheet' | 'encoding' | 'onEncodingChange'
 >;
 
+type ScreenProps = NativeStackScreenProps<SpreadsheetStackParamList>;
+
 const Stack = createNativeStackNavigator<SpreadsheetStackParamList>();
 
 /** Holds the column mapping, so that it survives going back from the preview. */
@@ -24,7 +29,7 @@ export function SpreadsheetNavigator(props: SpreadsheetNavigatorProps) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Columns">
-        {({ navigation }) => (
+        {({ navigation }: ScreenProps) => (
           <ColumnsScreen
             {...props}
             mapping={mapping}
@@ -36,7 +41,7 @@ export function SpreadsheetNavigator(props: SpreadsheetNavigatorProps) {
         )}
       </Stack.Screen>
       <Stack.Screen name="Preview">
-        {({ navigation }) =>
+        {({ navigation }: ScreenProps) =>
           query.data && (
             <ImportForm
               fileName={fileName}

@@ -46,7 +46,10 @@ export async function addAttachment(
   const { fileStorage, reportError } = context;
   const { data: mimeType } = attachmentMimeTypeSchema.safeParse(file.mimeType);
   if (!mimeType) {
-    throw new AttachmentError('unsupportedType', `mimeType ${file.mimeType} is not supported`);
+    throw new AttachmentError(
+      'unsupportedType',
+      `mimeType ${String(file.mimeType)} is not supported`,
+    );
   }
   // The reported size avoids a long copy, but it can be missing or wrong.
   assertSizeLimit(file.sizeBytes ?? 0);
