@@ -1,7 +1,7 @@
 import { createTestContext } from '../../test/support/createTestContext';
 import { showAd } from './ads/showAd';
 import { discardStagedFiles } from './backup/backupStorage';
-import { deleteUnreferencedPhotos, discardStagedPhotos } from './photos/photoFiles';
+import { deleteUnreferencedFiles, discardStagedPhotos } from './photos/photoFiles';
 
 const error = new Error('I/O error');
 const photos = [{ id: 'a', fileUri: 'a.jpg', thumbnailUri: 'a-thumbnail.jpg', isStaged: true }];
@@ -9,7 +9,7 @@ const photos = [{ id: 'a', fileUri: 'a.jpg', thumbnailUri: 'a-thumbnail.jpg', is
 test.each([
   ['discardStagedFiles', context => discardStagedFiles(context, 'backup')],
   ['discardStagedPhotos', context => discardStagedPhotos(context, photos)],
-  ['deleteUnreferencedPhotos', context => deleteUnreferencedPhotos(context, photos)],
+  ['deleteUnreferencedFiles', context => deleteUnreferencedFiles(context, [{ photos }])],
 ])('%s reports a failed deletion instead of rejecting', async (_name, deleteFiles) => {
   const context = await createTestContext();
   jest.spyOn(context.fileStorage, 'deletePath').mockRejectedValue(error);

@@ -111,8 +111,10 @@ describe('the cost table', () => {
   test('shows only a positive difference in red', async () => {
     await openSeededDetail({ budgetItems: buildTicketAndTrain() });
 
-    expect(screen.getByText('+500')).toHaveStyle({ color: COLORS.light.error });
-    expect(screen.getByText('−2,000')).not.toHaveStyle({ color: COLORS.light.error });
+    // A screen reader gets each row's label instead of its cells.
+    const getCell = text => screen.getByText(text, { includeHiddenElements: true });
+    expect(getCell('+500')).toHaveStyle({ color: COLORS.light.error });
+    expect(getCell('−2,000')).not.toHaveStyle({ color: COLORS.light.error });
   });
 
   test('has a separate total for each currency', async () => {
