@@ -18,3 +18,8 @@ export function formatCsvRows(rows: string[][]): string {
 export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
 }
+
+/** Encloses `text` in double quotes, and doubles those that it contains. */
+export function quoteText(text: string): string {
+  return `"${text.replaceAll('"', '""')}"`;
+}

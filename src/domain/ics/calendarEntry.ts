@@ -88,7 +88,7 @@ export function parseCalendarEntry(eventText: string, zones: CalendarZones): Cal
     zoneLabel,
     uid: truncateText(readText(component, 'uid'), MAX_UID_LENGTH),
     sequence: Number(component.getFirstPropertyValue('sequence')) || 0,
-    isCancelled: readText(component, 'status').toUpperCase() === 'CANCELLED',
+    isCancelled: /^CANCELL?ED$/i.test(readText(component, 'status')),
     start,
     durationMs: readDurationMs(component, start, zones.convertZone),
     rules: readRules(component),

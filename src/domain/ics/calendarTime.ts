@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type ICAL from 'ical.js';
 
 import type { LocalDate, LocalTime } from '../dates';
@@ -35,6 +36,11 @@ export function getWallDate(wallMs: number): LocalDate {
 
 export function getWallTime(wallMs: number): LocalTime {
   return formatWallDateTime(wallMs).slice(11, 16);
+}
+
+/** Noon rounds down. */
+export function roundToMidnight(wallMs: number): number {
+  return Math.round((wallMs - 1) / millisecondsInDay) * millisecondsInDay;
 }
 
 /** Reads a jCal value. `ICAL.Time` is not used, because it turns February 30 into March 2. */

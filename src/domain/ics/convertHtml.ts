@@ -3,10 +3,11 @@ import { compile } from 'html-to-text';
 const ELEMENT_NAMES = [
   'a|b|blockquote|body|br|center|code|div|em|font|h[1-6]|head|hr|html|html-blob|i|img|li|meta|o:p',
   'ol|p|pre|s|script|small|span|strong|style|sub|sup|table|tbody|td|th|thead|title|tr|u|ul|wbr',
+  'article|aside|caption|del|figcaption|figure|footer|header|iframe|ins|section|tfoot',
 ].join('|');
 
 /** An opening tag is not enough, because plain text can say "Gate <A>". */
-const MARKUP_PATTERN = new RegExp(`</(?:${ELEMENT_NAMES})>|<br ?/?>`, 'i');
+const MARKUP_PATTERN = new RegExp(`</(?:${ELEMENT_NAMES})>|<br(?:\\s[^<>]*)?/?>`, 'i');
 /** The `<` of `<VIP>` or `<https://example.com>`, which a parser would take for a tag. */
 const LITERAL_BRACKET_PATTERN = new RegExp(`<(?!!|/?(?:${ELEMENT_NAMES})[\\s/>])`, 'gi');
 

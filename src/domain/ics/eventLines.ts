@@ -1,9 +1,9 @@
 import ICAL from 'ical.js';
 
 import { EntryError } from './EntryError';
+import { APPLE_LOCATION, normalizeProperty, type PropertyLine } from './normalizeProperty';
 
 const TEXT_PROPERTIES = new Set(['SUMMARY', 'DESCRIPTION', 'LOCATION']);
-const APPLE_LOCATION = 'X-APPLE-STRUCTURED-LOCATION';
 const READ_PROPERTIES = new Set([
   ...TEXT_PROPERTIES,
   ...'UID SEQUENCE STATUS URL GEO CATEGORIES DTSTART DTEND DURATION'.split(' '),
@@ -23,21 +23,19 @@ const ALARM_PATTERN = /\nBEGIN:VALARM\b[^]*?(?:\nEND:VALARM\b.*|$)/gi;
 const UNDECLARED_QUOTED_PRINTABLE_PATTERN = /=[C-F][\dA-F]=[89AB][\dA-F]|^[^:]*;[A-Z]+=3D/;
 const DECLARED_QUOTED_PRINTABLE_PATTERN = /^[^:]*QUOTED-PRINTABLE[^:]*:.*=/i;
 
-interface PropertyLine {
-  name: string;
-  text: string;
-}
-
 /** Returns null for text after a raw line break, which in a description can be "Doors: 18:00". */
 function getPropertyName(line: string, isAfterDescription: boolean): string | null {
   const [, rawName, space] = /^([\w-]+)[:;]( ?)/.exec(line) ?? [];
-  const name = rawName?.toUpperCase() ?? null;
-  if (name === null || !isAfterDescription) {
+  if (rawName === undefined) {
+    return null;
+  }
+  const name = rawName.toUpperCase();
+  if (!isAfterDescription) {
     return name;
   }
   const isKnown =
     READ_PROPERTIES.has(name) || IGNORED_PROPERTIES.has(name) || name.startsWith('X-');
-  const isProse = rawName !== name && space !== '';
+  const isProse = space !== '' && !READ_PROPERTIES.has(rawName);
   return isKnown && !isProse ? name : null;
 }
 
@@ -54,36 +52,6 @@ function splitProperties(eventText: string): PropertyLine[] {
     }
   }
   return properties;
-}
-
-/** Calendar apps write empty rules, spaces, and a COUNT of -1 or 0 that means no count. */
-function normalizeRule(line: string): string {
-  const parts = line
-    .slice(line.indexOf(':') + 1)
-    .replace(/\s/g, '')
-    .toUpperCase()
-    .split(';')
-    .filter(part => !/^(?:COUNT=(?:-\d+|0))?$/.test(part));
-  return parts.length === 0 ? '' : `RRULE:${parts.join(';')}`;
-}
-
-/** Its parameters are often malformed, so only the title and the coordinates are extracted. */
-function convertAppleLocation(line: string): string {
-  const [, lat, lng] = /:geo:(-?[\d.]+)\\?,(-?[\d.]+)/i.exec(line) ?? [];
-  const [, quotedTitle, plainTitle] = /;X-TITLE=(?:"([^"\n]*)|([^;:\n]*))/i.exec(line) ?? [];
-  const locationLine = `X-TITLE;VALUE=TEXT:${quotedTitle ?? plainTitle ?? ''}`;
-  return lat && lng ? `${locationLine}\nGEO:${lat};${lng}` : locationLine;
-}
-
-function normalizeProperty({ name, text }: PropertyLine): string {
-  if (name === 'RRULE') {
-    return normalizeRule(text);
-  }
-  if (name === APPLE_LOCATION) {
-    return convertAppleLocation(text);
-  }
-  const isDate = /^[^:]*;VALUE=DATE[;:]/i.test(text);
-  return isDate ? text.replace(/T000000Z?/gi, '').trimEnd() : text.trimEnd();
 }
 
 function isQuotedPrintable({ text }: PropertyLine): boolean {

@@ -1,7 +1,13 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { CalendarEntry } from './calendarEntry';
-import { formatWallDateTime, getWallDate, type CalendarTime } from './calendarTime';
+import {
+  formatWallDateTime,
+  getWallDate,
+  roundToMidnight,
+  UTC_ZONE_ID,
+  type CalendarTime,
+} from './calendarTime';
 import { expandRule, type ExpansionContext } from './expandRule';
 import type { ZoneConverter } from './timeZones';
 
@@ -64,6 +70,10 @@ export async function expandEntry(
 
   /** Times in different zones have the same key when they are the same instant. */
   function getTimeKey(time: CalendarTime): string {
+    if (start.isAllDay && start.zoneId !== UTC_ZONE_ID && time.zoneId === UTC_ZONE_ID) {
+      // A UTC time identifies an all-day occurrence by its midnight in the author's zone.
+      return getWallDate(roundToMidnight(time.wallMs));
+    }
     return time.isAllDay || start.isAllDay
       ? getWallDate(time.wallMs)
       : formatWallDateTime(context.zones.convertZone(time, start.zoneId));

@@ -11,6 +11,7 @@ import {
   formatWallDateTime,
   getWallTime,
   parseCalendarTime,
+  roundToMidnight,
   type CalendarTime,
 } from './calendarTime';
 import { EntryError } from './EntryError';
@@ -136,10 +137,9 @@ function getUntilMs(until: CalendarTime, start: CalendarTime, zones: CalendarZon
   if (authorZoneId !== null) {
     return zones.convertZone(until, authorZoneId);
   }
-  const nearestMidnightMs = Math.round((until.wallMs - 1) / millisecondsInDay) * millisecondsInDay;
   // 23:59 has the minute 59 or 29 in UTC.
   const isEndOfDay = /[25]9$/.test(getWallTime(until.wallMs));
-  return nearestMidnightMs - (isEndOfDay ? 1000 : 0);
+  return roundToMidnight(until.wallMs) - (isEndOfDay ? 1000 : 0);
 }
 
 function toFloatingTime(wallMs: number): ICAL.Time {

@@ -194,3 +194,22 @@ test.each([
 
   expect(candidates).toMatchObject([{ isInitiallySelected }]);
 });
+
+test.each(['20270312T150000Z', '20270313T000000Z', '20270313T050000Z'])(
+  'excludes the all-day occurrence that starts at %s',
+  async value => {
+    const event = buildEventText(
+      'DTSTART;VALUE=DATE:20270306',
+      'RRULE:FREQ=WEEKLY;COUNT=3',
+      `EXDATE:${value}`,
+    );
+
+    expect(await listDates(event)).toEqual(['2027-03-06', '2027-03-20']);
+  },
+);
+
+test('ignores the empty parts of a rule', async () => {
+  const event = buildEventText('DTSTART:20270306', 'RRULE:FREQ=WEEKLY;UNTIL=;COUNT=2;BYDAY=');
+
+  expect(await listDates(event)).toEqual(['2027-03-06', '2027-03-13']);
+});

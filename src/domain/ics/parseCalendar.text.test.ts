@@ -16,6 +16,8 @@ describe('a description', () => {
     ],
     ['<a href="https://example.com/t">https://example.com/t</a>', 'https://example.com/t'],
     ['<b>R&amp\\;B</b>\\nGate 2', 'R&B\nGate 2'],
+    ['<figure><img src="hall.jpg"></figure><section>Hall A</section>', 'Hall A'],
+    ['Hall A<br class="line">Gate 2', 'Hall A\nGate 2'],
     ['<b>Seat</b> <VIP>', 'Seat <VIP>'],
     ['<table><tr><td>Seat</td><td>12</td></tr></table>', 'Seat\n12'],
   ])('with the HTML %s becomes text', async (description, expectedNotes) => {
@@ -33,6 +35,7 @@ describe('a description', () => {
     'Bring cash',
     'Doors: 18:00',
     'Status: sold out',
+    'END: 22:00',
     'https://example.com/t',
     '開場 18:00',
   ])('keeps "%s" after a raw line break', async line => {
@@ -66,6 +69,12 @@ describe('a URL', () => {
     const { notes } = await parseEvent('DESCRIPTION:Hall A', URL_LINE);
 
     expect(notes).toBe('Hall A\nhttps://example.com/t');
+  });
+
+  test('loses the escapes of a text value', async () => {
+    const { notes } = await parseEvent('URL:https://example.com/map?ll=35.4\\,139.6');
+
+    expect(notes).toBe('https://example.com/map?ll=35.4,139.6');
   });
 
   test('is not repeated if the description has it', async () => {
@@ -111,4 +120,17 @@ describe('quoted-printable text', () => {
   test('is accepted without an escape', async () => {
     expect((await parseEvent('SUMMARY;ENCODING=QUOTED-PRINTABLE:Gig')).title).toBe('Gig');
   });
+});
+
+test.each(['GEO:35,45;-139,64', 'GEO:35.45,-139.64', 'GEO:35.45\\;-139.64'])(
+  'reads the coordinates of %s',
+  async line => {
+    expect((await parseEvent(line)).destinations).toMatchObject([{ lat: 35.45, lng: -139.64 }]);
+  },
+);
+
+test('skips an event whose status is spelled CANCELED', async () => {
+  const { issues } = await parseParts(buildEventText(START, 'STATUS:CANCELED'));
+
+  expect(issues).toMatchObject([{ reason: 'cancelled' }]);
 });

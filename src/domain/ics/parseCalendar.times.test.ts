@@ -8,6 +8,10 @@ describe.each(TEST_TIME_ZONES)('on a device in %s', timeZone => {
   test.each([
     'DTSTART:20270601T003000',
     'DTSTART;TZID=Europe/Berlin:20270601T003000',
+    'DTSTART;TZID=(UTC+09:00) Osaka, Sapporo, Tokyo:20270601T003000',
+    'DTSTART;TZID=Etc/GMT+9:20270601T003000',
+    'DTSTART: 20270601T003000',
+    'DTSTART:2027-06-01T00:30:00',
     'DTSTART;TZID="Eastern Standard Time":20270601T003000',
   ])('keeps the wall time of %s', async line => {
     const { events } = await parseParts(buildEventText(line));
@@ -54,6 +58,7 @@ test.each([
   ['DTSTART;VALUE=DATE:20270501', 'DURATION:P3D', '2027-05-03'],
   ['DTSTART:20270501', 'DTEND:20270501', null],
   ['DTSTART:20270501', 'DTEND:', null],
+  ['DTSTART:20270501', 'DURATION:', null],
   ['DTSTART:20270501T200000', 'DTEND:20270502T000000', null],
   ['DTSTART:20270501T200000', 'DTEND:20270503T100000', '2027-05-03'],
   ['DTSTART:20270501T200000', 'DTEND:20270430T100000', null],
@@ -139,4 +144,15 @@ test('reads VALUE=DATE with a midnight time as all-day', async () => {
   );
 
   expect(events).toMatchObject([{ date: '2027-03-06', startTime: null, endDate: null }]);
+});
+
+test.each([
+  '20270306T100000.000Z',
+  '20270306T100000000Z',
+  '20270306T100000+0000',
+  '2027-03-06T10:00:00.000Z',
+])('reads %s as a UTC time', async value => {
+  const { events } = await parseParts(buildEventText(`DTSTART:${value}`));
+
+  expect(events).toMatchObject([{ date: '2027-03-06', startTime: '19:00' }]);
 });

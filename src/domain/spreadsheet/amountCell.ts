@@ -18,6 +18,8 @@ const DECIMAL_COMMA: Separators = { decimalSeparator: ',', groupingSeparator: '.
 const DECIMAL_SEPARATOR_PATTERN = /\d([.,])\d{1,2}(?![\d.,])|\.\d{3}(,)|,\d{3}(\.)/;
 /** How accounting formats write a negative amount: `(500)`, `▲500` or `500-`. */
 const NEGATIVE_PATTERN = /^\D{0,4}\(\D*\d[^)]*\)$|^[▲△]|\d-$/;
+/** The end of a whole amount, as in `12,-` and `12.–`. */
+const DASH_FRACTION_PATTERN = /(?<=\d)[.,][-–—]+/;
 const NO_AMOUNT_PATTERN = /^(?:\p{Sc}?\s*[-–—−ー]|n\/a)$/iu;
 const ZERO_PATTERN = /^(?:free|無料)$/i;
 
@@ -25,6 +27,11 @@ const ZERO_PATTERN = /^(?:free|無料)$/i;
 export interface AmountFormat {
   fileSeparators: Separators | undefined;
   deviceSeparators: Separators;
+}
+
+/** Shift_JIS has one byte for the yen sign and the backslash, and it decodes as the backslash. */
+function normalizeCell(cell: string): string {
+  return cell.normalize('NFKC').replace('\\', '¥').replace(DASH_FRACTION_PATTERN, '');
 }
 
 /** Returns undefined if no cell shows its decimal separator, or if the cells disagree. */
@@ -63,7 +70,7 @@ const findKnownCurrency = createCurrencyLookup();
  * several currencies share, such as `$`, means `defaultCurrency` if that is one of them.
  */
 export function findCurrency(cell: string, defaultCurrency: string): string | undefined {
-  const sign = cell.normalize('NFKC').replace(/[\d\s.,'’()−-]/g, '');
+  const sign = normalizeCell(cell).replace(/[\d\s.,'’()−-]/g, '');
   if (sign === '') {
     return undefined;
   }
@@ -78,7 +85,7 @@ export function parseAmountCell(
   currency: string,
   { fileSeparators, deviceSeparators }: AmountFormat,
 ): ParsedAmount {
-  const text = cell.normalize('NFKC').replace(NO_AMOUNT_PATTERN, '').replace(ZERO_PATTERN, '0');
+  const text = normalizeCell(cell).replace(NO_AMOUNT_PATTERN, '').replace(ZERO_PATTERN, '0');
   if (NEGATIVE_PATTERN.test(text)) {
     return { isValid: false, errorCode: 'negative' };
   }

@@ -26,6 +26,9 @@ export type ColumnField = (typeof COLUMN_FIELDS)[number];
 /** The index of the column that each field is read from. A column has at most one field. */
 export type ColumnIndexes = Partial<Record<ColumnField, number>>;
 
+/** Returns the cell of one row for `field`, or an empty string. */
+export type CellReader = (field: ColumnField) => string;
+
 /** Model-written, separated by spaces, with the most specific name of each language first. */
 const COLUMN_NAMES: Record<ColumnField, string> = {
   title:

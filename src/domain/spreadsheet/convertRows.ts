@@ -4,7 +4,8 @@ import type { ImportPreview } from '../import/candidate';
 import type { ImportIssue, IssueReason } from '../import/issues';
 import { truncateText } from '../text';
 import { getEventKey, mergeRows, type EventRows } from './mergeRows';
-import { readRow, RowError, type RowFormat } from './readRow';
+import { readRow, type RowFormat } from './readRow';
+import { RowError } from './RowError';
 import { getCell, type TableRow } from './table';
 
 export interface ConversionOptions extends RowFormat {

@@ -13,6 +13,9 @@ test.each([
   'Thursday, April 3, 2025',
   '2025-04-03T19:30:00',
   '4/3/2025 7:30 PM',
+  'Apr-03-25',
+  '20250403',
+  '25年04月03日',
 ])('reads %s as 3 April 2025', cell => {
   expect(parseDateCell(cell, 'monthFirst')).toBe('2025-04-03');
 });
@@ -29,5 +32,12 @@ test.each(['2025-02-29', '3 Apr', '4月3日', 'April 2025', '45750', '3-5 Apr 20
   'reads no date from %s',
   cell => {
     expect(parseDateCell(cell, 'dayFirst')).toBeNull();
+  },
+);
+
+test.each(['Apr 12-14', 'April 12th – 14th', '7/25-27', '7月25日(金)-27日(日)'])(
+  'does not take the last day of %s for a year',
+  cell => {
+    expect(parseDateCell(cell, 'monthFirst')).toBeNull();
   },
 );

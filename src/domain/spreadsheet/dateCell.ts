@@ -17,8 +17,12 @@ const MONTH_NAMES =
 const WEEKDAY_PATTERN = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\([月火水木金土日祝・]+\)|.曜日?/g;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:st|nd|rd|th)\b/g;
 const SEPARATOR_PATTERN = /[\s,./()年月日‐–−-]+/;
-/** The time that follows a date, as in `2025-04-03T19:30` and `4/3/2025 7:30 PM`. */
-const TIME_PATTERN = /(?:\s|(?<=\d)T)((?:午[前後])?\d{1,2}[:時].*)$/;
+/** The time that follows a date, as in `2025-04-03T19:30`, `4/3/25 at 7pm` and `3日(木)19時`. */
+const TIME_PATTERN =
+  /(?:\s(?:at\s)?|(?<=\d)T|(?<=[日)]))((?:午[前後])?\d{1,2}(?:[:時]|\s?[ap]\.?m\b).*)$/i;
+/** Days without a year, as in `Apr 12-14` and `7月25-27日`, whose last number resembles a year. */
+const DAY_RANGE_PATTERN = /^(?!.*\d{4})[^‐–−-]*\d日?\s?[‐–−-]\s?\d[^‐–−-]*$/;
+const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 /** As in POSIX, a two-digit year below this one is in the 2000s. */
 const CENTURY_PIVOT = 69;
 
@@ -61,17 +65,16 @@ function expandYear(year: string): string {
 
 /** Ignores a weekday and a time. Returns null unless `cell` has a valid year, month and day. */
 export function parseDateCell(cell: string, order: DateOrder): LocalDate | null {
-  const words = compact(
-    splitDateTime(cell)
-      .dateText.toLowerCase()
-      .replace(WEEKDAY_PATTERN, '')
-      .replace(ORDINAL_SUFFIX_PATTERN, '')
-      .split(SEPARATOR_PATTERN),
-  );
-  if (words.length !== 3) {
+  const dateText = splitDateTime(cell)
+    .dateText.toLowerCase()
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(ORDINAL_SUFFIX_PATTERN, '')
+    .replace(COMPACT_DATE_PATTERN, '$1-$2-$3');
+  const words = compact(dateText.split(SEPARATOR_PATTERN));
+  if (words.length !== 3 || DAY_RANGE_PATTERN.test(dateText)) {
     return null;
   }
-  const [year, month, day] = orderParts(words, order);
+  const [year, month, day] = orderParts(words, dateText.includes('年') ? 'yearFirst' : order);
   const date = `${expandYear(year)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isoDateSchema.safeParse(date).data ?? null;
 }

@@ -48,6 +48,20 @@ test.each(['2025-04-03', '3 Apr 2025', '¥8500'])(
   },
 );
 
+test('does not take a dated row with two column names for the header', async () => {
+  const { rows } = await parseTable('Jazz,2025-04-03,Gig,Open\nOpera,2025-04-04,Show,Paid');
+
+  expect(rows.map(row => row.rowNumber)).toEqual([1, 2]);
+});
+
+test('reads an unquoted cell that starts with a quoted word, and the rows after it', async () => {
+  expect(await readCells('Title\tPaid\n"Heroes" tour\t20\nOpera\t5')).toEqual([
+    ['Title', 'Paid'],
+    ['"Heroes" tour', '20'],
+    ['Opera', '5'],
+  ]);
+});
+
 test('keeps the first line of a plain list as data', async () => {
   expect(await readCells('Jazz\nOpera')).toEqual([[''], ['Jazz'], ['Opera']]);
 });

@@ -1,7 +1,7 @@
 import { compact, dropRightWhile, maxBy, range } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { unescapeFormula } from '../csv';
+import { quoteText, unescapeFormula } from '../csv';
 import { ImportError } from '../import/ImportError';
 import { createYielder } from '../progress';
 import { matchColumns } from './columns';
@@ -21,8 +21,8 @@ function countKnownNames(cells: readonly string[]): number {
   return Object.keys(matchColumns(columns)).length;
 }
 
-function isDateOrAmount(cell: string): boolean {
-  return AMOUNT_PATTERN.test(cell) || DATE_ORDERS.some(order => parseDateCell(cell, order));
+function isDate(cell: string): boolean {
+  return DATE_ORDERS.some(order => parseDateCell(cell, order));
 }
 
 /** Returns the index after the last cell that is not empty. */
@@ -45,9 +45,18 @@ function findDelimiter(text: string): string {
   );
 }
 
-/** papaparse recognizes a quoted cell only if the quote directly follows the delimiter. */
-function trimQuotedCells(text: string, delimiter: string): string {
-  return text.replace(new RegExp(`(^|${delimiter}) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
+/**
+ * papaparse recognizes a quoted cell only if the quote directly follows the delimiter, and extends
+ * an unquoted cell such as `"Heroes" tour` over the next rows. This trims the one and quotes the other.
+ */
+function normalizeQuotes(text: string, delimiter: string): string {
+  const pattern = new RegExp(`(^|${delimiter}) *("[^"]*(?:""[^"]*)*")([^${delimiter}\n]*)`, 'gm');
+  return text.replace(pattern, (_match, prefix: string, quotedText: string, suffix: string) => {
+    const cell = quotedText + suffix;
+    const hasSeparator = quotedText.includes(delimiter) || quotedText.includes('\n');
+    const isUnquoted = suffix.trim() !== '' && !hasSeparator;
+    return prefix + (isUnquoted ? quoteText(cell) : cell);
+  });
 }
 
 async function parseRows(text: string): Promise<TableRow[]> {
@@ -56,7 +65,7 @@ async function parseRows(text: string): Promise<TableRow[]> {
   const rows: TableRow[] = [];
   let rowNumber = 0;
   await new Promise((resolve, reject) => {
-    Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
+    Papa.parse<string[]>(normalizeQuotes(text, delimiter), {
       delimiter,
       // The fast mode splits the whole text before the first step, which could refuse it.
       fastMode: false,
@@ -83,6 +92,11 @@ async function parseRows(text: string): Promise<TableRow[]> {
   return rows;
 }
 
+/** A date lowers the score, because the values of a data row can be names too: `Show` and `Paid`. */
+function scoreHeader({ cells }: TableRow): number {
+  return countKnownNames(cells) - (cells.some(isDate) ? 1 : 0);
+}
+
 /**
  * Returns the row with the most known column names. Without one, the first row that is wider than
  * a title is the header, unless it looks like data.
@@ -90,14 +104,16 @@ async function parseRows(text: string): Promise<TableRow[]> {
 function findHeader(rows: readonly TableRow[]): TableRow | undefined {
   const leadingRows = rows.slice(0, LEADING_ROW_COUNT);
   const maxValueCount = Math.max(...leadingRows.map(row => compact(row.cells).length));
-  const namedRow = maxBy(leadingRows, row => countKnownNames(row.cells));
-  if (namedRow && countKnownNames(namedRow.cells) >= Math.min(2, maxValueCount)) {
+  const namedRow = maxBy(leadingRows, scoreHeader);
+  if (namedRow && scoreHeader(namedRow) >= Math.min(2, maxValueCount)) {
     return namedRow;
   }
   const wideRow = leadingRows.find(
     row => compact(row.cells).length > Math.max(1, maxValueCount / 2),
   );
-  return wideRow?.cells.some(isDateOrAmount) ? undefined : wideRow;
+  return wideRow?.cells.some(cell => isDate(cell) || AMOUNT_PATTERN.test(cell))
+    ? undefined
+    : wideRow;
 }
 
 function listRowsBelow(rows: readonly TableRow[], header: TableRow): TableRow[] {

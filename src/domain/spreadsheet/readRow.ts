@@ -2,19 +2,19 @@ import { memoize } from 'es-toolkit';
 
 import type { BudgetCategory } from '../budget/budgetItem';
 import type { AmountErrorCode } from '../budget/parseAmount';
-import type { LocalDate, LocalTime } from '../dates';
-import type { EventFields, EventList } from '../events/event';
+import type { EventList } from '../events/event';
 import type { ImportContent } from '../import/candidate';
 import type { IssueReason } from '../import/issues';
 import { joinLines } from '../text';
-import { localDateSchema, textSchema } from '../validation';
+import { textSchema } from '../validation';
 import { findCurrency, parseAmountCell, type AmountFormat } from './amountCell';
-import type { ColumnField, ColumnIndexes } from './columns';
-import { parseDateCell, splitDateTime, type DateOrder } from './dateCell';
+import type { CellReader, ColumnField, ColumnIndexes } from './columns';
+import type { DateOrder } from './dateCell';
 import type { NameLookup } from './nameLookup';
+import { readSchedule, type Schedule } from './readSchedule';
+import { RowError } from './RowError';
 import { getCell, type TableRow } from './table';
 import { parseTagCell } from './tagCell';
-import { parseTimeCell, splitTimeRange } from './timeCell';
 
 /** Finds a value by its name in any of the app's languages. */
 export interface ValueLookups {
@@ -30,8 +30,6 @@ export interface RowFormat extends AmountFormat, ValueLookups {
   defaultCurrency: string;
 }
 
-type Schedule = Pick<EventFields, 'date' | 'endDate' | 'startTime' | 'endTime'>;
-
 /** What one row says about its event. The texts can exceed the limits of their fields. */
 export interface RowValues
   extends
@@ -42,18 +40,6 @@ export interface RowValues
   destinationName: string;
 }
 
-type CellReader = (field: ColumnField) => string;
-
-export class RowError extends Error {
-  override name = 'RowError';
-  readonly reason: IssueReason;
-
-  constructor(reason: IssueReason) {
-    super(`spreadsheet row refused with reason ${reason}`);
-    this.reason = reason;
-  }
-}
-
 const AMOUNT_ERROR_REASONS: Record<AmountErrorCode, IssueReason> = {
   notANumber: 'invalidAmount',
   negative: 'negativeAmount',
@@ -62,49 +48,6 @@ const AMOUNT_ERROR_REASONS: Record<AmountErrorCode, IssueReason> = {
   tooManyDecimals: 'invalidDecimals',
   tooLarge: 'amountTooLarge',
 };
-
-function readDate(cell: string, dateOrder: DateOrder): LocalDate | null {
-  if (cell === '') {
-    return null;
-  }
-  const date = parseDateCell(cell, dateOrder);
-  if (date === null) {
-    throw new RowError('invalidDate');
-  }
-  if (!localDateSchema.safeParse(date).success) {
-    throw new RowError('dateOutOfRange');
-  }
-  return date;
-}
-
-function readTime(cell: string): LocalTime | null {
-  if (cell === '') {
-    return null;
-  }
-  const time = parseTimeCell(cell);
-  if (time === null) {
-    throw new RowError('invalidTime');
-  }
-  return time;
-}
-
-/** A time can also follow its date, and the start time's cell can hold a range. */
-function readSchedule(readCell: CellReader, dateOrder: DateOrder): Schedule {
-  const date = readDate(readCell('date'), dateOrder);
-  if (date === null) {
-    return { date, endDate: null, startTime: null, endTime: null };
-  }
-  const endDate = readDate(readCell('endDate'), dateOrder);
-  if (endDate !== null && endDate < date) {
-    throw new RowError('endDateBeforeDate');
-  }
-  const { startText, endText } = splitTimeRange(readCell('startTime'));
-  const startTime = readTime(startText || splitDateTime(readCell('date')).timeText);
-  const endTime =
-    startTime &&
-    readTime(readCell('endTime') || endText || splitDateTime(readCell('endDate')).timeText);
-  return { date, endDate: endDate === date ? null : endDate, startTime, endTime };
-}
 
 function readCurrency(readCell: CellReader, defaultCurrency: string): string {
   if (readCell('currency') === '') {

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 
+import { quoteText } from '../csv';
 import { cleanTagName } from '../tags/tag';
 
 /** A quoted name, or else a separator: a comma, a semicolon or a space before `#`. */
@@ -8,9 +9,7 @@ const TOKEN_PATTERN = /(?<=^|, )"((?:[^"]|"")*)"(?=,|$)|[,，、;；]|\s(?=[#＃
 /** Quotes a name that has a separator or a quote, so that `parseTagCell` keeps it whole. */
 export function formatTagCell(tagNames: readonly string[]): string {
   return tagNames
-    .map(name =>
-      name.includes('"') || TOKEN_PATTERN.test(name) ? `"${name.replaceAll('"', '""')}"` : name,
-    )
+    .map(name => (name.includes('"') || TOKEN_PATTERN.test(name) ? quoteText(name) : name))
     .join(', ');
 }
 

@@ -16,6 +16,8 @@ test.each([
   ['¥8,500', 'JPY', 'JPY', 8500],
   ['８５００円', 'USD', 'JPY', 8500],
   ['¥8,500', 'USD', 'JPY', 8500],
+  ['\\8,500', 'USD', 'JPY', 8500],
+  ['12,- €', 'JPY', 'EUR', 1200],
   ['¥85', 'CNY', 'CNY', 8500],
   ['19,99', 'EUR', 'EUR', 1999],
   ['1.234,50 €', 'JPY', 'EUR', 123_450],
@@ -36,6 +38,12 @@ test.each([
 test('takes the default currency from the name of the column', async () => {
   expect(await readItems('Title,Price (€)\nJazz,20')).toMatchObject([
     { currency: 'EUR', actualMinor: 2000 },
+  ]);
+});
+
+test('leaves out a budget column that names another currency than the actual column', async () => {
+  expect(await readItems('Title,Budget (EUR),Paid (JPY)\nJazz,50,8500')).toMatchObject([
+    { currency: 'JPY', budgetMinor: 0, actualMinor: 8500 },
   ]);
 });
 
@@ -64,6 +72,7 @@ test.each([
   ['-500', '', 'negativeAmount'],
   ['-€5', '', 'negativeAmount'],
   ['(¥500)', '', 'negativeAmount'],
+  ['\\-500', '', 'negativeAmount'],
   ['▲500', '', 'negativeAmount'],
   ['about 500', '', 'invalidAmount'],
   ['#REF!', '', 'invalidAmount'],

@@ -74,10 +74,27 @@ describe('fields', () => {
     ['2025-04-03', '19:00〜21:00', '19:00', '21:00'],
     ['2025-04-03', '7pm - 9pm', '19:00', '21:00'],
     ['2025-04-03', 'All day', null, null],
+    ['2025-04-03', 'TBA', null, null],
+    ['3 Apr 2025 at 7:30 PM', '', '19:30', null],
+    ['3 Apr 2025 7pm', '', '19:00', null],
+    ['2025年4月3日(木)19:00', '', '19:00', null],
   ])('reads the times of the date %s and the time "%s"', async (date, time, startTime, endTime) => {
     const [content] = await readContents('Title,Date,Time', `Jazz,${date},${time}`);
 
     expect(content).toMatchObject({ startTime, endTime });
+  });
+
+  test.each([
+    ['12:00:00 AM,4/14/2025,12:00:00 AM', { endDate: null, startTime: null, endTime: null }],
+    ['12:00:00 AM,4/16/2025,12:00:00 AM', { endDate: '2025-04-15', startTime: null }],
+    ['10:00:00 PM,4/14/2025,1:00:00 AM', { endDate: null, startTime: '22:00', endTime: '01:00' }],
+  ])("reads Outlook's 4/13/2025,%s as %j", async (cells, expectedSchedule) => {
+    const contents = await readContents(
+      'Subject,Start Date,Start Time,End Date,End Time',
+      `Jazz,4/13/2025,${cells}`,
+    );
+
+    expect(contents).toMatchObject([expectedSchedule]);
   });
 
   test('finds a user genre by its name', async () => {
@@ -109,8 +126,8 @@ describe('fields', () => {
 });
 
 describe('a row without a date', () => {
-  test('goes to Someday', async () => {
-    const [content] = await readContents('Title,Date,Time,List', 'Aurora,,19:00,Went');
+  test.each(['', 'TBD', '未定', '-'])('goes to Someday with the cell "%s"', async cell => {
+    const [content] = await readContents('Title,Date,Time,List', `Aurora,${cell},19:00,Went`);
 
     expect(content).toMatchObject({ date: null, startTime: null, list: 'want' });
   });
