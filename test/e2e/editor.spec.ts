@@ -126,6 +126,7 @@ test('an empty Editor ends above the home indicator of a 390 × 844 screen', asy
 
   await tapButton(page, 'Add event');
   await getButton(page, 'Add tag live').waitFor();
+  await getButton(page, 'Part of, None').waitFor();
 
   const lastControlBox = await getButton(page, 'Library').boundingBox();
   expect(lastControlBox.y + lastControlBox.height).toBeLessThanOrEqual(844 - 34);

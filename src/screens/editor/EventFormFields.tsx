@@ -17,7 +17,6 @@ import { ListField } from './ListField';
 import { ScheduleSection } from './ScheduleSection';
 import { TagField } from './TagField';
 import { TitleRow } from './TitleRow';
-import { TripField } from './TripField';
 
 export interface EventFormFieldsHandle {
   /** Scrolls to the topmost field in `errors`, and focuses it if it is a text input. */
@@ -74,7 +73,6 @@ export const EventFormFields = memo(function EventFormFields({
       <View onLayout={event => recordOffset('recurrence', event)}>
         <ScheduleSection eventId={eventId} savedEvent={savedEvent} />
       </View>
-      <TripField eventId={eventId} savedEvent={savedEvent} />
       <BudgetSection />
       <DestinationsSection />
       <View onLayout={event => recordOffset('tagText', event)}>

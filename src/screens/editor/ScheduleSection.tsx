@@ -23,6 +23,7 @@ import { RepeatSheet } from '../recurrence/RepeatSheet';
 import { useRuleText } from '../recurrence/useRuleText';
 import { useEventForm } from '../shared/useEventForm';
 import { TimeChips } from './TimeChips';
+import { TripField } from './TripField';
 
 export interface ScheduleSectionProps {
   eventId: string;
@@ -31,7 +32,7 @@ export interface ScheduleSectionProps {
 
 type SheetName = 'date' | 'endDate' | 'repeat';
 
-/** The date and, as chips under it, the times, the end date and the repeat rule. */
+/** One card with the date, chips for the times, end date and repeat rule, and the trip. */
 export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
   const { t } = useTranslation(['editor', 'common', 'recurrence']);
   const { formatDateWithYear, formatDateRangeWithYear, formatMonthDayYear } = useFormatter();
@@ -128,6 +129,7 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
             )}
           </View>
         )}
+        <TripField eventId={eventId} savedEvent={savedEvent} />
       </Card>
       <FieldError message={getValidationMessage(ruleState.error)} />
       {date.value && rule.value && endDate.value && (

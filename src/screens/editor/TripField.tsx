@@ -2,12 +2,13 @@ import { compact, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { Divider } from '../../components/Divider';
 import { OptionSheet } from '../../components/OptionSheet';
 import { RetryNotice } from '../../components/RetryNotice';
 import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
 import type { LocalDate } from '../../domain/dates';
 import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
@@ -15,6 +16,7 @@ import { canBecomeActivity, isEnclosingEvent } from '../../domain/trips/tripLink
 import { useDayEvents } from '../../hooks/schedule';
 import { useTrip } from '../../hooks/trips';
 import { useFormatter } from '../../i18n';
+import { spacing } from '../../theme';
 import { useEventForm } from '../shared/useEventForm';
 
 export interface TripFieldProps {
@@ -57,21 +59,20 @@ function TripPicker({ eventId, date }: { eventId: string; date: LocalDate }) {
   }
 
   if (isError) {
-    return <RetryNotice message={t('field.loadFailed')} onRetry={refetch} />;
+    return <RetryNotice message={t('field.loadFailed')} onRetry={refetch} style={styles.notice} />;
   }
   if (tripId === null && trips.length === 0) {
     return null;
   }
   return (
     <>
-      <RowGroup>
-        <Row
-          icon="bag-suitcase-outline"
-          title={t('field.title')}
-          value={tripId === null ? t('common:none') : findTrip(tripId)?.title}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
+      <Divider />
+      <Row
+        icon="bag-suitcase-outline"
+        title={t('field.title')}
+        value={tripId === null ? t('common:none') : findTrip(tripId)?.title}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -112,3 +113,7 @@ export function TripField({ eventId, savedEvent }: TripFieldProps) {
     <TripPicker eventId={eventId} date={date} />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.cardPadding, marginBottom: spacing.cardPadding },
+});
