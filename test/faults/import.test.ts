@@ -4,7 +4,7 @@ import { importCalendarText } from '../support/calendarFiles';
 import { launchContext } from '../support/createTestContext';
 import type { TestDependencies } from '../support/createTestDependencies';
 import { FAULT_MODES } from './FaultInjector';
-import { runFaultTrials } from './faultTrials';
+import { ATOMIC_OUTCOMES, runFaultTrials } from './faultTrials';
 
 const changedText = buildCalendarText(
   buildEventText('UID:gig', 'SUMMARY:Gig', 'DTSTART:20270313'),
@@ -23,7 +23,6 @@ jest.setTimeout(180_000);
 
 afterEach(() => jest.restoreAllMocks());
 
-// In both operations the commit is the last I/O call, so no fault can follow it.
 describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
   test('an import that adds and updates is atomic', async () => {
     const outcomes = await runFaultTrials(mode, {
@@ -31,6 +30,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
       runOperation: context => importCalendarText(context, changedText),
     });
 
+    // The commit is the last I/O call, so no fault can follow it.
     expect(Object.keys(outcomes)).toEqual(['rejected with the old state']);
   });
 
@@ -41,6 +41,6 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
       runOperation: undoImport,
     });
 
-    expect(Object.keys(outcomes)).toEqual(['rejected with the old state']);
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 });

@@ -32,7 +32,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
         editEvent(context, tripId, { date: '2027-05-02', endDate: '2027-05-06' }),
     });
 
-    expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
   test('deleting a trip with its activities is atomic', async () => {
