@@ -1,3 +1,5 @@
+import { EntryError } from './EntryError';
+
 export const APPLE_LOCATION = 'X-APPLE-STRUCTURED-LOCATION';
 
 export interface PropertyLine {
@@ -16,6 +18,7 @@ const UNQUOTED_ZONE_PATTERN = /;TZID=([^";:]*[+-]\d\d?:\d\d\b[^";:]*)/i;
 function normalizeTime(line: string): string {
   const basicLine = line
     .replace(UNQUOTED_ZONE_PATTERN, ';TZID="$1"')
+    .replace(/:[\d\stz:,.+-]+$/i, value => value.toUpperCase())
     .replace(DATE_TIME_PATTERN, '$1$2$3$4$5$6$7$8')
     .replace(ZERO_OFFSET_PATTERN, '$1Z');
   const isDate = /^[^:]*;VALUE=DATE[;:]/i.test(line);
@@ -30,7 +33,20 @@ function normalizeRule(line: string): string {
     .toUpperCase()
     .split(';')
     .filter(part => !/^(?:COUNT=(?:-\d+|0)|\w+=)?$/.test(part));
+  // ical.js would expand a lunar rule as a Gregorian one.
+  if (parts.some(part => /^RSCALE=(?!GREGORIAN)/.test(part))) {
+    throw new EntryError('unreadable');
+  }
   return parts.length === 0 ? '' : `RRULE:${parts.join(';')}`;
+}
+
+/** ical.js would truncate a fraction, as in `PT1.5H`. */
+function normalizeDuration(line: string): string {
+  const minuteLine = line.replace(
+    /:PT(\d+\.\d+)H$/,
+    (_match, hours: string) => `:PT${Math.round(Number(hours) * 60)}M`,
+  );
+  return line.endsWith(':') ? '' : minuteLine;
 }
 
 /** Accepts any separator, and decimal commas, at which ical.js would truncate a coordinate. */
@@ -58,7 +74,7 @@ export function normalizeProperty({ name, text }: PropertyLine): string {
     case 'RECURRENCE-ID':
       return normalizeTime(line);
     case 'DURATION':
-      return line.endsWith(':') ? '' : line;
+      return normalizeDuration(line);
     case 'RRULE':
       return normalizeRule(line);
     case 'GEO':

@@ -64,6 +64,7 @@ test.each([
   ['a line without a colon', 'unreadable', [START, 'stray text']],
   ['an unknown frequency', 'unreadable', [START, 'RRULE:FREQ=SOMETIMES']],
   ['a rule without a frequency', 'unreadable', [START, 'RRULE:COUNT=3']],
+  ['a lunar rule', 'unreadable', [START, 'RRULE:RSCALE=CHINESE;FREQ=YEARLY']],
   ['a rule by week number', 'unreadable', [START, 'RRULE:FREQ=YEARLY;BYWEEKNO=9;BYDAY=MO']],
   ['a start before 1900', 'dateOutOfRange', ['DTSTART:18991231']],
   ['an end after 2199', 'dateOutOfRange', [START, 'DTEND:99991231T000000']],

@@ -150,9 +150,16 @@ test.each([
   '20270306T100000.000Z',
   '20270306T100000000Z',
   '20270306T100000+0000',
+  '20270306t100000z',
   '2027-03-06T10:00:00.000Z',
 ])('reads %s as a UTC time', async value => {
   const { events } = await parseParts(buildEventText(`DTSTART:${value}`));
 
   expect(events).toMatchObject([{ date: '2027-03-06', startTime: '19:00' }]);
+});
+
+test('reads a DURATION with a fraction of an hour', async () => {
+  const { events } = await parseParts(buildEventText('DTSTART:20270306T100000', 'DURATION:PT1.5H'));
+
+  expect(events).toMatchObject([{ endTime: '11:30' }]);
 });
