@@ -6,6 +6,7 @@ import { NotificationBanner } from './adapters/NotificationBanner';
 import { FakeAdOverlay } from './ads';
 import { createPreviewDependencies } from './preview/createPreviewDependencies';
 import { enableTouchDrag } from './preview/enableTouchDrag';
+import { keepFocusAfterSubmit } from './preview/keepFocusAfterSubmit';
 import { parsePreviewOptions } from './preview/previewOptions';
 import { openPreviewStore } from './preview/previewStore';
 import { seedPreviewData } from './sampleData/seedPreviewData';
@@ -41,6 +42,7 @@ async function startPreview(): Promise<void> {
   // The screenshot specs reach loading and error states by replacing methods of these adapters.
   Object.assign(window, { previewDependencies: dependencies });
   enableTouchDrag();
+  keepFocusAfterSubmit();
   // The document's language selects the Japanese forms of the fallback font's glyphs.
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language;

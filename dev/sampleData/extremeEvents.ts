@@ -9,6 +9,15 @@ import type { SamplePhotoName } from './samplePhotos';
 export const EXTREME_TITLE =
   'The International Midsummer Festival of Contemporary Chamber Music and Open-Air Theatre: Final Night';
 
+export const EXTREME_TRIP_TITLE =
+  'Around the Alps by Night Train, Postal Bus, Lake Steamer and Cable Car, with the Whole Family Along';
+export const EXTREME_SOMEDAY_TITLE =
+  'See the Northern Lights from a Glass Cabin in Lapland, Then Cross the Arctic Circle on a Husky Sled';
+
+const CHECKLIST_TEXT =
+  'Pay the second instalment at the convenience store, and send the receipt to everyone in the group';
+const SEAT_NAME =
+  'Upper Balcony East, Block 12, Row 48, Seats 101 to 104, with the Backstage Tour and Reserved Parking';
 const MAX_JPY_MINOR = getMaxAmountMinor('JPY');
 const MAX_CHF_MINOR = getMaxAmountMinor('CHF');
 const PHOTO_NAMES: SamplePhotoName[] = ['theatre', 'fireworks', 'seaside', 'jazz', 'autumn'];
@@ -36,8 +45,36 @@ const EXTREME_EVENT: SampleEvent = {
   })),
   photos: range(MAX_PHOTO_COUNT / PHOTO_NAMES.length).flatMap(() => PHOTO_NAMES),
   checklist: [
-    { text: EXTREME_TITLE, dueDayOffset: -400, dueTime: '23:59' },
-    { text: EXTREME_TITLE, dueDayOffset: 0, dueTime: '23:59' },
+    { text: CHECKLIST_TEXT, dueDayOffset: -400, dueTime: '23:59' },
+    { text: CHECKLIST_TEXT, dueDayOffset: 0, dueTime: '23:59' },
+  ],
+};
+
+const EXTREME_ACTIVITY: SampleEvent = {
+  ...EXTREME_EVENT,
+  title: 'Guided Sunrise Walk across the Great Aletsch Glacier, with Breakfast at the Mountain Hut',
+  dayCount: undefined,
+  startTime: '22:58',
+  endTime: '00:59',
+  photos: [],
+  checklist: [],
+};
+
+const EXTREME_TRIP: SampleEvent = {
+  ...EXTREME_EVENT,
+  title: EXTREME_TRIP_TITLE,
+  dayOffset: -20,
+  dayCount: 60,
+  genre: 'Trip',
+  tagNames: [],
+  notes: '',
+  destinations: [],
+  photos: [],
+  seats: [SEAT_NAME],
+  rate: { sourceCurrency: 'CHF', sourceMinor: 100, targetCurrency: 'JPY', targetMinor: 190 },
+  activities: [
+    { ...EXTREME_ACTIVITY, seats: [SEAT_NAME] },
+    { ...EXTREME_ACTIVITY, dayOffset: 39 },
   ],
 };
 
@@ -47,5 +84,13 @@ export const EXTREME_EVENTS: SampleEventsByList = {
   want: [
     { ...EXTREME_EVENT, dayOffset: 1, photos: ['seaside'] },
     { ...EXTREME_EVENT, dayOffset: 300, dayCount: undefined, frequency: 'yearly', photos: [] },
+    EXTREME_TRIP,
+    {
+      ...EXTREME_EVENT,
+      title: EXTREME_SOMEDAY_TITLE,
+      dayOffset: null,
+      startTime: undefined,
+      photos: [],
+    },
   ],
 };

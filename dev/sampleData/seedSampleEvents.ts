@@ -1,6 +1,6 @@
 import { writeUserGenre } from '../../src/database/repositories/genreRepository';
 import { updateSettings } from '../../src/database/repositories/settingsRepository';
-import type { BudgetItem } from '../../src/domain/budget/budgetItem';
+import { getMaxAmountMinor, type BudgetItem } from '../../src/domain/budget/budgetItem';
 import {
   addDaysToDate,
   addMonthsToDate,
@@ -77,7 +77,7 @@ export async function seedSampleEvents(
   const writePhoto = await createPhotoWriter(context, getStagedPhotoDirectory(context.fileStorage));
   await writeUserGenre(context.database, USER_GENRE);
   await updateSettings(context.database, {
-    monthlyBudgetMinor: 100000,
+    monthlyBudgetMinor: dataSet === 'extreme' ? getMaxAmountMinor('JPY') : 100000,
     monthlyBudgetCurrency: 'JPY',
   });
 

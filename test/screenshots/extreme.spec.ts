@@ -1,4 +1,8 @@
-import { EXTREME_TITLE } from '../../dev/sampleData/extremeEvents';
+import {
+  EXTREME_SOMEDAY_TITLE,
+  EXTREME_TITLE,
+  EXTREME_TRIP_TITLE,
+} from '../../dev/sampleData/extremeEvents';
 import { getDayEvents } from '../e2e/pages/schedulePage';
 import {
   captureAllPages,
@@ -24,7 +28,15 @@ test('Home with extreme content', async ({ page }) => {
   await captureWhenVisible(getRow(page, EXTREME_TITLE), 'extreme-home-went');
 
   await selectList(page, 'want');
-  await captureWhenVisible(page.getByText(translate('common:tomorrow')), 'extreme-home-want');
+  await page.getByTestId('up-next').waitFor();
+  await getRow(page, EXTREME_SOMEDAY_TITLE).waitFor();
+  await captureAllPages(page, 'extreme-home-want');
+});
+
+test('a trip with extreme content', async ({ page }) => {
+  await selectList(page, 'want');
+  await openDetail(page, EXTREME_TRIP_TITLE);
+  await captureAllPages(page, 'extreme-trip');
 });
 
 test('Detail and Route Map with extreme content', async ({ page }) => {
@@ -48,7 +60,7 @@ test('Editor with extreme content', async ({ page }) => {
 
 test('Day Schedule and Copy Schedule with extreme content', async ({ page }) => {
   await openSchedule(page);
-  await getDayEvents(page).waitFor();
+  await getDayEvents(page).first().waitFor();
   await captureAllPages(page, 'extreme-schedule');
 
   await tapButton(page, translate('schedule:copyDay'));

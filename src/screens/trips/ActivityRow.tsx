@@ -24,7 +24,7 @@ export function ActivityRow({ activity, onPress }: ActivityRowProps) {
   const formatter = useFormatter();
   const { formatTimeOnDay, formatDayNumber } = createScheduleText(formatter);
   const description = useEventDescription(activity);
-  const hasTimeColumn = !useIsCompactLayout();
+  const isCompact = useIsCompactLayout();
   const time = formatTimeOnDay(activity);
   const itemCount = activity.checklistItems.length;
   const doneCount = activity.checklistItems.filter(item => item.isDone).length;
@@ -35,29 +35,33 @@ export function ActivityRow({ activity, onPress }: ActivityRowProps) {
   ]);
   const totals = activity.dayNumber === 1 ? calculateCostTotals(activity.budgetItems) : [];
   const totalTexts = createCostText(formatter).formatLabeledTotals(totals);
+  const amounts = totals.map(({ currency, budgetMinor, actualMinor }) => (
+    <AppText
+      key={currency}
+      variant="mono"
+      color={actualMinor === null ? 'textTertiary' : 'textPrimary'}
+      align={isCompact ? undefined : 'right'}
+    >
+      {formatter.formatMoney(actualMinor ?? budgetMinor, currency)}
+    </AppText>
+  ));
 
   return (
     <Row
       aria-label={[activity.title, time, ...details, ...totalTexts].join(', ')}
       title={activity.title}
-      subtitle={(hasTimeColumn ? details : [time, ...details]).join(' · ')}
+      subtitle={(isCompact ? [time, ...details] : details).join(' · ')}
       maxLineCount={2}
       leading={
         <View style={styles.leading}>
-          {hasTimeColumn && <TimeColumn event={activity} />}
+          {!isCompact && <TimeColumn event={activity} />}
           <GenreIcon iconKey={activity.genre?.iconKey ?? null} />
         </View>
       }
-      trailing={totals.map(({ currency, budgetMinor, actualMinor }) => (
-        <AppText
-          key={currency}
-          variant="mono"
-          color={actualMinor === null ? 'textTertiary' : 'textPrimary'}
-          align="right"
-        >
-          {formatter.formatMoney(actualMinor ?? budgetMinor, currency)}
-        </AppText>
-      ))}
+      // `value` wraps below the title, so that long amounts do not narrow it.
+      value={isCompact && <View>{amounts}</View>}
+      trailing={!isCompact && amounts}
+      hasChevron={false}
       onPress={onPress}
     />
   );
