@@ -19,7 +19,7 @@ test('a deletion returns past the Detail of the deleted event', async () => {
 test('an All future deletion returns past the Detail of a later occurrence', async () => {
   await openSeededDetail({ date: '2026-03-02', recurrence: buildRule({ until: '2026-03-09' }) });
   await pressButton(/^Mon 2 Mar 2026/);
-  await screen.findByText('Monday 2 March 2026');
+  await screen.findByText('Mon 2 Mar 2026');
   await pressButton('Edit');
 
   await pressButton('Delete event');
