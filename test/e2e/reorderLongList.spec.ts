@@ -43,6 +43,8 @@ async function openCustomList(page: Page, eventCount: number) {
 async function appendEvent(page: Page) {
   await createEvent(page, { title: 'Added' });
   await expect(getCard(page, 'Added')).toBeInViewport({ ratio: 1 });
+  // Home retries scrollToIndex after an estimated scroll, until the highlight is cleared.
+  await expect(page.getByTestId('card-outline')).toHaveCount(0);
 }
 
 async function expectLastTitles(page: Page, expectedTitles: string[]) {

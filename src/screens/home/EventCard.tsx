@@ -91,7 +91,10 @@ export function EventCard(props: EventCardProps) {
         />
       )}
       {(isHighlighted || isDragged) && (
-        <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.accent }]} />
+        <View
+          testID="card-outline"
+          style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.accent }]}
+        />
       )}
     </Animated.View>
   );
