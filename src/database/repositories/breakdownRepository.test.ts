@@ -75,4 +75,15 @@ describe('breakdowns', () => {
       expect(steps.join('\n')).not.toMatch(/^SCAN (event|eventTag|budgetItem)\b/m);
     },
   );
+
+  test.each([listGenreTotals, listTagTotals, listCategoryTotals])(
+    '%p reads no rate outside the period',
+    async listTotals => {
+      const steps = await explainQueries(context.sqlDriver, () =>
+        listTotals(context.database, SCOPE),
+      );
+
+      expect(steps.join('\n')).not.toMatch(/^SCAN exchangeRate\b/m);
+    },
+  );
 });

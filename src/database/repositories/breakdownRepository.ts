@@ -57,22 +57,19 @@ function selectGroupTotals(database: Database, { period, currency }: InsightsSco
     .orderBy('eventCount', 'desc');
 }
 
-const RATED_EVENT_IDS = sql<string>`(
-  SELECT eventId FROM exchangeRate
-  UNION ALL SELECT id FROM event WHERE tripId IN (SELECT eventId FROM exchangeRate)
-)`;
-
 /** Resolves with a function that applies the rates from and to `currency` to a group's plain sum. */
 async function readConversions(
   selection: EventSelection,
   groupKey: RawBuilder<string | null>,
   currency: string,
 ): Promise<(key: string | null, actualMinor: number) => GroupSpending> {
+  // crossJoin fixes the loop order, so only an event with a rate has its items read.
   const totals = await selection
-    .where('event.id', 'in', RATED_EVENT_IDS)
-    .innerJoin('budgetItem', 'budgetItem.eventId', 'event.id')
-    .innerJoin('exchangeRate', 'sourceCurrency', 'currency')
+    .crossJoin('exchangeRate')
+    .crossJoin('budgetItem')
     .where('exchangeRate.eventId', '=', sql<string>`coalesce(event.tripId, event.id)`)
+    .whereRef('budgetItem.eventId', '=', 'event.id')
+    .whereRef('currency', '=', 'sourceCurrency')
     .where('actualMinor', '>', 0)
     .select(['sourceCurrency', 'sourceMinor', 'targetCurrency', 'targetMinor'])
     .select([groupKey.as('groupKey'), sql<number>`sum(actualMinor)`.as('actualMinor')])

@@ -1,8 +1,10 @@
 import { buildBudgetItem } from '../../../test/builders/events';
 import { createTestContext } from '../../../test/support/createTestContext';
-import { readAllPages, seedNumberedEvents } from '../../../test/support/eventListing';
+import { buildFilter, readAllPages, seedNumberedEvents } from '../../../test/support/eventListing';
+import { explainQueries } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 import { parseSearchQuery } from '../../domain/search';
+import { listMonthSummaries } from './monthSummaryRepository';
 import { updateSettings } from './settingsRepository';
 
 let context;
@@ -106,4 +108,17 @@ test('summarizes no month in custom order', async () => {
   await updateSettings(context.database, { wentSortMode: 'custom' });
 
   expect(await readFirstPageMonths()).toEqual([]);
+});
+
+test.each([
+  ['a list', {}],
+  ['both lists', { list: null }],
+  ['a search', { search: parseSearchQuery('jazz') }],
+])('seeks the events of %s by date or id', async (_description, filterOverrides) => {
+  const steps = await explainQueries(context.sqlDriver, () =>
+    listMonthSummaries(context.database, buildFilter(filterOverrides), ['2026-05']),
+  );
+
+  const eventSteps = steps.filter(step => /^(SCAN|SEARCH) event\b/.test(step));
+  expect(eventSteps.filter(step => !/\b(date|id)[=>]/.test(step))).toEqual([]);
 });

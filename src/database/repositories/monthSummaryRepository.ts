@@ -1,8 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import { calculateListTotals } from '../../domain/budget/costSums';
-import type { YearMonth } from '../../domain/dates';
+import type { LocalDate, YearMonth } from '../../domain/dates';
 import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
 import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
 import { toValueList } from '../batching';
@@ -43,12 +43,12 @@ export function selectMonths(
   selection: EventSelection,
   months: readonly YearMonth[],
 ): EventSelection {
-  const listedMonths = sql<{ value: YearMonth }>`${toValueList(uniq(months))}`.as('listedMonth');
-  return selection.innerJoin(listedMonths, join =>
-    join.on(
-      sql<SqlBool>`event.date BETWEEN listedMonth.value || '-01' AND listedMonth.value || '-31'`,
-    ),
-  );
+  // CROSS JOIN fixes the loop order. SQLite would otherwise read every event.
+  const eventDates = sql<LocalDate>`(
+    SELECT date FROM ${toValueList(uniq(months))} CROSS JOIN event
+    WHERE date BETWEEN value || '-01' AND value || '-31'
+  )`;
+  return selection.where('event.date', 'in', eventDates);
 }
 
 /** Summarizes each of `months` whole. A null month stands for the Someday events. */
