@@ -91,6 +91,13 @@ const DISCARDED_REJECTIONS = {
   message: 'Pass the error to reportError.',
 };
 
+// The preview ignores such a space, and Prettier adds one when JSX starts on the line of its tag.
+const SPACES_OUTSIDE_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="AppText"]) > JSXExpressionContainer > Literal[value=" "]',
+  message: 'React Native renders a string only inside AppText.',
+};
+
 const DOM_GLOBALS = ['document', 'indexedDB', 'localStorage', 'location', 'navigator', 'window'];
 
 // Node and Chromium have these APIs, so no test would detect their use.
@@ -224,6 +231,7 @@ export default defineConfig(
         'error',
         UNGUARDED_CONTROL_IMPORTS,
         DISCARDED_REJECTIONS,
+        SPACES_OUTSIDE_TEXT,
         ...HERMES_MISSING_SYNTAX.map(selector => ({ selector, message: HERMES_MESSAGE })),
       ],
     },

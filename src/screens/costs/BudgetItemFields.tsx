@@ -31,10 +31,8 @@ export function BudgetItemFields({ currency, onCurrencyPress, onSubmit }: Budget
         name="label"
         label={t('budget.label')}
         placeholder={t(`budget.labelPlaceholder.${category}`)}
-
         returnKeyType="next"
         submitBehavior="submit"
-
         onSubmitEditing={() => setFocus('budgetInput')}
       />
       <View style={styles.amounts}>

@@ -23,7 +23,6 @@ function PdfButton({ event }: { event: DatedEvent }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      {' '}
       <Button
         variant="outline"
         icon="file-pdf-box"
