@@ -23,10 +23,14 @@ describe('the photo library', () => {
     });
   });
 
-  test('passes no option that re-encodes an image', async () => {
+  test('requests a compatible format, without a size or quality limit', async () => {
     await attachmentPicker.pickFiles('photoLibrary', 4);
 
-    expect(launchImageLibrary).toHaveBeenCalledWith({ mediaType: 'photo', selectionLimit: 4 });
+    expect(launchImageLibrary).toHaveBeenCalledWith({
+      mediaType: 'photo',
+      selectionLimit: 4,
+      assetRepresentationMode: 'compatible',
+    });
   });
 
   test('describes a JPEG by its registered type', async () => {

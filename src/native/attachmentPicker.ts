@@ -12,7 +12,7 @@ async function pickImages(selectionLimit: number): Promise<SelectedFile[]> {
     // On iOS, the library reports a JPEG with an unregistered type.
     mimeType: type === 'image/jpg' ? 'image/jpeg' : type,
     sizeBytes: fileSize,
-    // The library has already copied the image. It re-encodes only for a size or quality option.
+    // The library has already copied the image.
     createLocalCopy: () => Promise.resolve(convertUriToPath(uri)),
   }));
 }

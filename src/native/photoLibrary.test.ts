@@ -15,7 +15,11 @@ test('resolves with the URIs of the selected photos', async () => {
 
   await expect(photoLibrary.pickPhotos(5)).resolves.toEqual(['file:///a.jpg', 'file:///b.jpg']);
 
-  expect(launchImageLibrary).toHaveBeenCalledWith({ mediaType: 'photo', selectionLimit: 5 });
+  expect(launchImageLibrary).toHaveBeenCalledWith({
+    mediaType: 'photo',
+    selectionLimit: 5,
+    assetRepresentationMode: 'compatible',
+  });
 });
 
 test('does not open the picker when selectionLimit is 0', async () => {

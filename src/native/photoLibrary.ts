@@ -11,6 +11,8 @@ export async function pickLibraryAssets(selectionLimit: number) {
   const { assets = [], errorCode } = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit,
+    // Converts HEIC to JPEG. On iOS, the library reports any type but PNG and GIF as JPEG.
+    assetRepresentationMode: 'compatible',
   });
   if (errorCode) {
     throw new Error(`launchImageLibrary failed with errorCode ${errorCode}`);
