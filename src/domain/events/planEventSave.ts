@@ -1,3 +1,4 @@
+import { hasActual, hasBudget } from '../budget/costs';
 import type { LocalDate } from '../dates';
 import { createId } from '../ids';
 import { isRepeatingFieldChanged, isRuleChanged } from '../recurrence/classifyEdit';
@@ -6,7 +7,7 @@ import { planFutureEdit } from '../recurrence/planFutureEdit';
 import { anchorRule, type RecurrenceRule } from '../recurrence/rule';
 import type { Occurrence, SavedEvent, SeriesScope } from '../recurrence/series';
 import { createTemplate, getTemplateItemId } from '../recurrence/template';
-import { createEventRecord, type EventRecord } from './event';
+import { createEventRecord, type EventContent, type EventRecord } from './event';
 import { createChangeSet, type EventChangeSet } from './eventChangeSet';
 import { isDated, type Dated } from './eventDates';
 import { toEventContent, type EventDraft } from './eventDraft';
@@ -59,9 +60,20 @@ function assertSeriesDate<Event extends Pick<EventRecord, 'date'>>(
   }
 }
 
+/** Omits the items of "Add cost". Their actuals are own data only as long as the items exist. */
+function omitAddedCosts(event: EventContent): EventContent {
+  const budgetItems = event.budgetItems.filter(
+    item => item.templateItemId !== null || hasBudget(item) || !hasActual(item),
+  );
+  return { ...event, budgetItems };
+}
+
 function applyOwnEdit(event: Occurrence, draft: Dated<EventDraft>): Occurrence {
   const content = { ...toEventContent(draft), date: draft.date };
-  const isOwnEdit = isRepeatingFieldChanged(event, { ...content, mapDisplay: event.mapDisplay });
+  const isOwnEdit = isRepeatingFieldChanged(
+    omitAddedCosts(event),
+    omitAddedCosts({ ...content, mapDisplay: event.mapDisplay }),
+  );
   return { ...event, ...content, isModified: event.isModified || isOwnEdit };
 }
 

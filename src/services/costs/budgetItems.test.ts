@@ -84,6 +84,24 @@ describe('editBudgetItem', () => {
 
     expect(await readAmounts('budgetMinor')).toEqual([[2000], [], [2000]]);
   });
+
+  test('marks the occurrence as modified when it removes a repeating item', async () => {
+    const edit = { before: lesson, after: null };
+
+    await editBudgetItem(context, { eventId, edit, scope: 'thisOne' });
+
+    expect(await series.readField('isModified')).toEqual([false, true, false]);
+  });
+
+  test('leaves the occurrence unmodified when it removes an added cost', async () => {
+    await addSnack();
+    const [, snack] = (await series.readOccurrence(DATE)).budgetItems;
+    const edit = { before: snack, after: null };
+
+    await editBudgetItem(context, { eventId, edit, scope: 'thisOne' });
+
+    expect(await series.readField('isModified')).toEqual([false, false, false]);
+  });
 });
 
 describe('payAsBudgeted', () => {
