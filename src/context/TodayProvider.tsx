@@ -1,13 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 
-import {
-  toLocalDate,
-  toLocalTime,
-  type LocalDate,
-  type LocalDateTime,
-  type LocalTime,
-} from '../domain/dates';
+import type { LocalDate, LocalDateTime, LocalTime } from '../domain/dates';
+import { toZonedDateTime } from '../domain/timeZone';
 import { useDependencies } from './ServiceProvider';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -32,9 +27,11 @@ export function TodayProvider({ children }: TodayProviderProps) {
     return () => clearTimeout(timer);
   }, [clock, lastReadTime]);
 
+  // The `Date` of Hermes keeps a former zone's daylight offset if the standard offsets are equal.
+  const { date, time } = toZonedDateTime(lastReadTime, clock.getTimeZone());
   return (
-    <TodayContext value={toLocalDate(lastReadTime)}>
-      <TimeContext value={toLocalTime(lastReadTime)}>{children}</TimeContext>
+    <TodayContext value={date}>
+      <TimeContext value={time}>{children}</TimeContext>
     </TodayContext>
   );
 }

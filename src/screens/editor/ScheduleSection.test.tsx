@@ -18,6 +18,16 @@ test('a new event starts on the local date at 00:30 in Asia/Tokyo', async () => 
   expect(screen.getByRole('button', { name: 'Date, Fri 1 Jan 2027' })).toBeOnTheScreen();
 });
 
+test('a new event starts on the date of the device zone while Date has an outdated offset', async () => {
+  setTimeZone('America/Denver');
+  const clock = new FakeClock('2027-07-02T00:30');
+  jest.spyOn(clock, 'getTimeZone').mockReturnValue('America/Phoenix');
+
+  await openNewEvent(await createTestContext({ clock }));
+
+  expect(screen.getByRole('button', { name: 'Date, Thu 1 Jul 2027' })).toBeOnTheScreen();
+});
+
 test('a new event starts in the active tab', async () => {
   await renderApp(await createTestContext());
   await pressControl('tab', /^Want/);
