@@ -7,7 +7,8 @@ export const validation = {
   notesTooLong: 'Notes can have up to 5,000 characters.',
   dateOutOfRange: 'Choose a date from 1900 to 2199.',
   endDateBeforeDate: 'The end date cannot be before the start date.',
-  untilBeforeDate: 'The repeat cannot end before the event’s date.',
+  untilBeforeDate:
+    'The repeat cannot end before this date. Choose an earlier date, or a later Until in Repeat.',
   tooManyOccurrences:
     'This would create over 1,000 events. Choose a longer interval or a shorter period.',
   nameRequired: 'Enter a name.',

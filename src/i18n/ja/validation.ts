@@ -7,7 +7,8 @@ export const validation: Translation<'validation'> = {
   notesTooLong: 'メモは5,000文字までです。',
   dateOutOfRange: '1900年から2199年までの日付を選んでください。',
   endDateBeforeDate: '終了日は開始日以降にしてください。',
-  untilBeforeDate: '繰り返しの終了日はイベントの日付以降にしてください。',
+  untilBeforeDate:
+    '繰り返しがこの日付より前に終わります。日付を早めるか、「繰り返しの終了」を延ばしてください。',
   tooManyOccurrences: 'イベントが1,000件を超えます。間隔を長くするか、期間を短くしてください。',
   nameRequired: '名前を入力してください。',
   tagNameTooLong: 'タグは30文字までです。',
