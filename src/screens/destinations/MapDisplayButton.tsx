@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { useSnackbar } from '../../components/Snackbar';
 import { toEventDraft, type EventDetails } from '../../domain/events/eventDraft';
 import { useSaveEvent } from '../../hooks/events';
+import { useSaveErrorSnackbar } from '../shared/useSaveErrorSnackbar';
 
 export interface MapDisplayButtonProps {
   event: EventDetails;
@@ -11,13 +11,9 @@ export interface MapDisplayButtonProps {
 
 /** Sets `mapDisplay` without opening the Editor. Other occurrences of a series keep their value. */
 export function MapDisplayButton({ event }: MapDisplayButtonProps) {
-  const { t } = useTranslation(['route', 'common']);
-  const { showSnackbar } = useSnackbar();
+  const { t } = useTranslation('route');
+  const showSaveError = useSaveErrorSnackbar();
   const { mutateAsync: saveEvent, isPending } = useSaveEvent();
-
-  function showSaveError() {
-    showSnackbar({ message: t('common:error.save') });
-  }
 
   function handlePress() {
     const draft = { ...toEventDraft(event), mapDisplay: true };
