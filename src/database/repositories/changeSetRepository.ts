@@ -2,7 +2,7 @@ import type { EventRecord } from '../../domain/events/event';
 import type { EventChangeSet } from '../../domain/events/eventChangeSet';
 import type { Database } from '../schema';
 import { deleteEvents, writeEvents } from './eventWriteRepository';
-import { clearOccurrenceDates } from './occurrenceRepository';
+import { clearSeriesPositions } from './occurrenceRepository';
 import {
   assignParentEvent,
   deleteRecurrenceIfExhausted,
@@ -31,7 +31,7 @@ export async function applyChangeSet(
   if (recurrence) {
     await writeRecurrence(transaction, recurrence);
     // SQLite checks the unique index after each row, and an event can move to the next one's date.
-    await clearOccurrenceDates(transaction, listIds(updatedEvents));
+    await clearSeriesPositions(transaction, listIds(updatedEvents));
   }
   await deleteEvents(transaction, listIds(deletedEvents));
   await writeEvents(transaction, [...updatedEvents, ...createdEvents], currentTime);

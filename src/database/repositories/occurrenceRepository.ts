@@ -29,13 +29,14 @@ export async function readOccurrenceDates(
   return rows.flatMap(row => row.occurrenceDate ?? []);
 }
 
-export async function clearOccurrenceDates(
+/** Clears the period and the parent of each event. */
+export async function clearSeriesPositions(
   transaction: Database,
   eventIds: readonly string[],
 ): Promise<void> {
   await transaction
     .updateTable('event')
-    .set({ occurrenceDate: null })
+    .set({ occurrenceDate: null, parentEventId: null })
     .where('id', 'in', toValueList(eventIds))
     .execute();
 }

@@ -4,6 +4,7 @@ import { createId } from '../ids';
 import { isRepeatingFieldChanged, isRuleChanged } from '../recurrence/classifyEdit';
 import { planExtension } from '../recurrence/generation';
 import { planFutureEdit } from '../recurrence/planFutureEdit';
+import { isSeriesExit, planSeriesExit } from '../recurrence/planSeriesExit';
 import { anchorRule, type RecurrenceRule } from '../recurrence/rule';
 import type { Occurrence, SavedEvent, SeriesScope } from '../recurrence/series';
 import { createTemplate, getTemplateItemId } from '../recurrence/template';
@@ -39,12 +40,15 @@ export function planEventSave(
     const { event, changeSet } = planSeriesStart(editedEvent, draft.recurrence, today);
     return { ...changeSet, updatedEvents: [event] };
   }
+  const { recurrence } = saved.series;
+  if (isSeriesExit(recurrence, eventId, draft)) {
+    return planSeriesExit(recurrence, saved.event, draft);
+  }
   assertSeriesDate(eventId, draft);
   if (scope === 'allFuture') {
     return planFutureEdit(saved.series, saved.event, draft, today);
   }
 
-  const { recurrence } = saved.series;
   if (isRuleChanged(recurrence.finalEventId === eventId ? null : recurrence, draft.recurrence)) {
     throw new Error(`scope "thisOne" cannot change the recurrence rule of event ${eventId}`);
   }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildRule } from '../../../test/builders/events';
 import { FakeClock } from '../../../test/fakes/FakeClock';
 import { pressButton, pressControl, typeText } from '../../../test/screens/controls';
 import { openNewEvent, openSavedEvent, saveForm } from '../../../test/screens/editorActions';
@@ -7,7 +8,7 @@ import { pickDate, pickTime } from '../../../test/screens/pickerActions';
 import { renderApp } from '../../../test/screens/renderApp';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { buildDeviceLocale } from '../../../test/support/createTestDependencies';
-import { readAllEvents, seedEvent } from '../../../test/support/seedData';
+import { editEvent, readAllEvents, seedEvent } from '../../../test/support/seedData';
 import { setTimeZone } from '../../../test/support/timeZones';
 
 test('a new event starts on the local date at 00:30 in Asia/Tokyo', async () => {
@@ -144,4 +145,36 @@ test('keeps the duration when the date moves past a picked end date', async () =
   await pickDate('Date', '2027-01-20');
 
   expect(screen.getByLabelText('End date, Fri 22 Jan 2027')).toBeOnTheScreen();
+});
+
+describe('after "Do not repeat"', () => {
+  let context;
+
+  beforeEach(async () => {
+    context = await createTestContext();
+    const eventId = await seedEvent(context, {
+      list: 'want',
+      date: '2027-02-02',
+      recurrence: buildRule({ until: '2027-02-16' }),
+    });
+    await editEvent(context, eventId, { recurrence: null }, 'allFuture');
+  });
+
+  test('saves the event as Someday', async () => {
+    await openSavedEvent(context, { list: 'Want' });
+
+    await pressButton(/^Date, /);
+    await pressButton('No date yet');
+    await saveForm();
+
+    expect(await readAllEvents(context)).toMatchObject([{ date: null, recurrenceId: null }]);
+  });
+
+  test('offers a trip that encloses the event', async () => {
+    await seedEvent(context, { title: 'Ski week', date: '2027-02-01', endDate: '2027-02-07' });
+
+    await openSavedEvent(context, { list: 'Want' });
+
+    expect(await screen.findByRole('button', { name: 'Part of, None' })).toBeOnTheScreen();
+  });
 });

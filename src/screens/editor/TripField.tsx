@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import type { LocalDate } from '../../domain/dates';
 import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
+import { detachFromSeries } from '../../domain/recurrence/planSeriesExit';
 import { canBecomeActivity, isEnclosingEvent } from '../../domain/trips/tripLink';
 import { useDayEvents } from '../../hooks/schedule';
 import { useTrip } from '../../hooks/trips';
@@ -108,7 +109,10 @@ function TripPicker({ eventId, date }: { eventId: string; date: LocalDate }) {
 export function TripField({ eventId, savedEvent }: TripFieldProps) {
   const { control } = useEventForm();
   const [date, rule, tripId] = useWatch({ control, name: ['date', 'recurrence', 'tripId'] });
-  const canJoin = rule === null && (savedEvent === null || canBecomeActivity(savedEvent));
+  const allowsTrip =
+    savedEvent === null ||
+    (savedEvent.recurrence === null && canBecomeActivity(detachFromSeries(savedEvent)));
+  const canJoin = rule === null && allowsTrip;
   return date !== null && (tripId !== null || canJoin) ? (
     <TripPicker eventId={eventId} date={date} />
   ) : null;
