@@ -7,5 +7,7 @@ export function truncateText(text: string, maxLength: number): string {
 
 /** Trims each line, and omits empty ones. */
 export function joinLines(text: string, separator: string): string {
-  return compact(text.split('\n').map(line => line.trim())).join(separator);
+  return text.includes('\n')
+    ? compact(text.split('\n').map(line => line.trim())).join(separator)
+    : text.trim();
 }

@@ -5,7 +5,7 @@ import { ZONE_ALIASES } from './renamedZones';
 
 const HOURS_PER_DAY = 24;
 
-type Conversion = (timeMs: number) => number;
+export type Conversion = (timeMs: number) => number;
 
 /** A wall time is what a clock in the zone shows, as the epoch milliseconds of that reading in UTC. */
 export interface TimeZone {

@@ -12,3 +12,8 @@ export function getZoneCity(zoneId: string, language: keyof CityNames): string {
   const lastSegment = zoneId.replace(/^\S*\//, '');
   return CITY_NAMES_BY_ZONE.get(zoneId)?.[language] ?? lastSegment.replaceAll('_', ' ');
 }
+
+/** Whether `zoneId` is a fixed offset, such as `UTC-05:00`. */
+export function isOffsetZoneId(zoneId: string): boolean {
+  return /^UTC[+-]\d\d:\d\d$/.test(zoneId);
+}

@@ -9,7 +9,7 @@ const LIBRARY_MARKERS = {
   papaparse: 'BAD_DELIMITERS',
   'ical.js': 'RecurIterator',
   'html-to-text': 'BlockTextBuilder',
-  '@kayahr/text-encoding': 'ShiftJISDecoder',
+  '@exodus/bytes': 'jis0208',
 };
 
 test('imports a ticket, and finds nothing new in the export of it', async ({ page }) => {

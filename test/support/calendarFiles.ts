@@ -14,9 +14,12 @@ export async function parseCalendarText(text: string) {
     deviceZoneId: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     utcZone: null,
     formatZoneLabel: zoneId => formatZoneLabel(zoneId, 'en'),
-    reportProgress: () => Promise.resolve(),
+    onProgress: noop,
   });
-  const events = calendar.candidates.map(candidate => candidate.content);
+  const events = calendar.candidates.map(({ content, convertNotes }) => ({
+    ...content,
+    notes: convertNotes?.() ?? content.notes,
+  }));
   return { ...calendar, events: sortBy(events, ['date', 'startTime']) };
 }
 

@@ -1,12 +1,17 @@
-import { uniqBy } from 'es-toolkit';
-import ICAL from 'ical.js';
+import type ICAL from 'ical.js';
 
-import type { IssueReason } from '../import/issues';
 import { truncateText } from '../text';
-import { readCalendarTimes, UTC_ZONE_ID, type CalendarTime } from './calendarTime';
-import { readEntryContent, readText, type EntryContent } from './entryContent';
-import { parseEventComponent } from './eventLines';
-import { isSupportedRule } from './ruleCorrections';
+import type { EventText } from './calendarText';
+import {
+  readCalendarTime,
+  readCalendarTimes,
+  UTC_ZONE_ID,
+  type CalendarTime,
+} from './calendarTime';
+import { readEntryContent, type EntryContent } from './entryContent';
+import { EntryError } from './EntryError';
+import { parseEventProperties, type EventProperties } from './eventProperties';
+import { readDurationMs, readKeyword, readRules, readText } from './propertyValues';
 import { getDisplayedWallMs, type CalendarZones, type ZoneConverter } from './timeZones';
 
 /** Bounds the import key, which every occurrence stores. */
@@ -20,7 +25,6 @@ export interface CalendarEntry {
   sequence: number;
   content: EntryContent;
   zoneLabel: string | undefined;
-  truncationReasons: IssueReason[];
   isCancelled: boolean;
   start: CalendarTime;
   durationMs: number;
@@ -41,60 +45,59 @@ function getEndWallMs(start: CalendarTime, end: CalendarTime, convertZone: ZoneC
   return end.zoneId === UTC_ZONE_ID ? convertZone(end, start.zoneId) : end.wallMs;
 }
 
-function readDurationMs(
-  component: ICAL.Component,
+function calculateDurationMs(
+  properties: EventProperties,
   start: CalendarTime,
   convertZone: ZoneConverter,
 ): number {
-  const [end] = readCalendarTimes(component, 'dtend');
-  if (end) {
-    return getEndWallMs(start, end, convertZone) - getDisplayedWallMs(start, convertZone);
-  }
-  const duration = component.getFirstPropertyValue('duration');
-  return duration instanceof ICAL.Duration ? duration.toSeconds() * 1000 : 0;
+  const end = readCalendarTime(properties, 'DTEND');
+  return end
+    ? getEndWallMs(start, end, convertZone) - getDisplayedWallMs(start, convertZone)
+    : readDurationMs(properties);
 }
 
-function readRules(component: ICAL.Component): ICAL.Recur[] {
-  if (component.hasProperty('exrule')) {
-    throw new RangeError('VEVENT has an EXRULE, which RFC 5545 removed');
-  }
-  const rules = component
-    .getAllProperties('rrule')
-    .map(property => property.getFirstValue())
-    .filter(value => value instanceof ICAL.Recur);
-  const unsupportedRule = rules.find(rule => !isSupportedRule(rule));
-  if (unsupportedRule) {
-    throw new RangeError(`rule ${unsupportedRule.toString()} is not supported`);
-  }
-  return uniqBy(rules, rule => rule.toString());
-}
-
-/** Throws when `eventText` is malformed or has no valid start. */
-export function parseCalendarEntry(eventText: string, zones: CalendarZones): CalendarEntry {
-  const component = parseEventComponent(eventText);
-  const [recurrenceId = null] = readCalendarTimes(component, 'recurrence-id');
-  const [dtstart = recurrenceId] = readCalendarTimes(component, 'dtstart');
-  if (!dtstart) {
+function readStart(properties: EventProperties, recurrenceId: CalendarTime | null): CalendarTime {
+  const start = readCalendarTime(properties, 'DTSTART') ?? recurrenceId;
+  if (!start) {
     throw new RangeError('VEVENT has neither DTSTART nor RECURRENCE-ID');
   }
-  const range = component.getFirstProperty('recurrence-id')?.getFirstParameter('range');
   // Outlook writes an all-day event with midnight times and this property.
-  const isMarkedAllDay =
-    readText(component, 'x-microsoft-cdo-alldayevent').toUpperCase() === 'TRUE';
-  const start = { ...dtstart, isAllDay: dtstart.isAllDay || isMarkedAllDay };
+  const isAllDay = readKeyword(properties, 'X-MICROSOFT-CDO-ALLDAYEVENT') === 'TRUE';
+  return isAllDay ? { ...start, isAllDay } : start;
+}
+
+/** Some apps misplace the calendar's METHOD in its event. */
+function isCancelled(properties: EventProperties): boolean {
+  return (
+    /^CANCELL?ED/.test(readKeyword(properties, 'STATUS')) ||
+    readKeyword(properties, 'METHOD') === 'CANCEL'
+  );
+}
+
+/** Throws when the event is incomplete or malformed, or has no valid start. */
+export function parseCalendarEntry(
+  { body, isComplete }: EventText,
+  zones: CalendarZones,
+): CalendarEntry {
+  if (!isComplete) {
+    throw new EntryError('incomplete');
+  }
+  const properties = parseEventProperties(body);
+  const recurrenceId = readCalendarTime(properties, 'RECURRENCE-ID');
+  const start = readStart(properties, recurrenceId);
   const zoneLabel = zones.getZoneLabel(start);
   return {
-    ...readEntryContent(component, zoneLabel),
+    uid: truncateText(readText(properties, 'UID'), MAX_UID_LENGTH),
+    sequence: Number(readKeyword(properties, 'SEQUENCE')) || 0,
+    content: readEntryContent(properties, zoneLabel),
     zoneLabel,
-    uid: truncateText(readText(component, 'uid'), MAX_UID_LENGTH),
-    sequence: Number(component.getFirstPropertyValue('sequence')) || 0,
-    isCancelled: /^CANCELL?ED$/i.test(readText(component, 'status')),
+    isCancelled: isCancelled(properties),
     start,
-    durationMs: readDurationMs(component, start, zones.convertZone),
-    rules: readRules(component),
-    additionalStarts: readCalendarTimes(component, 'rdate'),
-    excludedStarts: readCalendarTimes(component, 'exdate'),
+    durationMs: calculateDurationMs(properties, start, zones.convertZone),
+    rules: readRules(properties),
+    additionalStarts: readCalendarTimes(properties, 'RDATE'),
+    excludedStarts: readCalendarTimes(properties, 'EXDATE'),
     recurrenceId,
-    appliesToFuture: range?.toUpperCase() === 'THISANDFUTURE',
+    appliesToFuture: /;RANGE="?THISANDFUTURE/i.test(properties.get('RECURRENCE-ID')?.[0] ?? ''),
   };
 }

@@ -1,12 +1,23 @@
-import ICAL from 'ical.js';
-
 import { ImportError } from '../import/ImportError';
+import { mapInBatches } from '../import/mapInBatches';
 
-// Calendar apps write dates without the required VALUE=DATE parameter.
-ICAL.design.strict = false;
+/** Bounds the time of a preview. 20 MB hold about 70,000 of a calendar app's shortest events. */
+export const MAX_ENTRY_COUNT = 75_000;
+
+const EVENT_BEGIN_PATTERN = /[\r\n]BEGIN:VEVENT\b/i;
+const EVENT_END_PATTERN = /[\r\n]END:VEVENT\b/i;
+
+export interface EventText {
+  /** The lines between BEGIN:VEVENT and END:VEVENT. */
+  body: string;
+  /** False without an END line. */
+  isComplete: boolean;
+  /** The calendar's own lines up to the next event. Without an END line, they can be anywhere. */
+  trailer: string;
+}
 
 export interface CalendarParts {
-  eventTexts: string[];
+  eventTexts: EventText[];
   timeZoneTexts: string[];
   /** The value of X-WR-TIMEZONE. */
   timeZoneId: string | null;
@@ -16,40 +27,58 @@ export interface CalendarParts {
   isTruncated: boolean;
 }
 
+/** Joins folded lines, and ends each line with a line feed only. */
+export function unfoldText(text: string): string {
+  return text.replace(/[\r\n]+/g, '\n').replace(/\n[ \t]/g, '');
+}
+
 /** Returns the raw value of the first property called `name` in unfolded `text`. */
 export function findRawValue(text: string, name: string): string | null {
   return new RegExp(`\\n${name}(?:;[^:\\n]*)?:(.*)`, 'i').exec(text)?.[1]?.trim() ?? null;
 }
 
-/** A component without its END line stays unterminated. */
-function extractComponents(text: string, name: string): string[] {
-  const endPattern = new RegExp(`\\nEND:${name}\\b`, 'i');
-  const [, ...segments] = text.split(new RegExp(`\\nBEGIN:${name}\\b`, 'i'));
-  return segments.map(segment => {
-    const endIndex = segment.search(endPattern);
-    const remainder = endIndex === -1 ? segment : `${segment.slice(0, endIndex)}\nEND:${name}`;
-    return `BEGIN:${name}${remainder}`;
-  });
+function splitSegment(segment: string): EventText {
+  const end = EVENT_END_PATTERN.exec(segment);
+  return {
+    body: segment.slice(0, end?.index),
+    isComplete: end !== null,
+    trailer: end ? segment.slice(end.index + end[0].length) : segment,
+  };
 }
 
-/** ical.js rejects its whole input for one invalid line, so each component is parsed separately. */
-export function splitCalendar(fileText: string): CalendarParts {
+function extractTimeZones(text: string): string[] {
+  const [, ...segments] = text.split(/\n(?=BEGIN:VTIMEZONE\b)/i);
+  return segments.flatMap(segment => /^[^]*?\nEND:VTIMEZONE\b/i.exec(segment) ?? []);
+}
+
+/**
+ * Separates the components, so that an invalid line affects only its own.
+ *
+ * @throws ImportError when `fileText` is not a calendar, or has too many or no complete events.
+ */
+export async function splitCalendar(fileText: string): Promise<CalendarParts> {
   if (!/BEGIN:VCALENDAR/i.test(fileText)) {
     // ASCII text in UTF-16 is also valid UTF-8, with a NUL after each character.
     throw new ImportError(fileText.includes('B\0E\0G\0I\0N') ? 'invalidEncoding' : 'notCalendar');
   }
-  const unfoldedText = fileText.replace(/[\r\n]+/g, '\n').replace(/\n[ \t]/g, '');
-  const eventTexts = extractComponents(unfoldedText, 'VEVENT');
-  const lastBoundary = unfoldedText.match(/^(?:BEGIN:VEVENT|END:VCALENDAR)/gim)?.at(-1);
-  const isTruncated = lastBoundary?.toUpperCase() !== 'END:VCALENDAR';
-  if (isTruncated && !eventTexts.some(text => text.endsWith('\nEND:VEVENT'))) {
+  const [header = '', ...segments] = fileText.split(EVENT_BEGIN_PATTERN, MAX_ENTRY_COUNT + 2);
+  if (segments.length > MAX_ENTRY_COUNT) {
+    throw new ImportError('calendarTooLarge');
+  }
+
+  const eventTexts = await mapInBatches(segments, splitSegment);
+  const outerTexts = [header, ...eventTexts.map(eventText => eventText.trailer)];
+
+  const isTruncated = !/^END:VCALENDAR/im.test(outerTexts.at(-1) ?? '');
+  if (isTruncated && !eventTexts.some(eventText => eventText.isComplete)) {
     throw new ImportError('fileTruncated');
   }
+  const outerText = unfoldText(outerTexts.join(''));
   return {
     eventTexts,
     isTruncated,
-    timeZoneTexts: extractComponents(unfoldedText, 'VTIMEZONE'),
-    timeZoneId: findRawValue(unfoldedText, 'X-WR-TIMEZONE'),
-    isCancellation: findRawValue(unfoldedText, 'METHOD')?.toUpperCase() === 'CANCEL',
+    timeZoneTexts: extractTimeZones(outerText),
+    timeZoneId: findRawValue(outerText, 'X-WR-TIMEZONE'),
+    isCancellation: findRawValue(outerText, 'METHOD')?.toUpperCase() === 'CANCEL',
   };
 }

@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type ICAL from 'ical.js';
 
 import type { LocalDate, LocalTime } from '../dates';
+import type { EventProperties, PropertyName } from './eventProperties';
+import { getValueIndex, unescapeText } from './propertyValues';
 
 export const UTC_ZONE_ID = 'UTC';
 
@@ -21,9 +22,13 @@ export interface CalendarTime {
   zoneId: string | null;
 }
 
-const JCAL_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
-/** 00:00:00 to 24:00:00. The `Date.parse` of Hermes checks no range. */
-const VALID_TIME_PATTERN = /^(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d|24:00:00)$/;
+const ZONE_PARAMETER_PATTERN = /;TZID=(?:"([^"]*)|(.*?)(?:;|:$))/i;
+const DATE_PARAMETER_PATTERN = /;VALUE=DATE[;:]/i;
+/** Also matches the ISO 8601 forms that RFC 5545 excludes, such as `2027-03-06T10:00:00.000-05:00`. */
+const TIME_PATTERN =
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d)(?::?(\d\d)\.?\d*)?(Z|[+-]\d\d:?\d\d)?(?!\d)|[TZ]?(?:$|\/))/i;
+const LIST_ITEM_PATTERN = /[^\s,][^,]*/g;
+const ZERO_OFFSET_PATTERN = /^(?:Z|[+-]00:?00)$/i;
 
 /** Returns `YYYY-MM-DDTHH:mm:ss`. */
 export function formatWallDateTime(wallMs: number): string {
@@ -43,33 +48,66 @@ export function roundToMidnight(wallMs: number): number {
   return Math.round((wallMs - 1) / millisecondsInDay) * millisecondsInDay;
 }
 
-/** Reads a jCal value. `ICAL.Time` is not used, because it turns February 30 into March 2. */
-export function parseCalendarTime(value: string, zoneId: string | null = null): CalendarTime {
-  const [, date = '', time, seconds = '00', utcSuffix] = JCAL_TIME_PATTERN.exec(value) ?? [];
-  const timeOfDay = `${time ?? '00:00'}:${seconds}`;
-  const wallMs = Date.parse(`${date}T${timeOfDay}Z`);
-  if (
-    !VALID_TIME_PATTERN.test(timeOfDay) ||
-    Number.isNaN(wallMs) ||
-    getWallDate(Date.parse(date)) !== date
-  ) {
-    throw new RangeError(`value "${value}" is not a valid date or date-time`);
+/** An offset without a TZID names a zone of its own, such as `UTC-05:00`. */
+function resolveZoneId(zoneId: string | null, offset: string | undefined): string | null {
+  if (offset !== undefined && ZERO_OFFSET_PATTERN.test(offset)) {
+    return UTC_ZONE_ID;
   }
-  if (time === undefined) {
-    return { wallMs, isAllDay: true, zoneId: null };
+  if (zoneId !== null) {
+    return isUtcAlias(zoneId) ? UTC_ZONE_ID : zoneId;
   }
-  const isUtc = Boolean(utcSuffix) || isUtcAlias(zoneId ?? '');
-  return { wallMs, isAllDay: false, zoneId: isUtc ? UTC_ZONE_ID : zoneId };
+  return offset === undefined ? null : `UTC${offset.slice(0, 3)}:${offset.slice(-2)}`;
 }
 
-/** Reads every value of every property called `name`. A period is read as its start. */
-export function readCalendarTimes(component: ICAL.Component, name: string): CalendarTime[] {
-  return component.getAllProperties(name).flatMap(property => {
-    const values = (property.toJSON() as unknown[]).slice(3);
-    const zoneId = property.getFirstParameter('tzid');
-    return values
-      .map(value => String(Array.isArray(value) ? value[0] : value))
-      .filter(value => /\w\w/.test(value)) // ical.js turns an empty value into "--T::".
-      .map(value => parseCalendarTime(value, zoneId));
-  });
+/** Returns NaN if the month has no such day. `ICAL.Time` would turn February 30 into March 2. */
+function getMidnightMs(year: number, month: number, day: number): number {
+  const midnight = new Date(0);
+  // Unlike `Date.UTC`, this does not add 1900 to a year below 100.
+  midnight.setUTCFullYear(year, month - 1, day);
+  return midnight.getUTCMonth() === month - 1 ? midnight.getTime() : NaN;
+}
+
+/** Returns NaN outside the range 00:00:00 to 24:00:00. */
+function getTimeOfDayMs(hour: number, minute: number, second: number): number {
+  const timeMs = ((hour * 60 + minute) * 60 + second) * 1000;
+  return minute < 60 && second < 60 && timeMs <= millisecondsInDay ? timeMs : NaN;
+}
+
+export function parseCalendarTime(value: string, zoneId: string | null = null): CalendarTime {
+  const [, year, month, day, hour, minute, second, offset] = TIME_PATTERN.exec(value) ?? [];
+  const wallMs =
+    getMidnightMs(Number(year), Number(month), Number(day)) +
+    getTimeOfDayMs(Number(hour ?? 0), Number(minute ?? 0), Number(second ?? 0));
+  if (Number.isNaN(wallMs)) {
+    throw new RangeError(`value "${value}" is not a valid date or date-time`);
+  }
+  return hour === undefined
+    ? { wallMs, isAllDay: true, zoneId: null }
+    : { wallMs, isAllDay: false, zoneId: resolveZoneId(zoneId, offset) };
+}
+
+/** A period is read as its start, and midnight with VALUE=DATE as a date. */
+function parseTimeLine(line: string): CalendarTime[] {
+  const valueIndex = getValueIndex(line);
+  const head = line.slice(0, valueIndex);
+  const zoneMatch = ZONE_PARAMETER_PATTERN.exec(head);
+  const zoneId = zoneMatch && unescapeText(zoneMatch[1] ?? zoneMatch[2] ?? '');
+  const rawValue = line.slice(valueIndex);
+  const valueList = DATE_PARAMETER_PATTERN.test(head)
+    ? rawValue.replace(/T00:?00:?00[^,]*/gi, '')
+    : rawValue;
+  return valueList.match(LIST_ITEM_PATTERN)?.map(value => parseCalendarTime(value, zoneId)) ?? [];
+}
+
+export function readCalendarTime(
+  properties: EventProperties,
+  name: PropertyName,
+): CalendarTime | null {
+  const line = properties.get(name)?.[0];
+  return line === undefined ? null : (parseTimeLine(line)[0] ?? null);
+}
+
+/** Reads every value of every property called `name`. */
+export function readCalendarTimes(properties: EventProperties, name: PropertyName): CalendarTime[] {
+  return properties.get(name)?.flatMap(parseTimeLine) ?? [];
 }

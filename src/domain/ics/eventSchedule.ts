@@ -4,7 +4,7 @@ import type { LocalDateTime } from '../dates';
 import { isDated, type Dated } from '../events/eventDates';
 import { getEndDateTime } from '../events/eventTimes';
 import type { ImportedValues } from '../import/importSnapshot';
-import { getWallDate, getWallTime } from './calendarTime';
+import { formatWallDateTime, getWallDate, getWallTime } from './calendarTime';
 
 type EventSchedule = Dated<Omit<ImportedValues, 'title'>>;
 
@@ -13,15 +13,16 @@ const END_OF_DAY_TIMES = ['23:59', '00:00'];
 
 /** `endMs` is exclusive, so an event that ends at midnight does not include the next day. */
 export function createSchedule(startMs: number, endMs: number, isAllDay: boolean): EventSchedule {
-  const date = getWallDate(startMs);
-  const lastDate = getWallDate(Math.max(startMs, endMs - 1));
-  const endDate = lastDate === date ? null : lastDate;
+  const start = formatWallDateTime(startMs);
+  const date = start.slice(0, 10);
+  const durationMs = endMs - startMs;
+  const lastDate = isAllDay || durationMs >= millisecondsInDay ? getWallDate(endMs - 1) : date;
+  const endDate = lastDate > date ? lastDate : null;
   if (isAllDay) {
     return { date, endDate, startTime: null, endTime: null };
   }
 
-  const startTime = getWallTime(startMs);
-  const durationMs = endMs - startMs;
+  const startTime = start.slice(11, 16);
   if (durationMs < millisecondsInMinute) {
     return { date, endDate: null, startTime, endTime: null };
   }

@@ -1,13 +1,8 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { millisecondsInDay } from 'date-fns/constants';
+import { sortBy } from 'es-toolkit';
 
 import type { CalendarEntry } from './calendarEntry';
-import {
-  formatWallDateTime,
-  getWallDate,
-  roundToMidnight,
-  UTC_ZONE_ID,
-  type CalendarTime,
-} from './calendarTime';
+import { roundToMidnight, UTC_ZONE_ID, type CalendarTime } from './calendarTime';
 import { expandRule, type ExpansionContext } from './expandRule';
 import type { ZoneConverter } from './timeZones';
 
@@ -57,42 +52,68 @@ function applyFutureOverrides(
   });
 }
 
+/** Returns the one occurrence of an entry that needs no expansion, and null for any other entry. */
+export function getSingleOccurrence(
+  entry: CalendarEntry,
+  overrides: readonly OverrideEntry[],
+): EntryOccurrence | null {
+  const { start, recurrenceId, rules, additionalStarts, excludedStarts } = entry;
+  const modifierCount =
+    rules.length + additionalStarts.length + excludedStarts.length + overrides.length;
+  return recurrenceId || modifierCount === 0
+    ? { entry, start, originalStart: recurrenceId ?? start }
+    : null;
+}
+
+/** A string, so that it differs from the key of a time at midnight. */
+function getDayKey(wallMs: number): string {
+  return String(Math.floor(wallMs / millisecondsInDay));
+}
+
 /** Lists the occurrences of `entry`, without those that it excludes or that `overrides` replace. */
 export async function expandEntry(
   entry: CalendarEntry,
   overrides: readonly OverrideEntry[],
   context: ExpansionContext,
 ): Promise<EntryExpansion> {
-  const { start, recurrenceId } = entry;
-  if (recurrenceId) {
-    return { occurrences: [{ entry, start, originalStart: recurrenceId }], isLimited: false };
-  }
+  const { start, additionalStarts, excludedStarts } = entry;
+  const { budget, zones } = context;
+  budget.consumeIterations(additionalStarts.length);
 
   /** Times in different zones have the same key when they are the same instant. */
-  function getTimeKey(time: CalendarTime): string {
+  function getTimeKey(time: CalendarTime): string | number {
     if (start.isAllDay && start.zoneId !== UTC_ZONE_ID && time.zoneId === UTC_ZONE_ID) {
       // A UTC time identifies an all-day occurrence by its midnight in the author's zone.
-      return getWallDate(roundToMidnight(time.wallMs));
+      return getDayKey(roundToMidnight(time.wallMs));
     }
     return time.isAllDay || start.isAllDay
-      ? getWallDate(time.wallMs)
-      : formatWallDateTime(context.zones.convertZone(time, start.zoneId));
+      ? getDayKey(time.wallMs)
+      : zones.convertZone(time, start.zoneId);
   }
 
   const replacedStarts = overrides.map(override => override.recurrenceId);
-  const excludedKeys = new Set([...entry.excludedStarts, ...replacedStarts].map(getTimeKey));
-  // An exclusion without a time applies to the whole day.
-  const isIncluded = (time: CalendarTime) =>
-    !excludedKeys.has(getTimeKey(time)) && !excludedKeys.has(getWallDate(time.wallMs));
+  const excludedKeys = new Set([...excludedStarts, ...replacedStarts].map(getTimeKey));
+  const startsByKey = new Map<string | number, CalendarTime>();
 
-  context.budget.consumeIterations(entry.additionalStarts.length);
-  let starts = uniqBy([start, ...entry.additionalStarts].filter(isIncluded), getTimeKey);
+  function addStart(time: CalendarTime): void {
+    const key = getTimeKey(time);
+    // An exclusion without a time applies to the whole day.
+    const isExcluded = excludedKeys.has(key) || excludedKeys.has(getDayKey(time.wallMs));
+    if (!isExcluded && !startsByKey.has(key)) {
+      startsByKey.set(key, time);
+    }
+  }
+
+  [start, ...additionalStarts].forEach(addStart);
   let isLimited = false;
   for (const rule of entry.rules) {
     const expansion = await expandRule(rule, start, context);
-    starts = uniqBy([...starts, ...expansion.starts.filter(isIncluded)], getTimeKey);
+    expansion.starts.forEach(addStart);
     isLimited ||= expansion.isLimited;
   }
-  const occurrences = applyFutureOverrides(entry, starts, overrides, context.zones.convertZone);
-  return { occurrences, isLimited };
+  const starts = [...startsByKey.values()];
+  return {
+    occurrences: applyFutureOverrides(entry, starts, overrides, zones.convertZone),
+    isLimited,
+  };
 }

@@ -23,6 +23,8 @@ const MAX_RULE_ITERATION_COUNT = 20_000;
 /** This many of each smaller step take about as long as generating one date. */
 const DAYS_PER_ITERATION = 10;
 const WEEKDAY_CHECKS_PER_ITERATION = 4;
+/** Creating a rule's iterator takes about as long as generating this many dates. */
+const ITERATIONS_PER_ITERATOR = 4;
 
 const PERIOD_DURATIONS_MS: Record<string, number> = {
   SECONDLY: 1000,
@@ -155,6 +157,7 @@ export async function expandRule(
   if (estimateIterationCount(rule, start, lastDate) > MAX_RULE_ITERATION_COUNT) {
     throw new EntryError('ruleTooLong');
   }
+  budget.consumeIterations(ITERATIONS_PER_ITERATOR);
   const limitMs = getUntilMs(parseCalendarTime(lastDate), start, zones);
   const untilMs = rule.until
     ? getUntilMs(parseCalendarTime(rule.until.toString()), start, zones)

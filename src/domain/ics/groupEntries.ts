@@ -1,6 +1,7 @@
 import { maxBy, partition } from 'es-toolkit';
 
 import type { ImportRepeat } from '../import/candidate';
+import { mapInBatches } from '../import/mapInBatches';
 import type { CalendarEntry } from './calendarEntry';
 import { UTC_ZONE_ID } from './calendarTime';
 import { isOverride, type OverrideEntry } from './expandEntry';
@@ -28,7 +29,10 @@ function splitIntoGroups<Item>(items: readonly Item[], getKey: (item: Item) => u
   return [...groupsByKey.values()];
 }
 
-function selectLatestRevisions<Entry extends CalendarEntry>(revisions: readonly Entry[]): Entry[] {
+function selectLatestRevisions<Entry extends CalendarEntry>(revisions: Entry[]): Entry[] {
+  if (revisions.length <= 1) {
+    return revisions;
+  }
   const maxSequence = maxBy(revisions, entry => entry.sequence)?.sequence;
   return revisions.filter(entry => entry.sequence === maxSequence);
 }
@@ -65,11 +69,10 @@ function resolveUidGroup(entries: CalendarEntry[], convertZone: ZoneConverter): 
 }
 
 /** An entry without a UID is related to no other. */
-export function groupEntries(
+export async function groupEntries(
   entries: readonly CalendarEntry[],
   convertZone: ZoneConverter,
-): GroupedEntry[] {
-  return splitIntoGroups(entries, entry => entry.uid || entry).flatMap(uidEntries =>
-    resolveUidGroup(uidEntries, convertZone),
-  );
+): Promise<GroupedEntry[]> {
+  const uidGroups = splitIntoGroups(entries, entry => entry.uid || entry);
+  return (await mapInBatches(uidGroups, group => resolveUidGroup(group, convertZone))).flat();
 }

@@ -18,18 +18,25 @@ describe('a description', () => {
     ['<b>R&amp\\;B</b>\\nGate 2', 'R&B\nGate 2'],
     ['<figure><img src="hall.jpg"></figure><section>Hall A</section>', 'Hall A'],
     ['Hall A<br class="line">Gate 2', 'Hall A\nGate 2'],
+    ['<p>Hall A<p>Gate 2', 'Hall A\n\nGate 2'],
+    ['Map <img src="map.png">', 'Map'],
     ['<b>Seat</b> <VIP>', 'Seat <VIP>'],
     ['<table><tr><td>Seat</td><td>12</td></tr></table>', 'Seat\n12'],
   ])('with the HTML %s becomes text', async (description, expectedNotes) => {
     expect((await parseEvent(`DESCRIPTION:${description}`)).notes).toBe(expectedNotes);
   });
 
-  test.each(['<VIP> & more', 'Gate <A>', 'Join <https://example.com/m>', '1 < 2 > 0'])(
-    'with the plain text %s is unchanged',
-    async description => {
-      expect((await parseEvent(`DESCRIPTION:${description}`)).notes).toBe(description);
-    },
-  );
+  test.each([
+    '<VIP> & more',
+    'Gate <A>',
+    'Park at <P>',
+    'Enter <code>',
+    'R&D; Q&A',
+    'Join <https://example.com/m>',
+    '1 < 2 > 0',
+  ])('with the plain text %s is unchanged', async description => {
+    expect((await parseEvent(`DESCRIPTION:${description}`)).notes).toBe(description);
+  });
 
   test.each([
     'Bring cash',
@@ -134,3 +141,40 @@ test('skips an event whose status is spelled CANCELED', async () => {
 
   expect(issues).toMatchObject([{ reason: 'cancelled' }]);
 });
+
+test.each([
+  ['Tom &amp\\; Jerry', 'Tom & Jerry'],
+  ['Rock &#8211; Vol.&nbsp;2', 'Rock – Vol. 2'],
+  ['&lt;VIP&gt; &amp;amp;', '<VIP> &amp;'],
+  ['\\"Heroes\\" tour\\: Live', '"Heroes" tour: Live'],
+  ['C:\\\\"Heroes"', 'C:\\"Heroes"'],
+])('reads the text %s as %s', async (rawValue, expectedText) => {
+  const names = ['SUMMARY', 'DESCRIPTION', 'LOCATION', 'CATEGORIES'];
+
+  expect(await parseEvent(...names.map(name => `${name}:${rawValue}`))).toMatchObject({
+    title: expectedText,
+    notes: expectedText,
+    destinations: [{ name: expectedText }],
+    tagNames: [expectedText],
+  });
+});
+
+test('reads a title after a parameter that has a colon in quotes', async () => {
+  expect((await parseEvent('SUMMARY;ALTREP="https://example.com":Gig')).title).toBe('Gig');
+});
+
+test.each(['Gig\0', 'Gig&#0;'])('stores no U+0000 for the title %j', async summary => {
+  expect((await parseEvent(`SUMMARY:${summary}`)).title).not.toContain('\0');
+});
+
+test.each([
+  ['long text', `<b>${'n'.repeat(5001)}</b>`, ['notesTooLong']],
+  ['short text', '<span class="letter">n</span>'.repeat(500), []],
+])(
+  'reports the truncation of HTML with %s correctly',
+  async (_description, html, expectedReasons) => {
+    const { issues } = await parseParts(buildEventText(START, `DESCRIPTION:${html}`));
+
+    expect(issues.map(issue => issue.reason)).toEqual(expectedReasons);
+  },
+);

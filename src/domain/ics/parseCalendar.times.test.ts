@@ -163,3 +163,33 @@ test('reads a DURATION with a fraction of an hour', async () => {
 
   expect(events).toMatchObject([{ endTime: '11:30' }]);
 });
+
+test.each([
+  ['20270306T200000-0500', 'UTC-05:00'],
+  ['2027-03-06T20:00:00+05:30', 'UTC+05:30'],
+  ['20270306T200000+0900', undefined],
+])('keeps the wall time of %s and labels it %s', async (value, zoneLabel) => {
+  const { candidates } = await parseParts(buildEventText(`DTSTART:${value}`));
+
+  expect(candidates).toMatchObject([
+    { zoneLabel, content: { startTime: '20:00', notes: zoneLabel ?? '' } },
+  ]);
+});
+
+test('does not label the offset that a device with daylight saving has on that date', async () => {
+  setTimeZone('America/New_York');
+
+  const { candidates } = await parseParts(buildEventText('DTSTART:20270306T200000-0500'));
+
+  expect(candidates).toMatchObject([{ zoneLabel: undefined }]);
+});
+
+test('converts the UTC times on each side of a change of offset on one day', async () => {
+  const { events } = await parseParts(
+    'X-WR-TIMEZONE:America/New_York',
+    buildEventText('DTSTART:20270314T065900Z'),
+    buildEventText('DTSTART:20270314T070000Z'),
+  );
+
+  expect(events).toMatchObject([{ startTime: '01:59' }, { startTime: '03:00' }]);
+});

@@ -1,25 +1,26 @@
-import { AbortError, sortBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
+import type { ProgressListener } from '../../interfaces/Archiver';
 import { addMonthsToDate, type LocalDate } from '../dates';
-import { MAX_TITLE_LENGTH } from '../events/event';
-import type { ImportIssue } from '../import/issues';
-import { truncateText } from '../text';
+import type { ImportIssue, IssueReason } from '../import/issues';
+import { createBatchRunner, createYielder, scaleProgress } from '../progress';
 import { parseCalendarEntry, type CalendarEntry } from './calendarEntry';
-import { findRawValue, splitCalendar } from './calendarText';
-import { EntryError } from './EntryError';
-import { expandEntry } from './expandEntry';
+import { findRawValue, splitCalendar, unfoldText, type EventText } from './calendarText';
+import { CandidateCollector } from './CandidateCollector';
+import { expandEntry, getSingleOccurrence } from './expandEntry';
 import { estimateIterationCount, type ExpansionContext } from './expandRule';
 import { groupEntries, type GroupedEntry } from './groupEntries';
-import { createImportCandidate, type CalendarCandidate } from './importCandidate';
+import type { CalendarCandidate } from './importCandidate';
 import { IterationBudget } from './IterationBudget';
-import { createCalendarZones, type ZoneOptions } from './timeZones';
+import { createCalendarZones, type CalendarZones, type ZoneOptions } from './timeZones';
 
 const EXPANSION_MONTH_COUNT = 12;
+const ENTRIES_PER_BATCH = 100;
 
 export interface ParseOptions extends ZoneOptions {
   today: LocalDate;
-  /** Awaited after each small step, so it can yield to the event loop, or reject with `AbortError`. */
-  reportProgress: (fraction: number) => Promise<void>;
+  /** It can throw an `AbortError`, which ends the parsing. */
+  onProgress: ProgressListener;
 }
 
 export interface ParsedCalendar {
@@ -32,92 +33,127 @@ export interface ParsedCalendar {
   isTruncated: boolean;
 }
 
-/** Rethrows the error that ends the whole import. */
-function toImportIssue(error: unknown, title: string): ImportIssue {
-  if (error instanceof AbortError) {
-    throw error;
-  }
-  const reason = error instanceof EntryError ? error.reason : 'unreadable';
-  return { reason, title: truncateText(title, MAX_TITLE_LENGTH) };
+async function readEntries(
+  eventTexts: readonly EventText[],
+  zones: CalendarZones,
+  collector: CandidateCollector,
+  onProgress: ProgressListener,
+): Promise<CalendarEntry[]> {
+  const entries: CalendarEntry[] = [];
+  const runInBatches = createBatchRunner(eventTexts.length, onProgress, ENTRIES_PER_BATCH);
+  await runInBatches(eventTexts, batch => {
+    for (const eventText of batch) {
+      try {
+        entries.push(parseCalendarEntry(eventText, zones));
+      } catch (error) {
+        collector.addError(error, findRawValue(unfoldText(eventText.body), 'SUMMARY') ?? '');
+      }
+    }
+  });
+  return entries;
 }
 
-async function convertEntry(
-  { entry, overrides, hasUniqueUid, isSuperseded, isSeriesCancelled, repeat }: GroupedEntry,
-  context: ExpansionContext & { today: LocalDate; isCancellation: boolean },
-): Promise<(CalendarCandidate | ImportIssue)[]> {
-  const { title } = entry.content;
+function getSkipReason(groupedEntry: GroupedEntry, isCancellation: boolean): IssueReason | null {
+  const { entry, isSuperseded, isSeriesCancelled } = groupedEntry;
   if (isSuperseded) {
-    return [{ reason: 'superseded', title }];
+    return 'superseded';
   }
-  if (context.isCancellation || entry.isCancelled || isSeriesCancelled) {
-    return [{ reason: 'cancelled', title }];
-  }
+  return isCancellation || entry.isCancelled || isSeriesCancelled ? 'cancelled' : null;
+}
 
-  const { occurrences, isLimited } = await expandEntry(entry, overrides, context);
-  const options = { ...context, hasUniqueUid, repeat };
-  const results = occurrences.map((occurrence): CalendarCandidate | ImportIssue =>
-    occurrence.entry.isCancelled
-      ? { reason: 'cancelled', title }
-      : (createImportCandidate(occurrence, options) ?? { reason: 'dateOutOfRange', title }),
-  );
-  const reasons = entry.truncationReasons.concat(isLimited ? ['ruleLimited'] : []);
-  return [...results, ...reasons.map(reason => ({ reason, title }))];
+/** Resolves with the entries that remain, because they need an expansion. */
+async function collectSingleEvents(
+  groupedEntries: readonly GroupedEntry[],
+  isCancellation: boolean,
+  collector: CandidateCollector,
+  onProgress: ProgressListener,
+): Promise<GroupedEntry[]> {
+  const repeatingEntries: GroupedEntry[] = [];
+  const runInBatches = createBatchRunner(groupedEntries.length, onProgress);
+  await runInBatches(groupedEntries, batch => {
+    for (const groupedEntry of batch) {
+      const { entry, overrides } = groupedEntry;
+      const skipReason = getSkipReason(groupedEntry, isCancellation);
+      const occurrence = getSingleOccurrence(entry, overrides);
+      if (skipReason) {
+        collector.addIssues([skipReason], entry.content.title);
+      } else if (occurrence) {
+        collector.addOccurrence(occurrence, groupedEntry);
+        collector.addIssues(entry.content.truncationReasons, entry.content.title);
+      } else {
+        repeatingEntries.push(groupedEntry);
+      }
+    }
+  });
+  return repeatingEntries;
+}
+
+async function collectOccurrences(
+  groupedEntry: GroupedEntry,
+  context: ExpansionContext,
+  collector: CandidateCollector,
+): Promise<void> {
+  const { entry, overrides } = groupedEntry;
+  const { title, truncationReasons } = entry.content;
+  try {
+    const { occurrences, isLimited } = await expandEntry(entry, overrides, context);
+    for (const occurrence of occurrences) {
+      collector.addOccurrence(occurrence, groupedEntry);
+      await context.yieldControl();
+    }
+    collector.addIssues(truncationReasons.concat(isLimited ? ['ruleLimited'] : []), title);
+  } catch (error) {
+    collector.addError(error, title);
+  }
 }
 
 /** The shortest rules come first, so that the file's budget is spent on as many as possible. */
-function sortByCost(entries: readonly GroupedEntry[], lastDate: LocalDate) {
+function sortByCost(entries: readonly GroupedEntry[], lastDate: LocalDate): GroupedEntry[] {
   const costedEntries = entries.map(groupedEntry => {
     const { rules, start } = groupedEntry.entry;
     const cost = sumBy(rules, rule => estimateIterationCount(rule, start, lastDate));
-    return { ...groupedEntry, cost };
+    return { groupedEntry, cost };
   });
-  return sortBy(costedEntries, ['cost']);
+  return costedEntries
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ groupedEntry }) => groupedEntry);
 }
 
 /** Converts the text of an iCalendar file to single events. */
 export async function parseCalendar(
   fileText: string,
-  { today, reportProgress, ...zoneOptions }: ParseOptions,
+  { today, onProgress, ...zoneOptions }: ParseOptions,
 ): Promise<ParsedCalendar> {
-  const parts = splitCalendar(fileText);
+  const parts = await splitCalendar(fileText);
   const { eventTexts, isCancellation, isTruncated } = parts;
   const zones = createCalendarZones(parts, zoneOptions, today);
-  const lastDate = addMonthsToDate(today, EXPANSION_MONTH_COUNT);
-  const issues: ImportIssue[] = [];
-
-  const entries: CalendarEntry[] = [];
-  for (const [index, eventText] of eventTexts.entries()) {
-    try {
-      entries.push(parseCalendarEntry(eventText, zones));
-    } catch (error) {
-      issues.push(toImportIssue(error, findRawValue(eventText, 'SUMMARY') ?? ''));
-    }
-    await reportProgress(index / eventTexts.length / 2);
-  }
+  const collector = new CandidateCollector({ today, zones });
 
   // An override can precede its recurring event, so all entries are grouped before any expansion.
-  const groupedEntries = groupEntries(entries, zones.convertZone);
-  await reportProgress(0.5);
-  const budget = new IterationBudget();
-  const candidatesByKey = new Map<string, CalendarCandidate>();
-  for (const [index, groupedEntry] of sortByCost(groupedEntries, lastDate).entries()) {
-    const yieldControl = () => reportProgress((1 + index / entries.length) / 2);
-    const context = { today, lastDate, isCancellation, zones, budget, yieldControl };
-    const results = await convertEntry(groupedEntry, context).catch((error: unknown) => [
-      toImportIssue(error, groupedEntry.entry.content.title),
-    ]);
-    for (const result of results) {
-      if ('reason' in result) {
-        issues.push(result);
-      } else if (candidatesByKey.has(result.key)) {
-        issues.push({ reason: 'duplicate', title: result.content.title });
-      } else {
-        candidatesByKey.set(result.key, result);
-      }
-    }
-    await yieldControl();
-  }
+  const entries = await readEntries(
+    eventTexts,
+    zones,
+    collector,
+    scaleProgress(onProgress, 0, 0.6),
+  );
+  const repeatingEntries = await collectSingleEvents(
+    await groupEntries(entries, zones.convertZone),
+    isCancellation,
+    collector,
+    scaleProgress(onProgress, 0.6, 0.8),
+  );
 
-  const candidates = [...candidatesByKey.values()];
-  return { candidates, issues, utcZone: zones.defaultZoneId, isTruncated };
+  const lastDate = addMonthsToDate(today, EXPANSION_MONTH_COUNT);
+  const budget = new IterationBudget(eventTexts.length, fileText.length);
+  const context = { lastDate, zones, budget, yieldControl: createYielder() };
+  const reportExpansion = scaleProgress(onProgress, 0.8, 1);
+  const runInBatches = createBatchRunner(repeatingEntries.length, reportExpansion, 1);
+  await runInBatches(sortByCost(repeatingEntries, lastDate), async batch => {
+    for (const groupedEntry of batch) {
+      await collectOccurrences(groupedEntry, context, collector);
+    }
+  });
+
+  const candidates = collector.listCandidates();
+  return { candidates, issues: collector.issues, utcZone: zones.defaultZoneId, isTruncated };
 }

@@ -1,11 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { attempt, compact, memoize } from 'es-toolkit';
 import ICAL from 'ical.js';
 
 import { MAX_DATE, type LocalDate } from '../dates';
 import { truncateText } from '../text';
-import { getIanaZone, invertConversion, type TimeZone } from '../timeZone';
+import { getIanaZone, invertConversion, type Conversion, type TimeZone } from '../timeZone';
+import { isOffsetZoneId } from '../zoneNames';
 import type { CalendarParts } from './calendarText';
 import { formatWallDateTime, isUtcAlias, UTC_ZONE_ID, type CalendarTime } from './calendarTime';
+
+// Calendar apps write the dates of a VTIMEZONE without the required VALUE=DATE parameter.
+ICAL.design.strict = false;
 
 /** Returns the wall time of `time` in another zone. A null `targetZoneId` is the default zone. */
 export type ZoneConverter = (time: CalendarTime, targetZoneId: string | null) => number;
@@ -29,7 +34,28 @@ export interface CalendarZones {
 
 const MAX_ZONE_ID_LENGTH = 100;
 
-const UTC_ZONE: TimeZone = { toWallMs: utcMs => utcMs, toUtcMs: wallMs => wallMs };
+const UTC_ZONE = createOffsetZone(0);
+
+function createOffsetZone(offsetMs: number): TimeZone {
+  return { toWallMs: utcMs => utcMs + offsetMs, toUtcMs: wallMs => wallMs - offsetMs };
+}
+
+/** Calls the slow `convertTime` once for each day, except on a day on which the offset changes. */
+function cacheConversion(convertTime: Conversion): Conversion {
+  const getMidnightOffsetMs = memoize((dayIndex: number) => {
+    const midnightMs = dayIndex * millisecondsInDay;
+    return convertTime(midnightMs) - midnightMs;
+  });
+  return timeMs => {
+    const dayIndex = Math.floor(timeMs / millisecondsInDay);
+    const offsetMs = getMidnightOffsetMs(dayIndex);
+    return offsetMs === getMidnightOffsetMs(dayIndex + 1) ? timeMs + offsetMs : convertTime(timeMs);
+  };
+}
+
+function cacheZone({ toWallMs, toUtcMs }: TimeZone): TimeZone {
+  return { toWallMs: cacheConversion(toWallMs), toUtcMs: cacheConversion(toUtcMs) };
+}
 
 /** ical.js expands a zone's rules without a limit, so each must occur about once a year. */
 function isTransitionRule(rule: unknown): boolean {
@@ -63,8 +89,8 @@ function hasSameOffsets(zone: TimeZone, otherZone: TimeZone, today: LocalDate): 
 }
 
 /**
- * A zone id is an IANA name or names one of the file's VTIMEZONE components. Any other id, and a
- * floating time, has the default zone: `utcZone`, else X-WR-TIMEZONE, else that of the device.
+ * A zone id is an IANA name, an offset or the name of one of the file's VTIMEZONE components. Any other
+ * id, and a floating time, has the default zone: `utcZone`, else X-WR-TIMEZONE, else that of the device.
  */
 export function createCalendarZones(
   { timeZoneTexts, timeZoneId }: CalendarParts,
@@ -81,8 +107,13 @@ export function createCalendarZones(
     if (zoneId === UTC_ZONE_ID) {
       return UTC_ZONE;
     }
+    if (isOffsetZoneId(zoneId) && !definedZones.has(zoneId)) {
+      const offset = ICAL.UtcOffset.fromString(zoneId.slice(UTC_ZONE_ID.length));
+      return createOffsetZone(offset.toSeconds() * 1000);
+    }
     const [, ianaZone] = attempt(() => getIanaZone(zoneId));
-    return ianaZone ?? definedZones.get(zoneId);
+    const zone = ianaZone ?? definedZones.get(zoneId);
+    return zone && cacheZone(zone);
   });
   const isLocalZone = (zoneId: string | null) => findZone(zoneId) && !isUtcAlias(zoneId ?? '');
   const defaultZoneId = [utcZone, timeZoneId].find(isLocalZone) ?? deviceZoneId;
@@ -97,16 +128,26 @@ export function createCalendarZones(
       : formatZoneLabel(truncateText(zoneId, MAX_ZONE_ID_LENGTH));
   });
 
-  return {
-    defaultZoneId,
-    fileZoneId: [timeZoneId, ...definedZones.keys()].find(isLocalZone) ?? null,
-    convertZone: ({ wallMs, zoneId }, targetZoneId) =>
-      zoneId === null || zoneId === targetZoneId
-        ? wallMs
-        : getZone(targetZoneId).toWallMs(getZone(zoneId).toUtcMs(wallMs)),
-    getZoneLabel: ({ zoneId, isAllDay }) =>
-      zoneId && !isAllDay ? getLabel(zoneId === UTC_ZONE_ID ? defaultZoneId : zoneId) : undefined,
-  };
+  const convertZone: ZoneConverter = ({ wallMs, zoneId }, targetZoneId) =>
+    zoneId === null || zoneId === targetZoneId
+      ? wallMs
+      : getZone(targetZoneId).toWallMs(getZone(zoneId).toUtcMs(wallMs));
+
+  function getZoneLabel(time: CalendarTime): string | undefined {
+    const { zoneId, isAllDay, wallMs } = time;
+    if (zoneId === null || isAllDay) {
+      return undefined;
+    }
+    if (zoneId === UTC_ZONE_ID) {
+      return getLabel(defaultZoneId);
+    }
+    // An offset has no daylight saving, so it is compared with the device's on that date only.
+    const isDeviceOffset = isOffsetZoneId(zoneId) && convertZone(time, deviceZoneId) === wallMs;
+    return isDeviceOffset ? undefined : getLabel(zoneId);
+  }
+
+  const fileZoneId = [timeZoneId, ...definedZones.keys()].find(isLocalZone) ?? null;
+  return { defaultZoneId, fileZoneId, convertZone, getZoneLabel };
 }
 
 /** A UTC time is shown in the default zone. Every other time keeps its wall time. */

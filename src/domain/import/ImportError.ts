@@ -4,6 +4,7 @@ export type ImportErrorCode =
   | 'invalidEncoding'
   | 'notCalendar'
   | 'fileTruncated'
+  | 'calendarTooLarge'
   | 'notSpreadsheet'
   | 'noRows'
   | 'tableTooLarge';

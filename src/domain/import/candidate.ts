@@ -39,6 +39,11 @@ export interface ImportCandidate {
   /** Unique in the file, and the same each time that the file is read. */
   key: string;
   content: ImportContent;
+  /**
+   * Set if the notes come from HTML, and `content.notes` only approximates them. The conversion is
+   * slow and the preview shows no notes, so it runs only for the events that are imported.
+   */
+  convertNotes?: () => string;
   isInitiallySelected: boolean;
   origin?: ImportOrigin;
   repeat?: ImportRepeat;
@@ -56,12 +61,13 @@ export interface ImportPreview {
 /** `defaults` apply where the candidate has no value. */
 export function createImportedEvent(
   id: string,
-  { content, origin }: ImportCandidate,
+  { content, convertNotes, origin }: ImportCandidate,
   defaults: Pick<EventContent, 'title' | 'genreId'>,
 ): EventRecord {
   const event = createEventRecord(id, {
     ...content,
     title: content.title || defaults.title,
+    notes: convertNotes?.() ?? content.notes,
     genreId: content.genreId ?? defaults.genreId,
     tripId: null,
     mapDisplay: false,

@@ -1,18 +1,14 @@
-import '@kayahr/text-encoding/encodings/shift_jis';
-import '@kayahr/text-encoding/encodings/utf-16';
-import '@kayahr/text-encoding/encodings/windows-1252';
-
-import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { createYielder } from '../progress';
 import type { TextEncoding } from './encodings';
 import { ImportError } from './ImportError';
 
-const BYTES_PER_PART = 16 * 1024;
+const BYTES_PER_PART = 64 * 1024;
 
 /**
  * Removes a byte order mark. With `stream`, an incomplete last character is dropped. Only a lazily
- * loaded service may import this module, because it evaluates the encodings' tables.
+ * loaded service may import this module, because it loads the library of encodings.
  *
  * @throws ImportError when `bytes` are not valid in `encoding`.
  */

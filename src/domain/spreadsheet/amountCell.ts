@@ -20,6 +20,8 @@ const DECIMAL_SEPARATOR_PATTERN = /\d([.,])\d{1,2}(?![\d.,])|\.\d{3}(,)|,\d{3}(\
 const NEGATIVE_PATTERN = /^\D{0,4}\(\D*\d[^)]*\)$|^[▲△]|\d-$/;
 /** The end of a whole amount, as in `12,-` and `12.–`. */
 const DASH_FRACTION_PATTERN = /(?<=\d)[.,][-–—]+/;
+/** The dash of `¥8,500-`, with which Japanese receipts end an amount. It is not a minus sign. */
+const YEN_TERMINATOR_PATTERN = /^(¥\s?[\d,]+)[-–—―−ー]$/;
 const NO_AMOUNT_PATTERN = /^(?:\p{Sc}?\s*[-–—−ー]|n\/a)$/iu;
 const ZERO_PATTERN = /^(?:free|無料)$/i;
 
@@ -31,7 +33,11 @@ export interface AmountFormat {
 
 /** Shift_JIS has one byte for the yen sign and the backslash, and it decodes as the backslash. */
 function normalizeCell(cell: string): string {
-  return cell.normalize('NFKC').replace('\\', '¥').replace(DASH_FRACTION_PATTERN, '');
+  return cell
+    .normalize('NFKC')
+    .replace('\\', '¥')
+    .replace(DASH_FRACTION_PATTERN, '')
+    .replace(YEN_TERMINATOR_PATTERN, '$1');
 }
 
 /** Returns undefined if no cell shows its decimal separator, or if the cells disagree. */

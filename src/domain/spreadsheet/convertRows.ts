@@ -1,7 +1,9 @@
+import type { ProgressListener } from '../../interfaces/Archiver';
 import type { LocalDate } from '../dates';
 import { MAX_TITLE_LENGTH } from '../events/event';
 import type { ImportPreview } from '../import/candidate';
 import type { ImportIssue, IssueReason } from '../import/issues';
+import { createBatchRunner, scaleProgress } from '../progress';
 import { truncateText } from '../text';
 import { getEventKey, mergeRows, type EventRows } from './mergeRows';
 import { readRow, type RowFormat } from './readRow';
@@ -16,6 +18,7 @@ export interface ConversionOptions extends RowFormat {
 
 /** Reading the rows is this fraction of the work, and merging them is the remainder. */
 const READING_FRACTION = 0.8;
+const ROWS_PER_BATCH = 100;
 
 function createIssue(reason: IssueReason, rowNumber: number, title: string): ImportIssue {
   return { reason, rowNumber, title: truncateText(title, MAX_TITLE_LENGTH) };
@@ -25,7 +28,7 @@ function createIssue(reason: IssueReason, rowNumber: number, title: string): Imp
 export async function convertRows(
   rows: readonly TableRow[],
   { today, storedKeys, ...format }: ConversionOptions,
-  reportProgress: (fraction: number) => Promise<void>,
+  onProgress: ProgressListener,
 ): Promise<ImportPreview> {
   const preview: ImportPreview = { candidates: [], issues: [] };
   const rowsByKey = new Map<string, EventRows>();
@@ -49,7 +52,7 @@ export async function convertRows(
     }
   }
 
-  function collectEvent(key: string, eventRows: EventRows) {
+  function collectEvent([key, eventRows]: [string, EventRows]) {
     if (storedKeys.has(key)) {
       const [{ rowNumber, title }] = eventRows;
       preview.issues.push(createIssue('alreadyImported', rowNumber, title));
@@ -60,13 +63,11 @@ export async function convertRows(
     }
   }
 
-  for (const [index, row] of rows.entries()) {
-    await reportProgress((READING_FRACTION * index) / rows.length);
-    collectRow(row);
-  }
-  for (const [index, [key, eventRows]] of [...rowsByKey].entries()) {
-    await reportProgress(READING_FRACTION + ((1 - READING_FRACTION) * index) / rowsByKey.size);
-    collectEvent(key, eventRows);
-  }
+  const reportReading = scaleProgress(onProgress, 0, READING_FRACTION);
+  const readInBatches = createBatchRunner(rows.length, reportReading, ROWS_PER_BATCH);
+  await readInBatches(rows, batch => batch.forEach(collectRow));
+  const reportMerging = scaleProgress(onProgress, READING_FRACTION, 1);
+  const mergeInBatches = createBatchRunner(rowsByKey.size, reportMerging, ROWS_PER_BATCH);
+  await mergeInBatches([...rowsByKey], batch => batch.forEach(collectEvent));
   return preview;
 }

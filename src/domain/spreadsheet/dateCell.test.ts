@@ -16,6 +16,10 @@ test.each([
   'Apr-03-25',
   '20250403',
   '25年04月03日',
+  '令和7年4月3日',
+  '令和７年４月３日（木） 19時',
+  'R7.4.3',
+  'R07/04/03',
 ])('reads %s as 3 April 2025', cell => {
   expect(parseDateCell(cell, 'monthFirst')).toBe('2025-04-03');
 });
@@ -23,6 +27,9 @@ test.each([
 test.each([
   ['03.04.25', 'dayFirst', '2025-04-03'],
   ['03/04/98', 'monthFirst', '1998-03-04'],
+  ['令和元年5月1日', 'dayFirst', '2019-05-01'],
+  ['H31.4.30', 'dayFirst', '2019-04-30'],
+  ['昭和64年1月7日', 'dayFirst', '1989-01-07'],
   ['25/4/3', 'yearFirst', '2025-04-03'],
 ])('reads %s in the order %s as %s', (cell, order, expectedDate) => {
   expect(parseDateCell(cell, order)).toBe(expectedDate);

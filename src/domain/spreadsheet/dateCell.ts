@@ -23,6 +23,14 @@ const TIME_PATTERN =
 /** Days without a year, as in `Apr 12-14` and `7月25-27日`, whose last number resembles a year. */
 const DAY_RANGE_PATTERN = /^(?!.*\d{4})[^‐–−-]*\d日?\s?[‐–−-]\s?\d[^‐–−-]*$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+/** A year of a Japanese era, as in `令和7年`, `平成元年` and `R7.4.3`. */
+const ERA_YEAR_PATTERN = /^(令和?|平成?|昭和?|[rhs])\.?\s?(元|\d{1,2})(?=[年./-])/;
+/** The year before the first one of each era, by its initials. */
+const ERA_BASE_YEARS = [
+  { initials: '令r', year: 2018 },
+  { initials: '平h', year: 1988 },
+  { initials: '昭s', year: 1925 },
+];
 /** As in POSIX, a two-digit year below this one is in the 2000s. */
 const CENTURY_PIVOT = 69;
 
@@ -31,7 +39,7 @@ const isoDateSchema = z.iso.date();
 /** `timeText` is empty for midnight, which spreadsheets append to a date that has no time. */
 export function splitDateTime(cell: string): { dateText: string; timeText: string } {
   const [dateText = '', timeText = ''] = cell.normalize('NFKC').split(TIME_PATTERN);
-  return { dateText, timeText: parseTimeCell(timeText) === '00:00' ? '' : timeText };
+  return { dateText, timeText: timeText && parseTimeCell(timeText) === '00:00' ? '' : timeText };
 }
 
 /** Accepts the first three or more letters of an English name. */
@@ -56,6 +64,11 @@ function orderParts([first = '', second = '', third = '']: string[], order: Date
   return order === 'monthFirst' ? [third, first, second] : [first, second, third];
 }
 
+function convertEraYear(match: string, era: string, eraYear: string): string {
+  const base = ERA_BASE_YEARS.find(({ initials }) => initials.includes(era.charAt(0)));
+  return base ? String(base.year + (eraYear === '元' ? 1 : Number(eraYear))) : match;
+}
+
 function expandYear(year: string): string {
   if (year.length !== 2) {
     return year;
@@ -67,6 +80,7 @@ function expandYear(year: string): string {
 export function parseDateCell(cell: string, order: DateOrder): LocalDate | null {
   const dateText = splitDateTime(cell)
     .dateText.toLowerCase()
+    .replace(ERA_YEAR_PATTERN, convertEraYear)
     .replace(WEEKDAY_PATTERN, '')
     .replace(ORDINAL_SUFFIX_PATTERN, '')
     .replace(COMPACT_DATE_PATTERN, '$1-$2-$3');

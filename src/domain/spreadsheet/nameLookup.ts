@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { normalizeSearchText } from '../search';
 
 export type NameLookup<Value> = (name: string) => Value | undefined;
@@ -14,5 +16,6 @@ export function createNameLookup<Value>(
   const valuesByKey = new Map(
     values.flatMap(value => listNames(value).map(name => [getNameKey(name), value] as const)),
   );
-  return name => (name === '' ? undefined : valuesByKey.get(getNameKey(name)));
+  // A column repeats a few names in every row.
+  return memoize((name: string) => (name === '' ? undefined : valuesByKey.get(getNameKey(name))));
 }

@@ -60,18 +60,21 @@ function normalizeQuotes(text: string, delimiter: string): string {
 }
 
 async function parseRows(text: string): Promise<TableRow[]> {
-  const delimiter = findDelimiter(text);
   const yieldIfDue = createYielder();
+  await yieldIfDue();
+  const delimiter = findDelimiter(text);
+  const normalizedText = normalizeQuotes(text, delimiter);
+  await yieldIfDue();
   const rows: TableRow[] = [];
   let rowNumber = 0;
   await new Promise((resolve, reject) => {
-    Papa.parse<string[]>(normalizeQuotes(text, delimiter), {
+    Papa.parse<string[]>(normalizedText, {
       delimiter,
       // The fast mode splits the whole text before the first step, which could refuse it.
       fastMode: false,
       step: ({ data, errors }, parser) => {
         rowNumber += 1;
-        const cells = data.map(cell => unescapeFormula(cell.trim()));
+        const cells = data.map(cell => unescapeFormula(cell.trim()).trim());
         const width = getRowWidth(cells);
         if (width > 0) {
           rows.push({ rowNumber, cells, syntaxError: errors[0] && 'unmatchedQuote' });
@@ -133,7 +136,8 @@ export async function parseTable(text: string): Promise<Table> {
   if (/^\s*BEGIN:VCALENDAR/i.test(text)) {
     throw new ImportError('notSpreadsheet');
   }
-  const allRows = await parseRows(text.replace(/\r\n?/g, '\n'));
+  // The SQLite binding would truncate a text at U+0000.
+  const allRows = await parseRows(text.replaceAll('\0', '').replace(/\r\n?/g, '\n'));
   const header = findHeader(allRows);
   const rows = header ? listRowsBelow(allRows, header) : allRows;
   if (rows.length === 0) {

@@ -1,14 +1,11 @@
-import { memoize } from 'es-toolkit';
-
 import type { BudgetCategory } from '../budget/budgetItem';
 import type { AmountErrorCode } from '../budget/parseAmount';
 import type { EventList } from '../events/event';
 import type { ImportContent } from '../import/candidate';
 import type { IssueReason } from '../import/issues';
 import { joinLines } from '../text';
-import { textSchema } from '../validation';
 import { findCurrency, parseAmountCell, type AmountFormat } from './amountCell';
-import type { CellReader, ColumnField, ColumnIndexes } from './columns';
+import type { CellReader, ColumnIndexes } from './columns';
 import type { DateOrder } from './dateCell';
 import type { NameLookup } from './nameLookup';
 import { readSchedule, type Schedule } from './readSchedule';
@@ -90,13 +87,6 @@ function readBudgetItems(readCell: CellReader, format: RowFormat): RowValues['bu
   ];
 }
 
-function createCellReader(row: TableRow, columnIndexes: ColumnIndexes): CellReader {
-  return memoize((field: ColumnField) => {
-    const cell = getCell(row, columnIndexes[field]);
-    return cell && textSchema.parse(cell);
-  });
-}
-
 /**
  * A genre that Wend does not have becomes a tag.
  *
@@ -106,13 +96,13 @@ export function readRow(row: TableRow, format: RowFormat): RowValues {
   if (row.syntaxError) {
     throw new RowError(row.syntaxError);
   }
-  const readCell = createCellReader(row, format.columnIndexes);
+  const readCell: CellReader = field => getCell(row, format.columnIndexes[field]);
   if (readCell('title') === '') {
     throw new RowError('missingTitle');
   }
   const genre = format.findGenre(readCell('genre'));
+  const schedule = readSchedule(readCell, format.dateOrder);
   return {
-    ...readSchedule(readCell, format.dateOrder),
     rowNumber: row.rowNumber,
     title: joinLines(readCell('title'), ' '),
     list: format.findList(readCell('list')),
@@ -121,5 +111,6 @@ export function readRow(row: TableRow, format: RowFormat): RowValues {
     destinationName: joinLines(readCell('destination'), ', '),
     notes: readCell('notes'),
     budgetItems: readBudgetItems(readCell, format),
+    ...schedule,
   };
 }

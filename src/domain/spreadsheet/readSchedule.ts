@@ -1,14 +1,20 @@
-import { addDaysToDate, type LocalDate, type LocalTime } from '../dates';
+import { addDaysToDate, MAX_DATE, MIN_DATE, type LocalDate, type LocalDateTime } from '../dates';
 import type { EventFields } from '../events/event';
-import { localDateSchema } from '../validation';
 import type { CellReader } from './columns';
 import { parseDateCell, splitDateTime, type DateOrder } from './dateCell';
 import { RowError } from './RowError';
-import { parseTimeCell, splitTimeRange } from './timeCell';
+import { parseTimeCell, splitTimeRange, wrapLateHour } from './timeCell';
 
 export type Schedule = Pick<EventFields, 'date' | 'endDate' | 'startTime' | 'endTime'>;
 
 const NO_VALUE_PATTERN = /^(?:[-–—−ー]|tb[acd]|n\/a|未定)?$/i;
+
+function checkDateRange(date: LocalDate): LocalDate {
+  if (date < MIN_DATE || date > MAX_DATE) {
+    throw new RowError('dateOutOfRange');
+  }
+  return date;
+}
 
 function readDate(cell: string, dateOrder: DateOrder): LocalDate | null {
   if (NO_VALUE_PATTERN.test(cell)) {
@@ -18,26 +24,25 @@ function readDate(cell: string, dateOrder: DateOrder): LocalDate | null {
   if (date === null) {
     throw new RowError('invalidDate');
   }
-  if (!localDateSchema.safeParse(date).success) {
-    throw new RowError('dateOutOfRange');
-  }
-  return date;
+  return checkDateRange(date);
 }
 
-function readTime(cell: string): LocalTime | null {
+/** A time from `24:00` on belongs to the day after `date`. */
+function readDateTime(date: LocalDate, cell: string): LocalDateTime | null {
   if (NO_VALUE_PATTERN.test(cell)) {
     return null;
   }
-  const time = parseTimeCell(cell);
+  const { timeText, isNextDay } = wrapLateHour(cell);
+  const time = parseTimeCell(timeText);
   if (time === null) {
     throw new RowError('invalidTime');
   }
-  return time;
+  return { date: isNextDay ? checkDateRange(addDaysToDate(date, 1)) : date, time };
 }
 
 /**
- * As in a calendar, an event of under 24 hours stays on one day, and an event from midnight to
- * midnight is all-day and excludes its last date. Outlook exports both with the next day's date.
+ * As in a calendar, an event of under 24 hours stays on one day, a longer one that ends at midnight
+ * excludes its last date, and one from midnight to midnight is all-day.
  */
 function normalizeEnd(schedule: Schedule): Schedule {
   const { date, endDate, startTime, endTime } = schedule;
@@ -46,10 +51,18 @@ function normalizeEnd(schedule: Schedule): Schedule {
   }
   const previousDate = addDaysToDate(endDate, -1);
   const endsNextDay = previousDate === date;
-  if (startTime === '00:00' && endTime === '00:00') {
-    return { date, endDate: endsNextDay ? null : previousDate, startTime: null, endTime: null };
+  if (endsNextDay && endTime < startTime) {
+    return { ...schedule, endDate: null };
   }
-  return endsNextDay && endTime < startTime ? { ...schedule, endDate: null } : schedule;
+  if (endTime !== '00:00') {
+    return schedule;
+  }
+  return {
+    date,
+    endDate: endsNextDay ? null : previousDate,
+    startTime: startTime === '00:00' ? null : startTime,
+    endTime: null,
+  };
 }
 
 /** A time can also follow its date, and the start time's cell can hold a range. */
@@ -63,9 +76,15 @@ export function readSchedule(readCell: CellReader, dateOrder: DateOrder): Schedu
     throw new RowError('endDateBeforeDate');
   }
   const { startText, endText } = splitTimeRange(readCell('startTime'));
-  const startTime = readTime(startText || splitDateTime(readCell('date')).timeText);
-  const endTime =
-    startTime &&
-    readTime(readCell('endTime') || endText || splitDateTime(readCell('endDate')).timeText);
-  return normalizeEnd({ date, endDate: endDate === date ? null : endDate, startTime, endTime });
+  const start = readDateTime(date, startText || splitDateTime(readCell('date')).timeText);
+  const endCell = readCell('endTime') || endText || splitDateTime(readCell('endDate')).timeText;
+  const end = start && readDateTime(endDate ?? date, endCell);
+  const firstDate = start?.date ?? date;
+  const lastDate = end?.date ?? endDate ?? date;
+  return normalizeEnd({
+    date: firstDate,
+    endDate: lastDate > firstDate ? lastDate : null,
+    startTime: start?.time ?? null,
+    endTime: end?.time ?? null,
+  });
 }

@@ -6,6 +6,7 @@ const RANGE_SEPARATOR_PATTERN = /[-–—~〜]/;
 const ALL_DAY_PATTERN = /^(?:all.day|終日)$/i;
 /** `19:30`, `19:30:00`, `19.30`, `19時30分` or `19時`. */
 const CLOCK_PATTERN = /^(\d{1,2})(?:[:.](\d{2})(?::[\d.]+)?|時(?:(\d{1,2})分)?)?$/;
+const LATE_HOUR_PATTERN = /^2[4-9](?=[:時])/;
 
 /** Leaves `7-9pm` whole, because only one of its ends says whether it is before noon. */
 export function splitTimeRange(cell: string): { startText: string; endText: string } {
@@ -34,4 +35,11 @@ export function parseTimeCell(cell: string): LocalTime | null {
   const minute = match[2] ?? match[3] ?? '';
   const time = `${String(hour).padStart(2, '0')}:${minute.padStart(2, '0')}`;
   return localTimeSchema.safeParse(time).data ?? null;
+}
+
+/** Converts the hours 24 to 29, with which Japanese listings write the night after a date. */
+export function wrapLateHour(cell: string): { timeText: string; isNextDay: boolean } {
+  const text = cell.normalize('NFKC');
+  const timeText = text.replace(LATE_HOUR_PATTERN, hour => String(Number(hour) - 24));
+  return { timeText, isNextDay: timeText !== text };
 }

@@ -154,6 +154,10 @@ export const exchange = {
       title: 'This spreadsheet is too large',
       message: 'Wend can read up to 200,000 rows and 200 columns. Export a part of the sheet.',
     },
+    calendarTooLarge: {
+      title: 'This calendar is too large',
+      message: 'Wend can read up to 75,000 entries at a time. Export fewer, such as one year.',
+    },
     fileTooLarge: {
       title: 'This file is too large',
       message: 'Wend can import up to 20 MB at a time. Export fewer events, such as one year.',

@@ -148,6 +148,11 @@ export const exchange: Translation<'exchange'> = {
       title: '表が大きすぎます',
       message: '読み込めるのは200,000行、200列までです。シートの一部を書き出してください。',
     },
+    calendarTooLarge: {
+      title: 'カレンダーが大きすぎます',
+      message:
+        '一度に読み込めるのは75,000件までです。1年分など、期間を区切って書き出してください。',
+    },
     fileTooLarge: {
       title: 'ファイルが大きすぎます',
       message: '一度に取り込めるのは20 MBまでです。1年分など、期間を区切って書き出してください。',

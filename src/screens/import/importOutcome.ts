@@ -13,6 +13,7 @@ export const OUTCOME_ICONS = {
   notSpreadsheet: { icon: 'file-question-outline', tone: 'rose' },
   zipArchive: { icon: 'folder-zip-outline', tone: 'rose' },
   fileTooLarge: { icon: 'file-alert-outline', tone: 'rose' },
+  calendarTooLarge: { icon: 'calendar-alert', tone: 'rose' },
   tableTooLarge: { icon: 'table-alert', tone: 'rose' },
   fileTruncated: { icon: 'content-cut', tone: 'rose' },
   readFailed: { icon: 'alert-circle-outline', tone: 'rose' },

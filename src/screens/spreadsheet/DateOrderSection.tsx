@@ -5,10 +5,10 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getYear } from '../../domain/dates';
 import type { DateOrder } from '../../domain/spreadsheet/dateCell';
-import type { DateAmbiguity } from '../../domain/spreadsheet/dateOrder';
+import type { DateReadings } from '../../domain/spreadsheet/dateOrder';
 import { useFormatter } from '../../i18n';
 
-export interface DateOrderSectionProps extends DateAmbiguity {
+export interface DateOrderSectionProps extends DateReadings {
   value: DateOrder;
   onChange: (dateOrder: DateOrder) => void;
 }

@@ -37,6 +37,16 @@ test('stores an event with its tag and destination', async () => {
   ]);
 });
 
+test('stores the text and the links of an HTML description', async () => {
+  const description = 'DESCRIPTION:<b>Hall A</b><br><a href="https://example.com/t">Tickets</a>';
+
+  await addEvents(buildCalendarText(buildEventText(START, description)));
+
+  expect(await readAllEvents(context)).toMatchObject([
+    { notes: 'Hall A\nTickets (https://example.com/t)' },
+  ]);
+});
+
 test('names an event without a summary', async () => {
   const events = await addEvents(buildCalendarText(buildEventText(START)));
 

@@ -25,6 +25,9 @@ import { i18n } from '../../i18n/instance';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { ServiceContext } from '../ServiceContext';
 
+/** Small, because the conversion of an event's HTML notes can take a millisecond. */
+const PLANNED_EVENTS_PER_BATCH = 25;
+
 export interface ImportRequest {
   /** The selected candidates. */
   candidates: readonly ImportCandidate[];
@@ -58,7 +61,11 @@ async function planAdditions(
   const eventIds = newCandidates.map(createId).sort();
   const addedEvents: EventRecord[] = [];
   let estimatedBytes = (await measureBackupRows(database)).sizeBytes;
-  const runInBatches = createBatchRunner(newCandidates.length, onProgress);
+  const runInBatches = createBatchRunner(
+    newCandidates.length,
+    onProgress,
+    PLANNED_EVENTS_PER_BATCH,
+  );
   await runInBatches(zip(eventIds, newCandidates), batch => {
     const events = batch.map(([id, candidate]) => createImportedEvent(id, candidate, defaults));
     estimatedBytes += sumBy(events, estimateEventBytes);

@@ -12,12 +12,11 @@ import type { ImportCandidate, ImportPreview } from '../../domain/import/candida
 import { decodeText } from '../../domain/import/decodeText';
 import type { TextEncoding } from '../../domain/import/encodings';
 import { ISSUE_REASONS, type ImportIssue } from '../../domain/import/issues';
-import { createYielder } from '../../domain/progress';
+import { addAbortCheck, createBatchRunner, scaleProgress } from '../../domain/progress';
 import type { Formatter } from '../../i18n/formatter';
 import { formatZoneLabel } from '../../i18n/zoneText';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { ServiceContext } from '../ServiceContext';
-import { createProgressReporter } from './createProgressReporter';
 
 export interface CalendarOptions {
   encoding: TextEncoding;
@@ -31,6 +30,8 @@ export interface CalendarPreview extends ImportPreview, Pick<ParsedCalendar, 'is
   utcZone: string | null;
 }
 
+const PARSING_FRACTION = 0.9;
+
 async function decodeCalendar(bytes: Uint8Array, encoding: TextEncoding): Promise<string> {
   // With `stream`, a file that ends inside a character is reported as truncated, not as invalid.
   return decodeText(encoding === 'UTF-16' ? bytes : await unfoldBytes(bytes), encoding, {
@@ -42,6 +43,7 @@ async function decodeCalendar(bytes: Uint8Array, encoding: TextEncoding): Promis
 async function compareWithStoredEvents(
   database: Database,
   calendar: ParsedCalendar,
+  onProgress: ProgressListener,
 ): Promise<ImportPreview> {
   const identities = calendar.candidates.map(candidate => candidate.identity);
   const storedEvents = await listStoredImports(
@@ -53,17 +55,18 @@ async function compareWithStoredEvents(
 
   const candidates: ImportCandidate[] = [];
   const storedIssues: ImportIssue[] = [];
-  const yieldIfDue = createYielder();
-  for (const calendarCandidate of calendar.candidates) {
-    await yieldIfDue();
-    const event = matches.get(calendarCandidate);
-    const candidate = event ? createUpdateCandidate(calendarCandidate, event) : calendarCandidate;
-    if (candidate) {
-      candidates.push(candidate);
-    } else {
-      storedIssues.push({ reason: 'alreadyImported', title: calendarCandidate.content.title });
+  const runInBatches = createBatchRunner(calendar.candidates.length, onProgress);
+  await runInBatches(calendar.candidates, batch => {
+    for (const fileCandidate of batch) {
+      const event = matches.get(fileCandidate);
+      const candidate = event ? createUpdateCandidate(fileCandidate, event) : fileCandidate;
+      if (candidate) {
+        candidates.push(candidate);
+      } else {
+        storedIssues.push({ reason: 'alreadyImported', title: fileCandidate.content.title });
+      }
     }
-  }
+  });
 
   // A `shortened` issue is reported only for a new event.
   const newTitles = new Set(candidates.map(({ update, content }) => !update && content.title));
@@ -81,14 +84,19 @@ export async function previewCalendar(
   onProgress: ProgressListener,
   signal?: AbortSignal,
 ): Promise<CalendarPreview> {
+  const reportProgress = addAbortCheck(onProgress, signal);
   const calendar = await parseCalendar(await decodeCalendar(bytes, encoding), {
     today: toLocalDate(clock.getCurrentTime()),
     deviceZoneId: clock.getTimeZone(),
     utcZone,
     formatZoneLabel: zoneId => formatZoneLabel(zoneId, language),
-    reportProgress: createProgressReporter(onProgress, signal),
+    onProgress: scaleProgress(reportProgress, 0, PARSING_FRACTION),
   });
-  const preview = await compareWithStoredEvents(database, calendar);
+  const preview = await compareWithStoredEvents(
+    database,
+    calendar,
+    scaleProgress(reportProgress, PARSING_FRACTION, 1),
+  );
   const hasUtcTimes = preview.candidates.some(
     ({ update, origin }) => !update && origin?.importSnapshot.utcZone,
   );

@@ -4,6 +4,8 @@ import { listGenres } from '../../database/repositories/genreRepository';
 import { listDatesAndTitles } from '../../database/repositories/importRepository';
 import { toLocalDate } from '../../domain/dates';
 import type { ImportPreview } from '../../domain/import/candidate';
+import { addAbortCheck } from '../../domain/progress';
+import { mapInBatches } from '../../domain/import/mapInBatches';
 import { detectSeparators } from '../../domain/spreadsheet/amountCell';
 import { convertRows } from '../../domain/spreadsheet/convertRows';
 import {
@@ -16,7 +18,6 @@ import { getEventKey } from '../../domain/spreadsheet/mergeRows';
 import { listColumnValues, type Table } from '../../domain/spreadsheet/table';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import type { ServiceContext } from '../ServiceContext';
-import { createProgressReporter } from './createProgressReporter';
 import { createValueLookups } from './createValueLookups';
 
 export interface SpreadsheetPreview extends ImportPreview, ResolvedDateOrder {}
@@ -32,16 +33,14 @@ export async function previewSpreadsheet(
   onProgress: ProgressListener,
   signal?: AbortSignal,
 ): Promise<SpreadsheetPreview> {
-  const reportProgress = createProgressReporter(onProgress, signal);
   const deviceLocale = getDeviceLocale();
-  const { dateOrder, dateAmbiguity } = resolveDateOrder(
+  const { dateOrder, dateAmbiguity } = await resolveDateOrder(
     listColumnValues(table, [columnIndexes.date, columnIndexes.endDate]),
     compact([chosenDateOrder, ...listRegionalDateOrders(deviceLocale.languageTag)]),
   );
-  await reportProgress(0);
   const amountCells = listColumnValues(table, [columnIndexes.budget, columnIndexes.actual]);
   const fileSeparators = detectSeparators(amountCells);
-  const storedKeys = new Set((await listDatesAndTitles(database)).map(getEventKey));
+  const storedKeys = new Set(await mapInBatches(await listDatesAndTitles(database), getEventKey));
   const preview = await convertRows(
     table.rows,
     {
@@ -54,7 +53,7 @@ export async function previewSpreadsheet(
       today: toLocalDate(clock.getCurrentTime()),
       storedKeys,
     },
-    reportProgress,
+    addAbortCheck(onProgress, signal),
   );
   return { ...preview, dateOrder, dateAmbiguity };
 }

@@ -2,7 +2,7 @@ import { ImportError } from '../../domain/import/ImportError';
 import type { PickedFile } from '../../interfaces/FileExchange';
 import type { ServiceContext } from '../ServiceContext';
 
-const MAX_FILE_SIZE_BYTES = 20_000_000;
+export const MAX_FILE_SIZE_BYTES = 20_000_000;
 /** Starts a Google Calendar export and an Excel workbook, which no encoding could decode. */
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
