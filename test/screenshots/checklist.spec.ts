@@ -22,12 +22,17 @@ async function openWantDetail(page, title, options = {}) {
   await openDetail(page, title);
 }
 
+function scrollToChecklist(page) {
+  return page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+}
+
 function typeItems(page, text) {
   return page.getByRole('textbox', { name: translate('checklist:text') }).fill(text);
 }
 
 test('the checklist in Detail', async ({ page }) => {
   await openWantDetail(page, TITLE);
+  await scrollToChecklist(page);
   await captureScreen(page, 'checklist');
   await tapButton(page, translate('checklist:reorder'));
   await captureScreen(page, 'checklist-reorder');
@@ -49,6 +54,7 @@ test('adding items', async ({ page }) => {
 
 test('the checklist without the notification permission', async ({ page }) => {
   await openWantDetail(page, TITLE, { notifications: 'denied' });
+  await scrollToChecklist(page);
   await captureScreen(page, 'checklist-denied');
   await tapRow(page, 'Pay for the second ticket');
   await captureScreen(page, 'checklist-denied-edit');

@@ -23,6 +23,17 @@ test('Detail with photos, and the viewer', async ({ page }) => {
   await captureScreen(page, 'detail-menu');
 });
 
+test('Detail of a Went event without costs', async ({ page }) => {
+  await openDetail(page, 'Poetry evening');
+  await captureScreen(page, 'detail-plain-went');
+});
+
+test('Detail of a Want event without costs', async ({ page }) => {
+  await selectList(page, 'want');
+  await openDetail(page, 'Woodblock print show');
+  await captureScreen(page, 'detail-plain-want');
+});
+
 test('Detail with two currencies', async ({ page }) => {
   await openDetail(page, 'Five days in Lisbon');
   await captureAllPages(page, 'detail-currencies');

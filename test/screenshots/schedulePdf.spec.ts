@@ -1,16 +1,25 @@
-import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
-
 import { range } from 'es-toolkit';
 
+import { EXTREME_TRIP_TITLE } from '../../dev/sampleData/extremeEvents';
 import { BUILT_IN_GENRES } from '../../src/domain/genres/builtInGenres';
 import { createFormatter } from '../../src/i18n/formatter';
 import { buildScheduleHtml } from '../../src/services/pdf/buildScheduleHtml';
 import { buildBudgetItem, buildDestination, getBuiltInGenreId } from '../builders/events';
 import { buildDayEvent } from '../builders/schedule';
 import { buildDeviceLocale } from '../support/createTestDependencies';
-import { expect, test } from './support';
-import { SCREENSHOT_DIRECTORY, SCREENSHOT_LANGUAGE } from './support/settings';
+import {
+  downloadFile,
+  expect,
+  getRow,
+  openApp,
+  openDetail,
+  selectList,
+  tapButton,
+  test,
+  translate,
+} from './support';
+import { capturePdf } from './support/capturePdf';
+import { SCREENSHOT_LANGUAGE } from './support/settings';
 
 const concert = buildDayEvent({
   title: 'Blue Hour Trio',
@@ -71,9 +80,16 @@ for (const [name, events] of Object.entries(DOCUMENTS)) {
     });
     await expect(response).toBeOK();
 
-    mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
-    execFileSync('pdftoppm', ['-png', '-r', '96', '-', `${SCREENSHOT_DIRECTORY}/pdf-${name}`], {
-      input: await response.body(),
-    });
+    capturePdf(await response.body(), name);
   });
 }
+
+test('PDF: a trip with extreme content', async ({ page }) => {
+  await openApp(page, { data: 'extreme' });
+  await selectList(page, 'want');
+  await openDetail(page, EXTREME_TRIP_TITLE);
+  await tapButton(page, translate('pdf:action'));
+
+  const pdf = await downloadFile(getRow(page, translate('trips:pdf.wholeTrip')));
+  capturePdf(pdf.content, 'extreme-trip');
+});

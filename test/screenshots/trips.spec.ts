@@ -1,7 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import type { Page } from '@playwright/test';
 
+import { getBuiltInGenreId } from '../builders/events';
 import { getCard } from '../e2e/pages/homePage';
 import {
   captureAllPages,
@@ -19,13 +18,25 @@ import {
   test,
   translate,
 } from './support';
-import { SCREENSHOT_DIRECTORY } from './support/settings';
+import { capturePdf } from './support/capturePdf';
 
 const TRIP_TITLE = 'Spring in Seoul';
 
 async function tapMenuAction(page: Page, label: string) {
   await tapButton(page, translate('detail:moreActions'));
   await tapButton(page, label);
+}
+
+/** Fails each later statement that has `text` in its SQL or its parameters. */
+function failStatementsWith(page: Page, text: string) {
+  return page.evaluate(failingText => {
+    const { sqlDriver } = window.previewDependencies;
+    const execute = sqlDriver.execute.bind(sqlDriver);
+    sqlDriver.execute = (...statement) =>
+      statement.join().includes(failingText)
+        ? Promise.reject(new Error(`injected failure of a statement with ${failingText}`))
+        : execute(...statement);
+  }, text);
 }
 
 test.beforeEach(async ({ page }) => {
@@ -50,6 +61,18 @@ test('a trip, an activity and its Editor', async ({ page }) => {
 
   await tapRow(page, translate('trips:field.title'));
   await captureScreen(page, 'trip-part-of');
+});
+
+test('a trip whose activities fail to load', async ({ page }) => {
+  await failStatementsWith(page, 'select "id" from "event" where "tripId" in');
+  await openDetail(page, TRIP_TITLE);
+  await captureWhenVisible(page.getByText(translate('trips:loadFailed')), 'trip-load-error');
+});
+
+test('an activity whose trip fails to load', async ({ page }) => {
+  await failStatementsWith(page, getBuiltInGenreId('Trip'));
+  await openDetail(page, 'Tower at sunset');
+  await captureWhenVisible(page.getByText(translate('trips:field.loadFailed')), 'trip-link-error');
 });
 
 test('adding existing events', async ({ page }) => {
@@ -91,7 +114,5 @@ test('the PDF of a trip', async ({ page }) => {
   await captureScreen(page, 'trip-pdf');
 
   const pdf = await downloadFile(getRow(page, translate('trips:pdf.wholeTrip')));
-  execFileSync('pdftoppm', ['-png', '-r', '96', '-', `${SCREENSHOT_DIRECTORY}/pdf-trip`], {
-    input: pdf.content,
-  });
+  capturePdf(pdf.content, 'trip');
 });
