@@ -4,7 +4,7 @@ import { hasBudget, type CostTotal } from '../domain/budget/costs';
 import type { LocalDate } from '../domain/dates';
 import { calculateCountdown } from '../domain/eventList/eventListing';
 import type { OptionalEventDates } from '../domain/events/eventDates';
-import { calculateDayTotals, type DayEvent } from '../domain/schedule/daySchedule';
+import type { DayEvent } from '../domain/schedule/daySchedule';
 import { createCostText } from './costText';
 import type { Formatter } from './formatter';
 import { i18n } from './instance';
@@ -20,12 +20,13 @@ export function createScheduleText(formatter: Formatter) {
   }
 
   /** `3 events · ¥13,200 spent · ¥14,000 budget` */
-  function formatDaySummary(events: readonly DayEvent[], totalSeparator = ' · '): string {
-    const totalTexts = createCostText(formatter).formatLabeledTotals(calculateDayTotals(events));
-    return compact([
-      t('eventCount', { count: events.length }),
-      totalTexts.join(totalSeparator),
-    ]).join(' · ');
+  function formatDaySummary(
+    eventCount: number,
+    totals: readonly CostTotal[],
+    totalSeparator = ' · ',
+  ): string {
+    const totalsText = createCostText(formatter).formatLabeledTotals(totals).join(totalSeparator);
+    return compact([t('eventCount', { count: eventCount }), totalsText]).join(' · ');
   }
 
   /** The lines of a time column: `19:30` and `21:30`, `Ends` and `10:00`, or `All day`. */

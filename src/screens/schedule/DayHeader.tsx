@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import type { CostTotal } from '../../domain/budget/costs';
 import type { LocalDate } from '../../domain/dates';
-import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
 import { createScheduleText } from '../../i18n/scheduleText';
 import { useRootNavigation } from '../../navigation/useTypedNavigation';
@@ -15,10 +15,11 @@ import { usePdfExport } from './usePdfExport';
 export interface DayHeaderProps {
   date: LocalDate;
   /** Undefined until the day has loaded. */
-  events: readonly DayEvent[] | undefined;
+  eventCount: number | undefined;
+  totals: readonly CostTotal[];
 }
 
-export function DayHeader({ date, events }: DayHeaderProps) {
+export function DayHeader({ date, eventCount, totals }: DayHeaderProps) {
   const { t } = useTranslation(['schedule', 'pdf']);
   const formatter = useFormatter();
   const isCompact = useIsCompactLayout();
@@ -26,7 +27,7 @@ export function DayHeader({ date, events }: DayHeaderProps) {
   const navigation = useRootNavigation();
   const { exportPdf, isExporting } = usePdfExport();
   const { formatDaySummary } = createScheduleText(formatter);
-  const hasEvents = events !== undefined && events.length > 0;
+  const hasEvents = eventCount !== undefined && eventCount > 0;
   // The second line is reserved below the header, so that the calendar stays still between days.
   const summaryStyle = { minHeight: 2 * lineHeight, marginBottom: -lineHeight };
 
@@ -37,7 +38,8 @@ export function DayHeader({ date, events }: DayHeaderProps) {
         titleVariant={isCompact ? 'heading' : undefined}
         subtitle={
           <AppText variant="mono" color="textTertiary" style={summaryStyle}>
-            {events && (hasEvents ? formatDaySummary(events, '\n') : t('noEvents'))}
+            {hasEvents && formatDaySummary(eventCount, totals, '\n')}
+            {eventCount === 0 && t('noEvents')}
           </AppText>
         }
         onBack={() => navigation.goBack()}

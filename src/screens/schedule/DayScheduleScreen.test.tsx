@@ -49,6 +49,16 @@ test('shows the count, the spending and the budget of the day', async () => {
   expect(await screen.findByText('2 events · ¥13,200 spent ¥5,000 budget')).toBeOnTheScreen();
 });
 
+test('shows the totals of several currencies apart from the count', async () => {
+  await openToday([
+    { budgetItems: [buildBudgetItem({ budgetMinor: 5000, actualMinor: null })] },
+    { budgetItems: [buildBudgetItem({ budgetMinor: 4500, actualMinor: null, currency: 'EUR' })] },
+  ]);
+
+  expect(await screen.findByText('¥5,000 + €45.00 budget')).toBeOnTheScreen();
+  expect(screen.getByText('2 events')).toBeOnTheScreen();
+});
+
 test('shows the events of a marked day in another month', async () => {
   await openToday([{ date: '2027-02-14', list: 'want' }]);
   await pressButton('January, show the month');

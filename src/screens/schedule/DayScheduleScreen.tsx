@@ -7,7 +7,11 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { useCurrentTime } from '../../context/TodayProvider';
-import { findNextEvent, getDefaultList } from '../../domain/schedule/daySchedule';
+import {
+  calculateDayTotals,
+  findNextEvent,
+  getDefaultList,
+} from '../../domain/schedule/daySchedule';
 import { useDayEvents } from '../../hooks/schedule';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useIsCompactLayout } from '../../theme';
@@ -27,6 +31,9 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
   const list = getDefaultList(date, currentTime.date);
   const { data, status, refetch } = useDayEvents(date);
   const events = status === 'success' ? data : undefined;
+  const totals = calculateDayTotals(events ?? []);
+  // The header has room for the totals of one currency.
+  const [headerTotals, labelTotals] = totals.length > 1 ? [[], totals] : [totals, []];
   const nextEvent = events && findNextEvent(events, currentTime.time);
   const timeLine =
     events && date === currentTime.date ? <CurrentTimeLine time={currentTime.time} /> : null;
@@ -48,7 +55,7 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
 
   return (
     <Screen>
-      <DayHeader date={date} events={events} />
+      <DayHeader date={date} eventCount={events?.length} totals={headerTotals} />
       <FlatList
         data={events}
         keyExtractor={event => event.id}
@@ -69,8 +76,8 @@ export function DayScheduleScreen({ navigation, route }: RootScreenProps<'DaySch
               onMonthChange={newMonth => navigation.setParams({ month: newMonth })}
               onSelectDate={newDate => navigation.setParams({ date: newDate })}
             />
-            <DueItemsSection date={date} />
-            <DayLabel date={date} />
+            {status !== 'error' && <DueItemsSection date={date} />}
+            <DayLabel date={date} totals={labelTotals} />
           </>
         }
         ListEmptyComponent={placeholders[status]}

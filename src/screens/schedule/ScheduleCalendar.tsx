@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   MonthCalendar,
@@ -12,6 +13,7 @@ import { getMonthRange, type DateRange } from '../../domain/dates';
 import { getWeekRange } from '../../domain/weeks';
 import { useDaySummaries } from '../../hooks/schedule';
 import { useFormatter } from '../../i18n';
+import { spacing } from '../../theme';
 
 export type ScheduleCalendarProps = Omit<MonthCalendarProps, 'today' | 'markers'>;
 export type ScheduleWeekProps = Omit<WeekStripProps, 'today' | 'markers'>;
@@ -19,7 +21,9 @@ export type ScheduleWeekProps = Omit<WeekStripProps, 'today' | 'markers'>;
 function useMarkers(range: DateRange) {
   const { t } = useTranslation('schedule');
   const { data: markers, isError, refetch } = useDaySummaries(range);
-  const retryNotice = isError && <RetryNotice message={t('monthLoadFailed')} onRetry={refetch} />;
+  const retryNotice = isError && (
+    <RetryNotice message={t('monthLoadFailed')} onRetry={refetch} style={styles.notice} />
+  );
   return { markers, retryNotice };
 }
 
@@ -49,3 +53,7 @@ export function ScheduleWeek(stripProps: ScheduleWeekProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.sm },
+});

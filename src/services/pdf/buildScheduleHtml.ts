@@ -37,7 +37,10 @@ export function buildScheduleHtml(
     documentTitle: t('documentTitle', { date: fullDate }),
     label: t('heading'),
     title: fullDate,
-    summary: createScheduleText(formatter).formatDaySummary(events),
+    summary: createScheduleText(formatter).formatDaySummary(
+      events.length,
+      calculateDayTotals(events),
+    ),
   };
   const articles = events.map(event => buildEventHtml(event, formatter));
   const footer = buildFooterHtml(events, formatter);
