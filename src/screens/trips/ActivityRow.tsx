@@ -18,6 +18,9 @@ export interface ActivityRowProps {
   onPress: () => void;
 }
 
+/** In characters. A column of longer amounts would leave the title too little width. */
+const MAX_AMOUNT_COLUMN_LENGTH = 9;
+
 /** Each amount is the actual, or the budget in a lighter color while nothing is paid. */
 export function ActivityRow({ activity, onPress }: ActivityRowProps) {
   const { t } = useTranslation('checklist');
@@ -35,16 +38,21 @@ export function ActivityRow({ activity, onPress }: ActivityRowProps) {
   ]);
   const totals = activity.dayNumber === 1 ? calculateCostTotals(activity.budgetItems) : [];
   const totalTexts = createCostText(formatter).formatLabeledTotals(totals);
-  const amounts = totals.map(({ currency, budgetMinor, actualMinor }) => (
-    <AppText
-      key={currency}
-      variant="mono"
-      color={actualMinor === null ? 'textTertiary' : 'textPrimary'}
-      align={isCompact ? undefined : 'right'}
-    >
-      {formatter.formatMoney(actualMinor ?? budgetMinor, currency)}
-    </AppText>
-  ));
+  const amounts = totals.map(({ currency, budgetMinor, actualMinor }) => ({
+    text: formatter.formatMoney(actualMinor ?? budgetMinor, currency),
+    isPaid: actualMinor !== null,
+  }));
+  const hasAmountColumn =
+    !isCompact && amounts.every(({ text }) => text.length <= MAX_AMOUNT_COLUMN_LENGTH);
+  const amountLines = amounts.length > 0 && (
+    <View style={hasAmountColumn && styles.amountColumn}>
+      {amounts.map(({ text, isPaid }, index) => (
+        <AppText key={index} variant="mono" color={isPaid ? 'textPrimary' : 'textTertiary'}>
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
 
   return (
     <Row
@@ -58,9 +66,8 @@ export function ActivityRow({ activity, onPress }: ActivityRowProps) {
           <GenreIcon iconKey={activity.genre?.iconKey ?? null} />
         </View>
       }
-      // `value` wraps below the title, so that long amounts do not narrow it.
-      value={isCompact && <View>{amounts}</View>}
-      trailing={!isCompact && amounts}
+      value={!hasAmountColumn && amountLines}
+      trailing={hasAmountColumn && amountLines}
       hasChevron={false}
       onPress={onPress}
     />
@@ -69,4 +76,5 @@ export function ActivityRow({ activity, onPress }: ActivityRowProps) {
 
 const styles = StyleSheet.create({
   leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  amountColumn: { alignItems: 'flex-end' },
 });
