@@ -11,6 +11,7 @@ import { useSettings } from '../../hooks/settings';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { SaveScopeSheet } from '../recurrence/SaveScopeSheet';
 import { BudgetItemSheet } from './BudgetItemSheet';
+import { useItemName } from './useItemName';
 
 export interface EditCostSheetProps {
   event: EventDetails;
@@ -21,6 +22,7 @@ export interface EditCostSheetProps {
 /** Saves or removes `item` without the Editor. The sheet is open while it is mounted. */
 export function EditCostSheet({ event, item, onClose }: EditCostSheetProps) {
   const { t } = useTranslation(['common', 'costs']);
+  const getItemName = useItemName();
   const { currency: defaultCurrency } = useSettings();
   const { mutate, isPending, isError } = useEditBudgetItem();
   const editItemOnce = useMutateOnce(mutate, onClose);
@@ -61,7 +63,7 @@ export function EditCostSheet({ event, item, onClose }: EditCostSheetProps) {
       />
       <ConfirmationSheet
         isOpen={isConfirmingRemoval}
-        title={t('costs:removeTitle', { name: item.label || t(`budgetCategory.${item.category}`) })}
+        title={t('costs:removeTitle', { name: getItemName(item) })}
         actions={[
           { label: t('remove'), variant: 'danger', onPress: () => saveEdit(removal, 'thisOne') },
         ]}

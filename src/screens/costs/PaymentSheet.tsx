@@ -8,6 +8,7 @@ import { useSetActuals } from '../../hooks/costs';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { LargeAmountField } from './LargeAmountField';
 import { useBudgetItemForm } from './useBudgetItemForm';
+import { useItemName } from './useItemName';
 
 export interface PaymentSheetProps {
   eventId: string;
@@ -17,7 +18,8 @@ export interface PaymentSheetProps {
 
 /** Saves the actual of `item`, which starts as its budget. The sheet is open while it is mounted. */
 export function PaymentSheet({ eventId, item, onClose }: PaymentSheetProps) {
-  const { t } = useTranslation(['costs', 'common']);
+  const { t } = useTranslation('costs');
+  const getItemName = useItemName();
   const { form } = useBudgetItemForm(
     { ...item, actualMinor: hasBudget(item) ? item.budgetMinor : null },
     { isActualRequired: true },
@@ -31,7 +33,7 @@ export function PaymentSheet({ eventId, item, onClose }: PaymentSheetProps) {
 
   return (
     <FormSheet
-      title={t('paymentTitle', { name: item.label || t(`common:budgetCategory.${item.category}`) })}
+      title={t('paymentTitle', { name: getItemName(item) })}
       hasChanges={form.formState.isDirty}
       isSaving={isPending}
       hasSaveFailed={isError}

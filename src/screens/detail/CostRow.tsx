@@ -16,6 +16,7 @@ export interface CostRowProps {
   kind: RowKind;
   label: string;
   cells: Record<CostColumn, string>;
+  labelWidth: number;
   columns: readonly { name: CostColumn; width: number }[];
   isDifferencePositive?: boolean;
   onPress?: () => void;
@@ -37,6 +38,7 @@ export function CostRow({
   kind,
   label,
   cells,
+  labelWidth,
   columns,
   isDifferencePositive = false,
   onPress,
@@ -94,7 +96,7 @@ export function CostRow({
           ]}
         />
       )}
-      <View aria-hidden style={[styles.label, styles.text]}>
+      <View aria-hidden style={[styles.label, styles.text, { flexBasis: labelWidth }]}>
         <AppText variant={isTotal ? 'label' : 'value'}>{label}</AppText>
       </View>
       <View style={styles.cells}>{columns.map(({ name, width }) => renderCell(name, width))}</View>
@@ -113,7 +115,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.cardGap,
   },
   tallRow: { minHeight: sizes.touchTarget },
-  label: { flexGrow: 1, flexBasis: '28%' },
+  label: { flexGrow: 1, flexShrink: 1 },
   cells: {
     flexGrow: 1,
     flexDirection: 'row',
