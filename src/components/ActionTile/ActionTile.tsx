@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { opacity, radius, spacing, useTheme } from '../../theme';
+import { opacity, radius, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { PressableSurface } from '../PressableSurface';
@@ -8,6 +8,10 @@ import { PressableSurface } from '../PressableSurface';
 export interface ActionTileProps {
   icon: IconName;
   label: string;
+  /** Defaults to `label`. */
+  'aria-label'?: string;
+  /** Puts the icon before the label where both fit. */
+  isInline?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -17,6 +21,8 @@ export interface ActionTileProps {
 export function ActionTile({
   icon,
   label,
+  'aria-label': ariaLabel = label,
+  isInline = false,
   isDestructive = false,
   isDisabled = false,
   onPress,
@@ -26,10 +32,15 @@ export function ActionTile({
   const contentColor = isDestructive ? 'error' : 'accentText';
   return (
     <PressableSurface
-      aria-label={label}
+      aria-label={ariaLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: colors[fillColor] }, isDisabled && styles.disabled]}
+      style={[
+        styles.tile,
+        isInline && styles.inline,
+        { backgroundColor: colors[fillColor] },
+        isDisabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} size={22} color={contentColor} />
       <AppText variant="captionStrong" color={contentColor} align="center">
@@ -48,6 +59,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.cardGap,
     borderRadius: radius.input,
+  },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    minHeight: sizes.touchTarget,
   },
   disabled: { opacity: opacity.disabled },
 });

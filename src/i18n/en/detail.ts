@@ -12,6 +12,12 @@ export const detail = {
   seeFirstDay: 'see the first day',
   repeatsUntil: 'Until {{date}}',
   repeatsWithoutEnd: 'No end date',
+  tiles: {
+    cost: 'Add cost',
+    photo: 'Add photo',
+    checklistItem: 'Add to-do',
+    attachment: 'Add ticket',
+  },
   reschedule: {
     pastMessage: 'This date has passed. Still want to go?',
     newDate: 'New date',

@@ -5,7 +5,7 @@ export const attachments: Translation<'attachments'> = {
   defaultName: 'チケット',
   image: '画像',
   pdf: 'PDF · {{size}}',
-  add: 'チケット追加',
+  add: 'チケットを追加',
   addHint: '{{maxMegabytes}} MBまでの画像やPDFをそのまま保存します。オフラインでも開けます。',
   source: {
     photoLibrary: { label: 'ライブラリから選ぶ', hint: 'スクリーンショットや写真' },

@@ -10,7 +10,7 @@ export const checklist: Translation<'checklist'> = {
   placeholder: '1行に1件ずつ入力',
   saveSeveral: '{{itemCount}}件を保存',
   dueDate: '期限',
-  dueTime: '期限の時刻',
+  dueTime: '時刻',
   removeDueDate: '期限を削除',
   removeDueTime: '時刻を削除',
   delete: 'やることを削除',

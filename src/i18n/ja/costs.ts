@@ -8,7 +8,7 @@ export const costs: Translation<'costs'> = {
   currencyLabel: '通貨、{{currency}}',
   optionalLabel: '項目名（任意）',
   added: '{{amount}}を追加しました',
-  pay: '支払？',
+  pay: '記録',
   payLabel: '{{name}}の支払いを記録',
   paymentTitle: '「{{name}}」の支払額',
   removeTitle: '「{{name}}」を削除しますか？',

@@ -13,6 +13,7 @@ export const detail: Translation<'detail'> = {
   seeFirstDay: '初日の予定を見る',
   repeatsUntil: '{{date}}まで',
   repeatsWithoutEnd: '終了日なし',
+  tiles: { cost: '＋支出', photo: '＋写真', checklistItem: '＋やること', attachment: '＋チケット' },
   reschedule: {
     pastMessage: '予定の日付が過ぎています',
     newDate: '日付を変更',

@@ -1,25 +1,25 @@
 import type { Translation } from '../translation';
 
 export const trips: Translation<'trips'> = {
-  activityCount_other: 'アクティビティ{{count}}件',
+  activityCount_other: 'アクティビティ{{count}}\u2060件',
   addActivity: 'アクティビティを追加',
   days: '旅行の日程',
   day: '{{dayNumber}}日目',
   beforeTrip: '旅行の前',
   afterTrip: '旅行の後',
   loadFailed: 'アクティビティを読み込めませんでした。',
-  partOfTrip: '「{{title}}」の一部',
+  partOfTrip: '「{{title}}」の\u2060一\u2060部',
   existing: {
     title: '既存のイベントを追加',
     submitEmpty: 'イベントを選んでください',
     submit_other: '{{count}}件を追加',
     done_other: '「{{title}}」に{{count}}件を追加しました',
-    emptyTitle: '追加できるイベントはありません',
+    emptyTitle: 'イベントがありません',
     emptyMessage:
       'この期間のイベントがここに表示されます。繰り返しのイベントと、旅行に含まれるものは除きます。',
   },
   listChange: {
-    title: '「{{list}}」に移動しますか？',
+    title: '「{{list}}」に移しますか？',
     thisEvent:
       'アクティビティは旅行と同じリストに入ります。「{{title}}」は「{{list}}」にあります。',
     events_other:

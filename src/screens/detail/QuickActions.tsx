@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionTile, type ActionTileProps } from '../../components/ActionTile';
+import { ActionTile } from '../../components/ActionTile';
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { spacing, useIsCompactLayout } from '../../theme';
 import { AttachmentImport } from '../attachments/AttachmentImport';
@@ -14,27 +14,18 @@ export interface QuickActionsProps {
   event: EventDetails;
 }
 
-type SheetName = 'cost' | 'photo' | 'checklistItem' | 'attachment';
+const ACTIONS = [
+  { name: 'cost', icon: 'cash-plus', titleKey: 'costs:addCost' },
+  { name: 'photo', icon: 'camera-outline', titleKey: 'photos:addPhoto' },
+  { name: 'checklistItem', icon: 'checkbox-marked-circle-plus-outline', titleKey: 'checklist:add' },
+  { name: 'attachment', icon: 'ticket-outline', titleKey: 'attachments:add' },
+] as const;
 
 /** The tiles that add to the event without the Editor. A compact layout has two in each row. */
 export function QuickActions({ event }: QuickActionsProps) {
-  const { t } = useTranslation(['costs', 'photos', 'checklist', 'attachments']);
-  const flexBasis = useIsCompactLayout() ? '40%' : 0;
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const tiles: ActionTileProps[] = [
-    { icon: 'cash-plus', label: t('addCost'), onPress: () => setOpenSheet('cost') },
-    { icon: 'camera-outline', label: t('photos:addPhoto'), onPress: () => setOpenSheet('photo') },
-    {
-      icon: 'checkbox-marked-circle-plus-outline',
-      label: t('checklist:add'),
-      onPress: () => setOpenSheet('checklistItem'),
-    },
-    {
-      icon: 'ticket-outline',
-      label: t('attachments:add'),
-      onPress: () => setOpenSheet('attachment'),
-    },
-  ];
+  const { t } = useTranslation(['detail', 'costs', 'photos', 'checklist', 'attachments']);
+  const isCompact = useIsCompactLayout();
+  const [openSheet, setOpenSheet] = useState<(typeof ACTIONS)[number]['name'] | null>(null);
 
   function closeSheet() {
     setOpenSheet(null);
@@ -43,9 +34,15 @@ export function QuickActions({ event }: QuickActionsProps) {
   return (
     <>
       <View style={styles.tiles}>
-        {tiles.map(tile => (
-          <View key={tile.label} style={[styles.tile, { flexBasis }]}>
-            <ActionTile {...tile} />
+        {ACTIONS.map(({ name, icon, titleKey }) => (
+          <View key={name} style={[styles.tile, { flexBasis: isCompact ? '40%' : 0 }]}>
+            <ActionTile
+              icon={icon}
+              label={t(`tiles.${name}`)}
+              aria-label={t(titleKey)}
+              isInline={isCompact}
+              onPress={() => setOpenSheet(name)}
+            />
           </View>
         ))}
       </View>
