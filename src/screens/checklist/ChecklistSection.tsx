@@ -93,7 +93,7 @@ function ChecklistItems({ event }: ChecklistSectionProps) {
 /** Detail's checklist. Without items, an occurrence offers those of an earlier one. */
 export function ChecklistSection({ event }: ChecklistSectionProps) {
   if (event.checklistItems.length > 0) {
-    return <ChecklistItems key={event.id} event={event} />;
+    return <ChecklistItems event={event} />;
   }
   return isOccurrence(event) && <ReuseChecklistCard occurrence={event} />;
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import type { LocalTime } from '../../domain/dates';
 import { useFormatter } from '../../i18n';
 import { radius, spacing, useTheme } from '../../theme';
-import { TIME_COLUMN_WIDTH } from './DayEventRow';
+import { TIME_COLUMN_WIDTH } from './TimeColumn';
 
 export interface CurrentTimeLineProps {
   time: LocalTime;

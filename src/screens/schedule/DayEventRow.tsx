@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { GenreIcon } from '../../components/GenreIcon';
 import { ListDot } from '../../components/MonthCalendar';
@@ -11,34 +10,12 @@ import type { DayEvent } from '../../domain/schedule/daySchedule';
 import { useFormatter } from '../../i18n';
 import { createScheduleText } from '../../i18n/scheduleText';
 import { spacing, useIsCompactLayout } from '../../theme';
+import { TimeColumn } from './TimeColumn';
+import { useEventDescription } from './useEventDescription';
 
 export interface DayEventRowProps {
   event: DayEvent;
   onPress: () => void;
-}
-
-/** Fits `12:30 pm`, so that the cards align. */
-export const TIME_COLUMN_WIDTH = 59;
-
-/** Names the first destination, or the genre of an event without destinations. */
-export function useEventDescription({ destinations, genre }: DayEvent): string | null {
-  const { t } = useTranslation('schedule');
-  const { formatGenreName } = useFormatter();
-  const name = destinations[0]?.name;
-  if (name === undefined) {
-    return genre && formatGenreName(genre);
-  }
-  const otherCount = destinations.length - 1;
-  return otherCount > 0 ? t('moreDestinations', { name, otherCount }) : name;
-}
-
-export function TimeColumn({ event }: Pick<DayEventRowProps, 'event'>) {
-  const { formatTimeLines } = createScheduleText(useFormatter());
-  return (
-    <AppText aria-hidden variant="mono" color="textSecondary" style={styles.time}>
-      {formatTimeLines(event).join('\n')}
-    </AppText>
-  );
 }
 
 export function DayEventRow({ event, onPress }: DayEventRowProps) {
@@ -69,6 +46,5 @@ export function DayEventRow({ event, onPress }: DayEventRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  time: { minWidth: TIME_COLUMN_WIDTH, textTransform: 'lowercase' },
   card: { flex: 1 },
 });

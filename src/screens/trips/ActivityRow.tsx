@@ -11,7 +11,8 @@ import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
 import { createScheduleText } from '../../i18n/scheduleText';
 import { spacing, useIsCompactLayout } from '../../theme';
-import { TimeColumn, useEventDescription } from '../schedule/DayEventRow';
+import { TimeColumn } from '../schedule/TimeColumn';
+import { useEventDescription } from '../schedule/useEventDescription';
 
 export interface ActivityRowProps {
   activity: DayEvent;

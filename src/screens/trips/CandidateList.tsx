@@ -11,13 +11,13 @@ import type { EventSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 
-export interface EventChecklistProps {
+export interface CandidateListProps {
   events: readonly EventSummary[];
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
 }
 
-export function EventChecklist({ events, selectedIds, onChange }: EventChecklistProps) {
+export function CandidateList({ events, selectedIds, onChange }: CandidateListProps) {
   const { t } = useTranslation(['common', 'copy']);
   const { formatDateRange, formatTime } = useFormatter();
   const isAllSelected = selectedIds.length === events.length;
