@@ -15,7 +15,14 @@ import { deleteEvent } from '../../src/services/events/deleteEvent';
 import { moveEvents } from '../../src/services/events/moveEvents';
 import { rescheduleEvent } from '../../src/services/events/rescheduleEvent';
 import { deleteGenre, saveGenre } from '../../src/services/genres/userGenres';
+import { undoImport } from '../../src/services/import/undoImport';
 import { copyEvents } from '../../src/services/schedule/copyEvents';
+import { deleteSelection } from '../../src/services/selection/deleteSelection';
+import {
+  addSelectionTag,
+  setSelectionGenre,
+  undoSelectionEdit,
+} from '../../src/services/selection/editSelection';
 import { deleteTag } from '../../src/services/tags/deleteTag';
 import { renameTag } from '../../src/services/tags/renameTag';
 import { addActivities } from '../../src/services/trips/addActivities';
@@ -43,6 +50,19 @@ async function buildDraft(context, input) {
     budgetItems: input.budgetItems.map(buildBudgetItem),
     destinations: input.destinations.map(buildDestination),
   };
+}
+
+/** The UID is fixed, so that a second import updates the first. */
+function importCalendarEntry(context, { text, date, time, isEnabled }) {
+  const value = text.replace(/[\r\n]/g, '\\n');
+  const entry = buildEventText(
+    'UID:entry',
+    `DTSTART:${date.replaceAll('-', '')}T${time.replace(':', '')}00Z`,
+    'DURATION:PT30H',
+    ...['SUMMARY', 'DESCRIPTION', 'LOCATION', 'CATEGORIES'].map(name => `${name}:${value}`),
+    ...(isEnabled ? ['RRULE:FREQ=WEEKLY;COUNT=3'] : []),
+  );
+  return importCalendarText(context, buildCalendarText(entry));
 }
 
 /**
@@ -105,6 +125,16 @@ export const USER_ACTIONS = {
   },
   renameTag: (context, { tag, text }) => renameTag(context, { tagId: tag.id, name: text }),
   deleteTag: (context, { tag }) => deleteTag(context, tag.id),
+  async editSelection(context, { event, otherEvent, text, genreId, isEnabled }) {
+    const eventIds = [event.id, otherEvent.id];
+    await setSelectionGenre(context, { eventIds, genreId });
+    const snapshot = await addSelectionTag(context, { eventIds, tagName: text });
+    if (!isEnabled) {
+      await undoSelectionEdit(context, snapshot);
+    }
+  },
+  deleteSelection: (context, { event, otherEvent, isEnabled }) =>
+    deleteSelection(context, { eventIds: [event.id, otherEvent.id], keepsActivities: isEnabled }),
   changeSettings: ({ database }, { time, isEnabled, amounts: [{ currency, minor }] }) =>
     updateSettings(database, {
       reminderTime: time,
@@ -113,18 +143,9 @@ export const USER_ACTIONS = {
       monthlyBudgetMinor: minor,
       monthlyBudgetCurrency: currency,
     }),
-  // The UID is fixed, so that a second import updates the first.
-  importCalendar(context, { text, date, time, isEnabled }) {
-    const value = text.replace(/[\r\n]/g, '\\n');
-    const entry = buildEventText(
-      'UID:entry',
-      `DTSTART:${date.replaceAll('-', '')}T${time.replace(':', '')}00Z`,
-      'DURATION:PT30H',
-      ...['SUMMARY', 'DESCRIPTION', 'LOCATION', 'CATEGORIES'].map(name => `${name}:${value}`),
-      ...(isEnabled ? ['RRULE:FREQ=WEEKLY;COUNT=3'] : []),
-    );
-    return importCalendarText(context, buildCalendarText(entry));
-  },
+  importCalendar: importCalendarEntry,
+  undoImport: async (context, input) =>
+    undoImport(context, await importCalendarEntry(context, input)),
   importSpreadsheet(context, { text, date, time, list, isEnabled, amounts: [amount] }) {
     const cells = {
       Title: text,
