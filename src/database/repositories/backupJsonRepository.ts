@@ -1,4 +1,4 @@
-import { mapValues, sumBy } from 'es-toolkit';
+import { mapValues, sumBy, without } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 
 import {
@@ -31,6 +31,19 @@ const TABLE_SOURCES: Record<BackupTableName, TableSource> = {
   eventTags: { sqlName: 'eventTag', sortColumns: ['eventId', 'tagId'] },
 };
 
+interface RowRange {
+  offset: number;
+  limit: number;
+}
+
+/** Rows of `data.json`, one on each line. */
+interface JsonBatch {
+  rowCount: number;
+  text: string;
+}
+
+const ROW_SEPARATOR = ',\n';
+
 interface DataSize {
   rowCount: number;
   sizeBytes: number;
@@ -41,7 +54,7 @@ function listFields(table: BackupTableName): string[] {
 }
 
 /** Returns the expression for one row of `table` in `data.json`. */
-function buildRowJson(table: BackupTableName): RawBuilder<string> {
+function buildRowJson(table: BackupTableName, fields = listFields(table)): RawBuilder<string> {
   const booleanFields = listBooleanFields(backupRowSchemas[table]);
 
   function buildValue(field: string): RawBuilder<unknown> {
@@ -52,28 +65,47 @@ function buildRowJson(table: BackupTableName): RawBuilder<string> {
     return TABLE_SOURCES[table].jsonColumns?.includes(field) ? sql`json(${column})` : column;
   }
 
-  const members = listFields(table).flatMap(field => [sql.lit(field), buildValue(field)]);
+  const members = fields.flatMap(field => [sql.lit(field), buildValue(field)]);
   return sql`json_object(${sql.join(members)})`;
 }
 
-/** Reads at most `limit` rows of `table`, each as JSON text without its derived columns. */
-export async function readJsonRows(
-  database: Database,
-  table: BackupTableName,
-  { offset, limit }: { offset: number; limit: number },
-): Promise<string[]> {
+function selectBatch(database: Database, table: BackupTableName, { offset, limit }: RowRange) {
   const { sqlName, sortColumns } = TABLE_SOURCES[table];
-  const batch = database
+  return database
     .selectFrom(sqlName)
     .orderBy(sql.join(sortColumns.map(column => sql.ref(column))))
     .offset(offset)
     .limit(limit);
+}
+
+/** SQLite would round `lat` and `lng` to 15 digits, so JavaScript writes those two fields. */
+async function readDestinationBatch(database: Database, range: RowRange): Promise<JsonBatch> {
+  const otherFields = without(listFields('destinations'), 'lat', 'lng');
+  const rows = await selectBatch(database, 'destinations', range)
+    .select(['lat', 'lng', buildRowJson('destinations', otherFields).as('json')])
+    .execute();
+  const lines = rows.map(({ lat, lng, json }) => `{"lat":${lat},"lng":${lng},${json.slice(1)}`);
+  return { rowCount: lines.length, text: lines.join(ROW_SEPARATOR) };
+}
+
+/** Reads the rows of `table` in `range`, without their derived columns. */
+export function readJsonBatch(
+  database: Database,
+  table: BackupTableName,
+  range: RowRange,
+): Promise<JsonBatch> {
   if (table === 'destinations') {
-    // SQLite would round `lat` and `lng` to 15 digits.
-    const columns = listFields(table).map(field => sql.ref(field).as(field));
-    return (await batch.select(columns).execute()).map(row => JSON.stringify(row));
+    return readDestinationBatch(database, range);
   }
-  return (await batch.select(buildRowJson(table).as('json')).execute()).map(row => row.json);
+  const batch = selectBatch(database, table, range).select(buildRowJson(table).as('json'));
+  // One value for all rows, because the binding converts rows on the JavaScript thread.
+  return database
+    .selectFrom(batch.as('batch'))
+    .select([
+      sql<number>`count(*)`.as('rowCount'),
+      sql<string>`coalesce(group_concat(json, ${ROW_SEPARATOR}), '')`.as('text'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 function measureTable(database: Database, table: BackupTableName): Promise<DataSize> {
@@ -95,7 +127,6 @@ export async function measureBackupRows(database: Database): Promise<DataSize> {
   };
 }
 
-/** Reads one value for all rows, because the binding converts rows on the JavaScript thread. */
 export async function listFileUris(database: Database, table: FileTableName): Promise<string[]> {
   const { json } = await database
     .selectFrom(CHILD_TABLES[table].sqlName)

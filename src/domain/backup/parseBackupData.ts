@@ -17,9 +17,9 @@ import { BACKUP_FORMAT_VERSION, upgradeDocument } from './upgradeDocument';
 
 const versionSchema = z.object({ schemaVersion: z.coerce.number() });
 const versionedDocumentSchema = backupHeaderSchema.pick({ schemaVersion: true }).loose();
-const documentSchema = backupHeaderSchema.extend(
-  mapValues(backupRowSchemas, () => z.array(z.unknown())),
-);
+/** Unlike `z.array`, it does not visit the rows, which are validated in batches. */
+const tableSchema = z.custom<unknown[]>(Array.isArray);
+const documentSchema = backupHeaderSchema.extend(mapValues(backupRowSchemas, () => tableSchema));
 
 function isPhotoPathIssue({ code, path: [field] }: z.core.$ZodIssue): boolean {
   return code === 'invalid_format' && (field === 'fileUri' || field === 'thumbnailUri');

@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 
-import { measureBackupRows, readJsonRows } from '../../database/repositories/backupJsonRepository';
+import { measureBackupRows, readJsonBatch } from '../../database/repositories/backupJsonRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
 import { assertDataFileSize } from '../../domain/backup/archiveLayout';
@@ -39,12 +39,12 @@ export async function writeDataFile(
   for (const table of BACKUP_TABLE_NAMES) {
     await fileStorage.appendText(path, `,\n"${table}": [`);
     for (let offset = 0; ; offset += ROWS_PER_BATCH) {
-      const lines = await readJsonRows(transaction, table, { offset, limit: ROWS_PER_BATCH });
-      if (lines.length === 0) {
+      const batch = await readJsonBatch(transaction, table, { offset, limit: ROWS_PER_BATCH });
+      if (batch.rowCount === 0) {
         break;
       }
-      await fileStorage.appendText(path, (offset === 0 ? '\n' : ',\n') + lines.join(',\n'));
-      writtenRowCount += lines.length;
+      await fileStorage.appendText(path, (offset === 0 ? '\n' : ',\n') + batch.text);
+      writtenRowCount += batch.rowCount;
       onProgress(writtenRowCount / rowCount);
     }
     await fileStorage.appendText(path, '\n]');
