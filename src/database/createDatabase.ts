@@ -43,6 +43,7 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   constructor(
     private readonly connection: SqlConnection,
     private readonly pragmas: readonly string[],
+    private readonly onStatement?: StatementListener,
   ) {}
 
   init(): Promise<void> {
@@ -68,6 +69,7 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<{ rows: Row[] }> {
+    this.onStatement?.(sql);
     const rows = await this.connection.execute(sql, parameters as SqlValue[]);
     return { rows: rows as Row[] };
   }
@@ -117,13 +119,19 @@ class SingleConnectionDriver implements Driver, DatabaseConnection {
   }
 }
 
-function createKysely(driver: Driver, onStatement?: StatementListener): Database {
+function createKysely(driver: Driver, onCompile?: StatementListener): Database {
+  const compiler = new SqliteQueryCompiler();
   return new Kysely<DatabaseSchema>({
-    log: event => onStatement?.(event.query.sql),
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => ({
+        compileQuery(node, queryId) {
+          const query = compiler.compileQuery(node, queryId);
+          onCompile?.(query.sql);
+          return query;
+        },
+      }),
       createIntrospector: database => new SqliteIntrospector(database),
     },
   });
@@ -135,6 +143,8 @@ export interface RootDatabase extends Database {
    * file, and the old one is kept under another name.
    */
   replaceFile: (writeData: (newDatabase: Database) => Promise<void>) => Promise<void>;
+  /** Returns a view that calls `listener` before each of its statements. A throw prevents it. */
+  interceptStatements: (listener: StatementListener) => Database;
 }
 
 /** The connection opens with the first query. Call `migrateDatabase` before reading any table. */
@@ -142,19 +152,30 @@ export function createDatabase(
   sqlDriver: SqlDriver,
   onStatement?: StatementListener,
 ): RootDatabase {
-  const driver = new SingleConnectionDriver(sqlDriver, [...CONNECTION_PRAGMAS, ...WAL_PRAGMAS]);
+  const driver = new SingleConnectionDriver(
+    sqlDriver,
+    [...CONNECTION_PRAGMAS, ...WAL_PRAGMAS],
+    onStatement,
+  );
 
   async function replaceFile(writeData: (newDatabase: Database) => Promise<void>): Promise<void> {
     const replacement = await sqlDriver.createReplacement();
     // Without WAL every commit is in the one file that commitReplacement renames.
-    const replacementDriver = new SingleConnectionDriver(replacement, CONNECTION_PRAGMAS);
+    const replacementDriver = new SingleConnectionDriver(
+      replacement,
+      CONNECTION_PRAGMAS,
+      onStatement,
+    );
     try {
-      await writeData(createKysely(replacementDriver, onStatement));
+      await writeData(createKysely(replacementDriver));
     } finally {
       await replacement.close();
     }
     await driver.runWhileClosed(() => sqlDriver.commitReplacement());
   }
 
-  return Object.assign(createKysely(driver, onStatement), { replaceFile });
+  return Object.assign(createKysely(driver), {
+    replaceFile,
+    interceptStatements: (listener: StatementListener) => createKysely(driver, listener),
+  });
 }

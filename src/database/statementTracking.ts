@@ -1,7 +1,3 @@
-import { SqliteQueryCompiler } from 'kysely';
-
-import type { Database } from './schema';
-
 export type StatementListener = (sql: string) => void;
 
 export type ChangeScope = 'settings' | 'all';
@@ -29,15 +25,4 @@ export class ChangeTracker {
 
 export function usesSettingsTable(sql: string): boolean {
   return /\bsettings\b/i.test(sql);
-}
-
-/** Returns a view of `database` that calls `listener` before each statement. It may throw. */
-export function interceptStatements(database: Database, listener: StatementListener): Database {
-  return database.withPlugin({
-    transformQuery({ node, queryId }) {
-      listener(new SqliteQueryCompiler().compileQuery(node, queryId).sql);
-      return node;
-    },
-    transformResult: ({ result }) => Promise.resolve(result),
-  });
 }

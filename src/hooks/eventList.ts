@@ -14,7 +14,6 @@ import {
   PAGE_SIZE,
 } from '../database/repositories/eventListRepository';
 import { listAnniversaryEvents } from '../database/repositories/eventSummaryRepository';
-import type { Database } from '../database/schema';
 import type { LocalDate } from '../domain/dates';
 import {
   getCollapseDate,
@@ -26,6 +25,7 @@ import {
 import type { ListLayout, Settings } from '../domain/settings/settings';
 import { EVENT_PAGES_QUERY_KEY } from './eventPageCache';
 import { useSettings } from './settings';
+import type { ServiceContext } from '../services/ServiceContext';
 import { bindDatabaseToQuery, useDatabaseQuery } from './useDatabaseQuery';
 
 export type { EventPage } from '../database/repositories/eventListRepository';
@@ -58,12 +58,12 @@ export function createEventPagesKey(listing: EventListing): QueryKey {
   return [...EVENT_PAGES_QUERY_KEY, listing];
 }
 
-export function createEventPagesOptions(database: Database, listing: EventListing) {
+export function createEventPagesOptions(context: ServiceContext, listing: EventListing) {
   const { filter, precedingEventId, ...options } = listing;
   return infiniteQueryOptions({
     queryKey: createEventPagesKey(listing),
     queryFn: ({ pageParam, ...queryContext }) =>
-      getEventPage(bindDatabaseToQuery(database, queryContext), filter, {
+      getEventPage(bindDatabaseToQuery(context, queryContext), filter, {
         ...options,
         ...pageParam,
       }),
@@ -80,10 +80,10 @@ export function createEventPagesOptions(database: Database, listing: EventListin
  * key, as `order` does: if a page read the settings table, every setting would refresh it.
  */
 export function useEventPages(filter: EventFilter, precedingEventId: string | null = null) {
-  const { database } = useServiceContext();
+  const context = useServiceContext();
   const listing = createEventListing(filter, useSettings(), useToday(), precedingEventId);
   return useInfiniteQuery({
-    ...createEventPagesOptions(database, listing),
+    ...createEventPagesOptions(context, listing),
     enabled: useIsScreenFocused(),
     placeholderData: keepPreviousData,
     // Each search has its own key, and a cached entry would reload all its rows.

@@ -9,7 +9,8 @@ import {
 import { useIsScreenFocused } from '../context/ScreenFocusProvider';
 import { useServiceContext } from '../context/ServiceProvider';
 import type { Database } from '../database/schema';
-import { interceptStatements, usesSettingsTable } from '../database/statementTracking';
+import { usesSettingsTable } from '../database/statementTracking';
+import type { ServiceContext } from '../services/ServiceContext';
 
 type DatabaseQueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
 
@@ -28,11 +29,11 @@ export const SETTINGS_QUERY_KEY = createDatabaseQueryKey(['settings']);
  * and rejects the remaining statements once the query is cancelled or has no observer.
  */
 export function bindDatabaseToQuery(
-  database: Database,
+  { interceptStatements }: ServiceContext,
   { client, queryKey, signal }: Pick<QueryFunctionContext, 'client' | 'queryKey' | 'signal'>,
 ): Database {
   const query = client.getQueryCache().find({ queryKey });
-  return interceptStatements(database, sql => {
+  return interceptStatements(sql => {
     if (signal.aborted) {
       throw new CancelledError();
     }
@@ -51,12 +52,12 @@ export function useDatabaseQuery<Data>(
   readData: (database: Database) => Promise<Data>,
   options?: DatabaseQueryOptions<Data>,
 ) {
-  const { database } = useServiceContext();
+  const context = useServiceContext();
   const isScreenFocused = useIsScreenFocused();
   return useQuery({
     ...options,
     queryKey: createDatabaseQueryKey(key),
-    queryFn: queryContext => readData(bindDatabaseToQuery(database, queryContext)),
+    queryFn: queryContext => readData(bindDatabaseToQuery(context, queryContext)),
     enabled: isScreenFocused && (options?.enabled ?? true),
   });
 }

@@ -25,7 +25,7 @@ async function loadLaunchData(context: ServiceContext, queryClient: QueryClient)
   const today = toLocalDate(context.clock.getCurrentTime());
   const listing = createEventListing({ ...EMPTY_FILTER, list: settings.homeList }, settings, today);
   const firstPageOptions = {
-    ...createEventPagesOptions(context.database, listing),
+    ...createEventPagesOptions(context, listing),
     gcTime: FIRST_PAGE_GC_TIME_MS,
   };
   await queryClient.infiniteQuery(firstPageOptions).catch((error: unknown) => {

@@ -14,6 +14,7 @@ import { ReminderState } from './reminder/ReminderState';
 export interface ServiceContext extends AppDependencies {
   database: Database;
   replaceDatabaseFile: RootDatabase['replaceFile'];
+  interceptStatements: RootDatabase['interceptStatements'];
   changeTracker: ChangeTracker;
   /**
    * Held by each operation that needs rows and photo files to agree: save, delete, backup, restore
@@ -40,6 +41,7 @@ export function createServiceContext(dependencies: AppDependencies): ServiceCont
     ...dependencies,
     database,
     replaceDatabaseFile: database.replaceFile,
+    interceptStatements: database.interceptStatements,
     changeTracker,
     storageMutex: new Mutex(),
     reminderState: new ReminderState(),
