@@ -16,6 +16,10 @@ export const TRIP_TITLE = sql<string | null>`(
   SELECT title FROM event AS trip WHERE trip.id = event.tripId
 )`.as('tripTitle');
 
+export const COVER_THUMBNAIL_URI = sql<string | null>`(
+  SELECT thumbnailUri FROM photo WHERE photo.eventId = event.id ORDER BY photo."order" LIMIT 1
+)`;
+
 type EncodedColumn = 'mapDisplay' | 'isModified' | 'importSnapshot';
 
 export function decodeImportSnapshot(json: string | null): ImportSnapshot | null {

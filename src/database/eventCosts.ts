@@ -1,86 +1,95 @@
-import { compact, groupBy } from 'es-toolkit';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { groupBy, partition } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 
 import { calculateConvertedTotals } from '../domain/budget/conversion';
 import type { CostSum } from '../domain/budget/costSums';
-import type { DateRange } from '../domain/dates';
+import type { RateAmounts } from '../domain/budget/exchangeRate';
+import { toValueList } from './batching';
 import type { EventSelection } from './eventSelection';
-import { readRates } from './repositories/exchangeRateRepository';
 import type { Database } from './schema';
 
 export interface CostSumOptions {
-  /** An expression over the tables of the selection and `budgetItem`. No sum spans two values. */
+  /** An expression over `event`. No sum spans two of its values. */
   groupKey?: RawBuilder<CostSum['groupKey']>;
+  /** Each of these events has sums of its own, in the order of its items' currencies. */
+  separateEventIds?: readonly string[];
   /** Whether a trip's total includes its activities. To add such totals, select no activity. */
   isGroupedByTrip: boolean;
 }
 
-const IS_OWN_ITEM = sql<SqlBool>`budgetItem.eventId = event.id`;
-const IS_OWN_OR_ACTIVITY_ITEM = sql<SqlBool>`budgetItem.eventId IN (
-  SELECT id FROM event AS member WHERE member.id = event.id OR member.tripId = event.id
-)`;
+/** Unconverted. Only an event with rates has `ratesJson`. */
+type CostRow = CostSum & { ratesJson: string | null };
 
 /** The id of the event or of its trip, or null if that has no rate. */
 const RATE_OWNER_ID = sql<string | null>`(
   SELECT eventId FROM exchangeRate WHERE eventId = coalesce(event.tripId, event.id)
+)`.as('rateOwnerId');
+
+const RATES_JSON = sql`(
+  SELECT json_group_array(json_object(
+    'sourceCurrency', sourceCurrency, 'sourceMinor', sourceMinor,
+    'targetCurrency', targetCurrency, 'targetMinor', targetMinor
+  ))
+  FROM exchangeRate WHERE eventId = rateOwnerId HAVING count(*) > 0
 )`;
 
-/** Selects the trips and single events that start in the range. An activity counts with its trip. */
-export function selectCountedEvents(database: Database, { firstDate, lastDate }: DateRange) {
-  return database
-    .selectFrom('event')
-    .where('event.date', '>=', firstDate)
-    .where('event.date', '<=', lastDate)
-    .where('event.tripId', 'is', null);
-}
+const ACTIVITY_MEMBERS = sql`UNION ALL
+  SELECT selectedEvent.*, activity.id FROM selectedEvent
+  CROSS JOIN event AS activity ON activity.tripId = selectedEvent.id`;
 
-/** Selects the unconverted total of each event in each group and currency. */
-function selectEventCosts(selection: EventSelection, options: CostSumOptions) {
-  return selection
-    .innerJoin('budgetItem', join =>
-      join.on(options.isGroupedByTrip ? IS_OWN_OR_ACTIVITY_ITEM : IS_OWN_ITEM),
+/**
+ * Totals each event in each currency, then adds the totals that are alike in having a budget, an
+ * actual and an overrun. An event with rates stays separate, because JavaScript converts it.
+ */
+async function readCostRows(
+  database: Database,
+  selection: EventSelection,
+  { groupKey = sql.lit(null), separateEventIds = [], isGroupedByTrip }: CostSumOptions,
+): Promise<CostRow[]> {
+  const events = selection.select([
+    'creationIndex',
+    'id',
+    'list',
+    groupKey.as('groupKey'),
+    RATE_OWNER_ID,
+  ]);
+  // CROSS JOIN fixes the loop order, so only the items of selected events are read.
+  const { rows } = await sql<CostRow>`
+    WITH selectedEvent AS MATERIALIZED ${events},
+    member AS (
+      SELECT *, id AS memberId FROM selectedEvent ${isGroupedByTrip ? ACTIVITY_MEMBERS : sql``}
+    ),
+    eventCost AS (
+      SELECT member.id, list, groupKey, rateOwnerId, currency,
+        sum(budgetMinor) AS budgetMinor, sum(actualMinor) AS actualMinor,
+        min("order") FILTER (WHERE memberId = member.id) AS firstItemOrder
+      FROM member CROSS JOIN budgetItem ON eventId = memberId
+      GROUP BY creationIndex, currency
     )
-    .select([
-      'event.id',
-      'event.list',
-      'budgetItem.currency',
-      (options.groupKey ?? sql.lit(null)).as('groupKey'),
-      RATE_OWNER_ID.as('rateOwnerId'),
-      sql<number>`sum(budgetMinor)`.as('budgetMinor'),
-      sql<number | null>`sum(actualMinor)`.as('actualMinor'),
-      sql`min(budgetItem."order") FILTER (WHERE ${IS_OWN_ITEM})`.as('firstItemOrder'),
-    ])
-    .groupBy(['event.creationIndex', 'groupKey', 'budgetItem.currency']);
+    SELECT groupKey, list, currency, ${RATES_JSON} AS ratesJson,
+      iif(rateOwnerId IS NOT NULL OR id IN ${toValueList(separateEventIds)}, id, NULL) AS eventId,
+      sum(budgetMinor) AS budgetMinor, sum(actualMinor) AS actualMinor, count(*) AS totalCount
+    FROM eventCost
+    GROUP BY groupKey, list, currency, eventId,
+      eventCost.budgetMinor = 0, eventCost.actualMinor > eventCost.budgetMinor
+    ORDER BY min(firstItemOrder) NULLS LAST, currency
+  `.execute(database);
+  return rows;
 }
 
-/** SQLite sums the events without rates. Each event with rates has its own rows. */
-function readCostRows(database: Database, selection: EventSelection, options: CostSumOptions) {
-  return database
-    .selectFrom(selectEventCosts(selection, options).as('eventCost'))
-    .select([
-      'list',
-      'currency',
-      'rateOwnerId',
-      'groupKey',
-      sql<string | null>`iif(rateOwnerId IS NULL, NULL, id)`.as('convertedEventId'),
-      sql<number>`sum(budgetMinor)`.as('budgetMinor'),
-      sql<number | null>`sum(actualMinor)`.as('actualMinor'),
-      sql<number>`count(*)`.as('totalCount'),
-    ])
-    .groupBy(['groupKey', 'list', 'currency', 'convertedEventId'])
-    .groupBy([
-      sql`eventCost.budgetMinor = 0`,
-      // NULL, for a blank actual, is a third group.
-      sql`eventCost.actualMinor > eventCost.budgetMinor`,
-    ])
-    .orderBy(sql`min(firstItemOrder) NULLS LAST`)
-    .orderBy('currency')
-    .execute();
+function convertEventRows(eventRows: readonly CostRow[]): CostSum[] {
+  const [firstRow] = eventRows;
+  if (!firstRow?.ratesJson) {
+    return [...eventRows];
+  }
+  const { groupKey, list, eventId, ratesJson } = firstRow;
+  const totals = calculateConvertedTotals(eventRows, JSON.parse(ratesJson) as RateAmounts[]);
+  return totals.map(total => ({ ...total, groupKey, list, eventId, totalCount: 1 }));
 }
 
 /**
- * Sums the converted totals of the events of `selection`. Cards, month headers, the monthly budget
- * and Insights all read it, so their figures agree. Only events with rates add rows to the result.
+ * Sums the converted totals of the events of `selection`, with one statement. Cards, month headers,
+ * the monthly budget and Insights all read it, so their figures agree.
  */
 export async function listCostSums(
   database: Database,
@@ -88,16 +97,7 @@ export async function listCostSums(
   options: CostSumOptions,
 ): Promise<CostSum[]> {
   const rows = await readCostRows(database, selection, options);
-  const getRates = await readRates(database, compact(rows.map(row => row.rateOwnerId)));
-  const rowsByEvent = groupBy(rows, row => [row.convertedEventId, row.groupKey].join());
-
-  return Object.values(rowsByEvent).flatMap((eventRows): CostSum[] => {
-    const [firstRow] = eventRows;
-    if (!firstRow?.rateOwnerId) {
-      return eventRows;
-    }
-    const { groupKey, list, rateOwnerId } = firstRow;
-    const totals = calculateConvertedTotals(eventRows, getRates(rateOwnerId));
-    return totals.map(total => ({ ...total, groupKey, list, totalCount: 1 }));
-  });
+  const [plainRows, rowsWithRates] = partition(rows, row => row.ratesJson === null);
+  const rowsByEventId = groupBy(rowsWithRates, row => String(row.eventId));
+  return [...plainRows, ...Object.values(rowsByEventId).flatMap(convertEventRows)];
 }

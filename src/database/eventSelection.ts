@@ -4,11 +4,16 @@ import { getYearRange, type LocalDate } from '../domain/dates';
 import { NO_GENRE_ID, type EventFilter } from '../domain/eventList/eventListing';
 import { isGroupedByTrip } from '../domain/eventList/tripGrouping';
 import type { SearchQuery, TagTerm } from '../domain/search';
+import { toValueList } from './batching';
 import type { Database } from './schema';
 
 export const LAST_DATE = sql<LocalDate>`coalesce(event.endDate, event.date)`;
 
 export type EventSelection = ReturnType<typeof selectEvents>;
+
+export function selectEventsById(database: Database, eventIds: readonly string[]): EventSelection {
+  return database.selectFrom('event').where('event.id', 'in', toValueList(eventIds));
+}
 
 function joinConditions(conditions: readonly Expression<SqlBool>[]) {
   return sql<SqlBool>`(${sql.join(conditions, sql` AND `)})`;

@@ -121,6 +121,10 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
       relaunchApp: launchContext,
     });
 
-    expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+    // The old state is that after a launch, which recovers the files too.
+    expect(Object.keys(outcomes)).toEqual([
+      'rejected with the old state',
+      'fulfilled with the old state',
+    ]);
   });
 });

@@ -3,7 +3,7 @@ import { launchContext } from '../support/createTestContext';
 import { createDamagedContext, readRootPageNumber } from '../support/damagedDatabase';
 import { seedEvent, stagePhoto } from '../support/seedData';
 import { FAULT_MODES } from './FaultInjector';
-import { runFaultTrials } from './faultTrials';
+import { ATOMIC_OUTCOMES, runFaultTrials } from './faultTrials';
 
 // Each test restores once for each I/O call.
 jest.setTimeout(180_000);
@@ -26,9 +26,6 @@ test.each(FAULT_MODES)(
       runOperation: context => restoreArchive(context, archivePath),
     });
 
-    expect(outcomes).toEqual({
-      'rejected with the old state': expect.any(Array),
-      'fulfilled with the new state': expect.any(Array),
-    });
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   },
 );

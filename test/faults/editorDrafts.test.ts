@@ -43,7 +43,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
         storeEditorDraft(context, { ...draft, values: { ...draft.values, notes: 'Row F' } }),
     });
 
-    expect(Object.keys(outcomes)).toEqual(['rejected with the old state']);
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
   test('a failed launch cleanup keeps the draft and its photo', async () => {
@@ -52,6 +52,9 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
       runOperation: cleanPhotoDirectories,
     });
 
-    expect(Object.keys(outcomes)).toEqual(['rejected with the old state']);
+    expect(Object.keys(outcomes)).toEqual([
+      'rejected with the old state',
+      'fulfilled with the old state',
+    ]);
   });
 });

@@ -54,8 +54,8 @@ async function runTrial<Input>(scenario: FaultScenario<Input>, fault: Fault | nu
 }
 
 /**
- * Runs the operation once for each of its I/O calls, with a fault at that call. Resolves with the
- * call indexes that led to each outcome, such as `rejected with the old state`.
+ * Runs the operation once for each of its I/O calls, with a fault at that call, and last without a
+ * fault. Resolves with the trial indexes of each outcome, such as `rejected with the old state`.
  */
 export async function runFaultTrials<Input>(
   mode: Fault['mode'],
@@ -65,11 +65,15 @@ export async function runFaultTrials<Input>(
   const completeTrial = await runTrial(scenario, null);
   const knownStates = Object.entries({ old: skippedTrial.snapshot, new: completeTrial.snapshot });
 
-  const callIndexesByOutcome: Record<string, number[]> = {};
+  const trials = [];
   for (const callIndex of range(completeTrial.callCount)) {
-    const { status, snapshot } = await runTrial(scenario, { mode, callIndex });
-    const [state] = knownStates.find(([, known]) => isEqual(known, snapshot)) ?? ['mixed'];
-    (callIndexesByOutcome[`${status} with the ${state} state`] ??= []).push(callIndex);
+    trials.push(await runTrial(scenario, { mode, callIndex }));
   }
-  return callIndexesByOutcome;
+
+  const trialIndexesByOutcome: Record<string, number[]> = {};
+  [...trials, completeTrial].forEach(({ status, snapshot }, trialIndex) => {
+    const [state] = knownStates.find(([, known]) => isEqual(known, snapshot)) ?? ['mixed'];
+    (trialIndexesByOutcome[`${status} with the ${state} state`] ??= []).push(trialIndex);
+  });
+  return trialIndexesByOutcome;
 }

@@ -30,8 +30,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
       runOperation: context => importCalendarText(context, changedText),
     });
 
-    // The commit is the last I/O call, so no fault can follow it.
-    expect(Object.keys(outcomes)).toEqual(['rejected with the old state']);
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
   test('undoing that import is atomic', async () => {

@@ -1,7 +1,7 @@
 import { migrateDatabase } from '../../src/database/migrateDatabase';
 import { createVersion1Driver } from '../support/version1Database';
 import { FAULT_MODES } from './FaultInjector';
-import { runFaultTrials } from './faultTrials';
+import { ATOMIC_OUTCOMES, runFaultTrials } from './faultTrials';
 
 // Each test migrates once for each I/O call.
 jest.setTimeout(180_000);
@@ -21,7 +21,7 @@ test.each(FAULT_MODES)(
 
     // The one call after the commit switches foreign keys on.
     expect(outcomes).toEqual({
-      'rejected with the old state': expect.any(Array),
+      ...ATOMIC_OUTCOMES,
       'rejected with the new state': [expect.any(Number)],
     });
   },

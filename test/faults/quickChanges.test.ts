@@ -56,7 +56,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
   test.each(Object.entries(TRANSACTIONS))('%s is atomic', async (_name, runOperation) => {
     const outcomes = await runFaultTrials(mode, { arrangeState: seedSeries, runOperation });
 
-    expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
   test('setting a new date is atomic', async () => {

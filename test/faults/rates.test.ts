@@ -36,12 +36,11 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, runOperation) => {
   });
 });
 
-// The commit is the last I/O call, so every fault is reported.
 test.each(FAULT_MODES)('paying a whole trip changes nothing after one %s', async mode => {
   const outcomes = await runFaultTrials(mode, {
     arrangeState: seedTripWithRate,
     runOperation: payAsBudgeted,
   });
 
-  expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+  expect(outcomes).toEqual(ATOMIC_OUTCOMES);
 });

@@ -38,8 +38,6 @@ const TRANSACTIONS = {
   tagging: (context, { eventIds }) => addSelectionTag(context, { eventIds, tagName: 'live' }),
 };
 
-const REJECTED_OUTCOMES = { 'rejected with the old state': expect.any(Array) };
-
 // Each test runs its operation once for each I/O call.
 jest.setTimeout(180_000);
 
@@ -51,7 +49,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
     async (_name, runOperation) => {
       const outcomes = await runFaultTrials(mode, { arrangeState: seedSelection, runOperation });
 
-      expect(outcomes).toEqual(REJECTED_OUTCOMES);
+      expect(outcomes).toEqual(ATOMIC_OUTCOMES);
     },
   );
 
@@ -61,7 +59,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
       runOperation: undoSelectionEdit,
     });
 
-    expect(outcomes).toEqual(REJECTED_OUTCOMES);
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
   test.each([false, true])('deleting with keepsActivities %s is atomic', async keepsActivities => {

@@ -22,7 +22,7 @@ describe.each(FAULT_MODES)('with one %s at each I/O call', mode => {
   test('adding existing events to a trip is atomic', async () => {
     const outcomes = await runFaultTrials(mode, { arrangeState, runOperation: addActivities });
 
-    expect(outcomes).toEqual({ 'rejected with the old state': expect.any(Array) });
+    expect(outcomes).toEqual(ATOMIC_OUTCOMES);
   });
 
   test('moving the dates of a trip is atomic', async () => {

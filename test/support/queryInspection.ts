@@ -32,6 +32,18 @@ export async function explainQueries(
   return steps;
 }
 
+/** The names that a query plan gives to the results of subqueries. */
+const SUBQUERY_STEP_PATTERN = /^(?:CO-ROUTINE|MATERIALIZE) (\S+)/;
+
+/** Returns the steps that read a whole stored table or index. */
+export function listTableScans(steps: readonly string[]): string[] {
+  const subqueryNames = steps.flatMap(step => SUBQUERY_STEP_PATTERN.exec(step)?.[1] ?? []);
+  return steps.filter(step => {
+    const [verb, name = ''] = step.split(' ');
+    return verb === 'SCAN' && !['json_each', 'CONSTANT', ...subqueryNames].includes(name);
+  });
+}
+
 /** Rejects each statement that starts with `sqlPrefix`, until the returned spy is restored. */
 export function failStatement(sqlDriver: SqlDriver, sqlPrefix: string) {
   const executeSql = sqlDriver.execute.bind(sqlDriver);

@@ -1,8 +1,8 @@
 import { buildBudgetItem, getBuiltInGenreId } from '../../../test/builders/events';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
-import { explainQueries } from '../../../test/support/queryInspection';
+import { explainQueries, listTableScans } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
-import { listCategoryTotals, listGenreTotals, listTagTotals } from './breakdownRepository';
+import { readBreakdowns } from './breakdownRepository';
 
 const SCOPE = { period: 2027, currency: 'JPY' };
 const CONCERT_ID = getBuiltInGenreId('Concert');
@@ -41,7 +41,9 @@ describe('breakdowns', () => {
   });
 
   test('counts an event with several tags and items once in its genre', async () => {
-    expect(await listGenreTotals(context.database, SCOPE)).toEqual([
+    const { genres } = await readBreakdowns(context.database, SCOPE);
+
+    expect(genres).toEqual([
       {
         genre: { id: CONCERT_ID, name: 'Concert', iconKey: 'music' },
         eventCount: 2,
@@ -52,38 +54,28 @@ describe('breakdowns', () => {
   });
 
   test('counts an event with several items once in each of its tags', async () => {
-    expect(await listTagTotals(context.database, SCOPE)).toMatchObject([
+    const { tags } = await readBreakdowns(context.database, SCOPE);
+
+    expect(tags).toMatchObject([
       { name: 'live', eventCount: 3, actualMinor: 11500 },
       { name: 'friends', eventCount: 1, actualMinor: 10000 },
     ]);
   });
 
   test('lists only the categories with spending in the currency', async () => {
-    expect(await listCategoryTotals(context.database, SCOPE)).toEqual([
+    const { categories } = await readBreakdowns(context.database, SCOPE);
+
+    expect(categories).toEqual([
       { category: 'ticket', actualMinor: 8500 },
       { category: 'food', actualMinor: 3000 },
     ]);
   });
 
-  test.each([listGenreTotals, listTagTotals, listCategoryTotals])(
-    '%p reads no rows outside the period',
-    async listTotals => {
-      const steps = await explainQueries(context.sqlDriver, () =>
-        listTotals(context.database, SCOPE),
-      );
+  test('reads no rows outside the period', async () => {
+    const steps = await explainQueries(context.sqlDriver, () =>
+      readBreakdowns(context.database, SCOPE),
+    );
 
-      expect(steps.join('\n')).not.toMatch(/^SCAN (event|eventTag|budgetItem)\b/m);
-    },
-  );
-
-  test.each([listGenreTotals, listTagTotals, listCategoryTotals])(
-    '%p reads no rate outside the period',
-    async listTotals => {
-      const steps = await explainQueries(context.sqlDriver, () =>
-        listTotals(context.database, SCOPE),
-      );
-
-      expect(steps.join('\n')).not.toMatch(/^SCAN exchangeRate\b/m);
-    },
-  );
+    expect(listTableScans(steps)).toEqual([]);
+  });
 });

@@ -1,92 +1,103 @@
 import { groupBy, orderBy, sumBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
 import { BUDGET_CATEGORIES } from '../../domain/budget/budgetItem';
 import { convertAmount } from '../../domain/budget/conversion';
-import {
-  getPeriodRange,
-  type CategoryTotals,
-  type GenreTotals,
-  type GroupSpending,
-  type InsightsPeriod,
-  type InsightsScope,
-  type TagTotals,
-} from '../../domain/insights/insights';
-import { selectCountedEvents } from '../eventCosts';
-import type { EventSelection } from '../eventSelection';
+import type { RateAmounts } from '../../domain/budget/exchangeRate';
+import type { GroupSpending, Insights, InsightsScope } from '../../domain/insights/insights';
+import { selectWentEvents } from '../periodSelection';
 import type { Database } from '../schema';
 
 // A breakdown uses each event's own items and needs no verdict. It is therefore a plain sum of one
-// currency, corrected by the few items that a rate converts.
+// currency, corrected by the few items that a rate converts. In both statements, the three
+// breakdowns share one pass over the events, and CROSS JOIN fixes the loop order.
 
-/** Selects the Went events of `period`, with the activities of its trips on any date. */
-export function selectWentEvents(database: Database, period: InsightsPeriod) {
-  if (period === 'allTime') {
-    return database.selectFrom('event').where('list', '=', 'went');
-  }
-  const events = selectCountedEvents(database, getPeriodRange(period)).where('list', '=', 'went');
-  const activities = database.selectFrom('event').where('tripId', 'in', events.select('id'));
-  const rowIds = events.select('creationIndex').unionAll(activities.select('creationIndex'));
-  return database.selectFrom('event').where('event.creationIndex', 'in', rowIds);
+interface GroupAmount {
+  dimension: 'genre' | 'tag' | 'category';
+  /** The id of a genre or a tag, or a category. Null for the events without a genre. */
+  groupKey: string | null;
+  actualMinor: number;
 }
 
-/**
- * Selects the event count, and the unconverted spending. The caller adds the grouping.
- * `wentEvent` is materialized, so that an event's items are summed once for all its tags.
- */
-function selectGroupTotals(database: Database, { period, currency }: InsightsScope) {
+interface PlainGroupTotals extends GroupAmount {
+  eventCount: number;
+  name: string | null;
+  iconKey: string | null;
+}
+
+/** Lists each group's unconverted spending. The group with the most events is first. */
+async function readPlainTotals(database: Database, { period, currency }: InsightsScope) {
   const eventActual = sql`(
-    SELECT sum(actualMinor) FROM budgetItem
-    WHERE budgetItem.eventId = event.id AND currency = ${currency}
-  )`;
-  const eventActuals = selectWentEvents(database, period).select([
-    'id',
-    'genreId',
-    eventActual.as('eventActualMinor'),
-  ]);
-  return database
-    .with(
-      cte => cte('wentEvent').materialized(),
-      () => eventActuals,
+    SELECT sum(actualMinor) FROM budgetItem WHERE eventId = event.id AND currency = ${currency}
+  )`.as('eventActualMinor');
+  const events = selectWentEvents(database, period).select(['id', 'genreId', eventActual]);
+  const { rows } = await sql<PlainGroupTotals>`
+    WITH wentEvent AS MATERIALIZED ${events},
+    groupTotals (dimension, groupKey, eventCount, actualMinor) AS (
+      SELECT 'genre', genreId, count(*), sum(eventActualMinor) FROM wentEvent GROUP BY genreId
+      UNION ALL
+      SELECT 'tag', tagId, count(*), sum(eventActualMinor)
+      FROM wentEvent CROSS JOIN eventTag ON eventId = wentEvent.id GROUP BY tagId
+      UNION ALL
+      SELECT 'category', category, 0, sum(actualMinor)
+      FROM wentEvent CROSS JOIN budgetItem ON eventId = wentEvent.id
+      WHERE eventActualMinor > 0 AND currency = ${currency} GROUP BY category
     )
-    .selectFrom('wentEvent')
-    .select([
-      sql<number>`count(*)`.as('eventCount'),
-      sql<number>`coalesce(sum(eventActualMinor), 0)`.as('actualMinor'),
-    ])
-    .orderBy('eventCount', 'desc');
+    SELECT dimension, groupKey, eventCount, coalesce(actualMinor, 0) AS actualMinor,
+      coalesce(genre.name, tag.name) AS name, iconKey
+    FROM groupTotals
+    LEFT JOIN genre ON dimension = 'genre' AND genre.id = groupKey
+    LEFT JOIN tag ON dimension = 'tag' AND tag.id = groupKey
+    ORDER BY eventCount DESC, coalesce(genre.name, tag.nameKey)
+  `.execute(database);
+  return rows;
+}
+
+/** Lists each event's spending in each group, where a rate converts it from or to `currency`. */
+async function readConvertedAmounts(database: Database, { period, currency }: InsightsScope) {
+  const events = selectWentEvents(database, period).select(['id', 'genreId', 'tripId']);
+  const { rows } = await sql<GroupAmount & RateAmounts>`
+    WITH item AS MATERIALIZED (
+      SELECT wentEvent.id, genreId, category, actualMinor,
+        sourceCurrency, sourceMinor, targetCurrency, targetMinor
+      FROM ${events} AS wentEvent
+      CROSS JOIN exchangeRate ON exchangeRate.eventId = coalesce(tripId, wentEvent.id)
+      CROSS JOIN budgetItem ON budgetItem.eventId = wentEvent.id AND currency = sourceCurrency
+      WHERE actualMinor > 0 AND ${currency} IN (sourceCurrency, targetCurrency)
+    )
+    SELECT dimension, groupKey, sum(actualMinor) AS actualMinor,
+      sourceCurrency, sourceMinor, targetCurrency, targetMinor
+    FROM (
+      SELECT 'genre' AS dimension, genreId AS groupKey, * FROM item
+      UNION ALL SELECT 'tag', tagId, item.* FROM item CROSS JOIN eventTag ON eventId = item.id
+      UNION ALL SELECT 'category', category, * FROM item
+    )
+    GROUP BY id, dimension, groupKey, sourceCurrency
+  `.execute(database);
+  return rows;
+}
+
+function getGroupId({ dimension, groupKey }: GroupAmount): string {
+  return `${dimension} ${groupKey}`;
 }
 
 /** Resolves with a function that applies the rates from and to `currency` to a group's plain sum. */
 async function readConversions(
-  selection: EventSelection,
-  groupKey: RawBuilder<string | null>,
-  currency: string,
-): Promise<(key: string | null, actualMinor: number) => GroupSpending> {
-  // crossJoin fixes the loop order, so only an event with a rate has its items read.
-  const totals = await selection
-    .crossJoin('exchangeRate')
-    .crossJoin('budgetItem')
-    .where('exchangeRate.eventId', '=', sql<string>`coalesce(event.tripId, event.id)`)
-    .whereRef('budgetItem.eventId', '=', 'event.id')
-    .whereRef('currency', '=', 'sourceCurrency')
-    .where('actualMinor', '>', 0)
-    .select(['sourceCurrency', 'sourceMinor', 'targetCurrency', 'targetMinor'])
-    .select([groupKey.as('groupKey'), sql<number>`sum(actualMinor)`.as('actualMinor')])
-    .groupBy(['event.id', 'groupKey', 'sourceCurrency'])
-    .execute();
-  const totalsByKey = groupBy(totals, total => String(total.groupKey));
+  database: Database,
+  scope: InsightsScope,
+): Promise<(plainSum: GroupAmount) => GroupSpending> {
+  const amountsByGroupId = groupBy(await readConvertedAmounts(database, scope), getGroupId);
 
-  return (key, actualMinor) => {
-    const groupTotals = totalsByKey[String(key)] ?? [];
-    const outgoingTotals = groupTotals.filter(total => total.sourceCurrency === currency);
-    const incomingTotals = groupTotals.filter(total => total.targetCurrency === currency);
+  return plainSum => {
+    const amounts = amountsByGroupId[getGroupId(plainSum)] ?? [];
+    const outgoingAmounts = amounts.filter(amount => amount.sourceCurrency === scope.currency);
+    const incomingAmounts = amounts.filter(amount => amount.targetCurrency === scope.currency);
     return {
       actualMinor:
-        actualMinor -
-        sumBy(outgoingTotals, total => total.actualMinor) +
-        sumBy(incomingTotals, total => convertAmount(total.actualMinor, total)),
-      ...(incomingTotals.length > 0 && { isActualConverted: true }),
+        plainSum.actualMinor -
+        sumBy(outgoingAmounts, amount => amount.actualMinor) +
+        sumBy(incomingAmounts, amount => convertAmount(amount.actualMinor, amount)),
+      ...(incomingAmounts.length > 0 && { isActualConverted: true }),
     };
   };
 }
@@ -96,64 +107,38 @@ function sortBySpending<Group extends GroupSpending>(groups: readonly Group[]): 
   return orderBy(groups, ['actualMinor'], ['desc']);
 }
 
-export async function listGenreTotals(
+/** An event counts in full toward each of its tags. A category without spending is omitted. */
+export async function readBreakdowns(
   database: Database,
   scope: InsightsScope,
-): Promise<GenreTotals[]> {
-  const rows = await selectGroupTotals(database, scope)
-    .leftJoin('genre', 'genre.id', 'genreId')
-    .select(['genre.id', 'name', 'iconKey'])
-    .groupBy('genre.id')
-    .orderBy('name')
-    .execute();
-  const events = selectWentEvents(database, scope.period);
-  const convertSpending = await readConversions(events, sql`genreId`, scope.currency);
-  return sortBySpending(
-    rows.map(({ id, name, iconKey, eventCount, actualMinor }) => ({
+): Promise<Pick<Insights, 'genres' | 'tags' | 'categories'>> {
+  const rows = await readPlainTotals(database, scope);
+  const convertSpending = await readConversions(database, scope);
+  const { genre = [], tag = [], category = [] } = groupBy(rows, row => row.dimension);
+
+  const genres = genre.map(row => {
+    const { groupKey: id, name, iconKey, eventCount } = row;
+    return {
       genre: id && name && iconKey ? { id, name, iconKey } : null,
       eventCount,
-      ...convertSpending(id, actualMinor),
-    })),
-  );
-}
-
-/** An event counts in full toward each of its tags. */
-export async function listTagTotals(
-  database: Database,
-  scope: InsightsScope,
-): Promise<TagTotals[]> {
-  const tags = await selectGroupTotals(database, scope)
-    .innerJoin('eventTag', 'eventId', 'wentEvent.id')
-    .innerJoin('tag', 'tag.id', 'tagId')
-    .select(['tag.id', 'name'])
-    .groupBy('tag.id')
-    .orderBy('nameKey')
-    .execute();
-  const events = selectWentEvents(database, scope.period).innerJoin(
-    'eventTag',
-    'eventTag.eventId',
-    'event.id',
-  );
-  const convertSpending = await readConversions(events, sql`tagId`, scope.currency);
-  return sortBySpending(tags.map(tag => ({ ...tag, ...convertSpending(tag.id, tag.actualMinor) })));
-}
-
-/** Lists the categories with spending, the highest first. */
-export async function listCategoryTotals(
-  database: Database,
-  { period, currency }: InsightsScope,
-): Promise<CategoryTotals[]> {
-  const events = selectWentEvents(database, period);
-  const rows = await events
-    .innerJoin('budgetItem', 'eventId', 'event.id')
-    .where('currency', '=', currency)
-    .select(['category', sql<number | null>`sum(actualMinor)`.as('actualMinor')])
-    .groupBy('category')
-    .execute();
-  const convertSpending = await readConversions(events, sql`category`, currency);
-  const totals = BUDGET_CATEGORIES.map(category => {
-    const actualMinor = rows.find(row => row.category === category)?.actualMinor ?? 0;
-    return { category, ...convertSpending(category, actualMinor) };
+      ...convertSpending(row),
+    };
   });
-  return sortBySpending(totals.filter(total => total.actualMinor > 0));
+  const tags = tag.flatMap(row => {
+    const { groupKey: id, name, eventCount } = row;
+    return id && name ? { id, name, eventCount, ...convertSpending(row) } : [];
+  });
+  // A category has no row if all its spending is in other currencies.
+  const categories = BUDGET_CATEGORIES.map(groupKey => {
+    const actualMinor = category.find(row => row.groupKey === groupKey)?.actualMinor ?? 0;
+    return {
+      category: groupKey,
+      ...convertSpending({ dimension: 'category', groupKey, actualMinor }),
+    };
+  });
+  return {
+    genres: sortBySpending(genres),
+    tags: sortBySpending(tags),
+    categories: sortBySpending(categories.filter(total => total.actualMinor > 0)),
+  };
 }

@@ -6,7 +6,11 @@ import {
   readListedTitles,
   seedNumberedEvents,
 } from '../../../test/support/eventListing';
-import { explainQueries, recordStatements } from '../../../test/support/queryInspection';
+import {
+  explainQueries,
+  listTableScans,
+  recordStatements,
+} from '../../../test/support/queryInspection';
 import { editEvent, seedEvent } from '../../../test/support/seedData';
 import { findEventLocation, getEventPage, listGenresInUse } from './eventListRepository';
 import { deleteEvents } from './eventWriteRepository';
@@ -112,7 +116,7 @@ describe('paging', () => {
     expect(page.events).toEqual([]);
   });
 
-  test.each([1, 30])('reads a first page of %i events with four queries', async eventCount => {
+  test.each([1, 30])('reads a first page of %i events with three queries', async eventCount => {
     await seedNumberedEvents(context, eventCount, index => ({
       date: `${1990 + index}-01-01`,
       tagNames: ['live'],
@@ -123,7 +127,7 @@ describe('paging', () => {
       getEventPage(context.database, buildFilter()),
     );
 
-    expect(statements).toHaveLength(4);
+    expect(statements).toHaveLength(3);
   });
 });
 
@@ -145,8 +149,7 @@ describe('query plans', () => {
     );
 
     expect(steps).toContain(`SEARCH event USING INDEX ${index}`);
-    // eventCost is the result of a subquery, not a table.
-    expect(steps.filter(step => /^SCAN (?!settings|json_each|eventCost)/.test(step))).toEqual([]);
+    expect(listTableScans(steps)).toEqual([]);
   });
 });
 

@@ -14,7 +14,8 @@ import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
 import type { Genre } from '../../domain/genres/genre';
 import type { ListLayout } from '../../domain/settings/settings';
 import { collapseSeries } from '../collapseSeries';
-import { selectEvents, type EventSelection } from '../eventSelection';
+import { listCostSums } from '../eventCosts';
+import { selectEvents, selectEventsById, type EventSelection } from '../eventSelection';
 import {
   CURSOR_COLUMNS,
   readAfterCursor,
@@ -23,10 +24,10 @@ import {
   type EventCursor,
 } from '../eventSorting';
 import type { Database } from '../schema';
-import { listEventSummaries } from './eventSummaryRepository';
+import { readSummaryRows, toEventSummaries } from './eventSummaryRepository';
 import { getEventTiles } from './eventTileRepository';
 import { GENRE_EVENT_COUNT } from './genreRepository';
-import { listMonthSummaries } from './monthSummaryRepository';
+import { listMonthEvents, MONTH, toMonthSummaries } from './monthSummaryRepository';
 import { getSettings } from './settingsRepository';
 
 export const PAGE_SIZE = 30;
@@ -86,32 +87,42 @@ export async function getEventPage(
     collapseDate = null,
     layout = 'cards',
   } = options;
-  const { selection, hiddenDatesByEventId } = await collapseSeries(
-    database,
-    selectEvents(database, filter),
-    collapseDate,
-  );
+  const emptyPage = { order, events: [], months: [], nextPrecedingEventId: null };
+  const matches = selectEvents(database, filter);
+  const { selection, hiddenDatesByEventId } = await collapseSeries(database, matches, collapseDate);
   const cursor = precedingEventId === null ? null : await findCursor(selection, precedingEventId);
   if (precedingEventId !== null && cursor === null) {
-    return { order, events: [], months: [], nextPrecedingEventId: null };
+    return emptyPage;
   }
 
-  const events = await readAfterCursor(
+  const isGrouped = isGroupedByTrip(filter);
+  const rows = await readAfterCursor(
     selection,
     { sortKey: SORT_KEYS[order], cursor, limit: pageSize },
-    range => listEventSummaries(database, range, { isGroupedByTrip: isGroupedByTrip(filter) }),
+    range => readSummaryRows(range, isGrouped),
   );
-  const tiles = layout === 'grid' ? await getEventTiles(database, selection, events) : null;
-  const months = order === 'custom' ? [] : events.map(getEventMonth);
+  if (rows.length === 0) {
+    return emptyPage;
+  }
+  const eventIds = rows.map(row => row.id);
+  const months =
+    order === 'custom' ? [] : await listMonthEvents(database, matches, rows.map(getEventMonth));
+  const monthEventIds = months.flatMap(month => month.eventIds);
+  const sums = await listCostSums(
+    database,
+    selectEventsById(database, order === 'custom' ? eventIds : monthEventIds),
+    { groupKey: MONTH, separateEventIds: eventIds, isGroupedByTrip: isGrouped },
+  );
+  const tiles = layout === 'grid' ? await getEventTiles(database, eventIds, monthEventIds) : null;
   return {
     order,
-    events: events.map(event => ({
+    events: toEventSummaries(rows, sums).map(event => ({
       ...event,
       hiddenDates: hiddenDatesByEventId.get(event.id),
       tile: tiles?.get(event.id),
     })),
-    months: await listMonthSummaries(database, filter, months),
-    nextPrecedingEventId: events[pageSize - 1]?.id ?? null,
+    months: toMonthSummaries(months, sums),
+    nextPrecedingEventId: eventIds[pageSize - 1] ?? null,
   };
 }
 

@@ -5,6 +5,7 @@ import type { EventDetails } from '../../domain/events/eventDraft';
 import { isOccurrence, type SavedEvent, type Series } from '../../domain/recurrence/series';
 import { toValueList } from '../batching';
 import { ACTIVITY_COUNT, decodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
+import { selectEventsById } from '../eventSelection';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 import { indexByEvent, readEventItems } from './childRepository';
@@ -18,10 +19,8 @@ export async function listEventRecords(
   database: Database,
   eventIds: readonly string[],
 ): Promise<EventRecord[]> {
-  const idList = toValueList(eventIds);
-  const events = await sortEvents(database.selectFrom('event'), SORT_KEYS.dateAscending)
+  const events = await sortEvents(selectEventsById(database, eventIds), SORT_KEYS.dateAscending)
     .select(['id', ...RECORD_COLUMNS, ACTIVITY_COUNT])
-    .where('id', 'in', idList)
     .execute();
   if (events.length === 0) {
     return [];
@@ -31,7 +30,7 @@ export async function listEventRecords(
       .selectFrom('eventTag')
       .innerJoin('tag', 'tag.id', 'eventTag.tagId')
       .select(['eventId', 'order', 'name'])
-      .where('eventId', 'in', idList)
+      .where('eventId', 'in', toValueList(eventIds))
       .orderBy('order')
       .execute(),
     readEventItems(database, eventIds),

@@ -2,13 +2,13 @@ import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { calculateCostTotals } from '../../domain/budget/costs';
+import type { CostSum } from '../../domain/budget/costSums';
 import type { LocalDate } from '../../domain/dates';
 import type { EventSummary } from '../../domain/eventList/eventListing';
 import { isDated, type Dated } from '../../domain/events/eventDates';
-import { toValueList } from '../batching';
-import { ACTIVITY_COUNT, TRIP_TITLE } from '../eventColumns';
+import { ACTIVITY_COUNT, COVER_THUMBNAIL_URI, TRIP_TITLE } from '../eventColumns';
 import { listCostSums } from '../eventCosts';
-import type { EventSelection } from '../eventSelection';
+import { selectEventsById, type EventSelection } from '../eventSelection';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database } from '../schema';
 import { buildChecklistSummaryJson, parseChecklistSummary } from './checklistRepository';
@@ -21,9 +21,7 @@ const JOINED_COLUMNS = [
     SELECT name FROM eventTag JOIN tag ON tag.id = tagId
     WHERE eventId = event.id ORDER BY "order" LIMIT 1
   )`.as('firstTagName'),
-  sql<string | null>`(
-    SELECT thumbnailUri FROM photo WHERE eventId = event.id ORDER BY "order" LIMIT 1
-  )`.as('thumbnailUri'),
+  COVER_THUMBNAIL_URI.as('thumbnailUri'),
   sql<number>`EXISTS (
     SELECT 1 FROM recurrence
     WHERE recurrence.id = event.recurrenceId AND finalEventId IS NOT event.id
@@ -32,33 +30,43 @@ const JOINED_COLUMNS = [
   TRIP_TITLE,
 ] as const;
 
-/** Reads the events of `selection`, in its order, with at most three queries. */
+/** Reads the events of `selection` in its order, without their costs. */
+export function readSummaryRows(selection: EventSelection, isGroupedByTrip: boolean) {
+  return selection
+    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate', 'tripId'])
+    .select([...JOINED_COLUMNS, buildChecklistSummaryJson(isGroupedByTrip).as('checklist')])
+    .execute();
+}
+
+/** `sums` has the events of `rows` as its `separateEventIds`. */
+export function toEventSummaries(
+  rows: Awaited<ReturnType<typeof readSummaryRows>>,
+  sums: readonly CostSum[],
+): EventSummary[] {
+  const sumsByEventId = groupBy(sums, sum => String(sum.eventId));
+  return rows.map(row => ({
+    ...row,
+    isRepeating: Boolean(row.isRepeating),
+    checklist: parseChecklistSummary(row.checklist),
+    costTotals: calculateCostTotals(sumsByEventId[row.id] ?? []),
+  }));
+}
+
+/** Reads the events of `selection` in its order. A trip's totals include its activities. */
 export async function listEventSummaries(
   database: Database,
   selection: EventSelection,
-  { isGroupedByTrip = true } = {},
 ): Promise<EventSummary[]> {
-  const events = await selection
-    .select(['id', 'title', 'list', 'date', 'startTime', 'endDate', 'tripId'])
-    .select(JOINED_COLUMNS)
-    .select(buildChecklistSummaryJson(isGroupedByTrip).as('checklist'))
-    .execute();
-  if (events.length === 0) {
+  const rows = await readSummaryRows(selection, true);
+  if (rows.length === 0) {
     return [];
   }
-  const eventIds = toValueList(events.map(event => event.id));
-  const listedEvents = database.selectFrom('event').where('event.id', 'in', eventIds);
-  const costs = await listCostSums(database, listedEvents, {
-    groupKey: sql<string>`event.id`,
-    isGroupedByTrip,
+  const eventIds = rows.map(row => row.id);
+  const sums = await listCostSums(database, selectEventsById(database, eventIds), {
+    separateEventIds: eventIds,
+    isGroupedByTrip: true,
   });
-  const costsByEventId = groupBy(costs, cost => String(cost.groupKey));
-  return events.map(event => ({
-    ...event,
-    isRepeating: Boolean(event.isRepeating),
-    checklist: parseChecklistSummary(event.checklist),
-    costTotals: calculateCostTotals(costsByEventId[event.id] ?? []),
-  }));
+  return toEventSummaries(rows, sums);
 }
 
 /**

@@ -1,16 +1,10 @@
-import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import {
-  getEventMonth,
-  type EventSummary,
-  type EventTile,
-} from '../../domain/eventList/eventListing';
-import { toValueList } from '../batching';
-import type { EventSelection } from '../eventSelection';
+import type { EventTile } from '../../domain/eventList/eventListing';
+import { selectEventsById } from '../eventSelection';
 import { buildOrderTerms, SORT_KEYS } from '../eventSorting';
 import type { Database } from '../schema';
-import { MONTH, selectMonths } from './monthSummaryRepository';
+import { MONTH } from './monthSummaryRepository';
 
 /** A trip's count includes the photos of its activities. */
 const PHOTO_COUNT = sql`(SELECT count(*) FROM photo WHERE eventId = event.id) + (
@@ -33,16 +27,15 @@ const COVER_ID = sql<string>`coalesce(
 )`;
 
 function listCovers(database: Database, eventIds: readonly string[]) {
-  return database
-    .selectFrom('event')
+  return selectEventsById(database, eventIds)
     .innerJoin('photo as cover', join => join.on('cover.id', '=', COVER_ID))
     .select(['event.id as eventId', 'cover.id', 'fileUri', 'thumbnailUri', 'width', 'height'])
-    .where('event.id', 'in', toValueList(eventIds))
     .execute();
 }
 
 /** Lists each month's event with the most photos, and the latest one among equals. */
-function listFeaturedEvents(database: Database, selection: EventSelection) {
+function listFeaturedEvents(database: Database, eventIds: readonly string[]) {
+  const selection = selectEventsById(database, eventIds);
   return database
     .selectFrom(selection.select(['id', RANK_IN_MONTH.as('monthRank')]).as('rankedEvent'))
     .select('id')
@@ -50,16 +43,14 @@ function listFeaturedEvents(database: Database, selection: EventSelection) {
     .execute();
 }
 
-/** Maps the ids of `events` to their tiles. A month is ranked whole, so no later page changes one. */
+/** `monthEventIds` has every event of the months of `eventIds`, so no later page changes a tile. */
 export async function getEventTiles(
   database: Database,
-  selection: EventSelection,
-  events: readonly EventSummary[],
+  eventIds: readonly string[],
+  monthEventIds: readonly string[],
 ): Promise<Map<string, EventTile>> {
-  const monthSelection = selectMonths(selection, compact(events.map(getEventMonth)));
-  const featuredEvents = await listFeaturedEvents(database, monthSelection);
+  const featuredEvents = await listFeaturedEvents(database, monthEventIds);
   const featuredIds = new Set(featuredEvents.map(event => event.id));
-  const eventIds = events.map(event => event.id);
 
   const tiles = new Map<string, EventTile>(
     eventIds.map(id => [id, { cover: null, isLarge: false }]),

@@ -4,8 +4,9 @@ import type { Insertable } from 'kysely';
 import { ITEM_TABLE_NAMES } from '../../domain/events/childTables';
 import type { EventList, EventRecord } from '../../domain/events/event';
 import { planTripChanges } from '../../domain/trips/planTripChanges';
-import { splitIntoBatches, toValueList } from '../batching';
+import { insertRows, splitIntoBatches, toValueList } from '../batching';
 import { encodeEventColumns, RECORD_COLUMNS } from '../eventColumns';
+import { selectEventsById } from '../eventSelection';
 import type { Database, EventTable } from '../schema';
 import { deleteChildRows, insertChildRows } from './childRepository';
 import { recordUnbackedChange } from './settingsRepository';
@@ -28,10 +29,11 @@ export async function writeEvents(
   await recordUnbackedChange(transaction, currentTime);
   const plannedEvents = planTripChanges(events, await readSavedTrips(transaction, events));
   for (const batch of splitIntoBatches(plannedEvents)) {
-    const savedRows = await transaction
-      .selectFrom('event')
+    const savedRows = await selectEventsById(
+      transaction,
+      batch.map(event => event.id),
+    )
       .select(['id', 'list', 'sortOrder'])
-      .where('id', 'in', toValueList(batch.map(event => event.id)))
       .execute();
     await upsertEventRows(transaction, batch, savedRows, currentTime.toISOString());
     if (savedRows.length > 0) {
@@ -68,32 +70,19 @@ async function upsertEventRows(
   timestamp: string,
 ): Promise<void> {
   const savedRowsById = new Map(savedRows.map(row => [row.id, row]));
-  const maxSortOrders = {
-    went: await getMaxSortOrder(transaction, 'went'),
-    want: await getMaxSortOrder(transaction, 'want'),
-  };
-  const rows = events.map(event => {
-    const savedRow = savedRowsById.get(event.id);
-    if (savedRow?.list === event.list) {
-      return toEventRow(event, savedRow.sortOrder, timestamp);
+  const maxSortOrders: Partial<Record<EventList, number>> = {};
+  const rows: Insertable<EventTable>[] = [];
+  for (const event of events) {
+    const { id, list } = event;
+    const savedRow = savedRowsById.get(id);
+    if (savedRow?.list === list) {
+      rows.push(toEventRow(event, savedRow.sortOrder, timestamp));
+    } else {
+      maxSortOrders[list] = (maxSortOrders[list] ?? (await getMaxSortOrder(transaction, list))) + 1;
+      rows.push(toEventRow(event, maxSortOrders[list], timestamp));
     }
-    maxSortOrders[event.list] += 1;
-    return toEventRow(event, maxSortOrders[event.list], timestamp);
-  });
-
-  await transaction
-    .insertInto('event')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict
-        .column('id')
-        .doUpdateSet(builder =>
-          Object.fromEntries(
-            UPDATED_COLUMNS.map(column => [column, builder.ref(`excluded.${column}`)]),
-          ),
-        ),
-    )
-    .execute();
+  }
+  await insertRows(transaction, 'event', rows, UPDATED_COLUMNS);
 }
 
 function toEventRow(

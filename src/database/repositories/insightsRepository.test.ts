@@ -1,6 +1,6 @@
 import { buildBudgetItem } from '../../../test/builders/events';
 import { createTestContext } from '../../../test/support/createTestContext';
-import { explainQueries } from '../../../test/support/queryInspection';
+import { explainQueries, listTableScans } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 import { readPeriodCosts } from './insightsRepository';
 
@@ -26,6 +26,6 @@ describe('readPeriodCosts', () => {
       readPeriodCosts(context.database, 2027),
     );
 
-    expect(steps.join('\n')).not.toMatch(/^SCAN (event|member|budgetItem|exchangeRate)\b/m);
+    expect(listTableScans(steps)).toEqual([]);
   });
 });

@@ -6,7 +6,8 @@ import {
   type YearUsage,
 } from '../../domain/insights/insights';
 import type { PeriodCosts } from '../../domain/insights/periodCosts';
-import { listCostSums, selectCountedEvents } from '../eventCosts';
+import { listCostSums } from '../eventCosts';
+import { selectCountedEvents } from '../periodSelection';
 import type { Database } from '../schema';
 
 const EVENT_YEAR = sql<number>`CAST(substr(date, 1, 4) AS INTEGER)`;

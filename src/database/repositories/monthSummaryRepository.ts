@@ -1,70 +1,56 @@
-import { compact, uniq } from 'es-toolkit';
-import { sql } from 'kysely';
+import { compact, groupBy, uniq } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
 
-import { calculateListTotals } from '../../domain/budget/costSums';
-import type { LocalDate, YearMonth } from '../../domain/dates';
-import type { EventFilter, MonthSummary } from '../../domain/eventList/eventListing';
-import { isGroupedByTrip } from '../../domain/eventList/tripGrouping';
+import { calculateListTotals, type CostSum } from '../../domain/budget/costSums';
+import type { YearMonth } from '../../domain/dates';
+import type { MonthSummary } from '../../domain/eventList/eventListing';
 import { toValueList } from '../batching';
-import { listCostSums } from '../eventCosts';
-import { selectEvents, type EventSelection } from '../eventSelection';
+import type { EventSelection } from '../eventSelection';
 import type { Database } from '../schema';
 
-export const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`;
-const EVENT_COUNT = sql<number>`count(*)`.as('eventCount');
-const EVENT_IDS_JSON = sql<string>`json_group_array(event.id)`.as('eventIdsJson');
+export interface MonthEvents {
+  /** Null for the Someday events. */
+  month: YearMonth | null;
+  eventIds: string[];
+}
 
-async function summarizeByMonth(
+export const MONTH = sql<YearMonth | null>`substr(date, 1, 7)`;
+
+const EVENT_IDS_JSON = sql<string>`json_group_array(event.id)`.as('eventIdsJson');
+const IS_IN_MONTH = sql<SqlBool>`date BETWEEN month.value || '-01' AND month.value || '-31'`;
+
+/**
+ * Lists the events of `selection` in each of `months`. The matches of a search can be years apart,
+ * so each month is its own index range.
+ */
+export async function listMonthEvents(
   database: Database,
   selection: EventSelection,
-  filter: EventFilter,
-): Promise<MonthSummary[]> {
-  const counts = await selection
-    .select([MONTH.as('month'), EVENT_COUNT, EVENT_IDS_JSON])
-    .groupBy('month')
-    .execute();
-  // Selecting by id saves a second scan of the months, which a search would otherwise need.
-  const eventIds = counts.flatMap(count => JSON.parse(count.eventIdsJson) as string[]);
-  const countedEvents = database.selectFrom('event').where('event.id', 'in', toValueList(eventIds));
-  const sums = await listCostSums(database, countedEvents, {
-    groupKey: MONTH,
-    isGroupedByTrip: isGroupedByTrip(filter),
-  });
-
-  return counts.map(({ month, eventCount }) => ({
-    month,
-    eventCount,
-    totals: calculateListTotals(sums.filter(sum => sum.groupKey === month)),
+  months: readonly (YearMonth | null)[],
+): Promise<MonthEvents[]> {
+  const eventIds = selection.select(EVENT_IDS_JSON);
+  const somedayRow = months.includes(null)
+    ? sql`UNION ALL SELECT NULL, ${eventIds.where('date', 'is', null)}`
+    : sql``;
+  const { rows } = await sql<{ month: YearMonth | null; eventIdsJson: string }>`
+    SELECT month.value AS month, ${eventIds.where(IS_IN_MONTH)} AS eventIdsJson
+    FROM ${toValueList(uniq(compact(months)).sort())} AS month ${somedayRow}
+  `.execute(database);
+  return rows.map(row => ({
+    month: row.month,
+    eventIds: JSON.parse(row.eventIdsJson) as string[],
   }));
 }
 
-/** The matches of a search can be years apart, so each month is its own index range. */
-export function selectMonths(
-  selection: EventSelection,
-  months: readonly YearMonth[],
-): EventSelection {
-  // CROSS JOIN fixes the loop order. SQLite would otherwise read every event.
-  const eventDates = sql<LocalDate>`(
-    SELECT date FROM ${toValueList(uniq(months))} CROSS JOIN event
-    WHERE date BETWEEN value || '-01' AND value || '-31'
-  )`;
-  return selection.where('event.date', 'in', eventDates);
-}
-
-/** Summarizes each of `months` whole. A null month stands for the Someday events. */
-export async function listMonthSummaries(
-  database: Database,
-  filter: EventFilter,
-  months: readonly (YearMonth | null)[],
-): Promise<MonthSummary[]> {
-  const selection = selectEvents(database, filter);
-  const datedMonths = compact(months);
-  const ranges = compact([
-    datedMonths.length > 0 && selectMonths(selection, datedMonths),
-    months.includes(null) && selection.where('date', 'is', null),
-  ]);
-  const summaries = await Promise.all(
-    ranges.map(range => summarizeByMonth(database, range, filter)),
-  );
-  return summaries.flat();
+/** `sums` covers the events of `months`, and has `MONTH` as its `groupKey`. */
+export function toMonthSummaries(
+  months: readonly MonthEvents[],
+  sums: readonly CostSum[],
+): MonthSummary[] {
+  const sumsByMonth = groupBy(sums, sum => String(sum.groupKey));
+  return months.map(({ month, eventIds }) => ({
+    month,
+    eventCount: eventIds.length,
+    totals: calculateListTotals(sumsByMonth[String(month)] ?? []),
+  }));
 }

@@ -1,6 +1,6 @@
 import { buildBudgetItem } from '../../../test/builders/events';
 import { createTestContext } from '../../../test/support/createTestContext';
-import { explainQueries } from '../../../test/support/queryInspection';
+import { explainQueries, listTableScans } from '../../../test/support/queryInspection';
 import { seedRate, seedTwoCurrencyTrip } from '../../../test/support/rates';
 import { seedEvent } from '../../../test/support/seedData';
 import { getMonthlyBudgetUsage } from './monthlyBudgetRepository';
@@ -84,5 +84,5 @@ test('names an amount that has no rate', async () => {
 test('scans no table', async () => {
   const steps = await explainQueries(context.sqlDriver, readUsage);
 
-  expect(steps.join('\n')).not.toMatch(/^SCAN (event|member|budgetItem|exchangeRate)\b/m);
+  expect(listTableScans(steps)).toEqual([]);
 });

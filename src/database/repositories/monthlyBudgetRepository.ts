@@ -4,7 +4,8 @@ import {
   type MonthlyBudgetUsage,
 } from '../../domain/budget/monthlyBudget';
 import { getMonthRange, type YearMonth } from '../../domain/dates';
-import { listCostSums, selectCountedEvents } from '../eventCosts';
+import { listCostSums } from '../eventCosts';
+import { selectCountedEvents } from '../periodSelection';
 import type { Database } from '../schema';
 
 /** Covers both lists, whatever Home's filter is. */

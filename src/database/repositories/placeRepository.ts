@@ -3,8 +3,9 @@ import { sql, type SqlBool } from 'kysely';
 import type { LocalDate } from '../../domain/dates';
 import type { InsightsPeriod } from '../../domain/insights/insights';
 import type { Place, PlaceKey, Visit } from '../../domain/places/place';
+import { COVER_THUMBNAIL_URI } from '../eventColumns';
+import { selectWentEvents } from '../periodSelection';
 import type { Database } from '../schema';
-import { selectWentEvents } from './breakdownRepository';
 
 /**
  * With `destination.searchText`, this identifies a place. A destination without an address takes
@@ -19,16 +20,9 @@ const PLACE_ADDRESS = sql<string | null>`coalesce(destination.address, (
 /** An event can list a place twice. */
 const VISIT_COUNT = sql<number>`count(DISTINCT event.creationIndex)`;
 
-const COVER_THUMBNAIL_URI = sql<string | null>`(
-  SELECT thumbnailUri FROM photo WHERE photo.eventId = event.id ORDER BY photo."order" LIMIT 1
-)`;
-
-function selectVisits(database: Database, period: InsightsPeriod) {
-  return selectWentEvents(database, period).innerJoin('destination', 'eventId', 'event.id');
-}
-
 function selectPlaceVisits(database: Database, period: InsightsPeriod, key: PlaceKey) {
-  return selectVisits(database, period)
+  return selectWentEvents(database, period)
+    .innerJoin('destination', 'eventId', 'event.id')
     .where('destination.searchText', '=', key.normalizedName)
     .where(sql<SqlBool>`${PLACE_ADDRESS} IS ${key.address}`);
 }
@@ -45,7 +39,23 @@ function buildUpToEventCondition(eventId: string) {
 
 /** Lists the places of the Went events in `period`, the most visited first, then the latest. */
 export async function listPlaces(database: Database, period: InsightsPeriod): Promise<Place[]> {
-  const places = selectVisits(database, period)
+  // The 10-character date prefix makes max() select the latest value that is not NULL.
+  const events = selectWentEvents(database, period).select([
+    'id',
+    'creationIndex',
+    'date',
+    sql`date || ${COVER_THUMBNAIL_URI}`.as('datedThumbnailUri'),
+    sql`date || genreId`.as('datedGenreId'),
+  ]);
+  // Materialized, so that an event's cover is read once for all its destinations.
+  const places = database
+    .with(
+      cte => cte('wentEvent').materialized(),
+      () => events,
+    )
+    .selectFrom('wentEvent as event')
+    .crossJoin('destination')
+    .whereRef('eventId', '=', 'event.id')
     .select([
       'destination.searchText as normalizedName',
       PLACE_ADDRESS.as('placeAddress'),
@@ -53,9 +63,8 @@ export async function listPlaces(database: Database, period: InsightsPeriod): Pr
       sql<string>`min(name)`.as('name'),
       sql<LocalDate>`max(date)`.as('lastVisitDate'),
       sql<string | null>`min(destination.id) FILTER (WHERE lat IS NOT NULL)`.as('locatedId'),
-      // The 10-character date prefix makes max() select the latest value that is not NULL.
-      sql<string | null>`substr(max(date || ${COVER_THUMBNAIL_URI}), 11)`.as('thumbnailUri'),
-      sql<string | null>`substr(max(date || genreId), 11)`.as('genreId'),
+      sql<string | null>`substr(max(datedThumbnailUri), 11)`.as('thumbnailUri'),
+      sql<string | null>`substr(max(datedGenreId), 11)`.as('genreId'),
     ])
     .groupBy(['normalizedName', 'placeAddress']);
   const rows = await database

@@ -9,6 +9,8 @@ import { calculateCostTotals, type CostTotal } from './costs';
  */
 export interface CostSum extends CostTotal {
   groupKey: string | number | null;
+  /** Set if the sum was kept separate for this event. */
+  eventId: string | null;
   list: EventList;
   totalCount: number;
 }

@@ -1,10 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import {
-  listCategoryTotals,
-  listGenreTotals,
-  listTagTotals,
-} from '../../database/repositories/breakdownRepository';
+import { readBreakdowns } from '../../database/repositories/breakdownRepository';
 import { listYearUsages, readPeriodCosts } from '../../database/repositories/insightsRepository';
 import { listPlaces } from '../../database/repositories/placeRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
@@ -73,9 +69,7 @@ export async function loadInsights(
     wantTotals: sumTotals(calculateIntervalTotals(costs, 'want', currency)),
     previousYear: await loadPreviousYear(database, scope),
     intervals: addEmptyIntervals(intervals, period),
-    genres: await listGenreTotals(database, scope),
-    categories: await listCategoryTotals(database, scope),
-    tags: await listTagTotals(database, scope),
+    ...(await readBreakdowns(database, scope)),
     places: await listPlaces(database, period),
   };
 }

@@ -65,8 +65,11 @@ export async function deleteUnreferencedFiles(
   { database, fileStorage, reportError }: StorageContext,
   owners: readonly FileOwner[],
 ): Promise<void> {
+  const rowIds = owners.flatMap(listFileRowIds);
+  if (rowIds.length === 0) {
+    return;
+  }
   try {
-    const rowIds = owners.flatMap(listFileRowIds);
     const referencedNames = await listReferencedFileNames(database, rowIds);
     await deletePhotoFiles(
       fileStorage,
