@@ -77,8 +77,10 @@ export const USER_ACTIONS = {
     seedEvent(context, { ...(await buildDraft(context, input)), ...SOMEDAY_FIELDS }),
   addActivity: async (context, input) =>
     seedEvent(context, { ...(await buildDraft(context, input)), tripId: input.event.id }),
-  linkActivity: (context, { event, otherEvent }) =>
-    addActivities(context, { tripId: event.id, eventIds: [otherEvent.id] }),
+  async linkActivity(context, { event, otherEvent, isEnabled }) {
+    const eventId = isEnabled ? otherEvent.id : await seedEvent(context);
+    await addActivities(context, { tripId: event.id, eventIds: [eventId] });
+  },
   editEvent: async (context, input) =>
     editEvent(context, input.event.id, await buildDraft(context, input), input.scope),
   changeRule: (context, { event, rule, isEnabled }) =>
