@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { listYearUsages } from '../database/repositories/insightsRepository';
+import { listYears } from '../database/repositories/insightsRepository';
 import {
   listPlaces,
   listTagOrdinals,
@@ -16,13 +16,11 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 export function usePlaces(period: InsightsPeriod) {
   return useDatabaseQuery(
     ['places', period],
-    async database => {
-      const years = (await listYearUsages(database))
-        .filter(usage => usage.wentEventCount > 0)
-        .map(usage => usage.year)
-        .sort((left, right) => right - left);
-      return { period, years, places: await listPlaces(database, period) };
-    },
+    async database => ({
+      period,
+      years: await listYears(database, 'went'),
+      places: await listPlaces(database, period),
+    }),
     { placeholderData: keepPreviousData },
   );
 }

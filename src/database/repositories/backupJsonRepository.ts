@@ -84,7 +84,9 @@ async function readDestinationBatch(database: Database, range: RowRange): Promis
   const rows = await selectBatch(database, 'destinations', range)
     .select(['lat', 'lng', buildRowJson('destinations', otherFields).as('json')])
     .execute();
-  const lines = rows.map(({ lat, lng, json }) => `{"lat":${lat},"lng":${lng},${json.slice(1)}`);
+  const lines = rows.map(
+    ({ lat, lng, json }) => `{"lat":${String(lat)},"lng":${String(lng)},${json.slice(1)}`,
+  );
   return { rowCount: lines.length, text: lines.join(ROW_SEPARATOR) };
 }
 

@@ -78,7 +78,7 @@ async function readConvertedAmounts(database: Database, { period, currency }: In
 }
 
 function getGroupId({ dimension, groupKey }: GroupAmount): string {
-  return `${dimension} ${groupKey}`;
+  return `${dimension} ${String(groupKey)}`;
 }
 
 /** Resolves with a function that applies the rates from and to `currency` to a group's plain sum. */
@@ -114,9 +114,12 @@ export async function readBreakdowns(
 ): Promise<Pick<Insights, 'genres' | 'tags' | 'categories'>> {
   const rows = await readPlainTotals(database, scope);
   const convertSpending = await readConversions(database, scope);
-  const { genre = [], tag = [], category = [] } = groupBy(rows, row => row.dimension);
 
-  const genres = genre.map(row => {
+  function selectRows(dimension: GroupAmount['dimension']): PlainGroupTotals[] {
+    return rows.filter(row => row.dimension === dimension);
+  }
+
+  const genres = selectRows('genre').map(row => {
     const { groupKey: id, name, iconKey, eventCount } = row;
     return {
       genre: id && name && iconKey ? { id, name, iconKey } : null,
@@ -124,13 +127,14 @@ export async function readBreakdowns(
       ...convertSpending(row),
     };
   });
-  const tags = tag.flatMap(row => {
+  const tags = selectRows('tag').flatMap(row => {
     const { groupKey: id, name, eventCount } = row;
     return id && name ? { id, name, eventCount, ...convertSpending(row) } : [];
   });
   // A category has no row if all its spending is in other currencies.
   const categories = BUDGET_CATEGORIES.map(groupKey => {
-    const actualMinor = category.find(row => row.groupKey === groupKey)?.actualMinor ?? 0;
+    const actualMinor =
+      selectRows('category').find(row => row.groupKey === groupKey)?.actualMinor ?? 0;
     return {
       category: groupKey,
       ...convertSpending({ dimension: 'category', groupKey, actualMinor }),

@@ -35,11 +35,6 @@ export interface CategoryTotals extends GroupSpending {
   category: BudgetCategory;
 }
 
-export interface YearUsage {
-  year: number;
-  wentEventCount: number;
-}
-
 /** Every figure but `wantTotals` covers Went events only. */
 export interface Insights {
   period: InsightsPeriod;
@@ -71,8 +66,7 @@ export function getPeriodRange(period: InsightsPeriod): DateRange {
 }
 
 /** Returns `currentYear`, unless only other years have Went events; then the latest of those. */
-export function chooseDefaultYear(usages: readonly YearUsage[], currentYear: number): number {
-  const wentYears = usages.filter(usage => usage.wentEventCount > 0).map(usage => usage.year);
+export function chooseDefaultYear(wentYears: readonly number[], currentYear: number): number {
   return wentYears.length === 0 || wentYears.includes(currentYear)
     ? currentYear
     : Math.max(...wentYears);

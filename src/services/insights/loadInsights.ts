@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { readBreakdowns } from '../../database/repositories/breakdownRepository';
-import { listYearUsages, readPeriodCosts } from '../../database/repositories/insightsRepository';
+import { listYears, readPeriodCosts } from '../../database/repositories/insightsRepository';
 import { listPlaces } from '../../database/repositories/placeRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
@@ -45,8 +45,9 @@ export async function loadInsights(
   currentYear: number,
 ): Promise<Insights> {
   const settings = await getSettings(database);
-  const yearUsages = await listYearUsages(database);
-  const period = selection.period ?? chooseDefaultYear(yearUsages, currentYear);
+  const wentYears = await listYears(database, 'went');
+  const wantYears = await listYears(database, 'want');
+  const period = selection.period ?? chooseDefaultYear(wentYears, currentYear);
   const costs = await readPeriodCosts(database, period);
   const currencyTotals = calculateCurrencyTotals(costs);
   const currency = chooseCurrency(currencyTotals, selection.currency, settings.currency);
@@ -58,10 +59,8 @@ export async function loadInsights(
 
   return {
     ...scope,
-    years: uniq([currentYear, ...yearUsages.map(usage => usage.year)]).sort(
-      (left, right) => right - left,
-    ),
-    isWentListEmpty: yearUsages.every(usage => usage.wentEventCount === 0),
+    years: uniq([currentYear, ...wentYears, ...wantYears]).sort((left, right) => right - left),
+    isWentListEmpty: wentYears.length === 0,
     currencies: currencyTotals.map(total => total.currency),
     uncountedTotals: currencyTotals.filter(total => total.currency !== currency),
     monthlyBudgetMinor: hasBudgetLine ? settings.monthlyBudgetMinor : null,
