@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { toValueList } from '../batching';
+import { selectEventsById } from '../eventSelection';
 import type { Database, EventTable } from '../schema';
 import { recordUnbackedChange } from './settingsRepository';
 import { ensureTags } from './tagRepository';
@@ -14,10 +15,7 @@ export interface EditSnapshot {
 }
 
 function selectEditedRows(database: Database, eventIds: readonly string[]) {
-  return database
-    .selectFrom('event')
-    .select(['id', 'genreId', 'isModified'])
-    .where('id', 'in', toValueList(eventIds));
+  return selectEventsById(database, eventIds).select(['id', 'genreId', 'isModified']);
 }
 
 function toIdList(events: readonly EditedRow[]) {

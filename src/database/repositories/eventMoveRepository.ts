@@ -5,7 +5,7 @@ import type { LocalDate } from '../../domain/dates';
 import type { EventList, EventRecord } from '../../domain/events/event';
 import { toValueList } from '../batching';
 import { ACTIVITY_COUNT } from '../eventColumns';
-import { LAST_DATE } from '../eventSelection';
+import { LAST_DATE, selectEventsById } from '../eventSelection';
 import { SORT_KEYS, sortEvents } from '../eventSorting';
 import type { Database, EventTable } from '../schema';
 import { getMaxSortOrder } from './eventWriteRepository';
@@ -38,11 +38,7 @@ export interface MovePreview {
 
 /** Omits activities, which move only with their trip. */
 function selectEventsOutsideList(database: Database, eventIds: readonly string[], list: EventList) {
-  return database
-    .selectFrom('event')
-    .where('id', 'in', toValueList(eventIds))
-    .where('list', '!=', list)
-    .where('tripId', 'is', null);
+  return selectEventsById(database, eventIds).where('list', '!=', list).where('tripId', 'is', null);
 }
 
 const CAN_CLEAR_DATE = sql`(
@@ -144,14 +140,11 @@ export async function previewEventMove(
     .select(['id', 'title', 'date', ACTIVITY_COUNT])
     .execute();
   const [somedayEvents, events] = partition(candidates, event => event.date === null);
-  const idList = toValueList(eventIds);
-  const { loneActivityCount } = await database
-    .selectFrom('event')
+  const { loneActivityCount } = await selectEventsById(database, eventIds)
     .select(({ fn }) => fn.countAll<number>().as('loneActivityCount'))
-    .where('id', 'in', idList)
     .where('list', '!=', list)
     .where('tripId', 'is not', null)
-    .where('tripId', 'not in', idList)
+    .where('tripId', 'not in', toValueList(eventIds))
     .executeTakeFirstOrThrow();
   return {
     list,

@@ -5,7 +5,7 @@ import type { Database, DatabaseSchema } from '../schema';
 
 export const GENRE_EVENT_COUNT = sql<number>`(SELECT count(*) FROM event WHERE genreId = genre.id)`;
 
-export function toGenre(row: DatabaseSchema['genre']): Genre {
+function toGenre(row: DatabaseSchema['genre']): Genre {
   return { ...row, builtIn: Boolean(row.builtIn) };
 }
 

@@ -6,7 +6,7 @@ import type { FileTableName } from '../../domain/events/childFiles';
 import { CHILD_TABLES } from '../../domain/events/childTables';
 import { toValueList } from '../batching';
 import { collapseSeries } from '../collapseSeries';
-import { selectEvents } from '../eventSelection';
+import { selectEvents, selectEventsById } from '../eventSelection';
 import type { Database } from '../schema';
 
 /** Lists the events on every page of `getEventPage`, in any order. */
@@ -37,10 +37,8 @@ export async function listUnselectedActivityIds(
 }
 
 export function listSelectedOccurrences(database: Database, eventIds: readonly string[]) {
-  return database
-    .selectFrom('event')
+  return selectEventsById(database, eventIds)
     .select(['recurrenceId', 'date', 'occurrenceDate'])
-    .where('id', 'in', toValueList(eventIds))
     .where('recurrenceId', 'is not', null)
     .$narrowType<{ recurrenceId: NotNull; date: NotNull }>()
     .execute();
