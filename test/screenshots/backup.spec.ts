@@ -17,6 +17,7 @@ import {
   test,
   translate,
 } from './support';
+import { exceedBackupLimit } from './support/backupSize';
 
 const { 'data.json': dataBytes, ...photoFiles } = unzipSync(
   readFileSync('test/fixtures/version1/backup.zip'),
@@ -56,6 +57,14 @@ test('backup: ready, saved and out of space', async ({ page }) => {
 
   await tapButton(page, translate('common:cancel'));
   await captureWhenVisible(page.getByText('30%'), 'backup-cancelling');
+});
+
+test('backup: too much data', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  await openSettings(page);
+  await exceedBackupLimit(page);
+  await tapRow(page, translate('backup:backUp'));
+  await captureWhenVisible(getSheet(page, translate('backup:backupFailed.title')), 'backup-too-large');
 });
 
 test('restore: refused files and confirmation', async ({ page }) => {

@@ -94,6 +94,7 @@ test('import: refused files and reading', async ({ page }) => {
     ['notCalendar', 'date,title'],
     ['allSkipped', buildCalendarText(buildEventText('SUMMARY:No date'))],
     ['fileTruncated', 'BEGIN:VCALENDAR'],
+    ['calendarTooLarge', buildCalendarText('BEGIN:VEVENT\n'.repeat(75_001))],
     ['zipArchive', 'PK\x03\x04'],
   ] as const;
   await openApp(page);

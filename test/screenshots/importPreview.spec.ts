@@ -19,6 +19,7 @@ import {
   translate,
   waitForSnackbarTimeout,
 } from './support';
+import { exceedBackupLimit } from './support/backupSize';
 
 const personalText = readFileSync('test/fixtures/calendars/personal.ics', 'utf8');
 
@@ -88,4 +89,12 @@ test('import preview: a long section, and too many events selected', async ({ pa
   await openApp(page);
   await openImport(page, buildCalendarText(...entries));
   await captureWhenVisible(getRow(page, translate('exchange:import.genre')), 'import-too-many');
+});
+
+test('import preview: a selection that is too large to back up', async ({ page }) => {
+  await openApp(page);
+  await openImport(page, buildCalendarText(buildEventText('SUMMARY:Gig', 'DTSTART:20270501T190000-0500')));
+  await exceedBackupLimit(page);
+  await tapButton(page, translate('exchange:import.submit.add', { count: 1, formattedCount: 1 }));
+  await captureWhenVisible(page.getByText(translate('exchange:import.dataTooLarge')), 'import-data-too-large');
 });

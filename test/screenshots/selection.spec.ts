@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import {
   captureScreen,
   captureWhenVisible,
+  executeSql,
   getButton,
+  getHeading,
   getSheet,
   injectFault,
   openApp,
@@ -66,4 +68,31 @@ test('a failed count of a selection', async ({ page }) => {
   await injectFault(page, 'sqlDriver', 'fail');
   await tapButton(page, translate('common:delete'));
   await captureWhenVisible(getSheet(page), 'selection-count-error');
+});
+
+test('the selection while loading', async ({ page }) => {
+  await openSortSheet(page);
+  await injectFault(page, 'sqlDriver', 'stall');
+  await tapButton(page, translate('selection:open'));
+  await captureWhenVisible(
+    page.getByRole('progressbar', { name: translate('common:loading') }),
+    'selection-loading',
+  );
+});
+
+test('the selection after a load error', async ({ page }) => {
+  await openSortSheet(page);
+  await injectFault(page, 'sqlDriver', 'fail');
+  await tapButton(page, translate('selection:open'));
+  await captureWhenVisible(getButton(page, translate('common:tryAgain')), 'selection-load-error');
+});
+
+test('a selection without events', async ({ page }) => {
+  await selectAllInWant(page);
+  await executeSql(page, "UPDATE event SET list = 'went' WHERE date IS NOT NULL");
+  await executeSql(page, 'DELETE FROM event WHERE date IS NULL');
+  // The edit makes the screen read its events again.
+  await tapButton(page, translate('selection:genre.action'));
+  await page.getByText(translate('genres:noGenre')).tap();
+  await captureWhenVisible(getHeading(page, translate('selection:empty.title')), 'selection-empty');
 });

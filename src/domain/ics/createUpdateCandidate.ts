@@ -44,6 +44,9 @@ export function createUpdateCandidate(
   const storedSnapshot = isOwnExport ? null : event.importSnapshot;
   const { importKey, importSnapshot } = candidate.origin;
   const after = convertToStoredZone(importSnapshot, storedSnapshot?.utcZone ?? null);
+  if (storedSnapshot && IMPORTED_FIELD_NAMES.every(name => storedSnapshot[name] === after[name])) {
+    return null;
+  }
   const eventValues = pick(event, IMPORTED_FIELD_NAMES);
   const fileEdit = { before: storedSnapshot ?? inferFormerValues(eventValues, after), after };
   const values = applyFileEdit(eventValues, fileEdit);

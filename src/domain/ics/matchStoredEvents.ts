@@ -1,7 +1,8 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, noop } from 'es-toolkit';
 
 import type { StoredImport } from '../import/importSnapshot';
-import { createYielder } from '../progress';
+import { mapInBatches } from '../import/mapInBatches';
+import { createBatchRunner } from '../progress';
 import { normalizeSearchText } from '../search';
 import type { CalendarCandidate } from './importCandidate';
 import { formatContentKey, formatKeyPrefix, parseUidKey } from './importKey';
@@ -25,13 +26,13 @@ function isSameSingleEvent({ identity, content }: CalendarCandidate, event: Stor
 }
 
 /** The rules are in descending order of certainty. */
-function createMatchRules(events: readonly StoredImport[]): MatchRule[] {
-  const parseKey = (event: StoredImport) => parseUidKey(event.importKey ?? '');
+async function createMatchRules(events: readonly StoredImport[]): Promise<MatchRule[]> {
+  const uidKeys = await mapInBatches(events, event => parseUidKey(event.importKey ?? ''));
   const eventsById = new Map(events.map(event => [event.id, [event]]));
   const eventsByKey = groupBy(events, event => event.importKey ?? '');
-  const eventsByUid = groupBy(events, event => parseKey(event)?.prefix ?? '');
-  const eventsByUidAndDate = groupBy(events, event => {
-    const key = parseKey(event);
+  const eventsByUid = groupBy(events, (_event, index) => uidKeys[index]?.prefix ?? '');
+  const eventsByUidAndDate = groupBy(events, (_event, index) => {
+    const key = uidKeys[index];
     return key ? key.prefix + key.originalDate : '';
   });
 
@@ -56,14 +57,13 @@ export async function matchStoredEvents(
   candidates: readonly CalendarCandidate[],
   events: readonly StoredImport[],
 ): Promise<Map<CalendarCandidate, StoredImport>> {
-  const yieldIfDue = createYielder();
-  await yieldIfDue();
   const matches = new Map<CalendarCandidate, StoredImport>();
   const freeEvents = new Set(events);
-  for (const listEvents of createMatchRules(events)) {
-    await yieldIfDue();
-    for (const candidate of candidates) {
-      if (freeEvents.size > 0 && !matches.has(candidate)) {
+  for (const listEvents of await createMatchRules(events)) {
+    const unmatchedCandidates = freeEvents.size === 0 ? [] : candidates.filter(candidate => !matches.has(candidate));
+    const runInBatches = createBatchRunner(unmatchedCandidates.length, noop);
+    await runInBatches(unmatchedCandidates, batch => {
+      for (const candidate of batch) {
         const event = listEvents(candidate)
           ?.filter(listedEvent => freeEvents.has(listedEvent))
           .at(-1);
@@ -72,7 +72,7 @@ export async function matchStoredEvents(
           freeEvents.delete(event);
         }
       }
-    }
+    });
   }
   return matches;
 }

@@ -1,4 +1,4 @@
-import { groupBy, partition, sortBy, uniq } from 'es-toolkit';
+import { groupBy, partition, uniq } from 'es-toolkit';
 
 import { MAX_DATE } from '../dates';
 import { createTextMatcher } from '../search';
@@ -27,15 +27,16 @@ export function getRowKey({ key, repeat }: ImportCandidate): string {
   return repeat?.key ?? key;
 }
 
+/** A number, which compares faster than a string. An all-day event precedes the others of its day. */
+function getSortKey({ content: { date, startTime } }: ImportCandidate): number {
+  return startTime ? Date.parse(`${date ?? MAX_DATE}T${startTime}:01Z`) : Date.parse(date ?? MAX_DATE);
+}
+
 /** Want precedes Went, and each starts with the date that is nearest to today. */
 function createRows(candidates: readonly ImportCandidate[]): PreviewRow[] {
-  const sortedEntries = sortBy(
-    candidates.map(candidate => {
-      const { date, startTime } = candidate.content;
-      return { candidate, sortKey: `${date ?? MAX_DATE} ${startTime ?? ''}` };
-    }),
-    ['sortKey'],
-  );
+  const sortedEntries = candidates
+    .map(candidate => ({ candidate, sortKey: getSortKey(candidate) }))
+    .sort((first, second) => first.sortKey - second.sortKey);
   const rowsByKey = new Map<string, [...PreviewRow]>();
   for (const { candidate } of sortedEntries) {
     const row = rowsByKey.get(getRowKey(candidate));
