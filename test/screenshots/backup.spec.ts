@@ -64,7 +64,10 @@ test('backup: too much data', async ({ page }) => {
   await openSettings(page);
   await exceedBackupLimit(page);
   await tapRow(page, translate('backup:backUp'));
-  await captureWhenVisible(getSheet(page, translate('backup:backupFailed.title')), 'backup-too-large');
+  await captureWhenVisible(
+    getSheet(page, translate('backup:backupFailed.title')),
+    'backup-too-large',
+  );
 });
 
 test('restore: refused files and confirmation', async ({ page }) => {

@@ -93,8 +93,14 @@ test('import preview: a long section, and too many events selected', async ({ pa
 
 test('import preview: a selection that is too large to back up', async ({ page }) => {
   await openApp(page);
-  await openImport(page, buildCalendarText(buildEventText('SUMMARY:Gig', 'DTSTART:20270501T190000-0500')));
+  await openImport(
+    page,
+    buildCalendarText(buildEventText('SUMMARY:Gig', 'DTSTART:20270501T190000-0500')),
+  );
   await exceedBackupLimit(page);
   await tapButton(page, translate('exchange:import.submit.add', { count: 1, formattedCount: 1 }));
-  await captureWhenVisible(page.getByText(translate('exchange:import.dataTooLarge')), 'import-data-too-large');
+  await captureWhenVisible(
+    page.getByText(translate('exchange:import.dataTooLarge')),
+    'import-data-too-large',
+  );
 });

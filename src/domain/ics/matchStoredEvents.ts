@@ -60,7 +60,8 @@ export async function matchStoredEvents(
   const matches = new Map<CalendarCandidate, StoredImport>();
   const freeEvents = new Set(events);
   for (const listEvents of await createMatchRules(events)) {
-    const unmatchedCandidates = freeEvents.size === 0 ? [] : candidates.filter(candidate => !matches.has(candidate));
+    const unmatchedCandidates =
+      freeEvents.size === 0 ? [] : candidates.filter(candidate => !matches.has(candidate));
     const runInBatches = createBatchRunner(unmatchedCandidates.length, noop);
     await runInBatches(unmatchedCandidates, batch => {
       for (const candidate of batch) {

@@ -29,7 +29,9 @@ export function getRowKey({ key, repeat }: ImportCandidate): string {
 
 /** A number, which compares faster than a string. An all-day event precedes the others of its day. */
 function getSortKey({ content: { date, startTime } }: ImportCandidate): number {
-  return startTime ? Date.parse(`${date ?? MAX_DATE}T${startTime}:01Z`) : Date.parse(date ?? MAX_DATE);
+  return startTime
+    ? Date.parse(`${date ?? MAX_DATE}T${startTime}:01Z`)
+    : Date.parse(date ?? MAX_DATE);
 }
 
 /** Want precedes Went, and each starts with the date that is nearest to today. */

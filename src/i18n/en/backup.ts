@@ -38,6 +38,7 @@ export const backup = {
   },
   exported: { saveFile: 'Backup saved', shareFile: 'Backup shared' },
   backupFailed: {
+    tooLargeHint: 'Delete events that you no longer need, then back up again.',
     title: 'No backup was made',
   },
   checking: {

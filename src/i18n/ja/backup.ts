@@ -34,6 +34,7 @@ export const backup: Translation<'backup'> = {
   },
   exported: { saveFile: 'バックアップを保存しました', shareFile: 'バックアップを共有しました' },
   backupFailed: {
+    tooLargeHint: '不要なイベントを削除してから、もう一度バックアップしてください。',
     title: '作成できませんでした',
   },
   checking: {
@@ -45,7 +46,7 @@ export const backup: Translation<'backup'> = {
     replaceMessage: 'イベント、写真、設定がすべて置き換わります。元には戻せません。',
     emptyMessage: 'バックアップのイベント、写真、設定をこの端末に取り込みます。',
     damagedMessage:
-      'イベントと設定がすべて置き換わります。バックアップにない写真とチケットは、設定の「見つかった写真」に残ります。',
+      'イベントと設定がすべて置き換わります。バックアップにない写真とチケットは、設定の「データ」に残ります。',
     currentColumn: 'この端末',
     backupColumn: 'バックアップ',
     comparison: '{{label}}：この端末は{{current}}、バックアップは{{backup}}',

@@ -88,9 +88,9 @@ export const exchange: Translation<'exchange'> = {
     adding: 'イベントを取り込み中',
     addedEvent: '「{{title}}」を追加しました',
     result: {
-      add_other: '{{formattedCount}}件のイベントを追加しました',
-      update_other: '{{formattedCount}}件のイベントを更新しました',
-      addAndUpdate: '{{addCount}}件を追加、{{updateCount}}件を更新しました',
+      add_other: '{{formattedCount}}件を追加しました',
+      update_other: '{{formattedCount}}件を更新しました',
+      addAndUpdate: '追加{{addCount}}件、更新{{updateCount}}件',
     },
     undoing: '取り込みを元に戻しています…',
     undone: '取り込みを元に戻しました',
@@ -146,7 +146,7 @@ export const exchange: Translation<'exchange'> = {
     },
     tableTooLarge: {
       title: '表が大きすぎます',
-      message: '読み込めるのは200,000行、200列までです。シートの一部を書き出してください。',
+      message: '読み込めるのは200,000行、200\u2060列までです。シートの一部を書き出してください。',
     },
     calendarTooLarge: {
       title: 'カレンダーが大きすぎます',

@@ -12,8 +12,7 @@ export const recovery: Translation<'recovery'> = {
   reset: {
     action: '復元せずに始める',
     title: '復元せずに始めますか？',
-    message:
-      'リストは空になり、元には戻せません。写真とチケットは、設定の「見つかった写真」に残ります。',
+    message: 'リストは空になり、元には戻せません。写真とチケットは、設定の「データ」に残ります。',
     confirm: '空のリストで始める',
   },
   count: {
@@ -35,7 +34,7 @@ export const recovery: Translation<'recovery'> = {
     deleteFailed: '写真を削除できませんでした。もう一度お試しください。',
   },
   files: {
-    title: '見つかった写真とチケット',
+    title: '見つかったファイル',
     message:
       'どのイベントにも属さないファイルがこの端末にあります。バックアップには含まれません。zipファイルとして保存するか、削除してください。',
     saving: 'ファイルを保存中',

@@ -7,7 +7,7 @@ export const selection: Translation<'selection'> = {
   selectedCount: '{{formattedCount}}件選択',
   selectAll: '全選択',
   deselectAll: '全解除',
-  empty: { title: '選択できるイベントがありません', action: 'リストに戻る' },
+  empty: { title: 'イベントがありません', action: 'リストに戻る' },
   countFailed: '選択したイベントの件数を確認できませんでした。',
   move: {
     action: '移動',
@@ -28,7 +28,7 @@ export const selection: Translation<'selection'> = {
     title_other: '{{formattedCount}}件にタグを追加',
     name: 'タグ名',
     confirm: 'タグを追加',
-    done_other: '{{formattedCount}}件に#{{name}}を追加しました',
+    done_other: '{{formattedCount}}件に#{{name}}を追加',
     unchanged: 'すでに#{{name}}が付いています',
   },
   deletion: {

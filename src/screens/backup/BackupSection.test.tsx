@@ -7,6 +7,7 @@ import { createTestContext, type TestContext } from '../../../test/support/creat
 import { seedEvent, stagePhoto } from '../../../test/support/seedData';
 import { readFileTree } from '../../../test/support/storageSnapshot';
 import { updateSettings } from '../../database/repositories/settingsRepository';
+import { BackupError } from '../../domain/backup/BackupError';
 import { getPhotoDirectory } from '../../services/photos/photoPaths';
 
 let context: TestContext;
@@ -118,4 +119,14 @@ test('says how much space is missing, and succeeds once it is free', async () =>
   await pressButton('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Your backup is ready' })).toBeOnTheScreen();
+});
+
+test('asks to delete events, instead of offering a retry, when the data is too large', async () => {
+  const error = new BackupError({ code: 'dataTooLarge' });
+  jest.spyOn(context.archiver, 'createArchive').mockRejectedValue(error);
+
+  await startBackup();
+
+  expect(await screen.findByText(/^Delete events that you no longer need/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });

@@ -1,6 +1,8 @@
 import { noop } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { ExportStep } from './ExportStep';
 import { FailureStep } from './FailureStep';
@@ -28,11 +30,13 @@ export function BackupSheet({ flow }: BackupSheetProps) {
       {state.step === 'creating' && <ProgressStep {...state} onCancel={cancelBackup} />}
       {state.step === 'ready' && <ExportStep {...state} onExport={exportFile} />}
       {state.step === 'failed' && (
-        <FailureStep
-          failure={state.failure}
-          retryLabel={t('common:tryAgain')}
-          onRetry={startBackup}
-        />
+        <FailureStep failure={state.failure}>
+          {state.failure.code === 'dataTooLarge' ? (
+            <AppText color="textSecondary">{t('backupFailed.tooLargeHint')}</AppText>
+          ) : (
+            <Button label={t('common:tryAgain')} onPress={startBackup} />
+          )}
+        </FailureStep>
       )}
     </Sheet>
   );

@@ -35,8 +35,8 @@ export function ExportStep({ file, pendingMethod, hasExportFailed, onExport }: E
         <Row
           icon="folder-zip-outline"
           tone="blue"
-          title={file.name}
-          subtitle={formatFileSize(file.sizeBytes)}
+          title={formatFileSize(file.sizeBytes)}
+          subtitle={file.name}
         />
         {listMainEntities(counts).map(entity => (
           <Row key={entity} title={t(`counts.${entity}`)} value={formatNumber(counts[entity])} />

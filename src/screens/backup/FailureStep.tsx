@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import type { BackupFailure } from '../../domain/backup/BackupError';
@@ -11,11 +11,11 @@ import { radius, spacing, useTheme } from '../../theme';
 
 export interface FailureStepProps {
   failure: BackupFailure;
-  retryLabel: string;
-  onRetry: () => void;
+  /** What the user can do next. */
+  children: ReactNode;
 }
 
-export function FailureStep({ failure, retryLabel, onRetry }: FailureStepProps) {
+export function FailureStep({ failure, children }: FailureStepProps) {
   const { t } = useTranslation('backup');
   const { colors } = useTheme();
   const formatFileSize = useFileSizeFormatter();
@@ -40,7 +40,7 @@ export function FailureStep({ failure, retryLabel, onRetry }: FailureStepProps) 
           {t('unchanged')}
         </AppText>
       </View>
-      <Button label={retryLabel} onPress={onRetry} />
+      {children}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { BackupSheet } from './BackupSheet';
 import { ConfirmationStep } from './ConfirmationStep';
@@ -57,7 +58,9 @@ function OpenRestoreSheet({
         />
       )}
       {state.step === 'failed' && (
-        <FailureStep failure={state.failure} retryLabel={t('chooseFile')} onRetry={chooseFile} />
+        <FailureStep failure={state.failure}>
+          <Button label={t('chooseFile')} onPress={chooseFile} />
+        </FailureStep>
       )}
     </Sheet>
   );

@@ -11,6 +11,7 @@ import type { ImportIssue, IssueGroup, IssueSummary } from '../../domain/import/
 import { useFormatter } from '../../i18n';
 import { useCountValues } from '../../i18n/useCountValues';
 import { spacing } from '../../theme';
+import { preventWordBreaks } from './preventWordBreaks';
 
 const MAX_LISTED_TITLE_COUNT = 10;
 /** Higher, because the user needs each number to correct the row. */
@@ -78,7 +79,9 @@ export function IssueRow({ summary: { kind, eventCount, groups } }: IssueRowProp
         icon={kind === 'skipped' ? 'calendar-remove-outline' : 'content-cut'}
         tone="amber"
         title={title}
-        subtitle={groups.map(({ reason }) => t(`reason.${reason}.title`)).join(' · ')}
+        subtitle={groups
+          .map(({ reason }) => preventWordBreaks(t(`reason.${reason}.title`)))
+          .join(' · ')}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet isOpen={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>

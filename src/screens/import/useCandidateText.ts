@@ -9,6 +9,7 @@ import type { PreviewRow } from '../../domain/import/previewSections';
 import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
 import { useCountValues } from '../../i18n/useCountValues';
+import { preventWordBreaks } from './preventWordBreaks';
 
 function joinDetails(details: readonly (string | null | undefined)[]): string {
   return compact(details).join(' · ');
@@ -44,7 +45,9 @@ export function useCandidateText() {
     if (update) {
       return formatChanges(update.eventValues, content);
     }
-    return content.startTime ? compact([formatTimes(content), zoneLabel]).join(' ') : '';
+    return content.startTime
+      ? compact([formatTimes(content), preventWordBreaks(zoneLabel ?? '')]).join(' ')
+      : '';
   }
 
   function formatEventSubtitle(candidate: ImportCandidate): string {
@@ -92,7 +95,7 @@ export function useCandidateText() {
       first.repeat?.isOpenEnded
         ? t(`import.openPeriod.${first.content.list}`, { year: firstDate.slice(0, 4) })
         : formatPeriod(firstDate, row.at(-1)?.content.date ?? firstDate),
-      first.update ? formatDetails(first) : first.zoneLabel,
+      first.update ? formatDetails(first) : preventWordBreaks(first.zoneLabel ?? ''),
     ]);
   }
 

@@ -1,8 +1,10 @@
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SelectionRow } from '../../components/SelectionRow';
 import { getYear } from '../../domain/dates';
 import type { DateOrder } from '../../domain/spreadsheet/dateCell';
 import type { DateReadings } from '../../domain/spreadsheet/dateOrder';
@@ -13,23 +15,38 @@ export interface DateOrderSectionProps extends DateReadings {
   onChange: (dateOrder: DateOrder) => void;
 }
 
-/** Asks which date `sample` is. The options show their years only if those differ. */
+/** Asks which date `sample` is. Options whose years differ are too long for segments. */
 export function DateOrderSection({ sample, options, value, onChange }: DateOrderSectionProps) {
   const { t } = useTranslation('spreadsheet');
   const { formatMonthDay, formatMonthDayYear } = useFormatter();
   const label = t('dateQuestion', { sample });
   const hasOneYear = uniq(options.map(({ date }) => getYear(date))).length === 1;
-  const formatOption = hasOneYear ? formatMonthDay : formatMonthDayYear;
 
   return (
     <Section label={label}>
-      <SegmentedControl
-        role="radiogroup"
-        aria-label={label}
-        options={options.map(({ order, date }) => ({ value: order, label: formatOption(date) }))}
-        value={value}
-        onChange={onChange}
-      />
+      {hasOneYear ? (
+        <SegmentedControl
+          role="radiogroup"
+          aria-label={label}
+          options={options.map(({ order, date }) => ({
+            value: order,
+            label: formatMonthDay(date),
+          }))}
+          value={value}
+          onChange={onChange}
+        />
+      ) : (
+        <RowGroup role="radiogroup" aria-label={label}>
+          {options.map(({ order, date }) => (
+            <SelectionRow
+              key={order}
+              title={formatMonthDayYear(date)}
+              isSelected={order === value}
+              onPress={() => onChange(order)}
+            />
+          ))}
+        </RowGroup>
+      )}
     </Section>
   );
 }

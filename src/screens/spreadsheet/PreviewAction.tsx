@@ -10,8 +10,8 @@ import { ImportProgress } from '../import/ImportProgress';
 export interface PreviewActionProps {
   hasTitleColumn: boolean;
   query: SpreadsheetPreviewQuery;
-  /** Of `query`. It stays 0 for a table that is converted within one time slice. */
-  progress: number;
+  /** Of `query`. Null shows only a spinner in the button. */
+  progress: number | null;
   onPreview: () => void;
 }
 
@@ -21,7 +21,7 @@ export function PreviewAction({ hasTitleColumn, query, progress, onPreview }: Pr
   const getCountValues = useCountValues();
   const eventCount = query.data?.candidates.length ?? 0;
 
-  if (query.isFetching && progress > 0) {
+  if (query.isFetching && progress !== null) {
     return <ImportProgress step="reading" progress={progress} />;
   }
   if (query.isError) {

@@ -17,6 +17,9 @@ export type SpreadsheetNavigatorProps = Pick<
 
 type ScreenProps = NativeStackScreenProps<SpreadsheetStackParamList>;
 
+/** A smaller table is converted so quickly that a progress bar would flicker. */
+const MIN_ROW_COUNT_FOR_PROGRESS = 2000;
+
 const Stack = createNativeStackNavigator<SpreadsheetStackParamList>();
 
 /** Holds the column mapping, so that it survives going back from the preview. */
@@ -34,7 +37,7 @@ export function SpreadsheetNavigator(props: SpreadsheetNavigatorProps) {
             {...props}
             mapping={mapping}
             query={query}
-            progress={progress}
+            progress={spreadsheet.table.rows.length < MIN_ROW_COUNT_FOR_PROGRESS ? null : progress}
             onMappingChange={changes => setMapping({ ...mapping, ...changes })}
             onPreview={() => navigation.navigate('Preview')}
           />

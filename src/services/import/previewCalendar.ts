@@ -85,6 +85,7 @@ export async function previewCalendar(
   signal?: AbortSignal,
 ): Promise<CalendarPreview> {
   const reportProgress = addAbortCheck(onProgress, signal);
+  reportProgress(0);
   const calendar = await parseCalendar(await decodeCalendar(bytes, encoding), {
     today: toLocalDate(clock.getCurrentTime()),
     deviceZoneId: clock.getTimeZone(),

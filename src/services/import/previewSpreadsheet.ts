@@ -33,6 +33,7 @@ export async function previewSpreadsheet(
   onProgress: ProgressListener,
   signal?: AbortSignal,
 ): Promise<SpreadsheetPreview> {
+  onProgress(0);
   const deviceLocale = getDeviceLocale();
   const { dateOrder, dateAmbiguity } = await resolveDateOrder(
     listColumnValues(table, [columnIndexes.date, columnIndexes.endDate]),
