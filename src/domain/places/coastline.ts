@@ -2,7 +2,9 @@ import { geoClipRectangle, geoPath, geoTransform } from 'd3-geo';
 import { sumBy } from 'es-toolkit';
 
 import { findLandPolygons, type Ring } from './landPolygons';
-import { getGeoBounds, projectCoordinates, type Viewport } from './viewport';
+import { getGeoBounds, projectCoordinates, type GeoBounds, type Viewport } from './viewport';
+
+// The loops index each position, because array destructuring runs an iterator without a JIT.
 
 /** Smaller islands and shorter segments are omitted. In points. */
 const MIN_DETAIL_SIZE = 1.2;
@@ -32,6 +34,26 @@ function simplifyRing(ring: Ring, toleranceDegrees: number): Ring {
   });
 }
 
+/**
+ * Shortens each run of positions beyond one edge of the bounds to its two ends. The land within
+ * the bounds is unchanged, and `geoClipRectangle` receives hundreds of positions, not a continent.
+ */
+function omitHiddenPositions(ring: Ring, [west, south, east, north]: GeoBounds): Ring {
+  const edges = ring.map(position => {
+    if (position[0] < west || position[0] > east) {
+      return position[0] < west ? 'west' : 'east';
+    }
+    if (position[1] < south || position[1] > north) {
+      return position[1] < south ? 'south' : 'north';
+    }
+    return null;
+  });
+  return ring.filter((_, index) => {
+    const edge = edges[index];
+    return edge === null || edge !== edges[index - 1] || edge !== edges[index + 1];
+  });
+}
+
 /** Clips in degrees before it projects, so that no position outside `viewport` is projected. */
 function projectLand(viewport: Viewport): string {
   const { width, height, pointsPerDegree } = viewport;
@@ -42,7 +64,7 @@ function projectLand(viewport: Viewport): string {
   });
   const toleranceDegrees = MIN_DETAIL_SIZE / pointsPerDegree;
   const coordinates = findLandPolygons(bounds, toleranceDegrees).map(rings =>
-    rings.map(ring => simplifyRing(ring, toleranceDegrees)),
+    rings.map(ring => omitHiddenPositions(simplifyRing(ring, toleranceDegrees), bounds)),
   );
   const clipStream = geoClipRectangle(...bounds);
   const projection = geoTransform({
@@ -55,15 +77,25 @@ function projectLand(viewport: Viewport): string {
   return formatPath({ type: 'MultiPolygon', coordinates }) ?? '';
 }
 
+/** Returns the length in degrees of the segments of `ring` that end within the bounds. */
+function measureVisibleLength(ring: Ring, [west, south, east, north]: GeoBounds): number {
+  return ring.reduce((length, position, index) => {
+    const lng = position[0];
+    const lat = position[1];
+    if (lng < west || lng > east || lat < south || lat > north) {
+      return length;
+    }
+    const previous = ring[index - 1] ?? position;
+    return length + Math.hypot(lng - previous[0], lat - previous[1]);
+  }, 0);
+}
+
 /** Returns the length of the coastline in `viewport`, divided by the viewport's width. */
 function measureCoastlineRatio(viewport: Viewport): number {
   const { width, pointsPerDegree } = viewport;
   const bounds = getGeoBounds(viewport);
-  const lengthDegrees = geoPath({ stream: geoClipRectangle(...bounds) }).measure({
-    type: 'MultiLineString',
-    coordinates: findLandPolygons(bounds, MIN_DETAIL_SIZE / pointsPerDegree).flat(),
-  });
-  return (lengthDegrees * pointsPerDegree) / width;
+  const rings = findLandPolygons(bounds, MIN_DETAIL_SIZE / pointsPerDegree).flat();
+  return (sumBy(rings, ring => measureVisibleLength(ring, bounds)) * pointsPerDegree) / width;
 }
 
 /** Zooms out until `viewport` shows enough coastline to recognize the region. */

@@ -63,3 +63,7 @@ test.each([
   expect(Math.max(...numbers)).toBeLessThanOrEqual(358);
   expect(numbers.length).toBeGreaterThan(50);
 });
+
+test('fills the map with land when the whole coastline is outside it', () => {
+  expect(buildLandPath(fitViewport([MADRID], SIZE))).toBe('M-4,342L358,342L358,-4L-4,-4Z');
+});
