@@ -3,6 +3,7 @@ import { countTransactions } from '../../../test/support/queryInspection';
 import { seedEvent } from '../../../test/support/seedData';
 import { createSeriesFixture } from '../../../test/support/seriesFixture';
 import * as changeSetRepository from '../../database/repositories/changeSetRepository';
+import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 import { extendOpenEndedSeries } from './extendOpenEndedSeries';
 
 let series;
@@ -32,6 +33,17 @@ test('generates nothing on a second run', async () => {
   await series.relaunchApp('2028-03-09');
 
   expect(await extendOpenEndedSeries(series.context)).toMatchObject({ createdEventCount: 0 });
+});
+
+test.each([null, '2027-01-20'])('keeps a firstUnbackedChangeDate of %s', async expectedDate => {
+  const { database, clock } = series.context;
+  await updateSettings(database, { firstUnbackedChangeDate: expectedDate });
+  clock.setCurrentTime('2027-02-09T09:00');
+
+  const { createdEventCount } = await extendOpenEndedSeries(series.context);
+
+  expect(createdEventCount).toBe(1);
+  expect((await getSettings(database)).firstUnbackedChangeDate).toBe(expectedDate);
 });
 
 test('does not regenerate a deleted last occurrence', async () => {

@@ -5,6 +5,7 @@ import {
   listOpenEndedRows,
   toRecurrence,
 } from '../../database/repositories/recurrenceRepository';
+import { getSettings, updateSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
 import { addMonthsToDate, toLocalDate } from '../../domain/dates';
 import { createChangeSet } from '../../domain/events/eventChangeSet';
@@ -31,7 +32,10 @@ function extendSeries(database: Database, recurrenceId: string, currentTime: Dat
     const dueDates = [...generateDueDates(recurrence, occurrenceDates, toLocalDate(currentTime))];
     if (dueDates.length > 0) {
       const changeSet = createChangeSet(planGeneration(recurrence, dueDates));
+      const { firstUnbackedChangeDate } = await getSettings(transaction);
       await applyChangeSet(transaction, changeSet, currentTime);
+      // A restore generates these occurrences again, so they do not make a backup outdated.
+      await updateSettings(transaction, { firstUnbackedChangeDate });
     }
     return dueDates.length;
   });
