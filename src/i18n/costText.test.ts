@@ -10,7 +10,7 @@ function formatTotals(totals, language = 'en') {
 
 test.each([
   ['en', ['¥18,400\u00a0spent', '¥37,000\u00a0budget']],
-  ['ja', ['支出\u00a0¥18,400', '予算\u00a0¥37,000']],
+  ['ja', ['支\u2060出\u00a0¥18,400', '予\u2060算\u00a0¥37,000']],
 ])('labels the actual and the budget in %s', (language, expectedTexts) => {
   expect(formatTotals([YEN_TOTAL], language)).toEqual(expectedTexts);
 });

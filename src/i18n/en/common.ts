@@ -18,6 +18,7 @@ export const common = {
   overBudget: 'over budget',
   spentTotal: '{{amount}}\u00a0spent',
   budgetTotal: '{{amount}}\u00a0budget',
+  plannedTotal: '{{amount}}\u00a0planned',
   otherCurrencyCount_one: '+{{count}}\u00a0currency',
   otherCurrencyCount_other: '+{{count}}\u00a0currencies',
   save: 'Save',

@@ -18,8 +18,10 @@ export const common: Translation<'common'> = {
   ofBudget: '/ {{budget}}',
   noBudget: '予算なし',
   overBudget: '予算オーバー',
-  spentTotal: '支出\u00a0{{amount}}',
-  budgetTotal: '予算\u00a0{{amount}}',
+  // U+2060 WORD JOINER prevents a line break inside the label.
+  spentTotal: '支\u2060出\u00a0{{amount}}',
+  budgetTotal: '予\u2060算\u00a0{{amount}}',
+  plannedTotal: '予\u2060定\u00a0{{amount}}',
   otherCurrencyCount_other: 'ほか{{count}}通貨',
   save: '保存',
   cancel: 'キャンセル',

@@ -53,7 +53,7 @@ function UsageFigures({ usage: { spent, planned, left, uncounted } }: UsageProps
 
   const usedTexts = [
     t('common:spentTotal', { amount: formatMagnitude(spent) }),
-    t('monthlyBudget.planned', { amount: formatMagnitude(planned) }),
+    t('common:plannedTotal', { amount: formatMagnitude(planned) }),
   ];
   const balanceText = t(isOver ? 'detail:summary.over' : 'detail:summary.left', {
     amount: formatMagnitude(left),
