@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getBuiltInGenreId } from '../../../test/builders/events';
 import { performAction, pressControl } from '../../../test/screens/controls';
@@ -79,6 +79,16 @@ describe('in a short list', () => {
 
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('prints');
     await expectCardTitles(['Prints']);
+  });
+
+  test('a scroll by the user ends the highlight of showEvent', async () => {
+    await renderApp(context);
+    await sendRequest({ kind: 'showEvent', eventId: printsId, list: 'went' });
+    await screen.findByTestId('card-outline');
+
+    fireEvent(screen.getByTestId('event-list'), 'scrollBeginDrag');
+
+    expect(screen.queryByTestId('card-outline')).toBeNull();
   });
 
   test('filterByGenre replaces the tab and the search', async () => {

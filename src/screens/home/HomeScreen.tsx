@@ -11,6 +11,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { ReorderSheet } from './ReorderSheet';
 import { useEventRows } from './useEventRows';
 import { useHeaderCollapse } from './useHeaderCollapse';
+import { useHighlightedPage } from './useHighlightedPage';
 import { useHomeState } from './useHomeState';
 
 export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
@@ -18,6 +19,7 @@ export function HomeScreen({ navigation, route }: RootScreenProps<'Home'>) {
   const today = useToday();
   const { state, filter, dispatch } = useHomeState(route.params?.request);
   const eventRows = useEventRows(filter, state.precedingEventId, dispatch);
+  useHighlightedPage(state, filter, eventRows, dispatch);
   const isFiltered = hasFilterConditions(filter);
   const hasChips = eventRows.rows.length > 0 || eventRows.query.isPlaceholderData || isFiltered;
   // An expanded header would cover the edge at which a drag scrolls the list.

@@ -138,6 +138,9 @@ export function reduceHomeState(state: HomeState, action: HomeAction): HomeState
         ? { ...state, ...NO_CONDITIONS, isAllLists: false, precedingEventId: null }
         : { ...state, highlightedEventId: null };
     case 'clearHighlight':
-      return { ...state, highlightedEventId: null, highlightedTripId: null };
+      // Every scroll dispatches this, and the same state causes no render.
+      return state.highlightedEventId === null
+        ? state
+        : { ...state, highlightedEventId: null, highlightedTripId: null };
   }
 }

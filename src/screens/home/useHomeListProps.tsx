@@ -1,15 +1,22 @@
 import { StyleSheet } from 'react-native';
 
 import { useSnackbarInset } from '../../components/Snackbar';
+import type { EventFilter } from '../../domain/eventList/eventListing';
 import { spacing } from '../../theme';
+import type { HomeDispatch, HomeState } from './homeReducer';
 import { ListFooter } from './ListFooter';
 import { ListHeader } from './ListHeader';
 import { ListPlaceholder } from './ListPlaceholder';
 import type { EventActions } from './useEventActions';
+import type { EventRows } from './useEventRows';
 import type { HeaderCollapse } from './useHeaderCollapse';
-import { useListPosition, type ListPositionOptions } from './useListPosition';
+import { useListPosition } from './useListPosition';
 
-export interface HomeListProps extends ListPositionOptions {
+export interface HomeListProps {
+  state: HomeState;
+  filter: EventFilter;
+  eventRows: EventRows;
+  dispatch: HomeDispatch;
   collapse: HeaderCollapse;
 }
 
@@ -23,17 +30,16 @@ export function useHomeListProps<Row>(
   highlightedIndex: number,
 ) {
   const { state, filter, eventRows, dispatch, collapse } = props;
-  const position = useListPosition<Row>(props, highlightedIndex);
+  const listKey = JSON.stringify([filter, state.precedingEventId, state.scrollResetCount]);
+  const positionProps = useListPosition<Row>(listKey, highlightedIndex, dispatch);
   const paddingBottom = useSnackbarInset();
   const paddingTop = collapse.collapsibleHeight;
   const hasRows = eventRows.rows.length > 0;
 
   return {
-    ref: position.listRef,
+    ...positionProps,
     testID: 'event-list',
     onEndReached: eventRows.handleEndReached,
-    onViewableItemsChanged: position.handleViewableItemsChanged,
-    onScrollToIndexFailed: position.handleScrollToIndexFailed,
     keyboardShouldPersistTaps: 'handled' as const,
     keyboardDismissMode: 'on-drag' as const,
     ListHeaderComponent: hasRows ? (

@@ -2,60 +2,24 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ViewToken } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
-import type { EventFilter } from '../../domain/eventList/eventListing';
-import { useEventLocation } from '../../hooks/eventList';
-import type { EventRows } from './useEventRows';
-import type { HomeDispatch, HomeState } from './homeReducer';
+import type { HomeDispatch } from './homeReducer';
 
 /** FlatList can scroll to a row only after the row's native layout event. */
 const LAYOUT_DELAY_MS = 150;
 const HIGHLIGHT_DURATION_MS = 2500;
 
-export interface ListPositionOptions {
-  state: HomeState;
-  filter: EventFilter;
-  eventRows: EventRows;
-  dispatch: HomeDispatch;
-}
-
-/** Loads the page of a highlighted event that has no row, and clears a filter that excludes it. */
-function useHighlightedPage({ state, filter, eventRows, dispatch }: ListPositionOptions) {
-  const { highlightedEventId, precedingEventId } = state;
-  const { isSuccess, isFetching, fetchNextPage } = eventRows.query;
-  const isLoaded = isSuccess && !isFetching;
-  const rowCount = eventRows.rows.length;
-  const hasRow = eventRows.rows.some(row => row.event.id === highlightedEventId);
-  const { data: location } = useEventLocation(
-    filter,
-    isLoaded && !hasRow ? highlightedEventId : null,
-  );
-
-  // No row follows precedingEventId once that event, or every later one, has left the list.
-  const isPastEnd = isLoaded && precedingEventId !== null && rowCount === 0;
-
-  useEffect(() => {
-    if (location?.precedingEventId === precedingEventId) {
-      void fetchNextPage();
-    } else if (location) {
-      dispatch({ kind: 'startListAfter', precedingEventId: location.precedingEventId });
-    } else if (location === null) {
-      dispatch({ kind: 'reportHighlightNotFound' });
-    } else if (isPastEnd) {
-      dispatch({ kind: 'startListAfter', precedingEventId: null });
-    }
-  }, [location, precedingEventId, rowCount, isPastEnd, fetchNextPage, dispatch]);
-}
-
-/** Scrolls to the top for each new filter, and brings the row `highlightedIndex` into view. */
-export function useListPosition<Row>(options: ListPositionOptions, highlightedIndex: number) {
-  const { state, filter, dispatch } = options;
-  const { precedingEventId, scrollResetCount } = state;
+/**
+ * Returns the `FlatList` props that scroll to the top for each new `listKey`, and bring the row
+ * `highlightedIndex` into view. A scroll by the user ends the highlight, and any pending attempt.
+ */
+export function useListPosition<Row>(
+  listKey: string,
+  highlightedIndex: number,
+  dispatch: HomeDispatch,
+) {
   const listRef = useRef<FlatList<Row>>(null);
   const visibleIndicesRef = useRef<(number | null)[]>([]);
   const [failedScrollCount, setFailedScrollCount] = useState(0);
-  const listKey = JSON.stringify([filter, precedingEventId, scrollResetCount]);
-
-  useHighlightedPage(options);
 
   useEffect(() => {
     visibleIndicesRef.current = [];
@@ -95,5 +59,10 @@ export function useListPosition<Row>(options: ListPositionOptions, highlightedIn
     setFailedScrollCount(count => count + 1);
   }
 
-  return { listRef, handleViewableItemsChanged, handleScrollToIndexFailed };
+  return {
+    ref: listRef,
+    onViewableItemsChanged: handleViewableItemsChanged,
+    onScrollToIndexFailed: handleScrollToIndexFailed,
+    onScrollBeginDrag: () => dispatch({ kind: 'clearHighlight' }),
+  };
 }
