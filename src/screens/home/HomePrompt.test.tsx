@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { expectText, pressButton } from '../../../test/screens/controls';
+import { expectText, pressButton, pressControl } from '../../../test/screens/controls';
 import { renderApp } from '../../../test/screens/renderApp';
 import { createTestContext } from '../../../test/support/createTestContext';
 import { seedNumberedEvents } from '../../../test/support/eventListing';
+import { seedEvent } from '../../../test/support/seedData';
 import { getSettings } from '../../database/repositories/settingsRepository';
 
 const PROMPT_TEXT = 'Some changes have had no backup for a month.';
@@ -48,4 +49,38 @@ test('a backup from the prompt hides it', async () => {
 
   await expectText('Backup saved');
   await waitFor(() => expect(screen.queryByText(PROMPT_TEXT)).toBeNull());
+});
+
+test('shows the backup prompt instead of On this day', async () => {
+  const context = await createTestContext();
+  await seedNumberedEvents(context, 10, () => ({ date: '2025-02-08' }));
+  context.clock.setCurrentTime('2027-02-08T09:00');
+
+  await renderApp(context);
+
+  await expectText(PROMPT_TEXT);
+  expect(screen.queryByText('On this day')).toBeNull();
+});
+
+test('shows the gesture hint only after On this day is dismissed', async () => {
+  const context = await createTestContext();
+  await seedEvent(context, { date: '2025-01-09' });
+  await renderApp(context);
+  await expectText('On this day');
+  expect(screen.queryByText(HINT_TEXT)).toBeNull();
+
+  await pressButton('Hide On this day for today');
+
+  await expectText(HINT_TEXT);
+});
+
+test('shows "Move all" instead of the gesture hint', async () => {
+  const context = await createTestContext();
+  await seedNumberedEvents(context, 2, () => ({ list: 'want', date: '2027-01-02' }));
+  await renderApp(context);
+
+  await pressControl('tab', 'Want');
+
+  await expectText('Move all');
+  expect(screen.queryByText(HINT_TEXT)).toBeNull();
 });

@@ -5,12 +5,20 @@ import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
 import { useToday } from '../../context/TodayProvider';
 import { getListLayout } from '../../domain/eventList/eventListing';
+import type { EventList } from '../../domain/events/event';
 import { useIsBackupPromptShown } from '../../hooks/backupPrompt';
 import { useSettings } from '../../hooks/settings';
 import { spacing } from '../../theme';
 import { BackupSheet } from '../backup/BackupSheet';
 import { useBackupFlow } from '../backup/useBackupFlow';
 import { useSaveSettings } from '../shared/useSaveSettings';
+import { OnThisDayCard } from './OnThisDayCard';
+import { PastEventsRow } from './PastEventsRow';
+
+export interface HomePromptProps {
+  list: EventList;
+  onEventPress: (eventId: string) => void;
+}
 
 function BackupPrompt() {
   const { t } = useTranslation('backup');
@@ -47,10 +55,15 @@ function GestureHint() {
   );
 }
 
-/** At most one prompt or hint. The backup prompt has priority. */
-export function HomePrompt() {
+/** Shows only the first that applies: the backup prompt, "On this day" or "Move all", the hint. */
+export function HomePrompt({ list, onEventPress }: HomePromptProps) {
   const settings = useSettings();
+  const saveSettings = useSaveSettings();
+  const today = useToday();
   const isBackupPromptShown = useIsBackupPromptShown();
+  // The hint describes a drag, which the grid does not have.
+  const isGrid = getListLayout(list, settings) === 'grid';
+  const hint = settings.isGestureHintDismissed || isGrid ? null : <GestureHint />;
 
   if (isBackupPromptShown === undefined) {
     return null;
@@ -58,9 +71,19 @@ export function HomePrompt() {
   if (isBackupPromptShown) {
     return <BackupPrompt />;
   }
-  // The hint describes a drag, which the grid does not have.
-  const isGrid = getListLayout(settings.homeList, settings) === 'grid';
-  return settings.isGestureHintDismissed || isGrid ? null : <GestureHint />;
+  if (list === 'want') {
+    return <PastEventsRow fallback={hint} />;
+  }
+  if (settings.onThisDayDismissedDate === today) {
+    return hint;
+  }
+  return (
+    <OnThisDayCard
+      fallback={hint}
+      onEventPress={onEventPress}
+      onDismiss={() => saveSettings({ onThisDayDismissedDate: today })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

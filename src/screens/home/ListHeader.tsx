@@ -2,18 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { useToday } from '../../context/TodayProvider';
-import {
-  findReorderRestriction,
-  hasFilterConditions,
-  type EventFilter,
-} from '../../domain/eventList/eventListing';
-import { useSettings } from '../../hooks/settings';
+import { hasFilterConditions, type EventFilter } from '../../domain/eventList/eventListing';
 import { spacing } from '../../theme';
-import { useSaveSettings } from '../shared/useSaveSettings';
 import { HomePrompt } from './HomePrompt';
-import { OnThisDayCard } from './OnThisDayCard';
-import { PastEventsRow } from './PastEventsRow';
 import { ResultSummary } from './ResultSummary';
 import { UpNext } from './UpNext';
 import type { EventActions } from './useEventActions';
@@ -28,9 +19,6 @@ export interface ListHeaderProps {
 
 export function ListHeader({ filter, precedingEventId, actions, dispatch }: ListHeaderProps) {
   const { t } = useTranslation('home');
-  const { onThisDayDismissedDate } = useSettings();
-  const saveSettings = useSaveSettings();
-  const today = useToday();
 
   if (precedingEventId !== null) {
     return (
@@ -51,20 +39,16 @@ export function ListHeader({ filter, precedingEventId, actions, dispatch }: List
   if (hasFilterConditions(filter)) {
     return <ResultSummary filter={filter} />;
   }
-  if (findReorderRestriction(filter) !== null) {
+  if (filter.list === null) {
     return null;
   }
   return (
     <>
       {filter.list === 'want' && <UpNext onOpenEvent={actions.openEvent} />}
-      {filter.list === 'went' && onThisDayDismissedDate !== today && (
-        <OnThisDayCard
-          onEventPress={eventId => actions.openEvent('EventDetail', eventId)}
-          onDismiss={() => saveSettings({ onThisDayDismissedDate: today })}
-        />
-      )}
-      <HomePrompt />
-      {filter.list === 'want' && <PastEventsRow />}
+      <HomePrompt
+        list={filter.list}
+        onEventPress={eventId => actions.openEvent('EventDetail', eventId)}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,8 @@ import { usePhotoUri } from '../../hooks/photos';
 import { radius, spacing } from '../../theme';
 
 export interface OnThisDayCardProps {
+  /** Shown instead when no earlier year has a Went event on today's month and day. */
+  fallback: ReactNode;
   onEventPress: (eventId: string) => void;
   onDismiss: () => void;
 }
@@ -34,8 +36,7 @@ function EventImage({ event }: { event: EventSummary }) {
   );
 }
 
-/** Renders nothing when no earlier year has a Went event on today's month and day. */
-export function OnThisDayCard({ onEventPress, onDismiss }: OnThisDayCardProps) {
+export function OnThisDayCard({ fallback, onEventPress, onDismiss }: OnThisDayCardProps) {
   const { t } = useTranslation('home');
   const today = useToday();
   const { data: events = [] } = useAnniversaryEvents(today);
@@ -44,7 +45,7 @@ export function OnThisDayCard({ onEventPress, onDismiss }: OnThisDayCardProps) {
   const hiddenCount = events.length - visibleEvents.length;
 
   if (events.length === 0) {
-    return null;
+    return fallback;
   }
   return (
     <Card isPadded={false} style={styles.card}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,16 +8,21 @@ import { usePastEvents } from '../../hooks/eventMoves';
 import { spacing } from '../../theme';
 import { useListMove } from '../shared/useListMove';
 
+export interface PastEventsRowProps {
+  /** Shown instead with fewer than `MIN_EVENT_COUNT` past events. */
+  fallback: ReactNode;
+}
+
 /** A single past event has only its own banner. */
 const MIN_EVENT_COUNT = 2;
 
-export function PastEventsRow() {
+export function PastEventsRow({ fallback }: PastEventsRowProps) {
   const { t } = useTranslation('home');
   const { data: events = [] } = usePastEvents(useToday());
   const moveToList = useListMove();
 
   if (events.length < MIN_EVENT_COUNT) {
-    return null;
+    return fallback;
   }
   return (
     <Notice
