@@ -17,6 +17,7 @@ export function Breakdowns({ insights }: InsightsProps) {
   const { formatGenreName } = useFormatter();
   const navigation = useRootNavigation();
   const { genres, categories, tags, currency, period } = insights;
+  const hasGenres = genres.some(({ genre }) => genre !== null);
   const year = period === 'allTime' ? undefined : period;
 
   function openHome(request: HomeRequest) {
@@ -55,7 +56,7 @@ export function Breakdowns({ insights }: InsightsProps) {
     <>
       <BreakdownSection
         label={t('byGenre')}
-        entries={genres.map(toGenreEntry)}
+        entries={hasGenres ? genres.map(toGenreEntry) : []}
         currency={currency}
       />
       <BreakdownSection

@@ -160,6 +160,16 @@ describe('Insights', () => {
     expect(screen.getByRole('button', { name: 'January, 1 event' })).toBeOnTheScreen();
   });
 
+  test('has no section besides the chart for events with only a title', async () => {
+    await seedEvent(context);
+    await seedEvent(context, { list: 'want' });
+
+    await openInsights();
+
+    const headings = screen.getAllByRole('heading');
+    expect(headings.at(-1)).toHaveTextContent('Events by month');
+  });
+
   test('shows the rest of a long breakdown on request', async () => {
     await seedEvent(context, {
       tagNames: ['art', 'cafe', 'family', 'friends', 'jazz', 'live', 'solo'],

@@ -46,9 +46,7 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
             <InsightsEmptyState insights={insights} onShowAllTime={() => setPeriod('allTime')} />
           )}
           <WantSection insights={insights} />
-          {insights.wentTotals.eventCount + insights.wantTotals.eventCount > 0 && (
-            <CostExportSection />
-          )}
+          {insights.currencies.length > 0 && <CostExportSection />}
         </ScreenScrollView>
       )}
     </Screen>

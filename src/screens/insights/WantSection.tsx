@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FigureRow } from '../../components/FigureRow';
 import { Section } from '../../components/Section';
+import { hasAmounts } from '../../domain/insights/totals';
 import { useFormatter } from '../../i18n';
 import type { InsightsProps } from './InsightsProps';
 
 export function WantSection({ insights: { wantTotals, currency } }: InsightsProps) {
   const { t } = useTranslation(['insights', 'common']);
   const { formatMoney } = useFormatter();
-  if (wantTotals.eventCount === 0) {
+  if (!hasAmounts(wantTotals)) {
     return null;
   }
 
