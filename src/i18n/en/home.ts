@@ -12,8 +12,8 @@ export const home = {
     label: 'Search events',
     placeholder: 'Search events or #tags',
     allLists: 'All',
-    resultCount_one: '{{count}} result',
-    resultCount_other: '{{count}} results',
+    resultCount_one: '{{formattedCount}} result',
+    resultCount_other: '{{formattedCount}} results',
     summaryFailed: 'The results could not be counted.',
   },
   sort: {

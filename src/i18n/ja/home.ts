@@ -14,7 +14,7 @@ export const home: Translation<'home'> = {
     label: 'イベントを検索',
     placeholder: 'イベントや#タグを検索',
     allLists: 'すべて',
-    resultCount_other: '該当{{count}}件',
+    resultCount_other: '該当{{formattedCount}}件',
     summaryFailed: '件数と合計を読み込めませんでした。',
   },
   sort: {

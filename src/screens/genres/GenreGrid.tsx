@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -17,13 +19,15 @@ export interface GenreGridProps {
   onSelect: (genreId: string) => void;
 }
 
-/** Above this font scale the grid has two columns, so that no name breaks inside a word. */
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+/** At font scale 1, a column of this width fits the longest word of any built-in name. */
+const MIN_COLUMN_WIDTH = 78;
 
 export function GenreGrid({ section, selectedGenreId, onSelect }: GenreGridProps) {
   const { t } = useTranslation('genres');
   const { formatGenreName } = useFormatter();
-  const width = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
+  const gridWidth = useSafeAreaFrame().width - 2 * spacing.screenMargin;
+  const columnCount = clamp(Math.floor(gridWidth / (MIN_COLUMN_WIDTH * useFontScale())), 2, 4);
+  const width = `${Math.floor(100 / columnCount)}%` as const;
 
   return (
     <Section label={t(`groups.${section.key}`)} style={styles.section}>

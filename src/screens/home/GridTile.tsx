@@ -22,13 +22,18 @@ export interface GridTileProps {
 
 /** At font scale 1, a tile of this height fits the genre icon and a title of two lines. */
 const MIN_TWO_LINE_HEIGHT = 80;
+/** A narrower tile truncates its first line, because a second line would break common words. */
+const MIN_TWO_LINE_WIDTH = 100;
 
 export function GridTile({ event, frame, isHighlighted, actions }: GridTileProps) {
   const { t } = useTranslation(['home', 'common']);
   const { colors, tones } = useTheme();
   const { showSnackbar } = useSnackbar();
   const text = useEventCardText({ event, isYearShown: false, isListShown: false });
-  const lineCount = frame.height / useFontScale() >= MIN_TWO_LINE_HEIGHT ? 2 : 1;
+  const fontScale = useFontScale();
+  const hasTwoLines =
+    frame.width >= MIN_TWO_LINE_WIDTH * fontScale &&
+    frame.height >= MIN_TWO_LINE_HEIGHT * fontScale;
   const { cover, isLarge } = event.tile ?? {};
   const { icon, tone } = getGenreAppearance(event.genreIconKey);
 
@@ -39,7 +44,7 @@ export function GridTile({ event, frame, isHighlighted, actions }: GridTileProps
     <View style={isLarge ? styles.largeCaption : styles.caption}>
       <AppText
         variant={isLarge ? 'heading' : 'captionStrong'}
-        numberOfLines={lineCount}
+        numberOfLines={hasTwoLines ? 2 : 1}
         style={{ color: cover ? colors.onPhoto : tones[tone].icon }}
       >
         {event.title}

@@ -7,6 +7,7 @@ import type { EventFilter } from '../../domain/eventList/eventListing';
 import { useFilterSummary } from '../../hooks/filters';
 import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
+import { useCountValues } from '../../i18n/useCountValues';
 import { sizes, spacing, useTheme } from '../../theme';
 
 export interface ResultSummaryProps {
@@ -18,6 +19,7 @@ export function ResultSummary({ filter }: ResultSummaryProps) {
   const { t } = useTranslation('home');
   const { colors } = useTheme();
   const { formatLabeledTotals } = createCostText(useFormatter());
+  const getCountValues = useCountValues();
   const { data: summary, isError, refetch } = useFilterSummary(filter);
 
   if (isError) {
@@ -30,7 +32,7 @@ export function ResultSummary({ filter }: ResultSummaryProps) {
       {summary && (
         <>
           <AppText testID="result-summary" variant="bodyStrong">
-            {t('search.resultCount', { count: summary.eventCount })}
+            {t('search.resultCount', getCountValues(summary.eventCount))}
           </AppText>
           <AppText variant="mono" color="textSecondary">
             {formatLabeledTotals(summary.totals).join(' · ')}

@@ -32,11 +32,6 @@ export const PlaceRow = memo(function PlaceRow({ place, period }: PlaceRowProps)
     t('lastVisit', { date: formatMonthDayYear(place.lastVisitDate) }),
   ]);
   const visitCountText = t('visitCount', getCountValues(place.visitCount));
-  const visitCountLabel = (
-    <AppText variant="mono" color="textSecondary">
-      {visitCountText}
-    </AppText>
-  );
 
   return (
     <Row
@@ -44,9 +39,15 @@ export const PlaceRow = memo(function PlaceRow({ place, period }: PlaceRowProps)
       leading={<VisitThumbnail image={place} />}
       title={name}
       subtitle={subtitleLines.join('\n')}
-      value={isCompactLayout && visitCountLabel}
-      trailing={!isCompactLayout && visitCountLabel}
-      hasChevron
+      subtitlePrefix={isCompactLayout ? visitCountText : undefined}
+      trailing={
+        !isCompactLayout && (
+          <AppText variant="mono" color="textSecondary">
+            {visitCountText}
+          </AppText>
+        )
+      }
+      hasChevron={!isCompactLayout}
       onPress={() => navigation.navigate('PlaceVisits', { placeKey: key, name, period })}
     />
   );

@@ -32,7 +32,6 @@ export function ServerRow({ icon, settingName }: ServerRowProps) {
       {isEditing && (
         <ServerSheet
           settingName={settingName}
-
           customUrl={customUrl}
           onClose={() => setIsEditing(false)}
         />
