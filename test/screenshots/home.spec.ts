@@ -33,12 +33,15 @@ test('empty lists', async ({ page }) => {
   await captureWhenVisible(page.getByText(translate('home:empty.message.went')), 'home-empty');
 });
 
-test('On this day and the gesture hint', async ({ page }) => {
+test('On this day, and then the gesture hint', async ({ page }) => {
   await openApp(page, { data: 'sample' });
   await captureWhenVisible(
     getButton(page, translate('home:onThisDay.dismiss')),
     'home-on-this-day',
   );
+
+  await tapButton(page, translate('home:onThisDay.dismiss'));
+  await captureWhenVisible(page.getByText(translate('home:gestureHint')), 'home-gesture-hint');
 });
 
 test('Went and Want', async ({ page }) => {

@@ -1,15 +1,24 @@
+import type { Page } from '@playwright/test';
+
 import { createEvent, fillField } from '../e2e/pages/editorPage';
 import {
   captureScreen,
   captureWhenVisible,
+  getButton,
   getSheet,
+  injectFault,
   openApp,
   openInsights,
   openNewEvent,
+  openSettings,
+  restartApp,
+  selectList,
   selectOption,
   tapButton,
+  tapRow,
   test,
   translate,
+  type Fault,
 } from './support';
 import { SCREENSHOT_LANGUAGE } from './support/settings';
 
@@ -37,6 +46,8 @@ test.describe('with costs in several states', () => {
         { category: 'Ticket', currency: 'EUR', budget: '45', actual: '60' },
       ],
     });
+    // The scroll to a saved event can collapse the header.
+    await restartApp(page);
     await tapButton(page, 'Settings');
     await tapButton(page, /^Language, /);
     await selectOption(page, SCREENSHOT_LANGUAGE === 'ja' ? '日本語' : 'English');
@@ -51,6 +62,32 @@ test.describe('with costs in several states', () => {
     await januaryBar.tap();
     await captureScreen(page, 'money-insights-selected-bar');
   });
+});
+
+/** Returns to Want after a change of the monthly budget, which only the bars must load again. */
+async function reloadBudgetBars(page: Page, fault: Fault) {
+  await openApp(page, { data: 'sample' });
+  await selectList(page, 'want');
+  await openSettings(page);
+  await tapRow(page, translate('costs:monthlyBudget.title'));
+  await fillField(page, translate('costs:amount'), '50000');
+  await tapButton(page, translate('common:save'));
+  await getSheet(page).waitFor({ state: 'hidden' });
+  await injectFault(page, 'sqlDriver', fault);
+  await tapButton(page, translate('common:back'));
+}
+
+test('the monthly budget while loading', async ({ page }) => {
+  await reloadBudgetBars(page, 'stall');
+  await captureWhenVisible(getButton(page, translate('home:addEvent')), 'monthly-budget-loading');
+});
+
+test('the monthly budget after a load error', async ({ page }) => {
+  await reloadBudgetBars(page, 'fail');
+  await captureWhenVisible(
+    page.getByText(translate('costs:monthlyBudget.loadFailed')).first(),
+    'monthly-budget-load-error',
+  );
 });
 
 test('a misplaced separator and the sign of another currency', async ({ page }) => {

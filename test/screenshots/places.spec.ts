@@ -6,6 +6,7 @@ import {
   executeSql,
   getButton,
   getRow,
+  injectFault,
   openApp,
   openDetail,
   openInsights,
@@ -101,6 +102,27 @@ test('Places without visits', async ({ page }) => {
   await executeSql(page, 'DELETE FROM destination');
   await selectPeriod(page, '2025');
   await captureScreen(page, 'places-empty');
+});
+
+test('Places while loading', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  await openInsights(page);
+  await getButton(page, translate('places:title')).waitFor();
+  await injectFault(page, 'sqlDriver', 'stall');
+  await tapButton(page, translate('places:title'));
+  await captureWhenVisible(
+    page.getByRole('progressbar', { name: translate('common:loading') }),
+    'places-loading',
+  );
+});
+
+test('Places after a load error', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  await openInsights(page);
+  await getButton(page, translate('places:title')).waitFor();
+  await injectFault(page, 'sqlDriver', 'fail');
+  await tapButton(page, translate('places:title'));
+  await captureWhenVisible(getButton(page, translate('common:tryAgain')), 'places-load-error');
 });
 
 test('Places with 10,000 events', async ({ page }) => {

@@ -42,6 +42,7 @@ test('Next date only and Someday in Want', async ({ page }) => {
   await getCards(page).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-someday-section');
 
+  await page.getByTestId('event-list').evaluate(list => list.scrollTo({ top: 0 }));
   await page.getByRole('checkbox', { name: translate('common:someday') }).tap();
   await captureWhenVisible(page.getByTestId('result-summary'), 'home-someday');
 });
