@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countVisits, type Place } from '../../domain/places/place';
 import { useCountValues } from '../../i18n/useCountValues';
 
-/** Returns a function that formats `24 places · 47 visits`. */
+/** Returns a function that formats `24 places · 47 visits`. No line breaks after a number. */
 export function usePlacesSummary() {
   const { t } = useTranslation('places');
   const getCountValues = useCountValues();
@@ -11,5 +11,7 @@ export function usePlacesSummary() {
     [
       t('placeCount', getCountValues(places.length)),
       t('visitCount', getCountValues(countVisits(places))),
-    ].join(' · ');
+    ]
+      .map(countText => countText.replace(' ', '\u00a0'))
+      .join(' · ');
 }
