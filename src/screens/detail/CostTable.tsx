@@ -20,7 +20,7 @@ export interface CostTableProps {
 const CHARACTER_WIDTH = 0.6 * typography.table.fontSize;
 /** An upper estimate for the proportional font of a label. */
 const LABEL_CHARACTER_WIDTH = 0.6 * typography.value.fontSize;
-const MIN_LABEL_LENGTH = 8;
+const MIN_LABEL_LENGTH = 9;
 /** In characters. The actual column also has to fit the button "Paid?". */
 const MIN_COLUMN_LENGTHS: Record<CostColumn, number> = { budget: 6, actual: 7, difference: 6 };
 

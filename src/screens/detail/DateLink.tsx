@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   text: { flexShrink: 1 },
 });
