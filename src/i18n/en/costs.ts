@@ -34,7 +34,6 @@ export const costs = {
     none: 'None',
     hint: 'What you can spend on events in a month. Home shows what is left of it, from this month on.',
     remove: 'Remove monthly budget',
-    planned: '{{amount}}\u00a0planned',
     loadFailed: 'The monthly budget could not be loaded.',
     legend: 'Monthly budget {{amount}}',
   },

@@ -35,7 +35,6 @@ export const costs: Translation<'costs'> = {
     none: 'なし',
     hint: '1か月にイベントに使える金額です。今月以降の残りがホームに表示されます。',
     remove: '月の予算を削除',
-    planned: '予定\u00a0{{amount}}',
     loadFailed: '月の予算を読み込めませんでした。',
     legend: '月の予算 {{amount}}',
   },
