@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { IMPORTED_FIELD_NAMES, type StoredImport } from '../../domain/import/importSnapshot';
+import { mapInBatches } from '../../domain/import/mapInBatches';
 import { toValueList } from '../batching';
 import { decodeImportSnapshot } from '../eventColumns';
 import type { Database } from '../schema';
@@ -39,7 +40,10 @@ export async function listStoredImports(
     .orderBy('createdAt')
     .orderBy('creationIndex')
     .execute();
-  return rows.map(row => ({ ...row, importSnapshot: decodeImportSnapshot(row.importSnapshot) }));
+  return mapInBatches(rows, row => ({
+    ...row,
+    importSnapshot: decodeImportSnapshot(row.importSnapshot),
+  }));
 }
 
 /** Lists every event, because titles are compared after a normalization that SQLite does not have. */

@@ -30,9 +30,6 @@ function splitIntoGroups<Item>(items: readonly Item[], getKey: (item: Item) => u
 }
 
 function selectLatestRevisions<Entry extends CalendarEntry>(revisions: Entry[]): Entry[] {
-  if (revisions.length <= 1) {
-    return revisions;
-  }
   const maxSequence = maxBy(revisions, entry => entry.sequence)?.sequence;
   return revisions.filter(entry => entry.sequence === maxSequence);
 }
@@ -49,7 +46,23 @@ function createRepeat(entry: CalendarEntry): ImportRepeat | undefined {
   };
 }
 
+/** Most entries have no revision or override, and need none of the comparisons. */
+function createLoneEntry(entry: CalendarEntry): GroupedEntry {
+  return {
+    entry,
+    overrides: [],
+    hasUniqueUid: entry.uid !== '',
+    isSuperseded: false,
+    isSeriesCancelled: false,
+    repeat: createRepeat(entry),
+  };
+}
+
 function resolveUidGroup(entries: CalendarEntry[], convertZone: ZoneConverter): GroupedEntry[] {
+  const onlyEntry = entries.length === 1 ? entries[0] : undefined;
+  if (onlyEntry) {
+    return [createLoneEntry(onlyEntry)];
+  }
   const [overrideRevisions, baseRevisions] = partition(entries, isOverride);
   const baseEntries = selectLatestRevisions(baseRevisions);
   const overrides = splitIntoGroups(overrideRevisions, ({ recurrenceId }) =>

@@ -23,12 +23,13 @@ export function getRawValue(line: string): string {
   return line.slice(getValueIndex(line));
 }
 
+function unescapeCharacter(_match: string, character: string): string {
+  return character.toLowerCase() === 'n' ? '\n' : character;
+}
+
 export function unescapeText(rawValue: string): string {
-  return rawValue
-    .replace(ESCAPE_PATTERN, (_match, character: string) =>
-      character.toLowerCase() === 'n' ? '\n' : character,
-    )
-    .trim();
+  const hasEscape = rawValue.includes('\\');
+  return (hasEscape ? rawValue.replace(ESCAPE_PATTERN, unescapeCharacter) : rawValue).trim();
 }
 
 /** Returns an empty string for a missing property. */

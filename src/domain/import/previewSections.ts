@@ -64,12 +64,14 @@ export function createPreviewSections(candidates: readonly ImportCandidate[]): P
   }));
 }
 
-function getSearchText({ content }: ImportCandidate): string {
+/** A repeating entry has no year, because selecting its row selects the dates of every year. */
+function getSearchText({ content, repeat }: ImportCandidate): string {
   const destinationNames = content.destinations.map(destination => destination.name);
-  return [content.title, ...destinationNames, ...content.tagNames].join('\n');
+  const year = repeat ? '' : content.date?.slice(0, 4);
+  return [content.title, ...destinationNames, ...content.tagNames, year].join('\n');
 }
 
-/** Keeps the rows in which a title, a destination or a tag matches `searchText`. */
+/** Keeps the rows in which a title, a destination, a tag or the year matches `searchText`. */
 export function filterPreviewSections(
   sections: readonly PreviewSection[],
   searchText: string,

@@ -1,4 +1,4 @@
-import { compact, dropRightWhile, maxBy, range } from 'es-toolkit';
+import { compact, maxBy, range } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { quoteText, unescapeFormula } from '../csv';
@@ -27,7 +27,11 @@ function isDate(cell: string): boolean {
 
 /** Returns the index after the last cell that is not empty. */
 function getRowWidth(cells: readonly string[]): number {
-  return dropRightWhile(cells, cell => cell === '').length;
+  let width = cells.length;
+  while (cells[width - 1] === '') {
+    width -= 1;
+  }
+  return width;
 }
 
 /**

@@ -32,5 +32,5 @@ export function listColumnValues(
   { rows }: Table,
   columnIndexes: readonly (number | undefined)[],
 ): string[] {
-  return compact(uniq(columnIndexes.flatMap(index => rows.map(row => getCell(row, index)))));
+  return compact(uniq(columnIndexes.flatMap(index => uniq(rows.map(row => getCell(row, index))))));
 }

@@ -57,7 +57,10 @@ export const exchange = {
     title: 'Import',
     reading: 'Reading the file',
     search: 'Search this file',
-    noMatch: { title: 'No event matches', message: 'Search for a title, a place or a tag.' },
+    noMatch: {
+      title: 'No event matches',
+      message: 'Search for a title, a place, a tag or a year.',
+    },
     truncated:
       'This file is cut off, so its last events are missing. Export or download it again to get them all.',
     skipped: '{{formattedCount}} skipped',
@@ -101,7 +104,8 @@ export const exchange = {
     undoing: 'Undoing the import…',
     undone: 'Import undone',
     undoFailed: 'The import could not be undone.',
-    tooManySelected: 'Wend can import up to 20,000 events at a time. Select fewer.',
+    tooManySelected:
+      'Wend can import up to 20,000 events at a time. Select fewer, such as by searching for a year.',
     dataTooLarge:
       'Nothing was added: these events would make your data too large to back up. Select fewer.',
     addFailed: 'No events were added. Check that your phone has free space, then try again.',

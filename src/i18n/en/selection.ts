@@ -5,6 +5,7 @@ export const selection = {
   selectedCount: '{{formattedCount}} selected',
   selectAll: 'Select all',
   deselectAll: 'Deselect all',
+  compact: { selectAll: 'All', deselectAll: 'None' },
   empty: { title: 'No events left to select', action: 'Back to the list' },
   countFailed: 'The selected events could not be counted.',
   move: {

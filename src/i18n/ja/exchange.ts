@@ -57,7 +57,10 @@ export const exchange: Translation<'exchange'> = {
     title: '取り込み',
     reading: 'ファイルを読み込み中',
     search: 'このファイルを検索',
-    noMatch: { title: '見つかりませんでした', message: 'タイトル、場所、タグで検索できます。' },
+    noMatch: {
+      title: '見つかりませんでした',
+      message: 'タイトル、場所、タグ、開催年で検索できます。',
+    },
     truncated:
       'ファイルが途中で切れているため、最後のイベントが欠けています。もう一度書き出すか、ダウンロードしてください。',
     skipped: '{{formattedCount}}件をスキップ',
@@ -95,7 +98,8 @@ export const exchange: Translation<'exchange'> = {
     undoing: '取り込みを元に戻しています…',
     undone: '取り込みを元に戻しました',
     undoFailed: '取り込みを元に戻せませんでした。',
-    tooManySelected: '一度に取り込めるのは20,000件までです。選択を減らしてください。',
+    tooManySelected:
+      '一度に取り込めるのは20,000件までです。年で検索するなどして、選択を減らしてください。',
     dataTooLarge:
       'データが大きくなりすぎてバックアップできなくなるため、追加しませんでした。選択を減らしてください。',
     addFailed: 'イベントを追加できませんでした。端末の空き容量を確認して、もう一度お試しください。',

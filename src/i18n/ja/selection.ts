@@ -7,6 +7,7 @@ export const selection: Translation<'selection'> = {
   selectedCount: '{{formattedCount}}件選択',
   selectAll: '全選択',
   deselectAll: '全解除',
+  compact: { selectAll: '全選択', deselectAll: '全解除' },
   empty: { title: 'イベントがありません', action: 'リストに戻る' },
   countFailed: '選択したイベントの件数を確認できませんでした。',
   move: {

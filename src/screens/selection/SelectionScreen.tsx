@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useMatchingEventIds } from '../../hooks/selection';
 import { useCountValues } from '../../i18n/useCountValues';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useIsCompactLayout } from '../../theme';
 import { SelectionActions } from './SelectionActions';
 import { SelectionList } from './SelectionList';
 import { useEventSelection } from './useEventSelection';
@@ -21,6 +22,8 @@ export function SelectionScreen({ navigation, route }: RootScreenProps<'Selectio
   const { checkedIds, selectedIds, isAllSelected, toggleEvent, toggleAll } =
     useEventSelection(matchingIds);
   const selectedCount = selectedIds.length;
+  const isCompact = useIsCompactLayout();
+  const toggleKey = isAllSelected ? 'deselectAll' : 'selectAll';
   const placeholder = isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
 
   function closeScreen() {
@@ -36,7 +39,8 @@ export function SelectionScreen({ navigation, route }: RootScreenProps<'Selectio
           <Button
             variant="tonal"
             size="compact"
-            label={t(isAllSelected ? 'deselectAll' : 'selectAll')}
+            label={t(isCompact ? `compact.${toggleKey}` : toggleKey)}
+            aria-label={t(toggleKey)}
             isDisabled={!matchingIds?.length}
             onPress={toggleAll}
           />

@@ -1,4 +1,4 @@
-import { compact, sortBy, sumBy, zip } from 'es-toolkit';
+import { compact, partition, sumBy, zip } from 'es-toolkit';
 
 import { measureBackupRows } from '../../database/repositories/backupJsonRepository';
 import { listEventRecords } from '../../database/repositories/eventReadRepository';
@@ -134,7 +134,8 @@ export async function importEvents(
       scaleProgress(reportProgress, 0.15, 0.2),
     );
     // Activities are written last, so that an updated one is not also shifted with its updated trip.
-    const events = [...sortBy(updatedEvents, [event => event.tripId !== null]), ...addedEvents];
+    const [activities, otherEvents] = partition(updatedEvents, event => event.tripId !== null);
+    const events = [...otherEvents, ...activities, ...addedEvents];
     const runInBatches = createBatchRunner(events.length, scaleProgress(reportProgress, 0.2, 1));
     await runInBatches(events, batch => writeEvents(transaction, batch, currentTime));
     throwIfAborted(signal);

@@ -34,6 +34,7 @@ export async function previewSpreadsheet(
   signal?: AbortSignal,
 ): Promise<SpreadsheetPreview> {
   onProgress(0);
+  const storedKeys = new Set(await mapInBatches(await listDatesAndTitles(database), getEventKey));
   const deviceLocale = getDeviceLocale();
   const { dateOrder, dateAmbiguity } = await resolveDateOrder(
     listColumnValues(table, [columnIndexes.date, columnIndexes.endDate]),
@@ -41,7 +42,6 @@ export async function previewSpreadsheet(
   );
   const amountCells = listColumnValues(table, [columnIndexes.budget, columnIndexes.actual]);
   const fileSeparators = detectSeparators(amountCells);
-  const storedKeys = new Set(await mapInBatches(await listDatesAndTitles(database), getEventKey));
   const preview = await convertRows(
     table.rows,
     {
