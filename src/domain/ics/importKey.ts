@@ -1,4 +1,8 @@
+import { attempt } from 'es-toolkit';
+import * as z from 'zod';
+
 import type { ImportContent } from '../import/candidate';
+import { decodeEntities } from './convertHtml';
 
 /** Uses only values as the file has them, so it depends on neither the device's zone nor language. */
 export interface EntryIdentity {
@@ -26,6 +30,17 @@ export function formatContentKey(
   { title, destinations }: Pick<ImportContent, 'title' | 'destinations'>,
 ): string {
   return JSON.stringify([uid, originalStart, title, destinations[0]?.name ?? '']);
+}
+
+/** Version 1 left entities and escaped quotes in the title and the location of a content key. */
+export function upgradeKey(importKey: string): string {
+  if (!/[&\\]/.test(importKey)) {
+    return importKey;
+  }
+  const [, fields] = attempt(() => z.array(z.string()).parse(JSON.parse(importKey)));
+  const decodeField = (text: string, index: number) =>
+    index < 2 ? text : decodeEntities(text.replace(/\\(["':])/g, '$1'));
+  return fields ? JSON.stringify(fields.map(decodeField)) : importKey;
 }
 
 /** Every key of `uid`, of either kind, starts with the result. */

@@ -5,7 +5,7 @@ import { mapInBatches } from '../import/mapInBatches';
 import { createBatchRunner } from '../progress';
 import { normalizeSearchText } from '../search';
 import type { CalendarCandidate } from './importCandidate';
-import { formatContentKey, formatKeyPrefix, parseUidKey } from './importKey';
+import { formatContentKey, formatKeyPrefix, parseUidKey, upgradeKey } from './importKey';
 
 /** Lists the stored events that can be `candidate`. The last one that is still free is taken. */
 type MatchRule = (candidate: CalendarCandidate) => readonly StoredImport[] | undefined;
@@ -29,7 +29,10 @@ function isSameSingleEvent({ identity, content }: CalendarCandidate, event: Stor
 async function createMatchRules(events: readonly StoredImport[]): Promise<MatchRule[]> {
   const uidKeys = await mapInBatches(events, event => parseUidKey(event.importKey ?? ''));
   const eventsById = new Map(events.map(event => [event.id, [event]]));
-  const eventsByKey = groupBy(events, event => event.importKey ?? '');
+  // Only an event that version 1 imported has a key without a snapshot.
+  const eventsByKey = groupBy(events, ({ importKey, importSnapshot }) =>
+    importSnapshot ? (importKey ?? '') : upgradeKey(importKey ?? ''),
+  );
   const eventsByUid = groupBy(events, (_event, index) => uidKeys[index]?.prefix ?? '');
   const eventsByUidAndDate = groupBy(events, (_event, index) => {
     const key = uidKeys[index];

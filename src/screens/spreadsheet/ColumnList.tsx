@@ -44,6 +44,7 @@ export function ColumnList({ columns, columnIndexes, onChange }: ColumnListProps
           <AppText
             variant={field ? 'label' : 'value'}
             color={field ? 'accentText' : 'textTertiary'}
+            align="right"
           >
             {fieldLabel}
           </AppText>

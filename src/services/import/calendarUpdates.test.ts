@@ -195,6 +195,19 @@ describe('an event that version 1 imported', () => {
   });
 });
 
+test('recognizes an entry without a UID that version 1 imported with an entity', async () => {
+  const title = 'Tom &amp; \\"Jerry\\"';
+  const eventId = await seedEvent(context, { title, date: '2027-03-06', startTime: '19:00' });
+  const importKey = JSON.stringify(['', '2027-03-06T19:00:00', title, '']);
+  await updateEvent(context, eventId, () => ({ importKey }));
+
+  const candidates = await listCandidates(
+    buildCalendarText(buildEventText(START, `SUMMARY:${title}`)),
+  );
+
+  expect(candidates).toMatchObject([{ update: { eventId }, content: { title: 'Tom & "Jerry"' } }]);
+});
+
 describe("an event of Wend's own export", () => {
   async function exportCalendarText() {
     const { path } = await writeCalendarFile(context, noop);
