@@ -4,7 +4,7 @@ import { expect, getButton, tapButton } from '../support';
 import { fillField } from './editorPage';
 
 export function getAd(page: Page): Locator {
-  return page.getByRole('dialog', { name: 'Advertisement' });
+  return page.getByRole('dialog', { name: /^(Advertisement|広告)$/ });
 }
 
 /** Returns a function that reads how many ads have appeared. Polling could miss a short ad. */
