@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { TravelMode } from '../../interfaces/RoutePlanner';
-import { shadows, spacing, useTheme } from '../../theme';
+import { shadows, spacing, useFontScale, useTheme } from '../../theme';
 
 export interface MapControlsProps extends Pick<ViewProps, 'onLayout'> {
   mode: TravelMode;
@@ -13,9 +13,13 @@ export interface MapControlsProps extends Pick<ViewProps, 'onLayout'> {
   onBack: () => void;
 }
 
+/** Larger labels fill their segments, and leave no room for an icon. */
+const MAX_ICON_FONT_SCALE = 1.3;
+
 export function MapControls({ mode, onModeChange, onBack, onLayout }: MapControlsProps) {
   const { t } = useTranslation(['route', 'common']);
   const { colors } = useTheme();
+  const hasIcons = useFontScale() <= MAX_ICON_FONT_SCALE;
   const paddingTop = useSafeAreaInsets().top + spacing.cardGap;
 
   return (
@@ -29,8 +33,12 @@ export function MapControls({ mode, onModeChange, onBack, onLayout }: MapControl
       <SegmentedControl
         aria-label={t('modeLabel')}
         options={[
-          { value: 'driving', label: t('mode.driving'), icon: 'car-outline' },
-          { value: 'walking', label: t('mode.walking'), icon: 'walk' },
+          {
+            value: 'driving',
+            label: t('mode.driving'),
+            icon: hasIcons ? 'car-outline' : undefined,
+          },
+          { value: 'walking', label: t('mode.walking'), icon: hasIcons ? 'walk' : undefined },
         ]}
         value={mode}
         onChange={onModeChange}
