@@ -1,6 +1,11 @@
+import { noop } from 'es-toolkit';
+
+import { restoreArchive } from '../../../test/support/backupArchives';
+import { createTestContext } from '../../../test/support/createTestContext';
 import { readEvent, seedEvent } from '../../../test/support/seedData';
 import { createTuesdayFixture } from '../../../test/support/seriesFixture';
 import { SOMEDAY_FIELDS } from '../../domain/events/event';
+import { createBackup } from '../backup/createBackup';
 
 let series;
 let eventId;
@@ -37,6 +42,15 @@ test('an event that has left its series has no parent', async () => {
   await joinTrip();
 
   expect(await series.readParentIds()).toEqual([null, null, null]);
+});
+
+test('an event that has left its series restores from a backup', async () => {
+  const tripId = await joinTrip();
+  const target = await createTestContext();
+
+  await restoreArchive(target, (await createBackup(series.context, noop)).path);
+
+  expect(await readEvent(target, eventId)).toMatchObject({ tripId, recurrenceId: null });
 });
 
 test('a resumed series skips the period of the event that has left', async () => {
