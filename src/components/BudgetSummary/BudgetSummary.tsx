@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasBudget, isOverBudget, type CostTotal } from '../../domain/budget/costs';
 import { useFormatter } from '../../i18n';
 import { createCostText } from '../../i18n/costText';
-import { AppText } from '../AppText';
+import { AppText, type AppTextProps } from '../AppText';
 
 export interface BudgetSummaryProps {
   /** A cost total or a budget item. */
@@ -12,6 +12,7 @@ export interface BudgetSummaryProps {
   blankActualText?: string;
   /** The number of totals in other currencies that are not shown. */
   otherCurrencyCount?: number;
+  align?: AppTextProps['align'];
 }
 
 /**
@@ -22,6 +23,7 @@ export function BudgetSummary({
   total,
   blankActualText,
   otherCurrencyCount = 0,
+  align,
 }: BudgetSummaryProps) {
   const { t } = useTranslation();
   const { formatActual, formatBudget } = createCostText(useFormatter());
@@ -32,7 +34,7 @@ export function BudgetSummary({
     : `· ${t('noBudget')}`;
 
   return (
-    <AppText variant="mono" color="textTertiary">
+    <AppText variant="mono" color="textTertiary" align={align}>
       <AppText variant="monoMedium" color={isOverBudget(total) ? 'error' : 'textPrimary'}>
         {actualText}
       </AppText>

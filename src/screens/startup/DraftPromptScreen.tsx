@@ -56,7 +56,7 @@ export function DraftPromptScreen({
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  question: { gap: spacing.sm, padding: spacing.lg },
+  question: { gap: spacing.sm, paddingVertical: spacing.lg },
   discardButton: { flexGrow: 1 },
   continueButton: { flexGrow: 3 },
 });

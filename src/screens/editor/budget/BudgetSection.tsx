@@ -62,7 +62,7 @@ export function BudgetSection() {
       trailing={
         <View style={styles.totals}>
           {calculateCostTotals(items).map(total => (
-            <BudgetSummary key={total.currency} total={total} />
+            <BudgetSummary key={total.currency} total={total} align="right" />
           ))}
         </View>
       }
