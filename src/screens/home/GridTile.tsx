@@ -6,8 +6,16 @@ import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { useSnackbar } from '../../components/Snackbar';
 import type { EventSummary } from '../../domain/eventList/eventListing';
-import { getGenreAppearance, radius, spacing, useFontScale, useTheme } from '../../theme';
+import {
+  getGenreAppearance,
+  radius,
+  spacing,
+  typography,
+  useFontScale,
+  useTheme,
+} from '../../theme';
 import type { TileFrame } from './mosaicRows';
+import { hasOverlongWord } from './tileCaption';
 import { TileCover } from './TileCover';
 import { useDoubleTap } from './useDoubleTap';
 import type { EventActions } from './useEventActions';
@@ -22,8 +30,6 @@ export interface GridTileProps {
 
 /** At font scale 1, a tile of this height fits the genre icon and a title of two lines. */
 const MIN_TWO_LINE_HEIGHT = 80;
-/** A narrower tile truncates its first line, because a second line would break common words. */
-const MIN_TWO_LINE_WIDTH = 100;
 
 export function GridTile({ event, frame, isHighlighted, actions }: GridTileProps) {
   const { t } = useTranslation(['home', 'common']);
@@ -31,19 +37,23 @@ export function GridTile({ event, frame, isHighlighted, actions }: GridTileProps
   const { showSnackbar } = useSnackbar();
   const text = useEventCardText({ event, isYearShown: false, isListShown: false });
   const fontScale = useFontScale();
-  const hasTwoLines =
-    frame.width >= MIN_TWO_LINE_WIDTH * fontScale &&
-    frame.height >= MIN_TWO_LINE_HEIGHT * fontScale;
   const { cover, isLarge } = event.tile ?? {};
+  const variant = isLarge ? 'heading' : 'captionStrong';
+  const captionStyle = isLarge ? styles.largeCaption : styles.caption;
+  const lineWidth = frame.width - 2 * captionStyle.paddingHorizontal;
+  // One line ends in an ellipsis, where two would break the word.
+  const hasTwoLines =
+    frame.height >= MIN_TWO_LINE_HEIGHT * fontScale &&
+    !hasOverlongWord(event.title, lineWidth, typography[variant].fontSize * fontScale);
   const { icon, tone } = getGenreAppearance(event.genreIconKey);
 
   const openEditor = () => actions.openEvent('EventEditor', event.id);
   const tapProps = useDoubleTap(() => actions.openEvent('EventDetail', event.id), openEditor);
 
   const caption = (
-    <View style={isLarge ? styles.largeCaption : styles.caption}>
+    <View style={captionStyle}>
       <AppText
-        variant={isLarge ? 'heading' : 'captionStrong'}
+        variant={variant}
         numberOfLines={hasTwoLines ? 2 : 1}
         style={{ color: cover ? colors.onPhoto : tones[tone].icon }}
       >
