@@ -3,7 +3,6 @@ import {
   getButton,
   longPressElement,
   openApp,
-  selectList,
   tapButton,
   test,
   translate,
@@ -12,8 +11,7 @@ import {
 test('the menu of a held card, and Undo', async ({ page }) => {
   const label = translate('home:reorder.moveToEdge.bottom');
   await openApp(page, { data: 'sample' });
-  await selectList(page, 'want');
-  await page.getByText(translate('home:past.message')).waitFor();
+  await page.getByText(translate('home:onThisDay.title')).waitFor();
 
   await longPressElement(page.getByTestId('event-card').first());
   await captureWhenVisible(getButton(page, label), 'home-reorder-menu');

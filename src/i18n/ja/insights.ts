@@ -45,7 +45,7 @@ export const insights: Translation<'insights'> = {
   },
   empty: {
     title: 'まだ記録がありません',
-    yearTitle: '{{year}}に行ったイベントはありません',
+    yearTitle: '{{year}}の記録はありません',
     message: 'イベントを記録すると、時間とお金の使い道がわかります。',
     yearMessage: 'ほかの年を選ぶか、全期間をまとめて見てみましょう。',
     addEvent: 'イベントを追加',

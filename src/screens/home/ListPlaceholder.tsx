@@ -84,5 +84,9 @@ export function ListPlaceholder({ filter, query, dispatch }: ListPlaceholderProp
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', marginHorizontal: -spacing.screenMargin },
   sources: { gap: spacing.sm },
-  actions: { alignItems: 'center', gap: spacing.xs, marginTop: -spacing.md },
+  actions: {
+    alignItems: 'center',
+    marginTop: -spacing.md,
+    paddingHorizontal: spacing.screenMargin,
+  },
 });

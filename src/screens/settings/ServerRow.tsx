@@ -25,8 +25,7 @@ export function ServerRow({ icon, settingName }: ServerRowProps) {
         icon={icon}
         title={t(`servers.${settingName}.row`)}
         subtitle={removeUrlScheme(getServerUrl(settings, settingName))}
-        trailing={customUrl !== null && <Badge label={t('servers.custom')} />}
-        hasChevron
+        value={customUrl !== null && <Badge label={t('servers.custom')} />}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
