@@ -85,6 +85,10 @@ export const USER_ACTIONS = {
     editEvent(context, input.event.id, await buildDraft(context, input), input.scope),
   changeRule: (context, { event, rule, isEnabled }) =>
     editEvent(context, event.id, { recurrence: isEnabled ? rule : null }, 'allFuture'),
+  async leaveSeries(context, { event }) {
+    await editEvent(context, event.id, { recurrence: null }, 'allFuture');
+    await editEvent(context, event.id, SOMEDAY_FIELDS);
+  },
   changeDate: (context, { event, date }) => rescheduleEvent(context, { eventId: event.id, date }),
   clearDate: (context, { event }) => rescheduleEvent(context, { eventId: event.id, date: null }),
   moveEvent: (context, { event, list, date }) =>
