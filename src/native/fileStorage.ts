@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { byteLength, fromByteArray, toByteArray } from 'base64-js';
 import { trimEnd } from 'es-toolkit';
 import { Platform } from 'react-native';
 import {
@@ -19,11 +19,14 @@ import {
   writeFile,
 } from 'react-native-fs';
 
+import { createYielder } from '../domain/progress';
 import type { FileStorage } from '../interfaces/FileStorage';
 import { convertPathToUri } from './fileUri';
 
 const TEXT_PART_BYTES = 8 * 1024 ** 2;
 const APPENDED_PART_BYTES = 192 * 1024;
+/** A multiple of 4, so that each part is whole Base64 groups. */
+const DECODED_PART_LENGTH = 128 * 1024;
 const MAX_CONTINUATION_BYTES = 3;
 
 /** Hermes has this global, but React Native's types omit it. */
@@ -39,6 +42,18 @@ async function appendText(path: string, text: string): Promise<void> {
     const part = bytes.subarray(offset, offset + APPENDED_PART_BYTES);
     await appendFile(path, fromByteArray(part), 'base64');
   }
+}
+
+/** The library returns Base64, which JavaScript decodes, so it yields between the parts. */
+async function readBytes(path: string): Promise<Uint8Array> {
+  const text = await readFile(path, 'base64');
+  const bytes = new Uint8Array(byteLength(text));
+  const yieldIfDue = createYielder();
+  for (let index = 0; index < text.length; index += DECODED_PART_LENGTH) {
+    bytes.set(toByteArray(text.slice(index, index + DECODED_PART_LENGTH)), (index / 4) * 3);
+    await yieldIfDue();
+  }
+  return bytes;
 }
 
 async function deletePath(path: string): Promise<void> {
@@ -106,7 +121,7 @@ export const fileStorage: FileStorage = {
   pathExists: path => exists(path),
   createDirectory: directory => mkdir(directory),
   listDirectory: directory => readdir(directory),
-  readBytes: async path => toByteArray(await readFile(path, 'base64')),
+  readBytes,
   writeText: (path, text) => writeFile(path, text, 'utf8'),
   appendText,
   deletePath,
