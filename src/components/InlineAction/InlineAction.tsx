@@ -8,6 +8,8 @@ export interface InlineActionProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** Whether the message has its own line, so that the label can take any width. */
+  isBelowMessage?: boolean;
   /** Defaults to `label`. */
   'aria-label'?: string;
 }
@@ -17,10 +19,15 @@ export function InlineAction({
   label,
   onPress,
   color = 'accentText',
+  isBelowMessage,
   'aria-label': ariaLabel = label,
 }: InlineActionProps) {
   return (
-    <PressableSurface aria-label={ariaLabel} onPress={() => onPress()} style={styles.action}>
+    <PressableSurface
+      aria-label={ariaLabel}
+      onPress={() => onPress()}
+      style={[styles.action, !isBelowMessage && styles.besideMessage]}
+    >
       <AppText variant="label" color={color} align="center">
         {label}
       </AppText>
@@ -32,8 +39,8 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '45%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
   },
+  besideMessage: { maxWidth: '45%' },
 });

@@ -62,6 +62,7 @@ export function Snackbar({ message, action, secondaryAction, onDismiss }: Snackb
           key={shownAction.label}
           label={shownAction.label}
           color="inverseAccent"
+          isBelowMessage={secondaryAction !== undefined}
           onPress={() => handleActionPress(shownAction)}
         />
       ))}
