@@ -81,6 +81,8 @@ test('edits of a series with own data', async ({ page }) => {
 
 test('all dates, opened from a later event', async ({ page }) => {
   await saveToHome(page);
+  // Home would scroll back to the saved event, because Playwright scrolls without a drag.
+  await restartApp(page);
   await tapElement(getCards(page).nth(4));
   await tapButton(page, translate('detail:occurrences.showAll', { total: 53 }));
   await captureScreen(page, 'repeat-all-dates');
