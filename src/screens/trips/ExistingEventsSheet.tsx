@@ -16,7 +16,7 @@ import type { DatedEvent } from '../../domain/events/event';
 import { useActivityCandidates, useAddActivities } from '../../hooks/trips';
 import { useMutateOnce } from '../../hooks/useMutateOnce';
 import { spacing } from '../../theme';
-import { CandidateList } from './CandidateList';
+import { ActivityCandidateList } from './ActivityCandidateList';
 
 export interface ExistingEventsSheetProps {
   trip: DatedEvent;
@@ -66,7 +66,7 @@ export function ExistingEventsSheet({ trip, onClose }: ExistingEventsSheetProps)
         )}
         {status === 'success' && candidates.length > 0 && (
           <>
-            <CandidateList
+            <ActivityCandidateList
               events={candidates}
               selectedIds={selectedIds}
               onChange={setSelectedIds}

@@ -11,13 +11,17 @@ import type { EventSummary } from '../../domain/eventList/eventListing';
 import { useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 
-export interface CandidateListProps {
+export interface ActivityCandidateListProps {
   events: readonly EventSummary[];
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
 }
 
-export function CandidateList({ events, selectedIds, onChange }: CandidateListProps) {
+export function ActivityCandidateList({
+  events,
+  selectedIds,
+  onChange,
+}: ActivityCandidateListProps) {
   const { t } = useTranslation(['common', 'copy']);
   const { formatDateRange, formatTime } = useFormatter();
   const isAllSelected = selectedIds.length === events.length;
