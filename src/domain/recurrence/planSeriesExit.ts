@@ -1,10 +1,10 @@
 import type { EventRecord } from '../events/event';
 import { createChangeSet, type EventChangeSet } from '../events/eventChangeSet';
-import { toEventContent, type EventDraft } from '../events/eventDraft';
+import { toEventContent, type EventDetails, type EventDraft } from '../events/eventDraft';
 import { excludeOccurrences } from '../events/planEventDeletion';
 import type { Occurrence, Recurrence } from './series';
 
-export function detachFromSeries(event: EventRecord): EventRecord {
+function detachFromSeries(event: EventRecord): EventRecord {
   return {
     ...event,
     recurrenceId: null,
@@ -12,6 +12,11 @@ export function detachFromSeries(event: EventRecord): EventRecord {
     isModified: false,
     budgetItems: event.budgetItems.map(item => ({ ...item, templateItemId: null })),
   };
+}
+
+/** Returns an event that shows no rule as it would be after leaving its series. */
+export function detachIfNotRepeating(event: EventDetails): EventRecord {
+  return event.recurrence === null ? detachFromSeries(event) : event;
 }
 
 /** After its "Do not repeat", an event leaves the series by becoming Someday or an activity. */

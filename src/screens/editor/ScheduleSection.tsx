@@ -14,7 +14,7 @@ import { calculateEndDate, getEndOffsetDays } from '../../domain/events/eventDat
 import type { EventDetails } from '../../domain/events/eventDraft';
 import { anchorEditedRule } from '../../domain/events/previewRule';
 import { canBecomeSomeday } from '../../domain/events/someday';
-import { detachFromSeries } from '../../domain/recurrence/planSeriesExit';
+import { detachIfNotRepeating } from '../../domain/recurrence/planSeriesExit';
 import type { RecurrenceRule } from '../../domain/recurrence/rule';
 import { useFormatter } from '../../i18n';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
@@ -45,9 +45,7 @@ export function ScheduleSection({ eventId, savedEvent }: ScheduleSectionProps) {
   const { field: endDate } = useController({ control, name: 'endDate' });
   const { field: rule, fieldState: ruleState } = useController({ control, name: 'recurrence' });
   const [list, tripId] = useWatch({ control, name: ['list', 'tripId'] });
-  const allowsSomeday =
-    savedEvent === null ||
-    (savedEvent.recurrence === null && canBecomeSomeday(detachFromSeries(savedEvent)));
+  const allowsSomeday = savedEvent === null || canBecomeSomeday(detachIfNotRepeating(savedEvent));
   const canClearDate = list === 'want' && tripId === null && allowsSomeday;
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [pickedEndDate, setPickedEndDate] = useState<LocalDate | null>(null);

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import type { LocalDate } from '../../domain/dates';
 import type { EventRecord } from '../../domain/events/event';
 import type { EventDetails } from '../../domain/events/eventDraft';
-import { detachFromSeries } from '../../domain/recurrence/planSeriesExit';
+import { detachIfNotRepeating } from '../../domain/recurrence/planSeriesExit';
 import { canBecomeActivity, isEnclosingEvent } from '../../domain/trips/tripLink';
 import { useDayEvents } from '../../hooks/schedule';
 import { useTrip } from '../../hooks/trips';
@@ -109,9 +109,7 @@ function TripPicker({ eventId, date }: { eventId: string; date: LocalDate }) {
 export function TripField({ eventId, savedEvent }: TripFieldProps) {
   const { control } = useEventForm();
   const [date, rule, tripId] = useWatch({ control, name: ['date', 'recurrence', 'tripId'] });
-  const allowsTrip =
-    savedEvent === null ||
-    (savedEvent.recurrence === null && canBecomeActivity(detachFromSeries(savedEvent)));
+  const allowsTrip = savedEvent === null || canBecomeActivity(detachIfNotRepeating(savedEvent));
   const canJoin = rule === null && allowsTrip;
   return date !== null && (tripId !== null || canJoin) ? (
     <TripPicker eventId={eventId} date={date} />
