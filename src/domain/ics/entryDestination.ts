@@ -1,6 +1,7 @@
 import type { Coordinates } from '../../interfaces/RoutePlanner';
 import { MAX_QUERY_LENGTH, type DestinationFields } from '../destinations/destination';
 import type { TextLimiter } from '../import/TextLimiter';
+import { MAX_LATITUDE, MAX_LONGITUDE } from '../route/coordinates';
 import { joinLines, truncateText } from '../text';
 import { decodeEntities } from './convertHtml';
 import type { EventProperties } from './eventProperties';
@@ -10,9 +11,8 @@ import { readText, unescapeText } from './propertyValues';
 function parsePosition(latText = '', lngText = ''): Coordinates | null {
   const lat = parseFloat(latText.replace(',', '.'));
   const lng = parseFloat(lngText.replace(',', '.'));
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
-    ? { lat, lng }
-    : null;
+  const isInRange = Math.abs(lat) <= MAX_LATITUDE && Math.abs(lng) <= MAX_LONGITUDE;
+  return isInRange && (lat !== 0 || lng !== 0) ? { lat, lng } : null;
 }
 
 /** Accepts any separator. */

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { ProgressListener } from '../../interfaces/Archiver';
 import { addMonthsToDate, type LocalDate } from '../dates';
 import type { ImportIssue, IssueReason } from '../import/issues';
-import { createBatchRunner, createYielder, scaleProgress } from '../progress';
+import { createBatchRunner, createYielder, mapWithProgress, scaleProgress } from '../progress';
 import { parseCalendarEntry, type CalendarEntry } from './calendarEntry';
 import { findRawValue, splitCalendar, unfoldText, type EventText } from './calendarText';
 import { CandidateCollector } from './CandidateCollector';
@@ -105,6 +105,7 @@ async function collectOccurrences(
   } catch (error) {
     collector.addError(error, title);
   }
+  await context.yieldControl();
 }
 
 /** The shortest rules come first, so that the file's budget is spent on as many as possible. */
@@ -146,13 +147,11 @@ export async function parseCalendar(
   const lastDate = addMonthsToDate(today, EXPANSION_MONTH_COUNT);
   const budget = new IterationBudget(eventTexts.length, fileText.length);
   const context = { lastDate, zones, budget, yieldControl: createYielder() };
-  const reportExpansion = scaleProgress(onProgress, 0.8, 1);
-  const runInBatches = createBatchRunner(repeatingEntries.length, reportExpansion, 1);
-  await runInBatches(sortByCost(repeatingEntries, lastDate), async batch => {
-    for (const groupedEntry of batch) {
-      await collectOccurrences(groupedEntry, context, collector);
-    }
-  });
+  await mapWithProgress(
+    sortByCost(repeatingEntries, lastDate),
+    groupedEntry => collectOccurrences(groupedEntry, context, collector),
+    scaleProgress(onProgress, 0.8, 1),
+  );
 
   const candidates = collector.listCandidates();
   return { candidates, issues: collector.issues, utcZone: zones.defaultZoneId, isTruncated };

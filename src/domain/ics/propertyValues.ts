@@ -19,7 +19,7 @@ export function getValueIndex(line: string): number {
   return head[0].length;
 }
 
-export function getRawValue(line: string): string {
+function getRawValue(line: string): string {
   return line.slice(getValueIndex(line));
 }
 

@@ -4,8 +4,11 @@ import type { Coordinates } from '../../interfaces/RoutePlanner';
 
 export const EARTH_RADIUS_M = 6_371_000;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+export const MAX_LATITUDE = 90;
+export const MAX_LONGITUDE = 180;
+
+export const latitudeSchema = z.number().min(-MAX_LATITUDE).max(MAX_LATITUDE);
+export const longitudeSchema = z.number().min(-MAX_LONGITUDE).max(MAX_LONGITUDE);
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
