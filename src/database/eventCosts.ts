@@ -1,4 +1,4 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 
 import { calculateConvertedTotals } from '../domain/budget/conversion';
@@ -53,7 +53,8 @@ async function readCostRows(
     groupKey.as('groupKey'),
     RATE_OWNER_ID,
   ]);
-  // CROSS JOIN fixes the loop order, so only the items of selected events are read.
+  // CROSS JOIN fixes the loop order, so only the items of selected events are read. In the last
+  // GROUP BY, a blank actual compares as NULL, which is a third group.
   const { rows } = await sql<CostRow>`
     WITH selectedEvent AS MATERIALIZED ${events},
     member AS (
@@ -97,7 +98,7 @@ export async function listCostSums(
   options: CostSumOptions,
 ): Promise<CostSum[]> {
   const rows = await readCostRows(database, selection, options);
-  const [plainRows, rowsWithRates] = partition(rows, row => row.ratesJson === null);
-  const rowsByEventId = groupBy(rowsWithRates, row => String(row.eventId));
-  return [...plainRows, ...Object.values(rowsByEventId).flatMap(convertEventRows)];
+  // The rows without rates form one group, which convertEventRows returns unchanged.
+  const rowGroups = groupBy(rows, row => (row.ratesJson === null ? '' : String(row.eventId)));
+  return Object.values(rowGroups).flatMap(convertEventRows);
 }

@@ -42,7 +42,7 @@ interface JsonBatch {
   text: string;
 }
 
-const ROW_SEPARATOR = ',\n';
+export const ROW_SEPARATOR = ',\n';
 
 interface DataSize {
   rowCount: number;

@@ -131,10 +131,10 @@ export async function readBreakdowns(
     const { groupKey: id, name, eventCount } = row;
     return id && name ? { id, name, eventCount, ...convertSpending(row) } : [];
   });
+  const categoryRows = selectRows('category');
   // A category has no row if all its spending is in other currencies.
   const categories = BUDGET_CATEGORIES.map(groupKey => {
-    const actualMinor =
-      selectRows('category').find(row => row.groupKey === groupKey)?.actualMinor ?? 0;
+    const actualMinor = categoryRows.find(row => row.groupKey === groupKey)?.actualMinor ?? 0;
     return {
       category: groupKey,
       ...convertSpending({ dimension: 'category', groupKey, actualMinor }),

@@ -1,6 +1,10 @@
 import { pick } from 'es-toolkit';
 
-import { measureBackupRows, readJsonBatch } from '../../database/repositories/backupJsonRepository';
+import {
+  measureBackupRows,
+  readJsonBatch,
+  ROW_SEPARATOR,
+} from '../../database/repositories/backupJsonRepository';
 import { getSettings } from '../../database/repositories/settingsRepository';
 import type { Database } from '../../database/schema';
 import { assertDataFileSize } from '../../domain/backup/archiveLayout';
@@ -43,7 +47,7 @@ export async function writeDataFile(
       if (batch.rowCount === 0) {
         break;
       }
-      await fileStorage.appendText(path, (offset === 0 ? '\n' : ',\n') + batch.text);
+      await fileStorage.appendText(path, (offset === 0 ? '\n' : ROW_SEPARATOR) + batch.text);
       writtenRowCount += batch.rowCount;
       onProgress(writtenRowCount / rowCount);
     }
